@@ -1,0 +1,21 @@
+// Only currencies with two decimals: every amount is stored in integer cents.
+export const CURRENCIES = {
+  USD: { name: "US dollar", symbol: "$" },
+  CAD: { name: "Canadian dollar", symbol: "$" },
+  GBP: { name: "British pound", symbol: "£" },
+  EUR: { name: "Euro", symbol: "€" },
+  AUD: { name: "Australian dollar", symbol: "$" },
+  NZD: { name: "New Zealand dollar", symbol: "$" },
+  AED: { name: "UAE dirham", symbol: "AED\u00a0" },
+  BRL: { name: "Brazilian real", symbol: "R$" },
+  CHF: { name: "Swiss franc", symbol: "CHF\u00a0" },
+  DKK: { name: "Danish krone", symbol: "kr\u00a0" },
+  INR: { name: "Indian rupee", symbol: "₹" },
+  MXN: { name: "Mexican peso", symbol: "$" },
+  NOK: { name: "Norwegian krone", symbol: "kr\u00a0" },
+  PHP: { name: "Philippine peso", symbol: "₱" },
+  PLN: { name: "Polish złoty", symbol: "zł\u00a0" },
+  SEK: { name: "Swedish krona", symbol: "kr\u00a0" },
+  SGD: { name: "Singapore dollar", symbol: "$" },
+  ZAR: { name: "South African rand", symbol: "R" },
+};

@@ -1,0 +1,14 @@
+export const MAX_NAME_LENGTH = 200;
+export const MAX_ADDRESS_LENGTH = 500;
+export const MAX_NOTES_LENGTH = 10_000;
+export const MAX_DOCUMENT_LINE_COUNT = 200;
+export const MAX_CHECKLIST_ITEM_COUNT = 300;
+export const MAX_AMOUNT_CENTS = 999_999_999;
+export const MAX_QUANTITY_DECIMALS = 3;
+export const MAX_RATE_DECIMALS = 4;
+export const MAX_TRIP_MILES = 2_000;
+export const BYTES_PER_MEGABYTE = 1_000_000;
+export const MAX_IMAGE_BYTES = 50 * BYTES_PER_MEGABYTE;
+export const MAX_CLIENT_FILE_BYTES = 20 * BYTES_PER_MEGABYTE;
+export const MAX_CLIENT_FILE_ROW_COUNT = 20_000;
+export const MAX_BACKUP_DATA_BYTES = 200 * BYTES_PER_MEGABYTE;
