@@ -1,0 +1,4 @@
+// PENDING
+const HtmlPreview = () => null;
+
+export default HtmlPreview;

@@ -1,0 +1,4 @@
+// PENDING
+const authenticator = {};
+
+export default authenticator;

@@ -1,0 +1,4 @@
+// PENDING
+const backgroundTasks = {};
+
+export default backgroundTasks;

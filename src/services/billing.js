@@ -1,0 +1,4 @@
+// PENDING
+const billing = {};
+
+export default billing;

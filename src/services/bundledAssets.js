@@ -1,0 +1,4 @@
+// PENDING
+const bundledAssets = {};
+
+export default bundledAssets;

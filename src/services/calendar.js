@@ -1,0 +1,4 @@
+// PENDING
+const calendar = {};
+
+export default calendar;

@@ -1,0 +1,3 @@
+const clock = { getNow: () => Date.now() };
+
+export default clock;

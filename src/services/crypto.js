@@ -1,0 +1,5 @@
+import { randomUUID } from "expo-crypto";
+
+const crypto = { createId: () => randomUUID() };
+
+export default crypto;

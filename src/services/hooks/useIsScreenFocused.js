@@ -1,0 +1,19 @@
+import { NavigationContext } from "@react-navigation/native";
+import { useCallback, useContext, useSyncExternalStore } from "react";
+
+/** Like React Navigation's useIsFocused, but true outside a screen instead of throwing. */
+const useIsScreenFocused = () => {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (listener) => {
+      const unsubscribers = ["focus", "blur"].map((type) =>
+        navigation?.addListener(type, listener),
+      );
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+};
+
+export default useIsScreenFocused;

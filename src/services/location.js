@@ -1,0 +1,4 @@
+// PENDING
+const location = {};
+
+export default location;

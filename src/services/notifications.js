@@ -1,0 +1,4 @@
+// PENDING
+const notifications = {};
+
+export default notifications;
