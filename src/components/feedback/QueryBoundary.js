@@ -1,0 +1,37 @@
+import { StyleSheet } from "react-native";
+import { SCREEN_MARGIN } from "../../assets/theme/index.js";
+import Screen from "../layout/Screen.js";
+import EmptyState from "./EmptyState.js";
+import SkeletonRows from "./SkeletonRows.js";
+
+const QueryFallback = ({ query, isInline }) => {
+  if (query.isError) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title="This didn't load"
+        message={query.error.userMessage ?? "Nothing was changed. Try again."}
+        actions={[{ label: "Try again", onPress: query.refetch }]}
+      />
+    );
+  }
+  if (query.data === null) {
+    return <EmptyState icon="trash-outline" title="Deleted" message="This no longer exists." />;
+  }
+  return <SkeletonRows style={isInline ? null : styles.screenMargin} />;
+};
+
+/**
+ * Renders `children(data)` once `query` has data, and otherwise its loading, error or deleted
+ * (null) state. Pass `screenTitle` when `children` renders the Screen itself, so that those states
+ * have a header too. `isInline` is for a parent that already has the screen margin.
+ */
+const QueryBoundary = ({ query, screenTitle, isInline, children }) => {
+  if (query.data !== undefined && query.data !== null) return children(query.data);
+  const fallback = <QueryFallback query={query} isInline={isInline} />;
+  return screenTitle ? <Screen title={screenTitle}>{fallback}</Screen> : fallback;
+};
+
+export default QueryBoundary;
+
+const styles = StyleSheet.create({ screenMargin: { padding: SCREEN_MARGIN } });

@@ -1,0 +1,60 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+import { createThemedStyles, RADII, SCREEN_MARGIN } from "../../assets/theme/index.js";
+import AppText from "../primitives/AppText.js";
+import Icon from "../primitives/Icon.js";
+
+const HEADER_CLEARANCE = 60;
+
+const ToastMessage = ({ icon, color, message }) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.toast}>
+      <Icon name={icon} color={color} />
+      <AppText variant="label" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+};
+
+const createToastRenderer = (icon, color) =>
+  function renderToast({ text1, isVisible }) {
+    return isVisible ? <ToastMessage icon={icon} color={color} message={text1} /> : null;
+  };
+
+const TOAST_RENDERERS = {
+  success: createToastRenderer("checkmark-circle", "successText"),
+  error: createToastRenderer("alert-circle", "dangerText"),
+};
+
+// Touches pass through, so a toast never blocks the control under it.
+const ToastHost = () => (
+  <View pointerEvents="none" style={useStyles().host}>
+    <Toast
+      config={TOAST_RENDERERS}
+      swipeable={false}
+      topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE}
+    />
+  </View>
+);
+
+export default ToastHost;
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  host: { position: "absolute", top: 0, left: 0, right: 0 },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    marginHorizontal: SCREEN_MARGIN,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderRadius: RADII.button,
+    backgroundColor: colors.raisedSurface,
+    boxShadow: shadows.overlay,
+    pointerEvents: "none",
+  },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,61 @@
+import { useController } from "react-hook-form";
+import { View } from "react-native";
+import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from "../../assets/theme/index.js";
+import AppText from "../primitives/AppText.js";
+import Touchable from "../primitives/Touchable.js";
+import Field from "./Field.js";
+
+/** A grid of a few `options`, `[{ value, label }]`, all visible at once. */
+const ChoiceField = ({ control, name, label, hint, options, columnCount = 3, onSelect }) => {
+  const styles = useStyles();
+  const { field, fieldState } = useController({ control, name });
+  // Just too wide for one more column; flexGrow distributes the remainder.
+  const flexBasis = `${100 / (columnCount + 1) + 1}%`;
+
+  return (
+    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        {options.map((option) => {
+          const isSelected = option.value === field.value;
+          return (
+            <Touchable
+              key={String(option.value)}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => {
+                field.onChange(option.value);
+                onSelect?.(option.value);
+              }}
+              style={[styles.choice, { flexBasis }, isSelected && styles.selectedChoice]}
+            >
+              <AppText
+                variant="bodyStrong"
+                color={isSelected ? "primaryText" : "text"}
+                isCentered
+                maxFontSizeMultiplier={1.4}
+              >
+                {option.label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+};
+
+export default ChoiceField;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  choice: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+    paddingHorizontal: 4,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADII.field,
+  },
+  selectedChoice: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+}));

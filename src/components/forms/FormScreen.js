@@ -1,0 +1,30 @@
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Footer from "../layout/Footer.js";
+import Screen from "../layout/Screen.js";
+import ScreenScrollView from "../layout/ScreenScrollView.js";
+import Button from "../primitives/Button.js";
+import useDiscardGuard from "./useDiscardGuard.js";
+
+/**
+ * A full-screen form over the result of useValidatedForm. Its footer, `summary` and the submit
+ * button, stays above the keyboard. Navigate away inside the form's `onSubmit`.
+ */
+const FormScreen = ({ form, submitLabel = "Save", summary, children, ...screenProps }) => {
+  const insets = useSafeAreaInsets();
+  useDiscardGuard(form.isDirty, form.getIsSubmitting);
+
+  return (
+    <Screen hasBottomInset={false} {...screenProps}>
+      <ScreenScrollView>{children}</ScreenScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <Footer>
+          {summary}
+          <Button label={submitLabel} isPending={form.isPending} onPress={form.submit} />
+        </Footer>
+      </KeyboardStickyView>
+    </Screen>
+  );
+};
+
+export default FormScreen;

@@ -1,0 +1,21 @@
+import { createThemedStyles, RADII } from "../../assets/theme/index.js";
+
+/** The box shared by text inputs and picker buttons. */
+const useInputStyles = createThemedStyles(({ colors }) => ({
+  box: {
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADII.field,
+    backgroundColor: colors.inputBackground,
+  },
+  focusedBox: { borderColor: colors.primary },
+  invalidBox: { borderColor: colors.dangerText },
+  icon: { marginRight: 8 },
+  value: { flex: 1, minWidth: 0, paddingVertical: 12, paddingHorizontal: 0 },
+}));
+
+export default useInputStyles;

@@ -1,0 +1,27 @@
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { CARD_GAP, FLOATING_BUTTON_CLEARANCE, SCREEN_MARGIN } from "../../assets/theme/index.js";
+
+// Space between the keyboard and the caret: a form's footer, and the field's error text.
+const KEYBOARD_CLEARANCE = 130;
+
+/** A screen's scrolling column of cards. It keeps the focused input above the keyboard. */
+const ScreenScrollView = ({ hasFloatingButton, contentContainerStyle, ...props }) => (
+  <KeyboardAwareScrollView
+    bottomOffset={KEYBOARD_CLEARANCE}
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={[
+      styles.content,
+      hasFloatingButton && styles.floatingButtonClearance,
+      contentContainerStyle,
+    ]}
+    {...props}
+  />
+);
+
+export default ScreenScrollView;
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: CARD_GAP, padding: SCREEN_MARGIN },
+  floatingButtonClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

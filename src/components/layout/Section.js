@@ -1,0 +1,33 @@
+import { StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE } from "../../assets/theme/index.js";
+import AppText from "../primitives/AppText.js";
+import TextButton from "../primitives/TextButton.js";
+import Row from "./Row.js";
+
+/** An uppercase title above its content. `action` is `{ label, onPress }`; `detail` is text. */
+const Section = ({ title, action, detail, children }) => (
+  <View style={styles.section}>
+    <Row style={styles.header}>
+      <AppText role="heading" variant="section" color="textMuted" style={styles.title}>
+        {title}
+      </AppText>
+      {detail ? (
+        <AppText variant="label" color="primaryText" isTabular>
+          {detail}
+        </AppText>
+      ) : null}
+      {action ? <TextButton {...action} /> : null}
+    </Row>
+    <View style={styles.content}>{children}</View>
+  </View>
+);
+
+export default Section;
+
+const styles = StyleSheet.create({
+  // The header is as tall as its touch target; the negative margins restore the visual spacing.
+  section: { marginTop: -10 },
+  header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -2 },
+  title: { flex: 1 },
+  content: { gap: 10 },
+});

@@ -1,0 +1,40 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+import { CARD_GAP, FLOATING_BUTTON_CLEARANCE, SCREEN_MARGIN } from "../../assets/theme/index.js";
+import QueryBoundary from "../feedback/QueryBoundary.js";
+
+// The default keeps the first visible row in position, which hides a row inserted above it.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+const getItemId = (item) => item.id;
+const Separator = () => <View style={styles.separator} />;
+
+/** A virtualized list over the result of usePagedQuery. `header` scrolls with the rows. */
+const PagedList = ({ query, header, emptyState, ...props }) => (
+  <FlashList
+    data={query.items}
+    keyExtractor={getItemId}
+    ItemSeparatorComponent={Separator}
+    ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+    ListEmptyComponent={
+      <QueryBoundary query={query} isInline>
+        {() => emptyState}
+      </QueryBoundary>
+    }
+    onEndReached={query.loadNextPage}
+    onEndReachedThreshold={0.5}
+    maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+    keyboardShouldPersistTaps="handled"
+    keyboardDismissMode="on-drag"
+    contentContainerStyle={styles.content}
+    {...props}
+  />
+);
+
+export default PagedList;
+
+const styles = StyleSheet.create({
+  content: { padding: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  header: { gap: CARD_GAP, paddingBottom: CARD_GAP },
+  separator: { height: CARD_GAP },
+});

@@ -1,0 +1,53 @@
+import { Portal } from "@gorhom/portal";
+import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
+import { useContext, useEffect, useEffectEvent, useId } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import useIsScreenFocused from "../../services/hooks/useIsScreenFocused.js";
+import { useServices } from "../../services/hooks/useServices.js";
+import { OverlayStackContext } from "./OverlayProvider.js";
+
+/** A full-window modal layer. Android's back button and VoiceOver's escape call `onDismiss`. */
+const Overlay = ({ label, onDismiss, children }) => {
+  const overlayId = useId();
+  const { backButton } = useServices();
+  const { topOverlayId, setOverlayIds } = useContext(OverlayStackContext);
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  // An overlay is hidden, with its state kept, while another screen covers its own.
+  const isVisible = useIsScreenFocused();
+  const handleBackPress = useEffectEvent(() => onDismiss());
+
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    Keyboard.dismiss();
+    setOverlayIds((ids) => [...ids, overlayId]);
+    const unsubscribe = backButton.subscribe(() => handleBackPress());
+    return () => {
+      unsubscribe();
+      setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+    };
+  }, [backButton, isVisible, overlayId, setOverlayIds]);
+
+  // The portal renders outside the screen, so the screen's contexts are provided again.
+  return (
+    <Portal>
+      <NavigationContext key={overlayId} value={navigation}>
+        <NavigationRouteContext value={route}>
+          <View
+            role="dialog"
+            aria-label={label}
+            aria-hidden={topOverlayId !== overlayId}
+            onAccessibilityEscape={() => onDismiss()}
+            style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
+          >
+            {children}
+          </View>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+};
+
+export default Overlay;
+
+const styles = StyleSheet.create({ hidden: { display: "none" } });

@@ -1,0 +1,62 @@
+import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
+import createStore from "../../helpers/createStore.js";
+import Button from "../primitives/Button.js";
+import ProgressBar from "../primitives/ProgressBar.js";
+import Dialog from "./Dialog.js";
+import { openOverlay } from "./OverlayProvider.js";
+
+const RENDER_INTERVAL_MS = 80;
+
+const ProgressDialog = ({ title, store, onCancel, onFinish }) => {
+  const progress = useSyncExternalStore(store.subscribe, store.getState);
+  const handleFinish = useEffectEvent(onFinish);
+
+  useEffect(() => {
+    if (progress.isFinished) handleFinish();
+  }, [progress.isFinished]);
+
+  return (
+    <Dialog title={title} message={progress.detail} onDismiss={onCancel}>
+      <ProgressBar label={title} fraction={progress.fraction} />
+      <Button
+        label="Cancel"
+        variant="secondary"
+        isPending={progress.isAborted}
+        onPress={onCancel}
+      />
+    </Dialog>
+  );
+};
+
+/**
+ * Runs `task({ signal, onProgress })` behind a progress dialog with Cancel, and returns its result.
+ * The task calls `await onProgress(fraction, detail)`: the await lets the JavaScript thread draw
+ * and handle a tap on Cancel.
+ */
+const runWithProgress = async (title, task) => {
+  const controller = new AbortController();
+  const store = createStore({ fraction: 0 });
+  let renderedAt = 0;
+
+  const abortTask = () => {
+    controller.abort();
+    store.updateState({ isAborted: true });
+  };
+  const onProgress = async (fraction, detail) => {
+    if (performance.now() - renderedAt < RENDER_INTERVAL_MS) return;
+    store.updateState({ fraction, detail });
+    await new Promise((resolve) => setTimeout(resolve));
+    renderedAt = performance.now();
+  };
+
+  openOverlay((close) => (
+    <ProgressDialog title={title} store={store} onCancel={abortTask} onFinish={close} />
+  ));
+  try {
+    return await task({ signal: controller.signal, onProgress });
+  } finally {
+    store.updateState({ isFinished: true });
+  }
+};
+
+export default runWithProgress;

@@ -1,0 +1,15 @@
+import { Pressable, StyleSheet } from "react-native";
+
+/** The base of every control: a button role and pressed feedback. `onPress` gets no event. */
+const Touchable = ({ style, onPress, ...props }) => (
+  <Pressable
+    role="button"
+    onPress={() => onPress()}
+    style={({ pressed }) => [style, pressed && styles.pressed]}
+    {...props}
+  />
+);
+
+export default Touchable;
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });
