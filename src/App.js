@@ -1,0 +1,47 @@
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import ProfileProvider from "./app/shell/ProfileProvider.js";
+import SplashScreenDismissal from "./app/shell/SplashScreenDismissal.js";
+import StorageProvider from "./app/shell/StorageProvider.js";
+import FONT_ASSETS from "./assets/theme/fontAssets.js";
+import { ThemeProvider } from "./assets/theme/index.js";
+import { ErrorBoundary, ToastHost } from "./components/index.js";
+import RootNavigator from "./navigators/RootNavigator.js";
+
+SplashScreen.preventAutoHideAsync();
+
+/** `services` holds the device adapters: see src/services/index.js. */
+const App = ({ services, navigationRef }) => {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider>
+            <StatusBar style="auto" />
+            <ErrorBoundary onError={SplashScreen.hide}>
+              <StorageProvider deviceServices={services}>
+                <ProfileProvider>
+                  {areFontsLoaded || fontError ? (
+                    <>
+                      <SplashScreenDismissal />
+                      <RootNavigator navigationRef={navigationRef} />
+                      <ToastHost />
+                    </>
+                  ) : null}
+                </ProfileProvider>
+              </StorageProvider>
+            </ErrorBoundary>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+export default App;

@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const ClientFormScreen = () => <Screen title="ClientForm" />;
+
+export default ClientFormScreen;

@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const ClientImportScreen = () => <Screen title="ClientImport" />;
+
+export default ClientImportScreen;

@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const ClientsScreen = () => <Screen title="Clients" />;
+
+export default ClientsScreen;

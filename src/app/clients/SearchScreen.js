@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const SearchScreen = () => <Screen title="Search" />;
+
+export default SearchScreen;

@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const EstimateDetailScreen = () => <Screen title="EstimateDetail" />;
+
+export default EstimateDetailScreen;

@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const EstimateEditorScreen = () => <Screen title="EstimateEditor" />;
+
+export default EstimateEditorScreen;

@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const JobSignOffScreen = () => <Screen title="JobSignOff" />;
+
+export default JobSignOffScreen;

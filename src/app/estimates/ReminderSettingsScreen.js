@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const ReminderSettingsScreen = () => <Screen title="ReminderSettings" />;
+
+export default ReminderSettingsScreen;

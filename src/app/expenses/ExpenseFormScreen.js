@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const ExpenseFormScreen = () => <Screen title="ExpenseForm" />;
+
+export default ExpenseFormScreen;

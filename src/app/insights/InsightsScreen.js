@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const InsightsScreen = () => <Screen title="Insights" isTab />;
+
+export default InsightsScreen;

@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const JobProfitsScreen = () => <Screen title="JobProfits" />;
+
+export default JobProfitsScreen;

@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const InvoiceDetailScreen = () => <Screen title="InvoiceDetail" />;
+
+export default InvoiceDetailScreen;

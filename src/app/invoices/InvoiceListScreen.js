@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const InvoiceListScreen = () => <Screen title="InvoiceList" />;
+
+export default InvoiceListScreen;

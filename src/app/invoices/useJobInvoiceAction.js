@@ -1,0 +1,4 @@
+// PENDING
+const useJobInvoiceAction = () => ({ label: "Create invoice", run: () => {}, isPending: false });
+
+export default useJobInvoiceAction;

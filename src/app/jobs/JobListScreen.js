@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const JobListScreen = () => <Screen title="JobList" />;
+
+export default JobListScreen;

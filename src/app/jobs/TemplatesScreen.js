@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const TemplatesScreen = () => <Screen title="Templates" />;
+
+export default TemplatesScreen;

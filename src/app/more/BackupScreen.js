@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const BackupScreen = () => <Screen title="Backup" />;
+
+export default BackupScreen;

@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const InvoiceSettingsScreen = () => <Screen title="InvoiceSettings" />;
+
+export default InvoiceSettingsScreen;

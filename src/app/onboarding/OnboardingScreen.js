@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const OnboardingScreen = () => <Screen title="Onboarding" />;
+
+export default OnboardingScreen;

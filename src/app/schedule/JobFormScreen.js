@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const JobFormScreen = () => <Screen title="JobForm" />;
+
+export default JobFormScreen;

@@ -1,0 +1,19 @@
+import useReconciliation from "../../database/hooks/useReconciliation.js";
+import { useCalendarSync } from "../../features/calendarSync/index.js";
+import { usePendingCaptureRecovery } from "../../features/photos/index.js";
+import { useRecurrenceGeneration } from "../../features/recurrence/index.js";
+import { useReminderSync } from "../../features/reminders/index.js";
+
+const deleteUnreferencedMedia = ({ mediaStore }) => mediaStore.deleteUnreferencedFiles();
+
+/** Work that belongs to no screen. It is mounted while a business profile exists. */
+const BackgroundEffects = () => {
+  useReconciliation(deleteUnreferencedMedia);
+  usePendingCaptureRecovery();
+  useRecurrenceGeneration();
+  useCalendarSync();
+  useReminderSync();
+  return null;
+};
+
+export default BackgroundEffects;

@@ -1,0 +1,20 @@
+import { FullScreenMessage } from "../../components/index.js";
+import SplashScreenDismissal from "./SplashScreenDismissal.js";
+
+const DEFAULT_MESSAGE =
+  "Nothing was changed or deleted. Check that your phone has free space, then try again. " +
+  "Don't uninstall the app: that would erase your records.";
+
+const StorageErrorScreen = ({ error, onRetry }) => (
+  <>
+    <SplashScreenDismissal />
+    <FullScreenMessage
+      icon="server-outline"
+      title="Your records didn't open"
+      message={error.userMessage ?? DEFAULT_MESSAGE}
+      actions={[{ label: "Try again", onPress: onRetry }]}
+    />
+  </>
+);
+
+export default StorageErrorScreen;

@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const TodayScreen = () => <Screen title="Today" isTab />;
+
+export default TodayScreen;

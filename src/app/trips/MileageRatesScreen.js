@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const MileageRatesScreen = () => <Screen title="MileageRates" />;
+
+export default MileageRatesScreen;

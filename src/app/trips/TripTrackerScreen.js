@@ -1,0 +1,6 @@
+import { Screen } from "../../components/index.js";
+
+// PENDING
+const TripTrackerScreen = () => <Screen title="TripTracker" />;
+
+export default TripTrackerScreen;

@@ -1,0 +1,2 @@
+export const BackupPrompt = () => null; // PENDING
+export const useRestoreAction = () => ({ run: () => {}, isPending: false }); // PENDING

@@ -1,0 +1,2 @@
+export const CalendarSyncRow = () => null; // PENDING
+export const useCalendarSync = () => ({}); // PENDING

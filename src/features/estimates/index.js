@@ -1,0 +1,2 @@
+export const EstimateList = () => null; // PENDING
+export const EstimateCards = () => null; // PENDING

@@ -1,0 +1,3 @@
+export const useInvoiceSummary = () => ({}); // PENDING
+export const InvoiceCards = () => null; // PENDING
+export const ClientBalanceCard = () => null; // PENDING

@@ -1,0 +1,2 @@
+export const JobField = () => null; // PENDING
+export const ClientJobsSection = () => null; // PENDING

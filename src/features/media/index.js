@@ -1,0 +1,3 @@
+export { importImage } from "./api/importImage.js";
+export { createTemporaryUri, deleteTemporaryFiles } from "./api/temporaryFiles.js";
+export { chooseImageSource, pickImages } from "./components/pickImages.js";

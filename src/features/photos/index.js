@@ -1,0 +1,2 @@
+export const JobPhotosSection = () => null; // PENDING
+export const usePendingCaptureRecovery = () => ({}); // PENDING

@@ -1,0 +1,62 @@
+import { toLocalDate } from "../../../helpers/dates.js";
+import { AppError } from "../../../helpers/errors.js";
+import { FREE_QUOTAS, UPGRADE_REASONS } from "../constants.js";
+import { isProEntitlement } from "../lib/entitlement.js";
+
+// `executor` is the database or a transaction. Checks that guard a write must use its transaction.
+
+const COUNTER_COLUMNS = { jobs: "jobsCreated", pdfs: "pdfsGenerated" };
+
+const getMonthKey = ({ clock }) => toLocalDate(clock.getNow()).slice(0, 7);
+
+/** `reason` is a key of UPGRADE_REASONS. showError opens the upgrade sheet for this error. */
+export const createUpgradeError = (reason) =>
+  new AppError("UPGRADE_REQUIRED", `The free plan does not allow this action (reason: ${reason})`, {
+    userMessage: UPGRADE_REASONS[reason],
+    details: { reason },
+  });
+
+export const readEntitlement = (executor) =>
+  executor.getFirst("SELECT plan, isActive, expiresAt, isInTrial FROM entitlement");
+
+export const readIsPro = async ({ clock }, executor) =>
+  isProEntitlement(await readEntitlement(executor), clock.getNow());
+
+export const requirePro = async (services, executor, reason) => {
+  if (!(await readIsPro(services, executor))) throw createUpgradeError(reason);
+};
+
+/** `quota` is "jobs" or "pdfs". */
+export const readMonthlyUsage = async (services, executor, quota) =>
+  (await executor.getValue(
+    `SELECT ${COUNTER_COLUMNS[quota]} FROM usageCounters WHERE monthKey = ?`,
+    [getMonthKey(services)],
+  )) ?? 0;
+
+const readRemainingCount = async (services, executor, quota, usedCount) =>
+  (await readIsPro(services, executor)) ? Infinity : Math.max(0, FREE_QUOTAS[quota] - usedCount);
+
+/** Infinity on Pro. */
+export const readRemainingMonthlyQuota = async (services, executor, quota) =>
+  readRemainingCount(services, executor, quota, await readMonthlyUsage(services, executor, quota));
+
+/** Infinity on Pro. */
+export const readRemainingPhotoQuota = async (services, executor, jobId) => {
+  const photoCount = await executor.getValue("SELECT COUNT(*) FROM photos WHERE jobId = ?", [
+    jobId,
+  ]);
+  return readRemainingCount(services, executor, "photos", photoCount);
+};
+
+/** Adds `count` to this month's usage, or throws UPGRADE_REQUIRED. */
+export const consumeMonthlyQuota = async (services, transaction, quota, count = 1) => {
+  if ((await readRemainingMonthlyQuota(services, transaction, quota)) < count) {
+    throw createUpgradeError(quota);
+  }
+  const column = COUNTER_COLUMNS[quota];
+  await transaction.run(
+    `INSERT INTO usageCounters (monthKey, ${column}) VALUES (?, ?)
+     ON CONFLICT (monthKey) DO UPDATE SET ${column} = ${column} + excluded.${column}`,
+    [getMonthKey(services), count],
+  );
+};

@@ -1,0 +1,4 @@
+// PENDING
+const defineRecurrenceTask = () => {};
+
+export default defineRecurrenceTask;

@@ -1,0 +1,2 @@
+export const SendReminderButton = () => null; // PENDING
+export const useReminderSync = () => ({}); // PENDING

@@ -1,0 +1,1 @@
+export const TemplateField = () => null; // PENDING

@@ -1,0 +1,4 @@
+// PENDING
+const defineLocationTask = () => {};
+
+export default defineLocationTask;

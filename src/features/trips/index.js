@@ -1,0 +1,2 @@
+export const TripList = () => null; // PENDING
+export const ActiveTripBar = () => null; // PENDING
