@@ -1,0 +1,4 @@
+// PENDING
+const BrowserHtmlPreview = () => null;
+
+export default BrowserHtmlPreview;

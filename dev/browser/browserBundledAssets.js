@@ -1,0 +1,4 @@
+// PENDING
+const browserBundledAssets = {};
+
+export default browserBundledAssets;

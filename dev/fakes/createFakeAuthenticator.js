@@ -1,0 +1,4 @@
+// PENDING
+const createFakeAuthenticator = () => ({});
+
+export default createFakeAuthenticator;

@@ -1,0 +1,4 @@
+// PENDING
+const createFakeBackgroundTasks = () => ({});
+
+export default createFakeBackgroundTasks;

@@ -1,0 +1,4 @@
+// PENDING
+const createFakeBilling = () => ({});
+
+export default createFakeBilling;

@@ -1,0 +1,4 @@
+// PENDING
+const createFakeCalendar = () => ({});
+
+export default createFakeCalendar;

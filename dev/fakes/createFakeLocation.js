@@ -1,0 +1,4 @@
+// PENDING
+const createFakeLocation = () => ({});
+
+export default createFakeLocation;

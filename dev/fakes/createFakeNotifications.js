@@ -1,0 +1,4 @@
+// PENDING
+const createFakeNotifications = () => ({});
+
+export default createFakeNotifications;

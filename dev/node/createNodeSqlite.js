@@ -1,0 +1,24 @@
+import { rmSync } from "node:fs";
+import path from "node:path";
+import Database from "better-sqlite3";
+
+const createNodeSqlite = (directory) => ({
+  openConnection: async (databaseName) => {
+    const connection = new Database(path.join(directory, databaseName));
+    // expo-sqlite's default; better-sqlite3 enables them.
+    connection.pragma("foreign_keys = OFF");
+    return {
+      executeScript: async (sql) => {
+        connection.exec(sql);
+      },
+      getAll: async (sql, params) => connection.prepare(sql).all(params),
+      run: async (sql, params) => connection.prepare(sql).run(params).changes,
+      close: async () => {
+        connection.close();
+      },
+    };
+  },
+  deleteDatabase: async (databaseName) => rmSync(path.join(directory, databaseName)),
+});
+
+export default createNodeSqlite;

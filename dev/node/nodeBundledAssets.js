@@ -1,0 +1,4 @@
+// PENDING
+const nodeBundledAssets = {};
+
+export default nodeBundledAssets;

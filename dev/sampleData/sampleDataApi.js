@@ -1,0 +1,4 @@
+// PENDING
+const sampleDataApi = {};
+
+export default sampleDataApi;

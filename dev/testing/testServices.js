@@ -1,0 +1,58 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { openStorage } from "../../src/database/openStorage.js";
+import profileApi from "../../src/features/profile/api/profileApi.js";
+import { toInstant } from "../../src/helpers/dates.js";
+import createNodeServices from "../node/createNodeServices.js";
+import { TEST_DATE, TEST_PROFILE } from "./testData.js";
+
+const cleanupCallbacks = [];
+
+afterEach(async () => {
+  while (cleanupCallbacks.length > 0) await cleanupCallbacks.pop()();
+});
+
+export const createTestDirectory = () => {
+  const directory = mkdtempSync(path.join(tmpdir(), "doneslip-"));
+  cleanupCallbacks.push(() => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+};
+
+/** Like openStorage, and closes the database after the test. */
+export const openTestStorage = async (deviceServices) => {
+  const services = await openStorage(deviceServices);
+  cleanupCallbacks.push(services.database.close);
+  return services;
+};
+
+export const setIsPro = ({ database }, isPro) =>
+  database.runTransaction((transaction) =>
+    transaction.updateRow("entitlement", 1, { plan: isPro ? "lifetime" : "free", isActive: isPro }),
+  );
+
+/** Services on a new database at 09:00 on TEST_DATE. `profile: null` skips onboarding. */
+export const createTestServices = async ({ profile = {}, isPro = false } = {}) => {
+  const services = await openTestStorage(createNodeServices(createTestDirectory()));
+  services.clock.setNow(toInstant(TEST_DATE, 9 * 60));
+  if (profile) await profileApi.createProfile(services, { ...TEST_PROFILE, ...profile });
+  if (isPro) await setIsPro(services, true);
+  return services;
+};
+
+/** Every row by table name, to assert that a refused action changed nothing. */
+export const readAllTables = async ({ database }) => {
+  const tables = await database.getAll(
+    `SELECT name FROM sqlite_schema
+     WHERE type = 'table' AND name NOT LIKE 'sqlite%' AND name != 'mediaCleanupQueue'`,
+  );
+  const rowsByTable = {};
+  for (const { name } of tables) rowsByTable[name] = await database.getAll(`SELECT * FROM ${name}`);
+  return rowsByTable;
+};
+
+/** The names in the media directory after its cleanup has run. */
+export const listMediaFiles = async ({ mediaStore, fileStore }) => {
+  await mediaStore.deleteUnreferencedFiles();
+  return (await fileStore.listDirectory(mediaStore.getUri(""))).sort();
+};

@@ -1,0 +1,131 @@
+import { expect } from "@playwright/test";
+import { TEST_DATE, TEST_PROFILE } from "../../dev/testing/testData.js";
+
+/** Drives the app in a Playwright page. A string name matches exactly; pass a RegExp otherwise. */
+export default class AppDriver {
+  constructor(page, url) {
+    this.page = page;
+    this.url = url;
+  }
+
+  /** Opens an empty phone at `time`, a local date-time. `profile: null` stops at onboarding. */
+  async launch({ profile = {}, isPro = false, time = `${TEST_DATE}T09:00` } = {}) {
+    await this.page.goto(this.url);
+    await this.waitUntilReady();
+    await this.setTime(time);
+    if (isPro) await this.setIsPro(true);
+    if (!profile) return;
+    await this.callApi("profileApi.createProfile", { ...TEST_PROFILE, ...profile });
+    await expect(this.getByRole("tab", "Today")).toBeVisible();
+  }
+
+  async reload() {
+    await this.page.reload();
+    await this.waitUntilReady();
+  }
+
+  waitUntilReady() {
+    return this.page.waitForFunction(() => window.doneslip?.navigationRef.isReady());
+  }
+
+  getByRole(role, name) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  getButton(name) {
+    return this.getByRole("button", name);
+  }
+
+  getField(label) {
+    return this.getByRole("textbox", label);
+  }
+
+  getText(text) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  tap(name, role = "button") {
+    return this.getByRole(role, name).click();
+  }
+
+  openTab(name) {
+    return this.tap(new RegExp(`^${name}`), "tab");
+  }
+
+  fill(label, text) {
+    return this.getField(label).fill(text);
+  }
+
+  /** Opens the picker field named `label`. */
+  openPicker(label) {
+    return this.tap(new RegExp(`^${label}:`));
+  }
+
+  async selectOption(label, optionName) {
+    await this.openPicker(label);
+    await this.tap(optionName, "radio");
+  }
+
+  /** `value` is "YYYY-MM-DD" or "HH:mm". */
+  async pickDateTime(label, value) {
+    await this.openPicker(label);
+    await this.page.locator("main input:is([type=date], [type=time])").fill(value);
+    await this.tap("Done");
+  }
+
+  /** Answers the camera or picker that `openPicker` opens. `files` is as for setInputFiles. */
+  async chooseFiles(files, openPicker) {
+    const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), openPicker()]);
+    await chooser.setFiles(files);
+  }
+
+  /** Resolves to `{ name, mimeType, bytes }` of the file that `shareFile` hands to the share sheet. */
+  async captureSharedFile(shareFile) {
+    const listSharedFiles = () => this.callService("shareSheet.listSharedFiles");
+    const previousCount = (await listSharedFiles()).length;
+    await shareFile();
+    await expect.poll(listSharedFiles, { timeout: 120_000 }).toHaveLength(previousCount + 1);
+    const file = (await listSharedFiles()).at(-1);
+    return { ...file, bytes: await this.readFile(file.uri) };
+  }
+
+  async readFile(uri) {
+    return Buffer.from(await this.callService("fileStore.readBase64", uri), "base64");
+  }
+
+  pressBackButton() {
+    return this.page.keyboard.press("Escape");
+  }
+
+  /** Sets the clock to a local date-time such as "2027-02-01T09:00", and resumes the app. */
+  async setTime(time) {
+    const instant = await this.page.evaluate((text) => new Date(text).getTime(), time);
+    await this.callService("clock.setNow", instant);
+    await this.callService("appState.setState", "active");
+  }
+
+  setIsPro(isPro) {
+    return this.page.evaluate(async (isActive) => {
+      const { database } = await window.doneslip.getServices();
+      await database.runTransaction((transaction) =>
+        transaction.updateRow("entitlement", 1, { plan: isActive ? "lifetime" : "free", isActive }),
+      );
+    }, isPro);
+  }
+
+  callApi(...args) {
+    return this.page.evaluate((values) => window.doneslip.callApi(...values), args);
+  }
+
+  callService(...args) {
+    return this.page.evaluate((values) => window.doneslip.callService(...values), args);
+  }
+
+  queryRows(sql, params) {
+    return this.callService("database.getAll", sql, params);
+  }
+
+  navigate(...args) {
+    return this.page.evaluate((values) => window.doneslip.navigationRef.navigate(...values), args);
+  }
+}

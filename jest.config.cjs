@@ -1,0 +1,28 @@
+const DEVICE_TEST_PATTERN = "\\.device\\.test\\.js$";
+const ROOTS = ["<rootDir>/src", "<rootDir>/dev"];
+
+// *.device.test.js loads React Native and the Expo libraries, once for each platform.
+const createDeviceProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ROOTS,
+  testMatch: ["**/*.device.test.js"],
+  resolver: "react-native-worklets/jest/resolver.js",
+  setupFilesAfterEnv: ["<rootDir>/dev/testing/setupDeviceTests.js"],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: "logic",
+      roots: ROOTS,
+      testEnvironment: "<rootDir>/dev/testing/TimeZoneEnvironment.cjs",
+      testMatch: ["**/*.test.js"],
+      testPathIgnorePatterns: [DEVICE_TEST_PATTERN],
+      setupFilesAfterEnv: ["<rootDir>/dev/testing/setupLogicTests.js"],
+    },
+    createDeviceProject("ios"),
+    createDeviceProject("android"),
+  ],
+};

@@ -1,0 +1,22 @@
+import { defineConfig } from "@playwright/test";
+import { getLaunchOptions } from "./dev/server/chromium.js";
+import { TEST_TIME_ZONE } from "./dev/testing/testData.js";
+
+export default defineConfig({
+  testDir: "e2e",
+  outputDir: "build/e2e",
+  globalSetup: "./e2e/support/globalSetup.js",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: getLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: "en-US",
+    timezoneId: TEST_TIME_ZONE,
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+});
