@@ -1,1 +1,2 @@
-export const ContactButtons = () => null; // PENDING
+export { default as contactApi } from "./api/contactApi.js";
+export { default as ContactButtons } from "./components/ContactButtons.js";

@@ -1,0 +1,86 @@
+import { AppError, requireRecord } from "../../../helpers/errors.js";
+import { buildSearchCondition } from "../../../helpers/searchText.js";
+import { parseInput } from "../../../helpers/validation.js";
+import { clientSchema } from "../lib/clientSchema.js";
+import {
+  buildClientColumns,
+  buildClientRow,
+  readClient,
+  requireClient,
+  updateClientArchived,
+} from "./clientRows.js";
+
+const readRecordCounts = (executor, id) =>
+  executor.getFirst(
+    `SELECT
+       (SELECT COUNT(*) FROM invoices WHERE clientId = clients.id) AS invoiceCount,
+       (SELECT COUNT(*) FROM estimates WHERE clientId = clients.id) AS estimateCount,
+       (SELECT COUNT(*) FROM recurrences WHERE clientId = clients.id) AS recurrenceCount,
+       (SELECT COUNT(*) FROM jobs WHERE clientId = clients.id) AS jobCount
+     FROM clients WHERE id = ?`,
+    [id],
+  );
+
+const clientApi = {
+  getClient: ({ database }, id) => readClient(database, id),
+
+  /** In name order. `query` matches the name, phone, email and address. */
+  listClients: ({ database }, { limit = -1, offset = 0, query = "", isArchived = false } = {}) => {
+    const condition = buildSearchCondition("searchText", query);
+    return database.getAll(
+      `SELECT * FROM clients WHERE isArchived = ? AND ${condition.sql}
+       ORDER BY sortName, rowid LIMIT ? OFFSET ?`,
+      [isArchived, ...condition.params, limit, offset],
+    );
+  },
+
+  /** Resolves to `{ activeCount, archivedCount }` of the clients that match `query`. */
+  countClients: ({ database }, query = "") => {
+    const { sql, params } = buildSearchCondition("searchText", query);
+    return database.getFirst(
+      `SELECT (SELECT COUNT(*) FROM clients WHERE isArchived = 0 AND ${sql}) AS activeCount,
+              (SELECT COUNT(*) FROM clients WHERE isArchived = 1 AND ${sql}) AS archivedCount`,
+      [...params, ...params],
+    );
+  },
+
+  /** Resolves to `{ invoiceCount, estimateCount, recurrenceCount, jobCount }`. */
+  countClientRecords: ({ database }, id) => readRecordCounts(database, id),
+
+  countClientPhotos: ({ database }, id) =>
+    database.getValue(
+      "SELECT COUNT(*) FROM jobs JOIN photos ON photos.jobId = jobs.id WHERE jobs.clientId = ?",
+      [id],
+    ),
+
+  createClient: async (services, input) => {
+    const row = buildClientRow(services, parseInput(clientSchema, input));
+    await services.database.runTransaction((transaction) => transaction.insertRow("clients", row));
+    return row.id;
+  },
+
+  /** Fields that `changes` omits keep their values. */
+  updateClient: ({ database }, id, changes) =>
+    database.runTransaction(async (transaction) => {
+      const client = await requireClient(transaction, id);
+      const values = parseInput(clientSchema, { ...client, ...changes });
+      await transaction.updateRow("clients", id, buildClientColumns(values));
+    }),
+
+  setClientArchived: ({ database }, id, isArchived) =>
+    database.runTransaction((transaction) => updateClientArchived(transaction, id, isArchived)),
+
+  /** Foreign keys delete the client's jobs, photos, recurrences and estimates with it. */
+  deleteClient: ({ database }, id) =>
+    database.runTransaction(async (transaction) => {
+      const { invoiceCount } = requireRecord(await readRecordCounts(transaction, id), "client", id);
+      if (invoiceCount > 0) {
+        throw new AppError("CLIENT_HAS_INVOICES", `invoiceCount (${invoiceCount}) must be 0`, {
+          userMessage: "A client with invoices can't be deleted. Archive the client instead.",
+        });
+      }
+      await transaction.run("DELETE FROM clients WHERE id = ?", [id]);
+    }),
+};
+
+export default clientApi;

@@ -1,0 +1,32 @@
+import { requireRecord } from "../../../helpers/errors.js";
+import { buildSearchText } from "../../../helpers/searchText.js";
+import { foldText } from "../../../helpers/text.js";
+
+export const readClient = (executor, id) =>
+  executor.getFirst("SELECT * FROM clients WHERE id = ?", [id]);
+
+export const requireClient = async (executor, id) =>
+  requireRecord(await readClient(executor, id), "client", id);
+
+/** The editable columns, and those derived from them. */
+export const buildClientColumns = ({ name, phone, email, address, notes }) => ({
+  name,
+  phone: phone ?? null,
+  email: email ?? null,
+  address: address ?? null,
+  notes: notes ?? null,
+  sortName: foldText(name),
+  searchText: buildSearchText(name, phone, email, address),
+});
+
+/** A new row from `values` that clientSchema has validated. */
+export const buildClientRow = ({ crypto, clock }, values) => ({
+  id: crypto.createId(),
+  ...buildClientColumns(values),
+  isArchived: false,
+  createdAt: clock.getNow(),
+});
+
+export const updateClientArchived = async (transaction, id, isArchived) => {
+  requireRecord(await transaction.updateRow("clients", id, { isArchived }), "client", id);
+};

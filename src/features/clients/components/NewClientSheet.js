@@ -1,0 +1,29 @@
+import { FormSheet, useValidatedForm } from "../../../components/index.js";
+import clientApi from "../api/clientApi.js";
+import { buildClientFormValues, clientSchema } from "../lib/clientSchema.js";
+import ClientFormFields from "./ClientFormFields.js";
+
+const NewClientSheet = ({ initialValues, onCreate, onClose }) => {
+  const form = useValidatedForm({
+    schema: clientSchema,
+    defaultValues: buildClientFormValues(initialValues),
+    onSubmit: async (services, values) => {
+      const clientId = await clientApi.createClient(services, values);
+      onCreate(await clientApi.getClient(services, clientId));
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title="New client"
+      icon="person-add"
+      submitLabel="Add client"
+      onClose={onClose}
+    >
+      <ClientFormFields control={form.control} />
+    </FormSheet>
+  );
+};
+
+export default NewClientSheet;

@@ -1,0 +1,49 @@
+import { AppError } from "../../../helpers/errors.js";
+import {
+  buildCallUrl,
+  buildDirectionsUrl,
+  buildEmailUrl,
+  buildTextMessageUrl,
+} from "../lib/contactUrls.js";
+
+const openExternalApp = async ({ linking }, url, userMessage) => {
+  try {
+    await linking.openUrl(url);
+  } catch (cause) {
+    const [scheme] = url.split(":");
+    throw new AppError("NO_URL_HANDLER", `No installed app handles scheme (${scheme})`, {
+      userMessage,
+      cause,
+    });
+  }
+};
+
+/** Each method hands over to another app, where the user still has to call or send. */
+const contactApi = {
+  openCall: (services, phone) =>
+    openExternalApp(services, buildCallUrl(phone), `No call was started. The number is ${phone}.`),
+
+  openTextMessage: (services, phone, body) =>
+    openExternalApp(
+      services,
+      buildTextMessageUrl(services.platform, phone, body),
+      `This phone has no app for texts. The number is ${phone}.`,
+    ),
+
+  /** `message` is `{ subject?, body? }`. */
+  openEmail: (services, email, message) =>
+    openExternalApp(
+      services,
+      buildEmailUrl(email, message),
+      `This phone has no mail app set up. The address is ${email}.`,
+    ),
+
+  openDirections: (services, address) =>
+    openExternalApp(
+      services,
+      buildDirectionsUrl(services.platform, address),
+      "This phone has no maps app. Install one to get directions.",
+    ),
+};
+
+export default contactApi;

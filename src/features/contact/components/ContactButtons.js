@@ -1,0 +1,96 @@
+import { createThemedStyles, RADII } from "../../../assets/theme/index.js";
+import { AppText, Icon, IconButton, Row, Touchable, useAction } from "../../../components/index.js";
+import { useProfile } from "../../profile/index.js";
+import contactApi from "../api/contactApi.js";
+
+const listContactActions = ({ clientName, phone, email, address }, businessName) =>
+  [
+    address && {
+      icon: "navigate",
+      title: "Directions",
+      label: `Directions to ${clientName}`,
+      openApp: (services) => contactApi.openDirections(services, address),
+    },
+    phone && {
+      icon: "chatbubble",
+      title: "On my way",
+      label: `On my way: text ${clientName}`,
+      openApp: (services) =>
+        contactApi.openTextMessage(services, phone, `Hi, it's ${businessName}. On my way!`),
+    },
+    phone && {
+      icon: "call",
+      title: "Call",
+      label: `Call ${clientName}`,
+      openApp: (services) => contactApi.openCall(services, phone),
+    },
+    email && {
+      icon: "mail",
+      title: "Email",
+      label: `Email ${clientName}`,
+      openApp: (services) => contactApi.openEmail(services, email),
+    },
+  ].filter(Boolean);
+
+/**
+ * A button for each contact detail that is present; null when there is none. The "hero" variant,
+ * for a HeroCard, has icons only and no email button.
+ */
+const ContactButtons = ({ variant = "card", email, ...contact }) => {
+  const styles = useStyles();
+  const isHero = variant === "hero";
+  const actions = listContactActions(
+    { ...contact, email: isHero ? null : email },
+    useProfile().name,
+  );
+  const { run } = useAction((services, action) => action.openApp(services));
+
+  if (actions.length === 0) return null;
+  return (
+    <Row gap={isHero ? 8 : 6} style={!isHero && styles.cardRow}>
+      {actions.map((action) =>
+        isHero ? (
+          <IconButton
+            key={action.icon}
+            icon={action.icon}
+            label={action.label}
+            size={20}
+            color="onPrimary"
+            onPress={() => run(action)}
+            style={styles.heroButton}
+          />
+        ) : (
+          <Touchable
+            key={action.icon}
+            aria-label={action.label}
+            onPress={() => run(action)}
+            style={styles.cardButton}
+          >
+            <Icon name={action.icon} size={18} color="primaryText" />
+            <AppText variant="captionStrong" color="primaryText">
+              {action.title}
+            </AppText>
+          </Touchable>
+        ),
+      )}
+    </Row>
+  );
+};
+
+export default ContactButtons;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cardRow: { flexWrap: "wrap" },
+  heroButton: { backgroundColor: colors.onPrimaryTint },
+  cardButton: {
+    flexGrow: 1,
+    minWidth: 48,
+    minHeight: 52,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    padding: 4,
+    borderRadius: RADII.field,
+    backgroundColor: colors.primaryTint,
+  },
+}));

@@ -1,0 +1,46 @@
+import { extractDigits, findPhoneNumbers } from "./phoneNumbers.js";
+
+const KEYPAD_DIGITS = "22233344455566677778889999";
+
+// Android's geo: query reads text in parentheses as a label, and encodeURIComponent leaves them.
+const encodeText = (text) => encodeURIComponent(text).replace(/\(/g, "%28").replace(/\)/g, "%29");
+
+// "1-800-GOT-JUNK": capitals attached to a number that is incomplete without them.
+const replaceKeypadLetters = (phone) => {
+  if (!/^\+?1?[ (.-]*\d{3}[ ).-]*(?:\d{3}[.-])?[A-Z\d]*[A-Z]{2}[A-Z\d-]*$/.test(phone))
+    return phone;
+  return phone.replace(/[A-Z]/g, (letter) => KEYPAD_DIGITS[letter.charCodeAt(0) - 65]);
+};
+
+const parseDialTarget = (phone) => {
+  const text = extractDigits(phone).length < 10 ? replaceKeypadLetters(phone) : phone;
+  const [{ number, extension }] = findPhoneNumbers(text);
+  if (!number.includes("+")) return { digits: extractDigits(number), extension };
+  // In "+44 (0)20…", the trunk prefix is not dialed after the country code.
+  return { digits: `+${extractDigits(number.replace("(0)", ""))}`, extension };
+};
+
+/** Dials the first number in `phone`. A comma makes both dialers pause before the extension. */
+export const buildCallUrl = (phone) => {
+  const { digits, extension } = parseDialTarget(phone);
+  return `tel:${digits}${extension ? `,${extension}` : ""}`;
+};
+
+export const buildTextMessageUrl = (platform, phone, body) => {
+  const separator = platform === "ios" ? "&" : "?";
+  return `sms:${parseDialTarget(phone).digits}${body ? `${separator}body=${encodeText(body)}` : ""}`;
+};
+
+export const buildEmailUrl = (email, { subject, body } = {}) => {
+  // RFC 6068 requires CRLF line breaks in the body.
+  const query = Object.entries({ subject, body: body?.replace(/\r?\n/g, "\r\n") })
+    .filter(([, value]) => value)
+    .map(([name, value]) => `${name}=${encodeText(value)}`)
+    .join("&");
+  return `mailto:${encodeText(email).replace("%40", "@")}${query ? `?${query}` : ""}`;
+};
+
+export const buildDirectionsUrl = (platform, address) => {
+  const destination = encodeText(address.replace(/\s*\n\s*/g, ", "));
+  return platform === "ios" ? `maps://?daddr=${destination}` : `geo:0,0?q=${destination}`;
+};
