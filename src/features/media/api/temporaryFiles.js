@@ -10,3 +10,19 @@ export const createTemporaryUri = async (services, fileName) => {
 /** Runs at launch: another app can still be reading a shared file after the share sheet closes. */
 export const deleteTemporaryFiles = (services) =>
   services.fileStore.deleteDirectory(getRootUri(services));
+
+/**
+ * Runs `task(trackUri)`, then deletes each cache file whose URI it passed to `trackUri`.
+ * A failed deletion does not fail the task: the next launch deletes that file.
+ */
+export const runWithTemporaryFiles = async ({ fileStore }, task) => {
+  const uris = [];
+  try {
+    return await task((uri) => {
+      uris.push(uri);
+      return uri;
+    });
+  } finally {
+    await Promise.allSettled(uris.map((uri) => fileStore.deleteFile(uri)));
+  }
+};

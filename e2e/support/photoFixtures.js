@@ -1,0 +1,21 @@
+import { randomUUID } from "node:crypto";
+import { createPhotoBytes } from "../../dev/testing/imageFixtures.js";
+
+/** A file for `app.chooseFiles`. `imageOptions` is as for createPhotoBytes. */
+export const createPhotoUpload = async (imageOptions) => ({
+  name: "photo.jpg",
+  mimeType: "image/jpeg",
+  buffer: await createPhotoBytes(imageOptions),
+});
+
+/** Calls photoApi.addPhoto with `input` and a generated image. Resolves to `{ id, pairId }`. */
+export const addGeneratedPhoto = async (app, input, imageOptions) => {
+  const directoryUri = await app.page.evaluate(
+    () => window.doneslip.deviceServices.fileStore.cacheDirectoryUri,
+  );
+  const uri = `${directoryUri}${randomUUID()}.jpg`;
+  const bytes = await createPhotoBytes(imageOptions);
+  await app.callService("fileStore.createDirectory", directoryUri);
+  await app.callService("fileStore.writeBase64", uri, bytes.toString("base64"));
+  return app.callApi("photoApi.addPhoto", { ...input, uri });
+};

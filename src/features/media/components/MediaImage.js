@@ -1,0 +1,61 @@
+import { Image } from "expo-image";
+import { useState } from "react";
+import { View } from "react-native";
+import { createThemedStyles } from "../../../assets/theme/index.js";
+import { AppText, Icon } from "../../../components/index.js";
+import { useServices } from "../../../services/hooks/useServices.js";
+
+/**
+ * Shows the stored `fileName`, or the cache file at `uri`. Without `label` it is decorative.
+ * A missing or damaged file shows a placeholder, with `missingMessage` where there is room for it.
+ */
+const MediaImage = ({ fileName, uri, label, contentFit = "cover", missingMessage, style }) => {
+  const styles = useStyles();
+  const { mediaStore } = useServices();
+  const sourceUri = uri ?? mediaStore.getUri(fileName);
+  // A URI instead of a boolean, because a recycled list row keeps its state for another file.
+  const [failedUri, setFailedUri] = useState(null);
+
+  if (failedUri === sourceUri) {
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={`${label ?? "Image"} is missing`}
+        style={[style, styles.placeholder]}
+      >
+        <Icon name="image-outline" size={24} color="textMuted" />
+        {missingMessage ? (
+          <AppText variant="secondary" color="textMuted" isCentered>
+            {missingMessage}
+          </AppText>
+        ) : null}
+      </View>
+    );
+  }
+  return (
+    <Image
+      source={{ uri: sourceUri }}
+      recyclingKey={sourceUri}
+      // The default disk cache would keep a copy of a photo after the user deletes it.
+      cachePolicy="memory"
+      contentFit={contentFit}
+      accessible={Boolean(label)}
+      accessibilityLabel={label ?? ""}
+      draggable={false}
+      onError={() => setFailedUri(sourceUri)}
+      style={style}
+    />
+  );
+};
+
+export default MediaImage;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  placeholder: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,3 @@
+export const PHOTO_ROLE_LABELS = { before: "Before", after: "After", extra: "Extra" };
+
+export const PAIR_ROLES = ["before", "after"];

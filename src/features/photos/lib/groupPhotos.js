@@ -1,0 +1,15 @@
+/** Groups photos, in their given order, as `{ pairs: [{ pairId, before, after }], extras }`. */
+export const groupPhotos = (photos) => {
+  const pairsById = new Map();
+  for (const photo of photos) {
+    const { pairId, role } = photo;
+    if (pairId === null) continue;
+    if (!pairsById.has(pairId)) pairsById.set(pairId, { pairId, before: null, after: null });
+    pairsById.get(pairId)[role] = photo;
+  }
+  return { pairs: [...pairsById.values()], extras: photos.filter(({ pairId }) => pairId === null) };
+};
+
+/** The inverse of groupPhotos: each Before and then its After, with the extras last. */
+export const flattenPhotos = ({ pairs, extras }) =>
+  [...pairs.flatMap(({ before, after }) => [before, after]), ...extras].filter(Boolean);

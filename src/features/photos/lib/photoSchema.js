@@ -1,0 +1,11 @@
+import { z } from "zod";
+import { createOptionalTextSchema, optionalIdSchema } from "../../../helpers/validation.js";
+import { PHOTO_ROLE_LABELS } from "../constants.js";
+
+export const captionSchema = z.object({ caption: createOptionalTextSchema() });
+
+export const photoSchema = captionSchema.extend({
+  jobId: z.string(),
+  role: z.enum(Object.keys(PHOTO_ROLE_LABELS)),
+  pairId: optionalIdSchema,
+});
