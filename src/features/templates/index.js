@@ -1,1 +1,2 @@
-export const TemplateField = () => null; // PENDING
+export { default as templateApi } from "./api/templateApi.js";
+export { default as TemplateField } from "./components/TemplateField.js";

@@ -13,7 +13,8 @@ export default `
     title TEXT NOT NULL,
     address TEXT,
     startAt INTEGER NOT NULL,
-    endAt INTEGER NOT NULL CHECK (endAt > startAt),
+    -- At most 30 days, so that a range query can bound startAt on both sides.
+    endAt INTEGER NOT NULL CHECK (endAt - startAt BETWEEN 1 AND 30 * 86400000),
     status TEXT NOT NULL DEFAULT 'scheduled'
       CHECK (status IN ('scheduled', 'in_progress', 'completed', 'cancelled')),
     priceCents INTEGER CHECK (priceCents >= 0),
@@ -25,13 +26,17 @@ export default `
     completedAt INTEGER,
     -- True while an invoice that is not void bills the job.
     isInvoiced INTEGER NOT NULL DEFAULT 0,
+    -- The user marked the job as needing no invoice.
+    isInvoiceSkipped INTEGER NOT NULL DEFAULT 0,
     searchText TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
     UNIQUE (recurrenceId, occurrenceDate)
   ) STRICT;
-  CREATE INDEX jobsByStart ON jobs (startAt);
+  CREATE INDEX jobsByStart ON jobs (startAt, endAt);
   CREATE INDEX jobsByClient ON jobs (clientId, startAt);
-  CREATE INDEX uninvoicedJobs ON jobs (startAt) WHERE status = 'completed' AND isInvoiced = 0;
+  CREATE INDEX jobsInProgress ON jobs (startAt) WHERE status = 'in_progress';
+  CREATE INDEX uninvoicedJobs ON jobs (startAt, priceCents)
+    WHERE status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0;
 
   CREATE TABLE checklistItems (
     id TEXT PRIMARY KEY,
@@ -39,6 +44,8 @@ export default `
     text TEXT NOT NULL,
     isRequired INTEGER NOT NULL,
     isDone INTEGER NOT NULL DEFAULT 0,
+    -- Added or edited on the job itself, so a change of template keeps it.
+    isCustom INTEGER NOT NULL DEFAULT 0,
     sortIndex INTEGER NOT NULL
   ) STRICT;
   CREATE INDEX checklistItemsByJob ON checklistItems (jobId, sortIndex);

@@ -1,0 +1,60 @@
+import { toLocalDate } from "../../../helpers/dates.js";
+import { requireRecord } from "../../../helpers/errors.js";
+import { parseInput } from "../../../helpers/validation.js";
+import { checklistItemSchema } from "../../templates/lib/templateSchema.js";
+import { appendChecklistItems, readChecklistItems, reopenJobIfGated } from "./checklistRows.js";
+import { requireJob } from "./jobRows.js";
+import { applyJobTransition } from "./jobStatusRows.js";
+
+const requireItemJob = async (executor, itemId) => {
+  const job = await executor.getFirst(
+    "SELECT id, status, startAt FROM jobs WHERE id = (SELECT jobId FROM checklistItems WHERE id = ?)",
+    [itemId],
+  );
+  return requireRecord(job, "checklist item", itemId);
+};
+
+const parseCustomItem = (input) => ({ ...parseInput(checklistItemSchema, input), isCustom: true });
+
+/** A write that leaves a required item unchecked reopens a completed job. */
+const checklistApi = {
+  createItem: (services, jobId, input) =>
+    services.database.runTransaction(async (transaction) => {
+      const items = [parseCustomItem(input)];
+      await requireJob(transaction, jobId);
+      const existingItems = await readChecklistItems(transaction, jobId);
+      const [id] = await appendChecklistItems(services, transaction, {
+        jobId,
+        items,
+        existingItems,
+      });
+      await reopenJobIfGated(transaction, jobId);
+      return id;
+    }),
+
+  updateItem: ({ database }, id, input) =>
+    database.runTransaction(async (transaction) => {
+      const job = await requireItemJob(transaction, id);
+      await transaction.updateRow("checklistItems", id, parseCustomItem(input));
+      await reopenJobIfGated(transaction, job.id);
+    }),
+
+  /** Checking an item starts a scheduled job whose day has come. Resolves to `{ isReopened }`. */
+  setItemDone: (services, id, isDone) =>
+    services.database.runTransaction(async (transaction) => {
+      const job = await requireItemJob(transaction, id);
+      await transaction.updateRow("checklistItems", id, { isDone });
+      const isDue = toLocalDate(job.startAt) <= toLocalDate(services.clock.getNow());
+      if (isDone && isDue && job.status === "scheduled") {
+        await applyJobTransition(services, transaction, job.id, "start");
+      }
+      return { isReopened: !isDone && (await reopenJobIfGated(transaction, job.id)) };
+    }),
+
+  deleteItem: ({ database }, id) =>
+    database.runTransaction(async (transaction) => {
+      await transaction.run("DELETE FROM checklistItems WHERE id = ?", [id]);
+    }),
+};
+
+export default checklistApi;

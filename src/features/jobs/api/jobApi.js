@@ -1,0 +1,52 @@
+import { parseInput } from "../../../helpers/validation.js";
+import { jobNotesSchema, jobSchema } from "../lib/jobSchema.js";
+import * as jobQueries from "./jobQueries.js";
+import { insertJob, requireJob, updateJobRow } from "./jobRows.js";
+import { applyJobTransition } from "./jobStatusRows.js";
+
+const createTransitionMethod = (transitionName) => (services, id) =>
+  services.database.runTransaction((transaction) =>
+    applyJobTransition(services, transaction, id, transitionName),
+  );
+
+const jobApi = {
+  ...jobQueries,
+
+  createJob: (services, input) =>
+    services.database.runTransaction((transaction) =>
+      insertJob(services, transaction, parseInput(jobSchema, input)),
+    ),
+
+  updateJob: (services, id, input) =>
+    services.database.runTransaction((transaction) =>
+      updateJobRow(services, transaction, id, input),
+    ),
+
+  /** Foreign keys delete its checklist and photos, and unlink its documents, trips and expenses. */
+  deleteJob: ({ database }, id) =>
+    database.runTransaction(async (transaction) => {
+      await transaction.run("DELETE FROM jobs WHERE id = ?", [id]);
+    }),
+
+  startJob: createTransitionMethod("start"),
+  /** Throws CHECKLIST_INCOMPLETE, naming the items, while a required item is unchecked. */
+  completeJob: createTransitionMethod("complete"),
+  reopenJob: createTransitionMethod("reopen"),
+  cancelJob: createTransitionMethod("cancel"),
+  /** Returns a cancelled or started job to scheduled. */
+  restoreJob: createTransitionMethod("restore"),
+
+  /** A deleted job is ignored, because an autosave can follow the deletion. */
+  updateJobNotes: ({ database }, id, notes) =>
+    database.runTransaction(async (transaction) => {
+      await transaction.updateRow("jobs", id, parseInput(jobNotesSchema, { notes }));
+    }),
+
+  setInvoiceSkipped: ({ database }, id, isInvoiceSkipped) =>
+    database.runTransaction(async (transaction) => {
+      await requireJob(transaction, id);
+      await transaction.updateRow("jobs", id, { isInvoiceSkipped });
+    }),
+};
+
+export default jobApi;

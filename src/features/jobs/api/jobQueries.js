@@ -1,0 +1,105 @@
+import { addDays, toInstant } from "../../../helpers/dates.js";
+import { buildSearchCondition } from "../../../helpers/searchText.js";
+import { MAX_JOB_DURATION_MS } from "../constants.js";
+import { readChecklistItems } from "./checklistRows.js";
+
+const MAX_UNFINISHED_JOB_COUNT = 10;
+
+// CROSS JOIN keeps jobs as the outer loop, so its indexes give the order.
+const SELECT_JOBS_SQL = `
+  SELECT jobs.id, clientId, title, jobs.address, startAt, endAt, status, priceCents, templateId,
+    recurrenceId, occurrenceDate, startedAt, isInvoiced, clients.name AS clientName,
+    clients.phone AS clientPhone, clients.address AS clientAddress
+  FROM jobs CROSS JOIN clients ON clients.id = jobs.clientId`;
+
+// The condition of the partial index uninvoicedJobs.
+const UNINVOICED_SQL = "status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0";
+
+/** The row plus `client`, `checklistItems`, `photoCount` and `completePairCount`, or null. */
+export const getJob = async ({ database }, id) => {
+  // Queued together, so no transaction runs between them.
+  const [job, client, checklistItems] = await Promise.all([
+    database.getFirst(
+      `SELECT jobs.*, photoCount, completePairCount FROM jobs, (
+         SELECT COUNT(*) AS photoCount, COUNT(pairId) - COUNT(DISTINCT pairId) AS completePairCount
+         FROM photos WHERE jobId = ?
+       ) WHERE id = ?`,
+      [id, id],
+    ),
+    database.getFirst("SELECT * FROM clients WHERE id = (SELECT clientId FROM jobs WHERE id = ?)", [
+      id,
+    ]),
+    readChecklistItems(database, id),
+  ]);
+  return job && { ...job, client, checklistItems };
+};
+
+/** Jobs of any status that overlap the half-open range, in start order. */
+export const listJobsBetween = ({ database }, rangeStart, rangeEnd) =>
+  database.getAll(
+    `${SELECT_JOBS_SQL} WHERE startAt > ? AND startAt < ? AND endAt > ? ORDER BY startAt, endAt`,
+    [rangeStart - MAX_JOB_DURATION_MS, rangeEnd, rangeStart],
+  );
+
+/** Latest first. */
+export const listClientJobs = ({ database }, { clientId, limit, offset = 0 }) =>
+  database.getAll(`${SELECT_JOBS_SQL} WHERE clientId = ? ORDER BY startAt DESC LIMIT ? OFFSET ?`, [
+    clientId,
+    limit,
+    offset,
+  ]);
+
+/** Latest first. */
+export const listUninvoicedJobs = ({ database }, { limit, offset = 0 }) =>
+  database.getAll(
+    `${SELECT_JOBS_SQL} WHERE ${UNINVOICED_SQL} ORDER BY startAt DESC LIMIT ? OFFSET ?`,
+    [limit, offset],
+  );
+
+export const getUninvoicedSummary = ({ database }) =>
+  database.getFirst(
+    `SELECT COUNT(*) AS jobCount, COALESCE(SUM(priceCents), 0) AS totalCents
+     FROM jobs WHERE ${UNINVOICED_SQL}`,
+  );
+
+/** The jobs that start nearest to now, nearest first. `query` matches title, address and client. */
+export const listNearestJobs = ({ database, clock }, { clientId, query = "", limit }) => {
+  const now = clock.getNow();
+  const search = buildSearchCondition("jobs.searchText || ' ' || clients.searchText", query);
+  const selectSql = `${SELECT_JOBS_SQL} WHERE ${search.sql} ${clientId ? "AND clientId = ?" : ""}`;
+  const params = [...search.params, ...(clientId ? [clientId] : []), now, limit];
+  return database.getAll(
+    `SELECT * FROM (
+       SELECT * FROM (${selectSql} AND startAt <= ? ORDER BY startAt DESC LIMIT ?)
+       UNION ALL
+       SELECT * FROM (${selectSql} AND startAt > ? ORDER BY startAt LIMIT ?)
+     ) ORDER BY abs(startAt - ?) LIMIT ?`,
+    [...params, ...params, now, limit],
+  );
+};
+
+export const countClientJobs = ({ database }, clientId) =>
+  database.getValue("SELECT COUNT(*) FROM jobs WHERE clientId = ?", [clientId]);
+
+/**
+ * What Today shows for `date`: its `jobs`, the `unfinishedJobs` in progress on other days, the
+ * `nextJob` scheduled after it (or null) and the `uninvoiced` summary.
+ */
+export const getDayOverview = async (services, date) => {
+  const dayStart = toInstant(date);
+  const dayEnd = toInstant(addDays(date, 1));
+  const [jobs, unfinishedJobs, nextJob, uninvoiced] = await Promise.all([
+    listJobsBetween(services, dayStart, dayEnd),
+    services.database.getAll(
+      `${SELECT_JOBS_SQL} WHERE status = 'in_progress' AND (endAt <= ? OR startAt >= ?)
+       ORDER BY startAt DESC LIMIT ?`,
+      [dayStart, dayEnd, MAX_UNFINISHED_JOB_COUNT],
+    ),
+    services.database.getFirst(
+      `${SELECT_JOBS_SQL} WHERE startAt >= ? AND status = 'scheduled' ORDER BY startAt LIMIT 1`,
+      [dayEnd],
+    ),
+    getUninvoicedSummary(services),
+  ]);
+  return { jobs, unfinishedJobs, nextJob, uninvoiced };
+};

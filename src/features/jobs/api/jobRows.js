@@ -1,0 +1,85 @@
+import { AppError, requireRecord } from "../../../helpers/errors.js";
+import { buildSearchText } from "../../../helpers/searchText.js";
+import { parseInput } from "../../../helpers/validation.js";
+import { requireClient } from "../../clients/api/clientRows.js";
+import { consumeMonthlyQuota } from "../../plan/api/quotas.js";
+import { readTemplate } from "../../templates/api/templateRows.js";
+import { jobSchema } from "../lib/jobSchema.js";
+import { appendChecklistItems, replaceTemplateItems } from "./checklistRows.js";
+
+export const requireJob = async (executor, id) =>
+  requireRecord(await executor.getFirst("SELECT * FROM jobs WHERE id = ?", [id]), "job", id);
+
+const parseJobColumns = (values) => {
+  const columns = parseInput(jobSchema, values);
+  return {
+    ...columns,
+    recurrenceId: values.recurrenceId,
+    searchText: buildSearchText(columns.title, columns.address),
+  };
+};
+
+// A deleted template gives no items rather than an error, so its recurrences keep generating.
+const readInitialItems = async (executor, { checklistItems, templateId }) =>
+  checklistItems ?? (await readTemplate(executor, templateId))?.items ?? [];
+
+// A document names its client, so it would contradict a job that moved to another client.
+const requireNoClientDocuments = async (executor, job) => {
+  const { hasEstimate, hasSignOff } = await executor.getFirst(
+    `SELECT EXISTS (SELECT 1 FROM estimates WHERE jobId = ? AND status != 'declined') AS hasEstimate,
+       EXISTS (SELECT 1 FROM jobSignOffs WHERE jobId = ?) AS hasSignOff`,
+    [job.id, job.id],
+  );
+  const documentName =
+    (job.isInvoiced && "an invoice") ||
+    (hasEstimate && "an estimate") ||
+    (hasSignOff && "a sign-off");
+  if (!documentName) return;
+  throw new AppError("CLIENT_LOCKED", `clientId is immutable: job ${job.id} has ${documentName}`, {
+    userMessage: `This job has ${documentName}, so its client can't be changed.`,
+    field: "clientId",
+  });
+};
+
+/**
+ * Validates `values` with jobSchema, consumes the job quota and resolves to the new id. `values`
+ * may also hold `recurrenceId`, `occurrenceDate`, and `checklistItems` to use instead of the
+ * template's.
+ */
+export const insertJob = async (services, transaction, values) => {
+  const columns = parseJobColumns(values);
+  await requireClient(transaction, columns.clientId);
+  await consumeMonthlyQuota(services, transaction, "jobs");
+  const jobId = services.crypto.createId();
+  await transaction.insertRow("jobs", {
+    id: jobId,
+    ...columns,
+    occurrenceDate: values.occurrenceDate,
+    createdAt: services.clock.getNow(),
+  });
+  const items = await readInitialItems(transaction, values);
+  await appendChecklistItems(services, transaction, { jobId, items });
+  return jobId;
+};
+
+/**
+ * `values` holds any of jobSchema's fields and `recurrenceId`; the others keep their values.
+ * A changed `templateId` replaces the untouched checklist items.
+ */
+export const updateJobRow = async (services, transaction, id, values) => {
+  const job = await requireJob(transaction, id);
+  const columns = parseJobColumns({ ...job, ...values });
+  if (columns.clientId !== job.clientId) {
+    await requireClient(transaction, columns.clientId);
+    await requireNoClientDocuments(transaction, job);
+  }
+  await transaction.updateRow("jobs", id, columns);
+  if (columns.templateId !== job.templateId) {
+    await replaceTemplateItems(
+      services,
+      transaction,
+      id,
+      await readInitialItems(transaction, values),
+    );
+  }
+};

@@ -1,0 +1,44 @@
+import { AppError } from "../../../helpers/errors.js";
+import { JOB_STATUS_CONFIG } from "../constants.js";
+import { describeMissingItems, listMissingItems } from "../lib/completionGate.js";
+import { readChecklistItems } from "./checklistRows.js";
+import { requireJob } from "./jobRows.js";
+
+const MAX_NAMED_ITEM_COUNT = 5;
+
+const TRANSITIONS = {
+  start: { from: ["scheduled"], to: "in_progress", setColumn: "startedAt" },
+  complete: { from: ["scheduled", "in_progress"], to: "completed", setColumn: "completedAt" },
+  reopen: { from: ["completed"], to: "in_progress", clearedColumn: "completedAt" },
+  cancel: { from: ["scheduled", "in_progress"], to: "cancelled" },
+  restore: { from: ["cancelled", "in_progress"], to: "scheduled", clearedColumn: "startedAt" },
+};
+
+const requireNoMissingItems = async (executor, jobId) => {
+  const missingItems = listMissingItems(await readChecklistItems(executor, jobId));
+  if (missingItems.length === 0) return;
+  throw new AppError(
+    "CHECKLIST_INCOMPLETE",
+    `Job ${jobId} has ${missingItems.length} unchecked required items`,
+    { userMessage: describeMissingItems(missingItems, MAX_NAMED_ITEM_COUNT) },
+  );
+};
+
+/** `transitionName` is a key of TRANSITIONS. Repeating a transition changes nothing. */
+export const applyJobTransition = async ({ clock }, transaction, id, transitionName) => {
+  const { from, to, setColumn, clearedColumn } = TRANSITIONS[transitionName];
+  const { status } = await requireJob(transaction, id);
+  if (status === to) return;
+  if (!from.includes(status)) {
+    throw new AppError("INVALID_STATUS", `Cannot ${transitionName} a job with status ${status}`, {
+      userMessage: `You can't ${transitionName} a job that is ${JOB_STATUS_CONFIG[status].label.toLowerCase()}.`,
+    });
+  }
+  if (to === "completed") await requireNoMissingItems(transaction, id);
+
+  await transaction.updateRow("jobs", id, {
+    status: to,
+    ...(setColumn && { [setColumn]: clock.getNow() }),
+    ...(clearedColumn && { [clearedColumn]: null }),
+  });
+};

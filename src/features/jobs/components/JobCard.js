@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { RecordCard } from "../../../components/index.js";
+import { formatShortDate, formatTime } from "../../../helpers/dates.js";
+import { joinDetails } from "../../../helpers/text.js";
+import ROUTES from "../../../navigators/routeNames.js";
+import { useToday } from "../../../services/hooks/useClock.js";
+import { JOB_STATUS_CONFIG } from "../constants.js";
+
+/** A job in a list that spans days. `job` is a row with `clientName`. */
+const JobCard = ({ job, hasClientName = true }) => {
+  const navigation = useNavigation();
+  const date = formatShortDate(job.startAt, useToday());
+  return (
+    <RecordCard
+      title={job.title}
+      subtitle={
+        hasClientName
+          ? joinDetails(date, job.clientName)
+          : joinDetails(date, formatTime(job.startAt), job.address)
+      }
+      amountCents={job.priceCents}
+      status={JOB_STATUS_CONFIG[job.status]}
+      onPress={() => navigation.navigate(ROUTES.JOB_DETAIL, { jobId: job.id })}
+    />
+  );
+};
+
+export default memo(JobCard);

@@ -1,0 +1,23 @@
+import { formatShortDate, formatTime, MS_PER_MINUTE, toLocalDate } from "../../../helpers/dates.js";
+
+/** "45 min", "2 h", "1 h 30" or "2 d 4 h" */
+export const formatJobDuration = ({ startAt, endAt }) => {
+  const totalMinutes = Math.round((endAt - startAt) / MS_PER_MINUTE);
+  const minutes = totalMinutes % 60;
+  const hours = Math.floor(totalMinutes / 60) % 24;
+  const days = Math.floor(totalMinutes / (24 * 60));
+  if (days > 0) return hours > 0 ? `${days} d ${hours} h` : `${days} d`;
+  if (hours === 0) return `${minutes} min`;
+  return minutes > 0 ? `${hours} h ${String(minutes).padStart(2, "0")}` : `${hours} h`;
+};
+
+/** "1:30 – 3:00 PM", "11:00 AM – 1:00 PM" or "10:00 PM – Jan 8, 2:00 AM" */
+export const formatJobTimeRange = ({ startAt, endAt }) => {
+  const startTime = formatTime(startAt);
+  const endTime = formatTime(endAt);
+  if (toLocalDate(startAt) !== toLocalDate(endAt)) {
+    return `${startTime} – ${formatShortDate(endAt, startAt)}, ${endTime}`;
+  }
+  const [startDigits, startMeridiem] = startTime.split(" ");
+  return `${endTime.endsWith(startMeridiem) ? startDigits : startTime} – ${endTime}`;
+};
