@@ -1,6 +1,10 @@
 import { Screen } from "../../components/index.js";
+import { SavedItemList } from "../../features/savedItems/index.js";
 
-// PENDING
-const SavedItemsScreen = () => <Screen title="SavedItems" />;
+const SavedItemsScreen = () => (
+  <Screen title="Saved items">
+    <SavedItemList />
+  </Screen>
+);
 
 export default SavedItemsScreen;

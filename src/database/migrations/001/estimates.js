@@ -6,6 +6,7 @@ export default `
     isTaxable INTEGER NOT NULL,
     searchText TEXT NOT NULL
   ) STRICT;
+  CREATE INDEX savedLineItemsBySearchText ON savedLineItems (searchText);
 
   CREATE TABLE estimates (
     id TEXT PRIMARY KEY,

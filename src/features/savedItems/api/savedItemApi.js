@@ -1,0 +1,77 @@
+import { requireRecord } from "../../../helpers/errors.js";
+import { buildSearchCondition, buildSearchText } from "../../../helpers/searchText.js";
+import { parseInput } from "../../../helpers/validation.js";
+import { requirePro } from "../../plan/api/quotas.js";
+import { savedItemSchema } from "../lib/savedItemSchema.js";
+
+const toSavedItem = ({ id, description, unitPriceCents, isTaxable }) => ({
+  id,
+  description,
+  unitPriceCents,
+  taxable: isTaxable,
+});
+
+const parseColumns = (input) => {
+  const { taxable, ...values } = parseInput(savedItemSchema, input);
+  return { ...values, isTaxable: taxable, searchText: buildSearchText(values.description) };
+};
+
+const requireSavedItem = async (executor, id) => {
+  const row = await executor.getFirst("SELECT * FROM savedLineItems WHERE id = ?", [id]);
+  return toSavedItem(requireRecord(row, "saved item", id));
+};
+
+const runProTransaction = (services, callback) =>
+  services.database.runTransaction(async (transaction) => {
+    await requirePro(services, transaction, "savedItems");
+    return callback(transaction);
+  });
+
+/** Listing and counting are free, so the items stay readable after Pro ends. */
+const savedItemApi = {
+  listSavedItems: async ({ database }, { limit = -1, offset = 0, query = "" } = {}) => {
+    const condition = buildSearchCondition("searchText", query);
+    const rows = await database.getAll(
+      `SELECT * FROM savedLineItems WHERE ${condition.sql} ORDER BY searchText LIMIT ? OFFSET ?`,
+      [...condition.params, limit, offset],
+    );
+    return rows.map(toSavedItem);
+  },
+
+  countSavedItems: ({ database }) => database.getValue("SELECT COUNT(*) FROM savedLineItems"),
+
+  /** Resolves to the id of the new item, or of an identical existing one. */
+  createSavedItem: (services, input) =>
+    runProTransaction(services, async (transaction) => {
+      const columns = parseColumns(input);
+      const existingId = await transaction.getValue(
+        `SELECT id FROM savedLineItems
+         WHERE searchText = ? AND description = ? AND unitPriceCents = ? AND isTaxable = ?`,
+        [columns.searchText, columns.description, columns.unitPriceCents, columns.isTaxable],
+      );
+      if (existingId) return existingId;
+      const id = services.crypto.createId();
+      await transaction.insertRow("savedLineItems", { id, ...columns });
+      return id;
+    }),
+
+  updateSavedItem: (services, id, input) =>
+    runProTransaction(services, async (transaction) => {
+      await requireSavedItem(transaction, id);
+      await transaction.updateRow("savedLineItems", id, parseColumns(input));
+    }),
+
+  deleteSavedItem: (services, id) =>
+    runProTransaction(services, (transaction) =>
+      transaction.run("DELETE FROM savedLineItems WHERE id = ?", [id]),
+    ),
+
+  /** Resolves to a document line: a copy that later changes to the item do not affect. */
+  pickSavedItem: (services, id) =>
+    runProTransaction(services, async (transaction) => {
+      const { description, unitPriceCents, taxable } = await requireSavedItem(transaction, id);
+      return { description, qty: 1, unitPriceCents, taxable };
+    }),
+};
+
+export default savedItemApi;

@@ -1,0 +1,51 @@
+import { EmptyState, FloatingButton, PagedList, SearchField } from "../../../components/index.js";
+import { useIsPro } from "../../plan/index.js";
+import useSavedItemFormAction from "../hooks/useSavedItemFormAction.js";
+import useSavedItems from "../hooks/useSavedItems.js";
+import SavedItemCard from "./SavedItemCard.js";
+import SavedItemsUpgradeBanner from "./SavedItemsUpgradeBanner.js";
+
+const SavedItemList = () => {
+  const isFree = useIsPro() === false;
+  const { itemsQuery, itemCount, isSearchable, setSearchQuery } = useSavedItems();
+  const { run: openForm } = useSavedItemFormAction();
+  const hasItems = itemCount > 0;
+  const hasBanner = isFree && hasItems;
+
+  const header = (
+    <>
+      {hasBanner ? <SavedItemsUpgradeBanner /> : null}
+      {isSearchable ? (
+        <SearchField label="Search saved items" onChangeText={setSearchQuery} />
+      ) : null}
+    </>
+  );
+  const emptyState = hasItems ? (
+    <EmptyState icon="search" title="No matches" message="Try another word." />
+  ) : (
+    <EmptyState
+      icon="bookmark-outline"
+      title="No saved items yet"
+      message="Save what you charge for often, then add it to an estimate or invoice in one tap."
+      actions={[
+        isFree
+          ? { label: "Unlock with Pro", icon: "lock-open-outline", onPress: openForm }
+          : { label: "New item", icon: "add", onPress: openForm },
+      ]}
+    />
+  );
+
+  return (
+    <>
+      <PagedList
+        query={itemsQuery}
+        header={hasBanner || isSearchable ? header : null}
+        emptyState={emptyState}
+        renderItem={({ item }) => <SavedItemCard item={item} onPress={openForm} />}
+      />
+      {hasItems ? <FloatingButton label="New item" onPress={openForm} /> : null}
+    </>
+  );
+};
+
+export default SavedItemList;

@@ -1,0 +1,81 @@
+import { View } from "react-native";
+import {
+  AppText,
+  Button,
+  ListRow,
+  QueryBoundary,
+  SearchField,
+  Sheet,
+  useAction,
+  useCurrency,
+} from "../../../components/index.js";
+import { useIsPro } from "../../plan/index.js";
+import savedItemApi from "../api/savedItemApi.js";
+import useSavedItemFormAction from "../hooks/useSavedItemFormAction.js";
+import useSavedItems from "../hooks/useSavedItems.js";
+import { formatTaxability } from "../lib/formatTaxability.js";
+import SavedItemsUpgradeBanner from "./SavedItemsUpgradeBanner.js";
+
+const getListHint = ({ itemCount, visibleCount }) => {
+  if (itemCount === 0)
+    return "Nothing saved yet. Save what you charge for often, then add it in one tap.";
+  if (visibleCount === 0) return "Nothing matches that search.";
+  return visibleCount < itemCount
+    ? `Showing ${visibleCount} of ${itemCount}. Search to find another.`
+    : null;
+};
+
+/** Picks a saved item. `onSelect(line)` receives a document line with a quantity of 1. */
+const SavedItemSheet = ({ onSelect, onClose }) => {
+  const isPro = useIsPro();
+  const { formatAmount } = useCurrency();
+  const { itemsQuery, itemCount, isSearchable, setSearchQuery } = useSavedItems();
+  const formAction = useSavedItemFormAction();
+  const pickAction = useAction(async (services, id) => {
+    const line = await savedItemApi.pickSavedItem(services, id);
+    onClose();
+    onSelect(line);
+  });
+  const hint = getListHint({ itemCount, visibleCount: itemsQuery.items.length });
+
+  return (
+    <Sheet
+      title="Saved items"
+      icon="bookmark"
+      isFullHeight={isSearchable}
+      toolbar={
+        isSearchable ? (
+          <SearchField label="Search saved items" onChangeText={setSearchQuery} />
+        ) : null
+      }
+      footer={
+        <Button label="New saved item" icon="add" variant="tinted" onPress={formAction.run} />
+      }
+      onClose={onClose}
+    >
+      {isPro === false && itemCount > 0 ? <SavedItemsUpgradeBanner /> : null}
+      <QueryBoundary query={itemsQuery} isInline>
+        {() => (
+          <View>
+            {itemsQuery.items.map((item) => (
+              <ListRow
+                key={item.id}
+                title={item.description}
+                subtitle={formatTaxability(item)}
+                trailing={
+                  <AppText variant="bodyStrong" isTabular>
+                    {formatAmount(item.unitPriceCents)}
+                  </AppText>
+                }
+                onPress={() => pickAction.run(item.id)}
+              />
+            ))}
+            {hint ? <AppText color="textMuted">{hint}</AppText> : null}
+          </View>
+        )}
+      </QueryBoundary>
+    </Sheet>
+  );
+};
+
+export default SavedItemSheet;

@@ -1,0 +1,18 @@
+import { useState } from "react";
+import { useDatabaseQuery, usePagedQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import savedItemApi from "../api/savedItemApi.js";
+
+const MIN_SEARCHABLE_ITEM_COUNT = 8;
+
+/** The paged items that match `searchQuery`. A short list is not `isSearchable`. */
+const useSavedItems = () => {
+  const [searchQuery, setSearchQuery] = useState("");
+  const { data: itemCount } = useDatabaseQuery(["savedItemCount"], savedItemApi.countSavedItems);
+  const itemsQuery = usePagedQuery(["savedItems", searchQuery], (services, page) =>
+    savedItemApi.listSavedItems(services, { ...page, query: searchQuery }),
+  );
+  const isSearchable = itemCount >= MIN_SEARCHABLE_ITEM_COUNT || searchQuery !== "";
+  return { itemsQuery, itemCount, isSearchable, setSearchQuery };
+};
+
+export default useSavedItems;

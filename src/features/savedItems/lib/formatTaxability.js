@@ -1,0 +1,1 @@
+export const formatTaxability = ({ taxable }) => (taxable ? "Taxable" : "No tax");
