@@ -1,0 +1,42 @@
+import { StyleSheet, View } from "react-native";
+import Svg from "react-native-svg";
+import { AppText, Card, Divider } from "../../../components/index.js";
+import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import { formatLongDate, formatTime } from "../../../helpers/dates.js";
+import { readSignature } from "../api/signatureFiles.js";
+import StrokePath from "./StrokePath.js";
+
+/** `record` is any row with `signatureFile`, `signerName` and `signedAt`. */
+const SignatureCard = ({ record: { signatureFile, signerName, signedAt } }) => {
+  const { data: signature, isError } = useDatabaseQuery(["signature", signatureFile], (services) =>
+    readSignature(services, signatureFile),
+  );
+
+  return (
+    <Card>
+      <View accessible role="img" aria-label={`Signature of ${signerName}`} style={styles.image}>
+        {signature ? (
+          <Svg width="100%" height="100%" viewBox={signature.viewBox}>
+            <StrokePath pathData={signature.pathData} />
+          </Svg>
+        ) : null}
+        {signature === null || isError ? (
+          <AppText variant="secondary" color="textMuted" isCentered>
+            The signature image is missing from this phone.
+          </AppText>
+        ) : null}
+      </View>
+      <Divider />
+      <View>
+        <AppText variant="bodyStrong">{`Signed by ${signerName}`}</AppText>
+        <AppText variant="secondary" color="textMuted">
+          {`${formatLongDate(signedAt)} at ${formatTime(signedAt)}`}
+        </AppText>
+      </View>
+    </Card>
+  );
+};
+
+export default SignatureCard;
+
+const styles = StyleSheet.create({ image: { height: 84, justifyContent: "center" } });
