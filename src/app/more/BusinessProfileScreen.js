@@ -1,6 +1,40 @@
-import { Screen } from "../../components/index.js";
+import { Card, FormScreen, Section } from "../../components/index.js";
+import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
+import {
+  BrandColorField,
+  BusinessIdentityFields,
+  businessSchema,
+  ContactFields,
+  profileApi,
+  RegionFields,
+} from "../../features/profile/index.js";
+import useProfileForm from "./useProfileForm.js";
 
-// PENDING
-const BusinessProfileScreen = () => <Screen title="BusinessProfile" />;
+const BusinessProfileScreen = () => {
+  const form = useProfileForm(businessSchema, "Business profile saved");
+  const { data: isCurrencyFixed } = useDatabaseQuery(
+    ["isCurrencyFixed"],
+    profileApi.getIsCurrencyFixed,
+  );
+
+  return (
+    <FormScreen form={form} title="Business profile">
+      <Section title="On your PDFs">
+        <Card gap={12}>
+          <BusinessIdentityFields control={form.control} />
+          <ContactFields control={form.control} />
+        </Card>
+        <Card gap={12}>
+          <BrandColorField control={form.control} />
+        </Card>
+      </Section>
+      <Section title="Tax region and currency">
+        <Card gap={12}>
+          <RegionFields form={form} isCurrencyFixed={isCurrencyFixed} />
+        </Card>
+      </Section>
+    </FormScreen>
+  );
+};
 
 export default BusinessProfileScreen;

@@ -1,6 +1,65 @@
-import { Screen } from "../../components/index.js";
+import { Card, FieldRow, FormScreen, Section, TextField } from "../../components/index.js";
+import {
+  getTaxRegion,
+  invoiceSettingsSchema,
+  NumberingFields,
+  useProfile,
+} from "../../features/profile/index.js";
+import useProfileForm from "./useProfileForm.js";
 
-// PENDING
-const InvoiceSettingsScreen = () => <Screen title="InvoiceSettings" />;
+const InvoiceSettingsScreen = () => {
+  const { taxLabel } = getTaxRegion(useProfile());
+  const form = useProfileForm(invoiceSettingsSchema, "Invoice settings saved");
+  const { control } = form;
+
+  return (
+    <FormScreen form={form} title="Invoice settings">
+      <Section title="New invoices start with">
+        <Card gap={12}>
+          <FieldRow>
+            <TextField
+              control={control}
+              name="defaultTaxPct"
+              label={taxLabel}
+              type="decimal"
+              suffix="%"
+            />
+            <TextField
+              control={control}
+              name="defaultDueDays"
+              label="Due in"
+              type="integer"
+              suffix="days"
+            />
+          </FieldRow>
+        </Card>
+      </Section>
+      <Section title="Numbering">
+        <Card gap={12}>
+          <NumberingFields control={control} />
+        </Card>
+      </Section>
+      <Section title="How clients pay you">
+        <Card gap={12}>
+          <TextField
+            control={control}
+            name="paymentInstructions"
+            label="Payment instructions"
+            type="multiline"
+            placeholder="Your Zelle number, or who to make checks out to"
+          />
+          <TextField
+            control={control}
+            name="paymentLink"
+            label="Payment link"
+            type="url"
+            placeholder="venmo.com/u/your-name"
+            hint="Printed on unpaid invoices, with a QR code to scan."
+          />
+        </Card>
+      </Section>
+    </FormScreen>
+  );
+};
 
 export default InvoiceSettingsScreen;

@@ -1,6 +1,70 @@
-import { Screen } from "../../components/index.js";
+import { useState } from "react";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles } from "../../assets/theme/index.js";
+import {
+  Button,
+  Card,
+  Footer,
+  ScreenScrollView,
+  TextButton,
+  useValidatedForm,
+} from "../../components/index.js";
+import { useRestoreAction } from "../../features/backup/index.js";
+import {
+  BusinessIdentityFields,
+  getTaxRegion,
+  inferCountryCode,
+  onboardingSchema,
+  profileApi,
+  RegionFields,
+} from "../../features/profile/index.js";
+import WelcomeHeader from "./WelcomeHeader.js";
 
-// PENDING
-const OnboardingScreen = () => <Screen title="Onboarding" />;
+const buildDefaultValues = () => {
+  const countryCode = inferCountryCode(new Intl.DateTimeFormat().resolvedOptions().locale);
+  const { currency } = getTaxRegion({ countryCode });
+  return { name: "", logoUri: null, countryCode, stateCode: null, currency };
+};
+
+// Once the profile exists, RootNavigator replaces this screen with the tabs.
+const OnboardingScreen = () => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const restoreAction = useRestoreAction();
+  const [defaultValues] = useState(buildDefaultValues);
+  const form = useValidatedForm({
+    schema: onboardingSchema,
+    defaultValues,
+    onSubmit: profileApi.createProfile,
+  });
+
+  return (
+    <SafeAreaView edges={["top"]} style={styles.screen}>
+      <ScreenScrollView>
+        <WelcomeHeader />
+        <Card gap={12}>
+          <BusinessIdentityFields control={form.control} />
+          <RegionFields form={form} />
+        </Card>
+        <TextButton
+          label="Restore from a backup"
+          icon="refresh"
+          disabled={restoreAction.isPending}
+          onPress={restoreAction.run}
+        />
+      </ScreenScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <Footer>
+          <Button label="Get started" isPending={form.isPending} onPress={form.submit} />
+        </Footer>
+      </KeyboardStickyView>
+    </SafeAreaView>
+  );
+};
 
 export default OnboardingScreen;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,47 @@
+import { useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { Button, Field, IconButton, Row, useAction } from "../../../components/index.js";
+import importLogo from "../api/importLogo.js";
+import useLogoUri from "../hooks/useLogoUri.js";
+import BusinessLogo from "./BusinessLogo.js";
+
+const LogoField = ({ control }) => {
+  const { field } = useController({ control, name: "logoUri" });
+  const savedUri = useLogoUri();
+  const uri = field.value === undefined ? savedUri : field.value;
+
+  const pickAction = useAction(async (services) => {
+    const file = await services.documentPicker.pickDocument({ type: "image/*" });
+    // Imported now, so that an unreadable file is refused before the form is saved.
+    if (file) field.onChange(await importLogo(services, file.uri));
+  });
+
+  return (
+    <Field label="Logo (optional)">
+      <Row>
+        <BusinessLogo uri={uri} placeholderIcon="image-outline" />
+        <Button
+          label={uri ? "Change logo" : "Add logo"}
+          variant="secondary"
+          isCompact
+          isPending={pickAction.isPending}
+          onPress={pickAction.run}
+          style={styles.pickButton}
+        />
+        {uri ? (
+          <IconButton
+            icon="trash-outline"
+            label="Remove logo"
+            size={20}
+            color="dangerText"
+            onPress={() => field.onChange(null)}
+          />
+        ) : null}
+      </Row>
+    </Field>
+  );
+};
+
+export default LogoField;
+
+const styles = StyleSheet.create({ pickButton: { flex: 1 } });
