@@ -1,2 +1,2 @@
-export const CalendarSyncRow = () => null; // PENDING
-export const useCalendarSync = () => ({}); // PENDING
+export { default as CalendarSyncRow } from "./components/CalendarSyncRow.js";
+export { default as useCalendarSync } from "./hooks/useCalendarSync.js";

@@ -1,0 +1,8 @@
+import useReconciliation from "../../../database/hooks/useReconciliation.js";
+import calendarSyncApi from "../api/calendarSyncApi.js";
+
+const SOURCE_TABLES = ["jobs", "clients", "businessProfile"];
+
+const useCalendarSync = () => useReconciliation(calendarSyncApi.syncCalendar, SOURCE_TABLES);
+
+export default useCalendarSync;
