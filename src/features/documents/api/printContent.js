@@ -1,0 +1,36 @@
+import { buildFileName } from "../../../helpers/text.js";
+import { readIsPro } from "../../plan/api/quotas.js";
+import { readProfile } from "../../profile/api/profileRows.js";
+import { getTaxRegion } from "../../profile/lib/taxRegions.js";
+import renderDocumentHtml from "../lib/renderDocumentHtml.js";
+import { resolveDefaultTheme, THEMES } from "../lib/themes/index.js";
+import { readFonts, readGraphicUris } from "./documentAssets.js";
+import { printPdf } from "./printPdf.js";
+
+/** Prints `content` (see renderDocumentHtml) and resolves to the URI. It consumes no quota. */
+export const printContent = async (services, content, { themeName, photoUris, signal }) => {
+  const imageUris = { ...photoUris, ...(await readGraphicUris(services, content)) };
+  const fonts = await readFonts(services, THEMES[themeName].fontWeights);
+  return printPdf(services, {
+    html: renderDocumentHtml(content, { themeName, imageUris, fonts }),
+    paperSize: getTaxRegion(content.business).paperSize,
+    fileName: buildFileName(content.name, "pdf"),
+    signal,
+  });
+};
+
+/**
+ * Prints another feature's `{ name, title, subtitle, facts, sections }` under the business's
+ * letterhead, in its default theme. Every section takes an optional `heading`:
+ * - `{ type: "table", columns: [{ label, width }], rows: [{ cells, isStrong? }] }`, where the
+ *   first column has no `width` and the others are right-aligned
+ * - `{ type: "totals", rows: [{ label, amount }], highlight: { label, amount } }`
+ * - `{ type: "text", text }`
+ * - `{ type: "custom", template, view, height }`: Mustache that fits `height` pixels
+ */
+export const printBrandedPdf = async (services, body, { signal } = {}) => {
+  const profile = await readProfile(services.database);
+  const themeName = resolveDefaultTheme(profile, await readIsPro(services, services.database));
+  const content = { ...body, business: profile, logoFile: profile.logoFile };
+  return printContent(services, content, { themeName, signal });
+};

@@ -1,0 +1,22 @@
+import { formatLongDate, formatTime } from "../../../../helpers/dates.js";
+
+const MAX_ADDRESS_LINE_COUNT = 4;
+
+const splitLines = (text) => (text ?? "").split(/,?\s*\n\s*/).filter(Boolean);
+
+export const joinLines = (text) => splitLines(text).join(", ");
+
+/** `widthRatio` gives the name more room than the dates and amounts beside it. */
+export const buildClientFact = (label, { name, address }) => {
+  const lines = splitLines(address);
+  const detail = lines.join(lines.length > MAX_ADDRESS_LINE_COUNT ? ", " : "\n");
+  return { label, value: name, detail, widthRatio: 1.4 };
+};
+
+export const buildSignatureSection = (heading, { signatureFile, signerName, signedAt }) => ({
+  type: "signature",
+  heading,
+  file: signatureFile,
+  signerName,
+  detail: `Signed ${formatLongDate(signedAt)} at ${formatTime(signedAt)}`,
+});

@@ -1,0 +1,58 @@
+import { sumBy } from "../../../../helpers/numbers.js";
+import { getInitials, joinDetails } from "../../../../helpers/text.js";
+import { joinLines } from "../content/formatting.js";
+import { LETTERHEAD_TEMPLATE } from "../templates.js";
+import createBlock from "./createBlock.js";
+import { FACT_GAP, FACT_VALUE_TEXT } from "./metrics.js";
+import { estimateTextHeight } from "./textMeasurement.js";
+
+const estimateFactsHeight = (facts, { contentWidth, theme }) => {
+  const { inset, rowGap } = theme.facts;
+  const estimateFactHeight = ({ value, detail }, width) =>
+    estimateTextHeight(value, width, FACT_VALUE_TEXT) + estimateTextHeight(detail, width);
+
+  if (theme.sideHeadingWidth > 0) {
+    return sumBy(facts, (fact) => estimateFactHeight(fact, contentWidth) + rowGap);
+  }
+  const unitWidth =
+    (contentWidth - 2 * inset - FACT_GAP * (facts.length - 1)) /
+    sumBy(facts, ({ widthRatio }) => widthRatio);
+  return Math.max(0, ...facts.map((fact) => estimateFactHeight(fact, unitWidth * fact.widthRatio)));
+};
+
+/** The first section of a document: the business, the title and the key facts. */
+const layOutLetterhead = (content, context) => {
+  const { business, logoFile, title, subtitle, stamp } = content;
+  const { contentWidth, theme, imageUris } = context;
+  const { fixedHeight, logoHeight, reservedWidth, minTextHeight, nameText } = theme.letterhead;
+  const logoUri = imageUris[logoFile];
+  const facts = content.facts.map((fact) => ({ widthRatio: 1, ...fact }));
+  const contactLines = [
+    joinDetails(business.phone, business.email),
+    joinLines(business.address),
+  ].filter(Boolean);
+
+  const textWidth = contentWidth - reservedWidth;
+  const textHeight =
+    estimateTextHeight(business.name, textWidth, nameText) +
+    sumBy(contactLines, (line) => estimateTextHeight(line, textWidth));
+  const height =
+    fixedHeight +
+    (logoUri ? logoHeight : 0) +
+    Math.max(minTextHeight, textHeight) +
+    estimateFactsHeight(facts, context);
+
+  const view = {
+    businessName: business.name,
+    initials: getInitials(business.name),
+    logoUri,
+    contactLines,
+    title,
+    subtitle,
+    stamp,
+    facts,
+  };
+  return { type: "letterhead", blocks: [createBlock(LETTERHEAD_TEMPLATE, view, height)] };
+};
+
+export default layOutLetterhead;

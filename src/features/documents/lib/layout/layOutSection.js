@@ -1,0 +1,120 @@
+import { sumBy } from "../../../../helpers/numbers.js";
+import {
+  CHECKLIST_ROW_TEMPLATE,
+  HEADING_TEMPLATE,
+  PAYMENT_TEMPLATE,
+  SIGNATURE_TEMPLATE,
+  TABLE_ROW_TEMPLATE,
+  TEXT_TEMPLATE,
+  TOTALS_TEMPLATE,
+} from "../templates.js";
+import createBlock from "./createBlock.js";
+import * as metrics from "./metrics.js";
+import { createGalleryBlocks, createPairBlocks } from "./photoRows.js";
+import { estimateTextHeight, wrapText } from "./textMeasurement.js";
+
+const { BODY_TEXT, COLUMN_GAP, PANEL_PADDING, QR_CODE_SIZE } = metrics;
+const RULE_WIDTH = 1;
+const TEXT_BLOCK_LINE_COUNT = 3;
+const PAYMENT_BLOCK_LINE_COUNT = 12;
+
+const splitIntoChunks = (items, chunkSize) =>
+  Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+
+const createLineBlocks = (allLines) =>
+  splitIntoChunks(allLines, TEXT_BLOCK_LINE_COUNT).map((lines) =>
+    createBlock(TEXT_TEMPLATE, { lines }, lines.length * BODY_TEXT.lineHeight),
+  );
+
+const createTextBlocks = ({ text }, { contentWidth }) =>
+  createLineBlocks(wrapText(text?.replace(/\n\s*\n/g, "\n\n"), contentWidth));
+
+const createChecklistBlocks = (section, { contentWidth }) => {
+  const textWidth = (contentWidth - COLUMN_GAP) / 2 - metrics.CHECKLIST_INDENT;
+  return splitIntoChunks(section.items, 2).map((items) => {
+    const textHeight = Math.max(...items.map(({ text }) => estimateTextHeight(text, textWidth)));
+    return createBlock(CHECKLIST_ROW_TEMPLATE, { items }, textHeight + metrics.CHECKLIST_ROW_GAP);
+  });
+};
+
+const createTableBlocks = ({ columns, rows }, { contentWidth, theme }) => {
+  const firstColumnWidth =
+    contentWidth - 2 * theme.tableInset - sumBy(columns, ({ width = 0 }) => width);
+  return rows.map(({ cells, isStrong }) => {
+    const textStyle = { ...BODY_TEXT, isBold: isStrong };
+    const cellViews = cells.map((text, index) => ({ text, width: columns[index].width }));
+    const cellHeights = cellViews.map(({ text, width = firstColumnWidth }) =>
+      estimateTextHeight(text, width, textStyle),
+    );
+    const height = Math.max(...cellHeights) + 2 * metrics.TABLE_ROW_PADDING + RULE_WIDTH;
+    return createBlock(TABLE_ROW_TEMPLATE, { cells: cellViews, isStrong }, height);
+  });
+};
+
+const createTotalsBlocks = ({ rows, highlight, trailingRows = [] }) => {
+  const rowsHeight = (rows.length + trailingRows.length) * metrics.TOTAL_ROW_HEIGHT;
+  const height = rowsHeight + metrics.TOTAL_HIGHLIGHT_HEIGHT + COLUMN_GAP;
+  return [createBlock(TOTALS_TEMPLATE, { rows, highlight, trailingRows }, height)];
+};
+
+const createPaymentBlocks = ({ instructions, link }, { contentWidth }) => {
+  const textWidth = contentWidth - 3 * PANEL_PADDING - (link ? QR_CODE_SIZE : 0);
+  const lines = wrapText(instructions, textWidth);
+  // The QR code stays beside the last lines; only longer instructions can continue over pages.
+  const finalLines = lines.splice(-PAYMENT_BLOCK_LINE_COUNT);
+  if (finalLines.length === 0 && !link) return [];
+
+  const linkHeight = link ? BODY_TEXT.lineHeight + estimateTextHeight(link.label, textWidth) : 0;
+  const textHeight = finalLines.length * BODY_TEXT.lineHeight + linkHeight;
+  const height = Math.max(textHeight, link ? QR_CODE_SIZE : 0);
+  return [
+    ...createLineBlocks(lines),
+    createBlock(PAYMENT_TEMPLATE, { lines: finalLines, link }, height),
+  ];
+};
+
+const createSignatureBlocks = ({ file, signerName, detail }, { contentWidth, imageUris }) => {
+  const height =
+    metrics.SIGNATURE_SIZE.height +
+    metrics.CAPTION_GAP +
+    estimateTextHeight(signerName, contentWidth, metrics.FACT_VALUE_TEXT) +
+    estimateTextHeight(detail, contentWidth);
+  return [createBlock(SIGNATURE_TEMPLATE, { uri: imageUris[file], signerName, detail }, height)];
+};
+
+const BLOCK_FACTORIES = {
+  text: createTextBlocks,
+  checklist: createChecklistBlocks,
+  table: createTableBlocks,
+  totals: createTotalsBlocks,
+  payment: createPaymentBlocks,
+  signature: createSignatureBlocks,
+  pairs: createPairBlocks,
+  gallery: createGalleryBlocks,
+  custom: ({ template, view, height }) => [createBlock(template, view, height)],
+};
+
+/** Turns a section of a document's content into the input of `paginateSections`. */
+const layOutSection = (section, context) => {
+  const { type, heading, columns } = section;
+  const headingHeight =
+    (heading ? context.theme.headingHeight : 0) +
+    (columns ? metrics.TABLE_HEAD_HEIGHT : 0) +
+    // The panel's padding repeats with the heading on each page.
+    (type === "payment" ? 2 * (PANEL_PADDING + RULE_WIDTH) : 0);
+  const createHeading = (isContinued) =>
+    createBlock(HEADING_TEMPLATE, { heading, columns, isContinued }, headingHeight);
+
+  return {
+    type,
+    heading: createHeading(false),
+    continuedHeading: createHeading(true),
+    blocks: BLOCK_FACTORIES[type](section, context),
+    // Totals or a signature alone on a page would not show what they refer to.
+    isKeptWithPrevious: type === "totals" || type === "signature",
+  };
+};
+
+export default layOutSection;

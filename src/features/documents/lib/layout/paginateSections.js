@@ -1,0 +1,57 @@
+import { SECTION_GAP } from "./metrics.js";
+
+/** Photos shrink by up to this factor when that fits another row on the page. */
+export const MIN_PHOTO_SCALE = 0.76;
+
+const getMinHeight = ({ height, photoHeight = 0 }) => height + photoHeight * MIN_PHOTO_SCALE;
+
+const getOpeningHeight = ({ heading, blocks }) =>
+  SECTION_GAP + (heading?.height ?? 0) + getMinHeight(blocks[0]);
+
+const createPage = () => ({ sections: [], height: 0, photoHeight: 0 });
+
+/**
+ * Distributes blocks over pages. iOS has no page counters, repeated table heads or
+ * `break-after: avoid`, so page breaks are computed here and are the same on both platforms.
+ *
+ * A section is `{ type, heading?, continuedHeading?, blocks, isKeptWithPrevious? }`. A block or a
+ * heading is `{ html, height, photoHeight? }`, where `height` excludes the scalable `photoHeight`.
+ * A block is never split, and a heading is placed only together with a block.
+ * Returns `[{ sections: [{ type, blocks }], photoScale }]`.
+ */
+export const paginateSections = (sections, contentHeight) => {
+  const pages = [createPage()];
+
+  sections.forEach((section, sectionIndex) => {
+    const nextSection = sections[sectionIndex + 1];
+    section.blocks.forEach((block, blockIndex) => {
+      const isFirst = blockIndex === 0;
+      const isLast = blockIndex === section.blocks.length - 1;
+      const requiredHeight =
+        (isFirst ? getOpeningHeight(section) : getMinHeight(block)) +
+        (isLast && nextSection?.isKeptWithPrevious ? getOpeningHeight(nextSection) : 0);
+      const usedHeight = getMinHeight(pages.at(-1));
+      const startsPage = usedHeight > 0 && usedHeight + requiredHeight > contentHeight;
+      if (startsPage) pages.push(createPage());
+
+      const page = pages.at(-1);
+      const addedBlocks = [block];
+      if (isFirst || startsPage) {
+        const heading = isFirst ? section.heading : section.continuedHeading;
+        if (heading) addedBlocks.unshift(heading);
+        if (page.sections.length > 0) page.height += SECTION_GAP;
+        page.sections.push({ type: section.type, blocks: [] });
+      }
+      for (const addedBlock of addedBlocks) {
+        page.sections.at(-1).blocks.push(addedBlock);
+        page.height += addedBlock.height;
+        page.photoHeight += addedBlock.photoHeight ?? 0;
+      }
+    });
+  });
+
+  return pages.map(({ sections: pageSections, height, photoHeight }) => ({
+    sections: pageSections,
+    photoScale: photoHeight > 0 ? Math.min(1, (contentHeight - height) / photoHeight) : 1,
+  }));
+};

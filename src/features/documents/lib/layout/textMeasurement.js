@@ -1,0 +1,57 @@
+import { sumBy } from "../../../../helpers/numbers.js";
+import { BODY_TEXT } from "./metrics.js";
+
+// Advance widths in em, at or slightly above those of the themes' fonts. The first match applies.
+const CHARACTER_WIDTHS = [
+  [/[\p{Mn}\p{Cf}]/u, 0],
+  [/[ ijl.,:;'’!|·]/, 0.3],
+  [/[Iftr()/-]/, 0.43],
+  [/[mwMW@%]/, 0.96],
+  [/\p{Lu}/u, 0.74],
+  [/[a-z]/, 0.6],
+  // Digits, punctuation, and the Latin, Greek, Cyrillic, Hebrew and Arabic scripts.
+  [/[!-\u06ff\u1e00-\u1fff]/, 0.66],
+  [/[\u2e80-\ud7af\uff00-\uffef]/, 1.02],
+  [/[\p{L}\p{M}\p{P}]/u, 1],
+];
+const SYMBOL_WIDTH = 1.4;
+const BOLD_WIDTH_RATIO = 1.07;
+
+const widthsByCharacter = new Map();
+
+const getCharacterWidth = (character) => {
+  if (!widthsByCharacter.has(character)) {
+    const match = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
+    widthsByCharacter.set(character, match?.[1] ?? SYMBOL_WIDTH);
+  }
+  return widthsByCharacter.get(character);
+};
+
+const measureWidth = (text) => sumBy(Array.from(text), getCharacterWidth);
+
+const wrapParagraph = (paragraph, maxWidth) => {
+  const segments = (paragraph.match(/\s*\S+/g) ?? []).flatMap((word) =>
+    measureWidth(word) > maxWidth ? Array.from(word) : word,
+  );
+  const lines = [""];
+  let lineWidth = 0;
+  for (const segment of segments) {
+    lineWidth += measureWidth(segment);
+    if (lineWidth <= maxWidth) {
+      lines[lines.length - 1] += segment;
+    } else {
+      lines.push(segment.trimStart());
+      lineWidth = measureWidth(lines.at(-1));
+    }
+  }
+  return lines;
+};
+
+/** Splits `text` into lines that fit `width` pixels. Android prints without scripts to measure. */
+export const wrapText = (text, width, { fontSize, isBold } = BODY_TEXT) => {
+  const maxWidth = width / fontSize / (isBold ? BOLD_WIDTH_RATIO : 1);
+  return text ? text.split("\n").flatMap((paragraph) => wrapParagraph(paragraph, maxWidth)) : [];
+};
+
+export const estimateTextHeight = (text, width, textStyle = BODY_TEXT) =>
+  wrapText(text, width, textStyle).length * textStyle.lineHeight;
