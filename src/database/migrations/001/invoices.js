@@ -1,9 +1,23 @@
+const IS_OPEN_SQL = "status IN ('issued', 'partly_paid')";
+// List order: open invoices by due date, then drafts, then paid and void ones, newest first.
+const SORT_GROUP_SQL = `CASE WHEN ${IS_OPEN_SQL} THEN 0 WHEN status = 'draft' THEN 1 ELSE 2 END`;
+const OPEN_DUE_DATE_SQL = `CASE WHEN ${IS_OPEN_SQL} THEN dueDate END`;
+
+const INCREMENT_COUNT_SQL = `
+  INSERT INTO invoiceStatusCounts VALUES (NEW.status, 1)
+    ON CONFLICT (status) DO UPDATE SET invoiceCount = invoiceCount + 1;`;
+const DECREMENT_COUNT_SQL = `
+  UPDATE invoiceStatusCounts SET invoiceCount = invoiceCount - 1 WHERE status = OLD.status;
+  DELETE FROM invoiceStatusCounts WHERE invoiceCount = 0;`;
+
 export default `
   CREATE TABLE invoices (
     id TEXT PRIMARY KEY,
     clientId TEXT NOT NULL REFERENCES clients (id),
     jobId TEXT REFERENCES jobs (id) ON DELETE SET NULL,
     estimateId TEXT UNIQUE REFERENCES estimates (id) ON DELETE SET NULL,
+    -- True for a second invoice on a job, which does not count as billing the job itself.
+    isExtras INTEGER NOT NULL DEFAULT 0,
     status TEXT NOT NULL DEFAULT 'draft'
       CHECK (status IN ('draft', 'issued', 'partly_paid', 'paid', 'void')),
     number TEXT UNIQUE,
@@ -26,6 +40,8 @@ export default `
     issuedAt INTEGER,
     issueDate TEXT,
     dueDate TEXT NOT NULL,
+    -- False while a draft follows the default terms, which count from its issue date.
+    hasCustomDueDate INTEGER NOT NULL DEFAULT 0,
     lastReminderAt INTEGER,
     createdAt INTEGER NOT NULL,
     searchText TEXT NOT NULL DEFAULT '',
@@ -36,13 +52,34 @@ export default `
     logoFile TEXT,
     CHECK ((status = 'draft') = (number IS NULL))
   ) STRICT;
-  CREATE INDEX invoicesByClient ON invoices (clientId, createdAt);
+  CREATE INDEX invoicesByListOrder
+    ON invoices (${SORT_GROUP_SQL}, ${OPEN_DUE_DATE_SQL}, issuedAt DESC, createdAt DESC);
+  CREATE INDEX invoicesByClient
+    ON invoices (clientId, ${SORT_GROUP_SQL}, ${OPEN_DUE_DATE_SQL}, issuedAt DESC, createdAt DESC);
   CREATE INDEX invoicesByJob ON invoices (jobId);
-  CREATE INDEX invoicesByStatus ON invoices (status, createdAt);
   CREATE INDEX invoicesByIssueDate ON invoices (issueDate);
   CREATE INDEX invoicesBySequence ON invoices (numberPrefix, sequenceNo);
-  CREATE INDEX openInvoices ON invoices (dueDate, balanceCents)
-    WHERE status IN ('issued', 'partly_paid');
+  CREATE INDEX openInvoices ON invoices (dueDate, balanceCents, status) WHERE ${IS_OPEN_SQL};
+  CREATE INDEX invoiceBalancesByClient ON invoices (clientId, balanceCents)
+    WHERE balanceCents != 0 AND status != 'draft';
+
+  CREATE VIEW invoiceListItems AS
+    SELECT id, clientId, status, number, totalCents, paidCents, writeOffCents, balanceCents,
+      issueDate, dueDate, issuedAt, createdAt,
+      (SELECT name FROM clients WHERE clients.id = clientId) AS clientName,
+      ${SORT_GROUP_SQL} AS sortGroup, ${OPEN_DUE_DATE_SQL} AS openDueDate
+    FROM invoices;
+
+  -- Derived by the triggers below, so counting does not read every paid invoice.
+  CREATE TABLE invoiceStatusCounts (
+    status TEXT PRIMARY KEY,
+    invoiceCount INTEGER NOT NULL
+  ) STRICT, WITHOUT ROWID;
+  CREATE TRIGGER invoices_status_insert AFTER INSERT ON invoices BEGIN ${INCREMENT_COUNT_SQL} END;
+  CREATE TRIGGER invoices_status_delete AFTER DELETE ON invoices BEGIN ${DECREMENT_COUNT_SQL} END;
+  CREATE TRIGGER invoices_status_update AFTER UPDATE OF status ON invoices
+    WHEN OLD.status != NEW.status
+    BEGIN ${DECREMENT_COUNT_SQL} ${INCREMENT_COUNT_SQL} END;
 
   -- One row for each job that an invoice bills. amountCents weights the job's share of revenue.
   CREATE TABLE invoiceJobs (
@@ -61,11 +98,19 @@ export default `
     -- The parts of amountCents that are sales tax and tip. Revenue is amountCents - taxCents.
     taxCents INTEGER NOT NULL DEFAULT 0,
     tipCents INTEGER NOT NULL DEFAULT 0,
+    -- The overpayment that was added to the invoice's tip. It is removed with the payment.
+    addedTipCents INTEGER NOT NULL DEFAULT 0 CHECK (addedTipCents >= 0),
+    -- The part of a refund that exceeded the invoice's credit when it was recorded.
+    maxWriteOffCents INTEGER NOT NULL DEFAULT 0 CHECK (maxWriteOffCents >= 0),
+    -- The invoice whose credit this payment was.
+    sourceInvoiceId TEXT REFERENCES invoices (id),
     method TEXT NOT NULL CHECK (method IN ('cash', 'zelle', 'venmo', 'check', 'card', 'other')),
     paidDate TEXT NOT NULL,
     note TEXT,
     createdAt INTEGER NOT NULL
   ) STRICT;
   CREATE INDEX paymentsByInvoice ON payments (invoiceId);
+  CREATE INDEX paymentsBySourceInvoice ON payments (sourceInvoiceId)
+    WHERE sourceInvoiceId IS NOT NULL;
   CREATE INDEX paymentsByDate ON payments (paidDate, amountCents, taxCents);
 `;

@@ -1,0 +1,98 @@
+import { toLocalDate } from "../../../helpers/dates.js";
+import { AppError } from "../../../helpers/errors.js";
+import { parseInput } from "../../../helpers/validation.js";
+import { requireClient } from "../../clients/api/clientRows.js";
+import { readCurrentParties } from "../../pricing/api/parties.js";
+import { readProfile } from "../../profile/api/profileRows.js";
+import { applyInvoiceEdit, getInvoiceValues } from "../lib/invoiceEditRules.js";
+import { invoiceSchema } from "../lib/invoiceSchema.js";
+import { createStatusError, getDisplayStatus, getDraftDueDate } from "../lib/invoiceStatus.js";
+import { sortPaymentsByDate } from "../lib/settleInvoice.js";
+import { refreshInvoicedFlags } from "./invoiceJobRows.js";
+import { readClientBalance, readInvoicePage, readInvoiceSummary } from "./invoiceQueries.js";
+import { insertInvoice, issueInvoiceRow } from "./invoiceRows.js";
+import { readInvoice, requireInvoice, writeInvoice } from "./invoiceStore.js";
+
+// What issuing the draft on `today` would store.
+const readDraftPreview = async (executor, draft, today) => ({
+  ...(await readCurrentParties(executor, draft.clientId)),
+  dueDate: getDraftDueDate(draft, today, (await readProfile(executor)).defaultDueDays),
+});
+
+const invoiceApi = {
+  /** `payments` is in date order, `parties` is what the document prints, and `client` is current. */
+  getInvoice: async ({ database, clock }, invoiceId) => {
+    const invoice = await readInvoice(database, invoiceId);
+    if (!invoice) return null;
+    const today = toLocalDate(clock.getNow());
+    return {
+      ...invoice,
+      ...(invoice.status === "draft" && (await readDraftPreview(database, invoice, today))),
+      payments: sortPaymentsByDate(invoice.payments),
+      client: await requireClient(database, invoice.clientId),
+      displayStatus: getDisplayStatus(invoice, today),
+    };
+  },
+
+  /** `options` is `{ limit, offset, filter?, clientId?, jobId? }`. */
+  listInvoices: ({ database, clock }, options = {}) =>
+    readInvoicePage(database, toLocalDate(clock.getNow()), options),
+
+  getSummary: ({ database, clock }) => readInvoiceSummary(database, toLocalDate(clock.getNow())),
+
+  getClientBalance: ({ database }, clientId) => readClientBalance(database, clientId),
+
+  /** A job that is already billed is refused unless `input.isExtras` is true. */
+  createInvoice: (services, input) =>
+    services.database.runTransaction((transaction) =>
+      insertInvoice(services, transaction, { ...input, estimateId: null }),
+    ),
+
+  /** Omitted fields keep their values. A null `dueDate` returns a draft to the default terms. */
+  updateInvoice: ({ database }, invoiceId, input) =>
+    database.runTransaction(async (transaction) => {
+      const invoice = await requireInvoice(transaction, invoiceId);
+      const values = parseInput(invoiceSchema, { ...getInvoiceValues(invoice), ...input });
+      const nextInvoice = applyInvoiceEdit(invoice, values);
+      if (nextInvoice.clientId !== invoice.clientId) {
+        const { client } = (await readCurrentParties(transaction, nextInvoice.clientId)).parties;
+        nextInvoice.parties = invoice.parties && { ...invoice.parties, client };
+      }
+      await writeInvoice(transaction, invoice, nextInvoice);
+    }),
+
+  /** Resolves to the invoice's number. A second call changes nothing. */
+  issueInvoice: (services, invoiceId) =>
+    services.database.runTransaction(
+      async (transaction) => (await issueInvoiceRow(services, transaction, invoiceId)).number,
+    ),
+
+  voidInvoice: ({ database }, invoiceId) =>
+    database.runTransaction(async (transaction) => {
+      const invoice = await requireInvoice(transaction, invoiceId);
+      if (invoice.status === "draft") {
+        throw createStatusError(invoice, "void", "A draft has no number to void. Delete it instead.");
+      }
+      if (invoice.paidCents !== 0) {
+        throw new AppError("INVOICE_HAS_PAYMENTS", `paidCents (${invoice.paidCents}) must be 0`, {
+          userMessage: "Refund or delete this invoice's payments before you void it.",
+        });
+      }
+      await writeInvoice(transaction, invoice, { ...invoice, status: "void" });
+    }),
+
+  deleteInvoice: ({ database }, invoiceId) =>
+    database.runTransaction(async (transaction) => {
+      const invoice = await requireInvoice(transaction, invoiceId);
+      if (invoice.status !== "draft") {
+        throw createStatusError(invoice, "delete", "Only a draft can be deleted. Void it instead.");
+      }
+      await transaction.run("DELETE FROM invoices WHERE id = ?", [invoiceId]);
+      await refreshInvoicedFlags(transaction, invoice);
+      if (invoice.estimateId) {
+        await transaction.updateRow("estimates", invoice.estimateId, { status: "accepted" });
+      }
+    }),
+};
+
+export default invoiceApi;

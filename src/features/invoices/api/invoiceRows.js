@@ -1,0 +1,57 @@
+import { toLocalDate } from "../../../helpers/dates.js";
+import { buildSearchText } from "../../../helpers/searchText.js";
+import { parseInput } from "../../../helpers/validation.js";
+import { requireClient } from "../../clients/api/clientRows.js";
+import { readCurrentParties } from "../../pricing/api/parties.js";
+import { readProfile } from "../../profile/api/profileRows.js";
+import { invoiceSchema } from "../lib/invoiceSchema.js";
+import { assertNotVoid, getDraftDueDate } from "../lib/invoiceStatus.js";
+import { allocateInvoiceNumber } from "./invoiceNumbers.js";
+import { requireInvoice, writeInvoice } from "./invoiceStore.js";
+
+/** Inserts a draft and returns its id. `taxPct` defaults to the profile's rate. */
+export const insertInvoice = async ({ clock, crypto }, transaction, input) => {
+  const { defaultTaxPct, defaultDueDays } = await readProfile(transaction);
+  const values = parseInput(invoiceSchema, { taxPct: defaultTaxPct, ...input });
+  await requireClient(transaction, values.clientId);
+  const draft = {
+    ...values,
+    id: crypto.createId(),
+    estimateId: input.estimateId,
+    status: "draft",
+    hasCustomDueDate: values.dueDate !== null,
+    createdAt: clock.getNow(),
+    parties: null,
+    payments: [],
+  };
+  const dueDate = getDraftDueDate(draft, toLocalDate(draft.createdAt), defaultDueDays);
+  await writeInvoice(transaction, null, { ...draft, dueDate });
+  return draft.id;
+};
+
+/** Issues the invoice unless it already has a number, and returns it. */
+export const issueInvoiceRow = async ({ clock }, transaction, invoiceId) => {
+  const invoice = await requireInvoice(transaction, invoiceId);
+  assertNotVoid(invoice);
+  if (invoice.status !== "draft") return invoice;
+
+  const profile = await readProfile(transaction);
+  const numbering = await allocateInvoiceNumber(transaction, profile);
+  const issuedAt = clock.getNow();
+  const issueDate = toLocalDate(issuedAt);
+  return writeInvoice(transaction, invoice, {
+    ...invoice,
+    ...numbering,
+    ...(await readCurrentParties(transaction, invoice.clientId)),
+    status: "issued",
+    issuedAt,
+    issueDate,
+    dueDate: getDraftDueDate(invoice, issueDate, profile.defaultDueDays),
+    searchText: buildSearchText(numbering.number),
+  });
+};
+
+export const linkInvoiceJob = async (services, transaction, invoiceId, jobId) => {
+  const invoice = await requireInvoice(transaction, invoiceId);
+  await writeInvoice(transaction, invoice, { ...invoice, jobId });
+};

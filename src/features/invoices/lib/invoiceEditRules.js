@@ -1,0 +1,54 @@
+import { AppError } from "../../../helpers/errors.js";
+import { assertNotVoid } from "./invoiceStatus.js";
+
+const serializeLockedValues = ({ clientId, lines, discountType, discountValue, taxPct }) =>
+  JSON.stringify([
+    clientId,
+    lines.map((line) => [line.description, line.qty, line.unitPriceCents, line.taxable]),
+    discountValue && [discountType, discountValue],
+    taxPct,
+  ]);
+
+/** From the first payment on, only the tip, the due date and the notes can change. */
+export const isPricingLocked = (invoice) => invoice.payments.length > 0;
+
+export const isClientLocked = (invoice) =>
+  isPricingLocked(invoice) ||
+  Boolean(invoice.jobId ?? invoice.estimateId) ||
+  invoice.lines.some((line) => line.jobId);
+
+/** The editable values of `invoice`, as invoiceSchema accepts them. */
+export const getInvoiceValues = (invoice) => {
+  const { clientId, lines, discountType, discountValue, taxPct, tipCents, notes } = invoice;
+  const dueDate = invoice.status === "draft" && !invoice.hasCustomDueDate ? null : invoice.dueDate;
+  return { clientId, lines, discountType, discountValue, taxPct, tipCents, notes, dueDate };
+};
+
+/** Returns `invoice` with the parsed `values`, or throws when they change something locked. */
+export const applyInvoiceEdit = (invoice, values) => {
+  assertNotVoid(invoice);
+  const { clientId, lines, discountType, discountValue, taxPct, tipCents, notes, dueDate } = values;
+  const nextInvoice = {
+    ...invoice,
+    tipCents,
+    notes,
+    dueDate: dueDate ?? invoice.dueDate,
+    hasCustomDueDate: invoice.status === "draft" ? dueDate !== null : invoice.hasCustomDueDate,
+  };
+
+  if (isPricingLocked(invoice)) {
+    if (serializeLockedValues(values) === serializeLockedValues(invoice)) return nextInvoice;
+    const message = `Invoice "${invoice.id}" has payments, so its client and pricing are immutable`;
+    throw new AppError("INVOICE_LOCKED", message, {
+      userMessage: "After a payment, only the tip, due date and notes can change.",
+    });
+  }
+  if (clientId !== invoice.clientId && isClientLocked(invoice)) {
+    const message = `clientId (${clientId}) differs from that of the linked job or estimate`;
+    throw new AppError("INVOICE_LOCKED", message, {
+      userMessage: "This invoice comes from a job or an estimate, so its client can't change.",
+      field: "clientId",
+    });
+  }
+  return { ...nextInvoice, clientId, lines, discountType, discountValue, taxPct };
+};

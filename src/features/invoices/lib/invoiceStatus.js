@@ -1,0 +1,23 @@
+import { addDays } from "../../../helpers/dates.js";
+import { AppError } from "../../../helpers/errors.js";
+
+export const isInvoiceOpen = ({ status }) => status === "issued" || status === "partly_paid";
+
+export const getDisplayStatus = (invoice, today) =>
+  isInvoiceOpen(invoice) && today > invoice.dueDate ? "overdue" : invoice.status;
+
+export const getCreditCents = ({ balanceCents }) => Math.max(0, -balanceCents);
+
+/** The due date that a draft has if it is issued on `today`. */
+export const getDraftDueDate = (draft, today, defaultDueDays) =>
+  draft.hasCustomDueDate ? draft.dueDate : addDays(today, defaultDueDays);
+
+export const createStatusError = ({ id, status }, actionName, userMessage) =>
+  new AppError("INVALID_STATUS", `Cannot ${actionName} invoice "${id}" with status "${status}"`, {
+    userMessage,
+  });
+
+export const assertNotVoid = (invoice) => {
+  if (invoice.status !== "void") return;
+  throw createStatusError(invoice, "change", `${invoice.number} is void, so it can't be changed.`);
+};

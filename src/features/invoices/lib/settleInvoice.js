@@ -1,0 +1,78 @@
+import Big from "big.js";
+import { roundCents } from "../../../helpers/money.js";
+import { clampNumber, sumBy } from "../../../helpers/numbers.js";
+import { computeTotals } from "../../pricing/lib/computeTotals.js";
+
+/** Date order, with a day's refunds after its payments. Ties keep the order of entry. */
+export const sortPaymentsByDate = (payments) =>
+  [...payments].sort(
+    (first, second) =>
+      Date.parse(first.paidDate) - Date.parse(second.paidDate) ||
+      Math.sign(second.amountCents) - Math.sign(first.amountCents),
+  );
+
+// Payments cover the bill first, then the tip. Each takes the change in the cumulative amounts.
+const allocatePayments = (payments, { taxCents, tipCents, totalCents }) => {
+  const billCents = totalCents - tipCents;
+  const getCumulativeTax = (netCents) =>
+    taxCents &&
+    roundCents(new Big(taxCents).times(clampNumber(netCents, 0, billCents)).div(billCents));
+  const getCumulativeTip = (netCents) => clampNumber(netCents - billCents, 0, tipCents);
+
+  const allocations = new Map();
+  let netCents = 0;
+  let remainingTipCents = tipCents;
+  for (const payment of sortPaymentsByDate(payments)) {
+    const nextNetCents = netCents + payment.amountCents;
+    // Lowering the invoice's tip also lowers what its payments added to it.
+    const addedTipCents = Math.min(payment.addedTipCents, remainingTipCents);
+    allocations.set(payment, {
+      taxCents: getCumulativeTax(nextNetCents) - getCumulativeTax(netCents),
+      tipCents: getCumulativeTip(nextNetCents) - getCumulativeTip(netCents),
+      addedTipCents,
+    });
+    netCents = nextNetCents;
+    remainingTipCents -= addedTipCents;
+  }
+  return payments.map((payment) => ({ ...payment, ...allocations.get(payment) }));
+};
+
+// A refund returns credit first and writes off the rest. A later correction can shrink a write-off
+// but never grow it: when a check bounces after its duplicate was refunded, the client owes again.
+const computeWriteOffCents = (payments, totalCents) => {
+  let netCents = 0;
+  let writeOffCents = 0;
+  for (const { amountCents, maxWriteOffCents } of payments) {
+    const creditCents = Math.max(0, netCents + writeOffCents - totalCents);
+    writeOffCents += clampNumber(-amountCents - creditCents, 0, maxWriteOffCents);
+    netCents += amountCents;
+  }
+  return Math.min(writeOffCents, totalCents);
+};
+
+const getSettledStatus = (status, paidCents, balanceCents) => {
+  if (status === "draft" || status === "void") return status;
+  if (balanceCents <= 0) return "paid";
+  return paidCents > 0 ? "partly_paid" : "issued";
+};
+
+/**
+ * Returns `invoice` with every derived value: its totals, balance and status, and the tax and tip
+ * of each payment. `invoice.payments` is in order of entry.
+ */
+export const settleInvoice = (invoice) => {
+  const totals = computeTotals(invoice);
+  const paidCents = sumBy(invoice.payments, (payment) => payment.amountCents);
+  const writeOffCents = computeWriteOffCents(invoice.payments, totals.totalCents);
+  const balanceCents =
+    invoice.status === "void" ? 0 : totals.totalCents - paidCents - writeOffCents;
+  return {
+    ...invoice,
+    ...totals,
+    paidCents,
+    writeOffCents,
+    balanceCents,
+    status: getSettledStatus(invoice.status, paidCents, balanceCents),
+    payments: allocatePayments(invoice.payments, { ...totals, tipCents: invoice.tipCents }),
+  };
+};

@@ -1,0 +1,17 @@
+import { formatNumber } from "../../../helpers/numbers.js";
+
+/** The rows under a document's lines. The last one is the total, and a discount is negative. */
+export const listTotalRows = (pricedDocument, taxLabel) => {
+  const { subtotalCents, discountCents, taxCents, tipCents, totalCents } = pricedDocument;
+  const { discountType, discountValue, taxPct } = pricedDocument;
+  return [
+    { label: "Subtotal", amountCents: subtotalCents },
+    discountCents > 0 && {
+      label: discountType === "pct" ? `Discount (${formatNumber(discountValue)}%)` : "Discount",
+      amountCents: -discountCents,
+    },
+    taxPct > 0 && { label: `${taxLabel} (${formatNumber(taxPct)}%)`, amountCents: taxCents },
+    tipCents > 0 && { label: "Tip", amountCents: tipCents },
+    { label: "Total", amountCents: totalCents },
+  ].filter(Boolean);
+};
