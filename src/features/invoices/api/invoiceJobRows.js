@@ -11,6 +11,17 @@ const listJobIds = (invoice) => (invoice ? [...sumLineCentsByJob(invoice).keys()
 const serializeJobLinks = (invoice) =>
   JSON.stringify([invoice.status === "void", [...sumLineCentsByJob(invoice)]]);
 
+/** The jobs of `jobIds`, each with the `invoiceId` that bills it, in one statement. */
+export const requireJobs = async (executor, jobIds) => {
+  const jobs = await executor.getAll(
+    `SELECT *, (SELECT invoices.id ${BILLING_INVOICE_SQL}) AS invoiceId
+     FROM jobs WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(jobIds)],
+  );
+  const jobsById = new Map(jobs.map((job) => [job.id, job]));
+  return jobIds.map((jobId) => requireRecord(jobsById.get(jobId), "job", jobId));
+};
+
 const assertJobBillable = (job, invoice) => {
   if (job.clientId !== invoice.clientId) {
     const message = `Job "${job.id}" has clientId "${job.clientId}", not "${invoice.clientId}"`;
@@ -32,15 +43,7 @@ export const assertAddedJobsBillable = async (transaction, previousInvoice, invo
   const previousJobIds = new Set(listJobIds(previousInvoice));
   const addedJobIds = listJobIds(invoice).filter((jobId) => !previousJobIds.has(jobId));
   if (addedJobIds.length === 0) return;
-  const jobs = await transaction.getAll(
-    `SELECT id, title, clientId, (SELECT invoices.id ${BILLING_INVOICE_SQL}) AS invoiceId
-     FROM jobs WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(addedJobIds)],
-  );
-  const jobsById = new Map(jobs.map((job) => [job.id, job]));
-  for (const jobId of addedJobIds) {
-    assertJobBillable(requireRecord(jobsById.get(jobId), "job", jobId), invoice);
-  }
+  for (const job of await requireJobs(transaction, addedJobIds)) assertJobBillable(job, invoice);
 };
 
 /** Recomputes jobs.isInvoiced for every job of the given invoices. */

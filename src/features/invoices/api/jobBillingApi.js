@@ -1,0 +1,77 @@
+import { z } from "zod";
+import { AppError, requireRecord } from "../../../helpers/errors.js";
+import { MAX_DOCUMENT_LINE_COUNT } from "../../../helpers/limits.js";
+import { parseInput } from "../../../helpers/validation.js";
+import { MAX_LINE_COUNT_MESSAGE } from "../../pricing/lib/pricingSchema.js";
+import { buildJobLine } from "../lib/jobLines.js";
+import { BILLING_INVOICE_SQL, requireJobs } from "./invoiceJobRows.js";
+import { insertInvoice } from "./invoiceRows.js";
+
+const BILLABLE_JOBS_SQL =
+  "FROM jobs WHERE clientId = ? AND status = 'completed' AND isInvoiced = 0";
+
+const jobIdsSchema = z
+  .array(z.string())
+  .min(1, "Pick at least one visit.")
+  .max(MAX_DOCUMENT_LINE_COUNT, MAX_LINE_COUNT_MESSAGE)
+  .transform((jobIds) => [...new Set(jobIds)]);
+
+// The unary plus keeps SQLite on the index of estimates by job.
+const readJobBilling = (executor, jobId) =>
+  executor.getFirst(
+    `SELECT id, clientId, title, startAt, priceCents,
+       (SELECT invoices.id ${BILLING_INVOICE_SQL}) AS invoiceId,
+       (SELECT id FROM estimates WHERE jobId = jobs.id AND +status = 'accepted'
+        ORDER BY signedAt DESC) AS acceptedEstimateId
+     FROM jobs WHERE id = ?`,
+    [jobId],
+  );
+
+const assertJobCompleted = ({ id, status, title }) => {
+  if (status === "completed") return;
+  throw new AppError("JOB_NOT_COMPLETED", `Job "${id}" has status "${status}", not "completed"`, {
+    userMessage: `"${title}" isn't completed yet.`,
+  });
+};
+
+const jobBillingApi = {
+  /** The job's billing columns, with the `invoiceId` and `acceptedEstimateId` that it has. */
+  getJobBilling: ({ database }, jobId) => readJobBilling(database, jobId),
+
+  /**
+   * Resolves to the id of the job's invoice, which is a new draft at the job's price if it had
+   * none, or to null when there is no price to bill.
+   */
+  findOrCreateJobInvoice: (services, jobId) =>
+    services.database.runTransaction(async (transaction) => {
+      const job = requireRecord(await readJobBilling(transaction, jobId), "job", jobId);
+      if (job.invoiceId || !job.priceCents) return job.invoiceId;
+      const values = { clientId: job.clientId, jobId, lines: [buildJobLine(job)] };
+      return insertInvoice(services, transaction, values);
+    }),
+
+  countBillableJobs: ({ database }, clientId) =>
+    database.getValue(`SELECT count(*) ${BILLABLE_JOBS_SQL}`, [clientId]),
+
+  /** The client's completed, uninvoiced jobs, newest first, and at most as many as fit an invoice. */
+  listBillableJobs: ({ database }, clientId) =>
+    database.getAll(
+      `SELECT id, title, address, startAt, priceCents ${BILLABLE_JOBS_SQL}
+       ORDER BY startAt DESC LIMIT ${MAX_DOCUMENT_LINE_COUNT}`,
+      [clientId],
+    ),
+
+  /** Creates a draft with one dated line for each of one client's completed jobs. */
+  createInvoiceForJobs: (services, jobIds) =>
+    services.database.runTransaction(async (transaction) => {
+      const jobs = await requireJobs(transaction, parseInput(jobIdsSchema, jobIds));
+      jobs.forEach(assertJobCompleted);
+      const hasAddress = new Set(jobs.map((job) => job.address)).size > 1;
+      const lines = jobs
+        .sort((first, second) => first.startAt - second.startAt)
+        .map((job) => ({ ...buildJobLine(job, { hasAddress }), jobId: job.id }));
+      return insertInvoice(services, transaction, { clientId: jobs[0].clientId, lines });
+    }),
+};
+
+export default jobBillingApi;
