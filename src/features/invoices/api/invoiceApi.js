@@ -71,7 +71,11 @@ const invoiceApi = {
     database.runTransaction(async (transaction) => {
       const invoice = await requireInvoice(transaction, invoiceId);
       if (invoice.status === "draft") {
-        throw createStatusError(invoice, "void", "A draft has no number to void. Delete it instead.");
+        throw createStatusError(
+          invoice,
+          "void",
+          "A draft has no number to void. Delete it instead.",
+        );
       }
       if (invoice.paidCents !== 0) {
         throw new AppError("INVOICE_HAS_PAYMENTS", `paidCents (${invoice.paidCents}) must be 0`, {

@@ -7,8 +7,8 @@ import { buildJobLine } from "../lib/jobLines.js";
 import { BILLING_INVOICE_SQL, requireJobs } from "./invoiceJobRows.js";
 import { insertInvoice } from "./invoiceRows.js";
 
-const BILLABLE_JOBS_SQL =
-  "FROM jobs WHERE clientId = ? AND status = 'completed' AND isInvoiced = 0";
+const BILLABLE_JOBS_SQL = `FROM jobs
+  WHERE clientId = ? AND status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0`;
 
 const jobIdsSchema = z
   .array(z.string())

@@ -84,7 +84,9 @@ const paymentApi = {
       const message = `balanceCents is ${invoice.balanceCents} and ${sources.length} invoices hold credit`;
       throw new AppError("NO_CREDIT_TO_APPLY", message, {
         userMessage:
-          invoice.balanceCents > 0 ? "This client has no credit." : "Nothing is owed on this invoice.",
+          invoice.balanceCents > 0
+            ? "This client has no credit."
+            : "Nothing is owed on this invoice.",
       });
     }),
 
