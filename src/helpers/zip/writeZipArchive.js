@@ -1,0 +1,56 @@
+import { concatBytes } from "../bytes.js";
+import { encodeEntryHeader } from "./zipEntryCodec.js";
+import { buildEndRecords, buildLocalHeader, relocateCentralHeader } from "./zipRecords.js";
+
+const HEADERS_PER_CHUNK = 1000;
+
+/**
+ * Writes a ZIP of any size to `uri`, holding one entry in memory at a time.
+ * `addEntries(addEntry)` awaits `addEntry(name, bytes, cachedHeader?)` for each file in turn.
+ * `addEntry` resolves to the entry's header; passing that back for the same name and the same bytes
+ * skips the CRC-32. On failure the partial file is deleted.
+ */
+const writeZipArchive = async ({ fileStore, clock }, uri, addEntries) => {
+  // ZIP times have no time zone, and jszip writes the UTC fields of a Date.
+  const now = clock.getNow();
+  const modifiedAt = now - new Date(now).getTimezoneOffset() * 60_000;
+  const writer = await fileStore.openWriter(uri);
+  const directoryChunks = [];
+  let pendingHeaders = [];
+  let entryCount = 0;
+  let offset = 0;
+
+  const writeBytes = (bytes) => {
+    offset += bytes.length;
+    return writer.write(bytes);
+  };
+  const mergePendingHeaders = () => {
+    directoryChunks.push(concatBytes(pendingHeaders));
+    pendingHeaders = [];
+  };
+  const addEntry = async (name, bytes, cachedHeader) => {
+    const header = cachedHeader ?? (await encodeEntryHeader(name, bytes, modifiedAt));
+    pendingHeaders.push(relocateCentralHeader(header, offset));
+    if (++entryCount % HEADERS_PER_CHUNK === 0) mergePendingHeaders();
+    await writeBytes(buildLocalHeader(header));
+    await writeBytes(bytes);
+    return header;
+  };
+  const writeArchive = async () => {
+    await addEntries(addEntry);
+    mergePendingHeaders();
+    const directoryOffset = offset;
+    for (const chunk of directoryChunks) await writeBytes(chunk);
+    const directorySize = offset - directoryOffset;
+    await writeBytes(buildEndRecords({ entryCount, directorySize, directoryOffset }));
+  };
+
+  try {
+    await writeArchive().finally(writer.close);
+  } catch (error) {
+    await fileStore.deleteFile(uri);
+    throw error;
+  }
+};
+
+export default writeZipArchive;
