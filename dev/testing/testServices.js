@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { openStorage } from "../../src/database/openStorage.js";
+import planApi from "../../src/features/plan/api/planApi.js";
 import profileApi from "../../src/features/profile/api/profileApi.js";
 import { toInstant } from "../../src/helpers/dates.js";
 import createNodeServices from "../node/createNodeServices.js";
@@ -26,10 +27,10 @@ export const openTestStorage = async (deviceServices) => {
   return services;
 };
 
-export const setIsPro = ({ database }, isPro) =>
-  database.runTransaction((transaction) =>
-    transaction.updateRow("entitlement", 1, { plan: isPro ? "lifetime" : "free", isActive: isPro }),
-  );
+export const setIsPro = (services, isPro) => {
+  services.billing.setPlan(isPro ? "lifetime" : "free");
+  return planApi.refreshEntitlement(services);
+};
 
 /** Services on a new database at 09:00 on TEST_DATE. `profile: null` skips onboarding. */
 export const createTestServices = async ({ profile = {}, isPro = false } = {}) => {

@@ -104,13 +104,9 @@ export default class AppDriver {
     await this.callService("appState.setState", "active");
   }
 
-  setIsPro(isPro) {
-    return this.page.evaluate(async (isActive) => {
-      const { database } = await window.doneslip.getServices();
-      await database.runTransaction((transaction) =>
-        transaction.updateRow("entitlement", 1, { plan: isActive ? "lifetime" : "free", isActive }),
-      );
-    }, isPro);
+  async setIsPro(isPro) {
+    await this.callService("billing.setPlan", isPro ? "lifetime" : "free");
+    await this.callApi("planApi.refreshEntitlement");
   }
 
   callApi(...args) {

@@ -18,6 +18,7 @@ const ROUTES = {
   TEMPLATES: "Templates",
   TEMPLATE_EDITOR: "TemplateEditor",
   JOB_FORM: "JobForm",
+  JOB_PHOTOS: "JobPhotos",
   PHOTO_PAIR: "PhotoPair",
   PHOTO_VIEWER: "PhotoViewer",
   PHOTO_MARKUP: "PhotoMarkup",

@@ -1,4 +1,18 @@
-// PENDING
-const billing = {};
+import { requireOptionalNativeModule } from "expo";
+import { AppError } from "../helpers/errors.js";
+
+// docs/phone-builds.md gives this module's contract. Without it, nothing grants Pro.
+const callStore = async (methodName, ...args) => {
+  const storeBilling = requireOptionalNativeModule("StoreBilling");
+  if (!storeBilling) throw new AppError("ERR_STORE_UNAVAILABLE", "StoreBilling is not linked");
+  return storeBilling[methodName](...args);
+};
+
+/** Each method resolves to `{ plan, active, expiresAt, inTrial }`. */
+const billing = {
+  getEntitlement: () => callStore("getEntitlement"),
+  purchase: (plan) => callStore("purchase", plan),
+  restore: () => callStore("restore"),
+};
 
 export default billing;

@@ -1,6 +1,74 @@
-import { Screen } from "../../components/index.js";
+import { useState } from "react";
+import {
+  AppText,
+  Card,
+  HeroCard,
+  QueryBoundary,
+  Screen,
+  ScreenScrollView,
+  Section,
+} from "../../components/index.js";
+import {
+  PAID_PLANS,
+  PlanOptions,
+  ProBenefits,
+  PurchaseButtons,
+  UsageCard,
+  usePlanStatus,
+} from "../../features/plan/index.js";
+import { formatLongDate } from "../../helpers/dates.js";
 
-// PENDING
-const PlanScreen = () => <Screen title="Plan" />;
+const describeStatus = ({ isPro, plan, isInTrial, expiresAt }) => {
+  if (!isPro) return "Everything you've saved stays yours on any plan.";
+  if (plan === "lifetime") return "Yours for good. Thank you.";
+  const term = isInTrial ? "Free trial until" : "Paid through";
+  return `${term} ${formatLongDate(expiresAt)}. Cancel in your phone's subscription settings.`;
+};
+
+const PlanDetails = ({ status }) => {
+  const currentPlan = status.isPro ? status.plan : null;
+  const [selectedPlan, setSelectedPlan] = useState(currentPlan ?? "yearly");
+  const canChangePlan = currentPlan !== "lifetime";
+  const purchasablePlan = canChangePlan && selectedPlan !== currentPlan ? selectedPlan : null;
+
+  return (
+    <Screen title="Plan" footer={<PurchaseButtons plan={purchasablePlan} />}>
+      <ScreenScrollView>
+        <HeroCard>
+          <AppText variant="label" color="onPrimary">
+            Current plan
+          </AppText>
+          <AppText variant="title" color="onPrimary">
+            {currentPlan ? `Pro ${PAID_PLANS[currentPlan].label}` : "Free"}
+          </AppText>
+          <AppText variant="secondary" color="onPrimary">
+            {describeStatus(status)}
+          </AppText>
+        </HeroCard>
+        <Section title="This month">
+          <UsageCard usage={status.usage} isPro={status.isPro} />
+        </Section>
+        <Section title="Doneslip Pro">
+          <Card>
+            <ProBenefits />
+          </Card>
+          {canChangePlan ? (
+            <PlanOptions
+              value={selectedPlan}
+              currentPlan={currentPlan}
+              onChange={setSelectedPlan}
+            />
+          ) : null}
+        </Section>
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+const PlanScreen = () => (
+  <QueryBoundary query={usePlanStatus()} screenTitle="Plan">
+    {(status) => <PlanDetails key={status.plan} status={status} />}
+  </QueryBoundary>
+);
 
 export default PlanScreen;

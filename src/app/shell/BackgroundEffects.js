@@ -1,6 +1,7 @@
 import useReconciliation from "../../database/hooks/useReconciliation.js";
 import { useCalendarSync } from "../../features/calendarSync/index.js";
 import { usePendingCaptureRecovery } from "../../features/photos/index.js";
+import { usePlanSync } from "../../features/plan/index.js";
 import { useRecurrenceGeneration } from "../../features/recurrence/index.js";
 import { useReminderSync } from "../../features/reminders/index.js";
 
@@ -9,6 +10,7 @@ const deleteUnreferencedMedia = ({ mediaStore }) => mediaStore.deleteUnreference
 /** Work that belongs to no screen. It is mounted while a business profile exists. */
 const BackgroundEffects = () => {
   useReconciliation(deleteUnreferencedMedia);
+  usePlanSync();
   usePendingCaptureRecovery();
   useRecurrenceGeneration();
   useCalendarSync();

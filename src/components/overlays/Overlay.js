@@ -2,6 +2,7 @@ import { Portal } from "@gorhom/portal";
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import { useContext, useEffect, useEffectEvent, useId } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { ThemeProvider, useTheme } from "../../assets/theme/index.js";
 import useIsScreenFocused from "../../services/hooks/useIsScreenFocused.js";
 import { useServices } from "../../services/hooks/useServices.js";
 import { OverlayStackContext } from "./OverlayProvider.js";
@@ -9,6 +10,7 @@ import { OverlayStackContext } from "./OverlayProvider.js";
 /** A full-window modal layer. Android's back button and VoiceOver's escape call `onDismiss`. */
 const Overlay = ({ label, onDismiss, children }) => {
   const overlayId = useId();
+  const { isDark } = useTheme();
   const { backButton } = useServices();
   const { topOverlayId, setOverlayIds } = useContext(OverlayStackContext);
   const navigation = useContext(NavigationContext);
@@ -40,7 +42,7 @@ const Overlay = ({ label, onDismiss, children }) => {
             onAccessibilityEscape={() => onDismiss()}
             style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
           >
-            {children}
+            <ThemeProvider colorScheme={isDark ? "dark" : "light"}>{children}</ThemeProvider>
           </View>
         </NavigationRouteContext>
       </NavigationContext>

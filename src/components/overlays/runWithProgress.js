@@ -1,4 +1,6 @@
 import { useEffect, useEffectEvent, useSyncExternalStore } from "react";
+import { ActivityIndicator } from "react-native";
+import { useTheme } from "../../assets/theme/index.js";
 import createStore from "../../helpers/createStore.js";
 import Button from "../primitives/Button.js";
 import ProgressBar from "../primitives/ProgressBar.js";
@@ -9,6 +11,7 @@ const RENDER_INTERVAL_MS = 80;
 
 const ProgressDialog = ({ title, store, onCancel, onFinish }) => {
   const progress = useSyncExternalStore(store.subscribe, store.getState);
+  const { colors } = useTheme();
   const handleFinish = useEffectEvent(onFinish);
 
   useEffect(() => {
@@ -17,7 +20,11 @@ const ProgressDialog = ({ title, store, onCancel, onFinish }) => {
 
   return (
     <Dialog title={title} message={progress.detail} onDismiss={onCancel}>
-      <ProgressBar label={title} fraction={progress.fraction} />
+      {progress.fraction === undefined ? (
+        <ActivityIndicator aria-label={title} color={colors.brand} />
+      ) : (
+        <ProgressBar label={title} fraction={progress.fraction} />
+      )}
       <Button
         label="Cancel"
         variant="secondary"
@@ -35,7 +42,7 @@ const ProgressDialog = ({ title, store, onCancel, onFinish }) => {
  */
 const runWithProgress = async (title, task) => {
   const controller = new AbortController();
-  const store = createStore({ fraction: 0 });
+  const store = createStore({});
   let renderedAt = 0;
 
   const abortTask = () => {

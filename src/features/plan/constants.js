@@ -11,3 +11,23 @@ export const UPGRADE_REASONS = {
   templates: "Your own checklist templates come with Pro.",
   savedItems: "Saved line items come with Pro.",
 };
+
+export const TRIAL_DAYS = 14;
+
+// Display prices. The store's own sheet shows the amount that it charges.
+export const PAID_PLANS = {
+  yearly: {
+    label: "Yearly",
+    price: "$79.99",
+    period: "year",
+    note: `${TRIAL_DAYS}-day free trial`,
+  },
+  monthly: { label: "Monthly", price: "$9.99", period: "month", note: "Cancel any time" },
+  lifetime: { label: "Lifetime", price: "$199.99", period: null, note: "Pay once" },
+};
+
+export const PRO_BENEFITS = [
+  "Unlimited jobs, photos and PDFs",
+  "Modern, Bold and Minimal PDF themes",
+  "Your own templates and saved line items",
+];

@@ -1,4 +1,10 @@
 export { createUpgradeError } from "./api/quotas.js";
-export { FREE_QUOTAS } from "./constants.js";
+export { default as PlanOptions } from "./components/PlanOptions.js";
+export { default as ProBenefits } from "./components/ProBenefits.js";
+export { default as PurchaseButtons } from "./components/PurchaseButtons.js";
+export { default as showUpgradeSheet } from "./components/showUpgradeSheet.js";
+export { default as UsageCard } from "./components/UsageCard.js";
+export { FREE_QUOTAS, PAID_PLANS } from "./constants.js";
 export { default as useIsPro } from "./hooks/useIsPro.js";
-export const showUpgradeSheet = async () => false; // PENDING
+export { default as usePlanStatus } from "./hooks/usePlanStatus.js";
+export { default as usePlanSync } from "./hooks/usePlanSync.js";

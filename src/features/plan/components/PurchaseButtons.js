@@ -1,0 +1,63 @@
+import {
+  AppText,
+  Button,
+  runWithProgress,
+  showToast,
+  TextButton,
+  useAction,
+} from "../../../components/index.js";
+import planApi from "../api/planApi.js";
+import { PAID_PLANS, TRIAL_DAYS } from "../constants.js";
+
+const describeTerms = (plan) => {
+  const { price, period } = PAID_PLANS[plan];
+  if (!period) return `One payment of ${price}.`;
+  const trialText = plan === "yearly" ? `Free for ${TRIAL_DAYS} days, then ` : "";
+  return `${trialText}${price} a ${period}. Renews until you cancel.`;
+};
+
+/** Buys `plan`, when given, and restores earlier purchases. */
+const PurchaseButtons = ({ plan, onUpgraded }) => {
+  const storeAction = useAction(async (services, requestEntitlement, inactiveMessage) => {
+    const isPro = await runWithProgress("Contacting the store", (task) =>
+      requestEntitlement(services, task),
+    );
+    if (!isPro) {
+      showToast(inactiveMessage, "error");
+      return;
+    }
+    showToast("You're on Pro");
+    onUpgraded?.();
+  });
+
+  const purchasePlan = () =>
+    storeAction.run(
+      (services, task) => planApi.purchasePlan(services, plan, task),
+      "The store hasn't approved the purchase yet. Pro starts when it does.",
+    );
+  const restorePurchases = () =>
+    storeAction.run(planApi.restorePurchases, "This store account has no active Pro purchase.");
+
+  return (
+    <>
+      {plan ? (
+        <>
+          <Button
+            label={
+              plan === "yearly"
+                ? `Start ${TRIAL_DAYS}-day free trial`
+                : `Get Pro for ${PAID_PLANS[plan].price}`
+            }
+            onPress={purchasePlan}
+          />
+          <AppText variant="caption" color="textMuted" isCentered>
+            {describeTerms(plan)}
+          </AppText>
+        </>
+      ) : null}
+      <TextButton label="Restore purchases" onPress={restorePurchases} />
+    </>
+  );
+};
+
+export default PurchaseButtons;
