@@ -10,6 +10,7 @@ import StorageProvider from "./app/shell/StorageProvider.js";
 import FONT_ASSETS from "./assets/theme/fontAssets.js";
 import { ThemeProvider } from "./assets/theme/index.js";
 import { ErrorBoundary, ToastHost } from "./components/index.js";
+import { AppLockGate } from "./features/lock/index.js";
 import RootNavigator from "./navigators/RootNavigator.js";
 
 SplashScreen.preventAutoHideAsync();
@@ -30,8 +31,10 @@ const App = ({ services, navigationRef }) => {
                   {areFontsLoaded || fontError ? (
                     <>
                       <SplashScreenDismissal />
-                      <RootNavigator navigationRef={navigationRef} />
-                      <ToastHost />
+                      <AppLockGate>
+                        <RootNavigator navigationRef={navigationRef} />
+                        <ToastHost />
+                      </AppLockGate>
                     </>
                   ) : null}
                 </ProfileProvider>

@@ -34,6 +34,7 @@ const createFakeServices = (deviceState) => {
     linking: createFakeLinking(deviceState),
     location: createFakeLocation(device),
     notifications: createFakeNotifications(device),
+    taskSwitcher: { setIsContentHidden: async () => {} },
   };
 };
 

@@ -22,6 +22,7 @@ import notifications from "./notifications.js";
 import pdfPrinter from "./pdfPrinter.js";
 import shareSheet from "./shareSheet.js";
 import sqlite from "./sqlite.js";
+import taskSwitcher from "./taskSwitcher.js";
 
 /** Every adapter for the phone. An adapter holds no business rule. */
 const deviceServices = {
@@ -48,6 +49,7 @@ const deviceServices = {
   pdfPrinter,
   shareSheet,
   sqlite,
+  taskSwitcher,
   SheetTextInput: BottomSheetTextInput,
 };
 

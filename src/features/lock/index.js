@@ -1,1 +1,2 @@
-export const AppLockRow = () => null; // PENDING
+export { default as AppLockGate } from "./components/AppLockGate.js";
+export { default as AppLockRow } from "./components/AppLockRow.js";
