@@ -1,9 +1,10 @@
 export { default as invoiceApi } from "./api/invoiceApi.js";
-export { default as paymentApi } from "./api/paymentApi.js";
+export { default as jobBillingApi } from "./api/jobBillingApi.js";
+export { default as ClientBalanceCard } from "./components/ClientBalanceCard.js";
+export { default as InvoiceCard } from "./components/InvoiceCard.js";
+export { default as InvoiceCards } from "./components/InvoiceCards.js";
+export { default as PaymentFields } from "./components/PaymentFields.js";
+export { default as saveWithOverpaymentChoice } from "./components/saveWithOverpaymentChoice.js";
 export { INVOICE_STATUS_CONFIG, PAYMENT_METHOD_LABELS } from "./constants.js";
 export { default as useInvoiceSummary } from "./hooks/useInvoiceSummary.js";
 export { paymentSchema } from "./lib/paymentSchema.js";
-export const InvoiceCard = () => null; // PENDING
-export const InvoiceCards = () => null; // PENDING
-export const ClientBalanceCard = () => null; // PENDING
-export const PaymentFields = () => null; // PENDING

@@ -21,21 +21,21 @@ const MAX_QUANTITY = 1_000_000;
 export const MAX_LINE_COUNT_MESSAGE = `The limit is ${MAX_DOCUMENT_LINE_COUNT} lines.`;
 export const MAX_TOTAL_MESSAGE = `The total is too large. ${MAX_AMOUNT_MESSAGE}`;
 
-export const LINE_FIELDS = {
-  description: createRequiredTextSchema("Describe the work or item."),
-  qty: createDecimalSchema({
-    maxValue: MAX_QUANTITY,
-    maxDecimals: MAX_QUANTITY_DECIMALS,
-    requiredMessage: "Enter a quantity.",
-  }).pipe(z.number().positive("Enter a quantity above zero.")),
-  unitPriceCents: createAmountSchema(),
-  taxable: z.boolean().default(true),
-  // Set on the lines of an invoice that bills several jobs.
-  jobId: z.string().optional(),
-};
+export const quantitySchema = createDecimalSchema({
+  maxValue: MAX_QUANTITY,
+  maxDecimals: MAX_QUANTITY_DECIMALS,
+  requiredMessage: "Enter a quantity.",
+}).pipe(z.number().positive("Enter a quantity above zero."));
 
 export const lineSchema = z
-  .object(LINE_FIELDS)
+  .object({
+    description: createRequiredTextSchema("Describe the work or item."),
+    qty: quantitySchema,
+    unitPriceCents: createAmountSchema(),
+    taxable: z.boolean().default(true),
+    // Set on the lines of an invoice that bills several jobs.
+    jobId: z.string().optional(),
+  })
   .refine((line) => computeLineCents(line) <= MAX_AMOUNT_CENTS, {
     path: ["unitPriceCents"],
     message: MAX_TOTAL_MESSAGE,

@@ -1,0 +1,32 @@
+import { countDaysBetween, formatShortDate } from "../../../helpers/dates.js";
+import { formatCount, joinDetails } from "../../../helpers/text.js";
+import { getDisplayStatus } from "./invoiceStatus.js";
+
+const formatLateness = ({ dueDate }, today) =>
+  `${formatCount(countDaysBetween(dueDate, today), "day")} late`;
+
+const formatDueDate = ({ dueDate }, today) =>
+  dueDate === today ? "today" : formatShortDate(dueDate, today);
+
+/** The detail of a list row: "9 days late". */
+export const describeProgress = (invoice, today, formatAmount) => {
+  const displayStatus = getDisplayStatus(invoice, today);
+  const { balanceCents, paidCents, writeOffCents, totalCents } = invoice;
+  const balanceText = balanceCents < totalCents && `${formatAmount(balanceCents)} left`;
+  if (displayStatus === "draft") return "Not issued yet";
+  if (displayStatus === "overdue") return joinDetails(formatLateness(invoice, today), balanceText);
+  if (balanceCents > 0) return balanceText || `due ${formatDueDate(invoice, today)}`;
+  if (balanceCents < 0) return `${formatAmount(-balanceCents)} credit`;
+  if (writeOffCents > 0) return paidCents > 0 ? "partly refunded" : "refunded";
+  return formatShortDate(invoice.issueDate, today);
+};
+
+/** The date line of the invoice screen: "Due Jan 18". */
+export const describeDates = (invoice, today) => {
+  const dueText = `Due ${formatDueDate(invoice, today)}`;
+  if (invoice.status === "draft") return dueText;
+  if (invoice.displayStatus === "overdue")
+    return joinDetails(dueText, formatLateness(invoice, today));
+  const issueText = `Issued ${formatShortDate(invoice.issueDate, today)}`;
+  return joinDetails(issueText, invoice.balanceCents > 0 && dueText);
+};

@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { AppText, Button, Card, Field, FieldRow, Section } from "../../../components/index.js";
+import { MAX_DOCUMENT_LINE_COUNT } from "../../../helpers/limits.js";
+import { SavedItemSheet } from "../../savedItems/index.js";
+import { MAX_LINE_COUNT_MESSAGE } from "../lib/pricingSchema.js";
+import LineRow from "./LineRow.js";
+import LineSheet from "./LineSheet.js";
+
+/** The `lines` field. Only the line in the sheet has inputs, which keeps 200 lines fast. */
+const LinesField = ({ control }) => {
+  const { field, fieldState } = useController({ control, name: "lines" });
+  const lines = field.value;
+  // The index past the last line is a new line.
+  const [editedIndex, setEditedIndex] = useState(null);
+  const [isPickingSavedItem, setIsPickingSavedItem] = useState(false);
+  const isFull = lines.length >= MAX_DOCUMENT_LINE_COUNT;
+
+  const replaceEditedLine = (newLines, nextIndex) => {
+    field.onChange([...lines.slice(0, editedIndex), ...newLines, ...lines.slice(editedIndex + 1)]);
+    setEditedIndex(nextIndex);
+  };
+  const saveLine = (line, { isAddingAnother }) => {
+    const nextIndex = editedIndex + 1;
+    replaceEditedLine(
+      [line],
+      isAddingAnother && nextIndex < MAX_DOCUMENT_LINE_COUNT ? nextIndex : null,
+    );
+  };
+
+  return (
+    <Section title="Line items">
+      <Card gap={12}>
+        {lines.length === 0 ? (
+          <AppText color="textMuted">Add the work and materials you're charging for.</AppText>
+        ) : (
+          <View style={styles.lines}>
+            {lines.map((line, index) => (
+              <LineRow key={index} {...line} index={index} hasTaxNote onPress={setEditedIndex} />
+            ))}
+          </View>
+        )}
+        <Field
+          errorMessage={fieldState.error?.message}
+          hint={isFull ? MAX_LINE_COUNT_MESSAGE : null}
+        >
+          <FieldRow>
+            <Button
+              label="Add line"
+              icon="add"
+              variant="tinted"
+              isCompact
+              isDisabled={isFull}
+              onPress={() => setEditedIndex(lines.length)}
+            />
+            <Button
+              label="Saved items"
+              variant="secondary"
+              isCompact
+              isDisabled={isFull}
+              onPress={() => setIsPickingSavedItem(true)}
+            />
+          </FieldRow>
+        </Field>
+      </Card>
+      {editedIndex !== null && (
+        <LineSheet
+          key={editedIndex}
+          line={lines[editedIndex]}
+          onSave={saveLine}
+          onRemove={() => replaceEditedLine([], null)}
+          onClose={() => setEditedIndex(null)}
+        />
+      )}
+      {isPickingSavedItem ? (
+        <SavedItemSheet
+          onSelect={(line) => field.onChange([...lines, line])}
+          onClose={() => setIsPickingSavedItem(false)}
+        />
+      ) : null}
+    </Section>
+  );
+};
+
+export default LinesField;
+
+const styles = StyleSheet.create({ lines: { marginTop: -11 } });

@@ -1,0 +1,48 @@
+import { Banner, Card, Divider, FieldRow } from "../../../components/index.js";
+import { getTaxRegion, useProfile } from "../../profile/index.js";
+import useFormTotals from "../hooks/useFormTotals.js";
+import LinesField from "./LinesField.js";
+import OptionalAmountField from "./OptionalAmountField.js";
+import PercentageField from "./PercentageField.js";
+import PortionField from "./PortionField.js";
+import TotalRows from "./TotalRows.js";
+
+const LiveTotals = ({ control }) => {
+  const totals = useFormTotals(control);
+  return (
+    <>
+      {totals.discountCents > 0 && totals.discountCents === totals.subtotalCents && (
+        <Banner tone="warning" message="This discount takes off the whole subtotal." />
+      )}
+      <Divider />
+      <TotalRows document={totals} />
+    </>
+  );
+};
+
+/** The lines, discount and tax of a form over createPricedDocumentSchema, with their totals. */
+const PricingFields = ({ form, hasTip, children }) => {
+  const { control } = form;
+  const { taxLabel } = getTaxRegion(useProfile());
+  return (
+    <>
+      <LinesField control={control} />
+      <Card gap={12}>
+        <PortionField
+          form={form}
+          label="Discount"
+          typeName="discountType"
+          valueName="discountValue"
+        />
+        <FieldRow>
+          <PercentageField control={control} name="taxPct" label={taxLabel} />
+          {hasTip ? <OptionalAmountField control={control} name="tipCents" label="Tip" /> : null}
+        </FieldRow>
+        {children}
+        <LiveTotals control={control} />
+      </Card>
+    </>
+  );
+};
+
+export default PricingFields;
