@@ -5,7 +5,7 @@ import globals from "globals";
 
 // A feature imports only the features before it, so the features form no cycle.
 const FEATURE_ORDER = `media plan profile contact signatures clients templates jobs photos markup
-  signOff recurrence schedule savedItems pricing invoices estimates trips expenses documents
+  signOff recurrence schedule savedItems pricing invoices estimates ledger trips expenses documents
   insights taxExport reminders calendarSync lock clientImport search backup`.split(/\s+/);
 
 const BASE_LAYERS = ["components", "database", "services", "helpers", "assets"];

@@ -10,13 +10,20 @@ import useDiscardGuard from "./useDiscardGuard.js";
  * A full-screen form over the result of useValidatedForm. Its footer, `summary` and the submit
  * button, stays above the keyboard. Navigate away inside the form's `onSubmit`.
  */
-const FormScreen = ({ form, submitLabel = "Save", summary, children, ...screenProps }) => {
+const FormScreen = ({
+  form,
+  submitLabel = "Save",
+  summary,
+  scrollViewProps,
+  children,
+  ...screenProps
+}) => {
   const insets = useSafeAreaInsets();
   useDiscardGuard(form.isDirty, form.getIsSubmitting);
 
   return (
     <Screen hasBottomInset={false} {...screenProps}>
-      <ScreenScrollView>{children}</ScreenScrollView>
+      <ScreenScrollView {...scrollViewProps}>{children}</ScreenScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <Footer>
           {summary}
