@@ -1,1 +1,2 @@
-export const JobSignOffSection = () => null; // PENDING
+export { default as signOffApi } from "./api/signOffApi.js";
+export { default as JobSignOffSection } from "./components/JobSignOffSection.js";

@@ -1,0 +1,52 @@
+import { createCompletedTestJob, createTestJob } from "../../../../dev/testing/jobFixtures.js";
+import { TEST_SIGNATURE } from "../../../../dev/testing/signatureFixtures.js";
+import { createTestServices, listMediaFiles } from "../../../../dev/testing/testServices.js";
+import jobApi from "../../jobs/api/jobApi.js";
+import { readSignature } from "../../signatures/api/signatureFiles.js";
+import signOffApi from "./signOffApi.js";
+
+let services;
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+const createSignedJob = async () => {
+  const jobId = await createCompletedTestJob(services);
+  await signOffApi.signOffJob(services, jobId, TEST_SIGNATURE);
+  return jobId;
+};
+
+test("refuses a job that is not completed, and leaves no file", async () => {
+  const jobId = await createTestJob(services);
+  await expect(signOffApi.signOffJob(services, jobId, TEST_SIGNATURE)).rejects.toMatchObject({
+    code: "JOB_NOT_COMPLETED",
+  });
+  expect(await listMediaFiles(services)).toEqual([]);
+});
+
+test("a second sign-off replaces the first and its file", async () => {
+  const jobId = await createSignedJob();
+  await signOffApi.signOffJob(services, jobId, { ...TEST_SIGNATURE, signerName: " Lee Park " });
+  const { signerName, signatureFile } = await signOffApi.getSignOff(services, jobId);
+  expect(signerName).toBe("Lee Park");
+  expect(await listMediaFiles(services)).toEqual([signatureFile]);
+  expect((await readSignature(services, signatureFile)).pathData).toMatch(/^M58 80Q/);
+});
+
+test("reopening the job keeps its sign-off", async () => {
+  const jobId = await createSignedJob();
+  const expectedSignOff = await signOffApi.getSignOff(services, jobId);
+  await jobApi.reopenJob(services, jobId);
+  expect(await signOffApi.getSignOff(services, jobId)).toEqual(expectedSignOff);
+});
+
+test.each([
+  ["the sign-off", signOffApi.deleteSignOff],
+  ["the job", jobApi.deleteJob],
+])("deleting %s deletes the signature file", async (_, deleteRecord) => {
+  const jobId = await createSignedJob();
+  const { signatureFile } = await signOffApi.getSignOff(services, jobId);
+  await deleteRecord(services, jobId);
+  expect(await listMediaFiles(services)).toEqual([]);
+  expect(await readSignature(services, signatureFile)).toBeNull();
+});
