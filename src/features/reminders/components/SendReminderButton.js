@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { confirmAction, ListRow, showActionSheet, useAction } from "../../../components/index.js";
+import { formatRelativeDate } from "../../../helpers/dates.js";
+import ROUTES from "../../../navigators/routeNames.js";
+import { useToday } from "../../../services/hooks/useClock.js";
+import { isInvoiceOpen } from "../../invoices/lib/invoiceStatus.js";
+import reminderApi from "../api/reminderApi.js";
+
+const CHANNELS = [
+  { channel: "phone", label: "Text message", icon: "chatbubble" },
+  { channel: "email", label: "Email", icon: "mail" },
+];
+
+const chooseChannel = (client, channels) =>
+  showActionSheet({
+    title: "Send reminder",
+    subtitle: "You can change the message before it goes.",
+    icon: "notifications",
+    actions: channels.map(({ channel, ...action }) => ({
+      ...action,
+      subtitle: client[channel],
+      onPress: () => channel,
+    })),
+  });
+
+/** `invoice` is the result of invoiceApi.getInvoice. Renders nothing unless a balance is owed. */
+const SendReminderButton = ({ invoice }) => {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { client, lastReminderAt } = invoice;
+
+  const offerClientForm = async () => {
+    const isConfirmed = await confirmAction({
+      title: "No phone or email",
+      message: `Add a phone number or email for ${client.name} to send a reminder.`,
+      confirmLabel: "Edit client",
+    });
+    if (isConfirmed) navigation.navigate(ROUTES.CLIENT_FORM, { clientId: client.id });
+  };
+
+  const sendAction = useAction(async (services) => {
+    const channels = CHANNELS.filter(({ channel }) => client[channel]);
+    if (channels.length === 0) {
+      await offerClientForm();
+      return;
+    }
+    const channel =
+      channels.length === 1 ? channels[0].channel : await chooseChannel(client, channels);
+    if (channel) await reminderApi.sendReminder(services, invoice.id, channel);
+  });
+
+  if (!isInvoiceOpen(invoice)) return null;
+  return (
+    <ListRow
+      aria-label="Send reminder"
+      icon="notifications"
+      title="Send reminder"
+      subtitle={
+        lastReminderAt
+          ? `Last reminder: ${formatRelativeDate(lastReminderAt, today)}`
+          : "A polite text or email, ready to send"
+      }
+      onPress={sendAction.run}
+    />
+  );
+};
+
+export default SendReminderButton;
