@@ -1,6 +1,10 @@
 import { Screen } from "../../components/index.js";
+import { EstimateList } from "../../features/estimates/index.js";
 
-// PENDING
-const EstimateListScreen = () => <Screen title="EstimateList" />;
+const EstimateListScreen = ({ route }) => (
+  <Screen title="Estimates">
+    <EstimateList clientId={route.params.clientId} />
+  </Screen>
+);
 
 export default EstimateListScreen;

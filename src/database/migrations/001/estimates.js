@@ -1,3 +1,18 @@
+// Keeps a deposit's unpaid invoice due after its job: the default due days, and at least one day,
+// after the job ends. It never makes a due date earlier. It runs in triggers because the jobs and
+// recurrence features, which move jobs, cannot import the estimates feature.
+const buildDepositDueDateSql = (estimateConditionSql) => `
+  UPDATE invoices SET dueDate = deposits.minDueDate, hasCustomDueDate = 1
+  FROM (
+    SELECT estimates.id,
+      date(endAt / 1000, 'unixepoch', 'localtime', max(defaultDueDays, 1) || ' days') AS minDueDate
+    FROM estimates CROSS JOIN jobs ON jobs.id = estimates.jobId CROSS JOIN businessProfile
+    WHERE ${estimateConditionSql} AND depositCents > 0
+  ) AS deposits
+  WHERE estimateId = deposits.id AND +dueDate < deposits.minDueDate
+    AND status NOT IN ('paid', 'void');
+`;
+
 export default `
   CREATE TABLE savedLineItems (
     id TEXT PRIMARY KEY,
@@ -37,9 +52,20 @@ export default `
     signatureFile TEXT
   ) STRICT;
   CREATE INDEX estimatesByClient ON estimates (clientId, createdAt);
-  CREATE INDEX estimatesByJob ON estimates (jobId);
+  CREATE INDEX estimatesByJob ON estimates (jobId, createdAt);
   CREATE INDEX estimatesByStatus ON estimates (status, createdAt);
   CREATE INDEX estimatesByCreation ON estimates (createdAt);
+
+  CREATE TRIGGER estimates_invoiceDelete AFTER DELETE ON invoices
+    WHEN OLD.estimateId IS NOT NULL
+    BEGIN UPDATE estimates SET status = 'accepted' WHERE id = OLD.estimateId; END;
+  CREATE TRIGGER depositDueDate_estimateUpdate AFTER UPDATE OF status, jobId ON estimates
+    WHEN NEW.status = 'converted'
+    BEGIN ${buildDepositDueDateSql("estimates.id = NEW.id")} END;
+  CREATE TRIGGER depositDueDate_jobUpdate AFTER UPDATE OF endAt ON jobs
+    WHEN date(NEW.endAt / 1000, 'unixepoch', 'localtime')
+      > date(OLD.endAt / 1000, 'unixepoch', 'localtime')
+    BEGIN ${buildDepositDueDateSql("estimates.jobId = NEW.id")} END;
 
   CREATE TABLE jobSignOffs (
     jobId TEXT PRIMARY KEY REFERENCES jobs (id) ON DELETE CASCADE,

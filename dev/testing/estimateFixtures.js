@@ -1,0 +1,30 @@
+import estimateApi from "../../src/features/estimates/api/estimateApi.js";
+import { createTestClient, TEST_CLIENT } from "./clientFixtures.js";
+import { buildLine } from "./invoiceFixtures.js";
+import { TEST_SIGNATURE } from "./signatureFixtures.js";
+
+const buildEstimateInput = (overrides) => ({ lines: [buildLine(40_000)], ...overrides });
+
+/** Resolves to the id of a $400 draft. Without `overrides.clientId` it creates a client too. */
+export const createTestEstimate = async (services, overrides = {}) => {
+  const clientId = overrides.clientId ?? (await createTestClient(services));
+  return estimateApi.createEstimate(services, buildEstimateInput({ ...overrides, clientId }));
+};
+
+export const createSignedTestEstimate = async (services, overrides) => {
+  const estimateId = await createTestEstimate(services, overrides);
+  await estimateApi.signEstimate(services, estimateId, TEST_SIGNATURE);
+  return estimateId;
+};
+
+/** createTestEstimate through the AppDriver of an end-to-end test. */
+export const createAppEstimate = async (app, overrides = {}) => {
+  const clientId = overrides.clientId ?? (await app.callApi("clientApi.createClient", TEST_CLIENT));
+  return app.callApi("estimateApi.createEstimate", buildEstimateInput({ ...overrides, clientId }));
+};
+
+export const createSignedAppEstimate = async (app, overrides) => {
+  const estimateId = await createAppEstimate(app, overrides);
+  await app.callApi("estimateApi.signEstimate", estimateId, TEST_SIGNATURE);
+  return estimateId;
+};

@@ -1,0 +1,76 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { EmptyState, FilterChips, FloatingButton, PagedList } from "../../../components/index.js";
+import { useDatabaseQuery, usePagedQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import ROUTES from "../../../navigators/routeNames.js";
+import estimateApi from "../api/estimateApi.js";
+import { ESTIMATE_STATUS_CONFIG } from "../constants.js";
+import EstimateCard from "./EstimateCard.js";
+
+const ALL_FILTER = "all";
+
+const listFilterOptions = (counts) => [
+  { value: ALL_FILTER, label: "All" },
+  ...Object.entries(ESTIMATE_STATUS_CONFIG).map(([value, { label }]) => ({
+    value,
+    label,
+    count: counts[value],
+  })),
+];
+
+/** Every estimate, or those of `clientId`. `header` is rendered above the filters. */
+const EstimateList = ({ header, clientId }) => {
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState(ALL_FILTER);
+  const status = filter === ALL_FILTER ? undefined : filter;
+  const { data: counts = {} } = useDatabaseQuery(["estimateCounts", clientId], (services) =>
+    estimateApi.countEstimatesByStatus(services, { clientId }),
+  );
+  const estimatesQuery = usePagedQuery(["estimates", clientId, status], (services, page) =>
+    estimateApi.listEstimates(services, { ...page, clientId, status }),
+  );
+  const hasEstimates = Object.keys(counts).length > 0;
+  const openEditor = () => navigation.navigate(ROUTES.ESTIMATE_EDITOR, { clientId });
+
+  const emptyState = hasEstimates ? (
+    <EmptyState
+      icon="filter"
+      title={status ? `No ${status} estimates` : "No estimates"}
+      message="Your estimates are under the other filters."
+      actions={[{ label: "Show all", onPress: () => setFilter(ALL_FILTER) }]}
+    />
+  ) : (
+    <EmptyState
+      icon="document-text-outline"
+      title="No estimates yet"
+      message="Quote on the spot, get it signed on your phone, then turn it into an invoice in one tap."
+      actions={[{ label: "New estimate", icon: "add", onPress: openEditor }]}
+    />
+  );
+
+  return (
+    <>
+      <PagedList
+        query={estimatesQuery}
+        header={
+          <>
+            {header}
+            {hasEstimates ? (
+              <FilterChips
+                label="Estimate status"
+                options={listFilterOptions(counts)}
+                value={filter}
+                onChange={setFilter}
+              />
+            ) : null}
+          </>
+        }
+        emptyState={emptyState}
+        renderItem={({ item }) => <EstimateCard estimate={item} />}
+      />
+      {hasEstimates ? <FloatingButton label="New estimate" onPress={openEditor} /> : null}
+    </>
+  );
+};
+
+export default EstimateList;

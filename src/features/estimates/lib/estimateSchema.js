@@ -1,0 +1,54 @@
+import { z } from "zod";
+import {
+  createRequiredTextSchema,
+  optionalIdSchema,
+  percentageSchema,
+} from "../../../helpers/validation.js";
+import { computePortionCents, computeTotals } from "../../pricing/lib/computeTotals.js";
+import {
+  computeFormTotals,
+  createPricedDocumentSchema,
+  optionalAmountSchema,
+} from "../../pricing/lib/pricingSchema.js";
+
+const DEPOSIT_SCHEMAS = { pct: percentageSchema, amount: optionalAmountSchema };
+
+const parseDeposit = (values, context) => {
+  const { data: depositValue, error } = DEPOSIT_SCHEMAS[values.depositType].safeParse(
+    values.depositValue,
+  );
+  const exceedsTotal =
+    values.depositType === "amount" && depositValue > computeTotals(values).totalCents;
+  if (!error && !exceedsTotal) return { ...values, depositValue };
+  const message = error?.issues[0].message ?? "The deposit can't be more than the total.";
+  context.addIssue({ code: "custom", path: ["depositValue"], message });
+  return z.NEVER;
+};
+
+/** `depositValue` is a percentage of the total, or cents. */
+export const estimateSchema = createPricedDocumentSchema({
+  clientId: createRequiredTextSchema("Choose a client."),
+  jobId: optionalIdSchema,
+  depositType: z.enum(Object.keys(DEPOSIT_SCHEMAS)).default("pct"),
+  depositValue: z.unknown().optional(),
+}).transform(parseDeposit);
+
+/** The deposit of a form that is being typed. An invalid field counts as zero. */
+export const computeFormDepositCents = (formValues) => {
+  const { depositType, depositValue } = formValues;
+  const parsedValue = DEPOSIT_SCHEMAS[depositType].safeParse(depositValue).data ?? 0;
+  return computePortionCents(computeFormTotals(formValues).totalCents, depositType, parsedValue);
+};
+
+/** The values that conversion copies to the invoice. */
+export const getInvoicedValues = (estimate) => {
+  const { clientId, jobId, lines, discountType, discountValue, taxPct, notes } = estimate;
+  return { clientId, jobId, lines, discountType, discountValue, taxPct, notes };
+};
+
+/** The editable values of `estimate`, as estimateSchema accepts them. */
+export const getEstimateValues = (estimate) => ({
+  ...getInvoicedValues(estimate),
+  depositType: estimate.depositType,
+  depositValue: estimate.depositValue,
+});
