@@ -1,6 +1,81 @@
-import { Screen } from "../../components/index.js";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import {
+  Button,
+  Card,
+  Divider,
+  QueryBoundary,
+  Screen,
+  ScreenScrollView,
+  useAction,
+} from "../../components/index.js";
+import {
+  ChecklistSection,
+  jobApi,
+  JobClientDetails,
+  JobNotesSection,
+  ProofScore,
+  useJob,
+  useOptimisticChecklist,
+} from "../../features/jobs/index.js";
+import { JobPhotosSection } from "../../features/photos/index.js";
+import { RecurrenceSummary } from "../../features/recurrence/index.js";
+import { JobSignOffSection } from "../../features/signOff/index.js";
+import ROUTES from "../../navigators/routeNames.js";
+import JobDocumentsSection from "./JobDocumentsSection.js";
+import JobFooter from "./JobFooter.js";
+import useJobMenu from "./useJobMenu.js";
 
-// PENDING
-const JobDetailScreen = () => <Screen title="JobDetail" />;
+// A checklist tap renders this screen, and must not render the photos.
+const MemoizedPhotosSection = memo(JobPhotosSection);
+
+const JobDetail = ({ storedJob }) => {
+  const navigation = useNavigation();
+  const { items, setItemDone } = useOptimisticChecklist(storedJob.checklistItems);
+  const job = { ...storedJob, checklistItems: items };
+  const openMenu = useJobMenu(job);
+  const startAction = useAction((services) => jobApi.startJob(services, job.id));
+
+  return (
+    <Screen
+      title={job.title}
+      actions={[{ icon: "ellipsis-horizontal", label: "Job menu", onPress: openMenu }]}
+      footer={<JobFooter job={job} />}
+    >
+      <ScreenScrollView>
+        <Card>
+          <JobClientDetails job={job}>
+            <RecurrenceSummary job={storedJob} />
+          </JobClientDetails>
+          {job.status === "scheduled" && (
+            <Button label="Start job" icon="play" isCompact onPress={startAction.run} />
+          )}
+          {job.status === "completed" || job.status === "cancelled" ? (
+            <Button
+              label="Book again"
+              icon="calendar-outline"
+              variant="secondary"
+              isCompact
+              onPress={() => navigation.navigate(ROUTES.JOB_FORM, { copyJobId: job.id })}
+            />
+          ) : null}
+          <Divider />
+          <ProofScore job={job} />
+        </Card>
+        <ChecklistSection jobId={job.id} items={items} onSetDone={setItemDone} />
+        <MemoizedPhotosSection jobId={job.id} />
+        <JobNotesSection jobId={job.id} notes={job.notes} />
+        <JobSignOffSection job={storedJob} />
+        <JobDocumentsSection jobId={job.id} />
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+const JobDetailScreen = ({ route }) => (
+  <QueryBoundary query={useJob(route.params.jobId)} screenTitle="Job">
+    {(job) => <JobDetail key={job.id} storedJob={job} />}
+  </QueryBoundary>
+);
 
 export default JobDetailScreen;

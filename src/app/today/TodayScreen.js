@@ -1,6 +1,94 @@
-import { Screen } from "../../components/index.js";
+import { useNavigation } from "@react-navigation/native";
+import {
+  EmptyState,
+  QueryBoundary,
+  Screen,
+  ScreenScrollView,
+  Section,
+} from "../../components/index.js";
+import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
+import { BackupPrompt } from "../../features/backup/index.js";
+import { jobApi, JobCard } from "../../features/jobs/index.js";
+import { useBlockedOccurrences } from "../../features/recurrence/index.js";
+import ROUTES from "../../navigators/routeNames.js";
+import { useToday } from "../../services/hooks/useClock.js";
+import DayJobsSection from "./DayJobsSection.js";
+import MoneyTiles from "./MoneyTiles.js";
+import QuickActions from "./QuickActions.js";
+import TodayHero from "./TodayHero.js";
 
-// PENDING
-const TodayScreen = () => <Screen title="Today" isTab />;
+const TodayScreen = () => {
+  const navigation = useNavigation();
+  const today = useToday();
+  const query = useDatabaseQuery(["dayOverview", today], (services) =>
+    jobApi.getDayOverview(services, today),
+  );
+  const blockedOccurrences = useBlockedOccurrences(today, today).data ?? [];
+
+  const emptyState = (
+    <EmptyState
+      icon="sunny-outline"
+      title="No jobs today"
+      message="Add a job to get its checklist, photos and invoice in one place."
+      actions={[
+        { label: "Add job", icon: "add", onPress: () => navigation.navigate(ROUTES.JOB_FORM) },
+        {
+          label: "Start trip",
+          icon: "car-outline",
+          onPress: () => navigation.navigate(ROUTES.TRIP_TRACKER),
+        },
+      ]}
+    />
+  );
+
+  const renderOverview = ({ jobs, unfinishedJobs, nextJob, uninvoiced }) => {
+    const isEmpty = jobs.length + blockedOccurrences.length === 0;
+    return (
+      <ScreenScrollView>
+        <TodayHero
+          jobs={jobs}
+          nextJob={nextJob}
+          hasBlockedOccurrence={blockedOccurrences.length > 0}
+        />
+        <MoneyTiles uninvoiced={uninvoiced} isHiddenWhenZero={isEmpty} />
+        {isEmpty ? null : <QuickActions />}
+        <BackupPrompt />
+        {unfinishedJobs.length > 0 && (
+          <Section title="Still in progress">
+            {unfinishedJobs.map((job) => (
+              <JobCard key={job.id} job={job} />
+            ))}
+          </Section>
+        )}
+        {isEmpty ? (
+          emptyState
+        ) : (
+          <DayJobsSection date={today} jobs={jobs} blockedOccurrences={blockedOccurrences} />
+        )}
+        {isEmpty && nextJob ? (
+          <Section title="Next job">
+            <JobCard job={nextJob} />
+          </Section>
+        ) : null}
+      </ScreenScrollView>
+    );
+  };
+
+  return (
+    <Screen
+      title="Today"
+      isTab
+      actions={[
+        {
+          icon: "search-outline",
+          label: "Search",
+          onPress: () => navigation.navigate(ROUTES.SEARCH),
+        },
+      ]}
+    >
+      <QueryBoundary query={query}>{renderOverview}</QueryBoundary>
+    </Screen>
+  );
+};
 
 export default TodayScreen;

@@ -1,6 +1,14 @@
-export { default as checklistApi } from "./api/checklistApi.js";
 export { default as jobApi } from "./api/jobApi.js";
-export { JOB_STATUS_CONFIG } from "./constants.js";
+export { default as ChecklistSection } from "./components/ChecklistSection.js";
+export { default as ClientJobsSection } from "./components/ClientJobsSection.js";
 export { default as JobCard } from "./components/JobCard.js";
-export const JobField = () => null; // PENDING
-export const ClientJobsSection = () => null; // PENDING
+export { default as JobClientDetails } from "./components/JobClientDetails.js";
+export { default as JobField } from "./components/JobField.js";
+export { default as JobNotesSection } from "./components/JobNotesSection.js";
+export { default as ProofScore } from "./components/ProofScore.js";
+export { JOB_STATUS_CONFIG } from "./constants.js";
+export { default as useJob } from "./hooks/useJob.js";
+export { default as useOptimisticChecklist } from "./hooks/useOptimisticChecklist.js";
+export { describeMissingItems, listMissingItems } from "./lib/completionGate.js";
+export { findFeaturedJob } from "./lib/featuredJob.js";
+export { formatJobDuration } from "./lib/jobText.js";

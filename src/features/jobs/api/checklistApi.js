@@ -1,8 +1,14 @@
 import { toLocalDate } from "../../../helpers/dates.js";
 import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
+import { readTemplate } from "../../templates/api/templateRows.js";
 import { checklistItemSchema } from "../../templates/lib/templateSchema.js";
-import { appendChecklistItems, readChecklistItems, reopenJobIfGated } from "./checklistRows.js";
+import {
+  appendChecklistItems,
+  readChecklistItems,
+  reopenJobIfGated,
+  replaceTemplateItems,
+} from "./checklistRows.js";
 import { requireJob } from "./jobRows.js";
 import { applyJobTransition } from "./jobStatusRows.js";
 
@@ -18,18 +24,28 @@ const parseCustomItem = (input) => ({ ...parseInput(checklistItemSchema, input),
 
 /** A write that leaves a required item unchecked reopens a completed job. */
 const checklistApi = {
-  createItem: (services, jobId, input) =>
+  /** Appends `inputs`, `[{ text, isRequired? }]`, and resolves to their ids. */
+  createItems: (services, jobId, inputs) =>
     services.database.runTransaction(async (transaction) => {
-      const items = [parseCustomItem(input)];
+      const items = inputs.map(parseCustomItem);
       await requireJob(transaction, jobId);
       const existingItems = await readChecklistItems(transaction, jobId);
-      const [id] = await appendChecklistItems(services, transaction, {
+      const ids = await appendChecklistItems(services, transaction, {
         jobId,
         items,
         existingItems,
       });
       await reopenJobIfGated(transaction, jobId);
-      return id;
+      return ids;
+    }),
+
+  applyTemplate: (services, jobId, templateId) =>
+    services.database.runTransaction(async (transaction) => {
+      await requireJob(transaction, jobId);
+      const template = await readTemplate(transaction, templateId);
+      requireRecord(template, "template", templateId);
+      await transaction.updateRow("jobs", jobId, { templateId });
+      await replaceTemplateItems(services, transaction, jobId, template.items);
     }),
 
   updateItem: ({ database }, id, input) =>

@@ -36,11 +36,11 @@ const jobApi = {
   /** Returns a cancelled or started job to scheduled. */
   restoreJob: createTransitionMethod("restore"),
 
-  /** A deleted job is ignored, because an autosave can follow the deletion. */
-  updateJobNotes: ({ database }, id, notes) =>
+  /** `options` are runTransaction's. A deleted job is ignored: an autosave can follow a deletion. */
+  updateJobNotes: ({ database }, id, notes, options) =>
     database.runTransaction(async (transaction) => {
       await transaction.updateRow("jobs", id, parseInput(jobNotesSchema, { notes }));
-    }),
+    }, options),
 
   setInvoiceSkipped: ({ database }, id, isInvoiceSkipped) =>
     database.runTransaction(async (transaction) => {

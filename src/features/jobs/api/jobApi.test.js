@@ -89,7 +89,7 @@ describe("updateJob", () => {
     const jobId = await createTestJob(services, { templateId: "house-cleaning" });
     const [checkedItem] = (await getJob(jobId)).checklistItems;
     await checklistApi.setItemDone(services, checkedItem.id, true);
-    await checklistApi.createItem(services, jobId, { text: "Feed the cat" });
+    await checklistApi.createItems(services, jobId, [{ text: "Feed the cat" }]);
     const changeTemplate = async (templateId) => {
       await jobApi.updateJob(services, jobId, { templateId });
       return (await getJob(jobId)).checklistItems.map((item) => item.text);
@@ -108,10 +108,11 @@ describe("updateJob", () => {
 describe("status transitions", () => {
   test("completeJob names the unchecked required items, and ignores optional ones", async () => {
     const jobId = await createTestJob(services);
-    const createItem = (text, isRequired) =>
-      checklistApi.createItem(services, jobId, { text, isRequired });
-    const requiredIds = [await createItem("Mop", true), await createItem("Lock up", true)];
-    await createItem("Water plants", false);
+    const [, ...requiredIds] = await checklistApi.createItems(services, jobId, [
+      { text: "Water plants" },
+      { text: "Mop", isRequired: true },
+      { text: "Lock up", isRequired: true },
+    ]);
 
     await expect(jobApi.completeJob(services, jobId)).rejects.toMatchObject({
       userMessage: "Still to do: Mop; Lock up",

@@ -1,5 +1,5 @@
 export const READY_PROOF_SCORE = 70;
-export const MIN_PROOF_NOTES_LENGTH = 20;
+const MIN_PROOF_NOTES_LENGTH = 20;
 
 const CHECKLIST_POINTS = 40;
 const PHOTO_COUNT_LABELS = ["Add 3 photos", "Add 2 more photos", "Add a third photo"];

@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { AppText, Button, Icon, Row, showToast, useAction } from "../../components/index.js";
+import { describeMissingItems, jobApi, listMissingItems } from "../../features/jobs/index.js";
+import ROUTES from "../../navigators/routeNames.js";
+import useJobInvoiceAction from "../invoices/useJobInvoiceAction.js";
+
+const MAX_NAMED_ITEM_COUNT = 2;
+// A status change puts the next action under the finger, where a double tap would run it too.
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+const JobFooter = ({ job }) => {
+  const navigation = useNavigation();
+  const invoiceAction = useJobInvoiceAction(job);
+  const statusAction = useAction(async (services, changeStatus, message) => {
+    await changeStatus(services, job.id);
+    showToast(message);
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+  });
+  const missingItems = job.status === "cancelled" ? [] : listMissingItems(job.checklistItems);
+  const isGated = missingItems.length > 0;
+
+  const getMainButtonProps = () => {
+    if (job.status === "completed") {
+      const { label, isPending, run } = invoiceAction;
+      return { label, isPending, onPress: run };
+    }
+    if (job.status === "cancelled") {
+      return {
+        label: "Restore job",
+        onPress: () => statusAction.run(jobApi.restoreJob, "Job restored"),
+      };
+    }
+    // It only looks disabled: a tap reaches the API, whose refusal names the missing items.
+    return {
+      label: "Complete",
+      variant: isGated ? "disabled" : "primary",
+      accessibilityHint: isGated ? "Check the must-do items first" : undefined,
+      onPress: () => statusAction.run(jobApi.completeJob, "Job completed"),
+    };
+  };
+
+  return (
+    <>
+      {isGated ? (
+        <Row gap={6}>
+          <Icon name="lock-closed" size={14} color="warningText" />
+          <AppText
+            variant="label"
+            color="warningText"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+            style={styles.missingItems}
+          >
+            {describeMissingItems(missingItems, MAX_NAMED_ITEM_COUNT)}
+          </AppText>
+        </Row>
+      ) : null}
+      <Row>
+        <Button
+          label="Report PDF"
+          variant="secondary"
+          onPress={() =>
+            navigation.navigate(ROUTES.DOCUMENT_PREVIEW, { type: "report", id: job.id })
+          }
+          style={styles.reportButton}
+        />
+        <Button
+          {...getMainButtonProps()}
+          disabled={statusAction.isPending}
+          style={styles.mainButton}
+        />
+      </Row>
+    </>
+  );
+};
+
+export default JobFooter;
+
+const styles = StyleSheet.create({
+  missingItems: { flex: 1 },
+  reportButton: { flex: 2 },
+  mainButton: { flex: 3 },
+});

@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE } from "../../assets/theme/index.js";
+import {
+  AppText,
+  Avatar,
+  Button,
+  Card,
+  confirmAction,
+  Row,
+  Touchable,
+  useAction,
+  useCurrency,
+} from "../../components/index.js";
+import { jobApi } from "../../features/jobs/index.js";
+import { formatShortDate } from "../../helpers/dates.js";
+import { joinDetails } from "../../helpers/text.js";
+import ROUTES from "../../navigators/routeNames.js";
+import { useToday } from "../../services/hooks/useClock.js";
+import useJobInvoiceAction from "../invoices/useJobInvoiceAction.js";
+
+const UninvoicedJobCard = ({ job }) => {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { formatAmount } = useCurrency();
+  const invoiceAction = useJobInvoiceAction(job);
+  const skipAction = useAction(async (services) => {
+    const isConfirmed = await confirmAction({
+      title: `No invoice for “${job.title}”?`,
+      message:
+        "Use this for work that was free or paid through a platform. Without an invoice it " +
+        "doesn't count as income in Insights or the tax export. Undo it from the job's menu.",
+      confirmLabel: "No invoice needed",
+    });
+    if (isConfirmed) await jobApi.setInvoiceSkipped(services, job.id, true);
+  });
+
+  return (
+    <Card>
+      <Touchable
+        onPress={() => navigation.navigate(ROUTES.JOB_DETAIL, { jobId: job.id })}
+        style={styles.summary}
+      >
+        <Avatar name={job.clientName} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {job.title}
+          </AppText>
+          <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+            {joinDetails(formatShortDate(job.startAt, today), job.clientName)}
+          </AppText>
+        </View>
+        {job.priceCents !== null && (
+          <AppText variant="bodyStrong" isTabular maxFontSizeMultiplier={1.4}>
+            {formatAmount(job.priceCents)}
+          </AppText>
+        )}
+      </Touchable>
+      <Row gap={8} style={styles.buttons}>
+        <Button
+          label="Not needed"
+          variant="secondary"
+          isCompact
+          onPress={skipAction.run}
+          style={styles.button}
+        />
+        <Button
+          label={invoiceAction.label}
+          variant="tinted"
+          isCompact
+          isPending={invoiceAction.isPending}
+          onPress={invoiceAction.run}
+          style={styles.button}
+        />
+      </Row>
+    </Card>
+  );
+};
+
+export default memo(UninvoicedJobCard);
+
+const styles = StyleSheet.create({
+  summary: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 12 },
+  text: { flex: 1 },
+  buttons: { flexWrap: "wrap" },
+  button: { flexGrow: 1 },
+});

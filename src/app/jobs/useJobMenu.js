@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native";
+import { confirmAction, showActionSheet, useAction } from "../../components/index.js";
+import { jobApi } from "../../features/jobs/index.js";
+import { useDeleteJobAction } from "../../features/recurrence/index.js";
+import { useOpenTemplateEditor } from "../../features/templates/index.js";
+import ROUTES from "../../navigators/routeNames.js";
+
+const confirmAndCancelJob = async (services, job) => {
+  const isConfirmed = await confirmAction({
+    title: job.recurrenceId ? "Cancel this visit only?" : "Cancel this job?",
+    message: "It stays on your schedule as cancelled, and you can restore it.",
+    confirmLabel: "Cancel job",
+    cancelLabel: "Keep job",
+    isDestructive: true,
+  });
+  if (isConfirmed) await jobApi.cancelJob(services, job.id);
+};
+
+const listStatusActions = (services, job) => {
+  const { id, status, isInvoiceSkipped } = job;
+  return [
+    status === "completed" &&
+      !job.isInvoiced && {
+        label: isInvoiceSkipped ? "Needs an invoice" : "No invoice needed",
+        icon: isInvoiceSkipped ? "receipt" : "checkmark-done",
+        onPress: () => jobApi.setInvoiceSkipped(services, id, !isInvoiceSkipped),
+      },
+    status === "completed" && {
+      label: "Reopen job",
+      icon: "arrow-undo",
+      onPress: () => jobApi.reopenJob(services, id),
+    },
+    status === "in_progress" && {
+      label: "Mark as not started",
+      icon: "arrow-undo",
+      onPress: () => jobApi.restoreJob(services, id),
+    },
+    (status === "scheduled" || status === "in_progress") && {
+      label: "Cancel job",
+      icon: "close-circle",
+      onPress: () => confirmAndCancelJob(services, job),
+    },
+  ];
+};
+
+/** Returns the function that opens the job's menu. */
+const useJobMenu = (job) => {
+  const navigation = useNavigation();
+  const openTemplateEditor = useOpenTemplateEditor();
+  const deleteAction = useDeleteJobAction(job, { onDeleted: navigation.goBack });
+  const { id: jobId, clientId } = job;
+
+  const createLink = (label, icon, routeName, params) => ({
+    label,
+    icon,
+    onPress: () => navigation.navigate(routeName, params),
+  });
+
+  return useAction((services) =>
+    showActionSheet({
+      title: job.title,
+      actions: [
+        createLink("Edit job", "create", ROUTES.JOB_FORM, { jobId }),
+        createLink("Book again", "calendar", ROUTES.JOB_FORM, { copyJobId: jobId }),
+        createLink("New estimate", "document-text", ROUTES.ESTIMATE_EDITOR, { clientId, jobId }),
+        job.isInvoiced &&
+          createLink("Invoice extras", "receipt", ROUTES.INVOICE_EDITOR, { clientId, jobId }),
+        createLink("Start trip", "car", ROUTES.TRIP_TRACKER, { jobId }),
+        createLink("Add expense", "card", ROUTES.EXPENSE_FORM, { jobId }),
+        job.checklistItems.length > 0 && {
+          label: "Save checklist as template",
+          icon: "copy",
+          onPress: () => openTemplateEditor({ jobId }),
+        },
+        ...listStatusActions(services, job),
+        { label: "Delete job", icon: "trash", isDestructive: true, onPress: deleteAction.run },
+      ],
+    }),
+  ).run;
+};
+
+export default useJobMenu;

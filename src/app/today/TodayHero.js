@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { AppText, Button, HeroCard, Row, useAction } from "../../components/index.js";
+import { ContactButtons } from "../../features/contact/index.js";
+import { findFeaturedJob, jobApi } from "../../features/jobs/index.js";
+import { formatRelativeDate, formatTime } from "../../helpers/dates.js";
+import { formatCount, joinDetails } from "../../helpers/text.js";
+import ROUTES from "../../navigators/routeNames.js";
+import { useCurrentMinute, useToday } from "../../services/hooks/useClock.js";
+
+const FeaturedJobHero = ({ job, caption }) => {
+  const navigation = useNavigation();
+  const isStarted = job.status === "in_progress";
+  const address = job.address ?? job.clientAddress;
+  const openAction = useAction(async (services) => {
+    if (!isStarted) await jobApi.startJob(services, job.id);
+    navigation.navigate(ROUTES.JOB_DETAIL, { jobId: job.id });
+  });
+
+  return (
+    <HeroCard>
+      <AppText variant="label" color="onPrimary">
+        {caption}
+      </AppText>
+      <AppText variant="title" color="onPrimary" numberOfLines={2}>
+        {job.title}
+      </AppText>
+      <AppText color="onPrimary" numberOfLines={3}>
+        {joinDetails(job.clientName, address)}
+      </AppText>
+      <Row gap={8} style={styles.buttons}>
+        <Button
+          label={isStarted ? "Continue" : "Start job"}
+          icon={isStarted ? "arrow-forward" : "play"}
+          variant="inverse"
+          isCompact
+          onPress={openAction.run}
+          style={styles.mainButton}
+        />
+        <ContactButtons
+          variant="hero"
+          clientName={job.clientName}
+          phone={job.clientPhone}
+          address={address}
+        />
+      </Row>
+    </HeroCard>
+  );
+};
+
+/** The current or next job of `jobs`, or the summary of a finished day. */
+const TodayHero = ({ jobs, nextJob, hasBlockedOccurrence }) => {
+  const today = useToday();
+  const featuredJob = findFeaturedJob(jobs, useCurrentMinute());
+  if (featuredJob) return <FeaturedJobHero {...featuredJob} />;
+
+  const completedCount = jobs.filter((job) => job.status === "completed").length;
+  if (completedCount === 0 || hasBlockedOccurrence) return null;
+  return (
+    <HeroCard>
+      <AppText variant="label" color="onPrimary">
+        {formatCount(completedCount, "job")} completed
+      </AppText>
+      <AppText variant="title" color="onPrimary">
+        All done for today
+      </AppText>
+      <AppText color="onPrimary">
+        {nextJob
+          ? `Next job: ${formatRelativeDate(nextJob.startAt, today)} at ${formatTime(nextJob.startAt)}`
+          : "Nothing else is booked yet."}
+      </AppText>
+    </HeroCard>
+  );
+};
+
+export default TodayHero;
+
+const styles = StyleSheet.create({
+  buttons: { flexWrap: "wrap", marginTop: 10 },
+  mainButton: { flexGrow: 1 },
+});

@@ -1,0 +1,81 @@
+import { useEffect, useMemo, useState } from "react";
+import { useSharedValue } from "react-native-reanimated";
+import { clampNumber } from "../../../helpers/numbers.js";
+import { findDropIndex, getRowOffset } from "../lib/dragOrder.js";
+
+const createDragController = ({ getKeys, onMove, autoScroll, previewOffset, setDrag }) => {
+  const heightsByKey = new Map();
+  let session = null;
+
+  const updatePosition = () => {
+    const { rowHeights, fromIndex, startY, pointerY } = session;
+    const distance = pointerY + autoScroll.getOffset() - startY;
+    const maxOffset = getRowOffset(rowHeights, rowHeights.length) - rowHeights[fromIndex];
+    previewOffset.set(clampNumber(getRowOffset(rowHeights, fromIndex) + distance, 0, maxOffset));
+
+    const toIndex = findDropIndex(rowHeights, fromIndex, distance);
+    if (toIndex === session.toIndex) return;
+    session.toIndex = toIndex;
+    setDrag({ rowHeights, fromIndex, toIndex });
+  };
+
+  // A resting finger emits no gesture events, but must keep the list scrolling.
+  const runFrame = () => {
+    autoScroll.scrollNearEdge(session.pointerY);
+    updatePosition();
+    session.frameId = requestAnimationFrame(runFrame);
+  };
+
+  const endDrag = (isDropped) => {
+    if (!session) return;
+    cancelAnimationFrame(session.frameId);
+    if (isDropped) {
+      updatePosition();
+      onMove(session.fromIndex, session.toIndex);
+    }
+    session = null;
+    setDrag(null);
+  };
+
+  // Each method checks `key`, so a second finger on another handle is ignored.
+  return {
+    setRowHeight: (key, height) => heightsByKey.set(key, height),
+    startDrag: (key, pointerY) => {
+      if (session) return;
+      const keys = getKeys();
+      session = {
+        key,
+        rowHeights: keys.map((rowKey) => heightsByKey.get(rowKey)),
+        fromIndex: keys.indexOf(key),
+        startY: pointerY + autoScroll.getOffset(),
+        pointerY,
+      };
+      runFrame();
+    },
+    movePointer: (key, pointerY) => {
+      if (session?.key === key) session.pointerY = pointerY;
+    },
+    releasePointer: (key, isDropped) => {
+      if (session?.key === key) endDrag(isDropped);
+    },
+    cancelDrag: () => endDrag(false),
+  };
+};
+
+/**
+ * Reorders rows of any height. `drag` is null or `{ rowHeights, fromIndex, toIndex }` and changes
+ * only with the drop index; `previewOffset` follows the finger without a render.
+ * `getKeys()`, `onMove(fromIndex, toIndex)` and `autoScroll` must have stable identities.
+ */
+const useRowDrag = ({ getKeys, onMove, autoScroll }) => {
+  const [drag, setDrag] = useState(null);
+  const previewOffset = useSharedValue(0);
+  const dragController = useMemo(
+    () => createDragController({ getKeys, onMove, autoScroll, previewOffset, setDrag }),
+    [autoScroll, getKeys, onMove, previewOffset],
+  );
+  useEffect(() => dragController.cancelDrag, [dragController]);
+  return { drag, previewOffset, dragController };
+};
+
+export default useRowDrag;
