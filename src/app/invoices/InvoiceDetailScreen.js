@@ -1,6 +1,119 @@
-import { Screen } from "../../components/index.js";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  QueryBoundary,
+  Row,
+  RowGroup,
+  Screen,
+  ScreenScrollView,
+  Section,
+} from "../../components/index.js";
+import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
+import {
+  CreditBanner,
+  HowToPaySection,
+  invoiceApi,
+  InvoiceLinks,
+  InvoiceSummaryCard,
+  isPricingLocked,
+  PaymentsSection,
+  useInvoiceActions,
+} from "../../features/invoices/index.js";
+import { LineItemsCard } from "../../features/pricing/index.js";
+import { SendReminderButton } from "../../features/reminders/index.js";
+import ROUTES from "../../navigators/routeNames.js";
 
-// PENDING
-const InvoiceDetailScreen = () => <Screen title="InvoiceDetail" />;
+const InvoiceButtons = ({ invoice, issueAction, shareAction, paymentAction }) => {
+  if (invoice.status === "paid") {
+    return <Button label="Share receipt" icon="share-outline" onPress={shareAction.run} />;
+  }
+  const hasBalance = invoice.balanceCents > 0;
+  const firstButton =
+    invoice.status === "draft"
+      ? { label: "Issue", isPending: issueAction.isPending, onPress: issueAction.run }
+      : { label: "Send", onPress: shareAction.run };
+  return (
+    <Row>
+      <Button
+        {...firstButton}
+        variant={hasBalance ? "secondary" : "primary"}
+        style={styles.firstButton}
+      />
+      {hasBalance ? (
+        <Button label="Record payment" onPress={paymentAction.run} style={styles.paymentButton} />
+      ) : null}
+    </Row>
+  );
+};
+
+const InvoiceDetail = ({ invoice }) => {
+  const navigation = useNavigation();
+  const actions = useInvoiceActions(invoice);
+  const isDraft = invoice.status === "draft";
+  const isVoid = invoice.status === "void";
+  const editAction = {
+    label: "Edit",
+    onPress: () => navigation.navigate(ROUTES.INVOICE_EDITOR, { invoiceId: invoice.id }),
+  };
+
+  return (
+    <Screen
+      title={invoice.number ?? "Draft invoice"}
+      actions={[
+        { icon: "share-outline", label: "Share PDF", onPress: actions.shareAction.run },
+        !isVoid && {
+          icon: "ellipsis-horizontal",
+          label: "More actions",
+          onPress: actions.menuAction.run,
+        },
+      ]}
+      footer={isVoid ? null : <InvoiceButtons invoice={invoice} {...actions} />}
+    >
+      <ScreenScrollView>
+        <InvoiceSummaryCard invoice={invoice} />
+        {isDraft ? (
+          <Banner message="A draft gets its number when you issue it or record a payment." />
+        ) : null}
+        <CreditBanner invoice={invoice} />
+        {!isDraft && invoice.balanceCents > 0 && (
+          <RowGroup>
+            <SendReminderButton invoice={invoice} />
+          </RowGroup>
+        )}
+        <PaymentsSection invoice={invoice} />
+        <Section title="Line items" action={isVoid || isPricingLocked(invoice) ? null : editAction}>
+          <LineItemsCard document={invoice} />
+        </Section>
+        {invoice.notes ? (
+          <Section title="Notes">
+            <Card>
+              <AppText selectable>{invoice.notes}</AppText>
+            </Card>
+          </Section>
+        ) : null}
+        {invoice.balanceCents > 0 && <HowToPaySection />}
+        <InvoiceLinks invoice={invoice} />
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+const InvoiceDetailScreen = ({ route }) => {
+  const { invoiceId } = route.params;
+  const query = useDatabaseQuery(["invoiceDetail", invoiceId], (services) =>
+    invoiceApi.getInvoiceDetail(services, invoiceId),
+  );
+  return (
+    <QueryBoundary query={query} screenTitle="Invoice">
+      {(invoice) => <InvoiceDetail invoice={invoice} />}
+    </QueryBoundary>
+  );
+};
 
 export default InvoiceDetailScreen;
+
+const styles = StyleSheet.create({ firstButton: { flex: 2 }, paymentButton: { flex: 3 } });

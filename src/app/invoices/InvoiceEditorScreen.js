@@ -1,6 +1,90 @@
-import { Screen } from "../../components/index.js";
+import { QueryBoundary } from "../../components/index.js";
+import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
+import {
+  buildJobLine,
+  getInvoiceValues,
+  invoiceApi,
+  InvoiceForm,
+  isPricingLocked,
+  jobBillingApi,
+  PRICING_LOCKED_MESSAGE,
+} from "../../features/invoices/index.js";
+import { useProfile } from "../../features/profile/index.js";
+import ROUTES from "../../navigators/routeNames.js";
 
-// PENDING
-const InvoiceEditorScreen = () => <Screen title="InvoiceEditor" />;
+const NewInvoiceForm = ({ navigation, clientId = null, job }) => {
+  const { defaultTaxPct } = useProfile();
+  const isExtras = Boolean(job?.invoiceId);
+  const jobLine = job && !isExtras ? buildJobLine(job) : null;
+  const hasPricedLine = jobLine?.unitPriceCents > 0;
+
+  return (
+    <InvoiceForm
+      title={isExtras ? "Invoice extras" : "New invoice"}
+      notice={
+        isExtras
+          ? `"${job.title}" already has an invoice. This second one is for extra work.`
+          : null
+      }
+      firstLineDescription={hasPricedLine ? undefined : jobLine?.description}
+      defaultValues={{
+        clientId,
+        jobId: job?.id ?? null,
+        isExtras,
+        lines: hasPricedLine ? [jobLine] : [],
+        discountType: "pct",
+        discountValue: 0,
+        taxPct: defaultTaxPct,
+        tipCents: 0,
+        dueDate: null,
+        notes: "",
+      }}
+      onSubmit={async (services, values) => {
+        const invoiceId = await invoiceApi.createInvoice(services, values);
+        navigation.replace(ROUTES.INVOICE_DETAIL, { invoiceId });
+      }}
+    />
+  );
+};
+
+const JobInvoiceForm = ({ navigation, jobId }) => {
+  const query = useDatabaseQuery(["jobBilling", jobId], (services) =>
+    jobBillingApi.getJobBilling(services, jobId),
+  );
+  return (
+    <QueryBoundary query={query} screenTitle="New invoice">
+      {(job) => <NewInvoiceForm navigation={navigation} clientId={job.clientId} job={job} />}
+    </QueryBoundary>
+  );
+};
+
+const SavedInvoiceForm = ({ navigation, invoiceId }) => {
+  const query = useDatabaseQuery(["invoice", invoiceId], (services) =>
+    invoiceApi.getInvoice(services, invoiceId),
+  );
+  return (
+    <QueryBoundary query={query} screenTitle="Edit invoice">
+      {(invoice) => (
+        <InvoiceForm
+          invoice={invoice}
+          title={`Edit ${invoice.number ?? "draft"}`}
+          notice={isPricingLocked(invoice) ? PRICING_LOCKED_MESSAGE : null}
+          defaultValues={getInvoiceValues(invoice)}
+          onSubmit={async (services, values) => {
+            await invoiceApi.updateInvoice(services, invoiceId, values);
+            navigation.goBack();
+          }}
+        />
+      )}
+    </QueryBoundary>
+  );
+};
+
+const InvoiceEditorScreen = ({ navigation, route }) => {
+  const { invoiceId, jobId, clientId } = route.params ?? {};
+  if (invoiceId) return <SavedInvoiceForm navigation={navigation} invoiceId={invoiceId} />;
+  if (jobId) return <JobInvoiceForm navigation={navigation} jobId={jobId} />;
+  return <NewInvoiceForm navigation={navigation} clientId={clientId} />;
+};
 
 export default InvoiceEditorScreen;

@@ -1,6 +1,32 @@
-import { Screen } from "../../components/index.js";
+import { EmptyState, FloatingButton, PagedList, Screen } from "../../components/index.js";
+import { ClientBalanceCard, InvoiceCard, useInvoices } from "../../features/invoices/index.js";
+import ROUTES from "../../navigators/routeNames.js";
 
-// PENDING
-const InvoiceListScreen = () => <Screen title="InvoiceList" />;
+const renderInvoice = ({ item }) => <InvoiceCard invoice={item} hasClientName={false} />;
+
+/** Every invoice of one client. */
+const InvoiceListScreen = ({ navigation, route }) => {
+  const { clientId } = route.params;
+  return (
+    <Screen title="Invoices">
+      <PagedList
+        query={useInvoices({ clientId })}
+        renderItem={renderInvoice}
+        header={<ClientBalanceCard clientId={clientId} />}
+        emptyState={
+          <EmptyState
+            icon="receipt-outline"
+            title="No invoices yet"
+            message="This client's invoices show here."
+          />
+        }
+      />
+      <FloatingButton
+        label="New invoice"
+        onPress={() => navigation.navigate(ROUTES.INVOICE_EDITOR, { clientId })}
+      />
+    </Screen>
+  );
+};
 
 export default InvoiceListScreen;

@@ -1,6 +1,138 @@
-import { Screen } from "../../components/index.js";
+import dayjs from "dayjs";
+import { useReducer } from "react";
+import {
+  AmountRow,
+  Banner,
+  Button,
+  EmptyState,
+  QueryBoundary,
+  RowGroup,
+  Screen,
+  ScreenScrollView,
+  Section,
+  useAction,
+} from "../../components/index.js";
+import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
+import { BillableJobRow, jobBillingApi } from "../../features/invoices/index.js";
+import { MAX_DOCUMENT_LINE_COUNT } from "../../helpers/limits.js";
+import { sumBy } from "../../helpers/numbers.js";
+import { formatCount } from "../../helpers/text.js";
+import ROUTES from "../../navigators/routeNames.js";
+import { useToday } from "../../services/hooks/useClock.js";
 
-// PENDING
-const JobBillingScreen = () => <Screen title="JobBilling" />;
+const TITLE = "Invoice visits";
+
+const groupJobsByMonth = (jobs) => {
+  const jobsByMonth = new Map();
+  for (const job of jobs) {
+    const monthLabel = dayjs(job.startAt).format("MMMM YYYY");
+    jobsByMonth.set(monthLabel, [...(jobsByMonth.get(monthLabel) ?? []), job]);
+  }
+  return [...jobsByMonth];
+};
+
+// Every job starts selected, so the state is the ids that the user has cleared. A group is
+// cleared when all of it is selected, and selected otherwise.
+const toggleJobIds = (clearedIds, jobIds) =>
+  jobIds.some((jobId) => clearedIds.includes(jobId))
+    ? clearedIds.filter((jobId) => !jobIds.includes(jobId))
+    : [...clearedIds, ...jobIds];
+
+const JobPicker = ({ navigation, jobs }) => {
+  const today = useToday();
+  const [clearedIds, toggleJobs] = useReducer(toggleJobIds, []);
+  const isJobSelected = (job) => !clearedIds.includes(job.id);
+  const selectedJobs = jobs.filter(isJobSelected);
+  const unpricedCount = selectedJobs.filter((job) => job.priceCents === null).length;
+
+  const createAction = useAction(async (services) => {
+    const jobIds = selectedJobs.map((job) => job.id);
+    const invoiceId = await jobBillingApi.createInvoiceForJobs(services, jobIds);
+    navigation.replace(ROUTES.INVOICE_DETAIL, { invoiceId });
+  });
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <>
+          <AmountRow
+            label={formatCount(selectedJobs.length, "visit")}
+            amountCents={sumBy(selectedJobs, (job) => job.priceCents ?? 0)}
+            isEmphasized
+          />
+          <Button
+            label="Create invoice"
+            isDisabled={selectedJobs.length === 0}
+            isPending={createAction.isPending}
+            onPress={createAction.run}
+          />
+        </>
+      }
+    >
+      <ScreenScrollView>
+        {jobs.length === MAX_DOCUMENT_LINE_COUNT && (
+          <Banner
+            message={`One invoice holds ${MAX_DOCUMENT_LINE_COUNT} visits. Any older ones show here next time.`}
+          />
+        )}
+        {groupJobsByMonth(jobs).map(([monthLabel, monthJobs]) => (
+          <Section
+            key={monthLabel}
+            title={monthLabel}
+            action={{
+              label: monthJobs.every(isJobSelected) ? "Clear" : "Select all",
+              onPress: () => toggleJobs(monthJobs.map((job) => job.id)),
+            }}
+          >
+            <RowGroup>
+              {monthJobs.map((job) => (
+                <BillableJobRow
+                  key={job.id}
+                  job={job}
+                  today={today}
+                  isSelected={isJobSelected(job)}
+                  onToggle={toggleJobs}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+        ))}
+        {unpricedCount > 0 && (
+          <Banner
+            tone="warning"
+            icon="pricetag"
+            message={`${formatCount(unpricedCount, "visit has", "visits have")} no price. Edit the draft to fill that in.`}
+          />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+/** One invoice for many of a client's completed jobs. */
+const JobBillingScreen = ({ navigation, route }) => {
+  const { clientId } = route.params;
+  const query = useDatabaseQuery(["billableJobs", clientId], (services) =>
+    jobBillingApi.listBillableJobs(services, clientId),
+  );
+  return (
+    <QueryBoundary query={query} screenTitle={TITLE}>
+      {(jobs) =>
+        jobs.length > 0 ? (
+          <JobPicker navigation={navigation} jobs={jobs} />
+        ) : (
+          <Screen title={TITLE}>
+            <EmptyState
+              icon="checkmark-done-outline"
+              title="Nothing to invoice"
+              message="This client's completed visits show here until they're on an invoice."
+            />
+          </Screen>
+        )
+      }
+    </QueryBoundary>
+  );
+};
 
 export default JobBillingScreen;

@@ -16,3 +16,21 @@ export const PAYMENT_METHOD_LABELS = {
   card: "Card",
   other: "Other",
 };
+
+/** By display status, in chip order. `countKey` names a count of invoiceApi.getSummary. */
+export const INVOICE_FILTERS = {
+  overdue: { countKey: "overdueCount", emptyMessage: "Nobody is past their due date." },
+  draft: { countKey: "draftCount", emptyMessage: "An invoice waits here until you issue it." },
+  issued: {
+    countKey: "issuedCount",
+    emptyMessage: "Invoices that aren't paid or late yet show here.",
+  },
+  partly_paid: {
+    countKey: "partlyPaidCount",
+    emptyMessage: "Invoices with a deposit or part payment show here.",
+  },
+  paid: {
+    countKey: "paidCount",
+    emptyMessage: "Record a payment on an invoice and it moves here.",
+  },
+};

@@ -1,10 +1,26 @@
 export { default as invoiceApi } from "./api/invoiceApi.js";
 export { default as jobBillingApi } from "./api/jobBillingApi.js";
+export { default as BillableJobRow } from "./components/BillableJobRow.js";
 export { default as ClientBalanceCard } from "./components/ClientBalanceCard.js";
+export { default as CreditBanner } from "./components/CreditBanner.js";
+export { default as HowToPaySection } from "./components/HowToPaySection.js";
 export { default as InvoiceCard } from "./components/InvoiceCard.js";
 export { default as InvoiceCards } from "./components/InvoiceCards.js";
+export { default as InvoiceForm } from "./components/InvoiceForm.js";
+export { default as InvoiceLinks } from "./components/InvoiceLinks.js";
+export { default as InvoiceList } from "./components/InvoiceList.js";
+export { default as InvoiceSummaryCard } from "./components/InvoiceSummaryCard.js";
 export { default as PaymentFields } from "./components/PaymentFields.js";
+export { default as PaymentsSection } from "./components/PaymentsSection.js";
 export { default as saveWithOverpaymentChoice } from "./components/saveWithOverpaymentChoice.js";
 export { INVOICE_STATUS_CONFIG, PAYMENT_METHOD_LABELS } from "./constants.js";
+export { default as useInvoiceActions } from "./hooks/useInvoiceActions.js";
+export { default as useInvoices } from "./hooks/useInvoices.js";
 export { default as useInvoiceSummary } from "./hooks/useInvoiceSummary.js";
+export {
+  getInvoiceValues,
+  isPricingLocked,
+  PRICING_LOCKED_MESSAGE,
+} from "./lib/invoiceEditRules.js";
+export { buildJobLine } from "./lib/jobLines.js";
 export { paymentSchema } from "./lib/paymentSchema.js";

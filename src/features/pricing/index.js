@@ -3,4 +3,5 @@ export { default as OptionalAmountField } from "./components/OptionalAmountField
 export { default as PortionField } from "./components/PortionField.js";
 export { default as PricingFields } from "./components/PricingFields.js";
 export { default as PricingSummary } from "./components/PricingSummary.js";
+export { default as RowAmount } from "./components/RowAmount.js";
 export { default as useFormTotals } from "./hooks/useFormTotals.js";

@@ -1,15 +1,24 @@
 import { toLocalDate } from "../../../helpers/dates.js";
-import { AppError } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requireClient } from "../../clients/api/clientRows.js";
 import { readCurrentParties } from "../../pricing/api/parties.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import { applyInvoiceEdit, getInvoiceValues } from "../lib/invoiceEditRules.js";
 import { invoiceSchema } from "../lib/invoiceSchema.js";
-import { createStatusError, getDisplayStatus, getDraftDueDate } from "../lib/invoiceStatus.js";
+import {
+  assertVoidable,
+  createStatusError,
+  getDisplayStatus,
+  getDraftDueDate,
+} from "../lib/invoiceStatus.js";
 import { sortPaymentsByDate } from "../lib/settleInvoice.js";
 import { refreshInvoicedFlags } from "./invoiceJobRows.js";
-import { readClientBalance, readInvoicePage, readInvoiceSummary } from "./invoiceQueries.js";
+import {
+  readClientBalance,
+  readInvoiceContext,
+  readInvoicePage,
+  readInvoiceSummary,
+} from "./invoiceQueries.js";
 import { insertInvoice, issueInvoiceRow } from "./invoiceRows.js";
 import { readInvoice, requireInvoice, writeInvoice } from "./invoiceStore.js";
 
@@ -32,6 +41,15 @@ const invoiceApi = {
       client: await requireClient(database, invoice.clientId),
       displayStatus: getDisplayStatus(invoice, today),
     };
+  },
+
+  /** getInvoice, plus what only the invoice screen shows. */
+  getInvoiceDetail: async (services, invoiceId) => {
+    const invoice = await invoiceApi.getInvoice(services, invoiceId);
+    if (!invoice) return null;
+    const context = await readInvoiceContext(services.database, invoice);
+    const { creditCents } = await readClientBalance(services.database, invoice.clientId);
+    return { ...invoice, ...context, clientCreditCents: creditCents };
   },
 
   /** `options` is `{ limit, offset, filter?, clientId?, jobId? }`. */
@@ -70,18 +88,7 @@ const invoiceApi = {
   voidInvoice: ({ database }, invoiceId) =>
     database.runTransaction(async (transaction) => {
       const invoice = await requireInvoice(transaction, invoiceId);
-      if (invoice.status === "draft") {
-        throw createStatusError(
-          invoice,
-          "void",
-          "A draft has no number to void. Delete it instead.",
-        );
-      }
-      if (invoice.paidCents !== 0) {
-        throw new AppError("INVOICE_HAS_PAYMENTS", `paidCents (${invoice.paidCents}) must be 0`, {
-          userMessage: "Refund or delete this invoice's payments before you void it.",
-        });
-      }
+      assertVoidable(invoice);
       await writeInvoice(transaction, invoice, { ...invoice, status: "void" });
     }),
 
@@ -93,9 +100,6 @@ const invoiceApi = {
       }
       await transaction.run("DELETE FROM invoices WHERE id = ?", [invoiceId]);
       await refreshInvoicedFlags(transaction, invoice);
-      if (invoice.estimateId) {
-        await transaction.updateRow("estimates", invoice.estimateId, { status: "accepted" });
-      }
     }),
 };
 

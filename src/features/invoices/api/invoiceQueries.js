@@ -23,9 +23,11 @@ export const readInvoicePage = async (executor, today, options) => {
     clientId && ["clientId = ?", clientId],
     jobId && ["id IN (SELECT invoiceId FROM invoiceJobs WHERE jobId = ?)", jobId],
   ].filter(Boolean);
+  // SQLite sorts in memory when ORDER BY repeats an expression that WHERE has fixed.
+  const groupOrderSql = filter === "all" ? "sortGroup," : "";
   const rows = await executor.getAll(
     `SELECT * FROM invoiceListItems WHERE ${conditions.map(([sql]) => sql).join(" AND ")}
-     ORDER BY ${filter === "all" ? "sortGroup," : ""} openDueDate, issuedAt DESC, createdAt DESC
+     ORDER BY ${groupOrderSql} openDueDate, issuedAt DESC, createdAt DESC
      LIMIT ? OFFSET ?`,
     [...conditions.flatMap(([, ...params]) => params), limit, offset],
   );
@@ -65,3 +67,26 @@ export const readClientBalance = (executor, clientId) =>
      FROM invoices WHERE clientId = ? AND ${HAS_BALANCE_SQL}`,
     [clientId],
   );
+
+/** The records that the invoice screen links to, and the client's last payment method. */
+export const readInvoiceContext = async (executor, { id, clientId, jobId, estimateId }) => {
+  const { creditTransfersJson, ...context } = await executor.getFirst(
+    `SELECT (SELECT title FROM jobs WHERE id = ?) AS jobTitle,
+       (SELECT number FROM estimates WHERE id = ?) AS estimateNumber,
+       coalesce(
+         (SELECT (SELECT method FROM payments WHERE invoiceId = invoiceListItems.id)
+          FROM invoiceListItems WHERE clientId = ? AND sortGroup = 2
+          ORDER BY openDueDate, issuedAt DESC),
+         (SELECT method FROM payments ORDER BY paidDate DESC),
+         'cash') AS suggestedMethod,
+       (SELECT json_group_array(json_object(
+          'paymentId', payments.id, 'amountCents', amountCents, 'invoiceId', invoiceId,
+          'number', (SELECT number FROM invoices WHERE invoices.id = invoiceId),
+          'sourceNumber', (SELECT number FROM invoices WHERE invoices.id = sourceInvoiceId)))
+        FROM payments
+        WHERE sourceInvoiceId = ? OR (invoiceId = ? AND sourceInvoiceId IS NOT NULL))
+         AS creditTransfersJson`,
+    [jobId, estimateId, clientId, id, id],
+  );
+  return { ...context, creditTransfers: JSON.parse(creditTransfersJson) };
+};

@@ -1,6 +1,9 @@
 import { AppError } from "../../../helpers/errors.js";
 import { assertNotVoid } from "./invoiceStatus.js";
 
+export const PRICING_LOCKED_MESSAGE =
+  "After a payment, only the tip, due date and notes can change.";
+
 const serializeLockedValues = ({ clientId, lines, discountType, discountValue, taxPct }) =>
   JSON.stringify([
     clientId,
@@ -9,7 +12,6 @@ const serializeLockedValues = ({ clientId, lines, discountType, discountValue, t
     taxPct,
   ]);
 
-/** From the first payment on, only the tip, the due date and the notes can change. */
 export const isPricingLocked = (invoice) => invoice.payments.length > 0;
 
 export const isClientLocked = (invoice) =>
@@ -40,7 +42,7 @@ export const applyInvoiceEdit = (invoice, values) => {
     if (serializeLockedValues(values) === serializeLockedValues(invoice)) return nextInvoice;
     const message = `Invoice "${invoice.id}" has payments, so its client and pricing are immutable`;
     throw new AppError("INVOICE_LOCKED", message, {
-      userMessage: "After a payment, only the tip, due date and notes can change.",
+      userMessage: PRICING_LOCKED_MESSAGE,
     });
   }
   if (clientId !== invoice.clientId && isClientLocked(invoice)) {

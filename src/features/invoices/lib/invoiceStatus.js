@@ -21,3 +21,14 @@ export const assertNotVoid = (invoice) => {
   if (invoice.status !== "void") return;
   throw createStatusError(invoice, "change", `${invoice.number} is void, so it can't be changed.`);
 };
+
+export const assertVoidable = (invoice) => {
+  if (invoice.status === "draft") {
+    throw createStatusError(invoice, "void", "A draft has no number to void. Delete it instead.");
+  }
+  if (invoice.paidCents !== 0) {
+    throw new AppError("INVOICE_HAS_PAYMENTS", `paidCents (${invoice.paidCents}) must be 0`, {
+      userMessage: "Refund or delete this invoice's payments before you void it.",
+    });
+  }
+};

@@ -18,14 +18,17 @@ import { computeLineCents } from "../lib/computeTotals.js";
 import { lineSchema, optionalAmountSchema, quantitySchema } from "../lib/pricingSchema.js";
 import QuantityField from "./QuantityField.js";
 
-const EMPTY_LINE = { description: "", qty: 1, unitPriceCents: "", taxable: true };
-
 /** Edits `line`, or a new one without it. `onSave(line, { isAddingAnother })` gets a valid line. */
-const LineSheet = ({ line, onSave, onRemove, onClose }) => {
+const LineSheet = ({ line, defaultDescription = "", onSave, onRemove, onClose }) => {
   const { formatAmount } = useCurrency();
   const form = useValidatedForm({
     schema: lineSchema,
-    defaultValues: line ?? EMPTY_LINE,
+    defaultValues: line ?? {
+      description: defaultDescription,
+      qty: 1,
+      unitPriceCents: "",
+      taxable: true,
+    },
     onSubmit: (services, values) => onSave(values, { isAddingAnother: false }),
   });
   const { control, handleSubmit } = form;
@@ -59,7 +62,7 @@ const LineSheet = ({ line, onSave, onRemove, onClose }) => {
         name="description"
         label="Description"
         placeholder="What you did or supplied"
-        autoFocus={!line}
+        autoFocus={!line && !defaultDescription}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("unitPriceCents")}

@@ -8,12 +8,15 @@ import { MAX_LINE_COUNT_MESSAGE } from "../lib/pricingSchema.js";
 import LineRow from "./LineRow.js";
 import LineSheet from "./LineSheet.js";
 
-/** The `lines` field. Only the line in the sheet has inputs, which keeps 200 lines fast. */
-const LinesField = ({ control }) => {
+/**
+ * The `lines` field. Only the line in the sheet has inputs, which keeps 200 lines fast.
+ * With `firstLineDescription` it opens on a new line that lacks only its price.
+ */
+const LinesField = ({ control, firstLineDescription }) => {
   const { field, fieldState } = useController({ control, name: "lines" });
   const lines = field.value;
   // The index past the last line is a new line.
-  const [editedIndex, setEditedIndex] = useState(null);
+  const [editedIndex, setEditedIndex] = useState(firstLineDescription ? 0 : null);
   const [isPickingSavedItem, setIsPickingSavedItem] = useState(false);
   const isFull = lines.length >= MAX_DOCUMENT_LINE_COUNT;
 
@@ -68,6 +71,7 @@ const LinesField = ({ control }) => {
         <LineSheet
           key={editedIndex}
           line={lines[editedIndex]}
+          defaultDescription={lines.length === 0 ? firstLineDescription : undefined}
           onSave={saveLine}
           onRemove={() => replaceEditedLine([], null)}
           onClose={() => setEditedIndex(null)}

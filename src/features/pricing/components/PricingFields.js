@@ -21,12 +21,12 @@ const LiveTotals = ({ control }) => {
 };
 
 /** The lines, discount and tax of a form over createPricedDocumentSchema, with their totals. */
-const PricingFields = ({ form, hasTip, children }) => {
+const PricingFields = ({ form, hasTip, firstLineDescription, children }) => {
   const { control } = form;
   const { taxLabel } = getTaxRegion(useProfile());
   return (
     <>
-      <LinesField control={control} />
+      <LinesField control={control} firstLineDescription={firstLineDescription} />
       <Card gap={12}>
         <PortionField
           form={form}

@@ -1,0 +1,39 @@
+import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { DateField, TextButton } from "../../../components/index.js";
+import { formatCount } from "../../../helpers/text.js";
+import { useToday } from "../../../services/hooks/useClock.js";
+import { useProfile } from "../../profile/index.js";
+
+/** The `dueDate` field. On a draft, null stands for the default terms. */
+const DueDateField = ({ form, isDraft }) => {
+  const { defaultDueDays } = useProfile();
+  const today = useToday();
+  const dueDate = useWatch({ control: form.control, name: "dueDate" });
+  return (
+    <>
+      <DateField
+        control={form.control}
+        name="dueDate"
+        label="Due date"
+        hint={dueDate && dueDate < today ? "This date has already passed." : null}
+        placeholder={
+          defaultDueDays > 0
+            ? `${formatCount(defaultDueDays, "day")} after it's issued`
+            : "The day it's issued"
+        }
+      />
+      {isDraft && dueDate ? (
+        <TextButton
+          label="Use my usual terms"
+          onPress={() => form.setValue("dueDate", null, { shouldDirty: true })}
+          style={styles.resetButton}
+        />
+      ) : null}
+    </>
+  );
+};
+
+export default DueDateField;
+
+const styles = StyleSheet.create({ resetButton: { alignSelf: "flex-start", marginVertical: -10 } });

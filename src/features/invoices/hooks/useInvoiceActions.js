@@ -1,0 +1,119 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+  confirmAction,
+  showActionSheet,
+  showDialog,
+  showToast,
+  useAction,
+  useCurrency,
+} from "../../../components/index.js";
+import ROUTES from "../../../navigators/routeNames.js";
+import invoiceApi from "../api/invoiceApi.js";
+import showPaymentSheet from "../components/showPaymentSheet.js";
+import { isPricingLocked } from "../lib/invoiceEditRules.js";
+import { assertVoidable } from "../lib/invoiceStatus.js";
+import { sumLineCentsByJob } from "../lib/jobLines.js";
+
+const describeFreedJobs = (invoice) => {
+  const jobCount = invoice.isExtras ? 0 : sumLineCentsByJob(invoice).size;
+  if (jobCount === 0) return "";
+  return ` Its ${jobCount === 1 ? "job" : `${jobCount} jobs`} can be invoiced again.`;
+};
+
+/** The actions of the invoice screen, each as `{ run, isPending }`. */
+const useInvoiceActions = (invoice) => {
+  const navigation = useNavigation();
+  const { formatAmount } = useCurrency();
+  const { id: invoiceId, status } = invoice;
+
+  const issueInvoice = async (services) =>
+    showToast(`Issued as ${await invoiceApi.issueInvoice(services, invoiceId)}`);
+
+  const shareInvoice = async (services) => {
+    if (status === "draft") {
+      const choice = await showDialog({
+        title: "Issue this invoice first?",
+        message: "A draft has no number, and doesn't count toward what you're owed.",
+        choices: [
+          { value: "issue", label: "Issue and share" },
+          { value: "preview", label: "Preview draft", variant: "tinted" },
+        ],
+      });
+      if (!choice) return;
+      if (choice === "issue") await issueInvoice(services);
+    }
+    navigation.navigate(ROUTES.DOCUMENT_PREVIEW, { type: "invoice", id: invoiceId });
+  };
+
+  const voidInvoice = async (services) => {
+    assertVoidable(invoice);
+    const isConfirmed = await confirmAction({
+      title: `Void ${invoice.number}?`,
+      message: `It keeps its number and nothing is owed on it.${describeFreedJobs(invoice)} This can't be undone.`,
+      confirmLabel: "Void",
+      isDestructive: true,
+    });
+    if (isConfirmed) await invoiceApi.voidInvoice(services, invoiceId);
+  };
+
+  const deleteDraft = async (services) => {
+    const estimateNotice = invoice.estimateId
+      ? ` ${invoice.estimateNumber} goes back to accepted.`
+      : "";
+    const isConfirmed = await confirmAction({
+      title: `Delete this ${formatAmount(invoice.totalCents)} draft?`,
+      message: `This can't be undone.${describeFreedJobs(invoice)}${estimateNotice}`,
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await invoiceApi.deleteInvoice(services, invoiceId);
+    navigation.goBack();
+  };
+
+  const showMenu = (services) =>
+    showActionSheet({
+      title: invoice.number ?? "Draft invoice",
+      actions: [
+        {
+          label: "Edit invoice",
+          subtitle: isPricingLocked(invoice) ? "Tip, due date and notes" : null,
+          icon: "create-outline",
+          onPress: () => navigation.navigate(ROUTES.INVOICE_EDITOR, { invoiceId }),
+        },
+        status === "paid" && {
+          label: "Record payment",
+          subtitle: "A tip or an extra payment",
+          icon: "cash-outline",
+          onPress: () => showPaymentSheet({ invoice }),
+        },
+        invoice.paidCents > 0 && {
+          label: "Record refund",
+          icon: "arrow-undo-outline",
+          onPress: () => showPaymentSheet({ invoice, isRefund: true }),
+        },
+        status === "draft"
+          ? {
+              label: "Delete draft",
+              icon: "trash-outline",
+              isDestructive: true,
+              onPress: () => deleteDraft(services),
+            }
+          : {
+              label: "Void invoice",
+              icon: "ban-outline",
+              isDestructive: true,
+              onPress: () => voidInvoice(services),
+            },
+      ],
+    });
+
+  return {
+    issueAction: useAction(issueInvoice),
+    shareAction: useAction(shareInvoice),
+    paymentAction: useAction(() => showPaymentSheet({ invoice })),
+    menuAction: useAction(showMenu),
+  };
+};
+
+export default useInvoiceActions;

@@ -1,0 +1,78 @@
+import {
+  confirmAction,
+  showActionSheet,
+  showToast,
+  useAction,
+  useCurrency,
+} from "../../../components/index.js";
+import { formatLongDate } from "../../../helpers/dates.js";
+import { joinDetails } from "../../../helpers/text.js";
+import paymentApi from "../api/paymentApi.js";
+import showPaymentSheet from "../components/showPaymentSheet.js";
+import { PAYMENT_METHOD_LABELS } from "../constants.js";
+
+/** `run(payment)` offers to edit or delete one of the invoice's payments or refunds. */
+const usePaymentMenu = (invoice) => {
+  const { formatAmount } = useCurrency();
+
+  const describeDeletion = (payment) => {
+    const transfer = invoice.creditTransfers.find(({ invoiceId }) => invoiceId !== invoice.id);
+    return [
+      "It comes off this invoice and out of your income totals.",
+      payment.addedTipCents > 0 && `Its ${formatAmount(payment.addedTipCents)} tip goes with it.`,
+      transfer &&
+        payment.amountCents > 0 &&
+        `Credit already applied to ${transfer.number} stays there.`,
+    ]
+      .filter(Boolean)
+      .join(" ");
+  };
+
+  return useAction((services, payment) => {
+    const noun = payment.amountCents < 0 ? "refund" : "payment";
+    const title = `${formatAmount(Math.abs(payment.amountCents))} ${noun}`;
+    const transfer = invoice.creditTransfers.find(({ paymentId }) => paymentId === payment.id);
+
+    const returnCredit = async () => {
+      await paymentApi.returnCredit(services, payment.id);
+      showToast(`Moved back to ${transfer.sourceNumber}`);
+    };
+    const deletePayment = async () => {
+      const isConfirmed = await confirmAction({
+        title: `Delete this ${title}?`,
+        message: describeDeletion(payment),
+        confirmLabel: "Delete",
+        isDestructive: true,
+      });
+      if (isConfirmed) await paymentApi.deletePayment(services, payment.id);
+    };
+
+    return showActionSheet({
+      title,
+      subtitle: joinDetails(
+        PAYMENT_METHOD_LABELS[payment.method],
+        formatLongDate(payment.paidDate),
+      ),
+      actions: [
+        {
+          label: `Edit ${noun}`,
+          icon: "create-outline",
+          onPress: () => showPaymentSheet({ invoice, payment }),
+        },
+        transfer && {
+          label: `Move back to ${transfer.sourceNumber}`,
+          icon: "swap-horizontal",
+          onPress: returnCredit,
+        },
+        {
+          label: `Delete ${noun}`,
+          icon: "trash-outline",
+          isDestructive: true,
+          onPress: deletePayment,
+        },
+      ],
+    });
+  });
+};
+
+export default usePaymentMenu;
