@@ -1,1 +1,2 @@
+export { default as expenseApi } from "./api/expenseApi.js";
 export const ExpenseList = () => null; // PENDING

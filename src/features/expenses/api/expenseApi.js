@@ -1,0 +1,63 @@
+import { requireRecord } from "../../../helpers/errors.js";
+import { parseInput } from "../../../helpers/validation.js";
+import { requireJob } from "../../jobs/api/jobRows.js";
+import createLedgerQueries from "../../ledger/api/createLedgerQueries.js";
+import { importImage } from "../../media/api/importImage.js";
+import { computeDeduction } from "../lib/computeDeduction.js";
+import { expenseSchema } from "../lib/expenseSchema.js";
+
+const ledgerQueries = createLedgerQueries({
+  table: "expenses",
+  columnsSql: "*",
+  totalsSql: `count(*) AS expenseCount, coalesce(sum(amountCents), 0) AS amountCents,
+    coalesce(sum(deductibleCents), 0) AS deductibleCents`,
+});
+
+const importReceipt = (services, receiptUri) =>
+  importImage(services, receiptUri).catch((error) => {
+    throw Object.assign(error, { field: "receiptUri" });
+  });
+
+/** Validates `input`, stores its receipt, and commits `writeRow(transaction, columns)`. */
+const saveExpense = async (services, input, writeRow) => {
+  const { receiptUri, isReceiptRemoved, ...values } = parseInput(expenseSchema, input);
+  const imageUris = receiptUri ? [(await importReceipt(services, receiptUri)).uri] : [];
+  await services.mediaStore.storeFiles(imageUris, ([receiptFile = null]) =>
+    services.database.runTransaction(async (transaction) => {
+      if (values.jobId) await requireJob(transaction, values.jobId);
+      await writeRow(transaction, {
+        ...values,
+        ...computeDeduction(values),
+        ...((receiptFile || isReceiptRemoved) && { receiptFile }),
+      });
+    }),
+  );
+};
+
+const expenseApi = {
+  listExpenses: ledgerQueries.listRows,
+  getYearSummary: ledgerQueries.getYearSummary,
+
+  getExpense: ({ database }, id) => database.getFirst("SELECT * FROM expenses WHERE id = ?", [id]),
+
+  createExpense: async (services, input) => {
+    const id = services.crypto.createId();
+    await saveExpense(services, input, (transaction, columns) =>
+      transaction.insertRow("expenses", { id, ...columns, createdAt: services.clock.getNow() }),
+    );
+    return id;
+  },
+
+  updateExpense: (services, id, input) =>
+    saveExpense(services, input, async (transaction, columns) =>
+      requireRecord(await transaction.updateRow("expenses", id, columns), "expense", id),
+    ),
+
+  deleteExpense: async ({ database }, id) => {
+    await database.runTransaction((transaction) =>
+      transaction.run("DELETE FROM expenses WHERE id = ?", [id]),
+    );
+  },
+};
+
+export default expenseApi;

@@ -1,0 +1,47 @@
+const ALL_DATES = ["0000-01-01", "9999-12-31"];
+
+const getDateRange = (year) => (year ? [`${year}-01-01`, `${year}-12-31`] : ALL_DATES);
+const getMonth = ({ date }) => date.slice(0, 7);
+
+/**
+ * The queries of a LedgerList over `table`, which needs an index that starts with
+ * (date, createdAt). `columnsSql` selects a row and `totalsSql` the aggregates of a period.
+ */
+const createLedgerQueries = ({ table, columnsSql, totalsSql }) => ({
+  /** Newest first. Each row has the `monthTotals` of its whole month, not only of this page. */
+  listRows: async ({ database }, { year, limit, offset = 0 }) => {
+    const rows = await database.getAll(
+      `SELECT ${columnsSql} FROM ${table} WHERE date BETWEEN ? AND ?
+       ORDER BY date DESC, createdAt DESC LIMIT ? OFFSET ?`,
+      [...getDateRange(year), limit, offset],
+    );
+    if (rows.length === 0) return rows;
+    const totals = await database.getAll(
+      `SELECT substr(date, 1, 7) AS month, ${totalsSql} FROM ${table}
+       WHERE date BETWEEN ? AND ? GROUP BY month`,
+      [`${getMonth(rows.at(-1))}-01`, `${getMonth(rows[0])}-31`],
+    );
+    const totalsByMonth = new Map(totals.map((monthTotals) => [monthTotals.month, monthTotals]));
+    return rows.map((row) => ({ ...row, monthTotals: totalsByMonth.get(getMonth(row)) }));
+  },
+
+  /** The totals of `year`, and `years`: each year that has a row, newest first. */
+  getYearSummary: async ({ database }, year) => {
+    // One index seek for each year, where SELECT DISTINCT would scan the index.
+    const { yearsJson, ...totals } = await database.getFirst(
+      `WITH RECURSIVE years (year) AS (
+         SELECT substr(max(date), 1, 4) FROM ${table}
+         UNION ALL
+         SELECT (SELECT substr(max(date), 1, 4) FROM ${table} WHERE date < year)
+         FROM years WHERE year IS NOT NULL
+       )
+       SELECT ${totalsSql},
+         (SELECT json_group_array(year) FROM years WHERE year IS NOT NULL) AS yearsJson
+       FROM ${table} WHERE date BETWEEN ? AND ?`,
+      getDateRange(year),
+    );
+    return { ...totals, year, years: JSON.parse(yearsJson).map(Number) };
+  },
+});
+
+export default createLedgerQueries;

@@ -1,0 +1,36 @@
+import { parseInput } from "../../../helpers/validation.js";
+import { readProfile } from "../../profile/api/profileRows.js";
+import { getTaxRegion } from "../../profile/lib/taxRegions.js";
+import { createYearRatesSchema } from "../lib/yearRatesSchema.js";
+import { revalueTrips } from "./tripRows.js";
+
+const replaceYearRates = async (transaction, year, rows) => {
+  const dateRange = [`${year}-01-01`, `${year}-12-31`];
+  await transaction.run("DELETE FROM mileageRates WHERE effectiveDate BETWEEN ? AND ?", dateRange);
+  await transaction.insertRows("mileageRates", rows);
+  await revalueTrips(transaction, ...dateRange);
+};
+
+const mileageRateApi = {
+  /** Resolves to `[{ effectiveDate, lastDate, ratePerMile, isPrefilled }]`, oldest first. */
+  listRates: ({ database }) =>
+    database.getAll("SELECT * FROM mileageRatePeriods ORDER BY effectiveDate"),
+
+  /** `input` is `{ year, ratePerMile, hasChange?, changeDate?, changedRatePerMile? }`. */
+  setYearRates: ({ database }, input) =>
+    database.runTransaction(async (transaction) => {
+      const schema = createYearRatesSchema(getTaxRegion(await readProfile(transaction)));
+      const values = parseInput(schema, input);
+      const rows = [{ effectiveDate: `${values.year}-01-01`, ratePerMile: values.ratePerMile }];
+      if (values.hasChange) {
+        rows.push({ effectiveDate: values.changeDate, ratePerMile: values.changedRatePerMile });
+      }
+      await replaceYearRates(transaction, values.year, rows);
+    }),
+
+  /** Removes the user's rates for `year`. A prefilled IRS rate then applies again. */
+  deleteYearRates: ({ database }, year) =>
+    database.runTransaction((transaction) => replaceYearRates(transaction, year, [])),
+};
+
+export default mileageRateApi;

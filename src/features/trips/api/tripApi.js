@@ -1,0 +1,61 @@
+import { requireRecord } from "../../../helpers/errors.js";
+import { parseInput } from "../../../helpers/validation.js";
+import { requireJob } from "../../jobs/api/jobRows.js";
+import createLedgerQueries from "../../ledger/api/createLedgerQueries.js";
+import { buildJobTripValues } from "../lib/tripDefaults.js";
+import { tripSchema } from "../lib/tripSchema.js";
+import { insertTrip, revalueTrips } from "./tripRows.js";
+
+const ledgerQueries = createLedgerQueries({
+  table: "trips",
+  columnsSql: "id, jobId, date, miles, valueCents, source, origin, destination, purpose",
+  totalsSql: `count(*) AS tripCount, count(*) - count(valueCents) AS unratedCount,
+    round(total(miles), 1) AS miles, coalesce(sum(valueCents), 0) AS valueCents`,
+});
+
+const tripApi = {
+  listTrips: ledgerQueries.listRows,
+  getYearSummary: ledgerQueries.getYearSummary,
+
+  getTrip: ({ database }, id) => database.getFirst("SELECT * FROM trips WHERE id = ?", [id]),
+
+  /** The likely fields of a new trip. It starts where the day's last one ended, or at the business. */
+  getTripDefaults: async ({ database }, { date, jobId }) => {
+    const origin = await database.getValue(
+      `SELECT coalesce(
+         (SELECT destination FROM trips WHERE date = ? ORDER BY createdAt DESC LIMIT 1),
+         (SELECT address FROM businessProfile))`,
+      [date],
+    );
+    const job = await database.getFirst(
+      `SELECT title, coalesce(jobs.address, clients.address) AS address, name AS clientName
+       FROM jobs JOIN clients ON clients.id = clientId WHERE jobs.id = ?`,
+      [jobId],
+    );
+    return { date, origin, ...(job && { jobId, ...buildJobTripValues(job) }) };
+  },
+
+  createTrip: async (services, input) => {
+    const values = parseInput(tripSchema, input);
+    return services.database.runTransaction((transaction) =>
+      insertTrip(services, transaction, { ...values, source: "manual" }),
+    );
+  },
+
+  updateTrip: async ({ database }, id, input) => {
+    const values = parseInput(tripSchema, input);
+    await database.runTransaction(async (transaction) => {
+      if (values.jobId) await requireJob(transaction, values.jobId);
+      requireRecord(await transaction.updateRow("trips", id, values), "trip", id);
+      await revalueTrips(transaction, values.date, values.date);
+    });
+  },
+
+  deleteTrip: async ({ database }, id) => {
+    await database.runTransaction((transaction) =>
+      transaction.run("DELETE FROM trips WHERE id = ?", [id]),
+    );
+  },
+};
+
+export default tripApi;

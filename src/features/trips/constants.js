@@ -1,0 +1,56 @@
+/** Android shows it for as long as a trip records. */
+export const RECORDING_NOTIFICATION = {
+  title: "Recording your trip",
+  body: "Open Doneslip and tap Stop when you arrive.",
+};
+
+export const NO_RATE_STATUS = { label: "No rate", tone: "warning" };
+
+export const COMMON_PURPOSES = ["Drive to a job", "Pick up supplies", "Give an estimate"];
+
+/** `needsSettings` marks a status that the user can fix only in the phone's settings. */
+export const RECORDING_STATUS_CONFIG = {
+  recording: { label: "Recording trip", tone: "success", icon: "navigate" },
+  searching: {
+    label: "Finding GPS",
+    tone: "info",
+    icon: "locate",
+    message: "Miles start counting as soon as your phone knows where it is.",
+  },
+  weak: {
+    label: "Weak GPS signal",
+    tone: "warning",
+    icon: "warning",
+    message: "Miles aren't counting right now. You can correct them when you stop.",
+  },
+  approximate: {
+    label: "Approximate location",
+    tone: "warning",
+    icon: "warning",
+    message: "Miles can't be measured. Turn on Precise Location for Doneslip.",
+    needsSettings: true,
+  },
+  denied: {
+    label: "Location is off for Doneslip",
+    tone: "danger",
+    icon: "location-outline",
+    message: "To measure your miles, allow location while using the app.",
+    needsSettings: true,
+  },
+  disabled: {
+    label: "Location is off on this phone",
+    tone: "danger",
+    icon: "location-outline",
+    message: "To measure your miles, turn on Location in your phone's settings.",
+    needsSettings: true,
+  },
+  interrupted: {
+    label: "Trip interrupted",
+    tone: "warning",
+    icon: "pause-circle",
+    message:
+      "Doneslip was closed, and your miles so far are safe. If you resume, the part it missed counts as a straight line.",
+    prompt: "Resume or finish",
+  },
+  stopped: { label: "Trip not saved yet", tone: "warning", icon: "flag", prompt: "Finish" },
+};

@@ -1,0 +1,24 @@
+import Big from "big.js";
+import { roundCents } from "../../../helpers/money.js";
+import { hasMoreDecimalsThan } from "../../../helpers/numbers.js";
+
+export const getYear = (date) => Number(date.slice(0, 4));
+
+export const listYearRates = (rates, year) =>
+  rates.filter(({ effectiveDate }) => getYear(effectiveDate) === year);
+
+/**
+ * The element of `rates`, sorted by `effectiveDate`, that applies on `date`, or null.
+ * A year never inherits the rate of the year before.
+ */
+export const findRateForDate = (rates, date) =>
+  listYearRates(rates, getYear(date)).findLast(({ effectiveDate }) => effectiveDate <= date) ??
+  null;
+
+/** The value of an unsaved trip. The tripValuations view gives the same result for a saved one. */
+export const computeTripValueCents = (miles, ratePerMile) =>
+  roundCents(new Big(miles).times(ratePerMile).times(100));
+
+/** At least two decimals, and never rounded: "0.70", "0.585". */
+export const formatRate = (ratePerMile) =>
+  new Big(ratePerMile).toFixed(hasMoreDecimalsThan(ratePerMile, 2) ? undefined : 2);
