@@ -1,6 +1,21 @@
-import { Screen } from "../../components/index.js";
+import { QueryBoundary } from "../../components/index.js";
+import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
+import { expenseApi, ExpenseForm } from "../../features/expenses/index.js";
 
-// PENDING
-const ExpenseFormScreen = () => <Screen title="ExpenseForm" />;
+const ExpenseFormScreen = ({ route }) => {
+  const { expenseId, jobId } = route.params ?? {};
+  const query = useDatabaseQuery(
+    ["expense", expenseId],
+    (services) => expenseApi.getExpense(services, expenseId),
+    { isEnabled: Boolean(expenseId) },
+  );
+
+  if (!expenseId) return <ExpenseForm expense={{ jobId }} />;
+  return (
+    <QueryBoundary query={query} screenTitle="Edit expense">
+      {(expense) => <ExpenseForm expense={expense} />}
+    </QueryBoundary>
+  );
+};
 
 export default ExpenseFormScreen;

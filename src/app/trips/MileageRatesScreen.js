@@ -1,6 +1,36 @@
-import { Screen } from "../../components/index.js";
+import {
+  AppText,
+  Button,
+  QueryBoundary,
+  Screen,
+  ScreenScrollView,
+} from "../../components/index.js";
+import {
+  MileageRateRows,
+  showMileageRateSheet,
+  useMileageRates,
+} from "../../features/trips/index.js";
 
-// PENDING
-const MileageRatesScreen = () => <Screen title="MileageRates" />;
+const MileageRatesScreen = () => (
+  <Screen title="Mileage rates">
+    <QueryBoundary query={useMileageRates()}>
+      {(rates) => (
+        <ScreenScrollView>
+          <AppText color="textMuted">
+            A trip is worth its miles times the rate per mile on its date. Each year needs its own
+            rate.
+          </AppText>
+          <MileageRateRows rates={rates} />
+          <Button
+            label="Add another year"
+            icon="add"
+            variant="secondary"
+            onPress={showMileageRateSheet}
+          />
+        </ScreenScrollView>
+      )}
+    </QueryBoundary>
+  </Screen>
+);
 
 export default MileageRatesScreen;

@@ -1,2 +1,3 @@
 export { default as expenseApi } from "./api/expenseApi.js";
-export const ExpenseList = () => null; // PENDING
+export { default as ExpenseForm } from "./components/ExpenseForm.js";
+export { default as ExpenseList } from "./components/ExpenseList.js";

@@ -50,7 +50,12 @@ export const RECORDING_STATUS_CONFIG = {
     icon: "pause-circle",
     message:
       "Doneslip was closed, and your miles so far are safe. If you resume, the part it missed counts as a straight line.",
-    prompt: "Resume or finish",
+    prompt: "Tap to resume or finish it",
   },
-  stopped: { label: "Trip not saved yet", tone: "warning", icon: "flag", prompt: "Finish" },
+  stopped: {
+    label: "Trip not saved yet",
+    tone: "warning",
+    icon: "flag",
+    prompt: "Tap to finish it",
+  },
 };

@@ -1,4 +1,14 @@
 export { default as mileageRateApi } from "./api/mileageRateApi.js";
 export { default as tripApi } from "./api/tripApi.js";
-export const TripList = () => null; // PENDING
-export const ActiveTripBar = () => null; // PENDING
+export { default as tripRecordingApi } from "./api/tripRecordingApi.js";
+export { default as ActiveTripBar } from "./components/ActiveTripBar.js";
+export { default as EditTripForm } from "./components/EditTripForm.js";
+export { default as LiveTrip } from "./components/LiveTrip.js";
+export { default as MileageRateRows } from "./components/MileageRateRows.js";
+export { showMileageRateSheet } from "./components/MileageRateSheet.js";
+export { default as RecordedTripForm } from "./components/RecordedTripForm.js";
+export { default as TripForm } from "./components/TripForm.js";
+export { default as TripList } from "./components/TripList.js";
+export { default as TripStartPrompt } from "./components/TripStartPrompt.js";
+export { default as useMileageRates } from "./hooks/useMileageRates.js";
+export { useTripRecording } from "./hooks/useTripRecording.js";

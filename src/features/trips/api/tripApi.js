@@ -28,11 +28,20 @@ const tripApi = {
       [date],
     );
     const job = await database.getFirst(
-      `SELECT title, coalesce(jobs.address, clients.address) AS address, name AS clientName
+      `SELECT title, jobs.address, name AS clientName, clients.address AS clientAddress
        FROM jobs JOIN clients ON clients.id = clientId WHERE jobs.id = ?`,
       [jobId],
     );
-    return { date, origin, ...(job && { jobId, ...buildJobTripValues(job) }) };
+    if (!job) return { date, origin };
+    const { destination, purpose } = buildJobTripValues(job);
+    // When the last trip ended at this job, the new one leaves it.
+    return {
+      date,
+      origin,
+      destination: destination === origin ? null : destination,
+      purpose,
+      jobId,
+    };
   },
 
   createTrip: async (services, input) => {

@@ -1,10 +1,10 @@
 import { MAX_NAME_LENGTH } from "../../../helpers/limits.js";
 
-/** The fields that a drive to `job` implies. `job` is `{ title, address, clientName }`. */
-export const buildJobTripValues = ({ title, address, clientName }) => {
+/** The fields that a drive to `job` implies. */
+export const buildJobTripValues = ({ title, address, clientName, clientAddress }) => {
   const purpose = `${title} for ${clientName}`;
   return {
-    destination: address ?? clientName,
+    destination: address ?? clientAddress ?? clientName,
     purpose: purpose.length <= MAX_NAME_LENGTH ? purpose : title,
   };
 };

@@ -1,0 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { AppText, Icon, IconBox, RecordCard, Row } from "../../../components/index.js";
+import { formatShortDate } from "../../../helpers/dates.js";
+import { joinDetails } from "../../../helpers/text.js";
+import ROUTES from "../../../navigators/routeNames.js";
+import { EXPENSE_CATEGORIES } from "../constants.js";
+
+const ReceiptBadge = () => (
+  <Row gap={2}>
+    <Icon name="attach" size={15} color="textMuted" />
+    <AppText variant="caption" color="textMuted">
+      Receipt
+    </AppText>
+  </Row>
+);
+
+const ExpenseCard = ({ expense, today }) => {
+  const navigation = useNavigation();
+  const { label, icon } = EXPENSE_CATEGORIES[expense.category];
+  return (
+    <RecordCard
+      leading={<IconBox icon={icon} />}
+      title={expense.vendor ?? label}
+      subtitle={joinDetails(
+        formatShortDate(expense.date, today),
+        expense.vendor && label,
+        expense.deductiblePct < 100 && `${expense.deductiblePct}%\u00a0deductible`,
+      )}
+      amountCents={expense.amountCents}
+      trailing={expense.receiptFile ? <ReceiptBadge /> : null}
+      onPress={() => navigation.navigate(ROUTES.EXPENSE_FORM, { expenseId: expense.id })}
+    />
+  );
+};
+
+export default memo(ExpenseCard);

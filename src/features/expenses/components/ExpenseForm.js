@@ -1,0 +1,122 @@
+import { useNavigation } from "@react-navigation/native";
+import { useWatch } from "react-hook-form";
+import {
+  AmountField,
+  AmountRow,
+  Card,
+  DateField,
+  FormScreen,
+  showToast,
+  TextField,
+  useCurrency,
+  useValidatedForm,
+} from "../../../components/index.js";
+import { useToday } from "../../../services/hooks/useClock.js";
+import { JobField } from "../../jobs/index.js";
+import { useDeleteAction } from "../../ledger/index.js";
+import expenseApi from "../api/expenseApi.js";
+import { COMMON_CATEGORIES, EXPENSE_CATEGORIES } from "../constants.js";
+import { computeDeduction } from "../lib/computeDeduction.js";
+import { expenseSchema } from "../lib/expenseSchema.js";
+import CategoryField from "./CategoryField.js";
+import ReceiptField from "./ReceiptField.js";
+
+const deductionSchema = expenseSchema.pick({
+  amountCents: true,
+  category: true,
+  deductiblePct: true,
+});
+
+const getDefaultPct = (category) => EXPENSE_CATEGORIES[category].defaultDeductiblePct;
+
+const DeductionSummary = ({ control }) => {
+  const { data } = deductionSchema.safeParse(useWatch({ control }));
+  const amountCents = data ? computeDeduction(data).deductibleCents : 0;
+  return <AmountRow label="Deductible amount" amountCents={amountCents} />;
+};
+
+/** The screen that edits `expense`, or creates it when it has no `id`. */
+const ExpenseForm = ({ expense }) => {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { formatAmount } = useCurrency();
+  const { id, amountCents = "", category = COMMON_CATEGORIES[0], receiptFile } = expense;
+  const form = useValidatedForm({
+    schema: expenseSchema,
+    defaultValues: {
+      amountCents,
+      category,
+      date: expense.date ?? today,
+      vendor: expense.vendor ?? "",
+      deductiblePct: expense.deductiblePct ?? getDefaultPct(category),
+      jobId: expense.jobId ?? null,
+      receiptUri: null,
+      isReceiptRemoved: false,
+    },
+    onSubmit: async (services, values) => {
+      if (id) await expenseApi.updateExpense(services, id, values);
+      else await expenseApi.createExpense(services, values);
+      showToast("Expense saved");
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+
+  const deleteAction = useDeleteAction(form, {
+    title: "Delete this expense?",
+    message: `The ${formatAmount(amountCents)} expense${receiptFile ? " and its receipt photo" : ""} will be removed.`,
+    deleteRecord: (services) => expenseApi.deleteExpense(services, id),
+    toastMessage: "Expense deleted",
+  });
+
+  // A percentage that the user chose survives a change of category.
+  const applyDefaultPct = (nextCategory, previousCategory) => {
+    if (Number(form.getValues("deductiblePct")) !== getDefaultPct(previousCategory)) return;
+    form.setValue("deductiblePct", getDefaultPct(nextCategory));
+  };
+
+  return (
+    <FormScreen
+      form={form}
+      title={id ? "Edit expense" : "New expense"}
+      actions={[
+        id && { icon: "trash-outline", label: "Delete expense", onPress: deleteAction.run },
+      ]}
+      submitLabel="Save expense"
+      summary={<DeductionSummary control={control} />}
+    >
+      <Card gap={12}>
+        <AmountField
+          control={control}
+          name="amountCents"
+          label="Amount"
+          variant="title"
+          autoFocus={!id}
+        />
+        <TextField
+          control={control}
+          name="vendor"
+          label="Vendor"
+          type="name"
+          placeholder="Optional"
+        />
+        <CategoryField control={control} name="category" onSelect={applyDefaultPct} />
+        <ReceiptField control={control} storedFile={receiptFile} />
+      </Card>
+      <Card gap={12}>
+        <DateField control={control} name="date" label="Date" />
+        <JobField control={control} name="jobId" />
+        <TextField
+          control={control}
+          name="deductiblePct"
+          label="Deductible"
+          type="integer"
+          suffix="%"
+          hint="Lower it when part of the cost was personal."
+        />
+      </Card>
+    </FormScreen>
+  );
+};
+
+export default ExpenseForm;

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import { EmptyState, useCurrency } from "../../../components/index.js";
+import { formatCount, joinDetails } from "../../../helpers/text.js";
+import ROUTES from "../../../navigators/routeNames.js";
+import { LedgerList, YearTotalCard } from "../../ledger/index.js";
+import expenseApi from "../api/expenseApi.js";
+import ExpenseCard from "./ExpenseCard.js";
+
+const renderExpense = (expense, today) => <ExpenseCard expense={expense} today={today} />;
+
+const ExpenseList = ({ header }) => {
+  const navigation = useNavigation();
+  const { formatAmount } = useCurrency();
+  const addAction = {
+    label: "Add expense",
+    icon: "add",
+    onPress: () => navigation.navigate(ROUTES.EXPENSE_FORM),
+  };
+
+  const renderSummary = ({ year, amountCents, deductibleCents, expenseCount }) => (
+    <YearTotalCard
+      title={`Spent in ${year}`}
+      total={formatAmount(amountCents)}
+      detail={joinDetails(
+        `${formatAmount(deductibleCents)} deductible`,
+        formatCount(expenseCount, "expense"),
+      )}
+    />
+  );
+
+  return (
+    <LedgerList
+      name="expenses"
+      listRows={expenseApi.listExpenses}
+      getYearSummary={expenseApi.getYearSummary}
+      header={header}
+      action={addAction}
+      renderSummary={renderSummary}
+      renderRow={renderExpense}
+      formatMonthTotals={({ amountCents }) => formatAmount(amountCents)}
+      emptyState={
+        <EmptyState
+          icon="receipt-outline"
+          title="No expenses yet"
+          message="Add what you spend on the business, with a photo of the receipt, and it's ready at tax time."
+          actions={[addAction]}
+        />
+      }
+    />
+  );
+};
+
+export default ExpenseList;

@@ -1,0 +1,30 @@
+import { View } from "react-native";
+import { createThemedStyles } from "../../../assets/theme/index.js";
+import { Header, Overlay } from "../../../components/index.js";
+import { MediaImage } from "../../media/index.js";
+
+/** `source` is `{ fileName }` or `{ uri }`. */
+const ReceiptViewer = ({ source, onClose }) => {
+  const styles = useStyles();
+  return (
+    <Overlay label="Receipt" onDismiss={onClose}>
+      <View style={styles.viewer}>
+        <Header title="Receipt" leftAction={{ icon: "close", label: "Close", onPress: onClose }} />
+        <MediaImage
+          {...source}
+          label="Receipt photo"
+          contentFit="contain"
+          missingMessage="This photo can't be opened."
+          style={styles.image}
+        />
+      </View>
+    </Overlay>
+  );
+};
+
+export default ReceiptViewer;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  viewer: { flex: 1, backgroundColor: colors.photoBackground },
+  image: { flex: 1 },
+}));

@@ -1,0 +1,3 @@
+export { default as LedgerList } from "./components/LedgerList.js";
+export { default as YearTotalCard } from "./components/YearTotalCard.js";
+export { default as useDeleteAction } from "./hooks/useDeleteAction.js";

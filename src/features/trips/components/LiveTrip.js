@@ -1,0 +1,87 @@
+import { StyleSheet } from "react-native";
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  Screen,
+  ScreenScrollView,
+  StatusPill,
+  useAction,
+} from "../../../components/index.js";
+import { formatShortDate, formatTime, toLocalDate } from "../../../helpers/dates.js";
+import { useToday } from "../../../services/hooks/useClock.js";
+import tripRecordingApi from "../api/tripRecordingApi.js";
+import { RECORDING_STATUS_CONFIG } from "../constants.js";
+import useResumeAction from "../hooks/useResumeAction.js";
+import { useRecordingStatus } from "../hooks/useTripRecording.js";
+import { formatRecordedMiles } from "../lib/miles.js";
+import RouteMap from "./RouteMap.js";
+
+const formatStart = (startedAt, today) =>
+  toLocalDate(startedAt) === today
+    ? `Started at ${formatTime(startedAt)}`
+    : `Started ${formatShortDate(startedAt, today)} at ${formatTime(startedAt)}`;
+
+/** The tracker's screen for a recording that has not been stopped. */
+const LiveTrip = ({ recording }) => {
+  const today = useToday();
+  const status = useRecordingStatus(recording);
+  const { label, tone, icon, message, needsSettings } = RECORDING_STATUS_CONFIG[status];
+  const resumeAction = useResumeAction();
+  const stopAction = useAction(tripRecordingApi.stopRecording);
+  const settingsAction = useAction(({ linking }) => linking.openSettings());
+  const stopProps = { isPending: stopAction.isPending, onPress: stopAction.run };
+
+  const footer =
+    status === "interrupted" ? (
+      <>
+        <Button
+          label="Resume trip"
+          icon="play"
+          isPending={resumeAction.isPending}
+          onPress={resumeAction.run}
+        />
+        <Button label="Finish trip" variant="secondary" {...stopProps} />
+      </>
+    ) : (
+      <Button label="Stop" icon="stop" {...stopProps} />
+    );
+
+  return (
+    <Screen title="Trip" footer={footer}>
+      <ScreenScrollView>
+        <Card gap={4} style={styles.counter}>
+          <StatusPill label={label} tone={tone} />
+          <AppText variant="figure" isTabular maxFontSizeMultiplier={1} style={styles.miles}>
+            {formatRecordedMiles(recording)}
+          </AppText>
+          <AppText variant="secondary" color="textMuted" isCentered>
+            {formatStart(recording.startedAt, today)}
+          </AppText>
+        </Card>
+        {message ? (
+          <Banner
+            {...{ tone, icon, message }}
+            action={needsSettings ? { label: "Settings", onPress: settingsAction.run } : null}
+          />
+        ) : null}
+        <RouteMap routePolyline={recording.routePolyline} style={styles.map} />
+        {status === "recording" ? (
+          <AppText variant="secondary" color="textMuted" isCentered>
+            You can lock your phone or use other apps.
+          </AppText>
+        ) : null}
+      </ScreenScrollView>
+    </Screen>
+  );
+};
+
+export default LiveTrip;
+
+const styles = StyleSheet.create({
+  counter: { alignItems: "center", paddingVertical: 18 },
+  // Larger than any text style: it is read at a glance, from a dashboard mount.
+  miles: { fontSize: 48, lineHeight: 58 },
+  map: { flexGrow: 1, minHeight: 160 },
+});

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from "react-native";
+import {
+  AppText,
+  Icon,
+  ListRow,
+  RowGroup,
+  StatusPill,
+  useCurrency,
+} from "../../../components/index.js";
+import { formatShortDate } from "../../../helpers/dates.js";
+import { useToday } from "../../../services/hooks/useClock.js";
+import { NO_RATE_STATUS } from "../constants.js";
+import { formatRate, getYear, listYearRates } from "../lib/mileageRates.js";
+import { showMileageRateSheet } from "./MileageRateSheet.js";
+
+const YearRow = ({ year, yearRates }) => {
+  const { symbol } = useCurrency();
+  const [firstRate, changedRate] = yearRates;
+  const formatPrice = ({ ratePerMile }) => symbol + formatRate(ratePerMile);
+
+  return (
+    <ListRow
+      title={String(year)}
+      subtitle={firstRate ? (firstRate.isPrefilled ? "IRS rate" : "Your rate") : "Tap to enter it"}
+      trailing={
+        <>
+          <View style={styles.rates}>
+            {firstRate ? (
+              <AppText variant="bodyStrong" isTabular>
+                {formatPrice(firstRate)}
+              </AppText>
+            ) : (
+              <StatusPill {...NO_RATE_STATUS} />
+            )}
+            {changedRate ? (
+              <AppText variant="secondary" color="textMuted">
+                {`${formatPrice(changedRate)} from ${formatShortDate(changedRate.effectiveDate, firstRate.effectiveDate)}`}
+              </AppText>
+            ) : null}
+          </View>
+          <Icon name="chevron-forward" size={18} color="textMuted" />
+        </>
+      }
+      onPress={() => showMileageRateSheet({ year, yearRates })}
+    />
+  );
+};
+
+/** This year, last year and every year of `rates`, newest first. */
+const MileageRateRows = ({ rates }) => {
+  const currentYear = getYear(useToday());
+  const rateYears = rates.map(({ effectiveDate }) => getYear(effectiveDate));
+  const years = [...new Set([currentYear, currentYear - 1, ...rateYears])].sort((a, b) => b - a);
+
+  return (
+    <RowGroup>
+      {years.map((year) => (
+        <YearRow key={year} year={year} yearRates={listYearRates(rates, year)} />
+      ))}
+    </RowGroup>
+  );
+};
+
+export default MileageRateRows;
+
+const styles = StyleSheet.create({ rates: { maxWidth: "60%", alignItems: "flex-end" } });

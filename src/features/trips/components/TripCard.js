@@ -1,0 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { AppText, IconBox, RecordCard } from "../../../components/index.js";
+import { formatShortDate } from "../../../helpers/dates.js";
+import { joinDetails } from "../../../helpers/text.js";
+import ROUTES from "../../../navigators/routeNames.js";
+import { NO_RATE_STATUS } from "../constants.js";
+import { formatMiles } from "../lib/miles.js";
+
+const formatEndpoints = ({ origin, destination }) => {
+  if (origin && destination) return `${origin} to ${destination}`;
+  return destination ? `To ${destination}` : origin && `From ${origin}`;
+};
+
+const TripCard = ({ trip, today }) => {
+  const navigation = useNavigation();
+  return (
+    <RecordCard
+      leading={<IconBox icon={trip.source === "gps" ? "navigate" : "car"} />}
+      title={trip.purpose}
+      subtitle={joinDetails(formatShortDate(trip.date, today), formatEndpoints(trip))}
+      amountCents={trip.valueCents}
+      status={trip.valueCents === null ? NO_RATE_STATUS : null}
+      trailing={
+        <AppText variant="secondary" color="textMuted" isTabular>
+          {formatMiles(trip.miles)}
+        </AppText>
+      }
+      onPress={() => navigation.navigate(ROUTES.TRIP_FORM, { tripId: trip.id })}
+    />
+  );
+};
+
+export default memo(TripCard);

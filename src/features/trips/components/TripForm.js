@@ -1,0 +1,119 @@
+import { useNavigation } from "@react-navigation/native";
+import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import {
+  Card,
+  DateField,
+  FilterChips,
+  FormScreen,
+  showToast,
+  TextField,
+  useValidatedForm,
+} from "../../../components/index.js";
+import { JobField } from "../../jobs/index.js";
+import { COMMON_PURPOSES } from "../constants.js";
+import useMileageRates from "../hooks/useMileageRates.js";
+import { findRateForDate, getYear } from "../lib/mileageRates.js";
+import { buildJobTripValues } from "../lib/tripDefaults.js";
+import { tripSchema } from "../lib/tripSchema.js";
+import MissingRateBanner from "./MissingRateBanner.js";
+import RouteMap from "./RouteMap.js";
+import TripValueSummary from "./TripValueSummary.js";
+
+const PURPOSE_OPTIONS = COMMON_PURPOSES.map((purpose) => ({ value: purpose, label: purpose }));
+
+/**
+ * The screen that edits the fields of `trip` and passes them to `saveTrip(services, values)`.
+ * `renderActions(form)` returns the content under the fields.
+ */
+const TripForm = ({ title, trip, milesHint, saveTrip, renderActions }) => {
+  const navigation = useNavigation();
+  const { data: rates } = useMileageRates();
+  const form = useValidatedForm({
+    schema: tripSchema,
+    defaultValues: {
+      miles: trip.miles || "",
+      date: trip.date,
+      origin: trip.origin ?? "",
+      destination: trip.destination ?? "",
+      purpose: trip.purpose ?? "",
+      jobId: trip.jobId ?? null,
+    },
+    onSubmit: async (services, values) => {
+      await saveTrip(services, values);
+      showToast("Trip saved");
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  const [date, purpose] = useWatch({ control, name: ["date", "purpose"] });
+  const rate = rates && findRateForDate(rates, date);
+
+  const setField = (name, value) =>
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+
+  const fillEmptyFields = (job) => {
+    if (!job) return;
+    for (const [name, value] of Object.entries(buildJobTripValues(job))) {
+      if (!form.getValues(name)) setField(name, value);
+    }
+  };
+
+  return (
+    <FormScreen
+      form={form}
+      title={title}
+      submitLabel="Save trip"
+      summary={rate ? <TripValueSummary control={control} ratePerMile={rate.ratePerMile} /> : null}
+    >
+      {trip.routePolyline ? (
+        <RouteMap routePolyline={trip.routePolyline} style={styles.map} />
+      ) : null}
+      <Card gap={12}>
+        <TextField
+          control={control}
+          name="miles"
+          label="Miles"
+          type="decimal"
+          variant="title"
+          placeholder="0.0"
+          suffix="mi"
+          hint={milesHint}
+        />
+        <DateField control={control} name="date" label="Date" />
+      </Card>
+      {rate === null ? <MissingRateBanner year={getYear(date)} /> : null}
+      <Card gap={12}>
+        <JobField control={control} name="jobId" onSelect={fillEmptyFields} />
+        <TextField
+          control={control}
+          name="origin"
+          label="From"
+          type="name"
+          placeholder="Where you started"
+        />
+        <TextField
+          control={control}
+          name="destination"
+          label="To"
+          type="name"
+          placeholder="Where you went"
+        />
+        <TextField control={control} name="purpose" label="Purpose" placeholder="What it was for" />
+        {!purpose || COMMON_PURPOSES.includes(purpose) ? (
+          <FilterChips
+            label="Common purposes"
+            options={PURPOSE_OPTIONS}
+            value={purpose}
+            onChange={(value) => setField("purpose", value)}
+          />
+        ) : null}
+      </Card>
+      {renderActions?.(form)}
+    </FormScreen>
+  );
+};
+
+export default TripForm;
+
+const styles = StyleSheet.create({ map: { height: 150 } });

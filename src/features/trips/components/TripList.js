@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { Button, EmptyState, Row, useCurrency } from "../../../components/index.js";
+import { formatCount, joinDetails } from "../../../helpers/text.js";
+import ROUTES from "../../../navigators/routeNames.js";
+import { LedgerList, YearTotalCard } from "../../ledger/index.js";
+import tripApi from "../api/tripApi.js";
+import { formatMiles } from "../lib/miles.js";
+import MissingRateBanner from "./MissingRateBanner.js";
+import TripCard from "./TripCard.js";
+
+const renderTrip = (trip, today) => <TripCard trip={trip} today={today} />;
+
+const TripList = ({ header }) => {
+  const navigation = useNavigation();
+  const { formatAmount } = useCurrency();
+  const startAction = {
+    label: "Start trip",
+    icon: "navigate",
+    onPress: () => navigation.navigate(ROUTES.TRIP_TRACKER),
+  };
+  const manualEntryAction = {
+    label: "Add trip by hand",
+    onPress: () => navigation.navigate(ROUTES.TRIP_FORM),
+  };
+  // A year has a rate on every date or on none.
+  const formatValue = ({ unratedCount, valueCents }, suffix = "") =>
+    unratedCount === 0 && formatAmount(valueCents) + suffix;
+
+  const renderSummary = (summary) => (
+    <>
+      <YearTotalCard
+        title={`Driven in ${summary.year}`}
+        total={formatMiles(summary.miles)}
+        detail={joinDetails(
+          formatValue(summary, " deduction"),
+          formatCount(summary.tripCount, "trip"),
+        )}
+      >
+        <Row gap={8} style={styles.actions}>
+          <Button variant="inverse" isCompact style={styles.manualEntry} {...manualEntryAction} />
+          <Button
+            label="Rates"
+            variant="inverse"
+            isCompact
+            onPress={() => navigation.navigate(ROUTES.MILEAGE_RATES)}
+          />
+        </Row>
+      </YearTotalCard>
+      {summary.unratedCount > 0 ? <MissingRateBanner year={summary.year} /> : null}
+    </>
+  );
+
+  return (
+    <LedgerList
+      name="trips"
+      listRows={tripApi.listTrips}
+      getYearSummary={tripApi.getYearSummary}
+      header={header}
+      action={startAction}
+      renderSummary={renderSummary}
+      renderRow={renderTrip}
+      formatMonthTotals={(totals) => joinDetails(formatMiles(totals.miles), formatValue(totals))}
+      emptyState={
+        <EmptyState
+          icon="car-outline"
+          title="No trips yet"
+          message="Track your drives to jobs and suppliers, and Doneslip adds up your mileage for tax time."
+          actions={[startAction, manualEntryAction]}
+        />
+      }
+    />
+  );
+};
+
+export default TripList;
+
+const styles = StyleSheet.create({ actions: { marginTop: 10 }, manualEntry: { flex: 1 } });
