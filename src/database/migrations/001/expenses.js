@@ -11,6 +11,6 @@ export default `
     receiptFile TEXT,
     createdAt INTEGER NOT NULL
   ) STRICT;
-  CREATE INDEX expensesByDate ON expenses (date, createdAt, amountCents, deductibleCents);
+  CREATE INDEX expensesByDate ON expenses (date, createdAt, amountCents, receiptFile);
   CREATE INDEX expensesByJob ON expenses (jobId, amountCents);
 `;

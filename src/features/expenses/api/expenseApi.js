@@ -10,7 +10,7 @@ const ledgerQueries = createLedgerQueries({
   table: "expenses",
   columnsSql: "*",
   totalsSql: `count(*) AS expenseCount, coalesce(sum(amountCents), 0) AS amountCents,
-    coalesce(sum(deductibleCents), 0) AS deductibleCents`,
+    count(receiptFile) AS receiptCount`,
 });
 
 const importReceipt = (services, receiptUri) =>

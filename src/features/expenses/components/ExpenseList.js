@@ -17,14 +17,11 @@ const ExpenseList = ({ header }) => {
     onPress: () => navigation.navigate(ROUTES.EXPENSE_FORM),
   };
 
-  const renderSummary = ({ year, amountCents, deductibleCents, expenseCount }) => (
+  const renderSummary = ({ year, amountCents, expenseCount, receiptCount }) => (
     <YearTotalCard
       title={`Spent in ${year}`}
       total={formatAmount(amountCents)}
-      detail={joinDetails(
-        `${formatAmount(deductibleCents)} deductible`,
-        formatCount(expenseCount, "expense"),
-      )}
+      detail={joinDetails(formatCount(expenseCount, "expense"), formatCount(receiptCount, "receipt"))}
     />
   );
 

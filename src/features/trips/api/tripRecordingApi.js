@@ -2,7 +2,7 @@ import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requireJob } from "../../jobs/api/jobRows.js";
 import { RECORDING_NOTIFICATION } from "../constants.js";
-import { getCommittedFix, getOdometerMiles, INITIAL_ODOMETER } from "../lib/odometer.js";
+import { getOdometerMiles, INITIAL_ODOMETER, listPendingFixes } from "../lib/odometer.js";
 import { isAccessBlocked } from "../lib/recordingStatus.js";
 import { extendRoutePolyline, simplifyRoutePolyline } from "../lib/routeGeometry.js";
 import { tripSchema } from "../lib/tripSchema.js";
@@ -40,12 +40,11 @@ const deactivateSession = (services, writeRow) =>
 
 const decodeRecording = ({ id, odometerJson, ...row }) => {
   const odometer = JSON.parse(odometerJson);
-  const endFixes = getCommittedFix(odometer) && odometer.pendingFix ? [odometer.pendingFix] : [];
   return {
     ...row,
     miles: getOdometerMiles(odometer),
     lastUsableFixAt: odometer.lastFix?.timestampMs ?? null,
-    routePolyline: extendRoutePolyline(row.routePolyline, endFixes),
+    routePolyline: extendRoutePolyline(row.routePolyline, listPendingFixes(odometer)),
   };
 };
 

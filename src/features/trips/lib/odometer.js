@@ -1,4 +1,4 @@
-import { getPreciseDistance } from "geolib";
+import { getPathLength, getPreciseDistance } from "geolib";
 
 // A fix is `{ latitude, longitude, timestampMs, accuracyMeters, speedMetersPerSecond }`.
 
@@ -10,17 +10,17 @@ const MIN_MOVING_SPEED_METERS_PER_SECOND = 2;
 const MOVING_ACCURACY_FACTOR = 2;
 const STATIONARY_ACCURACY_FACTOR = 4;
 const CONFIRMATION_FIX_COUNT = 5;
-// A longer segment is travel even when the next fix is back at its start.
-const MAX_DRIFT_METERS = 300;
+// A detour within both limits is noise when the position returns to where it began.
+const MAX_DRIFT_SEGMENT_COUNT = 4;
+const MAX_DRIFT_METERS = 400;
 const DISTANCE_RESOLUTION_METERS = 0.01;
 
 /** The JSON-serializable state of the distance filter. Its size does not grow with the route. */
 export const INITIAL_ODOMETER = {
-  /** The distance up to `anchorFix`. */
+  /** The distance up to the first of `countedFixes`. */
   committedMeters: 0,
-  anchorFix: null,
-  /** The end of the newest segment, which counts unless the position returns to `anchorFix`. */
-  pendingFix: null,
+  /** The newest counted fixes. A fix that returns to one of them removes those after it. */
+  countedFixes: [],
   /** The last plausible fix, counted or not, and the number of them since the last restart. */
   lastFix: null,
   fixCount: 0,
@@ -31,43 +31,43 @@ export const INITIAL_ODOMETER = {
 const measureMeters = (fromFix, toFix) =>
   getPreciseDistance(fromFix, toFix, DISTANCE_RESOLUTION_METERS);
 
+const measurePathMeters = (fixes) => getPathLength(fixes, measureMeters);
+
 // iOS reports an invalid fix with a negative accuracy.
 const isUsableFix = ({ latitude, longitude, timestampMs, accuracyMeters }) =>
   [latitude, longitude, timestampMs].every(Number.isFinite) &&
   accuracyMeters > 0 &&
   accuracyMeters <= MAX_ACCURACY_METERS;
 
-const isPlausibleMove = (fromFix, toFix) =>
-  measureMeters(fromFix, toFix) <=
+const isPlausibleMove = (fromFix, toFix, toleranceMeters = 0) =>
+  measureMeters(fromFix, toFix) - toleranceMeters <=
   (MAX_SPEED_METERS_PER_SECOND * (toFix.timestampMs - fromFix.timestampMs)) / 1000;
 
-const exceedsNoise = (countedFix, fix) => {
+const getNoiseMeters = (countedFix, fix) => {
   const isMoving = fix.speedMetersPerSecond >= MIN_MOVING_SPEED_METERS_PER_SECOND;
   const factor = isMoving ? MOVING_ACCURACY_FACTOR : STATIONARY_ACCURACY_FACTOR;
-  const accuracyMeters = Math.max(countedFix.accuracyMeters, fix.accuracyMeters);
-  return measureMeters(countedFix, fix) >= factor * accuracyMeters;
+  return factor * Math.max(countedFix.accuracyMeters, fix.accuracyMeters);
 };
 
-const getTotalMeters = ({ committedMeters, anchorFix, pendingFix }) =>
-  committedMeters + (pendingFix ? measureMeters(anchorFix, pendingFix) : 0);
+const getTotalMeters = ({ committedMeters, countedFixes }) =>
+  committedMeters + measurePathMeters(countedFixes);
 
 const isConfirmed = ({ fixCount }) => fixCount >= CONFIRMATION_FIX_COUNT;
 
-const hasReturnedToAnchor = ({ anchorFix, pendingFix }, fix) =>
-  !exceedsNoise(anchorFix, fix) && measureMeters(anchorFix, pendingFix) <= MAX_DRIFT_METERS;
-
-const applyPlausibleFix = (odometer, fix) => {
-  const { anchorFix, pendingFix, fixCount } = odometer;
-  const next = { ...odometer, lastFix: fix, fixCount: fixCount + 1, outlierFixes: [] };
-  if (!anchorFix) return { ...next, anchorFix: fix };
-  if (pendingFix && hasReturnedToAnchor(odometer, fix)) return { ...next, pendingFix: null };
-  const countedFix = pendingFix ?? anchorFix;
-  if (!exceedsNoise(countedFix, fix)) return next;
+const applyPlausibleFix = ({ committedMeters, countedFixes, fixCount }, fix) => {
+  const matchIndex = countedFixes.findIndex(
+    (countedFix, index) =>
+      measureMeters(countedFix, fix) < getNoiseMeters(countedFix, fix) &&
+      measurePathMeters(countedFixes.slice(index)) <= MAX_DRIFT_METERS,
+  );
+  const path = matchIndex === -1 ? [...countedFixes, fix] : countedFixes.slice(0, matchIndex + 1);
+  const commitCount = Math.max(0, path.length - 1 - MAX_DRIFT_SEGMENT_COUNT);
   return {
-    ...next,
-    committedMeters: getTotalMeters(odometer),
-    anchorFix: countedFix,
-    pendingFix: fix,
+    committedMeters: committedMeters + measurePathMeters(path.slice(0, commitCount + 1)),
+    countedFixes: path.slice(commitCount),
+    lastFix: fix,
+    fixCount: fixCount + 1,
+    outlierFixes: [],
   };
 };
 
@@ -94,15 +94,21 @@ export const advanceOdometer = (odometer, fix) => {
     isPlausibleMove(lastOutlier, fix) &&
     measureMeters(lastOutlier, fix) < measureMeters(lastFix, fix);
   if (followsOutlier) return applyOutliers(odometer, [...outlierFixes, fix]);
-  return isPlausibleMove(lastFix, fix)
-    ? applyPlausibleFix(odometer, fix)
-    : applyOutliers(odometer, [fix]);
+  if (isPlausibleMove(lastFix, fix)) return applyPlausibleFix(odometer, fix);
+  // A jump that noise explains must not cause a restart, which would lose the distance across it.
+  const isNoise = isPlausibleMove(lastFix, fix, getNoiseMeters(lastFix, fix));
+  return isNoise ? odometer : applyOutliers(odometer, [fix]);
 };
 
 export const getOdometerMiles = (odometer) => getTotalMeters(odometer) / METERS_PER_MILE;
 
 /** The newest fix that no later fix can remove from the route, or null. */
-export const getCommittedFix = (odometer) => (isConfirmed(odometer) ? odometer.anchorFix : null);
+export const getCommittedFix = (odometer) =>
+  isConfirmed(odometer) ? odometer.countedFixes[0] : null;
+
+/** The end of the route, after the committed fix. */
+export const listPendingFixes = (odometer) =>
+  isConfirmed(odometer) ? odometer.countedFixes.slice(1) : [];
 
 /** Unrounded miles. */
 export const computeRouteMiles = (fixes) =>
