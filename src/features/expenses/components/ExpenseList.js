@@ -21,7 +21,10 @@ const ExpenseList = ({ header }) => {
     <YearTotalCard
       title={`Spent in ${year}`}
       total={formatAmount(amountCents)}
-      detail={joinDetails(formatCount(expenseCount, "expense"), formatCount(receiptCount, "receipt"))}
+      detail={joinDetails(
+        formatCount(expenseCount, "expense"),
+        formatCount(receiptCount, "receipt"),
+      )}
     />
   );
 

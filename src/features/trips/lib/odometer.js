@@ -1,4 +1,5 @@
 import { getPathLength, getPreciseDistance } from "geolib";
+import { MS_PER_MINUTE } from "../../../helpers/dates.js";
 
 // A fix is `{ latitude, longitude, timestampMs, accuracyMeters, speedMetersPerSecond }`.
 
@@ -13,6 +14,8 @@ const CONFIRMATION_FIX_COUNT = 5;
 // A detour within both limits is noise when the position returns to where it began.
 const MAX_DRIFT_SEGMENT_COUNT = 4;
 const MAX_DRIFT_METERS = 400;
+const MIN_PARKED_DURATION_MS = 5 * MS_PER_MINUTE;
+const MAX_PARKED_SEGMENT_METERS = 100;
 const DISTANCE_RESOLUTION_METERS = 0.01;
 
 /** The JSON-serializable state of the distance filter. Its size does not grow with the route. */
@@ -49,8 +52,17 @@ const getNoiseMeters = (countedFix, fix) => {
   return factor * Math.max(countedFix.accuracyMeters, fix.accuracyMeters);
 };
 
-const getTotalMeters = ({ committedMeters, countedFixes }) =>
-  committedMeters + measurePathMeters(countedFixes);
+// The last segment has no later fix to remove it, so it is judged by how slowly it was covered.
+const getTotalMeters = ({ committedMeters, countedFixes, lastFix }) => {
+  const lastSegment = countedFixes.slice(-2);
+  const endsInDrift =
+    lastSegment.length === 2 &&
+    lastFix.timestampMs - lastSegment[0].timestampMs >= MIN_PARKED_DURATION_MS &&
+    measurePathMeters(lastSegment) <= MAX_PARKED_SEGMENT_METERS;
+  return (
+    committedMeters + measurePathMeters(endsInDrift ? countedFixes.slice(0, -1) : countedFixes)
+  );
+};
 
 const isConfirmed = ({ fixCount }) => fixCount >= CONFIRMATION_FIX_COUNT;
 
