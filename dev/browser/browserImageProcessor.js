@@ -1,5 +1,6 @@
 import { fitToLongSide } from "../../src/helpers/imageSize.js";
 import { readBlob, writeCacheFile } from "./browserFileStore.js";
+import captureSvg from "./captureSvg.js";
 
 // expo-image-manipulator's web build resamples in JavaScript. The browser's own codecs are the
 // closer match for the phone's.
@@ -15,6 +16,9 @@ const browserImageProcessor = {
     const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
     return { uri: await writeCacheFile(blob, format === "jpeg" ? "jpg" : format), width, height };
   },
+  captureSvg,
+  // Encoded files are in the temporary directory, which the app deletes at launch.
+  clearCache: async () => {},
 };
 
 export default browserImageProcessor;

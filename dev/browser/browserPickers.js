@@ -30,11 +30,14 @@ export const createBrowserImagePicker = ({ permissions }) => ({
   capturePhoto: async () => {
     const status = permissions.getStatus("camera");
     if (status !== "granted") throw new Error(`Camera permission is ${status}`);
-    return chooseImages(false);
+    // A browser opens no file dialog without a recent gesture, so a run of shots ends here.
+    return navigator.userActivation.isActive ? chooseImages(false) : [];
   },
   pickPhotos: async (selectionLimit) =>
     (await chooseImages(selectionLimit !== 1)).slice(0, selectionLimit || undefined),
   takePendingAssets: async () => [],
+  // Picked files are in the temporary directory, which the app deletes at launch.
+  clearCache: async () => {},
 });
 
 export const browserDocumentPicker = {

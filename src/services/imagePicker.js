@@ -1,4 +1,5 @@
 import * as ImagePicker from "expo-image-picker";
+import fileStore from "./fileStore.js";
 
 // Quality 1 avoids a lossy pass here: every import is encoded again afterwards.
 const PICKER_OPTIONS = { mediaTypes: ["images"], quality: 1, exif: true };
@@ -26,6 +27,9 @@ const imagePicker = {
 
   /** The result of a picker during which Android destroyed the app's activity. */
   takePendingAssets: async () => toAssets(await ImagePicker.getPendingResultAsync()),
+
+  /** Deletes the picker's copies of picked photos, which still hold their EXIF and GPS data. */
+  clearCache: () => fileStore.deleteDirectory(`${fileStore.cacheDirectoryUri}ImagePicker/`),
 };
 
 export default imagePicker;

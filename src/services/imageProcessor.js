@@ -1,5 +1,6 @@
 import { ImageManipulator } from "expo-image-manipulator";
 import { fitToLongSide } from "../helpers/imageSize.js";
+import fileStore from "./fileStore.js";
 
 const imageProcessor = {
   /**
@@ -26,6 +27,20 @@ const imageProcessor = {
       nativeObjects.forEach((nativeObject) => nativeObject.release());
     }
   },
+
+  /**
+   * Resolves to a mounted react-native-svg `svg` as a base64 PNG, at its size in device pixels.
+   * The size options of toDataURL are unusable: Android scales by them, and iOS crops.
+   */
+  captureSvg: async (svg) => {
+    const base64 = await new Promise((resolve) => svg.toDataURL(resolve));
+    // iOS calls back without a value for a view that has not been drawn.
+    if (!base64) throw new Error("toDataURL returned no image for svg");
+    return base64;
+  },
+
+  /** Deletes every result of encodeImage. */
+  clearCache: () => fileStore.deleteDirectory(`${fileStore.cacheDirectoryUri}ImageManipulator/`),
 };
 
 export default imageProcessor;

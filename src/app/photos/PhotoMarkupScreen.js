@@ -1,6 +1,13 @@
-import { Screen } from "../../components/index.js";
+import { QueryBoundary } from "../../components/index.js";
+import { MarkupEditor, useMarkup } from "../../features/markup/index.js";
+import { DarkAppearance } from "../../features/photos/index.js";
 
-// PENDING
-const PhotoMarkupScreen = () => <Screen title="PhotoMarkup" />;
+const PhotoMarkupScreen = ({ route }) => (
+  <DarkAppearance>
+    <QueryBoundary query={useMarkup(route.params.photoId)} screenTitle="Mark up">
+      {(markup) => <MarkupEditor key={markup.photo.id} markup={markup} />}
+    </QueryBoundary>
+  </DarkAppearance>
+);
 
 export default PhotoMarkupScreen;

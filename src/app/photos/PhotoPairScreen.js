@@ -1,6 +1,60 @@
-import { Screen } from "../../components/index.js";
+import {
+  Button,
+  confirmAction,
+  QueryBoundary,
+  Screen,
+  ScreenScrollView,
+  useAction,
+} from "../../components/index.js";
+import {
+  PAIR_ROLES,
+  PairSlotCard,
+  photoApi,
+  sharePairImage,
+  useJobPhotos,
+} from "../../features/photos/index.js";
 
-// PENDING
-const PhotoPairScreen = () => <Screen title="PhotoPair" />;
+/** `pairId` can be new: a pair exists only once it has a photo. */
+const PhotoPairScreen = ({ navigation, route }) => {
+  const { jobId, pairId } = route.params;
+  const query = useJobPhotos(jobId);
+  const pair = query.data?.pairs.find((candidate) => candidate.pairId === pairId);
+
+  const sharePair = useAction((services) => sharePairImage(services, pair));
+  const swapPair = useAction((services) => photoApi.swapPair(services, pairId));
+  const deletePair = useAction(async (services) => {
+    const isConfirmed = await confirmAction({
+      title: "Delete this pair?",
+      message: "Its photos, captions and markup go with it. This can't be undone.",
+      confirmLabel: "Delete pair",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await photoApi.deletePair(services, pairId);
+    navigation.goBack();
+  });
+
+  const actions = pair && [
+    { label: "Swap Before and After", icon: "swap-vertical", onPress: swapPair.run },
+    { label: "Delete pair", icon: "trash-outline", onPress: deletePair.run },
+  ];
+  const footer = pair?.before && pair.after && (
+    <Button label="Share as one picture" icon="share-outline" onPress={sharePair.run} />
+  );
+
+  return (
+    <Screen title="Photo pair" actions={actions} footer={footer}>
+      <QueryBoundary query={query}>
+        {() => (
+          <ScreenScrollView>
+            {PAIR_ROLES.map((role) => (
+              <PairSlotCard key={role} {...{ jobId, pairId, role }} photo={pair?.[role]} />
+            ))}
+          </ScreenScrollView>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+};
 
 export default PhotoPairScreen;

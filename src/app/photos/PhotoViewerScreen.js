@@ -1,6 +1,29 @@
-import { Screen } from "../../components/index.js";
+import { useEffect } from "react";
+import { QueryBoundary } from "../../components/index.js";
+import {
+  DarkAppearance,
+  flattenPhotos,
+  PhotoViewer,
+  useJobPhotos,
+} from "../../features/photos/index.js";
 
-// PENDING
-const PhotoViewerScreen = () => <Screen title="PhotoViewer" />;
+const PhotoViewerScreen = ({ navigation, route }) => {
+  const { jobId, photoId } = route.params;
+  const query = useJobPhotos(jobId);
+  const photos = query.data && flattenPhotos(query.data);
+  const isEmpty = photos?.length === 0;
+
+  useEffect(() => {
+    if (isEmpty) navigation.goBack();
+  }, [isEmpty, navigation]);
+
+  return (
+    <DarkAppearance>
+      <QueryBoundary query={query} screenTitle="Photo">
+        {() => (isEmpty ? null : <PhotoViewer photos={photos} initialPhotoId={photoId} />)}
+      </QueryBoundary>
+    </DarkAppearance>
+  );
+};
 
 export default PhotoViewerScreen;

@@ -1,4 +1,13 @@
 export { importImage } from "./api/importImage.js";
-export { createTemporaryUri, deleteTemporaryFiles } from "./api/temporaryFiles.js";
+export {
+  createTemporaryUri,
+  deleteTemporaryFiles,
+  runWithTemporaryFiles,
+} from "./api/temporaryFiles.js";
+export { default as ImagePager } from "./components/ImagePager.js";
 export { default as MediaImage } from "./components/MediaImage.js";
 export { chooseImageSource, pickImages } from "./components/pickImages.js";
+export { default as rasterizeSvg } from "./components/rasterizeSvg.js";
+export { default as SvgTextLines } from "./components/SvgTextLines.js";
+export { default as useLayoutSize } from "./hooks/useLayoutSize.js";
+export { default as fitToViewport } from "./lib/fitToViewport.js";

@@ -1,10 +1,8 @@
 import { AppError } from "../../../helpers/errors.js";
 import { BYTES_PER_MEGABYTE, MAX_IMAGE_BYTES } from "../../../helpers/limits.js";
+import requireFreeSpace from "../../../helpers/requireFreeSpace.js";
 
 export const ORIGINAL_ENCODING = { maxLongSide: 2048, format: "jpeg", quality: 0.82 };
-
-// The native encoders report a full disk with the same errors as an undecodable file.
-const MIN_FREE_BYTES = 10 * BYTES_PER_MEGABYTE;
 
 /**
  * Encodes a picked image upright and without EXIF or GPS data.
@@ -20,13 +18,8 @@ export const importImage = async (services, sourceUri, encoding = ORIGINAL_ENCOD
   try {
     return await services.imageProcessor.encodeImage(sourceUri, encoding);
   } catch (cause) {
-    const freeBytes = await services.fileStore.getFreeBytes();
-    if (freeBytes < MIN_FREE_BYTES) {
-      throw new AppError("DISK_FULL", `freeBytes (${freeBytes}) is below ${MIN_FREE_BYTES}`, {
-        userMessage: "Your phone is out of space for photos. Free some up and try again.",
-        cause,
-      });
-    }
+    // The native encoders report a full disk with no more detail than an undecodable file.
+    await requireFreeSpace(services, 0, "This image");
     throw new AppError("INVALID_IMAGE", `Cannot encode the image at ${sourceUri}`, {
       userMessage: "That file is damaged or isn't an image. Choose another one.",
       cause,

@@ -8,8 +8,17 @@ import { useServices } from "../../../services/hooks/useServices.js";
 /**
  * Shows the stored `fileName`, or the cache file at `uri`. Without `label` it is decorative.
  * A missing or damaged file shows a placeholder, with `missingMessage` where there is room for it.
+ * `isFullResolution` keeps the pixels that zooming needs.
  */
-const MediaImage = ({ fileName, uri, label, contentFit = "cover", missingMessage, style }) => {
+const MediaImage = ({
+  fileName,
+  uri,
+  label,
+  contentFit = "cover",
+  isFullResolution,
+  missingMessage,
+  style,
+}) => {
   const styles = useStyles();
   const { mediaStore } = useServices();
   const sourceUri = uri ?? mediaStore.getUri(fileName);
@@ -40,6 +49,7 @@ const MediaImage = ({ fileName, uri, label, contentFit = "cover", missingMessage
       // The default disk cache would keep a copy of a photo after the user deletes it.
       cachePolicy="memory"
       contentFit={contentFit}
+      allowDownscaling={!isFullResolution}
       accessible={Boolean(label)}
       accessibilityLabel={label ?? ""}
       draggable={false}

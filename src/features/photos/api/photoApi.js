@@ -19,16 +19,17 @@ const photoApi = {
     ),
 
   /**
+   * `input` is `{ jobId, role, pairId?, caption?, uri, exif?, signal? }`.
    * A Before or an After starts a new pair unless `pairId` names an existing one. The file at `uri`
    * stays the caller's. Resolves to `{ id, pairId }`.
    */
-  addPhoto: async (services, { uri, exif, ...input }) => {
+  addPhoto: async (services, input) => {
     const { crypto, clock } = services;
     const values = parseInput(photoSchema, input);
     const id = crypto.createId();
     const pairId = values.role === "extra" ? null : (values.pairId ?? crypto.createId());
-    const row = { ...values, id, pairId, takenAt: resolveTakenAt(exif, clock.getNow()) };
-    await storePhotoFiles(services, uri, async (transaction, { imageFile, ...imageColumns }) => {
+    const row = { ...values, id, pairId, takenAt: resolveTakenAt(input.exif, clock.getNow()) };
+    await storePhotoFiles(services, input, async (transaction, { imageFile, ...imageColumns }) => {
       await requirePhotoQuota(services, transaction, row.jobId);
       const sortIndex = await readSortIndex(transaction, row);
       await transaction.insertRow("photos", {
@@ -42,14 +43,14 @@ const photoApi = {
   },
 
   /** Keeps the slot and the caption, and drops the markup. It is allowed at the photo quota. */
-  replacePhoto: (services, id, { uri, exif }) =>
-    storePhotoFiles(services, uri, (transaction, { imageFile, ...imageColumns }) =>
+  replacePhoto: (services, id, input) =>
+    storePhotoFiles(services, input, (transaction, { imageFile, ...imageColumns }) =>
       updatePhotoRow(transaction, id, {
         ...imageColumns,
         originalFile: imageFile,
         markedFile: null,
         annotationsJson: null,
-        takenAt: resolveTakenAt(exif, services.clock.getNow()),
+        takenAt: resolveTakenAt(input.exif, services.clock.getNow()),
       }),
     ),
 

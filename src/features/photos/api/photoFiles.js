@@ -1,23 +1,23 @@
-import { AppError } from "../../../helpers/errors.js";
+import { AppError, throwIfAborted } from "../../../helpers/errors.js";
 import { importImage } from "../../media/api/importImage.js";
 import { runWithTemporaryFiles } from "../../media/api/temporaryFiles.js";
 
 export const THUMBNAIL_ENCODING = { maxLongSide: 512, format: "jpeg", quality: 0.7 };
 
 /**
- * Encodes `sourceUri` and its thumbnail, stores both, and runs
+ * Encodes the image at `uri` and its thumbnail, stores both, and runs
  * `writeRow(transaction, { imageFile, thumbnailFile, width, height })`. Resolves to its result.
  */
-export const storePhotoFiles = (services, sourceUri, writeRow) =>
+export const storePhotoFiles = (services, { uri: sourceUri, signal }, writeRow) =>
   runWithTemporaryFiles(services, async (trackUri) => {
     const { uri, width, height } = await importImage(services, sourceUri);
     const thumbnail = await services.imageProcessor.encodeImage(trackUri(uri), THUMBNAIL_ENCODING);
-    return services.mediaStore.storeFiles(
-      [uri, trackUri(thumbnail.uri)],
-      ([imageFile, thumbnailFile]) =>
-        services.database.runTransaction((transaction) =>
-          writeRow(transaction, { imageFile, thumbnailFile, width, height }),
-        ),
+    trackUri(thumbnail.uri);
+    throwIfAborted(signal);
+    return services.mediaStore.storeFiles([uri, thumbnail.uri], ([imageFile, thumbnailFile]) =>
+      services.database.runTransaction((transaction) =>
+        writeRow(transaction, { imageFile, thumbnailFile, width, height }),
+      ),
     );
   });
 

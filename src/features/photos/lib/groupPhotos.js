@@ -1,3 +1,5 @@
+import { EXTRAS_PER_ROW } from "../constants.js";
+
 /** Groups photos, in their given order, as `{ pairs: [{ pairId, before, after }], extras }`. */
 export const groupPhotos = (photos) => {
   const pairsById = new Map();
@@ -13,3 +15,15 @@ export const groupPhotos = (photos) => {
 /** The inverse of groupPhotos: each Before and then its After, with the extras last. */
 export const flattenPhotos = ({ pairs, extras }) =>
   [...pairs.flatMap(({ before, after }) => [before, after]), ...extras].filter(Boolean);
+
+export const isAwaitingAfter = ({ before, after }) => before !== null && after === null;
+
+/** Grid rows: `{ id, number, pair }` and `{ id, number, extras }`, numbered from 1 by type. */
+export const buildGridRows = ({ pairs, extras }) => ({
+  pairRows: pairs.map((pair, index) => ({ id: pair.pairId, number: index + 1, pair })),
+  extraRows: extras.flatMap(({ id }, index) =>
+    index % EXTRAS_PER_ROW === 0
+      ? [{ id, number: index + 1, extras: extras.slice(index, index + EXTRAS_PER_ROW) }]
+      : [],
+  ),
+});

@@ -1,0 +1,9 @@
+import { importImage } from "../../media/api/importImage.js";
+
+// At most 256 colours of the whole photo survive, too few to read even a close-up licence plate.
+// An SVG blur filter is no substitute: Android caps its radius at 25 device pixels.
+const BLUR_TEXTURE_ENCODING = { maxLongSide: 16, format: "png", quality: 1 };
+
+/** Resolves to the URI of the tiny cache file that is stretched over the blurred areas. */
+export const createBlurTexture = async (services, photoUri) =>
+  (await importImage(services, photoUri, BLUR_TEXTURE_ENCODING)).uri;

@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import { createThemedStyles, RADII } from "../../../assets/theme/index.js";
+import { AppText, Button, Card, Row, Touchable, useAction } from "../../../components/index.js";
+import ROUTES from "../../../navigators/routeNames.js";
+import { useToday } from "../../../services/hooks/useClock.js";
+import { MediaImage } from "../../media/index.js";
+import { MISSING_PHOTO_MESSAGE, PHOTO_ROLE_LABELS } from "../constants.js";
+import { formatTakenAt, getPhotoName } from "../lib/photoLabels.js";
+import { capturePhotos } from "./capturePhotos.js";
+import PhotoToolbar from "./PhotoToolbar.js";
+
+/** The Before or the After slot of the pair editor. `photo` is absent for an empty slot. */
+const PairSlotCard = ({ jobId, pairId, role, photo }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const today = useToday();
+  const name = getPhotoName({ role });
+  const capture = useAction((services, source) =>
+    capturePhotos(services, { jobId, role, pairIds: [pairId] }, source),
+  );
+
+  return (
+    <Card gap={8} style={photo ? styles.filledCard : null}>
+      <Row style={styles.header}>
+        <AppText role="heading" variant="bodyStrong">
+          {PHOTO_ROLE_LABELS[role]}
+        </AppText>
+        <AppText variant="secondary" color="textMuted">
+          {photo ? formatTakenAt(photo, today) : "No photo yet"}
+        </AppText>
+      </Row>
+      {photo ? (
+        <>
+          <Touchable
+            aria-label={`View ${name}`}
+            onPress={() => navigation.navigate(ROUTES.PHOTO_VIEWER, { jobId, photoId: photo.id })}
+          >
+            <MediaImage
+              fileName={photo.sharedFile}
+              contentFit="contain"
+              missingMessage={MISSING_PHOTO_MESSAGE}
+              style={styles.image}
+            />
+          </Touchable>
+          {photo.caption ? <AppText>{photo.caption}</AppText> : null}
+          <PhotoToolbar photo={photo} />
+        </>
+      ) : (
+        <>
+          <Button
+            label={`Take ${name}`}
+            icon="camera"
+            variant="tinted"
+            onPress={() => capture.run("camera")}
+            style={styles.cameraButton}
+          />
+          <Button
+            label="Choose from library"
+            aria-label={`Choose from library: ${name}`}
+            icon="images-outline"
+            variant="secondary"
+            onPress={() => capture.run("library")}
+          />
+        </>
+      )}
+    </Card>
+  );
+};
+
+export default PairSlotCard;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  filledCard: { paddingBottom: 4 },
+  header: { justifyContent: "space-between", flexWrap: "wrap" },
+  image: { aspectRatio: 4 / 3, borderRadius: RADII.field, backgroundColor: colors.background },
+  cameraButton: { minHeight: 130, flexDirection: "column" },
+}));

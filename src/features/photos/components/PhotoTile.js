@@ -1,0 +1,77 @@
+import { View } from "react-native";
+import { createThemedStyles, RADII } from "../../../assets/theme/index.js";
+import { AppText, Icon, Touchable } from "../../../components/index.js";
+import { MediaImage } from "../../media/index.js";
+import { MISSING_PHOTO_MESSAGE, PHOTO_ROLE_LABELS } from "../constants.js";
+
+/** A thumbnail in the grid, or an empty slot of `role` when `photo` is null. */
+const PhotoTile = ({ photo, role, number, onPress }) => {
+  const styles = useStyles();
+  const roleLabel = PHOTO_ROLE_LABELS[role];
+  const name = `${roleLabel} photo ${number}`;
+  const isExtra = role === "extra";
+
+  if (!photo) {
+    return (
+      <Touchable aria-label={`Add ${name}`} onPress={onPress} style={styles.tile}>
+        <View style={[styles.frame, styles.emptyFrame]}>
+          <Icon name="camera-outline" size={24} color="primaryText" />
+          <AppText variant="label" color="primaryText">{`Add ${roleLabel}`}</AppText>
+        </View>
+      </Touchable>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={[name, photo.markedFile && "marked up", photo.caption].filter(Boolean).join(", ")}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <View style={[styles.frame, isExtra && styles.squareFrame]}>
+        <MediaImage
+          fileName={photo.thumbnailFile}
+          missingMessage={MISSING_PHOTO_MESSAGE}
+          style={styles.image}
+        />
+        {isExtra ? null : (
+          <View style={[styles.badge, styles.roleBadge]}>
+            <AppText variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.4}>
+              {roleLabel}
+            </AppText>
+          </View>
+        )}
+        {photo.markedFile ? (
+          <View style={[styles.badge, styles.markupBadge]}>
+            <Icon name="brush" size={12} color="onPrimary" />
+          </View>
+        ) : null}
+      </View>
+      {photo.caption ? (
+        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          {photo.caption}
+        </AppText>
+      ) : null}
+    </Touchable>
+  );
+};
+
+export default PhotoTile;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tile: { flex: 1, gap: 4 },
+  frame: { aspectRatio: 7 / 5, borderRadius: RADII.field, overflow: "hidden" },
+  squareFrame: { aspectRatio: 1 },
+  emptyFrame: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    borderWidth: 1.5,
+    borderStyle: "dashed",
+    borderColor: colors.strongBorder,
+    backgroundColor: colors.inputBackground,
+  },
+  image: { flex: 1, backgroundColor: colors.border },
+  badge: { position: "absolute", borderRadius: RADII.pill, backgroundColor: colors.photoLabel },
+  roleBadge: { top: 8, left: 8, paddingHorizontal: 9, paddingVertical: 4 },
+  markupBadge: { bottom: 6, right: 6, padding: 6 },
+}));

@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { confirmAction, Row, useAction } from "../../../components/index.js";
+import ROUTES from "../../../navigators/routeNames.js";
+import { chooseImageSource } from "../../media/index.js";
+import photoApi from "../api/photoApi.js";
+import { getPhotoName } from "../lib/photoLabels.js";
+import CaptionSheet from "./CaptionSheet.js";
+import { capturePhotos } from "./capturePhotos.js";
+import ToolButton from "./ToolButton.js";
+
+/** The actions on one photo. */
+const PhotoToolbar = ({ photo }) => {
+  const navigation = useNavigation();
+  const [isEditingCaption, setIsEditingCaption] = useState(false);
+  const name = getPhotoName(photo);
+
+  const replacePhoto = useAction(async (services) => {
+    const source = await chooseImageSource(
+      `Replace the ${name}${photo.markedFile ? " and its markup" : ""}`,
+    );
+    if (source) await capturePhotos(services, { replacedPhotoId: photo.id }, source);
+  });
+
+  const deletePhoto = useAction(async (services) => {
+    const isConfirmed = await confirmAction({
+      title: `Delete this ${name}?`,
+      message: "Its caption and markup go with it. This can't be undone.",
+      confirmLabel: "Delete photo",
+      isDestructive: true,
+    });
+    if (isConfirmed) await photoApi.deletePhoto(services, photo.id);
+  });
+
+  const openMarkup = () => navigation.navigate(ROUTES.PHOTO_MARKUP, { photoId: photo.id });
+  const tools = [
+    { label: "Mark up", icon: "brush-outline", onPress: openMarkup },
+    {
+      label: "Caption",
+      icon: "chatbox-ellipses-outline",
+      onPress: () => setIsEditingCaption(true),
+    },
+    { label: "Replace", icon: "camera-reverse-outline", onPress: replacePhoto.run },
+    { label: "Delete", icon: "trash-outline", onPress: deletePhoto.run },
+  ];
+
+  return (
+    <Row gap={0}>
+      {tools.map((tool) => (
+        <ToolButton key={tool.label} aria-label={`${tool.label} ${name}`} {...tool} />
+      ))}
+      {isEditingCaption ? (
+        <CaptionSheet photo={photo} onClose={() => setIsEditingCaption(false)} />
+      ) : null}
+    </Row>
+  );
+};
+
+export default PhotoToolbar;

@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { createThemedStyles } from "../../../assets/theme/index.js";
+import { AppText, IconButton, Row, Screen } from "../../../components/index.js";
+import { joinDetails } from "../../../helpers/text.js";
+import { useToday } from "../../../services/hooks/useClock.js";
+import { ImagePager } from "../../media/index.js";
+import { MISSING_PHOTO_MESSAGE } from "../constants.js";
+import { formatTakenAt, getPhotoName } from "../lib/photoLabels.js";
+import PhotoToolbar from "./PhotoToolbar.js";
+
+const toPagerImage = (photo) => ({
+  fileName: photo.sharedFile,
+  label: getPhotoName(photo),
+  missingMessage: MISSING_PHOTO_MESSAGE,
+  size: photo,
+});
+
+/** A whole screen over a non-empty list of `photos`. */
+const PhotoViewer = ({ photos, initialPhotoId }) => {
+  const styles = useStyles();
+  const today = useToday();
+  const [requestedIndex, setIndex] = useState(() =>
+    Math.max(
+      0,
+      photos.findIndex(({ id }) => id === initialPhotoId),
+    ),
+  );
+  // Deleting the last photo of the list shows the one before it.
+  const index = Math.min(requestedIndex, photos.length - 1);
+  const photo = photos[index];
+
+  const footer = (
+    <>
+      <Row gap={4}>
+        <IconButton
+          icon="chevron-back"
+          label="Previous photo"
+          isDisabled={index === 0}
+          onPress={() => setIndex(index - 1)}
+        />
+        <View style={styles.details}>
+          {photo.caption ? (
+            <AppText isCentered numberOfLines={3}>
+              {photo.caption}
+            </AppText>
+          ) : null}
+          <AppText variant="secondary" color="textMuted" isCentered>
+            {joinDetails(`${index + 1} of ${photos.length}`, formatTakenAt(photo, today))}
+          </AppText>
+        </View>
+        <IconButton
+          icon="chevron-forward"
+          label="Next photo"
+          isDisabled={index === photos.length - 1}
+          onPress={() => setIndex(index + 1)}
+        />
+      </Row>
+      <PhotoToolbar photo={photo} />
+    </>
+  );
+
+  return (
+    <Screen title={getPhotoName(photo)} backButton="close" footer={footer}>
+      <View style={styles.viewport}>
+        <ImagePager images={photos.map(toPagerImage)} index={index} onIndexChange={setIndex} />
+      </View>
+    </Screen>
+  );
+};
+
+export default PhotoViewer;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  viewport: { flex: 1, backgroundColor: colors.photoBackground },
+  details: { flex: 1 },
+}));

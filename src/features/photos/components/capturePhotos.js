@@ -1,0 +1,37 @@
+import { runWithProgress, showDialog } from "../../../components/index.js";
+import { BYTES_PER_MEGABYTE, MAX_IMAGE_BYTES } from "../../../helpers/limits.js";
+import { formatCount } from "../../../helpers/text.js";
+import { pickImages } from "../../media/index.js";
+import { importAssets, readSelectionLimit, runWithPendingTarget } from "../api/photoImport.js";
+
+// `target` is described in api/photoImport.js.
+
+export const importWithProgress = async (services, target, assets) => {
+  const { savedCount, skippedCount } = await runWithProgress(
+    assets.length === 1 ? "Saving photo" : "Saving photos",
+    (progress) => importAssets(services, target, assets, progress),
+  );
+  if (skippedCount === 0) return;
+  await showDialog({
+    title: `${formatCount(savedCount, "photo")} added, ${skippedCount} skipped`,
+    message: `${formatCount(skippedCount, "file is", "files are")} damaged, not an image, or over ${MAX_IMAGE_BYTES / BYTES_PER_MEGABYTE} MB.`,
+    cancelLabel: "OK",
+  });
+};
+
+/** Opens `source`, "camera" or "library", once. Resolves to the count of picked files. */
+export const capturePhotos = async (services, target, source) => {
+  const selectionLimit = await readSelectionLimit(services, target);
+  const assets = await runWithPendingTarget(services, target, () =>
+    pickImages(services, source, selectionLimit),
+  );
+  if (assets.length > 0) await importWithProgress(services, target, assets);
+  return assets.length;
+};
+
+/** Reopens the camera after each shot until the user closes it. Resolves to the count of shots. */
+export const captureUntilCancelled = async (services, target) => {
+  let photoCount = 0;
+  while ((await capturePhotos(services, target, "camera")) > 0) photoCount++;
+  return photoCount;
+};
