@@ -6,7 +6,7 @@ const NUMBER_PATTERN =
 
 export const extractDigits = (text) => text.replace(/\D/g, "");
 
-const isCompleteNumber = (text) => extractDigits(text).length >= MIN_SUBSCRIBER_DIGIT_COUNT;
+export const isCompleteNumber = (text) => extractDigits(text).length >= MIN_SUBSCRIBER_DIGIT_COUNT;
 
 // A slash or a space can be inside one number ("030/123456") or between two.
 const splitAdjacentNumbers = (text) => {

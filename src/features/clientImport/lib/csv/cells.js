@@ -1,0 +1,34 @@
+import { extractContactDetails } from "../extractContactDetails.js";
+
+const PLACEHOLDER_PATTERN =
+  /^(?:#?n\/a|n\.a\.|none|unknown|undefined|tbd|\\N|\(blank\)|[?.\u2013\u2014-]+|#[A-Z/0]+[!?])$/i;
+// Na, Nan, Nil and Null are also people's names.
+const AMBIGUOUS_PLACEHOLDER_PATTERN = /^(?:na|nan|nil|null)$/i;
+const CASED_PLACEHOLDER_PATTERN = /^(?:NA|NaN|NULL|null)$/;
+
+// 5.550100101E+09 still has every digit; 5.55E+09 does not, and stays as it is.
+const expandScientificNotation = (text, firstDigit, otherDigits, exponent) =>
+  otherDigits.length === Number(exponent) ? firstDigit + otherDigits : text;
+
+/** Undoes what spreadsheets do to text: ="07601", '+1555…, 5550100101.0, and N/A for nothing. */
+export const cleanCell = (cell, isName = false) => {
+  if (!cell || PLACEHOLDER_PATTERN.test(cell)) return "";
+  if ((isName ? CASED_PLACEHOLDER_PATTERN : AMBIGUOUS_PLACEHOLDER_PATTERN).test(cell)) return "";
+  if (!/^[='\d]/.test(cell)) return cell;
+  return cell
+    .replace(/^="([^"]*)"$/, "$1")
+    .replace(/^'(?=[\d(+=@-])/, "")
+    .replace(/^(\d{4,})[.,]00?$/, "$1")
+    .replace(/^(\d)[.,](\d+)E\+?(\d+)$/i, expandScientificNotation);
+};
+
+/** "phone" or "email" when the cell holds such values and nothing else; otherwise null. */
+export const detectContactRole = (cell) => {
+  if (!/[\d@]/.test(cell)) return null;
+  const { phones, emails, hasOtherText } = extractContactDetails(cleanCell(cell));
+  if (hasOtherText) return null;
+  if (emails.length > 0) return "email";
+  return phones.length > 0 && !/^\d{5}-\d{4}$|^\d+\.\d\d$/.test(cell) ? "phone" : null;
+};
+
+export const hasContactCell = (cells) => cells.some(detectContactRole);

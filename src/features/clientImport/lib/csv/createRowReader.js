@@ -1,0 +1,123 @@
+import { COLUMN_ROLE_LABELS, NAME_ROLES } from "../../constants.js";
+import { cleanCell, detectContactRole } from "./cells.js";
+import classifyHeader from "./classifyHeader.js";
+
+const NAME_PART_ROLES = [...NAME_ROLES, "middleName", "nameSuffix"];
+const CONTACT_ROLES = ["phone", "email"];
+const ADDRESS_ROLES = [
+  "street",
+  "houseNumber",
+  "unit",
+  "poBox",
+  "city",
+  "state",
+  "postalCode",
+  "country",
+];
+const UNKNOWN_HEADER = { rank: 3, addressKey: "1", isUnlabeled: false };
+// Google Contacts puts values that share a label in one cell.
+const MULTIPLE_VALUE_SEPARATOR = ":::";
+
+const sortByRank = (items) =>
+  [...items].sort((left, right) => left.rank - right.rank || left.index - right.index);
+
+/** Returns the columns of each address, with the preferred address first. */
+const groupAddressColumns = (columns) => {
+  // A header that occurs again belongs to another address.
+  const keyedColumns = columns.map((column, index) => {
+    const repeatCount = columns
+      .slice(0, index)
+      .filter(({ header }) => header && header === column.header).length;
+    return { ...column, key: `${column.addressKey}:${repeatCount}` };
+  });
+  const streetColumns = keyedColumns.filter(({ role }) => role === "street");
+  const groupsByKey = new Map();
+  for (const column of keyedColumns) {
+    // In "Service address, City, ZIP", the last two belong to the street before them.
+    const { key, rank, index } =
+      streetColumns.find((street) => street.key === column.key) ??
+      streetColumns.findLast((street) => street.index < column.index) ??
+      streetColumns[0] ??
+      column;
+    if (!groupsByKey.has(key)) groupsByKey.set(key, { rank, index, columns: [] });
+    groupsByKey.get(key).columns.push(column);
+  }
+  return sortByRank(groupsByKey.values()).map((group) => group.columns);
+};
+
+/** Returns `[{ column, text }]` for those of `columns` that have a value in `cells`. */
+const readValues = (columns, cells, isName) =>
+  columns
+    .filter(({ index }) => cells[index])
+    .map((column) => ({ column, text: cleanCell(cells[column.index], isName) }))
+    .filter(({ text }) => text);
+
+const readAddresses = (columns, cells) => {
+  const addresses = [];
+  for (const { column, text } of readValues(columns, cells)) {
+    text.split(MULTIPLE_VALUE_SEPARATOR).forEach((value, index) => {
+      addresses[index] ??= { streetLines: [] };
+      if (column.role === "street") addresses[index].streetLines.push(value.trim());
+      else addresses[index][column.role] ??= value.trim();
+    });
+  }
+  return addresses;
+};
+
+// An unquoted comma adds a cell. It is known to be in the last column only when the value before
+// that column is a phone or email in its own column.
+const mergeExtraCells = (columns, cells) => {
+  const lastIndex = columns.length - 1;
+  if (!cells.slice(columns.length).some(Boolean)) return cells;
+  const leadingCells = cells.slice(0, lastIndex);
+  const anchorIndex = leadingCells.findLastIndex(Boolean);
+  if (anchorIndex === -1 || detectContactRole(cells[anchorIndex]) !== columns[anchorIndex].role)
+    return null;
+  return [...leadingCells, cells.slice(lastIndex).filter(Boolean).join(", ")];
+};
+
+/** Returns `readRow({ cells })`, which gives `{ record }` for buildClient, or `{ reason }`. */
+const createRowReader = (tableColumns) => {
+  const columns = tableColumns.map(({ header, role }, index) => ({
+    ...(classifyHeader(header) ?? UNKNOWN_HEADER),
+    header,
+    role,
+    index,
+  }));
+  const selectColumns = (roles) => columns.filter(({ role }) => roles.includes(role));
+  const nameColumns = sortByRank(selectColumns(NAME_PART_ROLES));
+  const contactColumns = sortByRank(selectColumns(CONTACT_ROLES));
+  const addressGroups = groupAddressColumns(selectColumns(ADDRESS_ROLES));
+  const noteColumns = selectColumns(["notes"]);
+  const archivedColumns = selectColumns(["archived"]);
+
+  return (row) => {
+    const cells = mergeExtraCells(columns, row.cells);
+    if (!cells) {
+      return {
+        reason: "It has more cells than there are headings. Put quotes around text with commas.",
+      };
+    }
+    const record = {
+      contactTexts: readValues(contactColumns, cells).map(({ column, text }) => ({
+        label: COLUMN_ROLE_LABELS[column.role],
+        text,
+      })),
+      addresses: addressGroups.flatMap((group) => readAddresses(group, cells)),
+      notes: readValues(noteColumns, cells).map(({ column, text }) =>
+        column.isUnlabeled || !column.header ? text : `${column.header}: ${text}`,
+      ),
+      isArchived: readValues(archivedColumns, cells).some(({ text }) =>
+        /^(?:true|t|yes|y|x|1|archived)$/i.test(text),
+      ),
+    };
+    for (const { column, text } of readValues(nameColumns, cells, true)) {
+      // A second name column, such as "Full Name" after "Customer", names the person to ask for.
+      const role = column.role === "fullName" && record.fullName ? "contactName" : column.role;
+      record[role] ??= text;
+    }
+    return { record };
+  };
+};
+
+export default createRowReader;

@@ -1,0 +1,115 @@
+import { US_STATES } from "../../../profile/constants.js";
+import { NAME_ROLES } from "../../constants.js";
+import { containsWords } from "../words.js";
+import { cleanCell, detectContactRole } from "./cells.js";
+import classifyHeader from "./classifyHeader.js";
+
+const SAMPLE_CELL_COUNT = 40;
+const MIN_MATCHING_SHARE = 0.6;
+// Columns whose cells can look like a client's name, phone or email, but are not.
+const UNRELATED_HEADER_PATTERN =
+  /fax|pager|id$|\bid\b|ref|account|acct|tax|vat|abn|ssn|licen[sc]e|card|invoice|order|(?:client|customer|company|job)\W*(?:#|n[ou])|date|day$|amount|total|balance|price|rate|assistant|manager|spouse|emergency|rep$|by$|type|status|source/i;
+
+const CONTENT_TESTS = {
+  email: (cell) => detectContactRole(cell) === "email",
+  phone: (cell) => detectContactRole(cell) !== null,
+  street: (cell) => /^(?:\d+[\w/-]*,? \S+ [^\s\d]|P\.? ?O\.? Box)/i.test(cell),
+  postalCode: (cell) => /^(?:\d{5}(?:-\d{4})?|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d])$/i.test(cell),
+  state: (cell) => Object.hasOwn(US_STATES, cell.toUpperCase()),
+};
+const isText = (cell) =>
+  /^\p{L}[^@]+$/u.test(cell) && !/^(?:yes|no|true|false|mrs?|ms|dr|\S*\d)\.?$/i.test(cell);
+const isSingleWord = (cell) => isText(cell) && !cell.includes(" ");
+
+const isMostly = (column, testCell) =>
+  column?.samples.length > 0 &&
+  column.samples.filter(testCell).length >= column.samples.length * MIN_MATCHING_SHARE;
+
+const findColumn = (columns, roles) =>
+  columns.find(({ role, samples }) => roles.includes(role) && samples.length > 0);
+
+const isUnassigned = (column) =>
+  column?.role === "ignored" && !UNRELATED_HEADER_PATTERN.test(column.header);
+
+const collectSamples = (rows, index) => {
+  const samples = [];
+  for (let rowIndex = 0; rowIndex < rows.length && samples.length < SAMPLE_CELL_COUNT; rowIndex++) {
+    const cell = rows[rowIndex].cells[index];
+    if (cell && cleanCell(cell)) samples.push(cleanCell(cell));
+  }
+  return samples;
+};
+
+const assignRolesByContent = (columns) => {
+  for (const [role, testCell] of Object.entries(CONTENT_TESTS)) {
+    const isContactRole = role === "phone" || role === "email";
+    const hasRole = Boolean(findColumn(columns, [role]));
+    if (!isContactRole && role !== "street" && !findColumn(columns, ["street"])) continue;
+    for (const column of columns) {
+      // "Contact" can head people, phone numbers or emails.
+      const isCandidate =
+        (isUnassigned(column) && (isContactRole || !hasRole)) ||
+        (isContactRole && column.role === "contactName");
+      if (isCandidate && isMostly(column, testCell)) column.role = role;
+    }
+  }
+  columns.forEach((column, index) => {
+    const isAfterStreet = columns[index - 1]?.role === "street";
+    const isBeforeRegion = ["state", "postalCode"].includes(columns[index + 1]?.role);
+    if (isUnassigned(column) && isAfterStreet && isBeforeRegion && isMostly(column, isText))
+      column.role = "city";
+  });
+};
+
+// Any table has a column of words, so they count as names only beside contact details.
+const assignNameRoles = (columns) => {
+  if (findColumn(columns, NAME_ROLES) || !findColumn(columns, ["phone", "email", "street"])) return;
+  const index = columns.findIndex((column) => isUnassigned(column) && isMostly(column, isText));
+  if (index === -1) return;
+  const [column, nextColumn] = columns.slice(index);
+  const isSplitName =
+    isUnassigned(nextColumn) &&
+    isMostly(column, isSingleWord) &&
+    isMostly(nextColumn, isSingleWord);
+  column.role = isSplitName ? "firstName" : "fullName";
+  if (isSplitName) nextColumn.role = "lastName";
+};
+
+// Beside "Surname" alone, "Name" is the first name; beside "Vorname" alone, it is the last.
+const completeSplitName = (columns) => {
+  const partColumns = columns.filter(({ role }) => role === "firstName" || role === "lastName");
+  const nameColumn = findColumn(columns, ["fullName"]);
+  if (partColumns.length !== 1 || !nameColumn) return;
+  const isMissingFromNames = (part) =>
+    !nameColumn.samples.some((name) => containsWords(name, part));
+  if (isMostly(partColumns[0], isMissingFromNames)) {
+    nameColumn.role = partColumns[0].role === "firstName" ? "lastName" : "firstName";
+  }
+};
+
+/**
+ * Returns `[{ header, role, example }]`. A role comes from the header or, where that does not
+ * tell, from the cells. `example` is undefined for an empty column.
+ */
+const inferColumns = (headers, rows) => {
+  const columns = headers.map((header, index) => ({
+    header,
+    role: classifyHeader(header)?.role ?? "ignored",
+    samples: collectSamples(rows, index),
+  }));
+  assignRolesByContent(columns);
+  assignNameRoles(columns);
+  completeSplitName(columns);
+  const hasNames = Boolean(findColumn(columns, NAME_ROLES));
+  return columns.map((column) => {
+    const isRemark =
+      hasNames && !column.header && column.role === "ignored" && isMostly(column, isText);
+    return {
+      header: column.header,
+      role: isRemark ? "notes" : column.role,
+      example: column.samples[0],
+    };
+  });
+};
+
+export default inferColumns;

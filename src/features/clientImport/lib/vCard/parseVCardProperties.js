@@ -1,0 +1,67 @@
+// group.NAME;parameters:value, where a quoted parameter can hold a colon.
+const PROPERTY_PATTERN = /^(?:([\w-]+)\.)?([\w-]+)((?:;(?:[^:"]|"[^"]*")*)?):/;
+const QUOTED_PRINTABLE_PATTERN = /^[^:]*QUOTED-PRINTABLE/i;
+
+const unfoldLines = (cardText) => {
+  // Version 2.1 folds at a space of the value; later versions add the space.
+  const foldLength = /^VERSION:2/im.test(cardText) ? 0 : 1;
+  const lines = [];
+  let isQuotedPrintable = false;
+  let hasSoftBreak = false;
+  for (const line of cardText.split("\n")) {
+    const isFolded = lines.length > 0 && (line[0] === " " || line[0] === "\t");
+    const isContinuation = hasSoftBreak || isFolded;
+    if (!isContinuation) isQuotedPrintable = QUOTED_PRINTABLE_PATTERN.test(line);
+    const startIndex = isFolded && !hasSoftBreak ? foldLength : 0;
+    hasSoftBreak = isQuotedPrintable && line.endsWith("=");
+    const text = line.slice(startIndex, hasSoftBreak ? -1 : undefined);
+    if (isContinuation) lines.at(-1).push(text);
+    else lines.push([text]);
+  }
+  return lines;
+};
+
+const decodeQuotedPrintable = (value, parameters) =>
+  value
+    .replace(/(?:=[\da-f]{2})+/gi, (escapes) => {
+      const bytes = escapes
+        .split("=")
+        .slice(1)
+        .map((hex) => parseInt(hex, 16));
+      // Outlook declares a Western code page, which Hermes's TextDecoder lacks.
+      return /8859-1|1252/.test(parameters)
+        ? bytes.map((byte) => String.fromCharCode(byte)).join("")
+        : new TextDecoder().decode(Uint8Array.from(bytes));
+    })
+    .replace(/\r\n?/g, "\n");
+
+/**
+ * Returns `[{ group, name, parameters, value }]` for a vCard of version 2.1, 3 or 4, without its
+ * photo. `name` and `parameters` are in upper case, and `value` still has its backslash escapes.
+ */
+export const parseVCardProperties = (cardText) =>
+  unfoldLines(cardText).flatMap((segments) => {
+    if (/^(?:PHOTO|LOGO|SOUND|KEY)\b/i.test(segments[0])) return [];
+    const line = segments.join("");
+    const match = PROPERTY_PATTERN.exec(line);
+    if (!match) return [];
+    const parameters = match[3].toUpperCase();
+    const rawValue = line.slice(match[0].length);
+    const value = QUOTED_PRINTABLE_PATTERN.test(parameters)
+      ? decodeQuotedPrintable(rawValue, parameters)
+      : rawValue;
+    return { group: match[1]?.toUpperCase(), name: match[2].toUpperCase(), parameters, value };
+  });
+
+export const unescapeValue = (value) =>
+  value
+    .replace(/\\([n,;:"\\])/gi, (_, character) =>
+      character.toLowerCase() === "n" ? "\n" : character,
+    )
+    .trim();
+
+/** Splits a structured value, such as N or ADR, at the semicolons that are not escaped. */
+export const splitComponents = (value) =>
+  `${value} ;`
+    .match(/(?:\\[^]|[^;\\])*;/g)
+    .map((component) => unescapeValue(component.slice(0, -1)));
