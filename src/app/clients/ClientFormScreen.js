@@ -1,6 +1,53 @@
-import { Screen } from "../../components/index.js";
+import { useNavigation } from "@react-navigation/native";
+import { Card, FormScreen, QueryBoundary, useValidatedForm } from "../../components/index.js";
+import {
+  buildClientFormValues,
+  clientApi,
+  ClientFormFields,
+  clientSchema,
+  useClient,
+} from "../../features/clients/index.js";
+import ROUTES from "../../navigators/routeNames.js";
 
-// PENDING
-const ClientFormScreen = () => <Screen title="ClientForm" />;
+const ClientForm = ({ client = {} }) => {
+  const navigation = useNavigation();
+  const form = useValidatedForm({
+    schema: clientSchema,
+    defaultValues: buildClientFormValues(client),
+    onSubmit: async (services, values) => {
+      if (client.id) {
+        await clientApi.updateClient(services, client.id, values);
+        navigation.goBack();
+      } else {
+        const clientId = await clientApi.createClient(services, values);
+        navigation.replace(ROUTES.CLIENT_DETAIL, { clientId });
+      }
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={client.id ? "Edit client" : "New client"}
+      backButton="close"
+      submitLabel="Save client"
+    >
+      <Card gap={12}>
+        <ClientFormFields control={form.control} />
+      </Card>
+    </FormScreen>
+  );
+};
+
+const ClientFormScreen = ({ route }) => {
+  const clientId = route.params?.clientId;
+  const clientQuery = useClient(clientId);
+  if (!clientId) return <ClientForm />;
+  return (
+    <QueryBoundary query={clientQuery} screenTitle="Edit client">
+      {(client) => <ClientForm client={client} />}
+    </QueryBoundary>
+  );
+};
 
 export default ClientFormScreen;

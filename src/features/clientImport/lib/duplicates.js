@@ -77,7 +77,7 @@ const mergeClients = (original, repeated) => {
  * The task that returns a copy of `entries` with `keys` and a `match`:
  * - null for a new client;
  * - `{ type: "saved" }` when `savedIndex` has it;
- * - `{ type: "repeated", rowNumber }` when it is merged into that earlier entry;
+ * - `{ type: "repeated" }` when it is merged into an earlier entry;
  * - `{ type: "similar", name }` when a saved client of another name has its phone or email.
  */
 export function* markDuplicates(entries, savedIndex) {
@@ -89,7 +89,7 @@ export function* markDuplicates(entries, savedIndex) {
     const client = original && mergeClients(original, entry);
     if (client && (client.notes ?? "").length <= MAX_NOTES_LENGTH) {
       fileIndex.addItem(Object.assign(original, { client, keys: buildMatchKeys(client) }));
-      return { type: "repeated", rowNumber: original.rowNumber };
+      return { type: "repeated" };
     }
     fileIndex.addItem(entry);
     const similarItem = savedIndex.findSharedContact(entry.keys);

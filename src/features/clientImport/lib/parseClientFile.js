@@ -6,9 +6,8 @@ import { validateFileFormat } from "./decodeClientFile.js";
 import { createEncodingError, createFileError, validateByteCount } from "./fileErrors.js";
 import { runTaskSync, visitItems } from "./incrementalTasks.js";
 import { isVCardText, readVCards } from "./vCard/readVCards.js";
-import { collapseWhitespace } from "./words.js";
+import { buildExcerpt } from "./words.js";
 
-const MAX_EXCERPT_LENGTH = 120;
 // Byte order marks, zero-width spaces, direction marks and the DOS end-of-file character.
 const INVISIBLE_CHARACTER_PATTERN =
   /[\ufeff\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\x1a]/g;
@@ -47,9 +46,7 @@ export function* convertRows({ columns, rows }) {
     if (client) {
       entries.push({ rowNumber, client, isArchived: Boolean(record.isArchived) });
     } else {
-      const excerpt = collapseWhitespace(
-        cells.filter(Boolean).join(", ").slice(0, MAX_EXCERPT_LENGTH),
-      );
+      const excerpt = buildExcerpt(cells.filter(Boolean).join(", "));
       skippedRows.push({ rowNumber, reason, excerpt });
     }
   });

@@ -1,3 +1,5 @@
+const MAX_EXCERPT_LENGTH = 100;
+
 const splitWords = (text) =>
   text
     .toLowerCase()
@@ -12,3 +14,5 @@ export const containsWords = (text, part) => {
 };
 
 export const collapseWhitespace = (text) => text.replace(/\s+/g, " ").trim();
+
+export const buildExcerpt = (text) => collapseWhitespace(text.slice(0, MAX_EXCERPT_LENGTH));

@@ -1,7 +1,7 @@
-import { Image } from "expo-image";
 import { View } from "react-native";
 import { createThemedStyles, RADII } from "../../../assets/theme/index.js";
 import { IconBox } from "../../../components/index.js";
+import { MediaImage } from "../../media/index.js";
 
 const SIZE = 56;
 
@@ -11,12 +11,7 @@ const BusinessLogo = ({ uri, placeholderIcon }) => {
   if (!uri) return <IconBox icon={placeholderIcon} size={SIZE} />;
   return (
     <View style={styles.frame}>
-      <Image
-        source={{ uri }}
-        accessibilityLabel="Your logo"
-        contentFit="contain"
-        style={styles.image}
-      />
+      <MediaImage uri={uri} label="Your logo" contentFit="contain" style={styles.image} />
     </View>
   );
 };

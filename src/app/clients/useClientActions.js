@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { confirmAction, showDialog, showToast, useAction } from "../../components/index.js";
+import { clientApi, describeClientDeletion } from "../../features/clients/index.js";
+import { recurrenceApi } from "../../features/recurrence/index.js";
+import { formatCount } from "../../helpers/text.js";
+
+const archiveClient = async (services, client) => {
+  const recurrenceCount = await recurrenceApi.countActiveRecurrences(services, client.id);
+  const choice =
+    recurrenceCount === 0
+      ? "keep"
+      : await showDialog({
+          title: "End their repeating jobs too?",
+          message: `${client.name} has ${formatCount(recurrenceCount, "repeating job")}. Unless you end them, new visits keep coming.`,
+          choices: [
+            { value: "end", label: "Archive and end them" },
+            { value: "keep", label: "Archive only", variant: "tinted" },
+          ],
+        });
+  if (choice === null) return;
+  if (choice === "end") await recurrenceApi.archiveClientAndEndRecurrences(services, client.id);
+  else await clientApi.setClientArchived(services, client.id, true);
+};
+
+const useClientActions = (client) => {
+  const navigation = useNavigation();
+
+  const archiveAction = useAction((services) => archiveClient(services, client));
+
+  const unarchiveAction = useAction((services) =>
+    clientApi.setClientArchived(services, client.id, false),
+  );
+
+  const deleteAction = useAction(async (services) => {
+    const counts = await clientApi.countClientRecords(services, client.id);
+    if (counts.invoiceCount > 0) {
+      const isArchiveChosen = await showDialog({
+        title: "Can't delete this client",
+        message: `${client.name} has ${formatCount(counts.invoiceCount, "invoice")}, which your records need. An archived client is hidden, and keeps its history and balance.`,
+        choices: client.isArchived ? [] : [{ value: true, label: "Archive instead" }],
+        cancelLabel: client.isArchived ? "OK" : "Cancel",
+      });
+      if (isArchiveChosen) await archiveClient(services, client);
+      return;
+    }
+    const photoCount = await clientApi.countClientPhotos(services, client.id);
+    const isConfirmed = await confirmAction({
+      title: `Delete ${client.name}?`,
+      message: describeClientDeletion({ ...counts, photoCount }),
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await clientApi.deleteClient(services, client.id);
+    showToast("Client deleted");
+    navigation.goBack();
+  });
+
+  return { archiveAction, unarchiveAction, deleteAction };
+};
+
+export default useClientActions;

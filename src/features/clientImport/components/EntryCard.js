@@ -1,0 +1,63 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText, Card, Icon, StatusPill } from "../../../components/index.js";
+import { joinDetails } from "../../../helpers/text.js";
+import { isImportable } from "../lib/duplicates.js";
+
+const getStatus = ({ match, isArchived }) => {
+  if (match?.type === "saved") return { label: "Duplicate: already a client" };
+  if (match?.type === "repeated") return { label: "Duplicate: merged with the first" };
+  if (match) return { label: `Same phone or email as ${match.name}`, tone: "warning" };
+  return isArchived ? { label: "Archived" } : null;
+};
+
+const getCheckboxIcon = (entry, isSelected) => {
+  if (!isImportable(entry)) return "remove-circle-outline";
+  return isSelected ? "checkmark-circle" : "ellipse-outline";
+};
+
+const EntryCard = ({ entry, isSelected, onChange }) => {
+  const { name, phone, email, address, notes } = entry.client;
+  const status = getStatus(entry);
+  const details = [joinDetails(phone, email), address, notes].filter(Boolean).join("\n");
+
+  return (
+    <Card
+      gap={12}
+      role="checkbox"
+      aria-checked={isSelected}
+      disabled={!isImportable(entry)}
+      onPress={() => onChange([entry], !isSelected)}
+      style={styles.card}
+    >
+      <Icon
+        name={getCheckboxIcon(entry, isSelected)}
+        size={26}
+        color={isSelected ? "successText" : "textMuted"}
+      />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={isSelected ? "text" : "textMuted"} numberOfLines={2}>
+          {name}
+        </AppText>
+        {details ? (
+          <AppText variant="secondary" color="textMuted" numberOfLines={6}>
+            {details}
+          </AppText>
+        ) : null}
+        {status ? (
+          <View style={styles.status}>
+            <StatusPill {...status} />
+          </View>
+        ) : null}
+      </View>
+    </Card>
+  );
+};
+
+export default memo(EntryCard);
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center" },
+  text: { flex: 1, gap: 2 },
+  status: { alignSelf: "flex-start", maxWidth: "100%", marginTop: 4 },
+});

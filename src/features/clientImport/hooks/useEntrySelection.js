@@ -1,0 +1,26 @@
+import { useCallback, useMemo, useState } from "react";
+import { isImportable } from "../lib/duplicates.js";
+
+/** Which entries are ticked. Choices are kept by row number, so they survive a column change. */
+const useEntrySelection = (entries) => {
+  const [choices, setChoices] = useState(() => new Map());
+
+  const getIsSelected = useCallback(
+    (entry) => isImportable(entry) && (choices.get(entry.rowNumber) ?? entry.match === null),
+    [choices],
+  );
+  const setIsSelected = useCallback(
+    (changedEntries, isSelected) =>
+      setChoices((previousChoices) => {
+        const nextChoices = new Map(previousChoices);
+        changedEntries.forEach(({ rowNumber }) => nextChoices.set(rowNumber, isSelected));
+        return nextChoices;
+      }),
+    [],
+  );
+  const selectedEntries = useMemo(() => entries.filter(getIsSelected), [entries, getIsSelected]);
+
+  return { selectedEntries, getIsSelected, setIsSelected, hasChoices: choices.size > 0 };
+};
+
+export default useEntrySelection;

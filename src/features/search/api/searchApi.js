@@ -1,0 +1,87 @@
+import { buildSearchCondition, parseSearchTerms } from "../../../helpers/searchText.js";
+
+const hasDigit = (text) => /\d/.test(text);
+
+/** Each term must be in the row's own searchText or, if `canMatchClient(term)`, in its client's. */
+const buildTermCondition = (terms, canMatchClient) => ({
+  // The unary + keeps the planner on the covering index, which also gives the order.
+  sql: terms
+    .map((term) =>
+      canMatchClient(term)
+        ? "(instr(searchText, ?) OR +clientId IN (SELECT id FROM clients WHERE instr(searchText, ?)))"
+        : "instr(searchText, ?)",
+    )
+    .join(" AND "),
+  params: terms.flatMap((term) => (canMatchClient(term) ? [term, term] : [term])),
+});
+
+const searchTable = (database, { table, columnsSql, condition, order }, { limit, offset }) =>
+  database.getAll(
+    `SELECT ${columnsSql}, (SELECT name FROM clients WHERE clients.id = clientId) AS clientName
+     FROM ${table} WHERE rowid IN (
+       SELECT rowid FROM ${table} WHERE ${condition.sql} ORDER BY ${order.sql} LIMIT ? OFFSET ?
+     ) ORDER BY ${order.sql}`,
+    [...condition.params, ...order.params, limit, offset, ...order.params],
+  );
+
+const createDocumentSearch = (table, columnsSql) => (database, terms, page) => {
+  // "inv46" becomes "inv" and "46", which both occur in "inv0046".
+  const splitTerms = parseSearchTerms(terms.join(" ").replace(/\d+/g, " $& "));
+  const numberTerm = splitTerms.findLast(hasDigit);
+  // For "46", INV-0046 comes before INV-0146 and INV-0460.
+  const order = numberTerm
+    ? { sql: "searchText NOT LIKE ?, length(searchText), searchText", params: [`%${numberTerm}`] }
+    : { sql: "createdAt DESC", params: [] };
+  // Digits mean the document's number, not every client with them in a phone or ZIP code.
+  const condition = buildTermCondition(splitTerms, (term) => !hasDigit(term));
+  return searchTable(database, { table, columnsSql, condition, order }, page);
+};
+
+const SEARCHES_BY_TYPE = {
+  // searchText starts with the name, so a match in the name sorts before one in the address.
+  clients: (database, terms, { limit, offset }) => {
+    const { sql, params } = buildSearchCondition("searchText", terms.join(" "));
+    return database.getAll(
+      `SELECT id, name, phone, email, address, isArchived FROM clients WHERE ${sql}
+       ORDER BY isArchived, instr(searchText, ?), sortName LIMIT ? OFFSET ?`,
+      [...params, terms[0], limit, offset],
+    );
+  },
+  jobs: (database, terms, page) =>
+    searchTable(
+      database,
+      {
+        table: "jobs",
+        columnsSql: "id, title, address, startAt, status, priceCents",
+        condition: buildTermCondition(terms, () => true),
+        order: { sql: "startAt DESC", params: [] },
+      },
+      page,
+    ),
+  invoices: createDocumentSearch(
+    "invoices",
+    "id, number, status, totalCents, paidCents, writeOffCents, balanceCents, issueDate, dueDate",
+  ),
+  estimates: createDocumentSearch("estimates", "id, number, status, totalCents, createdAt"),
+};
+
+const searchApi = {
+  /** `type` is "clients", "jobs", "invoices" or "estimates". An empty `query` matches nothing. */
+  listMatches: async ({ database }, { type, query, limit, offset = 0 }) => {
+    const terms = parseSearchTerms(query);
+    return terms.length > 0 ? SEARCHES_BY_TYPE[type](database, terms, { limit, offset }) : [];
+  },
+
+  /** Resolves to `[{ type, records }]` with the first `limit` records of each type that has any. */
+  listMatchGroups: async (services, { query, limit }) => {
+    const groups = await Promise.all(
+      Object.keys(SEARCHES_BY_TYPE).map(async (type) => ({
+        type,
+        records: await searchApi.listMatches(services, { type, query, limit }),
+      })),
+    );
+    return groups.filter(({ records }) => records.length > 0);
+  },
+};
+
+export default searchApi;

@@ -1,0 +1,39 @@
+import { Fragment } from "react";
+import { QueryBoundary, ScreenScrollView, Section } from "../../../components/index.js";
+import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import searchApi from "../api/searchApi.js";
+import NoMatches from "./NoMatches.js";
+import RESULT_TYPES from "./resultTypes.js";
+
+const MAX_CARD_COUNT = 3;
+
+/** The first few matches of each type. */
+const MatchGroups = ({ query, onSelectType }) => {
+  const groupsQuery = useDatabaseQuery(
+    ["matchGroups", query],
+    (services) => searchApi.listMatchGroups(services, { query, limit: MAX_CARD_COUNT + 1 }),
+    { keepsPreviousData: true },
+  );
+
+  const renderGroup = ({ type, records }) => {
+    const { label, renderCard } = RESULT_TYPES[type];
+    const action = { label: `See all ${label.toLowerCase()}`, onPress: () => onSelectType(type) };
+    return (
+      <Section key={type} title={label} action={records.length > MAX_CARD_COUNT ? action : null}>
+        {records.slice(0, MAX_CARD_COUNT).map((record) => (
+          <Fragment key={record.id}>{renderCard(record)}</Fragment>
+        ))}
+      </Section>
+    );
+  };
+
+  return (
+    <ScreenScrollView keyboardDismissMode="on-drag">
+      <QueryBoundary query={groupsQuery} isInline>
+        {(groups) => (groups.length > 0 ? groups.map(renderGroup) : <NoMatches />)}
+      </QueryBoundary>
+    </ScreenScrollView>
+  );
+};
+
+export default MatchGroups;
