@@ -7,17 +7,17 @@ import ROUTES from "../../../navigators/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { ESTIMATE_STATUS_CONFIG } from "../constants.js";
 
-/** `estimate` is a row with `clientName`. `isClientHidden` is for a screen that names the client. */
-const EstimateCard = ({ estimate, isClientHidden }) => {
+/** `estimate` is a row with `clientName`. `hasClientName` is false in one client's list. */
+const EstimateCard = ({ estimate, hasClientName = true }) => {
   const navigation = useNavigation();
   const { id, number, clientName } = estimate;
   const dateText = formatShortDate(estimate.createdAt, useToday());
 
   return (
     <RecordCard
-      leading={isClientHidden ? <IconBox icon="document-text" /> : <Avatar name={clientName} />}
-      title={isClientHidden ? number : clientName}
-      subtitle={joinDetails(isClientHidden ? "Estimate" : number, dateText)}
+      leading={hasClientName ? <Avatar name={clientName} /> : <IconBox icon="document-text" />}
+      title={hasClientName ? clientName : number}
+      subtitle={joinDetails(hasClientName ? number : "Estimate", dateText)}
       amountCents={estimate.totalCents}
       status={ESTIMATE_STATUS_CONFIG[estimate.status]}
       onPress={() => navigation.navigate(ROUTES.ESTIMATE_DETAIL, { estimateId: id })}

@@ -19,7 +19,7 @@ const EstimateCards = ({ clientId, jobId }) => {
   return (
     <>
       {(hasMore ? estimates.slice(0, -1) : estimates).map((estimate) => (
-        <EstimateCard key={estimate.id} estimate={estimate} isClientHidden />
+        <EstimateCard key={estimate.id} estimate={estimate} hasClientName={false} />
       ))}
       {hasMore ? (
         <TextButton

@@ -6,7 +6,6 @@ import {
 } from "../../../helpers/validation.js";
 import { computePortionCents, computeTotals } from "../../pricing/lib/computeTotals.js";
 import {
-  computeFormTotals,
   createPricedDocumentSchema,
   optionalAmountSchema,
 } from "../../pricing/lib/pricingSchema.js";
@@ -33,12 +32,9 @@ export const estimateSchema = createPricedDocumentSchema({
   depositValue: z.unknown().optional(),
 }).transform(parseDeposit);
 
-/** The deposit of a form that is being typed. An invalid field counts as zero. */
-export const computeFormDepositCents = (formValues) => {
-  const { depositType, depositValue } = formValues;
-  const parsedValue = DEPOSIT_SCHEMAS[depositType].safeParse(depositValue).data ?? 0;
-  return computePortionCents(computeFormTotals(formValues).totalCents, depositType, parsedValue);
-};
+/** The deposit of a form that is being typed. An invalid `value` counts as zero. */
+export const computeFormDepositCents = (totalCents, type, value) =>
+  computePortionCents(totalCents, type, DEPOSIT_SCHEMAS[type].safeParse(value).data ?? 0);
 
 /** The values that conversion copies to the invoice. */
 export const getInvoicedValues = (estimate) => {

@@ -1,0 +1,105 @@
+import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
+import {
+  createIssuedTestInvoice,
+  createTestInvoice,
+  recordTestPayment,
+} from "../../../../dev/testing/invoiceFixtures.js";
+import { createTestServices } from "../../../../dev/testing/testServices.js";
+import invoiceApi from "../../invoices/api/invoiceApi.js";
+import profileApi from "../../profile/api/profileApi.js";
+import reminderApi from "./reminderApi.js";
+
+let services;
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+test("requests the permission once, at the first issued invoice", async () => {
+  // What Android reports after one denial.
+  const requestSpy = jest
+    .spyOn(services.notifications, "requestPermission")
+    .mockResolvedValue("undetermined");
+  const invoiceId = await createTestInvoice(services);
+  await reminderApi.syncReminders(services);
+  expect(requestSpy).not.toHaveBeenCalled();
+
+  await invoiceApi.issueInvoice(services, invoiceId);
+  await reminderApi.syncReminders(services);
+  await reminderApi.syncReminders(services);
+  expect(requestSpy).toHaveBeenCalledTimes(1);
+});
+
+test("does not request the permission while reminders are disabled", async () => {
+  await reminderApi.setRemindersEnabled(services, false);
+  await createIssuedTestInvoice(services);
+  await reminderApi.syncReminders(services);
+  expect(services.permissions.getStatus("notifications")).toBe("undetermined");
+});
+
+describe("reminder days", () => {
+  const addDay = (day) => reminderApi.addReminderDay(services, { day });
+
+  test("stay sorted and unique", async () => {
+    for (const day of ["30", 1, 7]) await addDay(day);
+    await reminderApi.removeReminderDay(services, 3);
+    expect((await profileApi.getProfile(services)).reminderDays).toEqual([1, 7, 14, 30]);
+  });
+
+  test.each(["", "0", "-3", "1.5", "abc", 366])("refuse %j", async (day) => {
+    await expect(addDay(day)).rejects.toMatchObject({ field: "day" });
+  });
+
+  test("are limited to 10", async () => {
+    for (let day = 21; day <= 27; day++) await addDay(day);
+    await expect(addDay(28)).rejects.toMatchObject({
+      userMessage: expect.stringContaining("limit is 10"),
+    });
+  });
+});
+
+describe("sendReminder", () => {
+  const getLastReminderAt = async (id) =>
+    (await invoiceApi.getInvoice(services, id)).lastReminderAt;
+
+  test.each([
+    ["phone", "sms:5550100142"],
+    ["email", "mailto:office@maplecourt.example"],
+  ])("by %s names the number, the balance and how to pay", async (channel, expectedRecipient) => {
+    const paymentLink = "https://pay.example/b?x=1&y=2";
+    await profileApi.updateProfile(services, {
+      paymentInstructions: "Zelle & checks #1",
+      paymentLink,
+    });
+    const invoiceId = await createIssuedTestInvoice(services, { dueDate: "2027-01-02" });
+    await recordTestPayment(services, invoiceId, 5000);
+    await reminderApi.sendReminder(services, invoiceId, channel);
+
+    const url = new URL(services.linking.listOpenedUrls()[0]);
+    expect(url.protocol + url.pathname).toBe(expectedRecipient);
+    for (const text of ["INV-0001 was due on Jan 2", "$150.00", "Zelle & checks #1", paymentLink]) {
+      expect(url.searchParams.get("body")).toContain(text);
+    }
+    expect(await getLastReminderAt(invoiceId)).toEqual(expect.any(Number));
+  });
+
+  test("records nothing when no app opens", async () => {
+    const invoiceId = await createIssuedTestInvoice(services);
+    jest.spyOn(services.linking, "openUrl").mockRejectedValue(new Error("No activity found"));
+    await expect(reminderApi.sendReminder(services, invoiceId, "email")).rejects.toMatchObject({
+      code: "NO_URL_HANDLER",
+    });
+    expect(await getLastReminderAt(invoiceId)).toBeNull();
+  });
+
+  test.each([
+    ["NOTHING_OWED", createTestInvoice],
+    ["MISSING_CONTACT", createIssuedTestInvoice],
+  ])("fails with %s", async (code, createInvoice) => {
+    const clientId = await createTestClient(services, { phone: null });
+    const invoiceId = await createInvoice(services, { clientId });
+    await expect(reminderApi.sendReminder(services, invoiceId, "phone")).rejects.toMatchObject({
+      code,
+    });
+    expect(services.linking.listOpenedUrls()).toEqual([]);
+  });
+});
