@@ -1,4 +1,13 @@
-// PENDING
-const defineRecurrenceTask = () => {};
+import { openStorage } from "../../../database/openStorage.js";
+import { RECURRENCE_TASK_NAME } from "../constants.js";
+import recurrenceApi from "./recurrenceApi.js";
+
+/** `onGenerated(services)` does the work of commit listeners, which a background run lacks. */
+const defineRecurrenceTask = (deviceServices, onGenerated) =>
+  deviceServices.backgroundTasks.defineTask(RECURRENCE_TASK_NAME, async () => {
+    const services = await openStorage(deviceServices);
+    await recurrenceApi.generateJobs(services);
+    await onGenerated?.(services);
+  });
 
 export default defineRecurrenceTask;

@@ -1,0 +1,98 @@
+import { addDays, toLocalDate } from "../../../helpers/dates.js";
+import { readChecklistItems } from "../../jobs/api/checklistRows.js";
+import { insertJob, updateJobRow } from "../../jobs/api/jobRows.js";
+import { readTemplate } from "../../templates/api/templateRows.js";
+import {
+  buildBooking,
+  buildJobChanges,
+  buildJobTemplate,
+  buildRecurrence,
+  requireValidEndDate,
+} from "../lib/bookings.js";
+import { toInstantRange } from "../lib/jobTimes.js";
+import { getMinDate } from "../lib/occurrenceDates.js";
+import { editSeries, setEndDate } from "../lib/seriesEdits.js";
+import { encodeRecurrence, excludeOccurrence } from "./recurrenceRows.js";
+import { updateSeries } from "./seriesRows.js";
+
+/** The checklist of job `jobId` when `templateId` alone would not reproduce it, else undefined. */
+const readCopiedChecklist = async (executor, jobId, templateId) => {
+  const job = await executor.getFirst("SELECT templateId FROM jobs WHERE id = ?", [jobId]);
+  if (job?.templateId !== templateId) return undefined;
+  const items = await readChecklistItems(executor, jobId);
+  const customItems = await executor.getAll(
+    "SELECT id FROM checklistItems WHERE jobId = ? AND isCustom",
+    [jobId],
+  );
+  if (customItems.length === 0 && (await readTemplate(executor, templateId))) return undefined;
+  const customIds = new Set(customItems.map(({ id }) => id));
+  return items.map(({ id, text, isRequired }) => ({
+    text,
+    isRequired,
+    isCustom: customIds.has(id),
+  }));
+};
+
+/** Resolves to the columns that make a job the first occurrence of the new recurrence. */
+const insertRecurrence = async ({ crypto }, transaction, booking, checklistItems) => {
+  requireValidEndDate(booking);
+  const jobTemplate = { ...buildJobTemplate(booking), checklistItems };
+  const recurrence = buildRecurrence(crypto.createId(), booking, jobTemplate);
+  await transaction.insertRow(
+    "recurrences",
+    encodeRecurrence({ ...recurrence, lastGeneratedUntil: booking.date }),
+  );
+  return { recurrenceId: recurrence.id, occurrenceDate: booking.date };
+};
+
+/** Inserts the job on the booking's own date, whatever that is, and resolves to its id. */
+export const insertBooking = async (services, transaction, booking, copyJobId) => {
+  const checklistItems =
+    copyJobId && (await readCopiedChecklist(transaction, copyJobId, booking.templateId));
+  return insertJob(services, transaction, {
+    ...booking,
+    ...toInstantRange(booking),
+    ...(booking.rule && (await insertRecurrence(services, transaction, booking, checklistItems))),
+    checklistItems,
+  });
+};
+
+/** Changes one occurrence. A pending one becomes a job. Resolves to the job's id. */
+export const updateOccurrence = async (services, transaction, occurrence, booking) => {
+  const changes = buildJobChanges(occurrence, booking);
+  if (occurrence.id) {
+    await updateJobRow(services, transaction, occurrence.id, changes);
+    return occurrence.id;
+  }
+  await excludeOccurrence(transaction, occurrence);
+  const hasSameTemplate = booking.templateId === occurrence.templateId;
+  const checklistItems = hasSameTemplate ? occurrence.checklistItems : undefined;
+  return insertJob(services, transaction, { ...occurrence, ...changes, checklistItems });
+};
+
+/** Makes the one-off job `jobId` the first occurrence of a series. */
+export const startSeries = async (services, transaction, jobId, booking) => {
+  const checklistItems = await readCopiedChecklist(transaction, jobId, booking.templateId);
+  const columns = await insertRecurrence(services, transaction, booking, checklistItems);
+  await transaction.updateRow("jobs", jobId, columns);
+};
+
+// `source` is a result of readTarget. These resolve to the count of protected jobs.
+
+export const endSeriesBefore = (services, transaction, source, date) => {
+  const endDate = getMinDate(addDays(date, -1), source.recurrences.at(-1).endDate);
+  return updateSeries(services, transaction, source, (series) => setEndDate(series, endDate));
+};
+
+export const updateFutureOccurrences = async (services, transaction, source, booking) => {
+  const previousBooking = buildBooking(source.occurrence, source.recurrences.at(-1));
+  if (!booking.rule) {
+    const jobId = await updateOccurrence(services, transaction, source.occurrence, booking);
+    await transaction.updateRow("jobs", jobId, { recurrenceId: null });
+    return endSeriesBefore(services, transaction, source, previousBooking.date);
+  }
+  requireValidEndDate(booking);
+  const today = toLocalDate(services.clock.getNow());
+  const edit = { booking, previousBooking, today, createId: services.crypto.createId };
+  return updateSeries(services, transaction, source, (series) => editSeries(series, edit));
+};

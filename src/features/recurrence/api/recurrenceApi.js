@@ -1,0 +1,51 @@
+import { toLocalDate } from "../../../helpers/dates.js";
+import { updateClientArchived } from "../../clients/api/clientRows.js";
+import { endSeriesBefore } from "./bookingRows.js";
+import { insertDueJobs, readPendingOccurrences } from "./generateJobs.js";
+import { readSeriesRecurrences } from "./recurrenceRows.js";
+
+const readActiveSeriesIds = async ({ clock }, executor, clientId) => {
+  const rows = await executor.getAll(
+    `SELECT id FROM recurrences WHERE clientId = ? AND successorId IS NULL
+       AND (endDate IS NULL OR endDate >= max(startDate, ?))`,
+    [clientId, toLocalDate(clock.getNow())],
+  );
+  return rows.map(({ id }) => id);
+};
+
+const recurrenceApi = {
+  /** Resolves to the count of created jobs. With none to create, it writes nothing. */
+  generateJobs: (services) =>
+    services.database.runTransaction((transaction) => insertDueJobs(services, transaction)),
+
+  /** The latest recurrence of the series that includes `id`. */
+  getRecurrence: async ({ database }, id) =>
+    (await readSeriesRecurrences(database, id)).at(-1) ?? null,
+
+  /**
+   * Occurrences without a job, with both dates included. Their `status` is "blocked" past the job
+   * quota, and otherwise "planned".
+   */
+  listPendingOccurrences: (services, fromDate, toDate) =>
+    readPendingOccurrences(services, services.database, fromDate, toDate),
+
+  listBlockedOccurrences: async (services, fromDate, toDate) =>
+    (await recurrenceApi.listPendingOccurrences(services, fromDate, toDate)).filter(
+      ({ status }) => status === "blocked",
+    ),
+
+  countActiveRecurrences: async (services, clientId) =>
+    (await readActiveSeriesIds(services, services.database, clientId)).length,
+
+  archiveClientAndEndRecurrences: (services, clientId) =>
+    services.database.runTransaction(async (transaction) => {
+      await updateClientArchived(transaction, clientId, true);
+      const today = toLocalDate(services.clock.getNow());
+      for (const id of await readActiveSeriesIds(services, transaction, clientId)) {
+        const recurrences = await readSeriesRecurrences(transaction, id);
+        await endSeriesBefore(services, transaction, { recurrences }, today);
+      }
+    }),
+};
+
+export default recurrenceApi;

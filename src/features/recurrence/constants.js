@@ -1,0 +1,15 @@
+export const GENERATION_DAY_COUNT = 30;
+export const MAX_WEEK_INTERVAL = 52;
+export const PREVIEW_DATE_COUNT = 4;
+export const MINUTES_PER_DAY = 24 * 60;
+
+export const RECURRENCE_TASK_NAME = "generate-recurring-jobs";
+export const RECURRENCE_TASK_INTERVAL_MINUTES = 12 * 60;
+
+export const SCOPE_LABELS = { single: "This visit", future: "This and future visits" };
+
+/** The statuses of an occurrence that has no job yet. */
+export const PENDING_STATUS_CONFIG = {
+  blocked: { label: "Locked", tone: "neutral" },
+  planned: { label: "Planned", tone: "info" },
+};

@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { confirmAction, showActionSheet, showToast, useAction } from "../../../components/index.js";
+import {
+  formatRelativeDate,
+  formatShortDate,
+  formatTime,
+  toLocalDate,
+} from "../../../helpers/dates.js";
+import { joinDetails } from "../../../helpers/text.js";
+import ROUTES from "../../../navigators/routeNames.js";
+import { FREE_QUOTAS, showUpgradeSheet } from "../../plan/index.js";
+import bookingApi from "../api/bookingApi.js";
+import { GENERATION_DAY_COUNT } from "../constants.js";
+import { describeEditResult } from "../lib/editMessages.js";
+
+/** `run(occurrence)` offers what can be done with an occurrence that has no job yet. */
+const usePendingOccurrenceMenu = () => {
+  const navigation = useNavigation();
+
+  return useAction((services, occurrence) => {
+    const { recurrenceId, occurrenceDate, title, clientName, startAt } = occurrence;
+    const target = { recurrenceId, occurrenceDate };
+    const today = toLocalDate(services.clock.getNow());
+    const dateText = formatShortDate(occurrenceDate, today);
+    const isBlocked = occurrence.status === "blocked";
+
+    const confirmDeletion = async (scope, resultMessage, dialog) => {
+      if (!(await confirmAction({ ...dialog, isDestructive: true }))) return;
+      const protectedJobCount = await bookingApi.deleteBooking(services, target, scope);
+      showToast(describeEditResult(resultMessage, protectedJobCount));
+    };
+
+    return showActionSheet({
+      title,
+      subtitle: joinDetails(formatRelativeDate(startAt, today), formatTime(startAt), clientName),
+      icon: isBlocked ? "lock-closed" : "repeat",
+      actions: [
+        isBlocked && {
+          label: "Unlock with Pro",
+          subtitle: `This month's ${FREE_QUOTAS.jobs} free jobs are used. The count restarts on the 1st.`,
+          icon: "lock-open-outline",
+          onPress: () => showUpgradeSheet("jobs"),
+        },
+        {
+          label: "Edit",
+          subtitle: isBlocked
+            ? null
+            : `It becomes a job ${GENERATION_DAY_COUNT} days before its date.`,
+          icon: "create-outline",
+          onPress: () => navigation.navigate(ROUTES.JOB_FORM, target),
+        },
+        {
+          label: "Skip this visit",
+          icon: "play-skip-forward-outline",
+          onPress: () =>
+            confirmDeletion("single", "Visit skipped", {
+              title: `Skip ${dateText}?`,
+              message: `The other “${title}” visits stay as they are.`,
+              confirmLabel: "Skip visit",
+            }),
+        },
+        {
+          label: "End the series here",
+          icon: "trash-outline",
+          isDestructive: true,
+          onPress: () =>
+            confirmDeletion("future", "Series ended", {
+              title: "End this series?",
+              message: `This removes “${title}” on ${dateText} and the visits after it.`,
+              confirmLabel: "End series",
+            }),
+        },
+      ],
+    });
+  });
+};
+
+export default usePendingOccurrenceMenu;

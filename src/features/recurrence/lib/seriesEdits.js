@@ -1,0 +1,158 @@
+import { addDays, countDaysBetween } from "../../../helpers/dates.js";
+import { GENERATION_DAY_COUNT } from "../constants.js";
+import assignDates from "./assignDates.js";
+import { buildRecurrence, hasPatternChanged, selectTemplateChanges } from "./bookings.js";
+import {
+  getMaxDate,
+  getMinDate,
+  getPeriodDayCount,
+  listConsumedDates,
+  listNextDates,
+  listOccurrenceDates,
+  listPendingDates,
+} from "./occurrenceDates.js";
+
+// A series is `{ recurrences, jobs, fromDate }`, with its latest recurrence last and its jobs from
+// `fromDate` on. Each job has its local `date`, `isEditable`, and `isAnchor` when the edit starts
+// at it. Each function returns a new series: a job gets `changes`, or is omitted to be deleted.
+
+const listSeriesDates = ({ recurrences, fromDate }) => [
+  ...new Set(recurrences.flatMap((recurrence) => listConsumedDates(recurrence, fromDate))),
+];
+
+const isActiveOn = ({ endDate }, date) => endDate === null || endDate >= date;
+
+const limitEndDate = (recurrence, endDate) => ({
+  ...recurrence,
+  endDate: getMinDate(recurrence.endDate, endDate),
+});
+
+const mergeTemplate = (jobTemplate, changes) => {
+  const merged = { ...jobTemplate, ...changes };
+  // A checklist copied from the first job applies only together with that job's template.
+  if (merged.templateId !== jobTemplate.templateId) delete merged.checklistItems;
+  return merged;
+};
+
+/** A job that was moved to another day keeps its own time. */
+const changeJobs = (series, changes) => {
+  const { startMinute, endMinute, endDayOffset, ...detailChanges } = changes;
+  const seriesDates = listSeriesDates(series);
+  const getChanges = (job) =>
+    job.isAnchor || seriesDates.includes(job.date) ? changes : detailChanges;
+  const jobs = series.jobs.map((job) =>
+    job.isEditable ? { ...job, changes: getChanges(job) } : job,
+  );
+  return { ...series, jobs };
+};
+
+/** Occurrences before `date` that are still pending keep the old template, in a row of their own. */
+const changeTemplates = (series, changes, date, { today, createId }) => {
+  const recurrences = series.recurrences.flatMap((recurrence) => {
+    const isLatest = recurrence === series.recurrences.at(-1);
+    if (!isLatest && !isActiveOn(recurrence, date)) return [recurrence];
+    const changed = { ...recurrence, jobTemplate: mergeTemplate(recurrence.jobTemplate, changes) };
+    const previousDate = addDays(date, -1);
+    if (listPendingDates(recurrence, today, previousDate).length === 0) return [changed];
+    const [startDate] = listNextDates({ ...recurrence, endDate: null }, date, 1);
+    return [
+      { ...limitEndDate(recurrence, previousDate), id: createId() },
+      { ...changed, startDate },
+    ];
+  });
+  return { ...series, recurrences };
+};
+
+/** Ends the existing recurrences, adds one for `booking`, and moves the jobs onto its dates. */
+const replacePattern = (series, changes, { booking, previousBooking, today, createId }) => {
+  const latest = series.recurrences.at(-1);
+  const successor = buildRecurrence(
+    createId(),
+    booking,
+    mergeTemplate(latest.jobTemplate, changes),
+  );
+  const splitDate = getMinDate(booking.date, previousBooking.date);
+  const oldDates = listSeriesDates(series).filter((date) => date >= splitDate);
+
+  const anchor = series.jobs.find((job) => job.isAnchor && job.isEditable);
+  const otherJobs = series.jobs.filter((job) => job !== anchor);
+  // Of two jobs on one date, the second was moved there and stays.
+  const movableJobs = oldDates.flatMap(
+    (date) => otherJobs.find((job) => job.date === date && job.isEditable) ?? [],
+  );
+  const anchorDate = oldDates.includes(anchor?.date) ? anchor.date : anchor?.occurrenceDate;
+  const fixedDates = oldDates.filter(
+    (date) => date !== anchorDate && !movableJobs.some((job) => job.date === date),
+  );
+  const reservedDates = [
+    ...latest.excludedDates.filter((date) => !oldDates.includes(date)),
+    ...otherJobs.filter((job) => !movableJobs.includes(job)).map(({ date }) => date),
+    ...(anchor ? [booking.date] : []),
+  ];
+
+  // A job may move past the generation range: deleting it would consume the quota again later.
+  const shiftDayCount = countDaysBetween(previousBooking.date, booking.date);
+  const lastOldDate = getMaxDate(today, ...oldDates);
+  const maxReuseDate = getMaxDate(
+    addDays(today, GENERATION_DAY_COUNT),
+    ...movableJobs.map(({ date }) => addDays(date, shiftDayCount)),
+  );
+  const maxDistance = (Math.min(getPeriodDayCount(latest), getPeriodDayCount(successor)) - 1) / 2;
+  const toDate = getMaxDate(maxReuseDate, addDays(lastOldDate, Math.floor(maxDistance)));
+  const { datesByJobId, consumedDates } = assignDates({
+    dates: listOccurrenceDates(successor, today, toDate),
+    reservedDates,
+    fixedDates,
+    movableJobs,
+    maxDistance,
+    maxReuseDate,
+  });
+  if (anchor) datesByJobId.set(anchor.id, booking.date);
+
+  const jobs = series.jobs.flatMap((job) => {
+    const date = datesByJobId.get(job.id);
+    if (date) return [{ ...job, date, changes: { ...job.changes, date } }];
+    return movableJobs.includes(job) ? [] : [job];
+  });
+  const recurrences = [
+    ...series.recurrences.map((recurrence) => limitEndDate(recurrence, addDays(splitDate, -1))),
+    { ...successor, excludedDates: consumedDates.filter((date) => date >= series.fromDate) },
+  ];
+  return { ...series, recurrences, jobs };
+};
+
+/** Deletes the editable jobs after `endDate`. A later or null `endDate` resumes generation. */
+export const setEndDate = (series, endDate) => {
+  const isDeleted = (job) => job.isEditable && !isActiveOn({ endDate }, job.date);
+  const releasedDates = series.jobs.filter(isDeleted).map(({ date }) => date);
+  const latest =
+    series.recurrences.findLast(
+      (recurrence) =>
+        endDate !== null && recurrence.startDate <= endDate && isActiveOn(recurrence, endDate),
+    ) ?? series.recurrences.at(-1);
+
+  // If the series is extended later, only the jobs deleted here are generated again.
+  const lastGeneratedUntil = getMinDate(latest.lastGeneratedUntil, latest.endDate, endDate);
+  const excludedDates = [...new Set([...latest.excludedDates, ...listSeriesDates(series)])].filter(
+    (date) => date > lastGeneratedUntil && !releasedDates.includes(date),
+  );
+  const recurrences = [
+    ...series.recurrences
+      .filter((recurrence) => recurrence !== latest)
+      .map((recurrence) => limitEndDate(recurrence, endDate)),
+    { ...latest, endDate, lastGeneratedUntil, excludedDates },
+  ];
+  return { ...series, recurrences, jobs: series.jobs.filter((job) => !isDeleted(job)) };
+};
+
+/** Applies "This and future visits". `edit` is `{ booking, previousBooking, today, createId }`. */
+export const editSeries = (series, edit) => {
+  const { booking, previousBooking } = edit;
+  const changes = selectTemplateChanges(booking, previousBooking);
+  const changedSeries = hasPatternChanged(booking, previousBooking)
+    ? replacePattern(changeJobs(series, changes), changes, edit)
+    : changeTemplates(changeJobs(series, changes), changes, booking.date, edit);
+  return booking.endDate === previousBooking.endDate
+    ? changedSeries
+    : setEndDate(changedSeries, booking.endDate);
+};
