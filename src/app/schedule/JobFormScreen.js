@@ -1,6 +1,67 @@
-import { Screen } from "../../components/index.js";
+import { QueryBoundary } from "../../components/index.js";
+import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
+import { linkEstimateJob } from "../../features/estimates/api/estimateRows.js";
+import { bookingApi } from "../../features/recurrence/index.js";
+import { BookingForm, submitBookingEdit } from "../../features/schedule/index.js";
+import ROUTES from "../../navigators/routeNames.js";
+import loadNewBooking from "./loadNewBooking.js";
 
-// PENDING
-const JobFormScreen = () => <Screen title="JobForm" />;
+const NewJobForm = ({ navigation, params }) => {
+  const { copyJobId, estimateId } = params;
+  const query = useDatabaseQuery(["newBooking"], (services) => loadNewBooking(services, params));
+
+  const createJob = async (services, booking) => {
+    const linkEstimate = (transaction, id) =>
+      linkEstimateJob(services, transaction, estimateId, id);
+    const jobId = await bookingApi.createBooking(services, booking, {
+      copyJobId,
+      onInsert: estimateId && linkEstimate,
+    });
+    navigation.replace(ROUTES.JOB_DETAIL, { jobId });
+  };
+
+  return (
+    <QueryBoundary query={query} screenTitle="New job">
+      {(booking) => (
+        <BookingForm booking={booking} isClientFixed={Boolean(estimateId)} onSubmit={createJob} />
+      )}
+    </QueryBoundary>
+  );
+};
+
+const EditJobForm = ({ navigation, target }) => {
+  const query = useDatabaseQuery(["booking"], (services) =>
+    bookingApi.getBooking(services, target),
+  );
+
+  const updateJob = async (services, booking) => {
+    const isSaved = await submitBookingEdit(services, { target, stored: query.data, booking });
+    if (isSaved) navigation.goBack();
+  };
+
+  return (
+    <QueryBoundary query={query} screenTitle="Edit job">
+      {(stored) => (
+        <BookingForm
+          booking={stored.booking}
+          target={target}
+          stored={stored}
+          onSubmit={updateJob}
+        />
+      )}
+    </QueryBoundary>
+  );
+};
+
+/**
+ * Edits `{ jobId }` or the pending `{ recurrenceId, occurrenceDate }`. Otherwise it creates a job
+ * from `{ clientId?, startAt?, copyJobId?, estimateId? }`.
+ */
+const JobFormScreen = ({ navigation, route: { params = {} } }) =>
+  params.jobId || params.recurrenceId ? (
+    <EditJobForm navigation={navigation} target={params} />
+  ) : (
+    <NewJobForm navigation={navigation} params={params} />
+  );
 
 export default JobFormScreen;

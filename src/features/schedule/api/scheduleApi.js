@@ -1,0 +1,77 @@
+import { toLocalDate } from "../../../helpers/dates.js";
+import { foldText } from "../../../helpers/text.js";
+import { listJobsBetween } from "../../jobs/api/jobQueries.js";
+import recurrenceApi from "../../recurrence/api/recurrenceApi.js";
+
+const RECENT_JOB_COUNT = 100;
+const MAX_SUGGESTION_COUNT = 20;
+
+const listDistinct = (items, getText) => {
+  const itemsByText = new Map();
+  for (const item of items.filter(getText)) {
+    const text = foldText(getText(item));
+    if (!itemsByText.has(text)) itemsByText.set(text, item);
+  }
+  return [...itemsByText.values()].slice(0, MAX_SUGGESTION_COUNT);
+};
+
+const readRecentJobs = (database, clientId) =>
+  database.getAll(
+    `SELECT title, address, priceCents, templateId, startAt, endAt FROM jobs
+     ${clientId ? "WHERE clientId = ?" : ""} ORDER BY startAt DESC LIMIT ${RECENT_JOB_COUNT}`,
+    clientId ? [clientId] : [],
+  );
+
+const scheduleApi = {
+  /** Jobs and pending occurrences that overlap the half-open range of instants, in start order. */
+  listEntries: async (services, rangeStart, rangeEnd) => {
+    const [jobs, occurrences] = await Promise.all([
+      listJobsBetween(services, rangeStart, rangeEnd),
+      recurrenceApi.listPendingOccurrences(
+        services,
+        toLocalDate(rangeStart),
+        toLocalDate(rangeEnd - 1),
+      ),
+    ]);
+    return [...jobs, ...occurrences]
+      .filter(({ startAt, endAt }) => startAt < rangeEnd && endAt > rangeStart)
+      .sort((first, second) => first.startAt - second.startAt);
+  },
+
+  /** `target` is the occurrence that is being edited, as for bookingApi. */
+  listOverlaps: async (services, { startAt, endAt }, target = {}) => {
+    const isTarget = ({ id, recurrenceId, occurrenceDate }) =>
+      id === target.jobId ||
+      (recurrenceId === target.recurrenceId && occurrenceDate === target.occurrenceDate);
+    const entries = await scheduleApi.listEntries(services, startAt, endAt);
+    return entries.filter((entry) => entry.status !== "cancelled" && !isTarget(entry));
+  },
+
+  /**
+   * Resolves to `{ addresses, jobs }` from the client's latest jobs, with one job for each title
+   * and price. A client without jobs gets the titles of other clients' jobs, without their prices.
+   */
+  getSuggestions: async ({ database }, clientId) => {
+    const [clientAddress, clientJobs] = await Promise.all([
+      database.getValue("SELECT address FROM clients WHERE id = ?", [clientId]),
+      clientId ? readRecentJobs(database, clientId) : [],
+    ]);
+    const jobs =
+      clientJobs.length > 0
+        ? clientJobs
+        : (await readRecentJobs(database)).map((job) => ({
+            ...job,
+            address: null,
+            priceCents: null,
+          }));
+    return {
+      addresses: listDistinct(
+        [clientAddress, ...jobs.map(({ address }) => address)],
+        (text) => text,
+      ),
+      jobs: listDistinct(jobs, ({ title, priceCents }) => `${title} ${priceCents}`),
+    };
+  },
+};
+
+export default scheduleApi;

@@ -1,0 +1,83 @@
+import { useWatch } from "react-hook-form";
+import { AmountField, Card, TextField, useCurrency } from "../../../../components/index.js";
+import { useDatabaseQuery } from "../../../../database/hooks/useDatabaseQuery.js";
+import { foldText, joinDetails } from "../../../../helpers/text.js";
+import { ClientField } from "../../../clients/index.js";
+import {
+  computeEndTime,
+  getDurationMinutes,
+  toLocalTimes,
+} from "../../../recurrence/lib/jobTimes.js";
+import { TemplateField } from "../../../templates/index.js";
+import scheduleApi from "../../api/scheduleApi.js";
+import { DEFAULT_DURATION_MINUTES } from "../../lib/formDefaults.js";
+import SuggestionChips from "./SuggestionChips.js";
+
+const NO_SUGGESTIONS = { addresses: [], jobs: [] };
+
+/** Typed text narrows the suggestions. A chosen suggestion keeps the others available. */
+const filterByText = (items, getText, typedText) =>
+  items.some((item) => getText(item) === typedText)
+    ? items
+    : items.filter((item) => foldText(getText(item)).includes(foldText(typedText ?? "").trim()));
+
+const DetailFields = ({ form, isClientFixed }) => {
+  const { control, changeValues, prefillValues, getValues } = form;
+  const { formatAmount } = useCurrency();
+  const [clientId, title, address, priceCents] = useWatch({
+    control,
+    name: ["clientId", "title", "address", "priceCents"],
+  });
+  const { data: suggestions = NO_SUGGESTIONS } = useDatabaseQuery(
+    ["jobSuggestions", clientId],
+    (services) => scheduleApi.getSuggestions(services, clientId),
+    { keepsPreviousData: true },
+  );
+
+  const applyJob = (job) => {
+    changeValues({ title: job.title, priceCents: job.priceCents ?? priceCents });
+    prefillValues({ templateId: job.templateId, ...(job.address && { address: job.address }) });
+    if (getDurationMinutes(getValues()) === DEFAULT_DURATION_MINUTES) {
+      changeValues(computeEndTime(getValues("startMinute"), getDurationMinutes(toLocalTimes(job))));
+    }
+  };
+
+  const jobChips = filterByText(suggestions.jobs, (job) => job.title, title)
+    .filter((job) => job.title !== title || (job.priceCents ?? priceCents) !== priceCents)
+    .map((job) => ({
+      label: joinDetails(job.title, job.priceCents !== null && formatAmount(job.priceCents)),
+      onPress: () => applyJob(job),
+    }));
+  const addressChips = filterByText(suggestions.addresses, String, address)
+    .filter((text) => text !== address)
+    .map((text) => ({ label: text, onPress: () => changeValues({ address: text }) }));
+
+  return (
+    <Card gap={12}>
+      <ClientField
+        control={control}
+        name="clientId"
+        isDisabled={isClientFixed}
+        onSelect={(client) => prefillValues({ address: client.address ?? null })}
+      />
+      <TextField control={control} name="title" label="Title" placeholder="What's the job?" />
+      <SuggestionChips label="Earlier jobs" suggestions={jobChips} />
+      <TextField
+        control={control}
+        name="address"
+        label="Address"
+        type="name"
+        placeholder="Optional"
+      />
+      <SuggestionChips label="Earlier addresses" suggestions={addressChips} />
+      <TemplateField
+        control={control}
+        name="templateId"
+        onSelect={(template) => template && prefillValues({ title: template.name })}
+      />
+      <AmountField control={control} name="priceCents" label="Price" />
+    </Card>
+  );
+};
+
+export default DetailFields;
