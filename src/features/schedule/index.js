@@ -1,3 +1,10 @@
 export { default as BookingForm } from "./components/form/BookingForm.js";
 export { default as submitBookingEdit } from "./components/form/submitBookingEdit.js";
-export { buildCopiedBooking, buildNewBooking } from "./lib/formDefaults.js";
+export { default as PeriodPager } from "./components/grid/PeriodPager.js";
+export { default as TimeGrid } from "./components/grid/TimeGrid.js";
+export { default as WeekStrip } from "./components/grid/WeekStrip.js";
+export { VIEW_OPTIONS } from "./constants.js";
+export { default as useWeekEntries } from "./hooks/useWeekEntries.js";
+export { buildCopiedBooking, buildNewBooking, DEFAULT_START_MINUTE } from "./lib/formDefaults.js";
+export { filterEntriesByDate } from "./lib/layoutDay.js";
+export { formatWeekRange, listWeekDates } from "./lib/weeks.js";

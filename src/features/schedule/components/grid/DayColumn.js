@@ -1,0 +1,49 @@
+import { View } from "react-native";
+import { createThemedStyles } from "../../../../assets/theme/index.js";
+import { getMinuteOfDay } from "../../../../helpers/dates.js";
+import { useCurrentMinute } from "../../../../services/hooks/useClock.js";
+import { HOUR_HEIGHT, HOURS } from "../../constants.js";
+import { layoutDay } from "../../lib/layoutDay.js";
+import EntryBlock from "./EntryBlock.js";
+import SlotButton from "./SlotButton.js";
+
+// A component of its own, so that only the line renders each minute.
+const CurrentTimeLine = () => {
+  const styles = useStyles();
+  const top = (getMinuteOfDay(useCurrentMinute()) / 60) * HOUR_HEIGHT;
+  return (
+    <View testID="current-time-line" style={[styles.line, { top }]}>
+      <View style={styles.dot} />
+    </View>
+  );
+};
+
+const DayColumn = ({ date, entries, isToday, isCompact, onPressSlot, onPressEntry }) => (
+  <View style={useStyles().column}>
+    {isCompact ? (
+      <SlotButton date={date} onPress={onPressSlot} />
+    ) : (
+      HOURS.map((hour) => <SlotButton key={hour} date={date} hour={hour} onPress={onPressSlot} />)
+    )}
+    {layoutDay(entries, date).map((block) => (
+      <EntryBlock key={block.entry.id} block={block} isCompact={isCompact} onPress={onPressEntry} />
+    ))}
+    {isToday ? <CurrentTimeLine /> : null}
+  </View>
+);
+
+export default DayColumn;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  column: { flex: 1 },
+  line: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    height: 2,
+    marginTop: -1,
+    backgroundColor: colors.brand,
+    pointerEvents: "none",
+  },
+  dot: { width: 8, height: 8, marginTop: -3, borderRadius: 4, backgroundColor: colors.brand },
+}));

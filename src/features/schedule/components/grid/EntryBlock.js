@@ -1,0 +1,135 @@
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "../../../../assets/theme/index.js";
+import { AppText, Icon, Row, Touchable } from "../../../../components/index.js";
+import { formatShortDate } from "../../../../helpers/dates.js";
+import { joinDetails } from "../../../../helpers/text.js";
+import { JOB_STATUS_CONFIG } from "../../../jobs/constants.js";
+import { formatJobTimeRange } from "../../../jobs/lib/jobText.js";
+import { PENDING_STATUS_CONFIG } from "../../../recurrence/constants.js";
+import { HOUR_HEIGHT } from "../../constants.js";
+
+const STATUS_CONFIG = { ...JOB_STATUS_CONFIG, ...PENDING_STATUS_CONFIG };
+const STATUS_ICONS = { blocked: "lock-closed", completed: "checkmark", in_progress: "play" };
+const LINE_HEIGHT = 17;
+const VERTICAL_PADDING = 4;
+const BLOCK_GAP = 2;
+
+const BlockText = ({ entry: { status }, style, ...props }) => {
+  const color = useTheme().tones[STATUS_CONFIG[status].tone].text;
+  return (
+    <AppText
+      variant="caption"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      style={[{ color }, status === "cancelled" && styles.cancelled, style]}
+      {...props}
+    />
+  );
+};
+
+const BlockIcons = ({ entry: { status, recurrenceId } }) =>
+  [STATUS_ICONS[status], recurrenceId && "repeat"]
+    .filter(Boolean)
+    .map((name) => <Icon key={name} name={name} size={13} tone={STATUS_CONFIG[status].tone} />);
+
+// A week column fits about six letters, so each word is clipped on its own line instead of broken.
+const CompactContent = ({ entry, lineCount }) => (
+  <>
+    <BlockText entry={entry} variant="captionStrong" numberOfLines={0} style={styles.words}>
+      {entry.clientName.split(/\s+/, Math.min(lineCount - 1, 3)).join("\n")}
+    </BlockText>
+    <Row gap={2} style={styles.icons}>
+      <BlockIcons entry={entry} />
+    </Row>
+  </>
+);
+
+const DetailedContent = ({ entry, lineCount, isFullWidth }) => {
+  const timeRange = formatJobTimeRange(entry);
+  const details =
+    lineCount > 2
+      ? [entry.clientName, timeRange, entry.address]
+      : [joinDetails(timeRange, entry.clientName)];
+  return (
+    <>
+      <Row gap={4}>
+        <BlockText entry={entry} variant="label" style={styles.title}>
+          {entry.title}
+        </BlockText>
+        <BlockIcons entry={entry} />
+        {isFullWidth ? (
+          <BlockText entry={entry} variant="captionStrong" style={styles.status}>
+            {STATUS_CONFIG[entry.status].label}
+          </BlockText>
+        ) : null}
+      </Row>
+      {details.slice(0, lineCount - 1).map((text, index) => (
+        <BlockText key={index} entry={entry}>
+          {text}
+        </BlockText>
+      ))}
+    </>
+  );
+};
+
+/** `block` is an item of layoutDay. An occurrence that is not a job yet is only outlined. */
+const EntryBlock = ({ block, isCompact, onPress }) => {
+  const { entry, startMinute, endMinute, columnIndex, columnCount } = block;
+  const { colors, tones } = useTheme();
+  const { label, tone } = STATUS_CONFIG[entry.status];
+  const height = ((endMinute - startMinute) / 60) * HOUR_HEIGHT - BLOCK_GAP;
+  const frame = {
+    top: (startMinute / 60) * HOUR_HEIGHT + BLOCK_GAP / 2,
+    left: `${(100 * columnIndex) / columnCount}%`,
+    width: `${100 / columnCount}%`,
+    height,
+  };
+  const fillStyle =
+    entry.status in PENDING_STATUS_CONFIG
+      ? [styles.pending, { borderColor: tones[tone].text, backgroundColor: colors.surface }]
+      : { backgroundColor: tones[tone].background };
+  const Content = isCompact ? CompactContent : DetailedContent;
+  const dateText = formatShortDate(entry.startAt, entry.startAt);
+
+  return (
+    <View style={[styles.frame, frame]}>
+      <Touchable
+        aria-label={[
+          entry.title,
+          entry.clientName,
+          dateText,
+          formatJobTimeRange(entry),
+          label,
+        ].join(", ")}
+        onPress={() => onPress(entry)}
+        style={[styles.block, isCompact && styles.compactBlock, fillStyle]}
+      >
+        <Content
+          entry={entry}
+          lineCount={Math.floor((height - 2 * VERTICAL_PADDING) / LINE_HEIGHT)}
+          isFullWidth={columnCount === 1}
+        />
+      </Touchable>
+    </View>
+  );
+};
+
+export default EntryBlock;
+
+const styles = StyleSheet.create({
+  frame: { position: "absolute", paddingRight: BLOCK_GAP },
+  block: {
+    flex: 1,
+    paddingHorizontal: 8,
+    paddingVertical: VERTICAL_PADDING,
+    borderRadius: 8,
+    overflow: "hidden",
+  },
+  compactBlock: { paddingHorizontal: 3 },
+  pending: { borderWidth: 1, borderStyle: "dashed" },
+  cancelled: { textDecorationLine: "line-through" },
+  words: { width: 160 },
+  icons: { flexWrap: "wrap", marginTop: 1 },
+  title: { flex: 1 },
+  status: { textDecorationLine: "none" },
+});

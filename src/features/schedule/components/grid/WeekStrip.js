@@ -1,0 +1,76 @@
+import dayjs from "dayjs";
+import { View } from "react-native";
+import { createThemedStyles } from "../../../../assets/theme/index.js";
+import { AppText, Touchable } from "../../../../components/index.js";
+import { HOUR_LABEL_WIDTH } from "../../constants.js";
+import { filterEntriesByDate } from "../../lib/layoutDay.js";
+
+const DayButton = ({ date, isToday, isHighlighted, hasDot, onPress }) => {
+  const styles = useStyles();
+  const day = dayjs(date);
+  const numberColor = isToday ? "primaryText" : "text";
+  return (
+    <Touchable
+      aria-label={day.format("dddd, MMMM D")}
+      onPress={() => onPress(date)}
+      style={styles.day}
+    >
+      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+        {day.format("ddd")}
+      </AppText>
+      <View style={[styles.circle, isHighlighted && styles.highlightedCircle]}>
+        <AppText
+          variant="bodyStrong"
+          color={isHighlighted ? "onPrimary" : numberColor}
+          maxFontSizeMultiplier={1.3}
+        >
+          {day.date()}
+        </AppText>
+      </View>
+      <View style={[styles.dot, !hasDot && styles.hidden]} />
+    </Touchable>
+  );
+};
+
+/** The column headings of the week view, or with `selectedDate` the day picker of the day view. */
+const WeekStrip = ({ dates, today, selectedDate, entries, onSelect }) => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.strip, !selectedDate && styles.columnHeadings]}>
+      {dates.map((date, index) => (
+        <DayButton
+          key={index}
+          date={date}
+          isToday={date === today}
+          isHighlighted={date === (selectedDate ?? today)}
+          hasDot={selectedDate ? filterEntriesByDate(entries, date).length > 0 : false}
+          onPress={onSelect}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default WeekStrip;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  strip: {
+    flexDirection: "row",
+    paddingHorizontal: 2,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  columnHeadings: { paddingLeft: HOUR_LABEL_WIDTH },
+  day: { flex: 1, alignItems: "center", gap: 2, paddingTop: 2, paddingBottom: 3 },
+  circle: {
+    width: 32,
+    height: 32,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 16,
+    overflow: "hidden",
+  },
+  highlightedCircle: { backgroundColor: colors.primary },
+  dot: { width: 4, height: 4, borderRadius: 2, backgroundColor: colors.brand },
+  hidden: { opacity: 0 },
+}));
