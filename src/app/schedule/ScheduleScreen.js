@@ -2,9 +2,11 @@ import { useState } from "react";
 import { View } from "react-native";
 import { createThemedStyles, SCREEN_MARGIN } from "../../assets/theme/index.js";
 import {
+  Button,
   FloatingButton,
   pickDate,
   QueryBoundary,
+  Row,
   Screen,
   SegmentedControl,
   useAction,
@@ -64,15 +66,22 @@ const ScheduleScreen = ({ navigation }) => {
     <Screen
       title="Schedule"
       isTab
-      actions={[
-        !isTodayVisible && { label: "Today", onPress: () => setSelectedDate(null) },
-        { label: "Go to date", icon: "calendar-number-outline", onPress: jumpToDate.run },
-      ]}
+      actions={[{ label: "Go to date", icon: "calendar-number-outline", onPress: jumpToDate.run }]}
     >
       <View style={styles.body}>
-        <View style={styles.viewControl}>
-          <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
-        </View>
+        <Row style={styles.toolbar}>
+          <View style={styles.viewControl}>
+            <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
+          </View>
+          {isTodayVisible ? null : (
+            <Button
+              label="Today"
+              variant="tinted"
+              isCompact
+              onPress={() => setSelectedDate(null)}
+            />
+          )}
+        </Row>
         <PeriodPager
           view={view}
           title={isDayView ? formatRelativeDate(date, today) : formatWeekRange(weekDates)}
@@ -113,5 +122,6 @@ export default ScheduleScreen;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   body: { flex: 1, backgroundColor: colors.surface },
-  viewControl: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 10 },
+  viewControl: { flex: 1 },
+  toolbar: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 10 },
 }));

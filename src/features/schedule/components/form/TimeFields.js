@@ -35,6 +35,12 @@ const TimeFields = ({ form: { control, changeValues, isPending }, target }) => {
     changeValues(durationMinutes > 0 ? computeEndTime(nextStartMinute, durationMinutes) : {});
   };
 
+  // An overnight job whose end moves to before midnight ends on its own day again.
+  const adjustEndDay = (nextEndMinute) => {
+    const wasOvernight = endDayOffset === 1 && endMinute < startMinute;
+    changeValues(wasOvernight && nextEndMinute > startMinute ? { endDayOffset: 0 } : {});
+  };
+
   const pickEndDay = async () => {
     const endDay = await pickDate(END_DAY_LABEL, addDays(date, endDayOffset));
     if (endDay) changeValues({ endDayOffset: countDaysBetween(date, endDay) });
@@ -45,12 +51,7 @@ const TimeFields = ({ form: { control, changeValues, isPending }, target }) => {
       <DateField control={control} name="date" label="Date" />
       <FieldRow>
         <TimeField control={control} name="startMinute" label="Start" onSelect={keepDuration} />
-        <TimeField
-          control={control}
-          name="endMinute"
-          label="End"
-          onSelect={(minuteOfDay) => changeValues({ endMinute: minuteOfDay })}
-        />
+        <TimeField control={control} name="endMinute" label="End" onSelect={adjustEndDay} />
       </FieldRow>
       {localTimesSchema.safeParse(times).success ? (
         <OverlapWarning range={toInstantRange(times)} target={target} isPaused={isPending} />

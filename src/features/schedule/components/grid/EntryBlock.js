@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../../../assets/theme/index.js";
 import { AppText, Icon, Row, Touchable } from "../../../../components/index.js";
 import { formatShortDate } from "../../../../helpers/dates.js";
-import { joinDetails } from "../../../../helpers/text.js";
+import { getInitials, joinDetails } from "../../../../helpers/text.js";
 import { JOB_STATUS_CONFIG } from "../../../jobs/constants.js";
 import { formatJobTimeRange } from "../../../jobs/lib/jobText.js";
 import { PENDING_STATUS_CONFIG } from "../../../recurrence/constants.js";
@@ -32,12 +32,24 @@ const BlockIcons = ({ entry: { status, recurrenceId } }) =>
     .filter(Boolean)
     .map((name) => <Icon key={name} name={name} size={13} tone={STATUS_CONFIG[status].tone} />);
 
-// A week column fits about six letters, so each word is clipped on its own line instead of broken.
-const CompactContent = ({ entry, lineCount }) => (
+// A week column fits about six letters, so each word is shortened on its own line, not broken.
+const listNameLines = (name, isFullWidth) =>
+  isFullWidth ? name.split(/\s+/, 3) : [getInitials(name)];
+
+const CompactContent = ({ entry, lineCount, isFullWidth }) => (
   <>
-    <BlockText entry={entry} variant="captionStrong" numberOfLines={0} style={styles.words}>
-      {entry.clientName.split(/\s+/, Math.min(lineCount - 1, 3)).join("\n")}
-    </BlockText>
+    {listNameLines(entry.clientName, isFullWidth)
+      .slice(0, lineCount - 1)
+      .map((text, index) => (
+        <BlockText
+          key={index}
+          entry={entry}
+          variant="captionStrong"
+          numberOfLines={isFullWidth ? 1 : 2}
+        >
+          {text}
+        </BlockText>
+      ))}
     <Row gap={2} style={styles.icons}>
       <BlockIcons entry={entry} />
     </Row>
@@ -125,10 +137,9 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     overflow: "hidden",
   },
-  compactBlock: { paddingHorizontal: 3 },
+  compactBlock: { paddingLeft: 3, paddingRight: 0 },
   pending: { borderWidth: 1, borderStyle: "dashed" },
   cancelled: { textDecorationLine: "line-through" },
-  words: { width: 160 },
   icons: { flexWrap: "wrap", marginTop: 1 },
   title: { flex: 1 },
   status: { textDecorationLine: "none" },
