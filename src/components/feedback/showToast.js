@@ -9,4 +9,6 @@ const showToast = (message, type = "success") => {
   AccessibilityInfo.announceForAccessibility(message);
 };
 
+export const hideToast = () => Toast.hide();
+
 export default showToast;

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Footer from "../layout/Footer.js";
 import Screen from "../layout/Screen.js";
 import ScreenScrollView from "../layout/ScreenScrollView.js";
-import Button from "../primitives/Button.js";
+import FormButtons from "./FormButtons.js";
 import useDiscardGuard from "./useDiscardGuard.js";
 
 /**
@@ -12,7 +12,8 @@ import useDiscardGuard from "./useDiscardGuard.js";
  */
 const FormScreen = ({
   form,
-  submitLabel = "Save",
+  submitLabel,
+  secondaryAction,
   summary,
   scrollViewProps,
   children,
@@ -27,7 +28,7 @@ const FormScreen = ({
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <Footer>
           {summary}
-          <Button label={submitLabel} isPending={form.isPending} onPress={form.submit} />
+          <FormButtons form={form} submitLabel={submitLabel} secondaryAction={secondaryAction} />
         </Footer>
       </KeyboardStickyView>
     </Screen>

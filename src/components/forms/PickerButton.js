@@ -30,7 +30,7 @@ const PickerButton = ({
         <AppText
           color={valueText && !isDisabled ? "text" : "textMuted"}
           numberOfLines={2}
-          style={styles.value}
+          style={styles.pickerValue}
         >
           {displayText}
         </AppText>

@@ -15,6 +15,7 @@ const useInputStyles = createThemedStyles(({ colors }) => ({
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.dangerText },
   icon: { marginRight: 8 },
+  pickerValue: { flex: 1, marginVertical: 12 },
   value: { flex: 1, minWidth: 0, paddingVertical: 12, paddingHorizontal: 0 },
 }));
 

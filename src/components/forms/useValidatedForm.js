@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef } from "react";
 import { useForm } from "react-hook-form";
-import showToast from "../feedback/showToast.js";
+import showToast, { hideToast } from "../feedback/showToast.js";
 import useAction from "../feedback/useAction.js";
 
 /**
@@ -14,6 +14,7 @@ const useValidatedForm = ({ schema, defaultValues, onSubmit }) => {
   const isSubmittingRef = useRef(false);
 
   const submitValues = async (services, values) => {
+    hideToast();
     isSubmittingRef.current = true;
     try {
       await onSubmit(services, values);

@@ -8,6 +8,7 @@ import PHOTOS_SQL from "./photos.js";
 import PLAN_SQL from "./plan.js";
 import PROFILE_SQL from "./profile.js";
 import SCHEDULE_SQL from "./schedule.js";
+import SEARCH_SQL from "./search.js";
 import TRIPS_SQL from "./trips.js";
 
 const SCRIPTS = [
@@ -19,6 +20,7 @@ const SCRIPTS = [
   PHOTOS_SQL,
   INVOICES_SQL,
   ESTIMATES_SQL,
+  SEARCH_SQL,
   TRIPS_SQL,
   EXPENSES_SQL,
   MEDIA_SQL,
