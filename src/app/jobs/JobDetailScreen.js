@@ -1,18 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import {
-  Button,
-  Card,
-  Divider,
-  QueryBoundary,
-  Screen,
-  ScreenScrollView,
-  useAction,
-} from "../../components/index.js";
+import { Card, Divider, QueryBoundary, Screen, ScreenScrollView } from "../../components/index.js";
 import {
   ChecklistSection,
-  jobApi,
   JobClientDetails,
+  JobNextStep,
   JobNotesSection,
   ProofScore,
   useJob,
@@ -21,7 +12,6 @@ import {
 import { JobPhotosSection } from "../../features/photos/index.js";
 import { RecurrenceSummary } from "../../features/recurrence/index.js";
 import { JobSignOffSection } from "../../features/signOff/index.js";
-import ROUTES from "../../navigators/routeNames.js";
 import JobDocumentsSection from "./JobDocumentsSection.js";
 import JobFooter from "./JobFooter.js";
 import useJobMenu from "./useJobMenu.js";
@@ -30,11 +20,9 @@ import useJobMenu from "./useJobMenu.js";
 const MemoizedPhotosSection = memo(JobPhotosSection);
 
 const JobDetail = ({ storedJob }) => {
-  const navigation = useNavigation();
   const { items, setItemDone } = useOptimisticChecklist(storedJob.checklistItems);
   const job = { ...storedJob, checklistItems: items };
   const openMenu = useJobMenu(job);
-  const startAction = useAction((services) => jobApi.startJob(services, job.id));
 
   return (
     <Screen
@@ -47,18 +35,7 @@ const JobDetail = ({ storedJob }) => {
           <JobClientDetails job={job}>
             <RecurrenceSummary job={storedJob} />
           </JobClientDetails>
-          {job.status === "scheduled" && (
-            <Button label="Start job" icon="play" isCompact onPress={startAction.run} />
-          )}
-          {job.status === "completed" || job.status === "cancelled" ? (
-            <Button
-              label="Book again"
-              icon="calendar-outline"
-              variant="secondary"
-              isCompact
-              onPress={() => navigation.navigate(ROUTES.JOB_FORM, { copyJobId: job.id })}
-            />
-          ) : null}
+          <JobNextStep job={job} />
           <Divider />
           <ProofScore job={job} />
         </Card>

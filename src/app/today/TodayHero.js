@@ -77,5 +77,5 @@ export default TodayHero;
 
 const styles = StyleSheet.create({
   buttons: { flexWrap: "wrap", marginTop: 10 },
-  mainButton: { flexGrow: 1 },
+  mainButton: { flexGrow: 1, gap: 4, paddingHorizontal: 4 },
 });

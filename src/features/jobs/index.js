@@ -4,6 +4,7 @@ export { default as ClientJobsSection } from "./components/ClientJobsSection.js"
 export { default as JobCard } from "./components/JobCard.js";
 export { default as JobClientDetails } from "./components/JobClientDetails.js";
 export { default as JobField } from "./components/JobField.js";
+export { default as JobNextStep } from "./components/JobNextStep.js";
 export { default as JobNotesSection } from "./components/JobNotesSection.js";
 export { default as ProofScore } from "./components/ProofScore.js";
 export { JOB_STATUS_CONFIG } from "./constants.js";

@@ -1,4 +1,6 @@
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
+import { createTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
+import { createIssuedTestInvoice } from "../../../../dev/testing/invoiceFixtures.js";
 import {
   createCompletedTestJob,
   createTestJob,
@@ -9,6 +11,7 @@ import {
   readAllTables,
   setIsPro,
 } from "../../../../dev/testing/testServices.js";
+import invoiceApi from "../../invoices/api/invoiceApi.js";
 import { MAX_JOB_DURATION_MS } from "../constants.js";
 import checklistApi from "./checklistApi.js";
 import jobApi from "./jobApi.js";
@@ -102,6 +105,31 @@ describe("updateJob", () => {
     ]);
     expect(await changeTemplate("house-cleaning")).toHaveLength(11);
     expect(await changeTemplate(null)).toEqual(keptTexts);
+  });
+
+  test.each([
+    ["an invoice", createIssuedTestInvoice],
+    ["an estimate", createTestEstimate],
+  ])("rejects another client while the job has %s", async (documentName, createDocument) => {
+    const { id: jobId, clientId } = await getJob(await createTestJob(services));
+    await createDocument(services, { clientId, jobId });
+    const input = { clientId: await createTestClient(services) };
+
+    await expect(jobApi.updateJob(services, jobId, input)).rejects.toMatchObject({
+      field: "clientId",
+      userMessage: `This job has ${documentName}, so its client can't be changed.`,
+    });
+  });
+
+  test("accepts another client once the invoice is void", async () => {
+    const { id: jobId, clientId } = await getJob(await createTestJob(services));
+    const invoiceId = await createIssuedTestInvoice(services, { clientId, jobId });
+    await invoiceApi.voidInvoice(services, invoiceId);
+    const input = { clientId: await createTestClient(services) };
+
+    await jobApi.updateJob(services, jobId, input);
+
+    expect(await getJob(jobId)).toMatchObject(input);
   });
 });
 

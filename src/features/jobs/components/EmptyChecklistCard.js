@@ -16,7 +16,7 @@ const EmptyChecklistCard = ({ jobId }) => {
         <ListRow
           icon="checkbox"
           title="Use a template"
-          subtitle="A checklist shows the client what you did."
+          subtitle="Show the client what you did"
           onPress={() => setIsOpen(true)}
         />
       </RowGroup>

@@ -25,7 +25,13 @@ const DetailLine = ({ icon, text, color = "textMuted" }) =>
   text ? (
     <Row gap={8} style={styles.detail}>
       <Icon name={icon} size={16} color="textMuted" />
-      <AppText variant="secondary" color={color} selectable style={styles.detailText}>
+      <AppText
+        variant="secondary"
+        color={color}
+        numberOfLines={6}
+        selectable
+        style={styles.detailText}
+      >
         {text}
       </AppText>
     </Row>

@@ -17,7 +17,7 @@ const JobNotesSection = ({ jobId, notes }) => {
     >
       <Card>
         <Field
-          hint="Saved as you type. Your client sees this on the report."
+          hint="Saved as you type, and printed on the report."
           errorMessage={error ? describeSaveError(error) : null}
         >
           <Input

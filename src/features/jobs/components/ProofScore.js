@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { useTheme } from "../../../assets/theme/index.js";
@@ -14,6 +15,8 @@ const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, fill: "none", strokeWi
 
 const ProofScore = ({ job }) => {
   const { colors } = useTheme();
+  // It never shrinks as its text shortens, which would move the checklist under the finger.
+  const [minHeight, setMinHeight] = useState(RING_SIZE);
   const { score, isReady, missingParts } = computeProofScore(job);
   // The no-break space keeps each part's points on the line of its label.
   const missingText = joinDetails(
@@ -21,7 +24,12 @@ const ProofScore = ({ job }) => {
   );
 
   return (
-    <Row>
+    <Row
+      onLayout={({ nativeEvent }) =>
+        setMinHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)))
+      }
+      style={{ minHeight }}
+    >
       <View accessible role="img" aria-label={`Proof score ${score} of 100`} style={styles.ring}>
         <Svg width={RING_SIZE} height={RING_SIZE} style={StyleSheet.absoluteFill}>
           <Circle {...CIRCLE_PROPS} stroke={colors.border} />

@@ -21,3 +21,10 @@ export const formatJobTimeRange = ({ startAt, endAt }) => {
   const [startDigits, startMeridiem] = startTime.split(" ");
   return `${endTime.endsWith(startMeridiem) ? startDigits : startTime} – ${endTime}`;
 };
+
+/** A job in progress has no `startedAt` when it was completed without a start, then reopened. */
+export const describeJobStart = ({ startedAt }, today) => {
+  if (startedAt === null) return "Reopened";
+  const dayText = toLocalDate(startedAt) === today ? "" : ` ${formatShortDate(startedAt, today)}`;
+  return `Started${dayText} at ${formatTime(startedAt)}`;
+};

@@ -27,6 +27,7 @@ const AddItemsSheet = ({ existingItemCount, onSave, onClose }) => {
         label="What needs doing"
         hint="To add several, put each on its own line or paste a list."
         type="multiline"
+        autoFocus
       />
       <RequiredField control={form.control} />
     </FormSheet>

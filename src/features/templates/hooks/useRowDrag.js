@@ -3,13 +3,16 @@ import { useSharedValue } from "react-native-reanimated";
 import { clampNumber } from "../../../helpers/numbers.js";
 import { findDropIndex, getRowOffset } from "../lib/dragOrder.js";
 
+// Touching a handle that already lies near an edge must not scroll the list.
+const MIN_SCROLL_DISTANCE = 12;
+
 const createDragController = ({ getKeys, onMove, autoScroll, previewOffset, setDrag }) => {
   const heightsByKey = new Map();
   let session = null;
 
   const updatePosition = () => {
-    const { rowHeights, fromIndex, startY, pointerY } = session;
-    const distance = pointerY + autoScroll.getOffset() - startY;
+    const { rowHeights, fromIndex, startPointerY, startScrollOffset, pointerY } = session;
+    const distance = pointerY - startPointerY + autoScroll.getOffset() - startScrollOffset;
     const maxOffset = getRowOffset(rowHeights, rowHeights.length) - rowHeights[fromIndex];
     previewOffset.set(clampNumber(getRowOffset(rowHeights, fromIndex) + distance, 0, maxOffset));
 
@@ -21,7 +24,10 @@ const createDragController = ({ getKeys, onMove, autoScroll, previewOffset, setD
 
   // A resting finger emits no gesture events, but must keep the list scrolling.
   const runFrame = () => {
-    autoScroll.scrollNearEdge(session.pointerY);
+    const { pointerY, startPointerY } = session;
+    if (Math.abs(pointerY - startPointerY) > MIN_SCROLL_DISTANCE) {
+      autoScroll.scrollNearEdge(pointerY);
+    }
     updatePosition();
     session.frameId = requestAnimationFrame(runFrame);
   };
@@ -47,7 +53,8 @@ const createDragController = ({ getKeys, onMove, autoScroll, previewOffset, setD
         key,
         rowHeights: keys.map((rowKey) => heightsByKey.get(rowKey)),
         fromIndex: keys.indexOf(key),
-        startY: pointerY + autoScroll.getOffset(),
+        startScrollOffset: autoScroll.getOffset(),
+        startPointerY: pointerY,
         pointerY,
       };
       runFrame();

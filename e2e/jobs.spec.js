@@ -1,0 +1,149 @@
+import { createIssuedAppInvoice } from "../dev/testing/invoiceFixtures.js";
+import { createAppJob, toTestInstant } from "../dev/testing/jobFixtures.js";
+import { expect, test } from "./support/test.js";
+
+const openJob = async (app, items = []) => {
+  const jobId = await createAppJob(app);
+  await app.callApi("checklistApi.createItems", jobId, items);
+  await app.tap(/^1:30 PM/);
+  return jobId;
+};
+
+const chooseMenuAction = async (app, label) => {
+  await app.tap("Job menu");
+  await app.tap(label);
+};
+
+test.beforeEach(({ app }) => app.launch());
+
+test("acceptance 2: a must-do item blocks completion until it is checked", async ({ app }) => {
+  await openJob(app);
+  await app.tap("Add item");
+  await app.fill("What needs doing", "Wash the full surface\nRinse the garage door");
+  await app.tap("Must do", "switch");
+  await app.tap("Add");
+  await app.tap("Wash the full surface", "checkbox");
+
+  await app.tap("Complete");
+  // Once beside the button and once in the toast.
+  await expect(app.getText("Still to do: Rinse the garage door")).toHaveCount(2);
+  await expect(app.getText("In progress")).toBeVisible();
+
+  await app.tap("Rinse the garage door", "checkbox");
+  await app.tap("Complete");
+  await expect(app.getText("Completed")).toBeVisible();
+  await expect(app.getButton("Create invoice")).toBeVisible();
+
+  await app.tap("Rinse the garage door", "checkbox");
+  await expect(app.getText("In progress")).toBeVisible();
+});
+
+test("taps on a 300-item checklist show before they are saved, and all count", async ({
+  app,
+  page,
+}) => {
+  await openJob(
+    app,
+    Array.from({ length: 300 }, (_, index) => ({ text: `Window ${index + 1}` })),
+  );
+  await app.tap("Show all 300");
+  // Holds the database queue, as a slow write does.
+  await page.evaluate(async () => {
+    const { database } = await window.doneslip.getServices();
+    database.runTransaction(() => new Promise((resolve) => (window.releaseQueue = resolve)));
+  });
+
+  for (const itemNumber of [1, 2, 3, 2, 300]) await app.tap(`Window ${itemNumber}`, "checkbox");
+  await expect(app.getText("Checklist · 3 of 300")).toBeVisible();
+  await page.evaluate(() => window.releaseQueue());
+
+  expect(await app.queryRows("SELECT text FROM checklistItems WHERE isDone")).toEqual(
+    [1, 3, 300].map((itemNumber) => ({ text: `Window ${itemNumber}` })),
+  );
+  await expect(app.getText("In progress")).toBeVisible();
+  await expect(app.getText("Checklist · 3 of 300")).toBeVisible();
+});
+
+test("notes save themselves, and leaving asks only when they could not", async ({ app }) => {
+  const notes = "The oil stain by the gate is lighter but not gone.";
+  await openJob(app);
+  await app.fill("Notes", notes);
+  expect(await app.queryRows("SELECT notes FROM jobs")).toEqual([{ notes }]);
+  await expect(app.getByRole("img", "Proof score 10 of 100")).toBeVisible();
+
+  await app.fill("Notes", "x".repeat(10_001));
+  await expect(app.getText("Not saved. The limit is 10,000 characters.")).toBeVisible();
+  await app.tap("Back");
+  await app.tap("Discard");
+
+  await app.reload();
+  await app.tap(/^1:30 PM/);
+  await expect(app.getField("Notes")).toHaveValue(notes);
+});
+
+test("a job takes a template and edits, and is cancelled and restored", async ({ app }) => {
+  await openJob(app);
+  await app.tap(/^Use a template/);
+  await app.tap(/^Pressure washing/, "radio");
+  await app.tap("Edit items");
+  await app.tap("Remove Shut off the water");
+  await app.tap("Remove");
+  await app.tap("Edit Wash the full surface");
+  await app.fill("What needs doing", "Wash the patio");
+  await app.tap("Save");
+  await app.tap("Done editing");
+  await expect(app.getText("Checklist · 0 of 9")).toBeVisible();
+  await expect(app.getByRole("checkbox", "Wash the patio")).toBeVisible();
+
+  await chooseMenuAction(app, "Cancel job");
+  await app.getByRole("dialog", "Cancel this job?").getByText("Cancel job").click();
+  await expect(app.getText("Cancelled")).toBeVisible();
+  await app.tap("Restore job");
+  await expect(app.getButton("Start job")).toBeVisible();
+});
+
+test("Today leads through the day and keeps an unfinished job in view", async ({ app }) => {
+  await createAppJob(app);
+  await createAppJob(app, {
+    title: "Turnover",
+    startAt: toTestInstant("10:00"),
+    priceCents: 14_000,
+  });
+  await expect(app.getText("Thu, Jan 7 · 2 jobs")).toBeVisible();
+  await expect(app.getText("$365.00")).toBeVisible();
+  await expect(app.getText("Up next · 10:00 AM")).toBeVisible();
+
+  await app.tap("Start job");
+  await app.tap("Complete");
+  await app.tap("Back");
+  await expect(app.getText("Up next · 1:30 PM")).toBeVisible();
+  await app.tap("Start job");
+  await app.tap("Back");
+  await expect(app.getButton("Continue")).toBeVisible();
+
+  await app.setTime("2027-01-08T08:00");
+  await expect(app.getText("No jobs today")).toBeVisible();
+  await expect(app.getButton(/^Driveway wash.*In progress/)).toBeVisible();
+  await expect(app.getButton("1 to invoice $140.00")).toBeVisible();
+});
+
+test("the tiles open overdue invoices and the work to invoice or dismiss", async ({ app }) => {
+  await createIssuedAppInvoice(app, { dueDate: "2027-01-07" });
+  for (const overrides of [{ startAt: toTestInstant("10:00") }, { title: "Platform turnover" }]) {
+    await app.callApi("jobApi.completeJob", await createAppJob(app, overrides));
+  }
+  await app.setTime("2027-01-09T08:00");
+
+  await app.tap("2 to invoice $450.00");
+  await app.getButton("Not needed").first().click();
+  await app.tap("No invoice needed");
+  await expect(app.getText("Platform turnover")).toBeHidden();
+  await app.tap("Create invoice");
+  await expect(app.getText("Draft")).toBeVisible();
+  await app.tap("Back");
+  await expect(app.getText("Nothing to invoice")).toBeVisible();
+  await app.tap("Back");
+
+  await app.tap("1 overdue $200.00");
+  await expect(app.getByRole("radio", /^Overdue/)).toBeChecked();
+});

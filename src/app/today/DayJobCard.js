@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText, Card, StatusPill } from "../../components/index.js";
+import { formatJobDuration, JOB_STATUS_CONFIG } from "../../features/jobs/index.js";
+import { formatShortDate, formatTime, toLocalDate } from "../../helpers/dates.js";
+import ROUTES from "../../navigators/routeNames.js";
+
+const DayJobCard = ({ job, date }) => {
+  const navigation = useNavigation();
+  const startsOnDate = toLocalDate(job.startAt) === date;
+  return (
+    <Card
+      gap={12}
+      onPress={() => navigation.navigate(ROUTES.JOB_DETAIL, { jobId: job.id })}
+      style={styles.card}
+    >
+      <View style={styles.time}>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3} style={styles.startTime}>
+          {startsOnDate ? formatTime(job.startAt) : formatShortDate(job.startAt, date)}
+        </AppText>
+        <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3}>
+          {formatJobDuration(job)}
+        </AppText>
+      </View>
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {job.title}
+          </AppText>
+          <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+            {job.clientName}
+          </AppText>
+        </View>
+        <StatusPill {...JOB_STATUS_CONFIG[job.status]} />
+      </View>
+    </Card>
+  );
+};
+
+export default memo(DayJobCard);
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row" },
+  time: { minWidth: 68 },
+  startTime: { fontSize: 14 },
+  // On a narrow phone the status wraps under the text instead of truncating it.
+  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", gap: 6 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

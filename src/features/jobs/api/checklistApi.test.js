@@ -1,0 +1,88 @@
+import {
+  createCompletedTestJob,
+  createTestJob,
+  toTestInstant,
+} from "../../../../dev/testing/jobFixtures.js";
+import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
+import checklistApi from "./checklistApi.js";
+import jobApi from "./jobApi.js";
+
+const TEMPLATE = { templateId: "handyman-visit" };
+
+let services;
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+const getJob = (id) => jobApi.getJob(services, id);
+
+test("concurrent checks all count", async () => {
+  const { id, checklistItems } = await getJob(await createTestJob(services, TEMPLATE));
+
+  await Promise.all(
+    checklistItems.map((item) => checklistApi.setItemDone(services, item.id, true)),
+  );
+
+  expect((await getJob(id)).checklistItems.filter((item) => item.isDone)).toHaveLength(10);
+});
+
+test.each([
+  ["2027-01-07", "in_progress"],
+  ["2027-01-08", "scheduled"],
+])("checking an item of a job on %s leaves it %s", async (date, expectedStatus) => {
+  const startAt = toTestInstant("13:30", date);
+  const job = await getJob(await createTestJob(services, { ...TEMPLATE, startAt }));
+
+  await checklistApi.setItemDone(services, job.checklistItems[0].id, true);
+
+  expect((await getJob(job.id)).status).toBe(expectedStatus);
+});
+
+describe("a completed job", () => {
+  let jobId, requiredItem, optionalItem;
+  beforeEach(async () => {
+    jobId = await createCompletedTestJob(services, TEMPLATE);
+    [requiredItem, optionalItem] = (await getJob(jobId)).checklistItems;
+    await checklistApi.setItemDone(services, optionalItem.id, false);
+  });
+
+  test("stays completed with unchecked optional items", async () => {
+    await checklistApi.createItems(services, jobId, [{ text: "Oil the hinges" }]);
+
+    expect((await getJob(jobId)).status).toBe("completed");
+  });
+
+  test.each([
+    ["setItemDone", () => [requiredItem.id, false]],
+    ["createItems", () => [jobId, [{ text: "Caulk the tub", isRequired: true }]]],
+    ["updateItem", () => [optionalItem.id, { ...optionalItem, isRequired: true }]],
+    ["applyTemplate", () => [jobId, "car-detailing"]],
+  ])("reopens when %s leaves a required item unchecked", async (methodName, getArguments) => {
+    await checklistApi[methodName](services, ...getArguments());
+
+    expect(await getJob(jobId)).toMatchObject({ status: "in_progress", completedAt: null });
+  });
+});
+
+test("a new item goes last, also after a deletion", async () => {
+  const jobId = await createTestJob(services);
+  const [firstId] = await checklistApi.createItems(services, jobId, [{ text: "C" }, { text: "B" }]);
+
+  await checklistApi.deleteItem(services, firstId);
+  await checklistApi.createItems(services, jobId, [{ text: " A " }]);
+
+  expect((await getJob(jobId)).checklistItems.map((item) => item.text)).toEqual(["B", "A"]);
+});
+
+test("the 301st item is rejected, from the user or from a template", async () => {
+  const jobId = await createTestJob(services);
+  await checklistApi.createItems(services, jobId, Array(300).fill({ text: "Wipe a window" }));
+  const expectedTables = await readAllTables(services);
+  const expectedError = { userMessage: "The limit is 300 checklist items." };
+
+  await expect(checklistApi.createItems(services, jobId, [{ text: "Mop" }])).rejects.toMatchObject(
+    expectedError,
+  );
+  await expect(jobApi.updateJob(services, jobId, TEMPLATE)).rejects.toMatchObject(expectedError);
+  expect(await readAllTables(services)).toEqual(expectedTables);
+});

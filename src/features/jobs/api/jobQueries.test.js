@@ -1,0 +1,92 @@
+import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
+import { createTestInvoice } from "../../../../dev/testing/invoiceFixtures.js";
+import {
+  createCompletedTestJob,
+  createTestJob,
+  toTestInstant,
+} from "../../../../dev/testing/jobFixtures.js";
+import { TEST_DATE } from "../../../../dev/testing/testData.js";
+import { createTestServices } from "../../../../dev/testing/testServices.js";
+import { MS_PER_DAY, MS_PER_HOUR } from "../../../helpers/dates.js";
+import { MAX_JOB_DURATION_MS } from "../constants.js";
+import jobApi from "./jobApi.js";
+
+const MIDNIGHT = toTestInstant("00:00");
+
+let services;
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+const listTitles = (jobs) => jobs.map((job) => job.title);
+const createJob = (title, startAt, overrides) =>
+  createTestJob(services, { title, startAt, ...overrides });
+
+test("getDayOverview separates the day's jobs, unfinished jobs and the next job", async () => {
+  await createJob("afternoon", toTestInstant("15:00"));
+  await createJob("longest", MIDNIGHT + 1 - MAX_JOB_DURATION_MS, { endAt: MIDNIGHT + 1 });
+  await jobApi.startJob(services, await createJob("overnight", MIDNIGHT - MS_PER_HOUR));
+  await jobApi.startJob(
+    services,
+    await createJob("yesterday", MIDNIGHT - MS_PER_HOUR, { endAt: MIDNIGHT }),
+  );
+  await jobApi.cancelJob(services, await createJob("cancelled", MIDNIGHT + MS_PER_DAY));
+  await createJob("next", MIDNIGHT + 2 * MS_PER_DAY);
+
+  const { jobs, unfinishedJobs, nextJob } = await jobApi.getDayOverview(services, TEST_DATE);
+
+  expect(listTitles(jobs)).toEqual(["longest", "overnight", "afternoon"]);
+  expect(listTitles(unfinishedJobs)).toEqual(["yesterday"]);
+  expect(nextJob).toMatchObject({ title: "next", clientName: "Maple Court Rentals" });
+});
+
+test("uninvoiced work leaves out open, invoiced and skipped jobs", async () => {
+  const clientId = await createTestClient(services);
+  await createTestJob(services);
+  await createCompletedTestJob(services, { title: "priced", priceCents: 14_000 });
+  await createCompletedTestJob(services, {
+    title: "unpriced",
+    priceCents: null,
+    startAt: MIDNIGHT,
+  });
+  await jobApi.setInvoiceSkipped(services, await createCompletedTestJob(services), true);
+  const jobId = await createCompletedTestJob(services, { clientId });
+  await createTestInvoice(services, { clientId, jobId });
+
+  expect(listTitles(await jobApi.listUninvoicedJobs(services, { limit: 30 }))).toEqual([
+    "priced",
+    "unpriced",
+  ]);
+  expect(await jobApi.getUninvoicedSummary(services)).toEqual({ jobCount: 2, totalCents: 14_000 });
+});
+
+test("listNearestJobs orders by distance from now, and filters by text and client", async () => {
+  const clientId = await createTestClient(services, { name: "Zoë Café" });
+  await createJob("Old patio", MIDNIGHT - 90 * MS_PER_DAY, { clientId });
+  await createJob("Next week", MIDNIGHT + 7 * MS_PER_DAY, { clientId });
+  await createJob("Patio yesterday", MIDNIGHT - MS_PER_DAY);
+  await createJob("Tomorrow", MIDNIGHT + MS_PER_DAY);
+  const findTitles = async (filter) =>
+    listTitles(await jobApi.listNearestJobs(services, { limit: 3, ...filter }));
+
+  expect(await findTitles()).toEqual(["Tomorrow", "Patio yesterday", "Next week"]);
+  expect(await findTitles({ query: "zoe PATIO" })).toEqual(["Old patio"]);
+  expect(await findTitles({ clientId })).toEqual(["Next week", "Old patio"]);
+});
+
+test("Today and the job screen read only bounded index ranges and partial indexes", async () => {
+  const planSteps = [];
+  const explainQuery = async (sql, params) => {
+    const rows = await services.database.getAll(`EXPLAIN QUERY PLAN ${sql}`, params);
+    planSteps.push(...rows.map((row) => row.detail));
+  };
+  const explainServices = { database: { getAll: explainQuery, getFirst: explainQuery } };
+
+  await jobApi.getDayOverview(explainServices, TEST_DATE);
+  await jobApi.getJob(explainServices, "id");
+
+  expect(planSteps.filter((step) => /^SCAN [a-z]/.test(step))).toEqual([
+    expect.stringContaining("INDEX jobsInProgress"),
+    expect.stringContaining("INDEX uninvoicedJobs"),
+  ]);
+});
