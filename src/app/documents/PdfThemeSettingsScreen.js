@@ -1,6 +1,57 @@
-import { Screen } from "../../components/index.js";
+import { useState } from "react";
+import { Button, QueryBoundary, Screen, showToast, useAction } from "../../components/index.js";
+import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
+import {
+  documentApi,
+  DocumentPreview,
+  isThemeAvailable,
+  ThemePicker,
+  THEMES,
+} from "../../features/documents/index.js";
+import { showUpgradeSheet } from "../../features/plan/index.js";
 
-// PENDING
-const PdfThemeSettingsScreen = () => <Screen title="PdfThemeSettings" />;
+const SCREEN_TITLE = "PDF theme";
+
+const LoadedSettings = ({ preview }) => {
+  const { defaultThemeName, isPro } = preview;
+  const [themeName, setThemeName] = useState(defaultThemeName);
+  const { label } = THEMES[themeName];
+  const isDefault = themeName === defaultThemeName;
+
+  const saveAction = useAction(async (services) => {
+    if (!isThemeAvailable(themeName, isPro) && !(await showUpgradeSheet("themes"))) return;
+    await documentApi.setDefaultTheme(services, themeName);
+    showToast(`New PDFs start in ${label}`);
+  });
+
+  return (
+    <Screen
+      title={SCREEN_TITLE}
+      footer={
+        <>
+          <ThemePicker value={themeName} isPro={isPro} onChange={setThemeName} />
+          <Button
+            label={isDefault ? `${label} is your default` : `Make ${label} my default`}
+            icon={isDefault ? "checkmark" : undefined}
+            isDisabled={isDefault}
+            isPending={saveAction.isPending}
+            onPress={saveAction.run}
+          />
+        </>
+      }
+    >
+      <DocumentPreview preview={preview} themeName={themeName} />
+    </Screen>
+  );
+};
+
+const PdfThemeSettingsScreen = () => {
+  const query = useDatabaseQuery(["themePreview"], documentApi.getThemePreview);
+  return (
+    <QueryBoundary query={query} screenTitle={SCREEN_TITLE}>
+      {(preview) => <LoadedSettings preview={preview} />}
+    </QueryBoundary>
+  );
+};
 
 export default PdfThemeSettingsScreen;

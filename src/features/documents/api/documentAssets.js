@@ -20,7 +20,7 @@ export const readFonts = async ({ bundledAssets }, weights) =>
   );
 
 /** Resolves to the data URI of a stored file, or to null when the file is missing. */
-export const readMediaDataUri = async (services, fileName) => {
+const readMediaDataUri = async (services, fileName) => {
   const uri = services.mediaStore.getUri(fileName);
   return (await services.fileStore.getFileSize(uri)) ? readDataUri(services, uri) : null;
 };
@@ -34,6 +34,20 @@ export const readGraphicUris = async (services, { logoFile, sections }) => {
   return imageUris;
 };
 
+const readThumbnailUri = async (services, { sharedFile, thumbnailFile }) => {
+  // The preview must show the placeholder that the PDF will have.
+  if (!(await services.fileStore.getFileSize(services.mediaStore.getUri(sharedFile)))) return null;
+  return (await readMediaDataUri(services, thumbnailFile)) ?? readMediaDataUri(services, sharedFile);
+};
+
+/** Like downscalePhotos, but from the stored thumbnails, so that a preview decodes no photo. */
+export const readThumbnailUris = async (services, photos) =>
+  Object.fromEntries(
+    await Promise.all(
+      photos.map(async (photo) => [photo.sharedFile, await readThumbnailUri(services, photo)]),
+    ),
+  );
+
 // iOS builds the PDF in memory, so a very long report holds its total pixel count constant.
 const getPhotoEncoding = (photoCount) => {
   const scale = Math.min(1, Math.sqrt(MAX_FULL_SIZE_PHOTO_COUNT / photoCount));
@@ -42,20 +56,20 @@ const getPhotoEncoding = (photoCount) => {
 };
 
 /**
- * Maps `fileNames` to data URIs of print-size copies, or to null for a missing or damaged file.
+ * Maps each `sharedFile` to the data URI of a print-size copy, or to null if missing or damaged.
  * Photos are decoded one at a time to bound native memory.
  */
-export const downscalePhotos = async (services, fileNames, { signal, onProgress }) => {
+export const downscalePhotos = async (services, photos, { signal, onProgress }) => {
   const { fileStore, imageProcessor, mediaStore } = services;
-  const encoding = getPhotoEncoding(fileNames.length);
+  const encoding = getPhotoEncoding(photos.length);
   const imageUris = {};
-  for (const [index, fileName] of fileNames.entries()) {
-    await onProgress(index / fileNames.length, `Photo ${index + 1} of ${fileNames.length}`);
+  for (const [index, { sharedFile }] of photos.entries()) {
+    await onProgress(index / (photos.length + 1), `Photo ${index + 1} of ${photos.length}`);
     throwIfAborted(signal);
     const copy = await imageProcessor
-      .encodeImage(mediaStore.getUri(fileName), encoding)
+      .encodeImage(mediaStore.getUri(sharedFile), encoding)
       .catch(() => null);
-    imageUris[fileName] = copy && (await readDataUri(services, copy.uri));
+    imageUris[sharedFile] = copy && (await readDataUri(services, copy.uri));
     if (copy) await fileStore.deleteFile(copy.uri);
   }
   return imageUris;

@@ -111,7 +111,7 @@ export const PHOTO_ROW_TEMPLATE = `
   <figure class="{{role}}" style="--width: {{frameWidth}}px">
     <div class="photo-frame">
       {{#uri}}<img alt="{{label}}" src="{{{uri}}}">{{/uri}}
-      {{^uri}}<p class="muted">Photo unavailable</p>{{/uri}}
+      {{^uri}}<p class="muted">{{placeholder}}</p>{{/uri}}
     </div>
     <p class="photo-label">{{#label}}<b>{{label}}</b> {{/label}}<span>{{time}}</span></p>
     {{#caption}}<figcaption>{{caption}}</figcaption>{{/caption}}

@@ -11,7 +11,7 @@ import {
 import createBlock from "./createBlock.js";
 import * as metrics from "./metrics.js";
 import { createGalleryBlocks, createPairBlocks } from "./photoRows.js";
-import { estimateTextHeight, wrapText } from "./textMeasurement.js";
+import { estimateTextHeight, estimateTextWidth, wrapText } from "./textMeasurement.js";
 
 const { BODY_TEXT, COLUMN_GAP, PANEL_PADDING, QR_CODE_SIZE } = metrics;
 const RULE_WIDTH = 1;
@@ -39,16 +39,23 @@ const createChecklistBlocks = (section, { contentWidth }) => {
   });
 };
 
+// A figure must never wrap, so a fixed column grows to its widest cell.
+const widenColumns = ({ columns, rows }) =>
+  columns?.map((column, index) => {
+    if (!column.width) return column;
+    const cellWidths = rows.map(({ cells, isStrong }) =>
+      estimateTextWidth(cells[index], { ...BODY_TEXT, isBold: isStrong }),
+    );
+    return { ...column, width: Math.max(column.width, Math.ceil(Math.max(...cellWidths)) + COLUMN_GAP) };
+  });
+
 const createTableBlocks = ({ columns, rows }, { contentWidth, theme }) => {
   const firstColumnWidth =
     contentWidth - 2 * theme.tableInset - sumBy(columns, ({ width = 0 }) => width);
   return rows.map(({ cells, isStrong }) => {
-    const textStyle = { ...BODY_TEXT, isBold: isStrong };
     const cellViews = cells.map((text, index) => ({ text, width: columns[index].width }));
-    const cellHeights = cellViews.map(({ text, width = firstColumnWidth }) =>
-      estimateTextHeight(text, width, textStyle),
-    );
-    const height = Math.max(...cellHeights) + 2 * metrics.TABLE_ROW_PADDING + RULE_WIDTH;
+    const textHeight = estimateTextHeight(cells[0], firstColumnWidth, { ...BODY_TEXT, isBold: isStrong });
+    const height = textHeight + 2 * metrics.TABLE_ROW_PADDING + RULE_WIDTH;
     return createBlock(TABLE_ROW_TEMPLATE, { cells: cellViews, isStrong }, height);
   });
 };
@@ -98,7 +105,8 @@ const BLOCK_FACTORIES = {
 
 /** Turns a section of a document's content into the input of `paginateSections`. */
 const layOutSection = (section, context) => {
-  const { type, heading, columns } = section;
+  const { type, heading } = section;
+  const columns = widenColumns(section);
   const headingHeight =
     (heading ? context.theme.headingHeight : 0) +
     (columns ? metrics.TABLE_HEAD_HEIGHT : 0) +
@@ -111,7 +119,7 @@ const layOutSection = (section, context) => {
     type,
     heading: createHeading(false),
     continuedHeading: createHeading(true),
-    blocks: BLOCK_FACTORIES[type](section, context),
+    blocks: BLOCK_FACTORIES[type]({ ...section, columns }, context),
     // Totals or a signature alone on a page would not show what they refer to.
     isKeptWithPrevious: type === "totals" || type === "signature",
   };

@@ -47,9 +47,13 @@ const wrapParagraph = (paragraph, maxWidth) => {
   return lines;
 };
 
+const getPixelsPerEm = ({ fontSize, isBold }) => fontSize * (isBold ? BOLD_WIDTH_RATIO : 1);
+
+export const estimateTextWidth = (text, textStyle) => measureWidth(text) * getPixelsPerEm(textStyle);
+
 /** Splits `text` into lines that fit `width` pixels. Android prints without scripts to measure. */
-export const wrapText = (text, width, { fontSize, isBold } = BODY_TEXT) => {
-  const maxWidth = width / fontSize / (isBold ? BOLD_WIDTH_RATIO : 1);
+export const wrapText = (text, width, textStyle = BODY_TEXT) => {
+  const maxWidth = width / getPixelsPerEm(textStyle);
   return text ? text.split("\n").flatMap((paragraph) => wrapParagraph(paragraph, maxWidth)) : [];
 };
 

@@ -11,7 +11,7 @@ export default {
   hasOverlaidPhotoLabels: true,
   letterhead: {
     nameText: { fontSize: 19, lineHeight: 24, isBold: true },
-    reservedWidth: 330,
+    reservedWidth: 390,
     minTextHeight: 56,
     logoHeight: 0,
     fixedHeight: 78,

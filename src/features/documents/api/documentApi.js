@@ -1,0 +1,91 @@
+import { z } from "zod";
+import { requireRecord } from "../../../helpers/errors.js";
+import { parseInput } from "../../../helpers/validation.js";
+import {
+  consumeMonthlyQuota,
+  createUpgradeError,
+  readIsPro,
+  readRemainingMonthlyQuota,
+  requirePro,
+} from "../../plan/api/quotas.js";
+import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js";
+import { FREE_THEME_NAME } from "../constants.js";
+import buildPlaceholderContent from "../lib/content/buildPlaceholderContent.js";
+import { isThemeAvailable, resolveDefaultTheme, THEMES } from "../lib/themes/index.js";
+import { downscalePhotos, readGraphicUris, readThumbnailUris } from "./documentAssets.js";
+import { printContent } from "./printContent.js";
+import readDocument from "./readDocument.js";
+
+const themeNameSchema = z.enum(Object.keys(THEMES), "Pick a theme.");
+
+const requireTheme = async (services, transaction, themeName) => {
+  if (themeName !== FREE_THEME_NAME) await requirePro(services, transaction, "themes");
+};
+
+const buildPreview = async (services, { content, photos }) => {
+  const { database } = services;
+  const [profile, isPro, remainingPdfCount, graphicUris, thumbnailUris] = await Promise.all([
+    readProfile(database),
+    readIsPro(services, database),
+    readRemainingMonthlyQuota(services, database, "pdfs"),
+    readGraphicUris(services, content),
+    readThumbnailUris(services, photos),
+  ]);
+  return {
+    content,
+    imageUris: { ...graphicUris, ...thumbnailUris },
+    defaultThemeName: resolveDefaultTheme(profile, isPro),
+    isPro,
+    remainingPdfCount,
+  };
+};
+
+/** A request is `{ type, id }`, where `type` is "report" (of a job), "invoice" or "estimate". */
+const documentApi = {
+  /** Free in every theme. Resolves to null when the record is deleted. */
+  getPreview: async (services, request) => {
+    const source = await readDocument(services, request);
+    return source && buildPreview(services, source);
+  },
+
+  getThemePreview: async (services) => {
+    const profile = await readProfile(services.database);
+    const content = buildPlaceholderContent(profile, services.clock.getNow());
+    return buildPreview(services, { content, photos: [] });
+  },
+
+  /** Resolves to the reason why the plan refuses a PDF in `themeName`, or to null. */
+  getUpgradeReason: async (services, themeName) => {
+    const { database } = services;
+    if ((await readRemainingMonthlyQuota(services, database, "pdfs")) === 0) return "pdfs";
+    return isThemeAvailable(themeName, await readIsPro(services, database)) ? null : "themes";
+  },
+
+  /** Resolves to the file's URI. The quota is checked first, and consumed only on success. */
+  createPdf: async (services, request, { signal, onProgress = () => {} } = {}) => {
+    const themeName = parseInput(themeNameSchema.default(FREE_THEME_NAME), request.themeName);
+    const upgradeReason = await documentApi.getUpgradeReason(services, themeName);
+    if (upgradeReason) throw createUpgradeError(upgradeReason);
+
+    const source = await readDocument(services, request);
+    const { content, photos } = requireRecord(source, request.type, request.id);
+    const photoUris = await downscalePhotos(services, photos, { signal, onProgress });
+    await onProgress(photos.length / (photos.length + 1), "Laying out the pages");
+    const uri = await printContent(services, content, { themeName, photoUris, signal });
+
+    await services.database.runTransaction(async (transaction) => {
+      await requireTheme(services, transaction, themeName);
+      await consumeMonthlyQuota(services, transaction, "pdfs");
+    });
+    return uri;
+  },
+
+  setDefaultTheme: (services, themeName) =>
+    services.database.runTransaction(async (transaction) => {
+      const defaultTheme = parseInput(themeNameSchema, themeName);
+      await requireTheme(services, transaction, defaultTheme);
+      await updateProfileRow(transaction, { defaultTheme });
+    }),
+};
+
+export default documentApi;

@@ -1,0 +1,42 @@
+import estimateApi from "../../estimates/api/estimateApi.js";
+import invoiceApi from "../../invoices/api/invoiceApi.js";
+import jobApi from "../../jobs/api/jobApi.js";
+import photoApi from "../../photos/api/photoApi.js";
+import { flattenPhotos } from "../../photos/lib/groupPhotos.js";
+import { readCurrentParties } from "../../pricing/api/parties.js";
+import { readProfile } from "../../profile/api/profileRows.js";
+import buildEstimateContent from "../lib/content/buildEstimateContent.js";
+import buildInvoiceContent from "../lib/content/buildInvoiceContent.js";
+import buildReportContent from "../lib/content/buildReportContent.js";
+
+const readReport = async (services, jobId) => {
+  const job = await jobApi.getJob(services, jobId);
+  if (!job) return null;
+  const [photos, signOff, { parties, logoFile }] = await Promise.all([
+    photoApi.listJobPhotos(services, jobId),
+    services.database.getFirst("SELECT * FROM jobSignOffs WHERE jobId = ?", [jobId]),
+    readCurrentParties(services.database, job.clientId),
+  ]);
+  return {
+    content: buildReportContent({ job, photos, signOff, parties, logoFile }),
+    photos: flattenPhotos(photos),
+  };
+};
+
+const readInvoice = async (services, id) => {
+  const invoice = await invoiceApi.getInvoice(services, id);
+  const profile = await readProfile(services.database);
+  return invoice && { content: buildInvoiceContent(invoice, profile), photos: [] };
+};
+
+const readEstimate = async (services, id) => {
+  const estimate = await estimateApi.getEstimate(services, id);
+  return estimate && { content: buildEstimateContent(estimate), photos: [] };
+};
+
+const READERS = { report: readReport, invoice: readInvoice, estimate: readEstimate };
+
+/** Resolves to `{ content, photos }`, or to null when the record is deleted. */
+const readDocument = (services, { type, id }) => READERS[type](services, id);
+
+export default readDocument;

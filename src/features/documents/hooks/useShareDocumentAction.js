@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { confirmAction, runWithProgress, showToast, useAction } from "../../../components/index.js";
+import { estimateApi } from "../../estimates/index.js";
+import { showUpgradeSheet } from "../../plan/index.js";
+import documentApi from "../api/documentApi.js";
+
+// The share sheet resolves on cancel too, so only the user knows whether the estimate was sent.
+const offerToMarkEstimateSent = async (services, id) => {
+  const estimate = await estimateApi.getEstimate(services, id);
+  if (estimate?.status !== "draft") return;
+  const isSent = await confirmAction({
+    title: `Mark ${estimate.number} as sent?`,
+    message: "If it went to your client, it moves from Draft to Sent.",
+    confirmLabel: "Mark as sent",
+    cancelLabel: "Keep as draft",
+  });
+  if (!isSent) return;
+  await estimateApi.markEstimateSent(services, id);
+  showToast("Marked as sent");
+};
+
+/** Resolves to the PDF's URI, or to null when it needs Pro and the user declines. */
+const createPdfWithProgress = async (services, request) => {
+  const upgradeReason = await documentApi.getUpgradeReason(services, request.themeName);
+  if (upgradeReason && !(await showUpgradeSheet(upgradeReason))) return null;
+  return runWithProgress("Making your PDF", (options) =>
+    documentApi.createPdf(services, request, options),
+  );
+};
+
+/**
+ * Shares the previewed document. `isPdfCreated` is true when this content already has a file in
+ * this theme; sharing then reuses the file and consumes no quota.
+ */
+const useShareDocumentAction = ({ type, id, themeName, content }) => {
+  const [createdPdfs, setCreatedPdfs] = useState([]);
+  // A query keeps the identity of unchanged data across refetches.
+  const createdPdf = createdPdfs.find(
+    (pdf) => pdf.content === content && pdf.themeName === themeName,
+  );
+
+  const action = useAction(async (services) => {
+    const uri = createdPdf?.uri ?? (await createPdfWithProgress(services, { type, id, themeName }));
+    if (!uri) return;
+    if (!createdPdf) setCreatedPdfs((pdfs) => [...pdfs, { content, themeName, uri }]);
+    await services.shareSheet.shareFile(uri, { mimeType: "application/pdf", title: content.name });
+    if (type === "estimate") await offerToMarkEstimateSent(services, id);
+  });
+
+  return { ...action, isPdfCreated: Boolean(createdPdf) };
+};
+
+export default useShareDocumentAction;

@@ -1,0 +1,116 @@
+import { formatLongDate } from "../../../../helpers/dates.js";
+import { sumBy } from "../../../../helpers/numbers.js";
+import { joinDetails } from "../../../../helpers/text.js";
+import { PAYMENT_METHOD_LABELS } from "../../../invoices/constants.js";
+import { getCreditCents } from "../../../invoices/lib/invoiceStatus.js";
+import { buildQrSvg } from "../../../invoices/lib/paymentQrCode.js";
+import { buildClientFact } from "./formatting.js";
+import {
+  AMOUNT_COLUMN,
+  buildAmountFact,
+  buildAmountRow,
+  buildLinesSection,
+  buildTotalRows,
+  formatAmount,
+} from "./pricedContent.js";
+
+const STAMPS = {
+  draft: { label: "Draft", tone: "neutral" },
+  void: { label: "Void", tone: "danger" },
+  paid: { label: "Paid", tone: "success" },
+  refunded: { label: "Refunded", tone: "neutral" },
+};
+
+// A refund is written off, so the status of a fully refunded invoice remains "paid".
+const getStamp = ({ status, paidCents, writeOffCents }) =>
+  STAMPS[status === "paid" && paidCents === 0 && writeOffCents > 0 ? "refunded" : status] ?? null;
+
+const buildFacts = (invoice) => {
+  const { status, issueDate, dueDate, payments, parties } = invoice;
+  const finalPayment = status === "paid" && payments.findLast(({ amountCents }) => amountCents > 0);
+  return [
+    buildClientFact("Bill to", parties.client),
+    { label: "Issued", value: issueDate ? formatLongDate(issueDate) : "Not yet" },
+    ...(finalPayment
+      ? [
+          { label: "Paid", value: formatLongDate(finalPayment.paidDate) },
+          buildAmountFact(invoice, "Amount paid", invoice.paidCents),
+        ]
+      : [
+          { label: "Due", value: formatLongDate(dueDate) },
+          buildAmountFact(invoice, "Balance due", invoice.balanceCents),
+        ]),
+  ];
+};
+
+const buildTotalsSection = (invoice) => {
+  const refundedCents = sumBy(invoice.payments, ({ amountCents }) => Math.max(0, -amountCents));
+  const listRowsIfNonzero = (label, cents) =>
+    cents === 0 ? [] : [buildAmountRow(invoice, label, cents)];
+  const settlementRows =
+    invoice.status === "void"
+      ? listRowsIfNonzero("Voided", -invoice.totalCents)
+      : [
+          ...listRowsIfNonzero("Payments", -invoice.paidCents - refundedCents),
+          ...listRowsIfNonzero("Refunds", refundedCents),
+          ...listRowsIfNonzero("Written off", -invoice.writeOffCents),
+        ];
+  return {
+    type: "totals",
+    rows: [...buildTotalRows(invoice), ...settlementRows],
+    highlight: buildAmountRow(invoice, "Balance due", Math.max(0, invoice.balanceCents)),
+    trailingRows: listRowsIfNonzero("Credit on your account", getCreditCents(invoice)),
+  };
+};
+
+// A payment's note is the owner's own record, so it is not printed.
+const buildPaymentsSection = (invoice) => ({
+  type: "table",
+  heading: "Payments",
+  columns: [{ label: "Method" }, { label: "Date", width: 160 }, AMOUNT_COLUMN],
+  rows: invoice.payments.map(({ amountCents, method, paidDate }) => ({
+    cells: [
+      joinDetails(amountCents < 0 && "Refund", PAYMENT_METHOD_LABELS[method]),
+      formatLongDate(paidDate),
+      formatAmount(invoice, amountCents),
+    ],
+  })),
+});
+
+const buildHowToPaySection = ({ paymentInstructions, paymentLink }) => ({
+  type: "payment",
+  heading: "How to pay",
+  instructions: paymentInstructions,
+  link: paymentLink && {
+    url: paymentLink,
+    label: paymentLink.replace(/^https:\/\/|\/$/g, ""),
+    qrSvg: buildQrSvg(paymentLink),
+  },
+});
+
+/** "How to pay" comes from the current `profile`: an old invoice must not name a closed account. */
+const buildInvoiceContent = (invoice, profile) => {
+  const { number, parties, balanceCents } = invoice;
+  const stamp = getStamp(invoice);
+  const isReceipt = stamp === STAMPS.paid;
+  const documentType = stamp ? `${stamp.label} invoice` : "Invoice";
+
+  return {
+    name: joinDetails(isReceipt ? "Receipt" : documentType, number, parties.client.name),
+    title: "Invoice",
+    subtitle: joinDetails(number, isReceipt && "Receipt"),
+    stamp,
+    business: parties.business,
+    logoFile: invoice.logoFile,
+    facts: buildFacts(invoice),
+    sections: [
+      buildLinesSection(invoice),
+      buildTotalsSection(invoice),
+      balanceCents > 0 && buildHowToPaySection(profile),
+      buildPaymentsSection(invoice),
+      { type: "text", heading: "Notes", text: invoice.notes },
+    ].filter(Boolean),
+  };
+};
+
+export default buildInvoiceContent;

@@ -1,0 +1,87 @@
+import { formatLongDate, formatShortDate, formatTime, toLocalDate } from "../../../../helpers/dates.js";
+import { formatCount } from "../../../../helpers/text.js";
+import { PHOTO_ROLE_LABELS } from "../../../photos/constants.js";
+import { flattenPhotos } from "../../../photos/lib/groupPhotos.js";
+import { buildClientFact, buildSignatureSection } from "./formatting.js";
+
+const STATUS_PREFIXES = {
+  scheduled: "Scheduled",
+  in_progress: "Started",
+  completed: "Completed",
+  cancelled: "Was scheduled",
+};
+
+const getStatusInstant = ({ status, startAt, startedAt, completedAt }) =>
+  ({ in_progress: startedAt, completed: completedAt })[status] ?? startAt;
+
+const buildWorkFact = ({ checklistItems, photoCount }) => {
+  const doneCount = checklistItems.filter(({ isDone }) => isDone).length;
+  const [value, detail] = [
+    checklistItems.length > 0 && `${doneCount} of ${formatCount(checklistItems.length, "item")}`,
+    photoCount > 0 && formatCount(photoCount, "photo"),
+  ].filter(Boolean);
+  return value && { label: "Work done", value, detail };
+};
+
+/** `parties` has no client notes, and the proof score is never part of a report. */
+const buildReportContent = ({ job, photos, signOff, parties, logoFile }) => {
+  const statusInstant = getStatusInstant(job);
+  const formatInstant = (instant) =>
+    `${formatShortDate(instant, statusInstant)}, ${formatTime(instant)}`;
+  const buildPhoto = ({ sharedFile, width, height, role, takenAt, caption }) => ({
+    file: sharedFile,
+    width,
+    height,
+    role,
+    label: role === "extra" ? "" : PHOTO_ROLE_LABELS[role],
+    time: formatInstant(takenAt),
+    caption,
+    placeholder: "Photo unavailable",
+  });
+  const isComplete = ({ before, after }) => before && after;
+  const pairs = photos.pairs.filter(isComplete);
+  const singlePhotos = flattenPhotos({
+    pairs: photos.pairs.filter((pair) => !isComplete(pair)),
+    extras: photos.extras,
+  });
+
+  return {
+    name: `Job report ${toLocalDate(statusInstant)} ${parties.client.name}`,
+    title: "Job report",
+    subtitle: formatLongDate(statusInstant),
+    stamp: job.status === "cancelled" ? { label: "Cancelled", tone: "danger" } : null,
+    business: parties.business,
+    logoFile,
+    facts: [
+      buildClientFact("Prepared for", {
+        name: parties.client.name,
+        address: job.address ?? parties.client.address,
+      }),
+      {
+        label: "Job",
+        value: job.title,
+        detail: `${STATUS_PREFIXES[job.status]} ${formatInstant(statusInstant)}`,
+        widthRatio: 1.4,
+      },
+      buildWorkFact(job),
+    ].filter(Boolean),
+    sections: [
+      { type: "checklist", heading: "Checklist", items: job.checklistItems },
+      { type: "text", heading: "Notes", text: job.notes },
+      {
+        type: "pairs",
+        heading: "Before and after",
+        pairs: pairs.map(({ before, after }) => [before, after].map(buildPhoto)),
+      },
+      {
+        type: "gallery",
+        heading: pairs.length > 0 ? "More photos" : "Photos",
+        photos: singlePhotos.map(buildPhoto),
+      },
+      // A reopened job keeps its sign-off, which no longer describes the work.
+      signOff && job.status === "completed" && buildSignatureSection("Client sign-off", signOff),
+    ].filter(Boolean),
+  };
+};
+
+export default buildReportContent;

@@ -1,0 +1,52 @@
+import { formatMoney } from "../../../../helpers/money.js";
+import { formatNumber } from "../../../../helpers/numbers.js";
+import { computeLineCents } from "../../../pricing/lib/computeTotals.js";
+import { listTotalRows } from "../../../pricing/lib/totalRows.js";
+import { getTaxRegion } from "../../../profile/lib/taxRegions.js";
+
+// Shared by invoices and estimates. The currency and the tax label come from the document's parties.
+
+export const AMOUNT_COLUMN = { label: "Amount", width: 104 };
+const LINE_COLUMNS = [
+  { label: "Description" },
+  { label: "Qty", width: 56 },
+  { label: "Unit price", width: 104 },
+  AMOUNT_COLUMN,
+];
+
+export const formatAmount = ({ parties }, cents) => formatMoney(cents, parties.business.currency);
+
+export const buildAmountRow = (pricedDocument, label, cents) => ({
+  label,
+  amount: formatAmount(pricedDocument, cents),
+});
+
+export const buildAmountFact = (pricedDocument, label, cents) => ({
+  label,
+  value: formatAmount(pricedDocument, cents),
+  widthRatio: 0.8,
+});
+
+export const buildLinesSection = (pricedDocument) => ({
+  type: "table",
+  columns: LINE_COLUMNS,
+  rows: pricedDocument.lines.map((line) => ({
+    cells: [
+      pricedDocument.taxPct > 0 && !line.taxable
+        ? `${line.description} (no tax)`
+        : line.description,
+      formatNumber(line.qty),
+      formatAmount(pricedDocument, line.unitPriceCents),
+      formatAmount(pricedDocument, computeLineCents(line)),
+    ],
+  })),
+});
+
+/** From the subtotal to the total. */
+export const buildTotalRows = (pricedDocument) =>
+  listTotalRows(pricedDocument, getTaxRegion(pricedDocument.parties.business).taxLabel).map(
+    ({ label, amountCents }, index, rows) => ({
+      ...buildAmountRow(pricedDocument, label, amountCents),
+      isStrong: index === rows.length - 1,
+    }),
+  );
