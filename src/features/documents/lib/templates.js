@@ -40,7 +40,11 @@ export const LETTERHEAD_TEMPLATE = `
     {{#logoUri}}<img class="logo" alt="" src="{{{logoUri}}}">{{/logoUri}}
     {{^logoUri}}{{#initials}}<div class="monogram">{{initials}}</div>{{/initials}}{{/logoUri}}
     <div class="business-text">
-      <p class="business-name">{{businessName}}</p>
+      {{#nameText}}
+      <p class="business-name" style="font-size: {{fontSize}}px; line-height: {{lineHeight}}px">
+        {{businessName}}
+      </p>
+      {{/nameText}}
       {{#contactLines}}<p class="contact">{{.}}</p>{{/contactLines}}
     </div>
   </div>

@@ -21,11 +21,11 @@ export const buildAmountRow = (pricedDocument, label, cents) => ({
   amount: formatAmount(pricedDocument, cents),
 });
 
-export const buildAmountFact = (pricedDocument, label, cents) => ({
-  label,
-  value: formatAmount(pricedDocument, cents),
-  widthRatio: 0.8,
-});
+export const buildAmountFact = (pricedDocument, label, cents) => {
+  const value = formatAmount(pricedDocument, cents);
+  // The column grows with the amount, which must not wrap.
+  return { label, value, widthRatio: Math.max(0.8, value.length / 12) };
+};
 
 export const buildLinesSection = (pricedDocument) => ({
   type: "table",

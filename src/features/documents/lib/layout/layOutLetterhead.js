@@ -6,6 +6,9 @@ import createBlock from "./createBlock.js";
 import { FACT_GAP, FACT_VALUE_TEXT } from "./metrics.js";
 import { estimateTextHeight } from "./textMeasurement.js";
 
+// A longer business name is set at text size, or it would fill much of the first page.
+const MAX_DISPLAY_NAME_LENGTH = 70;
+
 const estimateFactsHeight = (facts, { contentWidth, theme }) => {
   const { inset, rowGap } = theme.facts;
   const estimateFactHeight = ({ value, detail }, width) =>
@@ -24,7 +27,9 @@ const estimateFactsHeight = (facts, { contentWidth, theme }) => {
 const layOutLetterhead = (content, context) => {
   const { business, logoFile, title, subtitle, stamp } = content;
   const { contentWidth, theme, imageUris } = context;
-  const { fixedHeight, logoHeight, reservedWidth, minTextHeight, nameText } = theme.letterhead;
+  const { fixedHeight, logoHeight, reservedWidth, minTextHeight } = theme.letterhead;
+  const nameText =
+    business.name.length > MAX_DISPLAY_NAME_LENGTH ? FACT_VALUE_TEXT : theme.letterhead.nameText;
   const logoUri = imageUris[logoFile];
   const facts = content.facts.map((fact) => ({ widthRatio: 1, ...fact }));
   const contactLines = [
@@ -44,6 +49,7 @@ const layOutLetterhead = (content, context) => {
 
   const view = {
     businessName: business.name,
+    nameText,
     initials: getInitials(business.name),
     logoUri,
     contactLines,

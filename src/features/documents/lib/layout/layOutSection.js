@@ -35,7 +35,8 @@ const createChecklistBlocks = (section, { contentWidth }) => {
   const textWidth = (contentWidth - COLUMN_GAP) / 2 - metrics.CHECKLIST_INDENT;
   return splitIntoChunks(section.items, 2).map((items) => {
     const textHeight = Math.max(...items.map(({ text }) => estimateTextHeight(text, textWidth)));
-    return createBlock(CHECKLIST_ROW_TEMPLATE, { items }, textHeight + metrics.CHECKLIST_ROW_GAP);
+    const block = createBlock(CHECKLIST_ROW_TEMPLATE, { items }, textHeight);
+    return { ...block, gap: metrics.CHECKLIST_ROW_GAP };
   });
 };
 
@@ -75,7 +76,7 @@ const createPaymentBlocks = ({ instructions, link }, { contentWidth }) => {
 
   const linkHeight = link ? BODY_TEXT.lineHeight + estimateTextHeight(link.label, textWidth) : 0;
   const textHeight = finalLines.length * BODY_TEXT.lineHeight + linkHeight;
-  const height = Math.max(textHeight, link ? QR_CODE_SIZE : 0);
+  const height = Math.max(textHeight, link ? QR_CODE_SIZE - 2 * PANEL_PADDING : 0);
   return [
     ...createLineBlocks(lines),
     createBlock(PAYMENT_TEMPLATE, { lines: finalLines, link }, height),

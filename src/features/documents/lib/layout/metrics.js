@@ -9,8 +9,8 @@ const ROUNDING_ALLOWANCE = 4;
 const OVERFLOW_ALLOWANCE = 18;
 
 export const PAGE_PADDING_TOP = 48;
-export const FOOTER_HEIGHT = 48;
-export const SECTION_GAP = 20;
+export const FOOTER_HEIGHT = 42;
+export const SECTION_GAP = 18;
 export const BODY_TEXT = { fontSize: 13, lineHeight: 18 };
 export const FACT_VALUE_TEXT = { fontSize: 14, lineHeight: 20, isBold: true };
 export const FACT_GAP = 24;

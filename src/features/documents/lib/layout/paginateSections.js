@@ -15,7 +15,8 @@ const createPage = () => ({ sections: [], height: 0, photoHeight: 0 });
  * `break-after: avoid`, so page breaks are computed here and are the same on both platforms.
  *
  * A section is `{ type, heading?, continuedHeading?, blocks, isKeptWithPrevious? }`. A block or a
- * heading is `{ html, height, photoHeight? }`, where `height` excludes the scalable `photoHeight`.
+ * heading is `{ html, height, photoHeight?, gap? }`: `height` excludes the scalable `photoHeight`,
+ * and `gap` separates it from a preceding block on the same page.
  * A block is never split, and a heading is placed only together with a block.
  * Returns `[{ sections: [{ type, blocks }], photoScale }]`.
  */
@@ -28,7 +29,7 @@ export const paginateSections = (sections, contentHeight) => {
       const isFirst = blockIndex === 0;
       const isLast = blockIndex === section.blocks.length - 1;
       const requiredHeight =
-        (isFirst ? getOpeningHeight(section) : getMinHeight(block)) +
+        (isFirst ? getOpeningHeight(section) : (block.gap ?? 0) + getMinHeight(block)) +
         (isLast && nextSection?.isKeptWithPrevious ? getOpeningHeight(nextSection) : 0);
       const usedHeight = getMinHeight(pages.at(-1));
       const startsPage = usedHeight > 0 && usedHeight + requiredHeight > contentHeight;
@@ -41,6 +42,8 @@ export const paginateSections = (sections, contentHeight) => {
         if (heading) addedBlocks.unshift(heading);
         if (page.sections.length > 0) page.height += SECTION_GAP;
         page.sections.push({ type: section.type, blocks: [] });
+      } else {
+        page.height += block.gap ?? 0;
       }
       for (const addedBlock of addedBlocks) {
         page.sections.at(-1).blocks.push(addedBlock);

@@ -40,10 +40,11 @@ const createRowBlock = (photos, rowRatio, { contentWidth, theme, imageUris }) =>
     caption ? CAPTION_GAP + estimateTextHeight(caption, frameWidth * MIN_PHOTO_SCALE) : 0,
   );
   const labelHeight = theme.hasOverlaidPhotoLabels ? 0 : PHOTO_LABEL_HEIGHT;
-  const height = labelHeight + Math.max(...captionHeights) + COLUMN_GAP;
+  const height = labelHeight + Math.max(...captionHeights);
   return {
     ...createBlock(PHOTO_ROW_TEMPLATE, { photos: frames, photoHeight }, height),
     photoHeight,
+    gap: COLUMN_GAP,
   };
 };
 

@@ -6,7 +6,8 @@ const CHARACTER_WIDTHS = [
   [/[\p{Mn}\p{Cf}]/u, 0],
   [/[ ijl.,:;'’!|·]/, 0.3],
   [/[Iftr()/-]/, 0.43],
-  [/[mwMW@%]/, 0.96],
+  [/[mwM@%]/, 0.96],
+  [/[WÆŒЖШЩЮжшщю]/, 1.06],
   [/\p{Lu}/u, 0.74],
   [/[a-z]/, 0.6],
   // Digits, punctuation, and the Latin, Greek, Cyrillic, Hebrew and Arabic scripts.
@@ -30,18 +31,20 @@ const getCharacterWidth = (character) => {
 const measureWidth = (text) => sumBy(Array.from(text), getCharacterWidth);
 
 const wrapParagraph = (paragraph, maxWidth) => {
-  const segments = (paragraph.match(/\s*\S+/g) ?? []).flatMap((word) =>
-    measureWidth(word) > maxWidth ? Array.from(word) : word,
-  );
   const lines = [""];
   let lineWidth = 0;
-  for (const segment of segments) {
-    lineWidth += measureWidth(segment);
-    if (lineWidth <= maxWidth) {
-      lines[lines.length - 1] += segment;
-    } else {
-      lines.push(segment.trimStart());
-      lineWidth = measureWidth(lines.at(-1));
+  const breakLineBefore = (text) => {
+    if (lineWidth === 0 || lineWidth + measureWidth(text) <= maxWidth) return;
+    lines.push("");
+    lineWidth = 0;
+  };
+  for (const word of paragraph.split(/[ \t\r]+/).filter(Boolean)) {
+    breakLineBefore(` ${word}`);
+    // Like `overflow-wrap: break-word`, this splits a word only when it is wider than a line.
+    for (const character of lines.at(-1) ? ` ${word}` : word) {
+      breakLineBefore(character);
+      lines[lines.length - 1] += character;
+      lineWidth += getCharacterWidth(character);
     }
   }
   return lines;

@@ -17,7 +17,7 @@ export default {
   styles: `
 .page:first-child { padding-top: 0; }
 .page + .page::before {
-  content: ""; position: absolute; left: 0; top: 0; bottom: 0; width: 14px; background: var(--brand);
+  content: ""; position: absolute; left: 0; right: 0; top: 0; height: 24px; background: var(--brand);
 }
 .letterhead { margin: 0 calc(-1 * var(--page-margin)); padding-bottom: 6px; }
 header { padding: 40px var(--page-margin) 22px; background: var(--brand); color: var(--on-brand); }
@@ -31,7 +31,6 @@ h1 { font-size: 54px; line-height: 56px; letter-spacing: -0.03em; text-transform
 .facts .label, .facts .muted { color: #c9ced6; }
 h2 { font-size: 19px; line-height: 24px; letter-spacing: -0.01em; }
 .done svg { border: 0; background: var(--brand); stroke: var(--on-brand); stroke-width: 2.2; }
-.pairs .photo-row { justify-content: center; }
 .photo-label {
   order: -1; justify-content: space-between; padding: 0 8px; background: var(--text); color: #fff;
 }
@@ -41,7 +40,7 @@ figcaption { padding-top: 4px; color: var(--text); }
 .table-head { background: var(--text); }
 .table-head .label { color: #fff; }
 .table-row:nth-of-type(odd) { background: var(--panel); }
-.total-rows { width: 360px; }
+.total-rows { min-width: 340px; }
 .total-highlight { font-size: 14px; text-transform: uppercase; }
 .total-highlight p + p { font-size: 22px; text-transform: none; }
 .payment { border-left: 6px solid var(--brand); background: var(--brand-tint); }

@@ -17,11 +17,10 @@ const buildVariables = (theme, page, palette) => `
   --page-width: ${page.width}px; --page-height: ${page.height}px;
   --page-margin: ${theme.pageMargin}px; --page-top: ${metrics.PAGE_PADDING_TOP}px;
   --heading-height: ${theme.headingHeight}px; --table-inset: ${theme.tableInset}px;
-}
-.business-name { ${formatTextStyle(theme.letterhead.nameText)} }`;
+}`;
 
 // Margins are the padding of each page box, because iOS and Android share no margin setting.
-// WebKit prints 1.25 pixels per point and Chromium 1.33; min-width makes WebKit shrink to match.
+// WebKit prints 1.25 pixels per point and Chromium 1.33; a fixed width makes WebKit shrink to match.
 const PAGE_STYLES = `
 @page { margin: 0; }
 * { box-sizing: border-box; margin: 0; min-width: 0; }
@@ -30,12 +29,12 @@ html {
   -webkit-text-size-adjust: 100%; text-size-adjust: 100%;
 }
 body {
-  min-width: var(--page-width); color: var(--text); ${formatTextStyle(BODY_TEXT)}
+  color: var(--text); ${formatTextStyle(BODY_TEXT)}
   font-family: Inter, -apple-system, Roboto, sans-serif;
   text-align: left; text-rendering: geometricPrecision; overflow-wrap: break-word;
 }
 .page {
-  position: relative; min-height: var(--page-height); background: #fff;
+  position: relative; width: var(--page-width); min-height: var(--page-height); background: #fff;
   padding: var(--page-top) var(--page-margin) ${metrics.FOOTER_HEIGHT}px;
 }
 .page + .page { page-break-before: always; }
@@ -48,10 +47,7 @@ footer {
 }
 .footer-business { flex: 1; overflow: hidden; text-overflow: ellipsis; }
 @media screen {
-  .page {
-    width: var(--page-width); margin: ${PREVIEW_MARGIN}px auto;
-    box-shadow: 0 2px 14px rgba(16, 24, 40, 0.2);
-  }
+  .page { margin: ${PREVIEW_MARGIN}px auto; box-shadow: 0 2px 14px rgba(16, 24, 40, 0.2); }
   a { pointer-events: none; }
 }`;
 
@@ -91,7 +87,7 @@ h2, .label { font-size: 10.5px; font-weight: 700; letter-spacing: 0.04em; text-t
 }
 .checklist-item.done { color: inherit; }
 
-.photo-row { display: flex; gap: ${COLUMN_GAP}px; }
+.photo-row { display: flex; gap: ${COLUMN_GAP}px; margin-left: calc((1 - var(--photo-scale)) * 49%); }
 .photo-row + .photo-row { margin-top: ${COLUMN_GAP}px; }
 figure {
   position: relative; display: flex; flex-direction: column;
@@ -117,9 +113,9 @@ figcaption { font-size: 12px; }
   flex: none; text-align: right; font-variant-numeric: lining-nums tabular-nums;
 }
 section + .totals { margin-top: ${COLUMN_GAP}px; }
-.total-rows { width: 320px; margin-left: auto; white-space: nowrap; }
+.total-rows { width: max-content; min-width: 300px; margin-left: auto; white-space: nowrap; }
 .total-row, .total-highlight {
-  display: flex; align-items: center; justify-content: space-between;
+  display: flex; align-items: center; justify-content: space-between; gap: 24px;
   height: ${metrics.TOTAL_ROW_HEIGHT}px; padding: 0 var(--table-inset);
 }
 .total-row.strong { margin-top: 4px; padding-top: 4px; border-top: 1px solid var(--rule); }

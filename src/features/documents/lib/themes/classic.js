@@ -39,8 +39,7 @@ h2 {
 h2::after { content: ""; flex: 1; margin-top: 3px; border-top: 1px solid var(--rule); }
 .continued, figcaption { font-style: italic; }
 .done svg { border-color: var(--brand-text); stroke: var(--brand-text); }
-.photo-row { justify-content: center; }
-.photo-label { justify-content: space-between; padding-top: 4px; color: var(--muted); }
+.photo-label { align-items: baseline; gap: 8px; padding-top: 6px; color: var(--muted); }
 .photo-label b { color: var(--text); font-size: 12px; }
 .table-head { border-top: 1px solid var(--brand-text); background: var(--brand-tint); }
 .table-head .label { color: var(--text); font-weight: 700; }

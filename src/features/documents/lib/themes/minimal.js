@@ -44,6 +44,7 @@ h2::before { content: ""; display: block; height: ${SECTION_PADDING - 1}px; }
 .continued { display: block; font-size: inherit; }
 .checklist-item svg { border-radius: 50%; transform: scale(0.6); }
 .done svg { border: 0; stroke: var(--brand-text); stroke-width: 1.1; transform: scale(1.3); }
+.photo-row { margin-left: 0; }
 .photo-label { padding-top: 4px; color: var(--muted); font-size: 9px; }
 .photo-label b { color: var(--brand-text); text-transform: uppercase; }
 figcaption { color: var(--text); }

@@ -6,7 +6,7 @@ export default {
   fontWeights: [400, 700],
   pageMargin: 48,
   sideHeadingWidth: 0,
-  headingHeight: 28,
+  headingHeight: 26,
   tableInset: 0,
   hasOverlaidPhotoLabels: true,
   letterhead: {
@@ -14,14 +14,14 @@ export default {
     reservedWidth: 390,
     minTextHeight: 56,
     logoHeight: 0,
-    fixedHeight: 78,
+    fixedHeight: 70,
   },
   facts: { inset: FACTS_INSET },
   styles: `
 .page::before {
   content: ""; position: absolute; left: 0; right: 0; top: 0; height: 10px; background: var(--brand);
 }
-header { display: flex; align-items: center; gap: 20px; padding: 6px 0 26px; }
+header { display: flex; align-items: center; gap: 20px; padding: 2px 0 22px; }
 .business { flex: 1; }
 .monogram {
   display: block; flex: none; width: 52px; border-radius: 12px; text-align: center;
@@ -36,7 +36,6 @@ h1 { grid-area: 1 / 2; color: var(--brand-text); font-size: 24px; line-height: 3
 h2 { color: var(--muted); font-size: 12px; }
 .checklist-item svg { border-radius: 50%; }
 .done svg { border: 0; background: var(--success); stroke: #fff; }
-.pairs .photo-row { justify-content: center; }
 .photo-frame { border-radius: 12px; }
 .photo-label {
   position: absolute; left: 8px; top: 8px; gap: 4px; padding: 0 9px; border-radius: 12px;
