@@ -5,6 +5,7 @@ import photoApi from "../../photos/api/photoApi.js";
 import { flattenPhotos } from "../../photos/lib/groupPhotos.js";
 import { readCurrentParties } from "../../pricing/api/parties.js";
 import { readProfile } from "../../profile/api/profileRows.js";
+import signOffApi from "../../signOff/api/signOffApi.js";
 import buildEstimateContent from "../lib/content/buildEstimateContent.js";
 import buildInvoiceContent from "../lib/content/buildInvoiceContent.js";
 import buildReportContent from "../lib/content/buildReportContent.js";
@@ -14,7 +15,7 @@ const readReport = async (services, jobId) => {
   if (!job) return null;
   const [photos, signOff, { parties, logoFile }] = await Promise.all([
     photoApi.listJobPhotos(services, jobId),
-    services.database.getFirst("SELECT * FROM jobSignOffs WHERE jobId = ?", [jobId]),
+    signOffApi.getSignOff(services, jobId),
     readCurrentParties(services.database, job.clientId),
   ]);
   return {

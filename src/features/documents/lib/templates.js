@@ -22,7 +22,7 @@ export const DOCUMENT_TEMPLATE = `<!DOCTYPE html>
 </head>
 <body class="{{themeName}}">
   {{#pages}}
-  <div class="page" style="--photo-scale: {{photoScale}}">
+  <div class="page" style="--photo-scale: {{photoScale}}; --section-gap: {{sectionGap}}px">
     {{#sections}}<section class="{{type}}">{{#blocks}}{{{html}}}{{/blocks}}</section>{{/sections}}
     <footer>
       <p class="footer-business">{{businessName}}</p>

@@ -1,7 +1,9 @@
+import { clampNumber } from "../../../../helpers/numbers.js";
 import { SECTION_GAP } from "./metrics.js";
 
 /** Photos shrink by up to this factor when that fits another row on the page. */
 export const MIN_PHOTO_SCALE = 0.76;
+const MAX_ADDED_SECTION_GAP = 10;
 
 const getMinHeight = ({ height, photoHeight = 0 }) => height + photoHeight * MIN_PHOTO_SCALE;
 
@@ -9,6 +11,17 @@ const getOpeningHeight = ({ heading, blocks }) =>
   SECTION_GAP + (heading?.height ?? 0) + getMinHeight(blocks[0]);
 
 const createPage = () => ({ sections: [], height: 0, photoHeight: 0 });
+
+/** A full page shrinks its photos, and a page with free height spaces its sections out. */
+const fitPage = ({ sections, height, photoHeight }, contentHeight) => {
+  const freeHeight = contentHeight - height - photoHeight;
+  return {
+    sections,
+    photoScale: freeHeight < 0 && photoHeight > 0 ? 1 + freeHeight / photoHeight : 1,
+    sectionGap:
+      SECTION_GAP + clampNumber(Math.floor(freeHeight / sections.length), 0, MAX_ADDED_SECTION_GAP),
+  };
+};
 
 /**
  * Distributes blocks over pages. iOS has no page counters, repeated table heads or
@@ -18,7 +31,7 @@ const createPage = () => ({ sections: [], height: 0, photoHeight: 0 });
  * heading is `{ html, height, photoHeight?, gap? }`: `height` excludes the scalable `photoHeight`,
  * and `gap` separates it from a preceding block on the same page.
  * A block is never split, and a heading is placed only together with a block.
- * Returns `[{ sections: [{ type, blocks }], photoScale }]`.
+ * Returns `[{ sections: [{ type, blocks }], photoScale, sectionGap }]`.
  */
 export const paginateSections = (sections, contentHeight) => {
   const pages = [createPage()];
@@ -53,8 +66,5 @@ export const paginateSections = (sections, contentHeight) => {
     });
   });
 
-  return pages.map(({ sections: pageSections, height, photoHeight }) => ({
-    sections: pageSections,
-    photoScale: photoHeight > 0 ? Math.min(1, (contentHeight - height) / photoHeight) : 1,
-  }));
+  return pages.map((page) => fitPage(page, contentHeight));
 };

@@ -1,5 +1,5 @@
+import buildBrandPalette from "../../../profile/lib/brandPalette.js";
 import * as metrics from "../layout/metrics.js";
-import buildBrandPalette from "./brandPalette.js";
 
 const { BODY_TEXT, COLUMN_GAP, FACT_VALUE_TEXT, PANEL_PADDING, QR_CODE_SIZE } = metrics;
 
@@ -39,7 +39,7 @@ body {
 }
 .page + .page { page-break-before: always; }
 section { position: relative; }
-section + section { margin-top: ${metrics.SECTION_GAP}px; }
+section + section { margin-top: var(--section-gap); }
 section > * { page-break-inside: avoid; }
 footer {
   position: absolute; left: var(--page-margin); right: var(--page-margin); bottom: 24px;

@@ -28,7 +28,7 @@ header { display: flex; align-items: center; gap: 20px; padding: 2px 0 22px; }
   background: var(--brand); color: var(--on-brand); font-size: 19px; line-height: 52px; font-weight: 700;
 }
 .contact, .subtitle { font-size: 12.5px; }
-.title { display: grid; align-items: center; justify-items: end; }
+.title { display: grid; grid-template-columns: 1fr auto; align-items: center; justify-items: end; }
 h1 { grid-area: 1 / 2; color: var(--brand-text); font-size: 24px; line-height: 30px; }
 .subtitle { grid-area: 2 / 1 / 3 / 3; }
 .stamp { grid-area: 1 / 1; margin-right: 10px; border-radius: 12px; font-size: 11px; }
