@@ -2,7 +2,7 @@ import { clampNumber } from "../../../../helpers/numbers.js";
 import { SECTION_GAP } from "./metrics.js";
 
 /** Photos shrink by up to this factor when that fits another row on the page. */
-export const MIN_PHOTO_SCALE = 0.76;
+export const MIN_PHOTO_SCALE = 0.8;
 const MAX_ADDED_SECTION_GAP = 10;
 
 const getMinHeight = ({ height, photoHeight = 0 }) => height + photoHeight * MIN_PHOTO_SCALE;
