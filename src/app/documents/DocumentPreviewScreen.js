@@ -15,7 +15,8 @@ const SCREEN_TITLES = { report: "Job report", invoice: "Invoice PDF", estimate: 
 
 const formatFreePlanNote = ({ themeName, remainingPdfCount, isPdfCreated }) => {
   if (isPdfCreated) return "Sharing this PDF again is free.";
-  if (!isThemeAvailable(themeName, false)) return `Sharing in ${THEMES[themeName].label} needs Pro.`;
+  if (!isThemeAvailable(themeName, false))
+    return `Sharing in ${THEMES[themeName].label} needs Pro.`;
   return `${remainingPdfCount} of ${FREE_QUOTAS.pdfs} free PDFs left this month.`;
 };
 

@@ -37,7 +37,9 @@ export const readGraphicUris = async (services, { logoFile, sections }) => {
 const readThumbnailUri = async (services, { sharedFile, thumbnailFile }) => {
   // The preview must show the placeholder that the PDF will have.
   if (!(await services.fileStore.getFileSize(services.mediaStore.getUri(sharedFile)))) return null;
-  return (await readMediaDataUri(services, thumbnailFile)) ?? readMediaDataUri(services, sharedFile);
+  return (
+    (await readMediaDataUri(services, thumbnailFile)) ?? readMediaDataUri(services, sharedFile)
+  );
 };
 
 /** Like downscalePhotos, but from the stored thumbnails, so that a preview decodes no photo. */

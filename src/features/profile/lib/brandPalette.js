@@ -1,5 +1,5 @@
 // Above the 4.5 of WCAG AA, so that the text also passes on the themes' tinted panels.
-const MIN_TEXT_CONTRAST = 5;
+const MIN_TEXT_CONTRAST = 5.3;
 const MIN_FILL_CONTRAST = 4.5;
 const DARKENING_FACTOR = 0.95;
 const TINT_OPACITY = 0.08;

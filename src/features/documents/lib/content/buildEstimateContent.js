@@ -2,7 +2,12 @@ import { formatLongDate } from "../../../../helpers/dates.js";
 import { formatNumber } from "../../../../helpers/numbers.js";
 import { joinDetails } from "../../../../helpers/text.js";
 import { buildClientFact, buildSignatureSection } from "./formatting.js";
-import { buildAmountFact, buildAmountRow, buildLinesSection, buildTotalRows } from "./pricedContent.js";
+import {
+  buildAmountFact,
+  buildAmountRow,
+  buildLinesSection,
+  buildTotalRows,
+} from "./pricedContent.js";
 
 const SIGNATURE_HEADING = "Acceptance";
 const ACCEPTED_STAMP = { label: "Accepted", tone: "success" };

@@ -1,4 +1,9 @@
-import { formatLongDate, formatShortDate, formatTime, toLocalDate } from "../../../../helpers/dates.js";
+import {
+  formatLongDate,
+  formatShortDate,
+  formatTime,
+  toLocalDate,
+} from "../../../../helpers/dates.js";
 import { formatCount } from "../../../../helpers/text.js";
 import { PHOTO_ROLE_LABELS } from "../../../photos/constants.js";
 import { flattenPhotos } from "../../../photos/lib/groupPhotos.js";

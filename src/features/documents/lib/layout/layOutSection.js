@@ -47,7 +47,10 @@ const widenColumns = ({ columns, rows }) =>
     const cellWidths = rows.map(({ cells, isStrong }) =>
       estimateTextWidth(cells[index], { ...BODY_TEXT, isBold: isStrong }),
     );
-    return { ...column, width: Math.max(column.width, Math.ceil(Math.max(...cellWidths)) + COLUMN_GAP) };
+    return {
+      ...column,
+      width: Math.max(column.width, Math.ceil(Math.max(...cellWidths)) + COLUMN_GAP),
+    };
   });
 
 const createTableBlocks = ({ columns, rows }, { contentWidth, theme }) => {
@@ -55,7 +58,10 @@ const createTableBlocks = ({ columns, rows }, { contentWidth, theme }) => {
     contentWidth - 2 * theme.tableInset - sumBy(columns, ({ width = 0 }) => width);
   return rows.map(({ cells, isStrong }) => {
     const cellViews = cells.map((text, index) => ({ text, width: columns[index].width }));
-    const textHeight = estimateTextHeight(cells[0], firstColumnWidth, { ...BODY_TEXT, isBold: isStrong });
+    const textHeight = estimateTextHeight(cells[0], firstColumnWidth, {
+      ...BODY_TEXT,
+      isBold: isStrong,
+    });
     const height = textHeight + 2 * metrics.TABLE_ROW_PADDING + RULE_WIDTH;
     return createBlock(TABLE_ROW_TEMPLATE, { cells: cellViews, isStrong }, height);
   });

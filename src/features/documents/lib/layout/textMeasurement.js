@@ -52,7 +52,8 @@ const wrapParagraph = (paragraph, maxWidth) => {
 
 const getPixelsPerEm = ({ fontSize, isBold }) => fontSize * (isBold ? BOLD_WIDTH_RATIO : 1);
 
-export const estimateTextWidth = (text, textStyle) => measureWidth(text) * getPixelsPerEm(textStyle);
+export const estimateTextWidth = (text, textStyle) =>
+  measureWidth(text) * getPixelsPerEm(textStyle);
 
 /** Splits `text` into lines that fit `width` pixels. Android prints without scripts to measure. */
 export const wrapText = (text, width, textStyle = BODY_TEXT) => {
