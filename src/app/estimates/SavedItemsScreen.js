@@ -2,7 +2,7 @@ import { Screen } from "../../components/index.js";
 import { SavedItemList } from "../../features/savedItems/index.js";
 
 const SavedItemsScreen = () => (
-  <Screen title="Saved items">
+  <Screen title="Saved line items">
     <SavedItemList />
   </Screen>
 );

@@ -34,7 +34,7 @@ const DepositSheet = ({ estimate, billingOptions, onClose }) => {
     <FormSheet
       form={form}
       title="Record deposit"
-      subtitle={`${formatAmount(estimate.depositCents)} of ${formatAmount(estimate.totalCents)}`}
+      subtitle={`${estimate.number} · ${formatAmount(estimate.depositCents)} of ${formatAmount(estimate.totalCents)}`}
       icon="cash"
       submitLabel="Save deposit"
       onClose={onClose}

@@ -43,7 +43,7 @@ const EstimateList = ({ header, clientId }) => {
     <EmptyState
       icon="document-text-outline"
       title="No estimates yet"
-      message="Quote on the spot, get it signed on your phone, then turn it into an invoice in one tap."
+      message="Quote on the spot, get it signed on your phone, and invoice it in one tap."
       actions={[{ label: "New estimate", icon: "add", onPress: openEditor }]}
     />
   );

@@ -6,6 +6,10 @@ import reminderApi from "../api/reminderApi.js";
 import { SUGGESTED_REMINDER_DAYS } from "../constants.js";
 import ReminderDaySheet from "./ReminderDaySheet.js";
 
+// "3, 7 and 14 days"
+const formatDayList = (days) =>
+  [days.slice(0, -1).join(", "), formatCount(days.at(-1), "day")].filter(Boolean).join(" and ");
+
 const ReminderDaysSection = ({ reminderDays }) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const listedDays = [...new Set([...SUGGESTED_REMINDER_DAYS, ...reminderDays])].sort(
@@ -37,7 +41,7 @@ const ReminderDaysSection = ({ reminderDays }) => {
         </View>
         <AppText variant="secondary" color="textMuted">
           {reminderDays.length > 0
-            ? `You're reminded on the due date, and again this many days later: ${reminderDays.join(", ")}.`
+            ? `You're reminded on the due date, then ${formatDayList(reminderDays)} later.`
             : "You're reminded on the due date only."}
         </AppText>
       </Card>

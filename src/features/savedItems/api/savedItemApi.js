@@ -38,7 +38,15 @@ const savedItemApi = {
     return rows.map(toSavedItem);
   },
 
-  countSavedItems: ({ database }) => database.getValue("SELECT COUNT(*) FROM savedLineItems"),
+  /** Resolves to `{ itemCount, matchCount }`: all items, and those that match `query`. */
+  countSavedItems: ({ database }, query = "") => {
+    const { sql, params } = buildSearchCondition("searchText", query);
+    return database.getFirst(
+      `SELECT COUNT(*) AS itemCount, COUNT(*) FILTER (WHERE ${sql}) AS matchCount
+       FROM savedLineItems`,
+      params,
+    );
+  },
 
   /** Resolves to the id of the new item, or of an identical existing one. */
   createSavedItem: (services, input) =>

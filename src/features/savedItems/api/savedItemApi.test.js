@@ -33,7 +33,10 @@ test("stores an identical item once, and the same description at another price s
   const id = await savedItemApi.createSavedItem(services, ITEM);
   expect(await savedItemApi.createSavedItem(services, { ...ITEM, qty: 3 })).toBe(id);
   await savedItemApi.createSavedItem(services, { ...ITEM, unitPriceCents: 9500 });
-  expect(await savedItemApi.countSavedItems(services)).toBe(2);
+  expect(await savedItemApi.countSavedItems(services, "roof")).toEqual({
+    itemCount: 2,
+    matchCount: 0,
+  });
 });
 
 test("sorts, searches and pages without regard to case or accents", async () => {

@@ -6,6 +6,7 @@ import {
   QueryBoundary,
   SearchField,
   Sheet,
+  TextButton,
   useAction,
   useCurrency,
 } from "../../../components/index.js";
@@ -16,27 +17,20 @@ import useSavedItems from "../hooks/useSavedItems.js";
 import { formatTaxability } from "../lib/formatTaxability.js";
 import SavedItemsUpgradeBanner from "./SavedItemsUpgradeBanner.js";
 
-const getListHint = ({ itemCount, visibleCount }) => {
-  if (itemCount === 0)
-    return "Nothing saved yet. Save what you charge for often, then add it in one tap.";
-  if (visibleCount === 0) return "Nothing matches that search.";
-  return visibleCount < itemCount
-    ? `Showing ${visibleCount} of ${itemCount}. Search to find another.`
-    : null;
-};
+const NO_ITEMS_MESSAGE =
+  "Nothing saved yet. Save what you charge for often, then add it in one tap.";
 
 /** Picks a saved item. `onSelect(line)` receives a document line with a quantity of 1. */
 const SavedItemSheet = ({ onSelect, onClose }) => {
   const isPro = useIsPro();
   const { formatAmount } = useCurrency();
-  const { itemsQuery, itemCount, isSearchable, setSearchQuery } = useSavedItems();
+  const { itemsQuery, itemCount, matchCount, isSearchable, setSearchQuery } = useSavedItems();
   const formAction = useSavedItemFormAction();
   const pickAction = useAction(async (services, id) => {
     const line = await savedItemApi.pickSavedItem(services, id);
     onClose();
     onSelect(line);
   });
-  const hint = getListHint({ itemCount, visibleCount: itemsQuery.items.length });
 
   return (
     <Sheet
@@ -70,7 +64,14 @@ const SavedItemSheet = ({ onSelect, onClose }) => {
                 onPress={() => pickAction.run(item.id)}
               />
             ))}
-            {hint ? <AppText color="textMuted">{hint}</AppText> : null}
+            {itemsQuery.items.length === 0 && (
+              <AppText color="textMuted">
+                {isSearchable ? "Nothing matches that search." : NO_ITEMS_MESSAGE}
+              </AppText>
+            )}
+            {itemsQuery.items.length < matchCount && (
+              <TextButton label="Show more" onPress={itemsQuery.loadNextPage} />
+            )}
           </View>
         )}
       </QueryBoundary>

@@ -16,13 +16,13 @@ const ActiveStroke = ({ recorder }) => {
 };
 
 /** A drawing area that fills its parent. Its form value is the array of finished strokes. */
-const SignatureField = ({ control, name }) => {
+const SignatureField = ({ form, name }) => {
   const styles = useStyles();
   const [recorder] = useState(createStrokeRecorder);
   const {
     field: { value: strokes, onChange },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control: form.control, name });
 
   const gesture = Gesture.Pan()
     .runOnJS(true)
@@ -32,10 +32,12 @@ const SignatureField = ({ control, name }) => {
       Keyboard.dismiss();
       recorder.addPoint(event);
     })
+    .onStart((event) => recorder.addPoint(event))
     .onUpdate((event) => recorder.addPoint(event))
     .onFinalize(() => {
       const points = recorder.finishStroke();
-      if (points.length > 0) onChange([...strokes, points]);
+      // Not `strokes`: two quick strokes can both end before the next render.
+      if (points.length > 0) onChange([...form.getValues(name), points]);
     });
 
   return (

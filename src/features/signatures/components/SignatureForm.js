@@ -48,7 +48,7 @@ const SignatureForm = ({ title, statement, defaultSignerName, onSubmit, children
             selectTextOnFocus
           />
         </Card>
-        <SignatureField control={form.control} name="strokes" />
+        <SignatureField form={form} name="strokes" />
       </ScreenScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <Footer>
