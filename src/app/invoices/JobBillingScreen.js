@@ -31,8 +31,11 @@ const groupJobsByMonth = (jobs) => {
   return [...jobsByMonth];
 };
 
-// Every job starts selected, so the state is the ids that the user has cleared. A group is
-// cleared when all of it is selected, and selected otherwise.
+// These start cleared: converting the estimate bills the lines, discount and tax that were signed.
+const listEstimatedJobIds = (jobs) =>
+  jobs.filter((job) => job.acceptedEstimateId).map((job) => job.id);
+
+// A group is cleared when all of it is selected, and selected otherwise.
 const toggleJobIds = (clearedIds, jobIds) =>
   jobIds.some((jobId) => clearedIds.includes(jobId))
     ? clearedIds.filter((jobId) => !jobIds.includes(jobId))
@@ -40,7 +43,7 @@ const toggleJobIds = (clearedIds, jobIds) =>
 
 const JobPicker = ({ navigation, jobs }) => {
   const today = useToday();
-  const [clearedIds, toggleJobs] = useReducer(toggleJobIds, []);
+  const [clearedIds, toggleJobs] = useReducer(toggleJobIds, jobs, listEstimatedJobIds);
   const isJobSelected = (job) => !clearedIds.includes(job.id);
   const selectedJobs = jobs.filter(isJobSelected);
   const unpricedCount = selectedJobs.filter((job) => job.priceCents === null).length;

@@ -109,7 +109,7 @@ export default `
     note TEXT,
     createdAt INTEGER NOT NULL
   ) STRICT;
-  CREATE INDEX paymentsByInvoice ON payments (invoiceId);
+  CREATE INDEX paymentsByInvoice ON payments (invoiceId, createdAt);
   CREATE INDEX paymentsBySourceInvoice ON payments (sourceInvoiceId)
     WHERE sourceInvoiceId IS NOT NULL;
   CREATE INDEX paymentsByDate ON payments (paidDate, amountCents, taxCents);

@@ -92,6 +92,7 @@ const invoiceApi = {
       await writeInvoice(transaction, invoice, { ...invoice, status: "void" });
     }),
 
+  /** A trigger returns the draft's estimate to accepted. */
   deleteInvoice: ({ database }, invoiceId) =>
     database.runTransaction(async (transaction) => {
       const invoice = await requireInvoice(transaction, invoiceId);

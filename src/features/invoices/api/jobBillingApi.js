@@ -17,12 +17,14 @@ const jobIdsSchema = z
   .transform((jobIds) => [...new Set(jobIds)]);
 
 // The unary plus keeps SQLite on the index of estimates by job.
+const ACCEPTED_ESTIMATE_SQL = `(SELECT id FROM estimates
+  WHERE jobId = jobs.id AND +status = 'accepted' ORDER BY signedAt DESC) AS acceptedEstimateId`;
+
 const readJobBilling = (executor, jobId) =>
   executor.getFirst(
     `SELECT id, clientId, title, startAt, priceCents,
        (SELECT invoices.id ${BILLING_INVOICE_SQL}) AS invoiceId,
-       (SELECT id FROM estimates WHERE jobId = jobs.id AND +status = 'accepted'
-        ORDER BY signedAt DESC) AS acceptedEstimateId
+       ${ACCEPTED_ESTIMATE_SQL}
      FROM jobs WHERE id = ?`,
     [jobId],
   );
@@ -56,8 +58,8 @@ const jobBillingApi = {
   /** The client's completed, uninvoiced jobs, newest first, and at most as many as fit an invoice. */
   listBillableJobs: ({ database }, clientId) =>
     database.getAll(
-      `SELECT id, title, address, startAt, priceCents ${BILLABLE_JOBS_SQL}
-       ORDER BY startAt DESC LIMIT ${MAX_DOCUMENT_LINE_COUNT}`,
+      `SELECT id, title, address, startAt, priceCents, ${ACCEPTED_ESTIMATE_SQL}
+       ${BILLABLE_JOBS_SQL} ORDER BY startAt DESC LIMIT ${MAX_DOCUMENT_LINE_COUNT}`,
       [clientId],
     ),
 

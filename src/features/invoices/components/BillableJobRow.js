@@ -17,7 +17,11 @@ const BillableJobRow = ({ job, today, isSelected, onToggle }) => (
       />
     }
     title={formatRelativeDate(job.startAt, today)}
-    subtitle={joinDetails(job.title, job.address)}
+    subtitle={joinDetails(
+      job.title,
+      job.address,
+      job.acceptedEstimateId && "Has a signed estimate",
+    )}
     trailing={
       job.priceCents === null ? (
         <StatusPill label="No price" tone="warning" />

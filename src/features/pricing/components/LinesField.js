@@ -36,7 +36,7 @@ const LinesField = ({ control, firstLineDescription }) => {
     <Section title="Line items">
       <Card gap={12}>
         {lines.length === 0 ? (
-          <AppText color="textMuted">Add the work and materials you're charging for.</AppText>
+          <AppText color="textMuted">Add your work and materials.</AppText>
         ) : (
           <View style={styles.lines}>
             {lines.map((line, index) => (

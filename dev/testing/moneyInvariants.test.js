@@ -1,0 +1,140 @@
+import fc from "fast-check";
+import { computeTotals } from "../../src/features/pricing/lib/computeTotals.js";
+import { AppError } from "../../src/helpers/errors.js";
+import { sumBy } from "../../src/helpers/numbers.js";
+import { createTestClient } from "./clientFixtures.js";
+import { createSignedTestEstimate } from "./estimateFixtures.js";
+import { buildLine, createTestInvoice } from "./invoiceFixtures.js";
+import { createCompletedTestJob } from "./jobFixtures.js";
+import { MONEY_ACTIONS, moneyStepArbitrary } from "./moneyActions.js";
+import { createTestServices, readAllTables } from "./testServices.js";
+
+const sumColumn = (rows, column) => sumBy(rows, (row) => row[column]);
+
+const getExpectedStatus = ({ status, balanceCents, paidCents }) => {
+  if (["draft", "void"].includes(status) && paidCents === 0) return status;
+  if (balanceCents <= 0) return "paid";
+  return paidCents > 0 ? "partly_paid" : "issued";
+};
+
+const expectConsistentInvoice = (invoice, payments) => {
+  const totals = computeTotals({ ...invoice, lines: JSON.parse(invoice.linesJson) });
+  const paidCents = sumColumn(payments, "amountCents");
+  const owedCents = totals.totalCents - paidCents - invoice.writeOffCents;
+  expect(invoice).toMatchObject({
+    ...totals,
+    paidCents,
+    balanceCents: invoice.status === "void" ? 0 : owedCents,
+    status: getExpectedStatus(invoice),
+  });
+  const refundedCents = sumBy(payments, ({ amountCents }) => Math.max(0, -amountCents));
+  expect(invoice.writeOffCents).toBeLessThanOrEqual(refundedCents);
+  // Credit is money that the business still holds.
+  expect(-invoice.balanceCents).toBeLessThanOrEqual(paidCents);
+
+  const billCents = totals.totalCents - invoice.tipCents;
+  const coveredCents = Math.min(paidCents, billCents);
+  const expectedTaxCents = billCents && Math.round((totals.taxCents * coveredCents) / billCents);
+  expect(sumColumn(payments, "taxCents")).toBe(expectedTaxCents);
+  expect(sumColumn(payments, "tipCents")).toBe(
+    Math.min(paidCents - coveredCents, invoice.tipCents),
+  );
+};
+
+const expectConsistentTables = (tables) => {
+  const { invoices, payments, invoiceJobs, invoiceStatusCounts } = tables;
+  const numbers = invoices.map(({ number }) => number).filter(Boolean);
+  expect(new Set(numbers).size).toBe(numbers.length);
+  for (const invoice of invoices) {
+    expectConsistentInvoice(
+      invoice,
+      payments.filter(({ invoiceId }) => invoiceId === invoice.id),
+    );
+  }
+
+  expect(sumColumn(invoiceStatusCounts, "invoiceCount")).toBe(invoices.length);
+  for (const { status, invoiceCount } of invoiceStatusCounts) {
+    expect(invoices.filter((invoice) => invoice.status === status)).toHaveLength(invoiceCount);
+  }
+  const voidIds = invoices.filter(({ status }) => status === "void").map(({ id }) => id);
+  for (const job of tables.jobs) {
+    const links = invoiceJobs.filter(
+      (link) => link.jobId === job.id && !voidIds.includes(link.invoiceId),
+    );
+    expect(links).toHaveLength(Number(job.isInvoiced));
+  }
+  for (const { id, status } of tables.estimates) {
+    const linkedInvoices = invoices.filter(({ estimateId }) => estimateId === id);
+    expect(linkedInvoices).toHaveLength(Number(status === "converted"));
+  }
+};
+
+const sumIncomeByDateAndMethod = ({ payments }) => {
+  const sums = {};
+  for (const { paidDate, method, amountCents } of payments) {
+    sums[`${paidDate} ${method}`] = (sums[`${paidDate} ${method}`] ?? 0) + amountCents;
+  }
+  return sums;
+};
+
+const listOwedCents = ({ invoices }) =>
+  invoices.map(({ balanceCents }) => Math.max(0, balanceCents));
+
+// By action name, what an accepted action must leave unchanged.
+const CONSERVED_VALUE_SELECTORS = {
+  refund: listOwedCents,
+  applyCredit: sumIncomeByDateAndMethod,
+  returnCredit: sumIncomeByDateAndMethod,
+};
+
+const expectValidTransition = (actionName, previousTables, tables) => {
+  expectConsistentTables(tables);
+  const selectValue = CONSERVED_VALUE_SELECTORS[actionName];
+  expect(selectValue?.(tables)).toEqual(selectValue?.(previousTables));
+  for (const { id, number } of previousTables.invoices.filter((invoice) => invoice.number)) {
+    expect(tables.invoices.find((invoice) => invoice.id === id).number).toBe(number);
+  }
+};
+
+const expectUnchangedTables = (previousTables, tables) => expect(tables).toEqual(previousTables);
+
+const createSeededServices = async () => {
+  const services = await createTestServices();
+  const clientId = await createTestClient(services);
+  const jobId = await createCompletedTestJob(services, { clientId, priceCents: 5000 });
+  const input = { clientId, lines: [buildLine(10_000)], taxPct: 8.25 };
+  await createSignedTestEstimate(services, { ...input, jobId });
+  await createTestInvoice(services, input);
+  return services;
+};
+
+test("random sequences of money actions keep every invariant", async () => {
+  const acceptedActionNames = new Set();
+  const stepsArbitrary = fc.array(moneyStepArbitrary, { maxLength: 80, size: "max" });
+
+  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+    const services = await createSeededServices();
+    let tables = await readAllTables(services);
+    for (const { name, rowIndex, input } of steps) {
+      const { table, runAction } = MONEY_ACTIONS[name];
+      const previousTables = tables;
+      const id = tables[table][rowIndex % tables[table].length]?.id ?? "missing";
+      let isAccepted = true;
+      await runAction(services, id, input).catch((error) => {
+        if (!(error instanceof AppError && error.userMessage)) throw error;
+        isAccepted = false;
+      });
+
+      tables = await readAllTables(services);
+      if (isAccepted) {
+        acceptedActionNames.add(name);
+        expectValidTransition(name, previousTables, tables);
+      } else {
+        expectUnchangedTables(previousTables, tables);
+      }
+    }
+  });
+
+  await fc.assert(property, { numRuns: 40 });
+  expect(acceptedActionNames).toEqual(new Set(Object.keys(MONEY_ACTIONS)));
+});
