@@ -13,7 +13,7 @@ export { default as InvoiceSummaryCard } from "./components/InvoiceSummaryCard.j
 export { default as PaymentFields } from "./components/PaymentFields.js";
 export { default as PaymentsSection } from "./components/PaymentsSection.js";
 export { default as saveWithOverpaymentChoice } from "./components/saveWithOverpaymentChoice.js";
-export { INVOICE_STATUS_CONFIG, PAYMENT_METHOD_LABELS } from "./constants.js";
+export { INVOICE_STATUS_CONFIG } from "./constants.js";
 export { default as useInvoiceActions } from "./hooks/useInvoiceActions.js";
 export { default as useInvoices } from "./hooks/useInvoices.js";
 export { default as useInvoiceSummary } from "./hooks/useInvoiceSummary.js";

@@ -100,8 +100,8 @@ export default `
     tipCents INTEGER NOT NULL DEFAULT 0,
     -- The overpayment that was added to the invoice's tip. It is removed with the payment.
     addedTipCents INTEGER NOT NULL DEFAULT 0 CHECK (addedTipCents >= 0),
-    -- The part of a refund that exceeded the invoice's credit when it was recorded.
-    maxWriteOffCents INTEGER NOT NULL DEFAULT 0 CHECK (maxWriteOffCents >= 0),
+    -- The part of a refund that did not return credit.
+    writeOffCents INTEGER NOT NULL DEFAULT 0 CHECK (writeOffCents >= 0),
     -- The invoice whose credit this payment was.
     sourceInvoiceId TEXT REFERENCES invoices (id),
     method TEXT NOT NULL CHECK (method IN ('cash', 'zelle', 'venmo', 'check', 'card', 'other')),

@@ -9,7 +9,7 @@ export const buildPayment = ({ clock, crypto }, invoice, values) => ({
   id: crypto.createId(),
   invoiceId: invoice.id,
   addedTipCents: 0,
-  maxWriteOffCents: 0,
+  writeOffCents: 0,
   // createdAt is the order of entry, which must survive a clock that was set back.
   createdAt: Math.max(clock.getNow(), (invoice.payments.at(-1)?.createdAt ?? 0) + 1),
   ...values,

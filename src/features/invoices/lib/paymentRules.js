@@ -32,6 +32,12 @@ const applyChanges = (invoice, changes, field) => {
   return settleInvoice({ ...invoice, ...changes });
 };
 
+const addTip = (invoice, payment, addedTipCents) =>
+  applyChanges(invoice, {
+    tipCents: invoice.tipCents + addedTipCents,
+    payments: mergePayment(invoice, { ...payment, addedTipCents }),
+  });
+
 /**
  * Adds `payment`, or replaces the one with its id. When that raises the invoice's credit,
  * `overpayment` must be "credit" or "tip".
@@ -42,12 +48,11 @@ export const upsertPayment = (invoice, payment, overpayment) => {
     return applyChanges(invoice, { payments: mergePayment(invoice, payment) }, "paidDate");
   }
 
-  const applyPayment = (addedTipCents) => {
-    const tipCents = invoice.tipCents - (previousPayment?.addedTipCents ?? 0) + addedTipCents;
-    const payments = mergePayment(invoice, { ...payment, addedTipCents });
-    return applyChanges(invoice, { tipCents, payments }, "amountCents");
+  const changes = {
+    tipCents: invoice.tipCents - (previousPayment?.addedTipCents ?? 0),
+    payments: mergePayment(invoice, { ...payment, addedTipCents: 0 }),
   };
-  const nextInvoice = applyPayment(0);
+  const nextInvoice = applyChanges(invoice, changes, "amountCents");
   const settledCents = nextInvoice.paidCents + nextInvoice.writeOffCents;
   if (settledCents > MAX_AMOUNT_CENTS) {
     const message = `settledCents (${settledCents}) exceeds ${MAX_AMOUNT_CENTS}`;
@@ -59,7 +64,7 @@ export const upsertPayment = (invoice, payment, overpayment) => {
 
   const excessCents = getCreditCents(nextInvoice) - getCreditCents(invoice);
   if (excessCents <= 0 || overpayment === "credit") return nextInvoice;
-  if (overpayment === "tip") return applyPayment(excessCents);
+  if (overpayment === "tip") return addTip(nextInvoice, payment, excessCents);
   const message = `amountCents (${payment.amountCents}) exceeds the balance by ${excessCents}`;
   throw new AppError("OVERPAYMENT", message, {
     userMessage: `That's ${formatAmount(invoice, excessCents)} more than the balance.`,
@@ -85,8 +90,8 @@ export const upsertRefund = (invoice, refund) => {
   }
   const writeOffChangeCents =
     increaseCents > 0 ? Math.max(0, increaseCents - getCreditCents(invoice)) : increaseCents;
-  const maxWriteOffCents = Math.max(0, refund.maxWriteOffCents + writeOffChangeCents);
-  const payments = mergePayment(invoice, { ...refund, maxWriteOffCents });
+  const writeOffCents = Math.max(0, refund.writeOffCents + writeOffChangeCents);
+  const payments = mergePayment(invoice, { ...refund, writeOffCents });
   return applyChanges(invoice, { payments }, "paidDate");
 };
 

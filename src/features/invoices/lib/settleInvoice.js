@@ -37,17 +37,27 @@ const allocatePayments = (payments, { taxCents, tipCents, totalCents }) => {
   return payments.map((payment) => ({ ...payment, ...allocations.get(payment) }));
 };
 
-// A refund returns credit first and writes off the rest. A later correction can shrink a write-off
-// but never grow it: when a check bounces after its duplicate was refunded, the client owes again.
-const computeWriteOffCents = (payments, totalCents) => {
+// What the refunds would write off if the payments were entered again as they are now.
+const computeWriteOffLimit = (payments, totalCents) => {
   let netCents = 0;
   let writeOffCents = 0;
-  for (const { amountCents, maxWriteOffCents } of payments) {
+  for (const { amountCents } of payments) {
     const creditCents = Math.max(0, netCents + writeOffCents - totalCents);
-    writeOffCents += clampNumber(-amountCents - creditCents, 0, maxWriteOffCents);
+    writeOffCents += Math.max(0, -amountCents - creditCents);
     netCents += amountCents;
   }
   return Math.min(writeOffCents, totalCents);
+};
+
+// A later correction can shrink a write-off, so that it does not turn into credit, but never grow
+// it: when a check bounces after its duplicate was refunded, the client owes again.
+const limitWriteOffs = (payments, totalCents) => {
+  let remainingCents = computeWriteOffLimit(payments, totalCents);
+  return payments.map((payment) => {
+    const writeOffCents = Math.min(payment.writeOffCents, remainingCents);
+    remainingCents -= writeOffCents;
+    return { ...payment, writeOffCents };
+  });
 };
 
 const getSettledStatus = (status, paidCents, balanceCents) => {
@@ -62,8 +72,9 @@ const getSettledStatus = (status, paidCents, balanceCents) => {
  */
 export const settleInvoice = (invoice) => {
   const totals = computeTotals(invoice);
-  const paidCents = sumBy(invoice.payments, (payment) => payment.amountCents);
-  const writeOffCents = computeWriteOffCents(invoice.payments, totals.totalCents);
+  const payments = limitWriteOffs(invoice.payments, totals.totalCents);
+  const paidCents = sumBy(payments, (payment) => payment.amountCents);
+  const writeOffCents = sumBy(payments, (payment) => payment.writeOffCents);
   const balanceCents =
     invoice.status === "void" ? 0 : totals.totalCents - paidCents - writeOffCents;
   return {
@@ -73,6 +84,6 @@ export const settleInvoice = (invoice) => {
     writeOffCents,
     balanceCents,
     status: getSettledStatus(invoice.status, paidCents, balanceCents),
-    payments: allocatePayments(invoice.payments, { ...totals, tipCents: invoice.tipCents }),
+    payments: allocatePayments(payments, { ...totals, tipCents: invoice.tipCents }),
   };
 };
