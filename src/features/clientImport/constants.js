@@ -1,3 +1,8 @@
+import { MAX_NOTES_LENGTH } from "../../helpers/limits.js";
+import { formatCount } from "../../helpers/text.js";
+
+export const TOO_LONG_REASON = `It holds too much text. The limit is ${formatCount(MAX_NOTES_LENGTH, "character")}.`;
+
 /** What a CSV column can hold, with the label that the preview shows. */
 export const COLUMN_ROLE_LABELS = {
   ignored: "Not imported",

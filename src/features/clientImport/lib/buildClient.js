@@ -3,8 +3,8 @@ import { extractContactDetails, getPhoneKey } from "./extractContactDetails.js";
 import formatAddress from "./formatAddress.js";
 import { collapseWhitespace, containsWords } from "./words.js";
 
-// Only punctuation, or a phone number or date where the name belongs.
-const NOT_A_NAME_PATTERN = /^(?:[\s*=_.:|#~?\u2010-\u2015-]*|[\d\s()+./:-]{7,})$/;
+// Not only punctuation, and not a phone number or date where the name belongs.
+const isName = (text) => /[\p{L}\p{N}]/u.test(text) && !/^[\d\s()+./:-]{7,}$/.test(text);
 
 const removeDuplicates = (values, getKey) =>
   values.length < 2
@@ -24,7 +24,7 @@ const resolveName = (record) => {
     personName,
     company,
     record.nickname,
-  ].find((candidate) => candidate && !NOT_A_NAME_PATTERN.test(candidate));
+  ].find((candidate) => candidate && isName(candidate));
   if (!name) return { name: null };
   const noteLines = Object.entries({ Company: company, Contact: personName || contactName })
     .filter(([, otherName]) => otherName && !containsWords(name, otherName))

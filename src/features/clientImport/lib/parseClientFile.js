@@ -21,6 +21,7 @@ export function* readClientTable(fileText) {
     .replace(/\r\r?\n|\r/g, "\n")
     .replace(/[\u00a0\u202f]/g, " ")
     .normalize();
+  yield 0;
   const table = yield* isVCardText(text) ? readVCards(text) : readCsvTable(text);
   if (table.rows.length === 0) {
     throw createFileError("The file has no data rows", "There are no clients in this file.");

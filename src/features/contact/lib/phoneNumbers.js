@@ -10,9 +10,14 @@ export const isCompleteNumber = (text) => extractDigits(text).length >= MIN_SUBS
 
 // A slash or a space can be inside one number ("030/123456") or between two.
 const splitAdjacentNumbers = (text) => {
-  const separators = [/\/| - | {2,}/];
-  if (extractDigits(text).length > MAX_DIGIT_COUNT) separators.push(/ (?=\()/, " ");
-  const candidates = separators.map((separator) => text.trim().split(separator));
+  const digitCount = extractDigits(text).length;
+  if (digitCount < 2 * MIN_SUBSCRIBER_DIGIT_COUNT) return [text];
+  const words = text.trim().split(" ");
+  const candidates = [text.trim().split(/\/| - | {2,}/), text.trim().split(/ (?=\()/), words];
+  if (digitCount > MAX_DIGIT_COUNT) {
+    const middleIndex = words.length / 2;
+    candidates.push([words.slice(0, middleIndex).join(" "), words.slice(middleIndex).join(" ")]);
+  }
   return candidates.find((parts) => parts.length > 1 && parts.every(isCompleteNumber)) ?? [text];
 };
 

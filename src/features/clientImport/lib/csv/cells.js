@@ -1,3 +1,4 @@
+import { extractDigits } from "../../../contact/lib/phoneNumbers.js";
 import { extractContactDetails } from "../extractContactDetails.js";
 
 const PLACEHOLDER_PATTERN =
@@ -5,6 +6,8 @@ const PLACEHOLDER_PATTERN =
 // Na, Nan, Nil and Null are also people's names.
 const AMBIGUOUS_PLACEHOLDER_PATTERN = /^(?:na|nan|nil|null)$/i;
 const CASED_PLACEHOLDER_PATTERN = /^(?:NA|NaN|NULL|null)$/;
+// A ZIP+4 code, an amount, a short id or compact date, or a Unix timestamp.
+const OTHER_NUMBER_PATTERN = /^(?:\d{5}-\d{4}|-?\d+\.\d+|\d{7,8}|1\d{9}|[1-9]\d{12,})$/;
 
 // 5.550100101E+09 still has every digit; 5.55E+09 does not, and stays as it is.
 const expandScientificNotation = (text, firstDigit, otherDigits, exponent) =>
@@ -18,6 +21,7 @@ export const cleanCell = (cell, isName = false) => {
   return cell
     .replace(/^="([^"]*)"$/, "$1")
     .replace(/^'(?=[\d(+=@-])/, "")
+    .replace(/^\d{1,3}(?:,\d{3}){3}$/, extractDigits)
     .replace(/^(\d{4,})[.,]00?$/, "$1")
     .replace(/^(\d)[.,](\d+)E\+?(\d+)$/i, expandScientificNotation);
 };
@@ -28,7 +32,7 @@ export const detectContactRole = (cell) => {
   const { phones, emails, hasOtherText } = extractContactDetails(cleanCell(cell));
   if (hasOtherText) return null;
   if (emails.length > 0) return "email";
-  return phones.length > 0 && !/^\d{5}-\d{4}$|^\d+\.\d\d$/.test(cell) ? "phone" : null;
+  return phones.length > 0 && !OTHER_NUMBER_PATTERN.test(cell) ? "phone" : null;
 };
 
 export const hasContactCell = (cells) => cells.some(detectContactRole);

@@ -1,4 +1,5 @@
-import { COLUMN_ROLE_LABELS, NAME_ROLES } from "../../constants.js";
+import { MAX_NOTES_LENGTH } from "../../../../helpers/limits.js";
+import { COLUMN_ROLE_LABELS, NAME_ROLES, TOO_LONG_REASON } from "../../constants.js";
 import { cleanCell, detectContactRole } from "./cells.js";
 import classifyHeader from "./classifyHeader.js";
 
@@ -64,10 +65,21 @@ const readAddresses = (columns, cells) => {
   return addresses;
 };
 
+const hasShiftedContact = (columns, cells) =>
+  columns.some(
+    ({ role }, index) =>
+      CONTACT_ROLES.includes(role) &&
+      ![role, "ignored"].includes(columns[index + 1]?.role) &&
+      detectContactRole(cells[index + 1]) === role &&
+      detectContactRole(cells[index]) !== role,
+  );
+
 // An unquoted comma adds a cell. It is known to be in the last column only when the value before
 // that column is a phone or email in its own column.
 const mergeExtraCells = (columns, cells) => {
   const lastIndex = columns.length - 1;
+  if (cells.length <= columns.length) return cells;
+  if (hasShiftedContact(columns, cells)) return null;
   if (!cells.slice(columns.length).some(Boolean)) return cells;
   const leadingCells = cells.slice(0, lastIndex);
   const anchorIndex = leadingCells.findLastIndex(Boolean);
@@ -85,6 +97,7 @@ const createRowReader = (tableColumns) => {
     index,
   }));
   const selectColumns = (roles) => columns.filter(({ role }) => roles.includes(role));
+  const importedColumns = columns.filter(({ role }) => role !== "ignored");
   const nameColumns = sortByRank(selectColumns(NAME_PART_ROLES));
   const contactColumns = sortByRank(selectColumns(CONTACT_ROLES));
   const addressGroups = groupAddressColumns(selectColumns(ADDRESS_ROLES));
@@ -97,6 +110,9 @@ const createRowReader = (tableColumns) => {
       return {
         reason: "It has more cells than there are headings. Put quotes around text with commas.",
       };
+    }
+    if (importedColumns.some(({ index }) => cells[index]?.length > MAX_NOTES_LENGTH)) {
+      return { reason: TOO_LONG_REASON };
     }
     const record = {
       contactTexts: readValues(contactColumns, cells).map(({ column, text }) => ({

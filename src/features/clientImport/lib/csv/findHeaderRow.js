@@ -8,11 +8,34 @@ const countHeaderRoles = (cells) =>
     ? 0
     : new Set(cells.map((cell) => classifyHeader(cell)?.role).filter(Boolean)).size;
 
-// Headers in unknown words: text above every phone and email of the first row that has one.
-const isTextAboveContacts = (cells, dataCells) =>
-  dataCells.every(
-    (cell, index) => !detectContactRole(cell) || /^\D+\d?$/.test(cleanCell(cells[index])),
+// The best row before the data starts: a later header belongs to another, appended export.
+const findKnownHeaderIndex = (rows, roleCounts) => {
+  const firstIndex = roleCounts.findIndex((count) => count > 1);
+  if (firstIndex === -1) return -1;
+  const endIndex = rows.findIndex((cells, index) => index > firstIndex && hasContactCell(cells));
+  return roleCounts.indexOf(
+    Math.max(...roleCounts.slice(0, endIndex === -1 ? undefined : endIndex)),
   );
+};
+
+// Headers in unknown words: the only row with text above each phone and email of the first client.
+const findUnknownHeaderIndex = (rows, dataIndex) => {
+  const isTextAboveContacts = (cells) =>
+    rows[dataIndex].every(
+      (cell, index) => !detectContactRole(cell) || /^\D+\d?$/.test(cleanCell(cells[index])),
+    );
+  return dataIndex > 0 && rows.findIndex(isTextAboveContacts) === dataIndex - 1
+    ? dataIndex - 1
+    : -1;
+};
+
+// A title such as "Clients" reads like a header too, so the last of a run of them is taken.
+const findSingleHeaderIndex = (rows, roleCounts, dataIndex) => {
+  let index = roleCounts.slice(0, dataIndex === -1 ? MAX_TITLE_ROW_COUNT : dataIndex).indexOf(1);
+  if (index === -1) return -1;
+  while (roleCounts[index + 1] === 1) index++;
+  return rows[index].length < rows[dataIndex]?.length ? -1 : index;
+};
 
 /**
  * Returns `{ index, roleCount }` for the header among the first rows of a file, each an array of
@@ -20,20 +43,11 @@ const isTextAboveContacts = (cells, dataCells) =>
  */
 const findHeaderRow = (rows) => {
   const roleCounts = rows.map(countHeaderRoles);
-  const roleCount = Math.max(0, ...roleCounts);
-  if (roleCount > 1) return { index: roleCounts.indexOf(roleCount), roleCount };
-
   const dataIndex = rows.findIndex(hasContactCell);
-  if (dataIndex > 0 && isTextAboveContacts(rows[dataIndex - 1], rows[dataIndex])) {
-    const isFirstWideRow = rows
-      .slice(0, dataIndex - 1)
-      .every((cells) => !isTextAboveContacts(cells, rows[dataIndex]));
-    if (isFirstWideRow) return { index: dataIndex - 1, roleCount };
-  }
-  // A title such as "Clients" reads like a header too, so the last of a run of them is taken.
-  let index = roleCounts.slice(0, dataIndex === -1 ? MAX_TITLE_ROW_COUNT : dataIndex).indexOf(1);
-  while (index !== -1 && roleCounts[index + 1] === 1) index++;
-  return { index, roleCount: index === -1 ? 0 : 1 };
+  let index = findKnownHeaderIndex(rows, roleCounts);
+  if (index === -1) index = findUnknownHeaderIndex(rows, dataIndex);
+  if (index === -1) index = findSingleHeaderIndex(rows, roleCounts, dataIndex);
+  return { index, roleCount: roleCounts[index] ?? 0 };
 };
 
 export default findHeaderRow;

@@ -5,15 +5,24 @@ import { cleanCell, detectContactRole } from "./cells.js";
 import classifyHeader from "./classifyHeader.js";
 
 const SAMPLE_CELL_COUNT = 40;
+const MAX_SAMPLE_LENGTH = 200;
 const MIN_MATCHING_SHARE = 0.6;
 // Columns whose cells can look like a client's name, phone or email, but are not.
 const UNRELATED_HEADER_PATTERN =
-  /fax|pager|id$|\bid\b|ref|account|acct|tax|vat|abn|ssn|licen[sc]e|card|invoice|order|(?:client|customer|company|job)\W*(?:#|n[ou])|date|day$|amount|total|balance|price|rate|assistant|manager|spouse|emergency|rep$|by$|type|status|source/i;
+  /fax|pager|id$|\bid\b|ref|account|acct|tax|vat|abn|ssn|licen[sc]e|card|invoice|order|(?:client|customer|company|job)\W*(?:#|n[ou])|date|day$|amount|total|balance|price|rate|assistant|manager|spouse|emergency|rep$|by$|type|status|source|\bip\b|web/i;
+
+const STREET_PATTERN =
+  /^\d\S{0,9} .{1,60}(?:\b(?:st|street|ave?|avenue|rd|road|dr|drive|ln|lane|ct|court|blvd|boulevard|way|pl|place|cir|circle|ter|terrace|hwy|highway|pkwy|parkway|trl|trail|close|cres|crescent)|,.{1,40} \d{5})\b|^P\.? ?O\.? Box/i;
+const HEADER_KEYWORD_PATTERNS = {
+  firstName: /\bfirst name\b/i,
+  lastName: /\b(?:last |sur)name\b/i,
+  street: /\baddress\b/i,
+};
 
 const CONTENT_TESTS = {
   email: (cell) => detectContactRole(cell) === "email",
   phone: (cell) => detectContactRole(cell) !== null,
-  street: (cell) => /^(?:\d+[\w/-]*,? \S+ [^\s\d]|P\.? ?O\.? Box)/i.test(cell),
+  street: (cell) => STREET_PATTERN.test(cell),
   postalCode: (cell) => /^(?:\d{5}(?:-\d{4})?|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d])$/i.test(cell),
   state: (cell) => Object.hasOwn(US_STATES, cell.toUpperCase()),
 };
@@ -34,7 +43,7 @@ const isUnassigned = (column) =>
 const collectSamples = (rows, index) => {
   const samples = [];
   for (let rowIndex = 0; rowIndex < rows.length && samples.length < SAMPLE_CELL_COUNT; rowIndex++) {
-    const cell = rows[rowIndex].cells[index];
+    const cell = rows[rowIndex].cells[index]?.slice(0, MAX_SAMPLE_LENGTH);
     if (cell && cleanCell(cell)) samples.push(cleanCell(cell));
   }
   return samples;
@@ -61,12 +70,24 @@ const assignRolesByContent = (columns) => {
   });
 };
 
+// A header that is a sentence, as in a form's answers: "Address of the home to clean".
+const assignRolesByKeyword = (columns) => {
+  for (const [role, pattern] of Object.entries(HEADER_KEYWORD_PATTERNS)) {
+    const column = columns.find(
+      (candidate) => isUnassigned(candidate) && pattern.test(candidate.header),
+    );
+    if (column && !columns.some((other) => other.role === role)) column.role = role;
+  }
+};
+
 // Any table has a column of words, so they count as names only beside contact details.
 const assignNameRoles = (columns) => {
   if (findColumn(columns, NAME_ROLES) || !findColumn(columns, ["phone", "email", "street"])) return;
-  const index = columns.findIndex((column) => isUnassigned(column) && isMostly(column, isText));
-  if (index === -1) return;
-  const [column, nextColumn] = columns.slice(index);
+  const candidates = columns.filter((column) => isUnassigned(column) && isMostly(column, isText));
+  const column =
+    candidates.find(({ header }) => /name|client|customer/i.test(header)) ?? candidates[0];
+  if (!column) return;
+  const nextColumn = columns[columns.indexOf(column) + 1];
   const isSplitName =
     isUnassigned(nextColumn) &&
     isMostly(column, isSingleWord) &&
@@ -98,6 +119,7 @@ const inferColumns = (headers, rows) => {
     samples: collectSamples(rows, index),
   }));
   assignRolesByContent(columns);
+  assignRolesByKeyword(columns);
   assignNameRoles(columns);
   completeSplitName(columns);
   const hasNames = Boolean(findColumn(columns, NAME_ROLES));

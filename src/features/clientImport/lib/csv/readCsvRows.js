@@ -1,5 +1,5 @@
 import Papa from "papaparse";
-import { createFileError } from "../fileErrors.js";
+import { createFileError, validateRowCount } from "../fileErrors.js";
 import { hasContactCell } from "./cells.js";
 import findHeaderRow from "./findHeaderRow.js";
 
@@ -9,6 +9,8 @@ const SAMPLE_LENGTH = 100_000;
 const SAMPLE_ROW_COUNT = 30;
 const MIN_BATCH_ROW_COUNT = 500;
 const MAX_COLUMN_COUNT = 2_000;
+// A spreadsheet can save every empty row of its grid, and none has more rows than this.
+const MAX_GRID_ROW_COUNT = 2 ** 20;
 
 const trimCells = (cells) => cells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim());
 
@@ -26,11 +28,20 @@ const evaluateDelimiter = (sample, delimiter) => {
   const isSplit = headerIndex !== -1 || columnCount > 1;
   const alignedRowCount = isSplit ? rows.filter((cells) => cells.length === columnCount).length : 0;
   const contactRowCount = rows.filter(hasContactCell).length;
-  const score = roleCount * 2 * SAMPLE_ROW_COUNT + contactRowCount + alignedRowCount;
-  return { delimiter, headerIndex, score };
+  const strayQuoteCount = rows.filter((cells) => cells.some((cell) => cell[0] === '"')).length;
+  // One recognized header needs no delimiter; each further one outweighs the rest.
+  const score =
+    Math.max(roleCount - 1, 0) * 4 * SAMPLE_ROW_COUNT +
+    contactRowCount +
+    alignedRowCount -
+    2 * strayQuoteCount;
+  return { delimiter, headerIndex, isHeaderKnown: roleCount > 0, columnCount, score };
 };
 
-/** Returns `{ delimiter, headerIndex }`. `headerIndex` counts non-empty rows; -1 means no header. */
+/**
+ * Returns `{ delimiter, headerIndex, isHeaderKnown, columnCount }`. `headerIndex` counts the rows
+ * that are not empty, and is -1 when there is no header.
+ */
 export const detectCsvLayout = (text) => {
   const sample = text.slice(0, SAMPLE_LENGTH);
   // Tab is always tried: where it is absent, it reads the file as a single column.
@@ -65,6 +76,7 @@ export function* visitCsvRows(text, delimiter, visitRow) {
       rowCount++;
       if (cells.some(Boolean)) visitRow(cells, rowCount);
     }
+    validateRowCount(rowCount - MAX_GRID_ROW_COUNT);
     offset = meta.truncated ? offset + meta.cursor : text.length;
   }
 }

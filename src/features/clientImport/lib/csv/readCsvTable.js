@@ -1,5 +1,6 @@
 import { validateRowCount } from "../fileErrors.js";
 import { hasContactCell } from "./cells.js";
+import createHeaderTracker from "./createHeaderTracker.js";
 import inferColumns from "./inferColumns.js";
 import { detectCsvLayout, visitCsvRows } from "./readCsvRows.js";
 
@@ -30,62 +31,38 @@ const isReportLine = (cells) => {
   );
 };
 
-const toHeaderKey = (cell) => cell.toLowerCase();
-
-/**
- * Follows header rows that recur, as where two exports were pasted together. A later header can
- * reorder the columns or add some, so `alignCells` moves cells to the columns of `headers`.
- */
-const createHeaderTracker = (firstHeaders) => {
-  const headers = [...firstHeaders];
-  const headerKeys = new Set(headers.filter(Boolean).map(toHeaderKey));
-  let sourceIndexes = null;
-
-  const isHeaderRow = (cells) => {
-    if (!headerKeys.has(toHeaderKey(cells.find(Boolean)))) return false;
-    const knownCount = cells.filter((cell) => headerKeys.has(toHeaderKey(cell))).length;
-    return knownCount >= Math.min(2, headerKeys.size) && !hasContactCell(cells);
-  };
-
-  const applyHeaderRow = (cells) => {
-    const addedHeaders = cells.filter((cell) => cell && !headerKeys.has(toHeaderKey(cell)));
-    headers.push(...addedHeaders);
-    addedHeaders.forEach((header) => headerKeys.add(toHeaderKey(header)));
-    const unusedKeys = cells.map(toHeaderKey);
-    const indexes = headers.map((header) => {
-      const index = unusedKeys.indexOf(toHeaderKey(header));
-      if (index !== -1) unusedKeys[index] = null;
-      return index;
-    });
-    sourceIndexes = indexes.every((sourceIndex, index) => sourceIndex === index) ? null : indexes;
-  };
-
-  const alignCells = (cells) => sourceIndexes?.map((index) => cells[index] ?? "") ?? cells;
-
-  return { headers, isHeaderRow, applyHeaderRow, alignCells };
-};
-
 /** The task that returns `{ columns, rows }`. A row is `{ rowNumber, cells, reason? }`. */
 export default function* readCsvTable(text) {
   // Excel's "sep=;" line is not a row.
   const csvText = text.replace(/^"?sep=.+\n/i, "");
-  const { delimiter, headerIndex } = detectCsvLayout(csvText);
+  const { delimiter, headerIndex, isHeaderKnown, columnCount } = detectCsvLayout(csvText);
   const rows = [];
   const dataRows = [];
+  // A report repeats its title on every page.
+  const titleTexts = new Set();
   let tracker = createHeaderTracker([]);
   let nextRowIndex = 0;
 
+  const isTitleRow = (cells) =>
+    headerIndex === -1
+      ? dataRows.length === 0 && cells.length === 1 && columnCount > 1
+      : titleTexts.size > 0 && titleTexts.has(cells.join(""));
+
   yield* visitCsvRows(csvText, delimiter, (cells, rowNumber) => {
     const rowIndex = nextRowIndex++;
+    const skipRow = (reason) => rows.push({ rowNumber, cells, reason });
     if (rowIndex < headerIndex) {
-      if (hasContactCell(cells))
-        rows.push({ rowNumber, cells, reason: "It's above the column headings." });
+      if (hasContactCell(cells)) skipRow("It's above the column headings.");
+      else titleTexts.add(cells.join(""));
     } else if (rowIndex === headerIndex) {
       tracker = createHeaderTracker(cells);
+      if (!isHeaderKnown) skipRow("It looks like the column headings.");
     } else if (tracker.isHeaderRow(cells)) {
       tracker.applyHeaderRow(cells);
     } else if (isReportLine(cells)) {
-      rows.push({ rowNumber, cells, reason: "It's a total, date or remark, not a client." });
+      skipRow("It's a total, date or remark, not a client.");
+    } else if (isTitleRow(cells)) {
+      skipRow("It looks like a title.");
     } else {
       const row = { rowNumber, cells: tracker.alignCells(cells) };
       rows.push(row);

@@ -1,6 +1,13 @@
+import { MAX_NOTES_LENGTH } from "../../../../helpers/limits.js";
+
 // group.NAME;parameters:value, where a quoted parameter can hold a colon.
 const PROPERTY_PATTERN = /^(?:([\w-]+)\.)?([\w-]+)((?:;(?:[^:"]|"[^"]*")*)?):/;
 const QUOTED_PRINTABLE_PATTERN = /^[^:]*QUOTED-PRINTABLE/i;
+const BINARY_PROPERTY_PATTERN =
+  /^(?:PHOTO|LOGO|SOUND|KEY|X-ADDRESSING-GRAMMAR|[^:]*BASE64|[^:]*ENCODING=B)\b/i;
+const MAX_PROPERTY_COUNT = 500;
+// Quoted-printable spends up to nine characters on one.
+const MAX_LINE_LENGTH = 10 * MAX_NOTES_LENGTH;
 
 const unfoldLines = (cardText) => {
   // Version 2.1 folds at a space of the value; later versions add the space.
@@ -35,23 +42,32 @@ const decodeQuotedPrintable = (value, parameters) =>
     })
     .replace(/\r\n?/g, "\n");
 
+const parseProperty = (line) => {
+  const match = PROPERTY_PATTERN.exec(line);
+  if (!match) return null;
+  const parameters = match[3].toUpperCase();
+  const rawValue = line.slice(match[0].length);
+  const value = QUOTED_PRINTABLE_PATTERN.test(parameters)
+    ? decodeQuotedPrintable(rawValue, parameters)
+    : rawValue;
+  return { group: match[1]?.toUpperCase(), name: match[2].toUpperCase(), parameters, value };
+};
+
 /**
  * Returns `[{ group, name, parameters, value }]` for a vCard of version 2.1, 3 or 4, without its
- * photo. `name` and `parameters` are in upper case, and `value` still has its backslash escapes.
+ * images, or null when it is too large. `name` and `parameters` are in upper case, and `value`
+ * still has its backslash escapes.
  */
-export const parseVCardProperties = (cardText) =>
-  unfoldLines(cardText).flatMap((segments) => {
-    if (/^(?:PHOTO|LOGO|SOUND|KEY)\b/i.test(segments[0])) return [];
-    const line = segments.join("");
-    const match = PROPERTY_PATTERN.exec(line);
-    if (!match) return [];
-    const parameters = match[3].toUpperCase();
-    const rawValue = line.slice(match[0].length);
-    const value = QUOTED_PRINTABLE_PATTERN.test(parameters)
-      ? decodeQuotedPrintable(rawValue, parameters)
-      : rawValue;
-    return { group: match[1]?.toUpperCase(), name: match[2].toUpperCase(), parameters, value };
-  });
+export const parseVCardProperties = (cardText) => {
+  const lines = unfoldLines(cardText)
+    .filter(([firstSegment]) => !BINARY_PROPERTY_PATTERN.test(firstSegment))
+    .map((segments) => segments.join(""))
+    // Some writers do not indent the continuation lines of base64.
+    .filter((line) => line.includes(":"));
+  if (lines.length > MAX_PROPERTY_COUNT || lines.some((line) => line.length > MAX_LINE_LENGTH))
+    return null;
+  return lines.map(parseProperty).filter(Boolean);
+};
 
 export const unescapeValue = (value) =>
   value

@@ -1,0 +1,201 @@
+import { readdirSync, readFileSync } from "node:fs";
+import fc from "fast-check";
+import Papa from "papaparse";
+import {
+  CLIENT_FILE_DIRECTORY,
+  getClientFilePath,
+} from "../../../../dev/testing/clientFileFixtures.js";
+import { parseClientFile } from "./parseClientFile.js";
+
+const FILE_NAMES = readdirSync(CLIENT_FILE_DIRECTORY);
+const PHONE = "555-010-0101";
+
+const readSample = (fileName) => readFileSync(getClientFilePath(fileName), "utf8");
+const parseClients = (text) => parseClientFile(text).clients;
+const parseCell = (header, cell) =>
+  parseClients(Papa.unparse([{ Name: "Ana", [header]: cell }]))[0];
+
+test.each(FILE_NAMES)("%s holds a person and a company", (fileName) => {
+  expect(parseClients(readSample(fileName))).toMatchObject([
+    {
+      name: "Zoë Example",
+      phone: "(555) 010-0101",
+      email: "zoe@example.com",
+      address: expect.stringMatching(/^12 Elm St, Hackensack,? NJ 07601$/),
+    },
+    {
+      name: "Harbor View Lofts, LLC",
+      phone: "555-010-0102",
+      email: null,
+      address: null,
+      notes: null,
+    },
+  ]);
+});
+
+test.each(["google.csv", "jobber.csv", "square.csv", "outlook.csv", "xero.csv"])(
+  "%s gives the same clients in any layout",
+  (fileName) => {
+    const text = readSample(fileName);
+    const [headers, firstRow, secondRow] = Papa.parse(text).data;
+    const layoutArbitrary = fc.record({
+      delimiter: fc.constantFrom(",", ";", "\t", "|"),
+      newline: fc.constantFrom("\n", "\r\n", "\r"),
+      quotes: fc.boolean(),
+      caseMethod: fc.constantFrom("toString", "toUpperCase", "toLowerCase"),
+      titleRows: fc.subarray([["Clients"], ["Exported by", "Ana, Inc."], []]),
+      middleRows: fc.subarray([[], headers.map(() => ""), headers]),
+    });
+    fc.assert(
+      fc.property(layoutArbitrary, ({ caseMethod, titleRows, middleRows, ...config }) => {
+        const casedHeaders = headers.map((header) => header[caseMethod]());
+        const rows = [...titleRows, casedHeaders, firstRow, ...middleRows, secondRow];
+        expect(parseClients(Papa.unparse(rows, config))).toEqual(parseClients(text));
+      }),
+      { numRuns: 25 },
+    );
+  },
+);
+
+test.each([
+  ["no header", `Ana Ruiz,${PHONE}`],
+  ["a title and no header", `Clients\nAna Ruiz,${PHONE}\n`],
+  ["split names and no header", `${PHONE};Ana;Ruiz`],
+  ["headers in an unknown language", `Imię i nazwisko;Komórka\nAna Ruiz;${PHONE}`],
+  ["Name beside Surname", `Name,Surname,Cell #\nAna,Ruiz,${PHONE}`],
+  ["a Contact column of phones", `Client,Contact\nAna Ruiz,${PHONE}`],
+  ["a text column before the name", `Service,Name of client,Tel.\nDeep clean,Ana Ruiz,${PHONE}`],
+  [
+    "ids and a fax before the phone",
+    `Name,Customer ID,Fax,Number\nAna Ruiz,2000000001,555-010-0188,${PHONE}`,
+  ],
+  ["a header of two rows", `,Contact,Address\nName,Phone,Street,City\nAna Ruiz,${PHONE},,`],
+  ["Excel's sep line", `sep=;\nName;Phone\nAna Ruiz;${PHONE}`],
+  ["spaces before quotes", `Phone, Name\n"${PHONE}", "Ana Ruiz"`],
+])("reads a file with %s", (_, text) => {
+  expect(parseClients(text)).toMatchObject([{ name: "Ana Ruiz", phone: PHONE, notes: null }]);
+});
+
+test("follows a second header that reorders and adds columns", () => {
+  const text = `Name,Phone\nAna,${PHONE}\nPhone,Email,Name\n555-010-0102,bo@example.com,Bo`;
+  expect(parseClients(text)).toMatchObject([
+    { name: "Ana", phone: PHONE },
+    { name: "Bo", phone: "555-010-0102", email: "bo@example.com" },
+  ]);
+});
+
+test("keeps the commas in a single column of names", () => {
+  expect(parseClients("Name\nRuiz, Ana\nLi, Bo")).toMatchObject([
+    { name: "Ruiz, Ana" },
+    { name: "Li, Bo" },
+  ]);
+});
+
+test.each([", ", ";", " ::: ", " / ", "/", "|", "\n", " ", " or ", "\nMobile: "])(
+  "keeps a second phone after %j in the notes",
+  (separator) => {
+    expect(parseCell("Phone", `${PHONE}${separator}555-010-0199`)).toMatchObject({
+      phone: PHONE,
+      notes: "Other phone: 555-010-0199",
+    });
+  },
+);
+
+test.each([
+  ["Phone", "'+15550100101", { phone: "+15550100101" }],
+  ["Phone", "5550100101.0", { phone: "5550100101" }],
+  ["Phone", "5.550100101E+09", { phone: "5550100101" }],
+  ["Phone", "5.5501E+09", { phone: null, notes: "Phone: 5.5501E+09" }],
+  ["Phone", `${PHONE} after 5`, { phone: PHONE, notes: `Phone: ${PHONE} after 5` }],
+  ["Phone", `Fax: 555-010-0188 Phone: ${PHONE}`, { phone: PHONE, notes: null }],
+  ["Phone", "N/A", { phone: null, notes: null }],
+  [
+    "Email",
+    "a@example.com; b@example.com",
+    { email: "a@example.com", notes: "Other email: b@example.com" },
+  ],
+  ["Email", "ana at example", { email: null, notes: "Email: ana at example" }],
+])("reads the %s cell %j", (header, cell, expectedValues) => {
+  expect(parseCell(header, cell)).toMatchObject(expectedValues);
+});
+
+test.each([
+  ["Street,City,State,Zip", "1 Lodi St,Lodi,NJ,7644", "1 Lodi St, Lodi, NJ 07644"],
+  [
+    "Address,Apt,City,State",
+    "4 Elm St,4,New York,New York",
+    "4 Elm St, Unit 4, New York, New York",
+  ],
+  ["Address,City,Zip", '"1 Elm St, Lodi",Lodi,07644', "1 Elm St, Lodi, 07644"],
+  ["Billing address,City,Service address,City", "PO Box 4,Rye,1 Elm St,Lodi", "1 Elm St, Lodi"],
+  ["Street,State,Country", ",NJ,United States", null],
+])("builds the address from %s", (headers, cells, address) => {
+  expect(parseClients(`Name,${headers}\nAna,${cells}`)).toMatchObject([{ address }]);
+});
+
+test("lists each skipped row with its spreadsheet row number and reason", () => {
+  const lines = [
+    "Name,Phone,Address",
+    "",
+    `,${PHONE},`,
+    `Harbor View, LLC,${PHONE},1 Elm St`,
+    `${"x".repeat(201)},,`,
+    `Bo,,${"x".repeat(10_001)}`,
+    `Total Fitness,${PHONE},1 Elm St, Lodi`,
+    "Total,5,",
+  ];
+  const { clients, skippedRows } = parseClientFile(lines.join("\n"));
+  expect(clients).toMatchObject([{ name: "Total Fitness", address: "1 Elm St, Lodi" }]);
+  expect(skippedRows.map(({ rowNumber, reason }) => `${rowNumber} ${reason}`)).toEqual(
+    [/^3 .*no name/, /^4 .*more cells/, /^5 .*200 char/, /^6 .*10,000 char/, /^8 .*total/].map(
+      expect.stringMatching,
+    ),
+  );
+});
+
+test("accepts 20,000 rows across batches, and refuses one more", () => {
+  const text = `Name,Notes\n${Array.from({ length: 20_000 }, (_, index) => `Client ${index},"a\nb"\n`).join("")}`;
+  const names = parseClients(text).map(({ name }) => name);
+  expect([new Set(names).size, names.length]).toEqual([20_000, 20_000]);
+  expect(() => parseClientFile(`${text}One more,`)).toThrow("rowCount exceeds 20000");
+});
+
+test.each([
+  ["", /no clients/],
+  ["Name,Phone\n", /no clients/],
+  ["Date,Description,Amount\n2027-01-04,Coffee shop,4.50", /No column holds names/],
+  [`Name,Phone\nAna,${PHONE}\n"Bo,${PHONE}\nCy,${PHONE}`, /^Row 3 has a quotation mark/],
+  ["Name\nZo\ufffd", /CSV UTF-8/],
+  ["%PDF-1.7", /isn't a CSV or vCard/],
+])("refuses %j with its cause", (text, pattern) => {
+  expect(() => parseClientFile(text)).toThrow(
+    expect.objectContaining({ userMessage: expect.stringMatching(pattern) }),
+  );
+});
+
+describe("vCard", () => {
+  const buildCard = (...lines) => ["BEGIN:VCARD", ...lines, "END:VCARD"].join("\r\n");
+
+  test("reads Outlook's Western code page, lowercase names and escaped semicolons", () => {
+    const card = buildCard(
+      "n;charset=Windows-1252;encoding=quoted-printable:Example;Zo=EB",
+      "org:A\\;B;Sales",
+    );
+    expect(parseClients(card)).toMatchObject([{ name: "Zoë Example", notes: "Company: A;B" }]);
+  });
+
+  test("skips nameless, group and truncated cards of joined files", () => {
+    const cards = [
+      buildCard("FN:Ana"),
+      buildCard(`TEL:${PHONE}`),
+      buildCard("KIND:group", "FN:Hosts"),
+      "BEGIN:VCARD\nFN:B",
+    ];
+    expect(parseClientFile(cards.join(""))).toMatchObject({
+      clients: [{ name: "Ana" }],
+      skippedRows: [/no name/, /group/, /cut off/].map((pattern) => ({
+        reason: expect.stringMatching(pattern),
+      })),
+    });
+  });
+});
