@@ -10,10 +10,10 @@ const archiveClient = async (services, client) => {
     recurrenceCount === 0
       ? "keep"
       : await showDialog({
-          title: "End their repeating jobs too?",
-          message: `${client.name} has ${formatCount(recurrenceCount, "repeating job")}. Unless you end them, new visits keep coming.`,
+          title: "Stop their repeating visits too?",
+          message: `${client.name} has ${formatCount(recurrenceCount, "repeating job")}. If you only archive, new visits keep appearing on your schedule.`,
           choices: [
-            { value: "end", label: "Archive and end them" },
+            { value: "end", label: "Archive and stop visits" },
             { value: "keep", label: "Archive only", variant: "tinted" },
           ],
         });

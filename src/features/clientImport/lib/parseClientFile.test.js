@@ -184,16 +184,17 @@ describe("vCard", () => {
     expect(parseClients(card)).toMatchObject([{ name: "Zoë Example", notes: "Company: A;B" }]);
   });
 
-  test("skips nameless, group and truncated cards of joined files", () => {
+  test("skips nameless, group, oversized and truncated cards of joined files", () => {
     const cards = [
       buildCard("FN:Ana"),
       buildCard(`TEL:${PHONE}`),
       buildCard("KIND:group", "FN:Hosts"),
+      buildCard("FN:Bo", `NOTE:${"x".repeat(200_000)}`),
       "BEGIN:VCARD\nFN:B",
     ];
     expect(parseClientFile(cards.join(""))).toMatchObject({
       clients: [{ name: "Ana" }],
-      skippedRows: [/no name/, /group/, /cut off/].map((pattern) => ({
+      skippedRows: [/no name/, /group/, /10,000 char/, /cut off/].map((pattern) => ({
         reason: expect.stringMatching(pattern),
       })),
     });

@@ -72,13 +72,12 @@ const profileApi = {
   /** Requires the fields of onboardingSchema, and accepts those of updateProfile. */
   createProfile: async (services, input) => {
     const schema = createPartialProfileSchema(input).extend(onboardingSchema.shape);
-    await saveProfile(services, parseInput(schema, input), (transaction, columns) =>
-      transaction.insertRow("businessProfile", {
-        id: 1,
-        ...columns,
-        createdAt: services.clock.getNow(),
-      }),
-    );
+    await saveProfile(services, parseInput(schema, input), async (transaction, columns) => {
+      // A second tap can arrive between the commit and the switch to the tabs.
+      if (await readProfile(transaction)) return;
+      const createdAt = services.clock.getNow();
+      await transaction.insertRow("businessProfile", { id: 1, ...columns, createdAt });
+    });
   },
 
   /** `input` has any of the fields of businessSchema and invoiceSettingsSchema. */

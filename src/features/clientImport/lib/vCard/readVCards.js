@@ -1,3 +1,4 @@
+import { TOO_LONG_REASON } from "../../constants.js";
 import { validateRowCount } from "../fileErrors.js";
 import { visitItems } from "../incrementalTasks.js";
 import { parseVCardProperties, splitComponents, unescapeValue } from "./parseVCardProperties.js";
@@ -63,6 +64,7 @@ const readRecord = (properties) => {
 };
 
 const findSkipReason = (properties) => {
+  if (!properties) return TOO_LONG_REASON;
   if (!properties.some(({ name }) => name === "END")) return "It's cut off. Export the file again.";
   const isGroup = properties.some(
     ({ name, value }) => name.endsWith("KIND") && /group/i.test(value),
@@ -77,7 +79,7 @@ export function* readVCards(text) {
   const rows = [];
   yield* visitItems(cardTexts, (cardText, index) => {
     const properties = parseVCardProperties(cardText);
-    const record = readRecord(properties);
+    const record = readRecord(properties ?? []);
     const cells = [record.fullName, record.contactTexts[0]?.text];
     rows.push({ rowNumber: index + 1, cells, record, reason: findSkipReason(properties) });
   });

@@ -1,0 +1,95 @@
+import { TEST_CLIENT } from "../dev/testing/clientFixtures.js";
+import { createAppEstimate } from "../dev/testing/estimateFixtures.js";
+import { createIssuedAppInvoice } from "../dev/testing/invoiceFixtures.js";
+import { createAppJob } from "../dev/testing/jobFixtures.js";
+import { buildBookingInput } from "../dev/testing/recurrenceFixtures.js";
+import { expect, test } from "./support/test.js";
+
+const CLIENT_CARD_NAME = new RegExp(TEST_CLIENT.name);
+
+let clientId;
+test.beforeEach(async ({ app }) => {
+  await app.launch();
+  clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
+});
+
+const openClientList = async (app) => {
+  await app.openTab("More");
+  await app.tap("Clients");
+};
+
+const requestClientDeletion = async (app) => {
+  await openClientList(app);
+  await app.tap(CLIENT_CARD_NAME);
+  await app.tap("More actions");
+  await app.tap("Delete client");
+};
+
+test("adds a client, edits it, contacts it and finds it again", async ({ app }) => {
+  await openClientList(app);
+  await app.tap("Add client");
+  await app.fill("Name", "Zoë O'Neil");
+  await app.fill("Phone", "(555) 010-0177");
+  await app.tap("Save client");
+  await app.tap("Edit client");
+  await app.fill("Address", "12 Elm St #4");
+  await app.tap("Save client");
+
+  for (const name of [/^Directions/, /^On my way/, /^Call/]) await app.tap(name);
+  expect(await app.callService("linking.listOpenedUrls")).toEqual([
+    "geo:0,0?q=12%20Elm%20St%20%234",
+    expect.stringMatching(/^sms:5550100177\?body=.*On%20my%20way/),
+    "tel:5550100177",
+  ]);
+
+  await app.tap("Back");
+  await app.fill("Search clients", "zoe oneil");
+  await expect(app.getButton(CLIENT_CARD_NAME)).toBeHidden();
+  await expect(app.getButton(/Zoë O'Neil.*12 Elm St/)).toBeVisible();
+});
+
+test("the client picker creates the client that a search did not find", async ({ app }) => {
+  await app.tap("Add job");
+  await app.openPicker("Client");
+  await app.fill("Search clients", "ana ruiz");
+  await app.tap("New client");
+  await app.tap("Add client");
+  await expect(app.getButton("Client: Ana Ruiz")).toBeVisible();
+});
+
+test("deleting a client names what goes with it", async ({ app }) => {
+  await createAppJob(app, { clientId });
+  await createAppEstimate(app, { clientId });
+  await requestClientDeletion(app);
+  await expect(app.getText(/also deletes their 1 job and 1 estimate/)).toBeVisible();
+  await app.tap("Delete");
+  await expect(app.getText("No clients yet")).toBeVisible();
+});
+
+test("a client with invoices is archived instead, and can come back", async ({ app }) => {
+  await createIssuedAppInvoice(app, { clientId });
+  await app.callApi("bookingApi.createBooking", buildBookingInput({ clientId }));
+  await requestClientDeletion(app);
+  await app.tap("Archive instead");
+  await app.tap("Archive and stop visits");
+  await expect(app.getText("No jobs yet.")).toBeVisible();
+
+  await app.tap("Back");
+  await expect(app.getText("No active clients")).toBeVisible();
+  await app.tap(/^Archived/, "radio");
+  await app.tap(CLIENT_CARD_NAME);
+  await expect(app.getButton(/INV-0001/)).toBeVisible();
+  await app.tap("Unarchive");
+  await expect(app.getButton("New job")).toBeVisible();
+});
+
+test("one search finds a job by its address and an invoice by its number", async ({ app }) => {
+  await createAppJob(app, { clientId, address: "9 Shore Rd" });
+  await createIssuedAppInvoice(app, { clientId });
+  await app.tap("Search");
+  await app.fill("Search", "shore");
+  await expect(app.getButton(/Driveway wash/)).toBeVisible();
+  await app.fill("Search", "inv-1");
+  await app.tap(/INV-0001/);
+  await expect(app.getByRole("heading", "INV-0001")).toBeVisible();
+});

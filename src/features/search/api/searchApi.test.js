@@ -1,0 +1,47 @@
+import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
+import { createTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
+import { createIssuedTestInvoice } from "../../../../dev/testing/invoiceFixtures.js";
+import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
+import { createTestServices } from "../../../../dev/testing/testServices.js";
+import clientApi from "../../clients/api/clientApi.js";
+import profileApi from "../../profile/api/profileApi.js";
+import searchApi from "./searchApi.js";
+
+let services;
+beforeEach(async () => {
+  services = await createTestServices();
+  const clientId = await clientApi.createClient(services, {
+    name: "Café Zoë",
+    phone: "555-987-6543",
+  });
+  await createTestJob(services, { clientId, title: "Patio wash", address: "9 Shore Rd" });
+  await createTestEstimate(services, { clientId });
+  const billedClientId = await createTestClient(services, { name: "Lofts", address: null });
+  for (const nextInvoiceNo of [46, 146, 460]) {
+    await profileApi.updateProfile(services, { nextInvoiceNo });
+    await createIssuedTestInvoice(services, { clientId: billedClientId });
+  }
+});
+
+const getTitle = ({ name, title, number }) => name ?? title ?? number;
+
+test.each([
+  ["CAFE zoe", ["Café Zoë", "Patio wash", "EST-0001"]],
+  ["(555) 987 6543", ["Café Zoë", "Patio wash"]],
+  ["zoe patio", ["Patio wash"]],
+  ["9 shore rd.", ["Patio wash"]],
+  ["#46", ["INV-0046", "INV-0146", "INV-0460"]],
+  ["inv-146", ["INV-0146"]],
+  ["est 1", ["EST-0001"]],
+  ["% _ '", []],
+  ["gutter", []],
+])("finds %j", async (query, expectedTitles) => {
+  const groups = await searchApi.listMatchGroups(services, { query, limit: 10 });
+  expect(groups.flatMap(({ records }) => records.map(getTitle))).toEqual(expectedTitles);
+});
+
+test("pages one type, with the client's name", async () => {
+  expect(
+    await searchApi.listMatches(services, { type: "invoices", query: "46", limit: 1, offset: 1 }),
+  ).toMatchObject([{ number: "INV-0146", clientName: "Lofts" }]);
+});
