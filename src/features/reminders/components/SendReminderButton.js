@@ -14,7 +14,7 @@ const CHANNELS = [
 const chooseChannel = (client, channels) =>
   showActionSheet({
     title: "Send reminder",
-    subtitle: "You can change the message before it goes.",
+    subtitle: "You can edit it before sending.",
     icon: "notifications",
     actions: channels.map(({ channel, ...action }) => ({
       ...action,

@@ -35,6 +35,7 @@ const SavedItemSheet = ({ onSelect, onClose }) => {
   return (
     <Sheet
       title="Saved items"
+      subtitle={isPro === false ? "Comes with Pro" : null}
       icon="bookmark"
       isFullHeight={isSearchable}
       toolbar={
