@@ -7,7 +7,6 @@ export { default as EstimateForm } from "./components/EstimateForm.js";
 export { default as EstimateLinks } from "./components/EstimateLinks.js";
 export { default as EstimateList } from "./components/EstimateList.js";
 export { default as EstimateSummaryCard } from "./components/EstimateSummaryCard.js";
-export { ESTIMATE_STATUS_CONFIG } from "./constants.js";
 export { default as useEstimate } from "./hooks/useEstimate.js";
 export { default as useEstimateActions } from "./hooks/useEstimateActions.js";
 export { buildDuplicateValues, buildNewEstimateValues } from "./lib/estimateFormValues.js";
