@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { ThemeProvider, useTheme } from "../../assets/theme/index.js";
 import useIsScreenFocused from "../../services/hooks/useIsScreenFocused.js";
 import { useServices } from "../../services/hooks/useServices.js";
+import { blockSecondTap } from "../primitives/DoubleTapGuard.js";
 import { OverlayStackContext } from "./OverlayProvider.js";
 
 /** A full-window modal layer. Android's back button and VoiceOver's escape call `onDismiss`. */
@@ -25,6 +26,7 @@ const Overlay = ({ label, onDismiss, children }) => {
     setOverlayIds((ids) => [...ids, overlayId]);
     const unsubscribe = backButton.subscribe(() => handleBackPress());
     return () => {
+      blockSecondTap();
       unsubscribe();
       setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
     };

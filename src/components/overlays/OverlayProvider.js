@@ -2,6 +2,7 @@ import { PortalProvider } from "@gorhom/portal";
 import { createContext, Fragment, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import createEmitter from "../../helpers/createEmitter.js";
+import { DoubleTapGuard } from "../primitives/DoubleTapGuard.js";
 
 export const OverlayStackContext = createContext(null);
 
@@ -45,6 +46,7 @@ export const OverlayProvider = ({ children }) => {
           {children}
         </View>
       </PortalProvider>
+      <DoubleTapGuard />
     </OverlayStackContext>
   );
 };

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from "react-native";
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII, useTheme } from "../../assets/theme/index.js";
 import AppText from "./AppText.js";
+import { blockSecondTap } from "./DoubleTapGuard.js";
 import Icon from "./Icon.js";
 import Touchable from "./Touchable.js";
 
@@ -21,6 +22,7 @@ const Button = ({
   isDisabled,
   isPending,
   style,
+  onPress,
   ...props
 }) => {
   const styles = useStyles();
@@ -34,6 +36,10 @@ const Button = ({
       aria-busy={isPending}
       disabled={Boolean(isDisabled || isPending)}
       style={[styles.button, styles[appearance], isCompact && styles.compact, style]}
+      onPress={() => {
+        blockSecondTap();
+        onPress();
+      }}
       {...props}
     >
       {isPending ? <ActivityIndicator aria-hidden color={colors[color]} /> : null}

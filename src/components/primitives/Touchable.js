@@ -1,10 +1,14 @@
 import { Pressable, StyleSheet } from "react-native";
+import { recordTap } from "./DoubleTapGuard.js";
 
 /** The base of every control: a button role and pressed feedback. `onPress` gets no event. */
 const Touchable = ({ style, onPress, ...props }) => (
   <Pressable
     role="button"
-    onPress={() => onPress()}
+    onPress={(event) => {
+      recordTap(event?.nativeEvent);
+      onPress();
+    }}
     style={({ pressed }) => [style, pressed && styles.pressed]}
     {...props}
   />

@@ -1,0 +1,55 @@
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import createEmitter from "../../helpers/createEmitter.js";
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+const DOUBLE_TAP_RADIUS = 32;
+
+const blockEmitter = createEmitter();
+let lastTap = null;
+
+export const recordTap = ({ pageX, pageY } = {}) => {
+  // A screen reader's activation has no position.
+  lastTap = pageX === undefined ? null : { pageX, pageY };
+};
+
+/** Briefly ignores touches at the position of the last tap. */
+export const blockSecondTap = () => {
+  if (lastTap) blockEmitter.emit(lastTap);
+  lastTap = null;
+};
+
+/**
+ * A tap often puts another control under the finger: Complete becomes Create invoice, and a sheet
+ * closes above its screen's Save. This keeps the second tap of a double tap from pressing it.
+ */
+export const DoubleTapGuard = () => {
+  const originRef = useRef(null);
+  const [position, setPosition] = useState(null);
+
+  useEffect(
+    () =>
+      blockEmitter.subscribe(({ pageX, pageY }) =>
+        originRef.current.measure((x, y, width, height, originX, originY) =>
+          setPosition({ left: pageX - originX, top: pageY - originY }),
+        ),
+      ),
+    [],
+  );
+  useEffect(() => {
+    if (!position) return undefined;
+    const timeoutId = setTimeout(() => setPosition(null), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, [position]);
+
+  return (
+    <View ref={originRef} collapsable={false} style={[StyleSheet.absoluteFill, styles.layer]}>
+      {position ? <View collapsable={false} style={[styles.blockedArea, position]} /> : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: "box-none", overflow: "hidden" },
+  blockedArea: { position: "absolute", padding: DOUBLE_TAP_RADIUS, margin: -DOUBLE_TAP_RADIUS },
+});
