@@ -49,6 +49,8 @@ export default defineConfig([
     rules: {
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "prefer-const": "error",
+      "import/named": "error",
+      "import/default": "error",
       // A leaked 0 or "" crashes a phone, although a browser renders it.
       "react/jsx-no-leaked-render": "error",
       "react/no-unescaped-entities": "off",

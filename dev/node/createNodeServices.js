@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { createHash, randomUUID } from "node:crypto";
 import createStore from "../../src/helpers/createStore.js";
 import createFakeServices from "../fakes/createFakeServices.js";
 import createFakeShareSheet from "../fakes/createFakeShareSheet.js";
@@ -14,7 +14,10 @@ const createNodeServices = (directory, deviceState = createStore({})) => {
   return {
     ...createFakeServices(deviceState),
     bundledAssets: nodeBundledAssets,
-    crypto: { createId: randomUUID },
+    crypto: {
+      createId: randomUUID,
+      computeDigest: async (bytes) => new Uint8Array(createHash("sha256").update(bytes).digest()),
+    },
     fileStore,
     imageProcessor: createNodeImageProcessor(fileStore),
     pdfPrinter: createFakePdfPrinter(fileStore),

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { openStorage } from "../../src/database/openStorage.js";
+import { BACKUP_TABLES } from "../../src/features/backup/constants.js";
 import planApi from "../../src/features/plan/api/planApi.js";
 import profileApi from "../../src/features/profile/api/profileApi.js";
 import { toInstant } from "../../src/helpers/dates.js";
@@ -56,4 +57,17 @@ export const readAllTables = async ({ database }) => {
 export const listMediaFiles = async ({ mediaStore, fileStore }) => {
   await mediaStore.deleteUnreferencedFiles();
   return (await fileStore.listDirectory(mediaStore.getUri(""))).sort();
+};
+
+/** Every backed-up row, and the content of every media file. */
+export const readBusinessData = async (services) => {
+  const rowsByTable = await readAllTables(services);
+  const media = {};
+  for (const fileName of await listMediaFiles(services)) {
+    media[fileName] = await services.fileStore.readBase64(services.mediaStore.getUri(fileName));
+  }
+  return {
+    ...Object.fromEntries(BACKUP_TABLES.map((table) => [table, rowsByTable[table]])),
+    media,
+  };
 };

@@ -93,6 +93,18 @@ export default class AppDriver {
     return Buffer.from(await this.callService("fileStore.readBase64", uri), "base64");
   }
 
+  /** Resolves to the URI of a new cache file, as a picker would return. */
+  async writeCacheFile(fileName, bytes) {
+    const directoryUri = `${this.url}/device/cache/`;
+    await this.callService("fileStore.createDirectory", directoryUri);
+    await this.callService(
+      "fileStore.writeBase64",
+      directoryUri + fileName,
+      Buffer.from(bytes).toString("base64"),
+    );
+    return directoryUri + fileName;
+  }
+
   pressBackButton() {
     return this.page.keyboard.press("Escape");
   }

@@ -15,7 +15,7 @@ const decodeRows = (rows) => {
   return rows;
 };
 
-const quoteIdentifier = (identifier) => {
+export const quoteIdentifier = (identifier) => {
   if (IDENTIFIER_PATTERN.test(identifier)) return `"${identifier}"`;
   throw new Error(`identifier (${JSON.stringify(identifier)}) is not a table or column name`);
 };

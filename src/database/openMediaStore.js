@@ -12,13 +12,20 @@ const CLEANUP_BATCH_SIZE = 200;
 const openMediaStore = async ({ database, fileStore, crypto }) => {
   const uncommittedFileNames = new Set();
   const cleanupMutex = new Mutex();
-  let directoryUri;
+  let directoryName = await database.getValue("SELECT mediaDirectory FROM storageState");
 
-  const loadDirectory = async () => {
-    const directoryName = await database.getValue("SELECT mediaDirectory FROM storageState");
-    directoryUri = `${fileStore.documentDirectoryUri}${directoryName}/`;
+  const getDirectoryUri = (name) => `${fileStore.documentDirectoryUri}${name}/`;
+  const getUri = (fileName) => getDirectoryUri(directoryName) + fileName;
+  const runSilently = (callback) => database.runTransaction(callback, { isSilent: true });
+
+  const deleteUnusedDirectories = async () => {
+    for (const { name } of await database.getAll("SELECT name FROM unusedMediaDirectories")) {
+      await fileStore.deleteDirectory(getDirectoryUri(name));
+      await runSilently((transaction) =>
+        transaction.run("DELETE FROM unusedMediaDirectories WHERE name = ?", [name]),
+      );
+    }
   };
-  const getUri = (fileName) => directoryUri + fileName;
 
   const deleteQueuedBatch = async () => {
     // Taken before the query, which may run before the commit of a store that ends meanwhile.
@@ -32,13 +39,11 @@ const openMediaStore = async ({ database, fileStore, crypto }) => {
     for (const { fileName, isReferenced } of entries) {
       if (!isReferenced) await fileStore.deleteFile(getUri(fileName));
     }
-    await database.runTransaction(
-      (transaction) =>
-        transaction.run(
-          "DELETE FROM mediaCleanupQueue WHERE id IN (SELECT value FROM json_each(?))",
-          [JSON.stringify(entries.map(({ id }) => id))],
-        ),
-      { isSilent: true },
+    await runSilently((transaction) =>
+      transaction.run(
+        "DELETE FROM mediaCleanupQueue WHERE id IN (SELECT value FROM json_each(?))",
+        [JSON.stringify(entries.map(({ id }) => id))],
+      ),
     );
     return entries.length === CLEANUP_BATCH_SIZE;
   };
@@ -46,6 +51,7 @@ const openMediaStore = async ({ database, fileStore, crypto }) => {
   const deleteUnreferencedFiles = () =>
     cleanupMutex.runExclusive(async () => {
       while (await deleteQueuedBatch());
+      await deleteUnusedDirectories();
     });
 
   /**
@@ -59,11 +65,8 @@ const openMediaStore = async ({ database, fileStore, crypto }) => {
     try {
       if (fileNames.length > 0) {
         const queueRows = fileNames.map((fileName) => ({ fileName }));
-        await database.runTransaction(
-          (transaction) => transaction.insertRows("mediaCleanupQueue", queueRows),
-          { isSilent: true },
-        );
-        await fileStore.createDirectory(directoryUri);
+        await runSilently((transaction) => transaction.insertRows("mediaCleanupQueue", queueRows));
+        await fileStore.createDirectory(getDirectoryUri(directoryName));
       }
       // Copied, not moved: after a failed save, a form can submit the same URIs again.
       for (const [index, uri] of temporaryUris.entries()) {
@@ -82,15 +85,46 @@ const openMediaStore = async ({ database, fileStore, crypto }) => {
     }
   };
 
-  await loadDirectory();
+  /**
+   * Replaces all media and all rows at once. `writeFiles(directoryUri)` fills a new directory,
+   * whose name is committed in the transaction of `replaceRows`. Returns that function's result.
+   */
+  const replaceDirectory = async (writeFiles, replaceRows) => {
+    const newName = `media-${crypto.createId()}`;
+    const markUnused = (transaction, name) =>
+      transaction.insertRow("unusedMediaDirectories", { name });
+
+    const commitDirectory = async (transaction) => {
+      await transaction.run("DELETE FROM unusedMediaDirectories");
+      const result = await replaceRows(transaction);
+      await transaction.updateRow("storageState", 1, { mediaDirectory: newName });
+      await markUnused(transaction, directoryName);
+      return result;
+    };
+
+    return cleanupMutex.runExclusive(async () => {
+      await deleteUnusedDirectories();
+      await runSilently((transaction) => markUnused(transaction, newName));
+      try {
+        await fileStore.createDirectory(getDirectoryUri(newName));
+        await writeFiles(getDirectoryUri(newName));
+        const result = await database.runTransaction(commitDirectory);
+        directoryName = newName;
+        return result;
+      } finally {
+        // The directory stays listed if this fails, and a later cleanup deletes it.
+        await deleteUnusedDirectories().catch(() => {});
+      }
+    });
+  };
+
   return {
     getUri,
     storeFiles,
     deleteUnreferencedFiles,
     /** Runs `callback` while no media file can be deleted. */
     suspendCleanup: (callback) => cleanupMutex.runExclusive(callback),
-    /** Call after a commit that changes `storageState.mediaDirectory`. */
-    loadDirectory,
+    replaceDirectory,
   };
 };
 

@@ -1,4 +1,5 @@
 import useReconciliation from "../../database/hooks/useReconciliation.js";
+import { useChangeTracking } from "../../features/backup/index.js";
 import { useCalendarSync } from "../../features/calendarSync/index.js";
 import { usePendingCaptureRecovery } from "../../features/photos/index.js";
 import { usePlanSync } from "../../features/plan/index.js";
@@ -10,6 +11,7 @@ const deleteUnreferencedMedia = ({ mediaStore }) => mediaStore.deleteUnreference
 /** Work that belongs to no screen. It is mounted while a business profile exists. */
 const BackgroundEffects = () => {
   useReconciliation(deleteUnreferencedMedia);
+  useChangeTracking();
   usePlanSync();
   usePendingCaptureRecovery();
   useRecurrenceGeneration();

@@ -24,6 +24,9 @@ const buildColumnSql = ([table, column]) => `
 const buildReferenceSql = ([table, column]) =>
   `EXISTS (SELECT 1 FROM ${table} WHERE ${column} = mediaCleanupQueue.fileName)`;
 
+const buildFileNamesSql = ([table, column]) =>
+  `SELECT ${column} AS fileName FROM ${table} WHERE ${column} IS NOT NULL`;
+
 export default `
   CREATE TABLE storageState (
     id INTEGER PRIMARY KEY CHECK (id = 1),
@@ -31,9 +34,18 @@ export default `
   ) STRICT;
   INSERT INTO storageState VALUES (1, 'media');
 
+  CREATE TABLE unusedMediaDirectories (name TEXT PRIMARY KEY) STRICT;
   CREATE TABLE mediaCleanupQueue (id INTEGER PRIMARY KEY, fileName TEXT NOT NULL) STRICT;
   ${MEDIA_COLUMNS.map(buildColumnSql).join("")}
   CREATE VIEW mediaCleanupCandidates AS
     SELECT id, fileName, ${MEDIA_COLUMNS.map(buildReferenceSql).join(" OR ")} AS isReferenced
     FROM mediaCleanupQueue;
+  CREATE VIEW referencedMediaFiles AS ${MEDIA_COLUMNS.map(buildFileNamesSql).join(" UNION ")};
+
+  -- The ZIP header of each media file in the last backup, valid while its digest matches.
+  CREATE TABLE backupEntryCache (
+    fileName TEXT PRIMARY KEY,
+    digest BLOB NOT NULL,
+    header BLOB NOT NULL
+  ) STRICT, WITHOUT ROWID;
 `;

@@ -1,0 +1,73 @@
+import { createIssuedAppInvoice } from "../dev/testing/invoiceFixtures.js";
+import { expect, test } from "./support/test.js";
+
+const enableLock = async (app) => {
+  await app.launch();
+  await app.openTab("More");
+  await app.tap("App lock", "switch");
+  await expect(app.getByRole("switch", "App lock")).toBeChecked();
+  await app.callService("authenticator.setMode", "fails");
+};
+
+const simulateBackground = async (app, seconds) => {
+  await app.callService("appState.setState", "background");
+  await app.callService("clock.setNow", (await app.callService("clock.getNow")) + seconds * 1000);
+  await app.callService("appState.setState", "active");
+};
+
+const unlockApp = async (app) => {
+  await app.callService("authenticator.setMode", "succeeds");
+  await app.tap("Unlock");
+};
+
+test("the lock covers an open sheet after 60 s, and the typed text survives it", async ({
+  app,
+  page,
+}) => {
+  await enableLock(app);
+  await app.navigate("InvoiceDetail", { invoiceId: await createIssuedAppInvoice(app) });
+  await app.tap("Record payment");
+  await app.fill("Note", "Check 1042");
+
+  await simulateBackground(app, 30);
+  await expect(app.getField("Note")).toBeVisible();
+  await app.callService("appState.setState", "inactive");
+  await expect(page.getByRole("button")).toHaveCount(0);
+
+  await simulateBackground(app, 61);
+  await expect(page.getByRole("button")).toHaveText(["Unlock"]);
+  await app.pressBackButton();
+  await unlockApp(app);
+  await expect(app.getField("Note")).toHaveValue("Check 1042");
+});
+
+test("a launch from a notification renders nothing until it is unlocked", async ({ app, page }) => {
+  await enableLock(app);
+  await createIssuedAppInvoice(app);
+  const listNotifications = () => app.callService("notifications.listScheduledNotifications");
+  await expect.poll(listNotifications).not.toEqual([]);
+  const [{ id }] = await listNotifications();
+  await app.callService("notifications.tapNotification", id, { isColdStart: true });
+
+  await page.reload();
+  await expect(app.getButton("Unlock")).toBeVisible();
+  await expect(page.locator("main")).not.toContainText(/Today|INV-0001/);
+  await unlockApp(app);
+  await expect(app.getByRole("heading", "INV-0001")).toBeVisible();
+});
+
+test("turning the lock off needs authentication, and it does not apply without a passcode", async ({
+  app,
+}) => {
+  await enableLock(app);
+  await app.tap("App lock", "switch");
+  await expect(app.getText(/The app lock is still on/)).toBeVisible();
+
+  await app.callService("authenticator.setMode", "no passcode");
+  await app.reload();
+  await app.openTab("More");
+  await app.tap("App lock", "switch");
+  await expect(app.getByRole("switch", "App lock")).not.toBeChecked();
+  await app.tap("App lock", "switch");
+  await expect(app.getText(/Set a passcode in your phone's settings first/)).toBeVisible();
+});

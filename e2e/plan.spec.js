@@ -1,0 +1,75 @@
+import { createAppJob } from "../dev/testing/jobFixtures.js";
+import readPdf from "./support/readPdf.js";
+import { expect, test } from "./support/test.js";
+
+const countJobs = async (app) => (await app.queryRows("SELECT id FROM jobs")).length;
+
+test("acceptance 7: the 11th job of a month opens the upgrade sheet and is not saved", async ({
+  app,
+}) => {
+  await app.launch();
+  const clientId = await app.callApi("clientApi.createClient", { name: "Elm Street Cafe" });
+  for (let index = 0; index < 10; index++) await createAppJob(app, { clientId });
+
+  await app.tap("Add job");
+  await app.openPicker("Client");
+  await app.getText("Elm Street Cafe").click();
+  await app.fill("Title", "Patio wash");
+  await app.tap("Save job");
+  await expect(app.getText("You've used all 10 free jobs this month.")).toBeVisible();
+  expect(await countJobs(app)).toBe(10);
+
+  await app.tap("Start 14-day free trial");
+  await expect(app.getField("Title")).toHaveValue("Patio wash");
+  await app.tap("Save job");
+  await expect(app.getByRole("heading", "Patio wash")).toBeVisible();
+  expect(await countJobs(app)).toBe(11);
+});
+
+test("acceptance 8: the 6th PDF of a month is blocked until a Pro purchase", async ({ app }) => {
+  await app.launch();
+  await app.navigate("JobDetail", { jobId: await createAppJob(app) });
+  for (let index = 0; index < 5; index++) {
+    await app.tap("Report PDF");
+    await app.captureSharedFile(() => app.tap("Share PDF"));
+    await app.tap("Back");
+  }
+
+  await app.tap("Report PDF");
+  await app.tap("Share PDF");
+  await expect(app.getText("You've used all 5 free PDFs this month.")).toBeVisible();
+  expect(await app.callService("shareSheet.listSharedFiles")).toHaveLength(5);
+
+  await app.tap(/^Monthly/, "radio");
+  const { bytes } = await app.captureSharedFile(() => app.tap(/^Get Pro for/));
+  expect((await readPdf(bytes)).text).toContain("Driveway wash");
+});
+
+test("a slow or unreachable store changes nothing, and a restored purchase works offline", async ({
+  app,
+}) => {
+  const openPlanScreen = async () => {
+    await app.openTab("More");
+    await app.tap(/^Plan/);
+  };
+  await app.launch();
+  await openPlanScreen();
+  await expect(app.getText("0 of 10")).toBeVisible();
+
+  await app.callService("billing.setMode", "slow");
+  await app.tap("Restore purchases");
+  await app.tap("Cancel");
+  await app.callService("billing.setMode", "unreachable");
+  await app.tap("Start 14-day free trial");
+  await expect(app.getText(/The store is unavailable.*Your plan hasn't changed/)).toBeVisible();
+
+  await app.callService("billing.setMode", "available");
+  await app.callService("billing.setPlan", "lifetime");
+  await app.tap("Restore purchases");
+  await expect(app.getText("Pro Lifetime")).toBeVisible();
+
+  await app.callService("billing.setMode", "unreachable");
+  await app.reload();
+  await openPlanScreen();
+  await expect(app.getText("Pro Lifetime")).toBeVisible();
+});

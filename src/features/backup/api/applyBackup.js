@@ -1,0 +1,112 @@
+import { quoteIdentifier } from "../../../database/createExecutor.js";
+import { CURRENCIES } from "../../../helpers/currencies.js";
+import { sumBy } from "../../../helpers/numbers.js";
+import requireFreeSpace from "../../../helpers/requireFreeSpace.js";
+import { readZipEntry } from "../../../helpers/zip/readZipArchive.js";
+import { readProfile } from "../../profile/api/profileRows.js";
+import { getTaxRegion } from "../../profile/lib/taxRegions.js";
+import { EXCLUDED_TABLES } from "../constants.js";
+import { isMediaFileName } from "../lib/backupEntries.js";
+import { createBackupError } from "../lib/backupErrors.js";
+import createProgressReporter from "./createProgressReporter.js";
+import replaceAllData from "./replaceAllData.js";
+import { countRows, insertTablePage, listReferencedMediaFiles } from "./tablePages.js";
+
+// Rows with their indexes, in the database and once more in its write-ahead log.
+const DATABASE_BYTES_PER_JSON_BYTE = 4;
+
+const requireValid = (isValid, message) => {
+  if (!isValid) throw createBackupError("BACKUP_CORRUPT", message);
+};
+
+const extractMedia = async (
+  { fileStore },
+  { reader, mediaEntries },
+  directoryUri,
+  reportProgress,
+) => {
+  let fileCount = 0;
+  for (const [fileName, entry] of mediaEntries) {
+    await fileStore.writeBytes(directoryUri + fileName, await readZipEntry(reader, entry));
+    await reportProgress(++fileCount / mediaEntries.size, "Checking and copying photos");
+  }
+};
+
+const insertPages = async (transaction, { manifest, pageCount, readPage }, reportProgress) => {
+  const schemaRows = await transaction.getAll(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+  );
+  const isRestorable = (table) =>
+    schemaRows.some(({ name }) => name === table) && !Object.hasOwn(EXCLUDED_TABLES, table);
+  const tables = Object.keys(manifest.rowCounts);
+  requireValid(tables.length > 0 && tables.every(isRestorable), `Unexpected tables: ${tables}`);
+
+  // Removes the rows that a migration seeds.
+  await transaction.executeScript(
+    tables.map((table) => `DELETE FROM ${quoteIdentifier(table)};`).join(""),
+  );
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    const page = readPage(pageIndex);
+    requireValid(tables.includes(page.table), `rowCounts lacks table ${page.table}`);
+    await insertTablePage(transaction, page).catch((cause) => {
+      throw createBackupError("BACKUP_CORRUPT", `Cannot insert rows into ${page.table}`, cause);
+    });
+    await reportProgress((pageIndex + 1) / pageCount, "Restoring your records");
+  }
+
+  const rowCounts = await countRows(transaction, tables);
+  for (const [table, expectedCount] of Object.entries(manifest.rowCounts)) {
+    requireValid(
+      rowCounts[table] === expectedCount,
+      `${table} has ${rowCounts[table]} rows; expected ${expectedCount}`,
+    );
+  }
+};
+
+const verifyRecords = async (transaction) => {
+  const violation = await transaction.getFirst("SELECT * FROM pragma_foreign_key_check LIMIT 1");
+  requireValid(!violation, `A row of ${violation?.table} has no parent in ${violation?.parent}`);
+  const profile = await readProfile(transaction);
+  requireValid(
+    profile && CURRENCIES[profile.currency] && getTaxRegion(profile),
+    "businessProfile is missing, or has an unknown currency or countryCode",
+  );
+};
+
+const verifyMediaReferences = async (transaction, { manifest, mediaEntries }) => {
+  const missingFiles = new Set(manifest.missingMedia);
+  const unreferencedFiles = new Set(mediaEntries.keys());
+  for (const fileName of await listReferencedMediaFiles(transaction)) {
+    if (!isMediaFileName(fileName)) {
+      throw createBackupError("BACKUP_UNSAFE_PATH", `A row names the media file ${fileName}`);
+    }
+    if (!unreferencedFiles.delete(fileName) && !missingFiles.has(fileName)) {
+      throw createBackupError("BACKUP_MEDIA_MISSING", `The archive lacks media/${fileName}`);
+    }
+  }
+  await transaction.insertRows(
+    "mediaCleanupQueue",
+    [...unreferencedFiles].map((fileName) => ({ fileName })),
+  );
+};
+
+/** Replaces all data with an opened backup, or rejects with nothing changed. */
+const applyBackup = async (services, backup, task) => {
+  const mediaBytes = sumBy([...backup.mediaEntries.values()], ({ size }) => size);
+  const databaseBytes = backup.dataEntry.size * DATABASE_BYTES_PER_JSON_BYTE;
+  await requireFreeSpace(services, mediaBytes + databaseBytes, "Restoring this backup");
+
+  await replaceAllData(services, {
+    schemaVersion: backup.manifest.schemaVersion,
+    writeMedia: (directoryUri) =>
+      extractMedia(services, backup, directoryUri, createProgressReporter(task, 0, 0.8)),
+    insertRows: (transaction) =>
+      insertPages(transaction, backup, createProgressReporter(task, 0.8, 1)),
+    verifyRows: async (transaction) => {
+      await verifyRecords(transaction);
+      await verifyMediaReferences(transaction, backup);
+    },
+  });
+};
+
+export default applyBackup;

@@ -1,0 +1,57 @@
+import { MEDIA_ENTRY_PREFIX } from "../constants.js";
+
+const BATCH_SIZE = 200;
+const FILE_NAME_CONDITION = "fileName IN (SELECT value FROM json_each(?))";
+
+const readCacheEntries = async (database, fileNames) => {
+  const rows = await database.getAll(
+    `SELECT * FROM backupEntryCache WHERE ${FILE_NAME_CONDITION}`,
+    [JSON.stringify(fileNames)],
+  );
+  return new Map(rows.map((row) => [row.fileName, row]));
+};
+
+const writeCacheEntries = (database, entries) =>
+  database.runTransaction(
+    async (transaction) => {
+      await transaction.run(`DELETE FROM backupEntryCache WHERE ${FILE_NAME_CONDITION}`, [
+        JSON.stringify(entries.map(({ fileName }) => fileName)),
+      ]);
+      await transaction.insertRows("backupEntryCache", entries);
+    },
+    { isSilent: true },
+  );
+
+/**
+ * Adds each file with `addEntry`, and awaits `onFile(fileCount)` after each.
+ *
+ * CRC-32 takes about a minute per gigabyte on the phone's interpreter, so each header is cached.
+ * Its key is a native digest of the bytes being written: a file damaged since the last backup never
+ * goes out under its old CRC.
+ */
+const archiveMediaFiles = async (services, fileNames, addEntry, onFile) => {
+  const { database, fileStore, mediaStore, crypto } = services;
+  let fileCount = 0;
+
+  while (fileCount < fileNames.length) {
+    const batch = fileNames.slice(fileCount, fileCount + BATCH_SIZE);
+    const cacheEntries = await readCacheEntries(database, batch);
+    const newCacheEntries = [];
+    for (const fileName of batch) {
+      const bytes = await fileStore.readBytes(mediaStore.getUri(fileName));
+      const digest = await crypto.computeDigest(bytes);
+      const cached = cacheEntries.get(fileName);
+      const isCached = digest.every((byte, index) => byte === cached?.digest[index]);
+      const header = await addEntry(
+        MEDIA_ENTRY_PREFIX + fileName,
+        bytes,
+        isCached ? cached.header : null,
+      );
+      if (!isCached) newCacheEntries.push({ fileName, digest, header });
+      await onFile(++fileCount);
+    }
+    if (newCacheEntries.length > 0) await writeCacheEntries(database, newCacheEntries);
+  }
+};
+
+export default archiveMediaFiles;

@@ -1,0 +1,329 @@
+import fc from "fast-check";
+import JSZip from "jszip";
+import { readZipFile } from "../../../../dev/node/readZipFile.js";
+import { createTestBusiness } from "../../../../dev/testing/businessFixtures.js";
+import { createIssuedTestInvoice } from "../../../../dev/testing/invoiceFixtures.js";
+import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
+import {
+  createTestServices,
+  listMediaFiles,
+  readAllTables,
+  readBusinessData,
+} from "../../../../dev/testing/testServices.js";
+import { MS_PER_DAY } from "../../../helpers/dates.js";
+import calendarSyncApi from "../../calendarSync/api/calendarSyncApi.js";
+import planApi from "../../plan/api/planApi.js";
+import profileApi from "../../profile/api/profileApi.js";
+import { BACKUP_TABLES, EXCLUDED_TABLES } from "../constants.js";
+import backupApi from "./backupApi.js";
+
+const createEmptyPhone = () => createTestServices({ profile: null });
+
+const createBusinessPhone = async () => {
+  const services = await createEmptyPhone();
+  await createTestBusiness(services);
+  return services;
+};
+
+const createBackupBytes = async (services) =>
+  services.fileStore.readBytes((await backupApi.createBackup(services)).uri);
+
+const restoreBytes = async (services, bytes, task) => {
+  const uri = `${services.fileStore.cacheDirectoryUri}picked.zip`;
+  await services.fileStore.writeBytes(uri, bytes);
+  await backupApi.restoreBackup(services, await backupApi.openBackup(services, uri), task);
+};
+
+const zipFiles = (files, renameEntry = (name) => name) => {
+  const archive = new JSZip();
+  for (const [name, content] of Object.entries(files)) archive.file(renameEntry(name), content);
+  return archive.generateAsync({ type: "uint8array", compression: "DEFLATE", streamFiles: true });
+};
+
+const editFiles = async (bytes, applyEdit) => {
+  const files = await readZipFile(bytes);
+  applyEdit(files);
+  return zipFiles(files);
+};
+
+const editData = (bytes, applyEdit) =>
+  editFiles(bytes, (files) => {
+    const data = JSON.parse(files["data.json"]);
+    applyEdit(data);
+    files["data.json"] = JSON.stringify(data, null, 2);
+  });
+
+const editCell = (bytes, table, column, value) =>
+  editData(bytes, ({ pages }) => {
+    const page = pages.find((candidate) => candidate.table === table);
+    page.rows[0][page.columns.indexOf(column)] = value;
+  });
+
+test("every table and column is either backed up or deliberately left out", async () => {
+  const services = await createBusinessPhone();
+  const { pages } = JSON.parse((await readZipFile(await createBackupBytes(services)))["data.json"]);
+  const expectedColumns = Object.entries(await readAllTables(services))
+    .filter(([table]) => !EXCLUDED_TABLES[table])
+    .map(([table, rows]) => [table, Object.keys(rows[0] ?? {})]);
+
+  expect(Object.fromEntries(pages.map(({ table, columns }) => [table, columns]))).toEqual(
+    Object.fromEntries(expectedColumns),
+  );
+  expect(BACKUP_TABLES.filter((table) => EXCLUDED_TABLES[table])).toEqual([]);
+});
+
+test.each([
+  ["as written", (bytes) => bytes],
+  ["with a reformatted data.json", (bytes) => editData(bytes, () => {})],
+  [
+    "with CRLF and a byte order mark",
+    (bytes) =>
+      editFiles(bytes, (files) => {
+        files["data.json"] = `\ufeff${files["data.json"]}\n`.replaceAll("\n", "\r\n");
+      }),
+  ],
+  [
+    "zipped with backslashes",
+    async (bytes) => zipFiles(await readZipFile(bytes), (name) => name.replace("/", "\\")),
+  ],
+  [
+    "zipped again on a Mac",
+    async (bytes) =>
+      zipFiles(
+        {
+          ...(await readZipFile(bytes)),
+          "media/.DS_Store": "x",
+          "media/Thumbs.db": "x",
+          "._data.json": "x",
+        },
+        (name) => `${name.startsWith("._") ? "__MACOSX/" : ""}Sauvegarde été/${name}`,
+      ),
+  ],
+])("a backup %s restores on another phone", async (label, transformBytes) => {
+  const source = await createBusinessPhone();
+  const target = await createEmptyPhone();
+  await restoreBytes(target, await transformBytes(await createBackupBytes(source)));
+
+  expect(await readBusinessData(target)).toEqual(await readBusinessData(source));
+  expect((await readAllTables(target)).invoiceStatusCounts).toEqual(
+    (await readAllTables(source)).invoiceStatusCounts,
+  );
+  expect((await planApi.getPlanStatus(target)).isPro).toBe(false);
+});
+
+test("decimals and text keep their exact values across page boundaries", async () => {
+  const source = await createTestServices();
+  const rowArbitrary = fc.record({
+    miles: fc.nat(20_000_000).map((value) => value / 10_000),
+    purpose: fc.oneof(fc.string({ unit: "binary" }), fc.json()),
+  });
+  const rows = fc.sample(rowArbitrary, 2000).map((row, index) => ({
+    ...row,
+    id: String(index),
+    date: "2026-01-01",
+    source: "manual",
+    createdAt: index,
+  }));
+  await source.database.runTransaction((transaction) => transaction.insertRows("trips", rows));
+
+  const target = await createEmptyPhone();
+  await restoreBytes(target, await createBackupBytes(source));
+  expect((await readBusinessData(target)).trips).toMatchObject(rows);
+});
+
+test.each([
+  ["ZIP_UNRECOGNIZED", "isn't a Doneslip backup", () => Buffer.from("name,phone\n")],
+  ["ZIP_UNRECOGNIZED", "isn't a Doneslip backup", () => new Uint8Array()],
+  ["ZIP_TRUNCATED", "incomplete", (bytes) => bytes.subarray(0, bytes.length - 30)],
+  ["BACKUP_UNRECOGNIZED", "isn't a Doneslip backup", () => zipFiles({ "summary.pdf": "x" })],
+  ["BACKUP_UNRECOGNIZED", "isn't a Doneslip backup", () => zipFiles({ "data.json": "null" })],
+  [
+    "BACKUP_AMBIGUOUS",
+    "more than one",
+    (bytes) => editFiles(bytes, (files) => (files["old/data.json"] = "{}")),
+  ],
+  ["BACKUP_NEWER", "newer", (bytes) => editData(bytes, (data) => data.schemaVersion++)],
+  [
+    "BACKUP_UNSAFE_PATH",
+    "outside",
+    (bytes) => editFiles(bytes, (files) => (files["media/../x.db"] = "x")),
+  ],
+  [
+    "BACKUP_UNSAFE_PATH",
+    "outside",
+    (bytes) => editCell(bytes, "photos", "originalFile", "../doneslip.db"),
+  ],
+  [
+    "BACKUP_MEDIA_MISSING",
+    "photos are gone",
+    (bytes) => editFiles(bytes, (files) => delete files[Object.keys(files).at(-1)]),
+  ],
+  ["BACKUP_CORRUPT", "damaged", (bytes) => editCell(bytes, "jobs", "clientId", "unknown")],
+  ["BACKUP_CORRUPT", "damaged", (bytes) => editCell(bytes, "businessProfile", "currency", "XXX")],
+  ["BACKUP_CORRUPT", "damaged", (bytes) => editData(bytes, (data) => data.pages.pop())],
+  [
+    "BACKUP_CORRUPT",
+    "damaged",
+    (bytes) => editData(bytes, (data) => (data.rowCounts.entitlement = 0)),
+  ],
+])(
+  "refusal %#, %s, names its cause and changes nothing",
+  async (code, expectedCause, transformBytes) => {
+    const services = await createBusinessPhone();
+    const bytes = await transformBytes(await createBackupBytes(services));
+    await createTestJob(services);
+    const expectedData = await readBusinessData(services);
+
+    await expect(restoreBytes(services, bytes)).rejects.toMatchObject({
+      code,
+      userMessage: expect.stringContaining(expectedCause),
+    });
+    expect(await readBusinessData(services)).toEqual(expectedData);
+    expect(await services.fileStore.listDirectory(services.fileStore.documentDirectoryUri)).toEqual(
+      ["media"],
+    );
+  },
+);
+
+test("none of 1,000 corruptions restores changed data", async () => {
+  const services = await createBusinessPhone();
+  const storedBytes = await createBackupBytes(services);
+  const archives = [storedBytes, await editFiles(storedBytes, () => {})];
+  const expectedData = await readBusinessData(services);
+  const corruptionArbitrary = fc.record({
+    archive: fc.constantFrom(...archives),
+    position: fc.nat(),
+    isInDirectory: fc.boolean(),
+    kind: fc.constantFrom("overwrite", "overwrite", "overwrite", "insert", "remove", "truncate"),
+    values: fc.array(fc.oneof(fc.nat(255), fc.constantFrom(0, 255)), {
+      minLength: 1,
+      maxLength: 4,
+    }),
+  });
+
+  const userMessages = [];
+  for (const { archive, position, isInDirectory, kind, values } of fc.sample(
+    fc.noBias(corruptionArbitrary),
+    1000,
+  )) {
+    const bytes = [...archive];
+    const index = bytes.length - 1 - (position % (isInDirectory ? 1200 : bytes.length));
+    const removedCount = { insert: 0, truncate: Infinity }[kind] ?? values.length;
+    bytes.splice(index, removedCount, ...(["overwrite", "insert"].includes(kind) ? values : []));
+
+    await restoreBytes(services, Uint8Array.from(bytes)).catch((error) =>
+      userMessages.push(error.userMessage ?? error.stack),
+    );
+    expect(await readBusinessData(services)).toEqual(expectedData);
+  }
+  expect(userMessages.length).toBeGreaterThan(800);
+  expect(userMessages.filter((message) => !message.endsWith("Nothing was changed."))).toEqual([]);
+});
+
+test("restore keeps the plan, the higher usage and numbers, and turns calendar sync off", async () => {
+  const services = await createBusinessPhone();
+  await calendarSyncApi.enableSync(services);
+  await calendarSyncApi.syncCalendar(services);
+  const { calendarId } = await profileApi.getProfile(services);
+  const bytes = await createBackupBytes(services);
+  await createIssuedTestInvoice(services);
+  await createTestJob(services);
+  const expectedStatus = await planApi.getPlanStatus(services);
+
+  await restoreBytes(services, bytes);
+
+  expect(await planApi.getPlanStatus(services)).toEqual(expectedStatus);
+  expect(await profileApi.getProfile(services)).toMatchObject({
+    nextInvoiceNo: 3,
+    isCalendarSyncEnabled: false,
+    calendarId: null,
+  });
+  expect((await readAllTables(services)).calendarEvents).toEqual([]);
+  expect((await services.calendar.listCalendars()).map(({ id }) => id)).not.toContain(calendarId);
+});
+
+test("deleting all data keeps the plan and its usage, and restore rebuilds the reminders", async () => {
+  const services = await createBusinessPhone();
+  services.permissions.setStatus("notifications", "granted");
+  const expectedStatus = await planApi.getPlanStatus(services);
+  await restoreBytes(services, await createBackupBytes(services));
+  expect(await services.notifications.listScheduledNotifications()).toHaveLength(4);
+
+  await backupApi.deleteAllData(services);
+
+  const { usageCounters, media, ...tables } = await readBusinessData(services);
+  expect(Object.values(tables).flat()).toEqual([]);
+  expect(media).toEqual({});
+  expect(await planApi.getPlanStatus(services)).toEqual(expectedStatus);
+  expect(await services.notifications.listScheduledNotifications()).toEqual([]);
+});
+
+test("a missing media file is reported and listed, and blocks nothing", async () => {
+  const source = await createBusinessPhone();
+  const [fileName] = await listMediaFiles(source);
+  await source.fileStore.deleteFile(source.mediaStore.getUri(fileName));
+
+  const { uri, missingFileCount } = await backupApi.createBackup(source);
+  const bytes = await source.fileStore.readBytes(uri);
+  const target = await createEmptyPhone();
+  await restoreBytes(target, bytes);
+
+  expect(missingFileCount).toBe(1);
+  expect(JSON.parse((await readZipFile(bytes))["data.json"]).missingMedia).toEqual([fileName]);
+  expect(await readBusinessData(target)).toEqual(await readBusinessData(source));
+});
+
+test("a file damaged since the last backup does not go out under its cached CRC", async () => {
+  const services = await createBusinessPhone();
+  await backupApi.createBackup(services);
+  const [fileName] = await listMediaFiles(services);
+  const damagedBytes = (
+    await services.fileStore.readBytes(services.mediaStore.getUri(fileName))
+  ).reverse();
+  await services.fileStore.writeBytes(services.mediaStore.getUri(fileName), damagedBytes);
+
+  const files = await readZipFile(await createBackupBytes(services));
+  expect(files[`media/${fileName}`]).toEqual(Buffer.from(damagedBytes));
+});
+
+test("backup and restore say how much space they need, and stop on Cancel", async () => {
+  const services = await createBusinessPhone();
+  const bytes = await createBackupBytes(services);
+  await createTestJob(services);
+  const expectedData = await readBusinessData(services);
+  const operations = [
+    (task) => backupApi.createBackup(services, task),
+    (task) => restoreBytes(services, bytes, task),
+  ];
+
+  for (const runOperation of operations) {
+    const controller = new AbortController();
+    const task = {
+      signal: controller.signal,
+      onProgress: (fraction) => fraction > 0.9 && controller.abort(),
+    };
+    await expect(runOperation(task)).rejects.toMatchObject({ code: "ABORTED" });
+  }
+  services.fileStore.getFreeBytes = async () => 1_000_000;
+  for (const runOperation of operations) {
+    await expect(runOperation()).rejects.toMatchObject({
+      userMessage: expect.stringMatching(/needs 2\d MB/),
+    });
+  }
+  expect(await readBusinessData(services)).toEqual(expectedData);
+});
+
+test("a backup is due after 30 days, and only with changes", async () => {
+  const services = await createTestServices();
+  const getIsDueAfter = async (dayCount) => {
+    services.clock.setNow(services.clock.getNow() + dayCount * MS_PER_DAY);
+    return (await backupApi.getBackupStatus(services)).isDue;
+  };
+
+  expect(await getIsDueAfter(29)).toBe(false);
+  await backupApi.markDataChanged(services);
+  expect(await getIsDueAfter(0)).toBe(false);
+  expect(await getIsDueAfter(1.1)).toBe(true);
+  await backupApi.markBackupSaved(services, services.clock.getNow());
+  expect(await getIsDueAfter(90)).toBe(false);
+});

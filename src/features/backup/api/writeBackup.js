@@ -1,0 +1,127 @@
+import { SCHEMA_VERSION } from "../../../database/migrateDatabase.js";
+import { MAX_BACKUP_DATA_BYTES } from "../../../helpers/limits.js";
+import requireFreeSpace from "../../../helpers/requireFreeSpace.js";
+import writeZipArchive from "../../../helpers/zip/writeZipArchive.js";
+import { createTemporaryUri } from "../../media/api/temporaryFiles.js";
+import { readProfile } from "../../profile/api/profileRows.js";
+import { BACKUP_TABLES, DATA_ENTRY_NAME } from "../constants.js";
+import { createBackupError } from "../lib/backupErrors.js";
+import { encodeDataFooter, encodeDataHeader, encodeDataPage } from "../lib/dataFile.js";
+import archiveMediaFiles from "./archiveMediaFiles.js";
+import createProgressReporter from "./createProgressReporter.js";
+import { countRows, listReferencedMediaFiles, readTablePages } from "./tablePages.js";
+
+// Two ZIP headers and a cache row for each file.
+const ENTRY_OVERHEAD_BYTES = 400;
+
+const inspectMediaFiles = async ({ fileStore, mediaStore }, fileNames, reportProgress) => {
+  const media = { presentFiles: [], missingFiles: [], byteCount: 0 };
+  for (const [index, fileName] of fileNames.entries()) {
+    const size = await fileStore.getFileSize(mediaStore.getUri(fileName));
+    (size === null ? media.missingFiles : media.presentFiles).push(fileName);
+    media.byteCount += size + ENTRY_OVERHEAD_BYTES;
+    await reportProgress(index / fileNames.length, "Checking your photos");
+  }
+  return media;
+};
+
+const writeRecords = async ({ clock }, transaction, writeText, reportProgress) => {
+  const { name, invoicePrefix, nextInvoiceNo, numberPadding } = await readProfile(transaction);
+  const rowCounts = await countRows(transaction, BACKUP_TABLES);
+  await writeText(
+    encodeDataHeader({
+      schemaVersion: SCHEMA_VERSION,
+      createdAt: clock.getNow(),
+      businessName: name,
+      invoicePrefix,
+      nextInvoiceNo,
+      numberPadding,
+      rowCounts,
+    }),
+  );
+
+  const totalRowCount = Object.values(rowCounts).reduce((sum, count) => sum + count);
+  let writtenRowCount = 0;
+  for (const table of BACKUP_TABLES) {
+    await readTablePages(transaction, table, async (page) => {
+      await writeText(encodeDataPage(page, writtenRowCount === 0));
+      writtenRowCount += page.rowCount;
+      await reportProgress(writtenRowCount / totalRowCount, "Copying your records");
+    });
+  }
+};
+
+// One transaction, so the rows and the list of media files describe the same moment.
+const writeSnapshot = (services, writeText, task) =>
+  services.database.runTransaction(
+    async (transaction) => {
+      const fileNames = await listReferencedMediaFiles(transaction);
+      const media = await inspectMediaFiles(
+        services,
+        fileNames,
+        createProgressReporter(task, 0, 0.05),
+      );
+      // data.json is smaller than the database, and exists twice until the archive is closed.
+      const databaseBytes = await transaction.getValue(
+        "SELECT (page_count - freelist_count) * page_size FROM pragma_page_count, pragma_freelist_count, pragma_page_size",
+      );
+      await requireFreeSpace(services, media.byteCount + 2 * databaseBytes, "This backup");
+      await writeRecords(
+        services,
+        transaction,
+        writeText,
+        createProgressReporter(task, 0.05, 0.15),
+      );
+      await transaction.run(
+        "DELETE FROM backupEntryCache WHERE fileName NOT IN referencedMediaFiles",
+      );
+      return media;
+    },
+    { isSilent: true },
+  );
+
+const writeDataFile = async (services, uri, task) => {
+  const writer = await services.fileStore.openWriter(uri);
+  let byteCount = 0;
+  const writeText = async (text) => {
+    const bytes = new TextEncoder().encode(text);
+    byteCount += bytes.length;
+    // Restore has the same limit, and must accept every backup that the app writes.
+    if (byteCount > MAX_BACKUP_DATA_BYTES) {
+      throw createBackupError(
+        "BACKUP_TOO_LARGE",
+        `data.json exceeds ${MAX_BACKUP_DATA_BYTES} bytes`,
+      );
+    }
+    await writer.write(bytes);
+  };
+  try {
+    const media = await writeSnapshot(services, writeText, task);
+    await writeText(encodeDataFooter(media.missingFiles));
+    return media;
+  } finally {
+    await writer.close();
+  }
+};
+
+/** Writes the backup ZIP to `uri`. Resolves to the count of media files that were missing. */
+const writeBackup = (services, uri, task) =>
+  services.mediaStore.suspendCleanup(async () => {
+    const dataUri = await createTemporaryUri(services, DATA_ENTRY_NAME);
+    const reportProgress = createProgressReporter(task, 0.15, 1);
+    try {
+      const { presentFiles, missingFiles } = await writeDataFile(services, dataUri, task);
+      await writeZipArchive(services, uri, async (addEntry) => {
+        await addEntry(DATA_ENTRY_NAME, await services.fileStore.readBytes(dataUri));
+        await archiveMediaFiles(services, presentFiles, addEntry, (fileCount) =>
+          reportProgress(fileCount / presentFiles.length, "Copying your photos"),
+        );
+        await reportProgress(1, "Finishing");
+      });
+      return missingFiles.length;
+    } finally {
+      await services.fileStore.deleteFile(dataUri);
+    }
+  });
+
+export default writeBackup;

@@ -1,0 +1,49 @@
+export const BACKUP_FORMAT = "doneslip-backup";
+export const DATA_ENTRY_NAME = "data.json";
+export const MEDIA_ENTRY_PREFIX = "media/";
+export const BACKUP_PROMPT_DAYS = 30;
+
+/** Every stored column of these tables is backed up. Parents precede their children. */
+export const BACKUP_TABLES = [
+  "businessProfile",
+  "usageCounters",
+  "clients",
+  "checklistTemplates",
+  "savedLineItems",
+  "mileageRates",
+  "recurrences",
+  "jobs",
+  "checklistItems",
+  "photos",
+  "jobSignOffs",
+  "estimates",
+  "invoices",
+  "invoiceJobs",
+  "payments",
+  "trips",
+  "expenses",
+];
+
+/** The tables that a backup leaves out, each with its reason. */
+export const EXCLUDED_TABLES = {
+  entitlement: "The store account holds the purchase.",
+  calendarEvents: "On another phone, these ids could match unrelated events.",
+  invoiceStatusCounts: "Triggers rebuild it as the invoices are restored.",
+  tripRecording: "It is the state of this phone's location updates.",
+  storageState: "It names a directory on this phone.",
+  unusedMediaDirectories: "It names directories on this phone.",
+  mediaCleanupQueue: "It names files on this phone.",
+  backupEntryCache: "It is a cache.",
+};
+
+/** The tables whose row counts the user sees, with the singular noun for a row. */
+export const COUNTED_TABLES = {
+  clients: "client",
+  jobs: "job",
+  photos: "photo",
+  estimates: "estimate",
+  invoices: "invoice",
+  payments: "payment",
+  trips: "trip",
+  expenses: "expense",
+};

@@ -1,0 +1,33 @@
+import { formatByteCount } from "../../../helpers/bytes.js";
+import { AppError } from "../../../helpers/errors.js";
+import { MAX_BACKUP_DATA_BYTES } from "../../../helpers/limits.js";
+
+const NOT_A_BACKUP = "This file isn't a Doneslip backup. Choose the ZIP that Back up now made.";
+const DAMAGED = "This backup is damaged. Try another copy of it.";
+
+const USER_MESSAGES = {
+  ZIP_UNRECOGNIZED: NOT_A_BACKUP,
+  ZIP_TRUNCATED: "This backup is incomplete. Download or copy it again.",
+  ZIP_ENCRYPTED: "This ZIP has a password. Zip it again without one.",
+  ZIP_CORRUPT: DAMAGED,
+  BACKUP_UNRECOGNIZED: NOT_A_BACKUP,
+  BACKUP_AMBIGUOUS: "This ZIP holds more than one backup. Zip only the one you want.",
+  BACKUP_CORRUPT: DAMAGED,
+  BACKUP_MEDIA_MISSING: "This backup is damaged: some of its photos are gone. Try another copy.",
+  BACKUP_UNSAFE_PATH: "This backup points to files outside its media folder, so it isn't safe.",
+  BACKUP_NEWER: "This backup is from a newer Doneslip. Update the app, then restore it.",
+  BACKUP_TOO_LARGE: `The records are over the backup limit of ${formatByteCount(MAX_BACKUP_DATA_BYTES)}.`,
+};
+
+export const createBackupError = (code, message, cause) =>
+  new AppError(code, message, {
+    userMessage: `${USER_MESSAGES[code]} Nothing was changed.`,
+    cause,
+  });
+
+/** Rethrows `error`, with a user message when it describes the backup file. */
+export const rethrowAsBackupError = (error) => {
+  throw USER_MESSAGES[error.code]
+    ? createBackupError(error.code, error.message, error.cause)
+    : error;
+};
