@@ -3,7 +3,12 @@ import * as TaskManager from "expo-task-manager";
 import location from "./location.js";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
-jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
+// jest-expo builds a new mock on each call, so the library and the test must share one.
+jest.mock("expo", () => {
+  const expo = jest.requireActual("expo");
+  const locationModule = expo.requireNativeModule("ExpoLocation");
+  return { ...expo, isRunningInExpoGo: () => false, requireNativeModule: () => locationModule };
+});
 
 const nativeModule = requireNativeModule("ExpoLocation");
 

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { createThemedStyles } from "../../../assets/theme/index.js";
 import { Header, Overlay } from "../../../components/index.js";
-import { MediaImage } from "../../media/index.js";
+import { ImagePager } from "../../media/index.js";
 
 /** `source` is `{ fileName }` or `{ uri }`. */
 const ReceiptViewer = ({ source, onClose }) => {
@@ -10,13 +10,7 @@ const ReceiptViewer = ({ source, onClose }) => {
     <Overlay label="Receipt" onDismiss={onClose}>
       <View style={styles.viewer}>
         <Header title="Receipt" leftAction={{ icon: "close", label: "Close", onPress: onClose }} />
-        <MediaImage
-          {...source}
-          label="Receipt photo"
-          contentFit="contain"
-          missingMessage="This photo can't be opened."
-          style={styles.image}
-        />
+        <ImagePager images={[{ ...source, label: "Receipt photo" }]} />
       </View>
     </Overlay>
   );
@@ -26,5 +20,4 @@ export default ReceiptViewer;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   viewer: { flex: 1, backgroundColor: colors.photoBackground },
-  image: { flex: 1 },
 }));
