@@ -1,16 +1,15 @@
-import { requireNativeModule } from "expo";
 import * as TaskManager from "expo-task-manager";
 import location from "./location.js";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
-// jest-expo builds a new mock on each call, so the library and the test must share one.
-jest.mock("expo", () => {
-  const expo = jest.requireActual("expo");
-  const locationModule = expo.requireNativeModule("ExpoLocation");
-  return { ...expo, isRunningInExpoGo: () => false, requireNativeModule: () => locationModule };
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
+// Only the native module is replaced, so expo-location's own JavaScript runs.
+jest.mock("expo-modules-core", () => {
+  const locationModule = new Proxy({}, { get: (methods, name) => (methods[name] ??= jest.fn()) });
+  return { ...jest.requireActual("expo-modules-core"), requireNativeModule: () => locationModule };
 });
 
-const nativeModule = requireNativeModule("ExpoLocation");
+const nativeModule = jest.requireMock("expo-modules-core").requireNativeModule("ExpoLocation");
 
 beforeEach(() => jest.clearAllMocks());
 

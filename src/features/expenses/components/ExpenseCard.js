@@ -15,7 +15,7 @@ const ReceiptBadge = () => (
   </Row>
 );
 
-const ExpenseCard = ({ expense, today }) => {
+const ExpenseCard = ({ expense }) => {
   const navigation = useNavigation();
   const { label, icon } = EXPENSE_CATEGORIES[expense.category];
   return (
@@ -23,7 +23,7 @@ const ExpenseCard = ({ expense, today }) => {
       leading={<IconBox icon={icon} />}
       title={expense.vendor ?? label}
       subtitle={joinDetails(
-        formatShortDate(expense.date, today),
+        formatShortDate(expense.date, expense.date),
         expense.vendor && label,
         expense.deductiblePct < 100 && `${expense.deductiblePct}%\u00a0deductible`,
       )}

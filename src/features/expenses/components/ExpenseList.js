@@ -6,7 +6,7 @@ import { LedgerList, YearTotalCard } from "../../ledger/index.js";
 import expenseApi from "../api/expenseApi.js";
 import ExpenseCard from "./ExpenseCard.js";
 
-const renderExpense = (expense, today) => <ExpenseCard expense={expense} today={today} />;
+const renderExpense = (expense) => <ExpenseCard expense={expense} />;
 
 const ExpenseList = ({ header }) => {
   const navigation = useNavigation();

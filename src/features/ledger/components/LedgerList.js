@@ -40,11 +40,11 @@ const LedgerList = ({
   if (filterYear && summary && !years.includes(filterYear)) setFilterYear(null);
 
   const renderItem = ({ item, index }) => {
-    const row = renderRow(item, today);
+    const row = renderRow(item);
     if (query.items[index - 1]?.monthTotals.month === item.monthTotals.month) return row;
     return (
       <Section
-        title={dayjs(item.date).format("MMM YYYY")}
+        title={dayjs(item.date).format("MMMM YYYY")}
         detail={formatMonthTotals(item.monthTotals)}
       >
         {row}
@@ -73,7 +73,7 @@ const LedgerList = ({
         emptyState={emptyState}
         renderItem={renderItem}
       />
-      {query.items.length > 0 ? <FloatingButton {...action} /> : null}
+      {action && query.items.length > 0 ? <FloatingButton {...action} /> : null}
     </>
   );
 };

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { confirmAction, showToast, useAction } from "../../../components/index.js";
 
-/** Confirms with `dialog`, runs `deleteRecord(services)` and leaves the screen of `form`. */
-const useDeleteAction = (form, { deleteRecord, toastMessage, ...dialog }) => {
+/** Confirms, runs `options.deleteRecord(services)` and leaves the screen of `form`. */
+const useDeleteAction = (form, options) => {
   const navigation = useNavigation();
   return useAction(async (services) => {
-    if (!(await confirmAction({ confirmLabel: "Delete", isDestructive: true, ...dialog }))) return;
+    const { title, message, confirmLabel = "Delete", deleteRecord, toastMessage } = options;
+    if (!(await confirmAction({ title, message, confirmLabel, isDestructive: true }))) return;
     // A form with edits would ask a second time before it closes.
     form.reset(form.getValues());
     await deleteRecord(services);

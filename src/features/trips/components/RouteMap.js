@@ -1,8 +1,9 @@
-import { memo, useState } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Polyline } from "react-native-svg";
 import { createThemedStyles, RADII, useTheme } from "../../../assets/theme/index.js";
 import { AppText } from "../../../components/index.js";
+import { useLayoutSize } from "../../media/index.js";
 import { fitRouteToViewport } from "../lib/routeGeometry.js";
 
 const PADDING = 24;
@@ -58,19 +59,17 @@ const RouteLine = ({ points }) => {
 const RouteMap = ({ routePolyline, style }) => {
   const styles = useStyles();
   const { colors } = useTheme();
-  const [size, setSize] = useState(null);
+  const [size, handleLayout] = useLayoutSize();
 
   return (
     <View
       accessible
       role="img"
       aria-label={routePolyline ? "Route of the trip" : "No route yet"}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setSize({ width: layout.width, height: layout.height })
-      }
+      onLayout={handleLayout}
       style={[styles.canvas, style]}
     >
-      {size?.width ? (
+      {size ? (
         <Svg {...size} style={StyleSheet.absoluteFill}>
           <Path d={buildGridPath(size)} stroke={colors.border} strokeOpacity={0.6} />
           {routePolyline ? (

@@ -12,13 +12,13 @@ const formatEndpoints = ({ origin, destination }) => {
   return destination ? `To ${destination}` : origin && `From ${origin}`;
 };
 
-const TripCard = ({ trip, today }) => {
+const TripCard = ({ trip }) => {
   const navigation = useNavigation();
   return (
     <RecordCard
       leading={<IconBox icon={trip.source === "gps" ? "navigate" : "car"} />}
       title={trip.purpose}
-      subtitle={joinDetails(formatShortDate(trip.date, today), formatEndpoints(trip))}
+      subtitle={joinDetails(formatShortDate(trip.date, trip.date), formatEndpoints(trip))}
       amountCents={trip.valueCents}
       status={trip.valueCents === null ? NO_RATE_STATUS : null}
       trailing={

@@ -2,8 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import {
+  AppText,
   Card,
   DateField,
+  FieldRow,
   FilterChips,
   FormScreen,
   showToast,
@@ -11,6 +13,7 @@ import {
   useValidatedForm,
 } from "../../../components/index.js";
 import { JobField } from "../../jobs/index.js";
+import { useDeleteAction } from "../../ledger/index.js";
 import { COMMON_PURPOSES } from "../constants.js";
 import useMileageRates from "../hooks/useMileageRates.js";
 import { findRateForDate, getYear } from "../lib/mileageRates.js";
@@ -24,9 +27,10 @@ const PURPOSE_OPTIONS = COMMON_PURPOSES.map((purpose) => ({ value: purpose, labe
 
 /**
  * The screen that edits the fields of `trip` and passes them to `saveTrip(services, values)`.
- * `renderActions(form)` returns the content under the fields.
+ * `deletion` holds the options of useDeleteAction and the `label` of its header button.
+ * `renderActions(form)` returns the buttons above the fields.
  */
-const TripForm = ({ title, trip, milesHint, saveTrip, renderActions }) => {
+const TripForm = ({ title, trip, milesHint, saveTrip, deletion, renderActions }) => {
   const navigation = useNavigation();
   const { data: rates } = useMileageRates();
   const form = useValidatedForm({
@@ -46,6 +50,7 @@ const TripForm = ({ title, trip, milesHint, saveTrip, renderActions }) => {
     },
   });
   const { control } = form;
+  const deleteAction = useDeleteAction(form, deletion);
   const [date, purpose] = useWatch({ control, name: ["date", "purpose"] });
   const rate = rates && findRateForDate(rates, date);
 
@@ -63,28 +68,47 @@ const TripForm = ({ title, trip, milesHint, saveTrip, renderActions }) => {
     <FormScreen
       form={form}
       title={title}
+      actions={[
+        deletion && { icon: "trash-outline", label: deletion.label, onPress: deleteAction.run },
+      ]}
       submitLabel="Save trip"
       summary={rate ? <TripValueSummary control={control} ratePerMile={rate.ratePerMile} /> : null}
     >
       {trip.routePolyline ? (
         <RouteMap routePolyline={trip.routePolyline} style={styles.map} />
       ) : null}
-      <Card gap={12}>
-        <TextField
-          control={control}
-          name="miles"
-          label="Miles"
-          type="decimal"
-          variant="title"
-          placeholder="0.0"
-          suffix="mi"
-          hint={milesHint}
-        />
-        <DateField control={control} name="date" label="Date" />
+      {renderActions?.(form)}
+      <Card gap={6}>
+        <FieldRow>
+          <TextField
+            control={control}
+            name="miles"
+            label="Miles"
+            type="decimal"
+            variant="bodyStrong"
+            placeholder="0.0"
+            suffix="mi"
+          />
+          <DateField control={control} name="date" label="Date" />
+        </FieldRow>
+        {milesHint ? (
+          <AppText variant="secondary" color="textMuted">
+            {milesHint}
+          </AppText>
+        ) : null}
       </Card>
       {rate === null ? <MissingRateBanner year={getYear(date)} /> : null}
       <Card gap={12}>
         <JobField control={control} name="jobId" onSelect={fillEmptyFields} />
+        <TextField control={control} name="purpose" label="Purpose" placeholder="What it was for" />
+        {!purpose || COMMON_PURPOSES.includes(purpose) ? (
+          <FilterChips
+            label="Common purposes"
+            options={PURPOSE_OPTIONS}
+            value={purpose}
+            onChange={(value) => setField("purpose", value)}
+          />
+        ) : null}
         <TextField
           control={control}
           name="origin"
@@ -99,17 +123,7 @@ const TripForm = ({ title, trip, milesHint, saveTrip, renderActions }) => {
           type="name"
           placeholder="Where you went"
         />
-        <TextField control={control} name="purpose" label="Purpose" placeholder="What it was for" />
-        {!purpose || COMMON_PURPOSES.includes(purpose) ? (
-          <FilterChips
-            label="Common purposes"
-            options={PURPOSE_OPTIONS}
-            value={purpose}
-            onChange={(value) => setField("purpose", value)}
-          />
-        ) : null}
       </Card>
-      {renderActions?.(form)}
     </FormScreen>
   );
 };

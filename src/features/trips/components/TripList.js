@@ -1,19 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { Button, EmptyState, Row, useCurrency } from "../../../components/index.js";
+import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../navigators/routeNames.js";
 import { LedgerList, YearTotalCard } from "../../ledger/index.js";
 import tripApi from "../api/tripApi.js";
+import tripRecordingApi from "../api/tripRecordingApi.js";
 import { formatMiles } from "../lib/miles.js";
 import MissingRateBanner from "./MissingRateBanner.js";
 import TripCard from "./TripCard.js";
 
-const renderTrip = (trip, today) => <TripCard trip={trip} today={today} />;
+const renderTrip = (trip) => <TripCard trip={trip} />;
 
 const TripList = ({ header }) => {
   const navigation = useNavigation();
   const { formatAmount } = useCurrency();
+  // Not useTripRecording, which would render the list again for each fix.
+  const { data: recording } = useDatabaseQuery(["tripRecording"], tripRecordingApi.getRecording);
   const startAction = {
     label: "Start trip",
     icon: "navigate",
@@ -57,7 +61,7 @@ const TripList = ({ header }) => {
       listRows={tripApi.listTrips}
       getYearSummary={tripApi.getYearSummary}
       header={header}
-      action={startAction}
+      action={recording ? null : startAction}
       renderSummary={renderSummary}
       renderRow={renderTrip}
       formatMonthTotals={(totals) => joinDetails(formatMiles(totals.miles), formatValue(totals))}
