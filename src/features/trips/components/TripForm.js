@@ -89,7 +89,7 @@ const TripForm = ({ title, trip, milesHint, saveTrip, deletion, renderActions })
             placeholder="0.0"
             suffix="mi"
           />
-          <DateField control={control} name="date" label="Date" />
+          <DateField control={control} name="date" label="Date" icon={null} />
         </FieldRow>
         {milesHint ? (
           <AppText variant="secondary" color="textMuted">

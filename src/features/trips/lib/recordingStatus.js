@@ -1,6 +1,6 @@
 import { MS_PER_MINUTE } from "../../../helpers/dates.js";
 
-// One inaccurate fix under a bridge is not worth a warning.
+// The first fixes, and those under a bridge, are briefly inaccurate.
 const WEAK_SIGNAL_DELAY_MS = 10_000;
 const SIGNAL_TIMEOUT_MS = MS_PER_MINUTE;
 
@@ -13,8 +13,9 @@ export const getRecordingStatus = (recording, access, now) => {
   if (stoppedAt !== null) return "stopped";
   if (!isActive) return "interrupted";
   if (isAccessBlocked(access) || access === "approximate") return access;
-  if (now - (lastFixAt ?? startedAt) > SIGNAL_TIMEOUT_MS) return "weak";
-  if (lastFixAt === null) return "searching";
-  const isWeak = lastUsableFixAt === null || lastFixAt - lastUsableFixAt > WEAK_SIGNAL_DELAY_MS;
-  return isWeak ? "weak" : "recording";
+  const lastActivityAt = lastFixAt ?? startedAt;
+  const isLost = now - lastActivityAt > SIGNAL_TIMEOUT_MS;
+  const isInaccurate = lastActivityAt - (lastUsableFixAt ?? startedAt) > WEAK_SIGNAL_DELAY_MS;
+  if (isLost || isInaccurate) return "weak";
+  return lastUsableFixAt === null ? "searching" : "recording";
 };
