@@ -48,6 +48,7 @@ const createFakeCalendar = ({ deviceState, permissions }) => {
   const protectedMethods = {
     listCalendars: () => getState().calendars.map(({ id, title }) => ({ id, title })),
     createCalendar: (title) => insertRecord("calendars", { title }),
+    unhideCalendar: (calendarId) => updateRecord("calendars", calendarId, { isHidden: false }),
     deleteCalendar,
     listEvents: (calendarId, fromInstant, toInstant) => {
       if (findRecord("calendars", calendarId)?.isHidden) return [];

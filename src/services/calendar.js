@@ -68,6 +68,12 @@ const calendar = {
       ...(Platform.OS === "ios" ? await getIosCalendarDetails() : ANDROID_CALENDAR_DETAILS),
     }),
 
+  /** Makes listEvents see the events of a calendar that the user has hidden. */
+  unhideCalendar: async (calendarId) => {
+    if (Platform.OS === "android")
+      await Calendar.updateCalendarAsync(calendarId, { isVisible: true });
+  },
+
   /** Also deletes its events. Rejects for a missing calendar. */
   deleteCalendar: (calendarId) => Calendar.deleteCalendarAsync(calendarId),
 

@@ -35,6 +35,7 @@ export const removeCalendar = async (services, calendarId) => {
   const { calendar } = services;
   if (!(await calendar.listCalendars()).some(({ id }) => id === calendarId)) return;
 
+  await calendar.unhideCalendar(calendarId);
   const events = await listAllEvents(services, calendarId);
   if (events.every(isJobEvent)) await calendar.deleteCalendar(calendarId);
   else for (const { id } of events.filter(isJobEvent)) await calendar.deleteEvent(id);

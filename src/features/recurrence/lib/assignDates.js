@@ -1,39 +1,47 @@
 import { countDaysBetween } from "../../../helpers/dates.js";
 
 /**
- * Maps the occurrences of an old pattern onto the `dates` of a new one.
+ * Maps the occurrences of an old pattern onto the `dates` of a new one. The counterpart of an old
+ * date is the new date nearest to it after a shift by `offsetDayCount`, within `maxDistance` days.
  *
- * Each of `fixedDates` (a skipped, moved or protected occurrence) consumes the date nearest to it,
- * so a skipped week stays skipped and no week gets two jobs. Each of `movableJobs` takes the free
- * date nearest to it, or else the first free one up to `maxReuseDate`. "Near" is at most
- * `maxDistance` days. Returns `{ datesByJobId, consumedDates }`; a job without a date is surplus.
+ * Each of `fixedDates` (a skipped, moved or protected occurrence) consumes its counterpart, so a
+ * skipped week stays skipped and no week gets two jobs. Each of `movableJobs` takes its counterpart,
+ * or else the first free date up to `maxReuseDate`. None takes one of `reservedDates`.
+ * Returns `{ datesByJobId, consumedDates }`; a job without a date is surplus.
  */
 const assignDates = ({
   dates,
   reservedDates,
   fixedDates,
   movableJobs,
+  offsetDayCount,
   maxDistance,
   maxReuseDate,
 }) => {
-  const consumedDates = new Set([...reservedDates, ...fixedDates]);
+  const findCounterpart = (oldDate) => {
+    const getDistance = (date) => Math.abs(countDaysBetween(oldDate, date) - offsetDayCount);
+    return dates
+      .filter((date) => getDistance(date) <= maxDistance)
+      .sort((first, second) => getDistance(first) - getDistance(second))[0];
+  };
+  const consumedDates = new Set([
+    ...reservedDates,
+    ...fixedDates,
+    ...fixedDates.map(findCounterpart).filter(Boolean),
+  ]);
   const datesByJobId = new Map();
-  const isNear = (date, otherDate) => Math.abs(countDaysBetween(date, otherDate)) <= maxDistance;
 
-  const assignFreeDates = (isEligible) => {
+  const assignRemainingJobs = (findDate) => {
     for (const job of movableJobs.filter(({ id }) => !datesByJobId.has(id))) {
-      const freeDate = dates.find((date) => !consumedDates.has(date) && isEligible(date, job));
-      if (!freeDate) continue;
-      consumedDates.add(freeDate);
-      datesByJobId.set(job.id, freeDate);
+      const date = findDate(job.date);
+      if (!date || consumedDates.has(date)) continue;
+      consumedDates.add(date);
+      datesByJobId.set(job.id, date);
     }
   };
 
-  dates
-    .filter((date) => fixedDates.some((fixedDate) => isNear(date, fixedDate)))
-    .forEach((date) => consumedDates.add(date));
-  assignFreeDates((date, job) => isNear(date, job.date));
-  assignFreeDates((date) => date <= maxReuseDate);
+  assignRemainingJobs(findCounterpart);
+  assignRemainingJobs(() => dates.find((date) => date <= maxReuseDate && !consumedDates.has(date)));
   return { datesByJobId, consumedDates: [...consumedDates].sort() };
 };
 

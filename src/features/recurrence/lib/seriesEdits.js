@@ -97,14 +97,15 @@ const replacePattern = (series, changes, { booking, previousBooking, today, crea
     addDays(today, GENERATION_DAY_COUNT),
     ...movableJobs.map(({ date }) => addDays(date, shiftDayCount)),
   );
-  const maxDistance = (Math.min(getPeriodDayCount(latest), getPeriodDayCount(successor)) - 1) / 2;
-  const toDate = getMaxDate(maxReuseDate, addDays(lastOldDate, Math.floor(maxDistance)));
+  const period = Math.min(getPeriodDayCount(latest), getPeriodDayCount(successor));
+  const toDate = getMaxDate(maxReuseDate, addDays(lastOldDate, 2 * period));
   const { datesByJobId, consumedDates } = assignDates({
     dates: listOccurrenceDates(successor, today, toDate),
     reservedDates,
     fixedDates,
     movableJobs,
-    maxDistance,
+    offsetDayCount: shiftDayCount % period,
+    maxDistance: (period - 1) / 2,
     maxReuseDate,
   });
   if (anchor) datesByJobId.set(anchor.id, booking.date);
@@ -125,11 +126,12 @@ const replacePattern = (series, changes, { booking, previousBooking, today, crea
 export const setEndDate = (series, endDate) => {
   const isDeleted = (job) => job.isEditable && !isActiveOn({ endDate }, job.date);
   const releasedDates = series.jobs.filter(isDeleted).map(({ date }) => date);
-  const latest =
-    series.recurrences.findLast(
-      (recurrence) =>
-        endDate !== null && recurrence.startDate <= endDate && isActiveOn(recurrence, endDate),
-    ) ?? series.recurrences.at(-1);
+  const previousLatest = series.recurrences.at(-1);
+  const hasDatesUntilEnd = (recurrence) =>
+    isActiveOn({ endDate }, recurrence.startDate) &&
+    (recurrence === previousLatest || isActiveOn(recurrence, recurrence.startDate));
+  const latest = series.recurrences.findLast(hasDatesUntilEnd) ?? previousLatest;
+  const latestEndDate = latest === previousLatest ? endDate : getMinDate(latest.endDate, endDate);
 
   // If the series is extended later, only the jobs deleted here are generated again.
   const lastGeneratedUntil = getMinDate(latest.lastGeneratedUntil, latest.endDate, endDate);
@@ -140,7 +142,7 @@ export const setEndDate = (series, endDate) => {
     ...series.recurrences
       .filter((recurrence) => recurrence !== latest)
       .map((recurrence) => limitEndDate(recurrence, endDate)),
-    { ...latest, endDate, lastGeneratedUntil, excludedDates },
+    { ...latest, endDate: latestEndDate, lastGeneratedUntil, excludedDates },
   ];
   return { ...series, recurrences, jobs: series.jobs.filter((job) => !isDeleted(job)) };
 };

@@ -1,0 +1,313 @@
+import fc from "fast-check";
+import {
+  createTestSeries,
+  editTestBooking,
+  generateJobsOn,
+  listJobDays,
+  listTestJobs,
+  TIME_ZONES,
+} from "../../../../dev/testing/recurrenceFixtures.js";
+import { TEST_TIME_ZONE } from "../../../../dev/testing/testData.js";
+import { createTestServices } from "../../../../dev/testing/testServices.js";
+import { addDays, toLocalDate } from "../../../helpers/dates.js";
+import estimateApi from "../../estimates/api/estimateApi.js";
+import invoiceApi from "../../invoices/api/invoiceApi.js";
+import checklistApi from "../../jobs/api/checklistApi.js";
+import jobApi from "../../jobs/api/jobApi.js";
+import { readMonthlyUsage } from "../../plan/api/quotas.js";
+import bookingApi from "./bookingApi.js";
+import recurrenceApi from "./recurrenceApi.js";
+
+const LINES = [{ description: "Clean", qty: 1, unitPriceCents: 100, taxable: false }];
+const PHOTO_ROW = {
+  id: "photo",
+  role: "extra",
+  originalFile: "a.jpg",
+  thumbnailFile: "b.jpg",
+  width: 1,
+  height: 1,
+  takenAt: 0,
+  sortIndex: 0,
+};
+
+let services;
+// Tuesdays: January 12, 19 and 26, and February 2.
+let jobs;
+
+beforeEach(async () => {
+  services = await createTestServices({ isPro: true });
+  await createTestSeries(services);
+  jobs = await listTestJobs(services);
+});
+
+const editOne = (index, changes) =>
+  editTestBooking(services, { jobId: jobs[index].id }, changes, "single");
+const editFrom = (index, changes) =>
+  editTestBooking(services, { jobId: jobs[index].id }, changes, "future");
+const deleteFrom = (index, scope) =>
+  bookingApi.deleteBooking(services, { jobId: jobs[index].id }, scope);
+const listColumn = async (column) => (await listTestJobs(services)).map((job) => job[column]);
+const readUsage = () => readMonthlyUsage(services, services.database, "jobs");
+const getPendingTarget = (occurrenceDate) => ({
+  recurrenceId: jobs[0].recurrenceId,
+  occurrenceDate,
+});
+
+describe("details", () => {
+  test("change in place from the chosen job on, and in jobs generated later", async () => {
+    await editFrom(2, { startMinute: 10 * 60, priceCents: "155" });
+    expect(await listColumn("id")).toEqual(jobs.map(({ id }) => id));
+    expect(await readUsage()).toBe(4);
+    await generateJobsOn(services, "2027-01-10");
+    expect(await listColumn("priceCents")).toEqual([14_000, 14_000, 15_500, 15_500, 15_500]);
+    expect((await listColumn("start")).slice(1)).toEqual([
+      "01-19 09:00",
+      "01-26 10:00",
+      "02-02 10:00",
+      "02-09 10:00",
+    ]);
+  });
+
+  test("that were not edited keep each job's own value, and a moved job keeps its time", async () => {
+    await editOne(2, { priceCents: 20_000, date: "2027-01-28" });
+    await editFrom(0, { title: "Deep clean", startMinute: 8 * 60 });
+    expect((await listTestJobs(services))[2]).toMatchObject({
+      title: "Deep clean",
+      priceCents: 20_000,
+      start: "01-28 09:00",
+      occurrenceDate: "2027-01-26",
+    });
+  });
+
+  test("all apply when the form is saved without an edit", async () => {
+    await editOne(2, { priceCents: 20_000 });
+    await editFrom(2, {});
+    expect(await listColumn("priceCents")).toEqual([14_000, 14_000, 20_000, 20_000]);
+  });
+});
+
+describe.each([
+  ["starts before now", ({ startAt }) => services.clock.setNow(startAt + 1)],
+  ["has been started", ({ id }) => jobApi.startJob(services, id)],
+  ["is cancelled", ({ id }) => jobApi.cancelJob(services, id)],
+  ["has notes", ({ id }) => jobApi.updateJobNotes(services, id, "Bring a ladder")],
+  [
+    "has a checked item",
+    async ({ id }) => {
+      const [itemId] = await checklistApi.createItems(services, id, [{ text: "Mop" }]);
+      await checklistApi.setItemDone(services, itemId, true);
+    },
+  ],
+  [
+    "has a photo",
+    ({ id }) =>
+      services.database.runTransaction((transaction) =>
+        transaction.insertRow("photos", { ...PHOTO_ROW, jobId: id }),
+      ),
+  ],
+  [
+    "has an invoice",
+    ({ id, clientId }) => invoiceApi.createInvoice(services, { clientId, jobId: id, lines: LINES }),
+  ],
+  [
+    "has an estimate",
+    ({ id, clientId }) =>
+      estimateApi.createEstimate(services, { clientId, jobId: id, lines: LINES }),
+  ],
+])("a job that %s", (_, protectJob) => {
+  test("survives a series edit and its end, and its week gets no second job", async () => {
+    await protectJob(jobs[1]);
+    const expectedJob = await jobApi.getJob(services, jobs[1].id);
+    await editFrom(0, { date: "2027-01-13", title: "Deep clean" });
+    expect((await listJobDays(services)).slice(1, 4)).toEqual(["01-19", "01-27", "02-03"]);
+    await deleteFrom(0, "future");
+    expect(await listJobDays(services)).toEqual(["01-19"]);
+    expect(await jobApi.getJob(services, jobs[1].id)).toEqual(expectedJob);
+  });
+});
+
+describe("dates", () => {
+  test.each([
+    ["2027-01-18", ["01-12", "01-18", "01-25", "02-01"]],
+    ["2027-01-24", ["01-12", "01-24", "01-31", "02-07"]],
+    ["2027-01-26", ["01-12", "01-26", "02-02", "02-09"]],
+  ])(
+    "moving January 19 to %s keeps ids and occurrenceDate, and uses no quota",
+    async (date, expectedDays) => {
+      await editFrom(1, { date });
+      expect(await listJobDays(services)).toEqual(expectedDays);
+      for (const { id, occurrenceDate } of jobs) {
+        expect(await jobApi.getJob(services, id)).toMatchObject({ occurrenceDate });
+      }
+      expect(await readUsage()).toBe(4);
+    },
+  );
+
+  test("a sparser rule deletes the surplus, and a denser one counts only the added jobs", async () => {
+    await editFrom(0, { rule: "nweekly", interval: 2 });
+    expect(await listColumn("id")).toEqual([jobs[0].id, jobs[2].id]);
+    await editFrom(0, { rule: "weekly" });
+    expect(await listJobDays(services)).toEqual(["01-12", "01-19", "01-26", "02-02"]);
+    expect(await readUsage()).toBe(6);
+  });
+
+  test("a skipped or moved job is not generated again on a new weekday, or on the old one", async () => {
+    await deleteFrom(1, "single");
+    await editOne(2, { date: "2027-01-30" });
+    await editFrom(0, { date: "2027-01-14" });
+    expect(await listJobDays(services)).toEqual(["01-14", "01-30", "02-04"]);
+    await editFrom(0, { date: "2027-01-12" });
+    expect(await listJobDays(services)).toEqual(["01-12", "01-30", "02-02"]);
+    expect((await bookingApi.getBooking(services, { jobId: jobs[0].id })).nextDates).toEqual([
+      "2027-01-30",
+      "2027-02-02",
+      "2027-02-09",
+      "2027-02-16",
+    ]);
+  });
+
+  test("a skipped week stays skipped when the series moves to the other end of the week", async () => {
+    await deleteFrom(1, "single");
+    await editFrom(0, { date: "2027-01-17" });
+    expect(await listJobDays(services)).toEqual(["01-17", "01-31", "02-07"]);
+  });
+
+  test("ending at the first job of a new weekday returns the series to its earlier one", async () => {
+    await editFrom(2, { date: "2027-01-27" });
+    await deleteFrom(2, "future");
+    await recurrenceApi.generateJobs(services);
+    expect(await listJobDays(services)).toEqual(["01-12", "01-19"]);
+    expect(await recurrenceApi.getRecurrence(services, jobs[0].recurrenceId)).toMatchObject({
+      weekday: 2,
+    });
+  });
+
+  test("a job from before a change of weekday still edits and ends the whole series", async () => {
+    await editFrom(2, { date: "2027-01-27" });
+    await editFrom(0, { priceCents: 100 });
+    await generateJobsOn(services, "2027-01-11");
+    expect(await listJobDays(services)).toEqual(["01-12", "01-19", "01-27", "02-03", "02-10"]);
+    expect(new Set(await listColumn("priceCents"))).toEqual(new Set([100]));
+    await deleteFrom(1, "future");
+    await generateJobsOn(services, "2027-02-01");
+    expect(await listJobDays(services)).toEqual(["01-12"]);
+  });
+
+  test("removing an end date restores the jobs that it deleted, but not a skipped one", async () => {
+    await deleteFrom(2, "single");
+    await editFrom(0, { endDate: "2027-01-15" });
+    expect(await listJobDays(services)).toEqual(["01-12"]);
+    await editFrom(0, { endDate: null });
+    expect(await listJobDays(services)).toEqual(["01-12", "01-19", "02-02"]);
+  });
+
+  test("removing the rule makes the job a one-off and ends the series", async () => {
+    await editFrom(1, { rule: null, title: "Final clean" });
+    await generateJobsOn(services, "2027-02-01");
+    expect(await listTestJobs(services)).toMatchObject([
+      { id: jobs[0].id },
+      { title: "Final clean", recurrenceId: null },
+    ]);
+  });
+});
+
+describe("an occurrence without a job", () => {
+  test("can be skipped, moved, or end the series", async () => {
+    await bookingApi.deleteBooking(services, getPendingTarget("2027-02-16"), "single");
+    await editTestBooking(
+      services,
+      getPendingTarget("2027-02-23"),
+      { date: "2027-02-24" },
+      "single",
+    );
+    await bookingApi.deleteBooking(services, getPendingTarget("2027-03-09"), "future");
+    await generateJobsOn(services, "2027-02-09");
+    expect((await listJobDays(services)).slice(4)).toEqual(["02-09", "02-24", "03-02"]);
+  });
+
+  test.each([
+    [{}, "02-23 09:00"],
+    [{ date: "2027-02-22" }, "02-22 09:00"],
+  ])("starts a series edit %j that leaves earlier pending ones alone", async (changes, start) => {
+    await editTestBooking(
+      services,
+      getPendingTarget("2027-02-23"),
+      { ...changes, priceCents: 100 },
+      "future",
+    );
+    await generateJobsOn(services, "2027-01-25");
+    expect((await listTestJobs(services)).slice(4)).toMatchObject([
+      { start: "02-09 09:00", priceCents: 14_000 },
+      { start: "02-16 09:00", priceCents: 14_000 },
+      { start, priceCents: 100 },
+    ]);
+  });
+});
+
+test("no sequence of edits, days and time zones regenerates or duplicates a date", async () => {
+  const getToday = () => toLocalDate(services.clock.getNow());
+  const editFuture = (target, changes) =>
+    editTestBooking(services, target, { endDate: null, ...changes }, "future");
+  const operations = {
+    skip: ({ target }) => bookingApi.deleteBooking(services, target, "single"),
+    shift: ({ target, date, amount }) => editFuture(target, { date: addDays(date, amount - 3) }),
+    setInterval: ({ target, amount }) =>
+      editFuture(target, { rule: "nweekly", interval: 1 + (amount % 3) }),
+    setMonthly: ({ target }) => editFuture(target, { rule: "monthly" }),
+    setPrice: ({ target, amount }) => editFuture(target, { priceCents: amount }),
+    setEnd: ({ target, date, amount }) => editFuture(target, { endDate: addDays(date, amount) }),
+    advanceClock: ({ amount }) => generateJobsOn(services, addDays(getToday(), amount)),
+  };
+  const stepArbitrary = fc.record({
+    name: fc.constantFrom(...Object.keys(operations)),
+    index: fc.nat(7),
+    amount: fc.nat(12),
+  });
+
+  const listOccurrences = async () => {
+    const pendingOccurrences = await recurrenceApi.listPendingOccurrences(
+      services,
+      getToday(),
+      "2028-01-01",
+    );
+    return [
+      ...(await listTestJobs(services)).map(({ id, startAt }) => ({
+        target: { jobId: id },
+        date: toLocalDate(startAt),
+      })),
+      ...pendingOccurrences.map((target) => ({ target, date: target.occurrenceDate })),
+    ];
+  };
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(TEST_TIME_ZONE, ...TIME_ZONES),
+      fc.array(stepArbitrary, { minLength: 3, maxLength: 10 }),
+      async (timeZone, steps) => {
+        setTimeZone(timeZone);
+        await services.database.runTransaction((transaction) =>
+          transaction.run("DELETE FROM clients"),
+        );
+        await generateJobsOn(services, "2027-03-01");
+        await createTestSeries(services, { date: "2027-03-02" });
+        const skippedDates = [];
+        for (const { name, index, amount } of steps) {
+          const occurrences = await listOccurrences();
+          const occurrence = occurrences[index];
+          if (!occurrence) continue;
+          // The user may choose a taken date; generation may not.
+          const takenDates = [...skippedDates, ...occurrences.map(({ date }) => date)];
+          if (name === "shift" && takenDates.includes(addDays(occurrence.date, amount - 3)))
+            continue;
+
+          await operations[name]({ ...occurrence, amount });
+          if (name === "skip") skippedDates.push(occurrence.date);
+          const dates = [...skippedDates, ...(await listOccurrences()).map(({ date }) => date)];
+          expect(dates).toEqual([...new Set(dates)]);
+          expect(await recurrenceApi.generateJobs(services)).toBe(0);
+        }
+      },
+    ),
+    { numRuns: Number(process.env.RUNS ?? 60) },
+  );
+});

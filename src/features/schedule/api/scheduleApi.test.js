@@ -1,0 +1,53 @@
+import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
+import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
+import { createTestSeries } from "../../../../dev/testing/recurrenceFixtures.js";
+import { createTestServices } from "../../../../dev/testing/testServices.js";
+import jobApi from "../../jobs/api/jobApi.js";
+import scheduleApi from "./scheduleApi.js";
+
+const buildRange = (startTime, endTime, date) => ({
+  startAt: toTestInstant(startTime, date),
+  endAt: toTestInstant(endTime, date),
+});
+
+test("overlaps omit the edited job, cancelled jobs and adjacent jobs", async () => {
+  const services = await createTestServices();
+  const range = buildRange("10:00", "12:00");
+  const jobId = await createTestJob(services, range);
+  const otherJobId = await createTestJob(services, buildRange("11:00", "13:00"));
+  await createTestJob(services, buildRange("12:00", "13:00"));
+  await jobApi.cancelJob(services, await createTestJob(services, range));
+  expect(await scheduleApi.listOverlaps(services, range, { jobId })).toMatchObject([
+    { id: otherJobId },
+  ]);
+  expect(await scheduleApi.listOverlaps(services, range)).toHaveLength(2);
+});
+
+test("overlaps include a planned occurrence that began the night before", async () => {
+  const services = await createTestServices();
+  await createTestSeries(services, { startMinute: 22 * 60, endMinute: 120, endDayOffset: 1 });
+  expect(
+    await scheduleApi.listOverlaps(services, buildRange("01:00", "03:00", "2027-03-03")),
+  ).toMatchObject([{ occurrenceDate: "2027-03-02", status: "planned" }]);
+});
+
+test("suggestions are distinct and latest first, and another client gets only the titles", async () => {
+  const services = await createTestServices();
+  const clientId = await createTestClient(services, { address: "Office" });
+  for (const [time, address, priceCents] of [
+    ["08:00", "Unit 1", 100],
+    ["09:00", "Unit 2", 200],
+    ["10:00", "unit 1", 100],
+  ]) {
+    await createTestJob(services, { clientId, address, priceCents, startAt: toTestInstant(time) });
+  }
+  expect(await scheduleApi.getSuggestions(services, clientId)).toMatchObject({
+    addresses: ["Office", "unit 1", "Unit 2"],
+    jobs: [{ priceCents: 100 }, { priceCents: 200 }],
+  });
+  const otherClientId = await createTestClient(services, { address: null });
+  expect(await scheduleApi.getSuggestions(services, otherClientId)).toMatchObject({
+    addresses: [],
+    jobs: [{ title: "Driveway wash", priceCents: null, address: null }],
+  });
+});
