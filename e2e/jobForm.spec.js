@@ -1,4 +1,5 @@
 import { TEST_CLIENT } from "../dev/testing/clientFixtures.js";
+import { createSignedAppEstimate } from "../dev/testing/estimateFixtures.js";
 import { createAppJob, toTestInstant } from "../dev/testing/jobFixtures.js";
 import { expect, test } from "./support/test.js";
 
@@ -58,6 +59,17 @@ test("a suggestion fills in an earlier job, and Book again copies one", async ({
     { ...details, startAt: toTestInstant("10:00"), endAt: toTestInstant("11:30") },
     { ...details, startAt: toTestInstant("08:00", "2027-01-11") },
   ]);
+});
+
+test("an accepted estimate fills in the form and is linked to the new job", async ({ app }) => {
+  await app.launch();
+  await app.navigate("EstimateDetail", { estimateId: await createSignedAppEstimate(app) });
+  await app.tap("Schedule job");
+  await expect(app.getField("Price")).toHaveValue("400.00");
+  await expect(app.getButton(`Client: ${TEST_CLIENT.name}`)).toBeDisabled();
+  await saveJob(app, await app.getField("Title").inputValue());
+  const [{ id: jobId }] = await listJobs(app);
+  expect(await app.queryRows("SELECT jobId FROM estimates")).toEqual([{ jobId }]);
 });
 
 test("at the free quota nothing is saved and the form keeps its input", async ({ app }) => {

@@ -55,7 +55,7 @@ test("a weekly series is created, skipped once, moved, extended on resume and en
   const clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
   const chooseJobAction = async (actionName) => {
     await app.tap(/^Pool care/);
-    await app.tap("JOBMENU");
+    await app.tap("Job menu");
     await app.tap(actionName);
   };
 

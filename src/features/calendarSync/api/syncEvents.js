@@ -8,7 +8,8 @@ const ENTRIES_SQL = `
     clients.name AS clientName, status != 'cancelled' AS isEventExpected
   FROM (
     SELECT id AS jobId FROM jobs WHERE startAt BETWEEN ? AND ?
-    UNION SELECT jobId FROM calendarEvents WHERE pendingChangeCount > 0
+    UNION
+    SELECT jobId FROM calendarEvents INDEXED BY changedCalendarEvents WHERE pendingChangeCount > 0
   ) AS targets
   LEFT JOIN calendarEvents ON calendarEvents.jobId = targets.jobId
   LEFT JOIN jobs ON jobs.id = targets.jobId

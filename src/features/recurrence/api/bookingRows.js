@@ -1,5 +1,4 @@
 import { addDays, toLocalDate } from "../../../helpers/dates.js";
-import { readChecklistItems } from "../../jobs/api/checklistRows.js";
 import { insertJob, updateJobRow } from "../../jobs/api/jobRows.js";
 import { readTemplate } from "../../templates/api/templateRows.js";
 import {
@@ -19,18 +18,12 @@ import { updateSeries } from "./seriesRows.js";
 const readCopiedChecklist = async (executor, jobId, templateId) => {
   const job = await executor.getFirst("SELECT templateId FROM jobs WHERE id = ?", [jobId]);
   if (job?.templateId !== templateId) return undefined;
-  const items = await readChecklistItems(executor, jobId);
-  const customItems = await executor.getAll(
-    "SELECT id FROM checklistItems WHERE jobId = ? AND isCustom",
+  const items = await executor.getAll(
+    "SELECT text, isRequired, isCustom FROM checklistItems WHERE jobId = ? ORDER BY sortIndex",
     [jobId],
   );
-  if (customItems.length === 0 && (await readTemplate(executor, templateId))) return undefined;
-  const customIds = new Set(customItems.map(({ id }) => id));
-  return items.map(({ id, text, isRequired }) => ({
-    text,
-    isRequired,
-    isCustom: customIds.has(id),
-  }));
+  const hasCustomItem = items.some(({ isCustom }) => isCustom);
+  return hasCustomItem || !(await readTemplate(executor, templateId)) ? items : undefined;
 };
 
 /** Resolves to the columns that make a job the first occurrence of the new recurrence. */

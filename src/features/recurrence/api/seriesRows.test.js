@@ -308,6 +308,6 @@ test("no sequence of edits, days and time zones regenerates or duplicates a date
         }
       },
     ),
-    { numRuns: Number(process.env.RUNS ?? 60) },
+    { numRuns: 60 },
   );
 });
