@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { CARD_GAP } from "../../assets/theme/index.js";
 import { AppText, Card, Icon, Row, useCurrency } from "../../components/index.js";
-import { useInvoiceSummary } from "../../features/invoices/index.js";
 import { formatNumber } from "../../helpers/numbers.js";
 import ROUTES from "../../navigators/routeNames.js";
 
@@ -23,9 +22,9 @@ const Tile = ({ icon, iconColor, count, label, amountCents, onPress }) => {
   );
 };
 
-const MoneyTiles = ({ uninvoiced, isHiddenWhenZero }) => {
+const MoneyTiles = ({ invoiceSummary, uninvoiced, isHiddenWhenZero }) => {
   const navigation = useNavigation();
-  const { overdueCount = 0, overdueCents = 0 } = useInvoiceSummary().data ?? {};
+  const { overdueCount = 0, overdueCents = 0 } = invoiceSummary ?? {};
   if (isHiddenWhenZero && overdueCount + uninvoiced.jobCount === 0) return null;
 
   return (

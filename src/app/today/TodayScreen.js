@@ -8,6 +8,7 @@ import {
 } from "../../components/index.js";
 import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import { BackupPrompt } from "../../features/backup/index.js";
+import { useInvoiceSummary } from "../../features/invoices/index.js";
 import { jobApi, JobCard } from "../../features/jobs/index.js";
 import { useBlockedOccurrences } from "../../features/recurrence/index.js";
 import ROUTES from "../../navigators/routeNames.js";
@@ -23,7 +24,9 @@ const TodayScreen = () => {
   const query = useDatabaseQuery(["dayOverview", today], (services) =>
     jobApi.getDayOverview(services, today),
   );
-  const blockedOccurrences = useBlockedOccurrences(today, today).data ?? [];
+  const invoiceQuery = useInvoiceSummary();
+  const blockedQuery = useBlockedOccurrences(today, today);
+  const blockedOccurrences = blockedQuery.data ?? [];
 
   const emptyState = (
     <EmptyState
@@ -42,6 +45,8 @@ const TodayScreen = () => {
   );
 
   const renderOverview = ({ jobs, unfinishedJobs, nextJob, uninvoiced }) => {
+    // Rendering sooner would flash "0 overdue" or "No jobs today".
+    if (invoiceQuery.isPending || blockedQuery.isPending) return null;
     const isEmpty = jobs.length + blockedOccurrences.length === 0;
     return (
       <ScreenScrollView>
@@ -50,7 +55,11 @@ const TodayScreen = () => {
           nextJob={nextJob}
           hasBlockedOccurrence={blockedOccurrences.length > 0}
         />
-        <MoneyTiles uninvoiced={uninvoiced} isHiddenWhenZero={isEmpty} />
+        <MoneyTiles
+          invoiceSummary={invoiceQuery.data}
+          uninvoiced={uninvoiced}
+          isHiddenWhenZero={isEmpty}
+        />
         {isEmpty ? null : <QuickActions />}
         <BackupPrompt />
         {unfinishedJobs.length > 0 && (

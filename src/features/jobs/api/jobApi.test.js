@@ -189,6 +189,19 @@ describe("status transitions", () => {
   });
 });
 
+test("deleteJob deletes the checklist and only unlinks the invoice", async () => {
+  const job = await getJob(await createTestJob(services, { templateId: "house-cleaning" }));
+  await createIssuedTestInvoice(services, { clientId: job.clientId, jobId: job.id });
+
+  await jobApi.deleteJob(services, job.id);
+
+  expect(await getJob(job.id)).toBeNull();
+  expect(await readAllTables(services)).toMatchObject({
+    checklistItems: [],
+    invoices: [{ status: "issued", jobId: null }],
+  });
+});
+
 test("updateJobNotes rejects text past the limit and keeps the saved notes", async () => {
   const jobId = await createTestJob(services);
   await jobApi.updateJobNotes(services, jobId, "Oil stain lightened");

@@ -22,6 +22,34 @@ const listTitles = (jobs) => jobs.map((job) => job.title);
 const createJob = (title, startAt, overrides) =>
   createTestJob(services, { title, startAt, ...overrides });
 
+test("getJob counts a pair as complete only with both of its photos", async () => {
+  const jobId = await createTestJob(services);
+  const rows = [
+    ["first", "before"],
+    ["first", "after"],
+    ["second", "before"],
+    ["third", "after"],
+    [null, "extra"],
+  ].map(([pairId, role], sortIndex) => ({
+    id: `photo${sortIndex}`,
+    jobId,
+    pairId,
+    role,
+    originalFile: `${sortIndex}.jpg`,
+    thumbnailFile: `${sortIndex}-thumbnail.jpg`,
+    width: 4,
+    height: 3,
+    takenAt: MIDNIGHT,
+    sortIndex,
+  }));
+  await services.database.runTransaction((transaction) => transaction.insertRows("photos", rows));
+
+  expect(await jobApi.getJob(services, jobId)).toMatchObject({
+    photoCount: 5,
+    completePairCount: 1,
+  });
+});
+
 test("getDayOverview separates the day's jobs, unfinished jobs and the next job", async () => {
   await createJob("afternoon", toTestInstant("15:00"));
   await createJob("longest", MIDNIGHT + 1 - MAX_JOB_DURATION_MS, { endAt: MIDNIGHT + 1 });

@@ -20,7 +20,7 @@ const useAutoScroll = () => {
       getOffset: () => offsetRef.current,
       /** One frame's step. `pointerY` is in window coordinates. */
       scrollNearEdge: (pointerY) =>
-        scrollViewRef.current.getNativeScrollRef().measureInWindow((x, top, width, height) => {
+        scrollViewRef.current?.getNativeScrollRef().measureInWindow((x, top, width, height) => {
           const edgeDepth =
             pointerY - clampNumber(pointerY, top + EDGE_HEIGHT, top + height - EDGE_HEIGHT);
           if (edgeDepth === 0) return;
