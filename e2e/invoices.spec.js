@@ -1,4 +1,5 @@
 import { TEST_CLIENT } from "../dev/testing/clientFixtures.js";
+import { createSignedAppEstimate } from "../dev/testing/estimateFixtures.js";
 import {
   buildLine,
   buildPaymentInput,
@@ -135,6 +136,28 @@ test("a job with no price opens the editor, which totals as the user types", asy
   await app.tap("Issue");
   await expect(app.getText("Due Jan 6 · 1 day late")).toBeVisible();
   await expectAmountRow(app, "Balance", "$147.70");
+});
+
+test("a job is billed from its signed estimate, also after a void", async ({ app }) => {
+  await app.launch();
+  const clientId = await createClient(app);
+  const jobId = await createCompletedJob(app, { clientId });
+  await createSignedAppEstimate(app, { clientId, jobId });
+  await app.navigate("JobDetail", { jobId });
+
+  await app.tap("Create invoice");
+  await expectAmountRow(app, "Balance", "$400.00");
+  await app.tap("Issue");
+  await expect(app.getByRole("heading", "INV-0001")).toBeVisible();
+  await chooseMenuAction(app, "Void invoice");
+  await app.tap("Void");
+  await app.tap("Back");
+
+  await app.tap("Create invoice");
+  await expectAmountRow(app, "Balance", "$400.00");
+  await chooseMenuAction(app, "Delete draft");
+  await app.tap("Delete");
+  await expect(app.getButton(/EST-0001.*Accepted$/)).toBeVisible();
 });
 
 test("an overpayment becomes credit, which is applied and then refunded", async ({ app }) => {

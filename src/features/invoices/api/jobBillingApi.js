@@ -24,6 +24,9 @@ const readJobBilling = (executor, jobId) =>
   executor.getFirst(
     `SELECT id, clientId, title, startAt, priceCents,
        (SELECT invoices.id ${BILLING_INVOICE_SQL}) AS invoiceId,
+       (SELECT estimateId FROM invoices
+        WHERE jobId = jobs.id AND status = 'void' AND NOT isExtras AND +estimateId IS NOT NULL)
+         AS voidedEstimateId,
        ${ACCEPTED_ESTIMATE_SQL}
      FROM jobs WHERE id = ?`,
     [jobId],
@@ -37,7 +40,10 @@ const assertJobCompleted = ({ id, status, title }) => {
 };
 
 const jobBillingApi = {
-  /** The job's billing columns, with the `invoiceId` and `acceptedEstimateId` that it has. */
+  /**
+   * The job's billing columns, with its `invoiceId`, its `acceptedEstimateId`, and the
+   * `voidedEstimateId` of a converted estimate whose invoice is void. Each can be null.
+   */
   getJobBilling: ({ database }, jobId) => readJobBilling(database, jobId),
 
   /**

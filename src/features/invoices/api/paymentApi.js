@@ -65,15 +65,16 @@ const paymentApi = {
 
   /**
    * Moves the client's credit, oldest first, onto an invoice, up to its balance. A draft is issued
-   * first. Resolves to the cents moved.
+   * first. `sourceInvoiceId` limits it to that invoice's credit. Resolves to the cents moved.
    */
-  applyCredit: (services, invoiceId) =>
+  applyCredit: (services, invoiceId, sourceInvoiceId) =>
     services.database.runTransaction(async (transaction) => {
       const invoice = await issueInvoiceRow(services, transaction, invoiceId);
       const sources = await transaction.getAll(
         `SELECT id FROM invoices WHERE clientId = ? AND ${HAS_BALANCE_SQL} AND balanceCents < 0
+           AND id = coalesce(?, id)
          ORDER BY issuedAt`,
-        [invoice.clientId],
+        [invoice.clientId, sourceInvoiceId],
       );
       let target = invoice;
       for (const { id } of sources) {

@@ -177,6 +177,14 @@ describe("credit", () => {
     await expect(paymentApi.applyCredit(services, targetId)).rejects.toThrow("balanceCents is 0");
   });
 
+  test("is taken only from the given source invoice", async () => {
+    const sourceId = await createIssuedTestInvoice(services, { clientId });
+    await recordTestPayment(services, sourceId, 23_000, { overpayment: "credit" });
+    const targetId = await createTestInvoice(services, { clientId });
+    expect(await paymentApi.applyCredit(services, targetId, sourceId)).toBe(3000);
+    await expectInvoice({ balanceCents: -5000 });
+  });
+
   test("never goes to another client", async () => {
     const otherId = await createTestInvoice(services);
     await expect(paymentApi.applyCredit(services, otherId)).rejects.toMatchObject({

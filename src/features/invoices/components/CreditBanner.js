@@ -18,8 +18,8 @@ const CreditBanner = ({ invoice }) => {
   const { clientId, clientCreditCents } = invoice;
   const creditCents = getCreditCents(invoice);
 
-  const applyAction = useAction(async (services, invoiceId) => {
-    const appliedCents = await paymentApi.applyCredit(services, invoiceId);
+  const applyAction = useAction(async (services, invoiceId, sourceInvoiceId) => {
+    const appliedCents = await paymentApi.applyCredit(services, invoiceId, sourceInvoiceId);
     showToast(`${formatAmount(appliedCents)} of credit applied`);
   });
 
@@ -35,12 +35,12 @@ const CreditBanner = ({ invoice }) => {
     }
     return showActionSheet({
       title: "Apply credit to",
-      subtitle: `${formatAmount(clientCreditCents)} available`,
+      subtitle: `${formatAmount(creditCents)} available`,
       actions: targets.map((target) => ({
         label: target.number,
         subtitle: `${formatAmount(target.balanceCents)} left`,
         icon: "receipt-outline",
-        onPress: () => applyAction.run(target.id),
+        onPress: () => applyAction.run(target.id, invoice.id),
       })),
     });
   });

@@ -15,9 +15,9 @@ export const describeProgress = (invoice, today, formatAmount) => {
   const balanceText = balanceCents < totalCents && `${formatAmount(balanceCents)} left`;
   if (displayStatus === "draft") return "Not issued yet";
   if (displayStatus === "overdue") return joinDetails(formatLateness(invoice, today), balanceText);
-  if (balanceCents > 0) return balanceText || `due ${formatDueDate(invoice, today)}`;
+  if (balanceCents > 0) return balanceText || `Due ${formatDueDate(invoice, today)}`;
   if (balanceCents < 0) return `${formatAmount(-balanceCents)} credit`;
-  if (writeOffCents > 0) return paidCents > 0 ? "partly refunded" : "refunded";
+  if (writeOffCents > 0) return paidCents > 0 ? "Partly refunded" : "Refunded";
   return formatShortDate(invoice.issueDate, today);
 };
 

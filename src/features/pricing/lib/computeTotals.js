@@ -2,8 +2,9 @@ import Big from "big.js";
 import { roundCents } from "../../../helpers/money.js";
 import { sumBy } from "../../../helpers/numbers.js";
 
+// A whole quantity needs no decimal arithmetic, which the editor would repeat on each keystroke.
 export const computeLineCents = ({ qty, unitPriceCents }) =>
-  roundCents(new Big(qty).times(unitPriceCents));
+  Number.isInteger(qty) ? qty * unitPriceCents : roundCents(new Big(qty).times(unitPriceCents));
 
 /** A percentage of `baseCents`, or an amount in cents, capped at `baseCents`. */
 export const computePortionCents = (baseCents, type, value) =>
