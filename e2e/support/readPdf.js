@@ -7,8 +7,9 @@ ArrayBuffer.prototype.transferToFixedLength ??= function transferToFixedLength(b
 };
 
 /**
- * Resolves to `{ text, pageTexts, images }`. Whitespace is collapsed, and each image is
- * `{ pageNumber, width, height, channels, data }` with raw pixels.
+ * Resolves to `{ text, pageTexts, images, pageSize }`. Whitespace is collapsed, `pageSize` is
+ * `[width, height]` in points, and each image is `{ pageNumber, width, height, channels, data }`
+ * with raw pixels.
  */
 const readPdf = async (bytes) => {
   const pdf = await getDocumentProxy(new Uint8Array(bytes));
@@ -17,7 +18,8 @@ const readPdf = async (bytes) => {
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
     for (const image of await extractImages(pdf, pageNumber)) images.push({ ...image, pageNumber });
   }
-  return { text: pageTexts.join(" "), pageTexts, images };
+  const pageSize = (await pdf.getPage(1)).view.slice(2).map(Math.floor);
+  return { text: pageTexts.join(" "), pageTexts, images, pageSize };
 };
 
 export default readPdf;

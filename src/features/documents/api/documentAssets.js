@@ -1,4 +1,5 @@
-import { throwIfAborted } from "../../../helpers/errors.js";
+import { formatTime } from "../../../helpers/dates.js";
+import { AppError, throwIfAborted } from "../../../helpers/errors.js";
 
 // Neither platform's print web view loads local files, so every asset is inlined as base64.
 
@@ -19,11 +20,14 @@ export const readFonts = async ({ bundledAssets }, weights) =>
     ),
   );
 
+const hasMediaFile = async ({ fileStore, mediaStore }, fileName) =>
+  (await fileStore.getFileSize(mediaStore.getUri(fileName))) > 0;
+
 /** Resolves to the data URI of a stored file, or to null when the file is missing. */
-const readMediaDataUri = async (services, fileName) => {
-  const uri = services.mediaStore.getUri(fileName);
-  return (await services.fileStore.getFileSize(uri)) ? readDataUri(services, uri) : null;
-};
+const readMediaDataUri = async (services, fileName) =>
+  (await hasMediaFile(services, fileName))
+    ? readDataUri(services, services.mediaStore.getUri(fileName))
+    : null;
 
 /** Maps the file names of the logo and the signature in `content` to data URIs. */
 export const readGraphicUris = async (services, { logoFile, sections }) => {
@@ -36,7 +40,7 @@ export const readGraphicUris = async (services, { logoFile, sections }) => {
 
 const readThumbnailUri = async (services, { sharedFile, thumbnailFile }) => {
   // The preview must show the placeholder that the PDF will have.
-  if (!(await services.fileStore.getFileSize(services.mediaStore.getUri(sharedFile)))) return null;
+  if (!(await hasMediaFile(services, sharedFile))) return null;
   return (
     (await readMediaDataUri(services, thumbnailFile)) ?? readMediaDataUri(services, sharedFile)
   );
@@ -57,22 +61,33 @@ const getPhotoEncoding = (photoCount) => {
   return { ...PHOTO_ENCODING, maxLongSide };
 };
 
+// A failure can also be a full disk, so it stops the report: a placeholder would drop evidence.
+const downscalePhoto = async (services, { sharedFile, takenAt }, encoding) => {
+  if (!(await hasMediaFile(services, sharedFile))) return null;
+  const { uri } = await services.imageProcessor
+    .encodeImage(services.mediaStore.getUri(sharedFile), encoding)
+    .catch((cause) => {
+      throw new AppError("INVALID_IMAGE", `Cannot encode sharedFile (${sharedFile})`, {
+        userMessage: `The photo taken at ${formatTime(takenAt)} is damaged. Replace or delete it, then try again.`,
+        cause,
+      });
+    });
+  const dataUri = await readDataUri(services, uri);
+  await services.fileStore.deleteFile(uri);
+  return dataUri;
+};
+
 /**
- * Maps each `sharedFile` to the data URI of a print-size copy, or to null if missing or damaged.
+ * Maps each `sharedFile` to the data URI of a print-size copy, or to null when it is missing.
  * Photos are decoded one at a time to bound native memory.
  */
 export const downscalePhotos = async (services, photos, { signal, onProgress }) => {
-  const { fileStore, imageProcessor, mediaStore } = services;
   const encoding = getPhotoEncoding(photos.length);
   const imageUris = {};
-  for (const [index, { sharedFile }] of photos.entries()) {
+  for (const [index, photo] of photos.entries()) {
     await onProgress(index / (photos.length + 1), `Photo ${index + 1} of ${photos.length}`);
     throwIfAborted(signal);
-    const copy = await imageProcessor
-      .encodeImage(mediaStore.getUri(sharedFile), encoding)
-      .catch(() => null);
-    imageUris[sharedFile] = copy && (await readDataUri(services, copy.uri));
-    if (copy) await fileStore.deleteFile(copy.uri);
+    imageUris[photo.sharedFile] = await downscalePhoto(services, photo, encoding);
   }
   return imageUris;
 };

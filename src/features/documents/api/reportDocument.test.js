@@ -69,14 +69,18 @@ test("prints only the marked copy of a photo with markup", async () => {
   expect((await sharp(images[0]).stats()).channels[0].max).toBeLessThan(5);
 });
 
-test.each([
-  ["missing", null],
-  ["damaged", Uint8Array.of(1, 2, 3)],
-])("a %s marked copy prints a placeholder, never the original", async (_, markedBytes) => {
-  await addMarkedPhoto(markedBytes);
+test("a missing marked copy prints a placeholder, never the original", async () => {
+  await addMarkedPhoto(null);
   const { text, images } = await printReport();
   expect(text).toContain("Photo unavailable");
   expect(images).toEqual([]);
+});
+
+test("a damaged photo is named instead of being left out", async () => {
+  await addMarkedPhoto(Uint8Array.of(1, 2, 3));
+  await expect(printReport()).rejects.toMatchObject({
+    userMessage: expect.stringContaining("taken at 9:00 AM is damaged"),
+  });
 });
 
 test("a preview encodes no image, and omits the thumbnail of a missing photo", async () => {
