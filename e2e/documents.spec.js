@@ -142,9 +142,8 @@ test("a long report keeps its pairs and page numbers in every theme", async ({ a
   const name = "Wolfeschlegelstein & Daughters Mobile Window Washing Company";
   await app.launch({ isPro: true, profile: { ...TEST_CLIENT, name } });
   const jobId = await createAppJob(app, { title: name });
-  for (let index = 0; index < 100; index++) {
-    await app.callApi("checklistApi.createItem", jobId, { text: getMixedText(index) });
-  }
+  const items = Array.from({ length: 100 }, (_, index) => ({ text: getMixedText(index) }));
+  await app.callApi("checklistApi.createItems", jobId, items);
   await app.callApi("jobApi.updateJobNotes", jobId, MIXED_TEXTS.join(" ").repeat(20));
   const sizes = [
     { width: 400, height: 300 },
@@ -187,6 +186,7 @@ test("a 200-line A4 invoice repeats its column heads in every theme", async ({ a
     expectNumberedPages(pdf);
     expect(pdf.pageSize[1] / pdf.pageSize[0]).toBeCloseTo(Math.SQRT2);
     for (const text of pdf.pageTexts) expect(text.replaceAll(" ", "")).toContain("UNITPRICE");
+    expect(pdf.text).toContain("INV-0001");
     expect(pdf.pageTexts.at(-1)).toMatch(/200\. WASH.*VAT \(20%\) £400\.00/);
   }
 });

@@ -51,7 +51,10 @@ footer {
   a { pointer-events: none; }
 }`;
 
+// Inter's contextual and tabular glyphs copy out of a PDF as private-use characters, which would
+// make numbers and amounts unsearchable, so no alternate glyphs are used.
 const CONTENT_STYLES = `
+body { font-variant-ligatures: none; }
 p, figcaption { unicode-bidi: plaintext; }
 a { color: var(--brand-text); }
 h2 { height: var(--heading-height); }
@@ -109,9 +112,7 @@ figcaption { font-size: 12px; }
 .table-row { border-bottom: 1px solid var(--rule); }
 .table-row p { padding: ${metrics.TABLE_ROW_PADDING}px 0; }
 .table-head p:first-child, .table-row p:first-child { flex: 1; }
-.table-head p + p, .table-row p + p, .total-rows p + p {
-  flex: none; text-align: right; font-variant-numeric: lining-nums tabular-nums;
-}
+.table-head p + p, .table-row p + p, .total-rows p + p { flex: none; text-align: right; }
 section + .totals { margin-top: ${COLUMN_GAP}px; }
 .total-rows { width: max-content; min-width: 300px; margin-left: auto; white-space: nowrap; }
 .total-row, .total-highlight {
