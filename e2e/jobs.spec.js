@@ -64,11 +64,13 @@ test("taps on a 300-item checklist show before they are saved, and all count", a
   await expect(app.getText("Checklist · 3 of 300")).toBeVisible();
 });
 
-test("notes save themselves, and leaving asks only when they could not", async ({ app }) => {
+test("notes save themselves, and leaving asks only when they could not", async ({ app, page }) => {
   const notes = "The oil stain by the gate is lighter but not gone.";
   await openJob(app);
-  await app.fill("Notes", notes);
-  expect(await app.queryRows("SELECT notes FROM jobs")).toEqual([{ notes }]);
+  await app.getField("Notes").pressSequentially(notes);
+  await app.tap("Report PDF");
+  await expect(page.frameLocator("main iframe").getByText(notes)).toBeVisible();
+  await app.tap("Back");
   await expect(app.getByRole("img", "Proof score 10 of 100")).toBeVisible();
 
   await app.fill("Notes", "x".repeat(10_001));
