@@ -5,6 +5,7 @@ import { addNoise, NOISE_MODELS } from "../../../../dev/testing/gpsFixtures.js";
 import { createTestServices, openTestStorage } from "../../../../dev/testing/testServices.js";
 import { TEST_TRIP } from "../../../../dev/testing/tripFixtures.js";
 import { MS_PER_DAY } from "../../../helpers/dates.js";
+import backupApi from "../../backup/api/backupApi.js";
 import { RECORDING_NOTIFICATION } from "../constants.js";
 import { computeRouteMiles } from "../lib/odometer.js";
 import { getRecordingStatus } from "../lib/recordingStatus.js";
@@ -153,11 +154,18 @@ test("a denied permission or a failed write starts nothing", async () => {
   expect(services.location.getIsUpdating()).toBe(false);
 });
 
-test("location updates stop when another feature deletes the recording", async () => {
+const restoreOwnBackup = async (services) => {
+  const { uri } = await backupApi.createBackup(services);
+  await backupApi.restoreBackup(services, await backupApi.openBackup(services, uri));
+};
+
+test.each([
+  ["a restore", restoreOwnBackup],
+  ["deleting all data", backupApi.deleteAllData],
+])("%s removes the recording and stops location updates", async (_, replaceData) => {
   const services = await startTrip();
-  await services.database.runTransaction((transaction) =>
-    transaction.run("DELETE FROM tripRecording"),
-  );
+  await replaceData(services);
   await getRecordingSession(services).runExclusive(() => {});
+  expect(await tripRecordingApi.getRecording(services)).toBeNull();
   expect(services.location.getIsUpdating()).toBe(false);
 });
