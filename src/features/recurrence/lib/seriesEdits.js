@@ -64,13 +64,9 @@ const changeTemplates = (series, changes, date, { today, createId }) => {
 };
 
 /** Ends the existing recurrences, adds one for `booking`, and moves the jobs onto its dates. */
-const replacePattern = (series, changes, { booking, previousBooking, today, createId }) => {
+const replacePattern = (series, jobTemplate, { booking, previousBooking, today, createId }) => {
   const latest = series.recurrences.at(-1);
-  const successor = buildRecurrence(
-    createId(),
-    booking,
-    mergeTemplate(latest.jobTemplate, changes),
-  );
+  const successor = buildRecurrence(createId(), booking, jobTemplate);
   const splitDate = getMinDate(booking.date, previousBooking.date);
   const oldDates = listSeriesDates(series).filter((date) => date >= splitDate);
 
@@ -122,6 +118,18 @@ const replacePattern = (series, changes, { booking, previousBooking, today, crea
   return { ...series, recurrences, jobs };
 };
 
+/** Like replacePattern, but a template set for a later date, such as a new price, keeps that date. */
+const changePattern = (series, changes, edit) => {
+  const [current = series.recurrences.at(-1), ...laterRecurrences] = series.recurrences.filter(
+    (recurrence) => isActiveOn(recurrence, getMaxDate(recurrence.startDate, edit.booking.date)),
+  );
+  const getTemplate = ({ jobTemplate }) => mergeTemplate(jobTemplate, changes);
+  return laterRecurrences.reduce(
+    (result, later) => changeTemplates(result, getTemplate(later), later.startDate, edit),
+    replacePattern(series, getTemplate(current), edit),
+  );
+};
+
 /** Deletes the editable jobs after `endDate`. A later or null `endDate` resumes generation. */
 export const setEndDate = (series, endDate) => {
   const isDeleted = (job) => job.isEditable && !isActiveOn({ endDate }, job.date);
@@ -152,7 +160,7 @@ export const editSeries = (series, edit) => {
   const { booking, previousBooking } = edit;
   const changes = selectTemplateChanges(booking, previousBooking);
   const changedSeries = hasPatternChanged(booking, previousBooking)
-    ? replacePattern(changeJobs(series, changes), changes, edit)
+    ? changePattern(changeJobs(series, changes), changes, edit)
     : changeTemplates(changeJobs(series, changes), changes, booking.date, edit);
   return booking.endDate === previousBooking.endDate
     ? changedSeries
