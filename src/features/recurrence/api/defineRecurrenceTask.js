@@ -7,7 +7,7 @@ const defineRecurrenceTask = (deviceServices, onGenerated) =>
   deviceServices.backgroundTasks.defineTask(RECURRENCE_TASK_NAME, async () => {
     const services = await openStorage(deviceServices);
     await recurrenceApi.generateJobs(services);
-    await onGenerated?.(services);
+    await onGenerated(services);
   });
 
 export default defineRecurrenceTask;
