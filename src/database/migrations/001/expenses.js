@@ -11,6 +11,7 @@ export default `
     receiptFile TEXT,
     createdAt INTEGER NOT NULL
   ) STRICT;
-  CREATE INDEX expensesByDate ON expenses (date, createdAt, amountCents, receiptFile);
+  CREATE INDEX expensesByDate
+    ON expenses (date, createdAt, amountCents, receiptFile, category, deductibleCents);
   CREATE INDEX expensesByJob ON expenses (jobId, amountCents);
 `;

@@ -93,6 +93,8 @@ export default `
   CREATE TABLE payments (
     id TEXT PRIMARY KEY,
     invoiceId TEXT NOT NULL REFERENCES invoices (id),
+    -- A copy of the invoice's, which is fixed once it has a payment. Ranking clients needs no join.
+    clientId TEXT NOT NULL,
     -- Negative for a refund.
     amountCents INTEGER NOT NULL CHECK (amountCents != 0),
     -- The parts of amountCents that are sales tax and tip. Revenue is amountCents - taxCents.
@@ -112,5 +114,7 @@ export default `
   CREATE INDEX paymentsByInvoice ON payments (invoiceId, createdAt);
   CREATE INDEX paymentsBySourceInvoice ON payments (sourceInvoiceId)
     WHERE sourceInvoiceId IS NOT NULL;
-  CREATE INDEX paymentsByDate ON payments (paidDate, amountCents, taxCents);
+  -- It covers the sums of Insights and of the tax summary.
+  CREATE INDEX paymentsByDate
+    ON payments (paidDate, amountCents, taxCents, tipCents, method, clientId);
 `;

@@ -8,6 +8,7 @@ import { requireInvoice, writeInvoice } from "./invoiceStore.js";
 export const buildPayment = ({ clock, crypto }, invoice, values) => ({
   id: crypto.createId(),
   invoiceId: invoice.id,
+  clientId: invoice.clientId,
   addedTipCents: 0,
   writeOffCents: 0,
   // createdAt is the order of entry, which must survive a clock that was set back.
