@@ -55,7 +55,16 @@ const ClientDetail = ({ client }) => {
         { label: "More actions", icon: "ellipsis-horizontal", onPress: openMenu },
       ]}
       footer={
-        isArchived ? null : <Button icon="add" {...createRouteAction("New job", ROUTES.JOB_FORM)} />
+        isArchived ? (
+          <Button
+            label="Unarchive"
+            icon="arrow-undo"
+            variant="secondary"
+            onPress={unarchiveAction.run}
+          />
+        ) : (
+          <Button icon="add" {...createRouteAction("New job", ROUTES.JOB_FORM)} />
+        )
       }
     >
       <ScreenScrollView>
@@ -65,7 +74,6 @@ const ClientDetail = ({ client }) => {
             icon="archive"
             title="Archived"
             message="Hidden when you pick a client."
-            action={{ label: "Unarchive", onPress: unarchiveAction.run }}
           />
         ) : null}
         <ClientContactCard client={client} />

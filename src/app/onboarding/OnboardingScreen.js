@@ -42,17 +42,17 @@ const OnboardingScreen = () => {
   return (
     <SafeAreaView edges={["top"]} style={styles.screen}>
       <ScreenScrollView>
+        <TextButton
+          label="Restore from a backup"
+          disabled={restoreAction.isPending}
+          onPress={restoreAction.run}
+          style={styles.restoreButton}
+        />
         <WelcomeHeader />
         <Card gap={12}>
           <BusinessIdentityFields control={form.control} />
           <RegionFields form={form} />
         </Card>
-        <TextButton
-          label="Restore from a backup"
-          icon="refresh"
-          disabled={restoreAction.isPending}
-          onPress={restoreAction.run}
-        />
       </ScreenScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <Footer>
@@ -67,4 +67,5 @@ export default OnboardingScreen;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  restoreButton: { alignSelf: "flex-end", marginVertical: -12 },
 }));

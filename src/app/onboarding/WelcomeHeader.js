@@ -16,7 +16,7 @@ const WelcomeHeader = () => (
       Welcome to Doneslip
     </AppText>
     <AppText color="textMuted" isCentered>
-      Prove the job, send the invoice, get paid.
+      Prove the job. Invoice it. Get paid.
     </AppText>
     <Row gap={14} style={styles.benefits}>
       {BENEFITS.map(({ icon, label }) => (

@@ -7,7 +7,7 @@ import { isImportable } from "../lib/duplicates.js";
 const getStatus = ({ match, isArchived }) => {
   if (match?.type === "saved") return { label: "Duplicate: already a client" };
   if (match?.type === "repeated") return { label: "Duplicate: merged with the first" };
-  if (match) return { label: `Same phone or email as ${match.name}`, tone: "warning" };
+  if (match) return { label: "Possible duplicate", tone: "warning" };
   return isArchived ? { label: "Archived" } : null;
 };
 
@@ -19,7 +19,8 @@ const getCheckboxIcon = (entry, isSelected) => {
 const EntryCard = ({ entry, isSelected, onChange }) => {
   const { name, phone, email, address, notes } = entry.client;
   const status = getStatus(entry);
-  const details = [joinDetails(phone, email), address, notes].filter(Boolean).join("\n");
+  const matchText = entry.match?.name && `Same phone or email as ${entry.match.name}`;
+  const details = [joinDetails(phone, email), matchText, address, notes].filter(Boolean).join("\n");
 
   return (
     <Card

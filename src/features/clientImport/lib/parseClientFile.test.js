@@ -70,6 +70,8 @@ test.each([
     `Name,Customer ID,Fax,Number\nAna Ruiz,2000000001,555-010-0188,${PHONE}`,
   ],
   ["a header of two rows", `,Contact,Address\nName,Phone,Street,City\nAna Ruiz,${PHONE},,`],
+  ["merged header cells", `Name,,Phone,Email\nFirst,Last,,\nAna,Ruiz,${PHONE},`],
+  ["misleading headers", `Client,Name,Last,Text,Phone\nC-001,Ana Ruiz,1/5/2027,yes,${PHONE}`],
   ["Excel's sep line", `sep=;\nName;Phone\nAna Ruiz;${PHONE}`],
   ["spaces before quotes", `Phone, Name\n"${PHONE}", "Ana Ruiz"`],
 ])("reads a file with %s", (_, text) => {

@@ -1,7 +1,14 @@
-import { createThemedStyles, RADII } from "../../../assets/theme/index.js";
+import { PixelRatio } from "react-native";
+import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from "../../../assets/theme/index.js";
 import { AppText, Icon, IconButton, Row, Touchable, useAction } from "../../../components/index.js";
 import { useProfile } from "../../profile/index.js";
 import contactApi from "../api/contactApi.js";
+
+const CHARACTER_WIDTH = 8;
+
+// The buttons are equally wide until a title needs more; with large text, they wrap.
+const computeMinWidth = (title) =>
+  Math.max(MIN_TOUCH_SIZE, title.length * CHARACTER_WIDTH * PixelRatio.getFontScale());
 
 const listContactActions = ({ clientName, phone, email, address }, businessName) =>
   [
@@ -64,7 +71,7 @@ const ContactButtons = ({ variant = "card", email, ...contact }) => {
             key={action.icon}
             aria-label={action.label}
             onPress={() => run(action)}
-            style={styles.cardButton}
+            style={[styles.cardButton, { minWidth: computeMinWidth(action.title) }]}
           >
             <Icon name={action.icon} size={18} color="primaryText" />
             <AppText variant="captionStrong" color="primaryText">
@@ -83,13 +90,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cardRow: { flexWrap: "wrap" },
   heroButton: { backgroundColor: colors.onPrimaryTint },
   cardButton: {
-    flexGrow: 1,
-    minWidth: 48,
+    flex: 1,
     minHeight: 52,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    padding: 4,
+    paddingVertical: 4,
     borderRadius: RADII.field,
     backgroundColor: colors.primaryTint,
   },

@@ -1,5 +1,6 @@
 import { useWatch } from "react-hook-form";
-import { Banner, FieldRow, TextField } from "../../../components/index.js";
+import { StyleSheet } from "react-native";
+import { AppText, Divider, FieldRow, Row, TextField } from "../../../components/index.js";
 import formatInvoiceNumber from "../lib/formatInvoiceNumber.js";
 import { numberingSchema } from "../lib/profileSchema.js";
 
@@ -25,17 +26,19 @@ const NumberingFields = ({ control }) => {
           suffix="digits"
         />
       </FieldRow>
-      <Banner
-        tone="neutral"
-        icon="receipt-outline"
-        message={
-          numbering
-            ? `Your next invoice will be ${formatInvoiceNumber(numbering)}.`
-            : "Check the three fields above to see your next invoice number."
-        }
-      />
+      <Divider />
+      <Row style={styles.example}>
+        <AppText color="textMuted">Your next invoice</AppText>
+        <AppText variant="header" aria-live="polite">
+          {numbering ? formatInvoiceNumber(numbering) : "–"}
+        </AppText>
+      </Row>
     </>
   );
 };
 
 export default NumberingFields;
+
+const styles = StyleSheet.create({
+  example: { flexWrap: "wrap", justifyContent: "space-between" },
+});

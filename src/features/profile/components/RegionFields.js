@@ -1,5 +1,5 @@
 import { useWatch } from "react-hook-form";
-import { FieldRow, SelectField } from "../../../components/index.js";
+import { SelectField } from "../../../components/index.js";
 import { CURRENCIES } from "../../../helpers/currencies.js";
 import { US_STATES } from "../constants.js";
 import { TAX_REGIONS } from "../lib/taxRegions.js";
@@ -25,18 +25,16 @@ const RegionFields = ({ form: { control, setValue }, isCurrencyFixed }) => {
 
   return (
     <>
-      <FieldRow>
-        <SelectField
-          control={control}
-          name="countryCode"
-          label="Country"
-          options={COUNTRY_OPTIONS}
-          onSelect={selectCountryCurrency}
-        />
-        {countryCode === "US" && (
-          <SelectField control={control} name="stateCode" label="State" options={STATE_OPTIONS} />
-        )}
-      </FieldRow>
+      <SelectField
+        control={control}
+        name="countryCode"
+        label="Country"
+        options={COUNTRY_OPTIONS}
+        onSelect={selectCountryCurrency}
+      />
+      {countryCode === "US" && (
+        <SelectField control={control} name="stateCode" label="State" options={STATE_OPTIONS} />
+      )}
       <SelectField
         control={control}
         name="currency"

@@ -38,12 +38,13 @@ const createDocumentSearch = (table, columnsSql) => (database, terms, page) => {
 };
 
 const SEARCHES_BY_TYPE = {
-  // searchText starts with the name, so a match in the name sorts before one in the address.
+  // Matches in the name, which ends at the first space of searchText, come first.
   clients: (database, terms, { limit, offset }) => {
     const { sql, params } = buildSearchCondition("searchText", terms.join(" "));
     return database.getAll(
       `SELECT id, name, phone, email, address, isArchived FROM clients WHERE ${sql}
-       ORDER BY isArchived, instr(searchText, ?), sortName LIMIT ? OFFSET ?`,
+       ORDER BY isArchived, instr(searchText, ?) > instr(searchText || ' ', ' '), sortName, rowid
+       LIMIT ? OFFSET ?`,
       [...params, terms[0], limit, offset],
     );
   },

@@ -37,9 +37,18 @@ const findSingleHeaderIndex = (rows, roleCounts, dataIndex) => {
   return rows[index].length < rows[dataIndex]?.length ? -1 : index;
 };
 
+const isSubheaderRow = (cells) =>
+  countHeaderRoles(cells) > 1 && cells.every((cell) => !cell || classifyHeader(cell));
+
+// With "Name, , Phone" above "First, Last, ", a header that is empty comes from the row above.
+const mergeHeaderRows = (upperCells, cells) =>
+  upperCells?.filter(Boolean).length > 1
+    ? cells.map((cell, index) => cell || (upperCells[index] ?? ""))
+    : cells;
+
 /**
- * Returns `{ index, roleCount }` for the header among the first rows of a file, each an array of
- * cells. `index` is -1 when there is no header.
+ * Returns `{ index, headers, roleCount }` for the header among the first rows of a file, each an
+ * array of cells. `index` is -1 when there is no header.
  */
 const findHeaderRow = (rows) => {
   const roleCounts = rows.map(countHeaderRoles);
@@ -47,7 +56,10 @@ const findHeaderRow = (rows) => {
   let index = findKnownHeaderIndex(rows, roleCounts);
   if (index === -1) index = findUnknownHeaderIndex(rows, dataIndex);
   if (index === -1) index = findSingleHeaderIndex(rows, roleCounts, dataIndex);
-  return { index, roleCount: roleCounts[index] ?? 0 };
+  if (index === -1) return { index, headers: [], roleCount: 0 };
+  const roleCount = roleCounts[index];
+  if (isSubheaderRow(rows[index + 1] ?? [])) index++;
+  return { index, headers: mergeHeaderRows(rows[index - 1], rows[index]), roleCount };
 };
 
 export default findHeaderRow;

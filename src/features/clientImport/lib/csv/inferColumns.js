@@ -13,6 +13,8 @@ const UNRELATED_HEADER_PATTERN =
 
 const STREET_PATTERN =
   /^\d\S{0,9} .{1,60}(?:\b(?:st|street|ave?|avenue|rd|road|dr|drive|ln|lane|ct|court|blvd|boulevard|way|pl|place|cir|circle|ter|terrace|hwy|highway|pkwy|parkway|trl|trail|close|cres|crescent)|,.{1,40} \d{5})\b|^P\.? ?O\.? Box/i;
+const BOOLEAN_PATTERN = /^(?:y|n|yes|no|true|false)$/i;
+const ID_OR_DATE_PATTERN = /^[\d#/.:\s-]+$|^[A-Z]{1,4}-?\d{3,}$/;
 const HEADER_KEYWORD_PATTERNS = {
   firstName: /\bfirst name\b/i,
   lastName: /\b(?:last |sur)name\b/i,
@@ -27,7 +29,9 @@ const CONTENT_TESTS = {
   state: (cell) => Object.hasOwn(US_STATES, cell.toUpperCase()),
 };
 const isText = (cell) =>
-  /^\p{L}[^@]+$/u.test(cell) && !/^(?:yes|no|true|false|mrs?|ms|dr|\S*\d)\.?$/i.test(cell);
+  /^\p{L}[^@]+$/u.test(cell) &&
+  !BOOLEAN_PATTERN.test(cell) &&
+  !/^(?:mrs?|ms|dr|\S*\d)\.?$/i.test(cell);
 const isSingleWord = (cell) => isText(cell) && !cell.includes(" ");
 
 const isMostly = (column, testCell) =>
@@ -47,6 +51,17 @@ const collectSamples = (rows, index) => {
     if (cell && cleanCell(cell)) samples.push(cleanCell(cell));
   }
   return samples;
+};
+
+// "Client" can head ids, "Last" the dates of visits, and "Text" a yes or no.
+const removeContradictedRoles = (columns) => {
+  for (const column of columns) {
+    const isContradiction = (cell) =>
+      BOOLEAN_PATTERN.test(cell) ||
+      (NAME_ROLES.includes(column.role) && ID_OR_DATE_PATTERN.test(cell));
+    if (!["notes", "archived"].includes(column.role) && isMostly(column, isContradiction))
+      column.role = "ignored";
+  }
 };
 
 const assignRolesByContent = (columns) => {
@@ -118,6 +133,7 @@ const inferColumns = (headers, rows) => {
     role: classifyHeader(header)?.role ?? "ignored",
     samples: collectSamples(rows, index),
   }));
+  removeContradictedRoles(columns);
   assignRolesByContent(columns);
   assignRolesByKeyword(columns);
   assignNameRoles(columns);

@@ -23,7 +23,7 @@ const evaluateDelimiter = (sample, delimiter) => {
     skipEmptyLines: "greedy",
   });
   const rows = data.slice(0, SAMPLE_ROW_COUNT).map(trimCells);
-  const { index: headerIndex, roleCount } = findHeaderRow(rows);
+  const { index: headerIndex, headers, roleCount } = findHeaderRow(rows);
   const columnCount = (rows[headerIndex] ?? rows.find(hasContactCell) ?? rows[0])?.length;
   const isSplit = headerIndex !== -1 || columnCount > 1;
   const alignedRowCount = isSplit ? rows.filter((cells) => cells.length === columnCount).length : 0;
@@ -35,12 +35,12 @@ const evaluateDelimiter = (sample, delimiter) => {
     contactRowCount +
     alignedRowCount -
     2 * strayQuoteCount;
-  return { delimiter, headerIndex, isHeaderKnown: roleCount > 0, columnCount, score };
+  return { delimiter, headerIndex, headers, isHeaderKnown: roleCount > 0, columnCount, score };
 };
 
 /**
- * Returns `{ delimiter, headerIndex, isHeaderKnown, columnCount }`. `headerIndex` counts the rows
- * that are not empty, and is -1 when there is no header.
+ * Returns `{ delimiter, headerIndex, headers, isHeaderKnown, columnCount }`. `headerIndex` counts
+ * the rows that are not empty, and is -1 when there is no header.
  */
 export const detectCsvLayout = (text) => {
   const sample = text.slice(0, SAMPLE_LENGTH);

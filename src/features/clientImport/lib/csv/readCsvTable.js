@@ -35,12 +35,12 @@ const isReportLine = (cells) => {
 export default function* readCsvTable(text) {
   // Excel's "sep=;" line is not a row.
   const csvText = text.replace(/^"?sep=.+\n/i, "");
-  const { delimiter, headerIndex, isHeaderKnown, columnCount } = detectCsvLayout(csvText);
+  const { delimiter, headerIndex, headers, isHeaderKnown, columnCount } = detectCsvLayout(csvText);
   const rows = [];
   const dataRows = [];
   // A report repeats its title on every page.
   const titleTexts = new Set();
-  let tracker = createHeaderTracker([]);
+  const tracker = createHeaderTracker(headers);
   let nextRowIndex = 0;
 
   const isTitleRow = (cells) =>
@@ -55,7 +55,6 @@ export default function* readCsvTable(text) {
       if (hasContactCell(cells)) skipRow("It's above the column headings.");
       else titleTexts.add(cells.join(""));
     } else if (rowIndex === headerIndex) {
-      tracker = createHeaderTracker(cells);
       if (!isHeaderKnown) skipRow("It looks like the column headings.");
     } else if (tracker.isHeaderRow(cells)) {
       tracker.applyHeaderRow(cells);
@@ -71,6 +70,6 @@ export default function* readCsvTable(text) {
   });
 
   const maxCellCount = dataRows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
-  const headers = headerIndex === -1 ? Array(maxCellCount).fill("") : tracker.headers;
-  return { columns: inferColumns(headers, dataRows), rows };
+  const allHeaders = headerIndex === -1 ? Array(maxCellCount).fill("") : tracker.headers;
+  return { columns: inferColumns(allHeaders, dataRows), rows };
 }
