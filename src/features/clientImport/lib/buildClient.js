@@ -1,10 +1,12 @@
+import { buildSearchText } from "../../../helpers/searchText.js";
 import { clientSchema } from "../../clients/lib/clientSchema.js";
 import { extractContactDetails, getPhoneKey } from "./extractContactDetails.js";
 import formatAddress from "./formatAddress.js";
 import { collapseWhitespace, containsWords } from "./words.js";
 
-// Not only punctuation, and not a phone number or date where the name belongs.
-const isName = (text) => /[\p{L}\p{N}]/u.test(text) && !/^[\d\s()+./:-]{7,}$/.test(text);
+// Not only punctuation, and not a phone number, date or timestamp where the name belongs.
+const isName = (text) =>
+  /[\p{L}\p{N}]/u.test(text) && !/^[\d\s()+./:-]{7,}$|\d:\d\d:\d\d/.test(text);
 
 const removeDuplicates = (values, getKey) =>
   values.length < 2
@@ -65,7 +67,7 @@ export const buildClient = (record) => {
   const { phones, emails, noteLines } = resolveContactDetails(record.contactTexts);
   const addresses = removeDuplicates(
     record.addresses.map(formatAddress).filter(Boolean),
-    (address) => address.toLowerCase().replace(/[\s,.]/g, ""),
+    buildSearchText,
   );
   const listExtraValues = (field, values) =>
     values

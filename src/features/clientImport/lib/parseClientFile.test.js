@@ -130,6 +130,11 @@ test.each([
   ],
   ["Address,City,Zip", '"1 Elm St, Lodi",Lodi,07644', "1 Elm St, Lodi, 07644"],
   ["Billing address,City,Service address,City", "PO Box 4,Rye,1 Elm St,Lodi", "1 Elm St, Lodi"],
+  [
+    "Address 2 Street,Address 1 Street 2,Address 1 Street 1",
+    "9 Oak Ave,Apt 4,1 Elm St",
+    "1 Elm St, Apt 4",
+  ],
   ["Street,State,Country", ",NJ,United States", null],
 ])("builds the address from %s", (headers, cells, address) => {
   expect(parseClients(`Name,${headers}\nAna,${cells}`)).toMatchObject([{ address }]);

@@ -20,7 +20,10 @@ const UNKNOWN_HEADER = { rank: 3, addressKey: "1", isUnlabeled: false };
 const MULTIPLE_VALUE_SEPARATOR = ":::";
 
 const sortByRank = (items) =>
-  [...items].sort((left, right) => left.rank - right.rank || left.index - right.index);
+  [...items].sort(
+    (left, right) =>
+      left.rank - right.rank || left.ordinal - right.ordinal || left.index - right.index,
+  );
 
 /** Returns the columns of each address, with the preferred address first. */
 const groupAddressColumns = (columns) => {
@@ -35,15 +38,18 @@ const groupAddressColumns = (columns) => {
   const groupsByKey = new Map();
   for (const column of keyedColumns) {
     // In "Service address, City, ZIP", the last two belong to the street before them.
-    const { key, rank, index } =
+    const anchorColumn =
       streetColumns.find((street) => street.key === column.key) ??
       streetColumns.findLast((street) => street.index < column.index) ??
       streetColumns[0] ??
       column;
-    if (!groupsByKey.has(key)) groupsByKey.set(key, { rank, index, columns: [] });
+    const { key } = anchorColumn;
+    if (!groupsByKey.has(key)) groupsByKey.set(key, { ...anchorColumn, columns: [] });
     groupsByKey.get(key).columns.push(column);
   }
-  return sortByRank(groupsByKey.values()).map((group) => group.columns);
+  return sortByRank(groupsByKey.values()).map((group) =>
+    group.columns.sort((left, right) => left.lineNumber - right.lineNumber),
+  );
 };
 
 /** Returns `[{ column, text }]` for those of `columns` that have a value in `cells`. */
@@ -95,6 +101,9 @@ const createRowReader = (tableColumns) => {
     header,
     role,
     index,
+    // "Address 2 Street Line 1" has ordinal 2 and lineNumber 1, wherever its column is.
+    ordinal: Number(/\d+/.exec(header)?.[0] ?? 1),
+    lineNumber: Number(/\d$/.exec(header)?.[0] ?? 1),
   }));
   const selectColumns = (roles) => columns.filter(({ role }) => roles.includes(role));
   const importedColumns = columns.filter(({ role }) => role !== "ignored");

@@ -20,8 +20,8 @@ const unfoldLines = (cardText) => {
     const isContinuation = hasSoftBreak || isFolded;
     if (!isContinuation) isQuotedPrintable = QUOTED_PRINTABLE_PATTERN.test(line);
     const startIndex = isFolded && !hasSoftBreak ? foldLength : 0;
-    hasSoftBreak = isQuotedPrintable && line.endsWith("=");
-    const text = line.slice(startIndex, hasSoftBreak ? -1 : undefined);
+    hasSoftBreak = isQuotedPrintable && line.trimEnd().endsWith("=");
+    const text = line.slice(startIndex, hasSoftBreak ? line.lastIndexOf("=") : undefined);
     if (isContinuation) lines.at(-1).push(text);
     else lines.push([text]);
   }
