@@ -13,6 +13,7 @@ import { TEST_TIME_ZONE } from "../testing/testData.js";
 
 process.env.TZ = TEST_TIME_ZONE;
 const directory = fileURLToPath(new URL(`../testing/formats/v${SCHEMA_VERSION}`, import.meta.url));
+mkdirSync(path.dirname(directory), { recursive: true });
 // Throws when the directory exists: the record of a released version never changes.
 mkdirSync(directory);
 
