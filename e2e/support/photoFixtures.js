@@ -19,3 +19,15 @@ export const addGeneratedPhoto = async (app, input, imageOptions) => {
   await app.callService("fileStore.writeBase64", uri, bytes.toString("base64"));
   return app.callApi("photoApi.addPhoto", { ...input, uri });
 };
+
+/** Drags the mouse through `points`, each `[x, y]` as fractions of the box of `locator`. */
+export const dragAcross = async (locator, points) => {
+  const { mouse } = locator.page();
+  await locator.hover();
+  const { x, y, width, height } = await locator.boundingBox();
+  const [start, ...path] = points.map((point) => [x + point[0] * width, y + point[1] * height]);
+  await mouse.move(...start);
+  await mouse.down();
+  for (const point of path) await mouse.move(...point, { steps: 6 });
+  await mouse.up();
+};

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { createThemedStyles, RADII } from "../../../assets/theme/index.js";
 import { AppText, Button, Card, Row, Touchable, useAction } from "../../../components/index.js";
+import { clampNumber } from "../../../helpers/numbers.js";
 import ROUTES from "../../../navigators/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { MediaImage } from "../../media/index.js";
@@ -39,7 +40,7 @@ const PairSlotCard = ({ jobId, pairId, role, photo }) => {
               fileName={photo.sharedFile}
               contentFit="contain"
               missingMessage={MISSING_PHOTO_MESSAGE}
-              style={styles.image}
+              style={[styles.image, { aspectRatio: clampNumber(photo.width / photo.height, 1, 2) }]}
             />
           </Touchable>
           {photo.caption ? <AppText>{photo.caption}</AppText> : null}
@@ -72,6 +73,6 @@ export default PairSlotCard;
 const useStyles = createThemedStyles(({ colors }) => ({
   filledCard: { paddingBottom: 4 },
   header: { justifyContent: "space-between", flexWrap: "wrap" },
-  image: { aspectRatio: 4 / 3, borderRadius: RADII.field, backgroundColor: colors.background },
+  image: { borderRadius: RADII.field, backgroundColor: colors.background },
   cameraButton: { minHeight: 130, flexDirection: "column" },
 }));

@@ -1,5 +1,6 @@
 import { runWithProgress, showDialog } from "../../../components/index.js";
-import { BYTES_PER_MEGABYTE, MAX_IMAGE_BYTES } from "../../../helpers/limits.js";
+import { formatByteCount } from "../../../helpers/bytes.js";
+import { MAX_IMAGE_BYTES } from "../../../helpers/limits.js";
 import { formatCount } from "../../../helpers/text.js";
 import { pickImages } from "../../media/index.js";
 import { importAssets, readSelectionLimit, runWithPendingTarget } from "../api/photoImport.js";
@@ -14,7 +15,7 @@ export const importWithProgress = async (services, target, assets) => {
   if (skippedCount === 0) return;
   await showDialog({
     title: `${formatCount(savedCount, "photo")} added, ${skippedCount} skipped`,
-    message: `${formatCount(skippedCount, "file is", "files are")} damaged, not an image, or over ${MAX_IMAGE_BYTES / BYTES_PER_MEGABYTE} MB.`,
+    message: `${formatCount(skippedCount, "file is", "files are")} damaged, not an image, or over ${formatByteCount(MAX_IMAGE_BYTES)}.`,
     cancelLabel: "OK",
   });
 };

@@ -1,0 +1,52 @@
+import { requireNativeModule } from "expo";
+import imagePicker from "./imagePicker.js";
+
+const nativeModule = requireNativeModule("ExponentImagePicker");
+const EXIF = { DateTimeOriginal: "2027:01:07 08:30:15" };
+
+const mockNativeResult = (methodName, result) => {
+  nativeModule[methodName] = jest.fn().mockResolvedValue(result);
+  return nativeModule[methodName];
+};
+
+test.each([
+  [1, false],
+  [12, true],
+  [0, true],
+])(
+  "selectionLimit %i sets allowsMultipleSelection to %s",
+  async (selectionLimit, allowsMultipleSelection) => {
+    const assets = [{ uri: "file:///a.heic", exif: EXIF }, { uri: "file:///b.png" }];
+    const launchLibrary = mockNativeResult("launchImageLibraryAsync", { canceled: false, assets });
+
+    expect(await imagePicker.pickPhotos(selectionLimit)).toEqual([
+      assets[0],
+      { ...assets[1], exif: null },
+    ]);
+    expect(launchLibrary.mock.calls[0][0]).toMatchObject({
+      mediaTypes: ["images"],
+      exif: true,
+      selectionLimit,
+      allowsMultipleSelection,
+    });
+  },
+);
+
+test("a cancelled camera gives no assets", async () => {
+  mockNativeResult("launchCameraAsync", { canceled: true, assets: null });
+  expect(await imagePicker.capturePhoto()).toEqual([]);
+});
+
+test("a denied camera permission gives false", async () => {
+  mockNativeResult("requestCameraPermissionsAsync", { status: "denied", granted: false });
+  expect(await imagePicker.requestCameraPermission()).toBe(false);
+});
+
+test.each([
+  [null, 0],
+  [{ code: "ERR_FAILED_TO_READ_FILE", message: "Failed to read a file" }, 0],
+  [{ canceled: false, assets: [{ uri: "file:///a.jpg" }] }, 1],
+])("the pending result %j gives %i assets", async (result, expectedCount) => {
+  mockNativeResult("getPendingResultAsync", result);
+  expect(await imagePicker.takePendingAssets()).toHaveLength(expectedCount);
+});
