@@ -21,7 +21,7 @@ export const addGeneratedPhoto = async (app, input, imageOptions) => {
 };
 
 /** Drags the mouse through `points`, each `[x, y]` as fractions of the box of `locator`. */
-export const dragAcross = async (locator, points) => {
+export const dragAcross = async (locator, ...points) => {
   const { mouse } = locator.page();
   await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();

@@ -1,7 +1,8 @@
-import { requireNativeModule } from "expo";
+import nativeModule from "expo-image-picker/src/ExponentImagePicker";
 import imagePicker from "./imagePicker.js";
 
-const nativeModule = requireNativeModule("ExponentImagePicker");
+jest.mock("expo-image-picker/src/ExponentImagePicker", () => ({ __esModule: true, default: {} }));
+
 const EXIF = { DateTimeOriginal: "2027:01:07 08:30:15" };
 
 const mockNativeResult = (methodName, result) => {

@@ -18,7 +18,7 @@ const confirmRemoval = () =>
     title: "Remove all markup?",
     message:
       "The photo goes back to the original. Anything you blurred shows again in what you share.",
-    confirmLabel: "Remove markup",
+    confirmLabel: "Remove",
     isDestructive: true,
   });
 

@@ -6,7 +6,7 @@ import { requirePhotoQuota } from "./photoRows.js";
 // A "target" says where picked photos go. `{ jobId, role }` adds new pairs or extras,
 // `{ jobId, role, pairIds }` fills those pairs in order, and `{ replacedPhotoId }` replaces one.
 
-const PENDING_TARGET_KEY = "pendingPhotoTarget";
+const TARGET_STORAGE_KEY = "pendingPhotoTarget";
 const SKIPPABLE_ERROR_CODES = ["INVALID_IMAGE", "IMAGE_TOO_LARGE"];
 
 /** The picker's `selectionLimit`, where 0 means unlimited. Throws at the photo quota. */
@@ -19,19 +19,19 @@ export const readSelectionLimit = async (services, { jobId, pairIds, replacedPho
 
 /** Persists `target` during `pickAssets()`: Android may destroy the app behind the camera. */
 export const runWithPendingTarget = async ({ keyValueStore }, target, pickAssets) => {
-  await keyValueStore.setItem(PENDING_TARGET_KEY, target);
+  await keyValueStore.setItem(TARGET_STORAGE_KEY, target);
   try {
     return await pickAssets();
   } finally {
-    await keyValueStore.removeItem(PENDING_TARGET_KEY);
+    await keyValueStore.removeItem(TARGET_STORAGE_KEY);
   }
 };
 
 /** Resolves to `{ target, assets }` of a picker that outlived the app, or to null. */
 export const takePendingCapture = async ({ keyValueStore, imagePicker }) => {
-  const target = await keyValueStore.getItem(PENDING_TARGET_KEY);
+  const target = await keyValueStore.getItem(TARGET_STORAGE_KEY);
   if (!target) return null;
-  await keyValueStore.removeItem(PENDING_TARGET_KEY);
+  await keyValueStore.removeItem(TARGET_STORAGE_KEY);
   const assets = await imagePicker.takePendingAssets();
   return assets.length > 0 ? { target, assets } : null;
 };

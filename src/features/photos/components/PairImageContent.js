@@ -2,6 +2,7 @@ import { G, Image, Rect } from "react-native-svg";
 import lightTheme from "../../../assets/theme/lightTheme.js";
 import { SvgTextLines } from "../../media/index.js";
 import { estimateTextWidth, LINE_HEIGHT_RATIO, wrapText } from "../../media/lib/textLayout.js";
+import buildBrandPalette from "../../profile/lib/brandPalette.js";
 import { PAIR_ROLES, PHOTO_ROLE_LABELS } from "../constants.js";
 
 // The image leaves the app, so it never follows the phone's dark mode.
@@ -49,11 +50,12 @@ const BrandBanner = ({ frame, business, getImageProps }) => {
     frame.width - textX - MARGIN,
     frame.height - MARGIN - phoneHeight,
   );
-  const textProps = { x: textX, fill: colors.onPrimary };
+  const palette = buildBrandPalette(business.brandColor);
+  const textProps = { x: textX, fill: palette.onFill };
 
   return (
     <>
-      <Rect {...frame} fill={business.brandColor} />
+      <Rect {...frame} fill={palette.fill} />
       {business.hasLogo ? (
         <>
           <Rect

@@ -1,0 +1,152 @@
+import { decodeImage, getColorDistance } from "../dev/testing/imagePixels.js";
+import { createAppJob } from "../dev/testing/jobFixtures.js";
+import { addGeneratedPhoto, createPhotoUpload, dragAcross } from "./support/photoFixtures.js";
+import { expect, test } from "./support/test.js";
+
+const BRAND_COLOR = "#146C43";
+
+// A photo is identified by its width.
+const createUploads = (...widths) =>
+  Promise.all(widths.map((width) => createPhotoUpload({ width, height: 300, seed: width })));
+
+const openNewJob = async (app) => {
+  await app.launch({ profile: { brandColor: BRAND_COLOR } });
+  const jobId = await createAppJob(app);
+  await app.navigate("JobDetail", { jobId });
+  return jobId;
+};
+
+/** Answers the camera with each of `files` in turn, and then closes it. */
+const answerCameraRun = (page, files) => {
+  const answerCamera = (chooser) => {
+    if (files.length > 0) return chooser.setFiles(files.shift());
+    page.off("filechooser", answerCamera);
+    return chooser.element().dispatchEvent("cancel");
+  };
+  page.on("filechooser", answerCamera);
+};
+
+test("shoots all the Befores from one tap, and matches the Afters to them later", async ({
+  app,
+  page,
+}) => {
+  answerCameraRun(page, await createUploads(401, 402, 403, 404));
+  const jobId = await openNewJob(app);
+  await app.tap("Take Befores");
+  await expect(app.getText("4 photos added")).toBeVisible();
+  const { pairs } = await app.callApi("photoApi.listJobPhotos", jobId);
+
+  await app.reload();
+  await app.navigate("JobDetail", { jobId });
+  await app.tap("Take 4 Afters");
+  await app.chooseFiles(await createUploads(501), () => app.tap("Take After"));
+  await expect(app.getText("After 2 of 4")).toBeVisible();
+  await expect(app.getByRole("img", "Before photo to match")).toHaveAttribute(
+    "src",
+    new RegExp(pairs[1].before.originalFile),
+  );
+  await app.tap("Skip");
+  await app.chooseFiles(await createUploads(503, 504), () => app.tap("From library"));
+
+  await expect(app.getButton("Take 1 After")).toBeVisible();
+  expect((await app.callApi("photoApi.listJobPhotos", jobId)).pairs).toMatchObject([
+    { before: { width: 401 }, after: { width: 501 } },
+    { before: { width: 402 }, after: null },
+    { before: { width: 403 }, after: { width: 503 } },
+    { before: { width: 404 }, after: { width: 504 } },
+  ]);
+});
+
+test("builds a pair, captions, replaces, swaps and shares it, then deletes it", async ({ app }) => {
+  const jobId = await openNewJob(app);
+  const cornerSvg = '<rect x="380" y="280" width="20" height="20" fill="#FF00FF" />';
+  const replacement = await createPhotoUpload({ width: 400, height: 300, svgContent: cornerSvg });
+  await app.tap("Add pair");
+  await app.chooseFiles(await createUploads(401), () => app.tap("Take Before photo"));
+  await app.tap("Caption Before photo");
+  await app.fill("Caption", "Oil stain");
+  await app.tap("Save");
+  await app.chooseFiles(await createUploads(402), () =>
+    app.tap("Choose from library: After photo"),
+  );
+  await expect(app.getButton("View After photo")).toBeVisible();
+  await app.tap("Replace Before photo");
+  await app.chooseFiles(replacement, () => app.tap("Choose from library"));
+  await app.tap("Swap Before and After");
+  await expect
+    .poll(() => app.callApi("photoApi.listJobPhotos", jobId))
+    .toMatchObject({
+      pairs: [{ before: { width: 402 }, after: { width: 400, caption: "Oil stain" } }],
+    });
+
+  const file = await app.captureSharedFile(() => app.tap("Share as one picture"));
+  expect(file.name).toBe("Before and after - Bright Line Exterior Care.jpg");
+  const image = await decodeImage(file.bytes);
+  expect(getColorDistance(image, [0.98, 0.91], "#FF00FF"), "the After's corner").toBeLessThan(30);
+  expect(getColorDistance(image, [0.98, 0.97], BRAND_COLOR), "the banner").toBeLessThan(10);
+
+  await app.tap("Delete pair");
+  await app
+    .getByRole("dialog", "Delete this pair?")
+    .getByRole("button", { name: "Delete pair" })
+    .click();
+  await expect(app.getText(/^Shoot all your Befores/)).toBeVisible();
+});
+
+test("a denied camera and damaged files are explained, and only good photos are kept", async ({
+  app,
+}) => {
+  await openNewJob(app);
+  const damagedFile = { name: "broken.jpg", mimeType: "image/jpeg", buffer: Buffer.from("text") };
+  const addExtras = async (files) => {
+    await app.tap("More ways to add photos");
+    await app.chooseFiles(files, () => app.tap("Extras from library"));
+  };
+
+  await app.callService("permissions.setStatus", "camera", "denied");
+  await app.tap("Take Befores");
+  await expect(app.getText("Camera is off for Doneslip")).toBeVisible();
+  await app.tap("Not now");
+
+  await addExtras([damagedFile]);
+  await expect(app.getText(/^That file is damaged or isn't an image/)).toBeVisible();
+  await addExtras([damagedFile, ...(await createUploads(401))]);
+  await expect(app.getText("1 photo added, 1 skipped")).toBeVisible();
+  expect(await app.queryRows("SELECT width FROM photos")).toEqual([{ width: 401 }]);
+});
+
+test("at 30 photos, the free plan offers Pro without opening the camera", async ({ app }) => {
+  const jobId = await openNewJob(app);
+  for (let index = 0; index < 30; index++) {
+    await addGeneratedPhoto(app, { jobId, role: "extra" }, { width: 20, height: 20 });
+  }
+  await app.tap("See all 30 photos");
+  await expect(app.getButton("Extra photo 12")).toBeVisible();
+  await app.tap("Take Befores");
+  await expect(app.getText("The free plan holds 30 photos on a job.")).toBeVisible();
+  expect(await app.callService("permissions.getStatus", "camera")).toBe("undetermined");
+});
+
+test("the viewer zooms and swipes, and a missing file can be deleted from it", async ({ app }) => {
+  const jobId = await openNewJob(app);
+  await addGeneratedPhoto(app, { jobId, role: "extra" });
+  await addGeneratedPhoto(app, { jobId, role: "extra" });
+  const { extras } = await app.callApi("photoApi.listJobPhotos", jobId);
+  const missingUri = await app.callService("mediaStore.getUri", extras[1].originalFile);
+  await app.callService("fileStore.deleteFile", missingUri);
+
+  await app.tap("Extra photo 1");
+  const photo = app.getByRole("img", "Extra photo");
+  const getPhotoWidth = async () => Math.round((await photo.boundingBox()).width);
+  await photo.dblclick();
+  await expect.poll(getPhotoWidth).toBe(975);
+  await photo.dblclick();
+  await expect.poll(getPhotoWidth).toBe(390);
+
+  await dragAcross(photo, [0.9, 0.5], [0.2, 0.5]);
+  await expect(app.getByRole("img", "Extra photo is missing")).toBeInViewport({ ratio: 0.9 });
+  await app.tap("Delete Extra photo");
+  await app.tap("Delete photo");
+  await expect(app.getText(/^1 of 1/)).toBeVisible();
+  await expect(photo).toBeInViewport({ ratio: 0.9 });
+});
