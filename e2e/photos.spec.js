@@ -1,6 +1,11 @@
 import { decodeImage, getColorDistance } from "../dev/testing/imagePixels.js";
 import { createAppJob } from "../dev/testing/jobFixtures.js";
-import { addGeneratedPhoto, createPhotoUpload, dragAcross } from "./support/photoFixtures.js";
+import {
+  addGeneratedPhoto,
+  createPhotoUpload,
+  dragAcross,
+  writeGeneratedPhoto,
+} from "./support/photoFixtures.js";
 import { expect, test } from "./support/test.js";
 
 const BRAND_COLOR = "#146C43";
@@ -113,6 +118,23 @@ test("a denied camera and damaged files are explained, and only good photos are 
   await addExtras([damagedFile, ...(await createUploads(401))]);
   await expect(app.getText("1 photo added, 1 skipped")).toBeVisible();
   expect(await app.queryRows("SELECT width FROM photos")).toEqual([{ width: 401 }]);
+});
+
+test("an After taken while Android destroyed the app reaches its pair at the next launch", async ({
+  app,
+  page,
+}) => {
+  const jobId = await openNewJob(app);
+  await addGeneratedPhoto(app, { jobId, role: "before" });
+  await app.tap("Add After photo 1");
+  await Promise.all([page.waitForEvent("filechooser"), app.tap("Take photo")]);
+  const uri = await writeGeneratedPhoto(app, { hasGps: true });
+  await app.callService("deviceState.updateState", { pendingPickerAssets: [{ uri, exif: null }] });
+
+  await app.reload();
+  await app.navigate("JobDetail", { jobId });
+  await expect(app.getButton("After photo 1")).toBeVisible();
+  expect(await app.callService("fileStore.getFileSize", uri)).toBeNull();
 });
 
 test("at 30 photos, the free plan offers Pro without opening the camera", async ({ app }) => {

@@ -25,7 +25,7 @@ const chooseFiles = async (inputAttributes) => {
 const chooseImages = async (multiple) =>
   (await chooseFiles({ accept: "image/*", multiple })).map(({ uri }) => ({ uri, exif: null }));
 
-export const createBrowserImagePicker = ({ permissions }) => ({
+export const createBrowserImagePicker = ({ permissions, deviceState }) => ({
   requestCameraPermission: async () => permissions.requestPermission("camera"),
   capturePhoto: async () => {
     const status = permissions.getStatus("camera");
@@ -35,7 +35,11 @@ export const createBrowserImagePicker = ({ permissions }) => ({
   },
   pickPhotos: async (selectionLimit) =>
     (await chooseImages(selectionLimit !== 1)).slice(0, selectionLimit || undefined),
-  takePendingAssets: async () => [],
+  takePendingAssets: async () => {
+    const { pendingPickerAssets = [] } = deviceState.getState();
+    deviceState.updateState({ pendingPickerAssets: [] });
+    return pendingPickerAssets;
+  },
   // Picked files are in the temporary directory, which the app deletes at launch.
   clearCache: async () => {},
 });

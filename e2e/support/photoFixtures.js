@@ -8,8 +8,8 @@ export const createPhotoUpload = async (imageOptions) => ({
   buffer: await createPhotoBytes(imageOptions),
 });
 
-/** Calls photoApi.addPhoto with `input` and a generated image. Resolves to `{ id, pairId }`. */
-export const addGeneratedPhoto = async (app, input, imageOptions) => {
+/** Writes a generated image to the cache, where it survives a reload. Resolves to its URI. */
+export const writeGeneratedPhoto = async (app, imageOptions) => {
   const directoryUri = await app.page.evaluate(
     () => window.doneslip.deviceServices.fileStore.cacheDirectoryUri,
   );
@@ -17,8 +17,12 @@ export const addGeneratedPhoto = async (app, input, imageOptions) => {
   const bytes = await createPhotoBytes(imageOptions);
   await app.callService("fileStore.createDirectory", directoryUri);
   await app.callService("fileStore.writeBase64", uri, bytes.toString("base64"));
-  return app.callApi("photoApi.addPhoto", { ...input, uri });
+  return uri;
 };
+
+/** Calls photoApi.addPhoto with `input` and a generated image. Resolves to `{ id, pairId }`. */
+export const addGeneratedPhoto = async (app, input, imageOptions) =>
+  app.callApi("photoApi.addPhoto", { ...input, uri: await writeGeneratedPhoto(app, imageOptions) });
 
 /** Drags the mouse through `points`, each `[x, y]` as fractions of the box of `locator`. */
 export const dragAcross = async (locator, ...points) => {

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { PixelRatio } from "react-native";
-import nativeSvgModule from "react-native-svg/src/fabric/NativeSvgViewModule";
+import nativeSvgModule from "react-native-svg/lib/commonjs/fabric/NativeSvgViewModule";
 import { OverlayProvider } from "../../../components/index.js";
 import { ServicesContext } from "../../../services/hooks/useServices.js";
 import imageProcessor from "../../../services/imageProcessor.js";
@@ -8,7 +8,7 @@ import markupApi from "../api/markupApi.js";
 import flattenAndSaveMarkup from "./flattenAndSaveMarkup.js";
 
 // react-native-svg's JavaScript is real here, so the assertions are on what its native views get.
-jest.mock("react-native-svg/src/fabric/NativeSvgViewModule", () => ({
+jest.mock("react-native-svg/lib/commonjs/fabric/NativeSvgViewModule", () => ({
   __esModule: true,
   default: { toDataURL: jest.fn() },
 }));
@@ -125,20 +125,29 @@ const captureWith = (toDataURL) => () => {
   return loadAllImages();
 };
 
+const matchFailure = (causePattern) => ({
+  code: "RASTERIZATION_FAILED",
+  message: expect.stringMatching(causePattern),
+});
+
 test.each([
-  ["an image never loads", () => {}, "RASTERIZATION_FAILED"],
-  ["toDataURL never calls back", captureWith(() => {}), "RASTERIZATION_FAILED"],
+  ["an image never loads", () => {}, matchFailure(/Timeout/)],
+  ["toDataURL never calls back", captureWith(() => {}), matchFailure(/Timeout/)],
   [
     "toDataURL returns no image",
     captureWith((tag, options, callback) => callback()),
-    "RASTERIZATION_FAILED",
+    matchFailure(/no image/),
   ],
-  ["the user cancels", () => fireEvent.press(screen.getByText("Cancel")), "ABORTED"],
-])("saves nothing when %s", async (description, causeFailure, expectedCode) => {
+  [
+    "the user cancels",
+    () => act(async () => fireEvent.press(screen.getByText("Cancel"))),
+    { code: "ABORTED" },
+  ],
+])("saves nothing when %s", async (description, causeFailure, expectedError) => {
   const { outcome } = await startSave();
   await causeFailure();
   await advanceTime(30_000);
-  expect(await outcome).toMatchObject({ code: expectedCode });
+  expect(await outcome).toMatchObject(expectedError);
   expect(markupApi.saveMarkup).not.toHaveBeenCalled();
   expect(findNativeViews("RNSVGImage")).toEqual([]);
 });

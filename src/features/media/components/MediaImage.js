@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { useState } from "react";
 import { View } from "react-native";
-import { createThemedStyles } from "../../../assets/theme/index.js";
+import { createThemedStyles, RADII } from "../../../assets/theme/index.js";
 import { AppText, Icon } from "../../../components/index.js";
 import { useServices } from "../../../services/hooks/useServices.js";
 
@@ -66,6 +66,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: 4,
-    backgroundColor: colors.background,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADII.field,
+    backgroundColor: colors.inputBackground,
   },
 }));
