@@ -21,7 +21,8 @@ export const printContent = async (services, content, { themeName, photoUris, si
 
 /**
  * Prints another feature's `{ name, title, subtitle, facts, sections }` under the business's
- * letterhead, in its default theme. Every section takes an optional `heading`:
+ * letterhead, in its default theme. Every section takes an optional `heading`, and
+ * `isKeptTogether` to start a new page rather than be split:
  * - `{ type: "table", columns: [{ label, width }], rows: [{ cells, isStrong? }] }`, where the
  *   first column has no `width` and the others are right-aligned
  * - `{ type: "totals", rows: [{ label, amount }], highlight: { label, amount } }`

@@ -67,6 +67,7 @@ const buildTotalsSection = (invoice) => {
 const buildPaymentsSection = (invoice) => ({
   type: "table",
   heading: "Payments",
+  isKeptTogether: true,
   columns: [{ label: "Method" }, { label: "Date", width: 160 }, AMOUNT_COLUMN],
   rows: invoice.payments.map(({ amountCents, method, paidDate }) => ({
     cells: [
@@ -80,6 +81,7 @@ const buildPaymentsSection = (invoice) => ({
 const buildHowToPaySection = ({ paymentInstructions, paymentLink }) => ({
   type: "payment",
   heading: "How to pay",
+  isKeptTogether: true,
   instructions: paymentInstructions,
   link: paymentLink && {
     url: paymentLink,

@@ -112,7 +112,7 @@ const BLOCK_FACTORIES = {
 
 /** Turns a section of a document's content into the input of `paginateSections`. */
 const layOutSection = (section, context) => {
-  const { type, heading } = section;
+  const { type, heading, isKeptTogether } = section;
   const columns = widenColumns(section);
   const headingHeight =
     (heading ? context.theme.headingHeight : 0) +
@@ -127,6 +127,7 @@ const layOutSection = (section, context) => {
     heading: createHeading(false),
     continuedHeading: createHeading(true),
     blocks: BLOCK_FACTORIES[type]({ ...section, columns }, context),
+    isKeptTogether,
     // Totals or a signature alone on a page would not show what they refer to.
     isKeptWithPrevious: type === "totals" || type === "signature",
   };

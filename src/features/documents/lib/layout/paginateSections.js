@@ -1,4 +1,4 @@
-import { clampNumber } from "../../../../helpers/numbers.js";
+import { clampNumber, sumBy } from "../../../../helpers/numbers.js";
 import { SECTION_GAP } from "./metrics.js";
 
 /** Photos shrink by up to this factor when that fits another row on the page. */
@@ -7,8 +7,14 @@ const MAX_ADDED_SECTION_GAP = 10;
 
 const getMinHeight = ({ height, photoHeight = 0 }) => height + photoHeight * MIN_PHOTO_SCALE;
 
-const getOpeningHeight = ({ heading, blocks }) =>
-  SECTION_GAP + (heading?.height ?? 0) + getMinHeight(blocks[0]);
+const getAddedHeight = (block) => (block.gap ?? 0) + getMinHeight(block);
+
+/** The free height that a page needs for a section to start on it. */
+const getOpeningHeight = ({ heading, blocks, isKeptTogether }, contentHeight) => {
+  const minHeight = SECTION_GAP + (heading?.height ?? 0) + getMinHeight(blocks[0]);
+  const totalHeight = minHeight + sumBy(blocks.slice(1), getAddedHeight);
+  return isKeptTogether && totalHeight <= contentHeight ? totalHeight : minHeight;
+};
 
 const createPage = () => ({ sections: [], height: 0, photoHeight: 0 });
 
@@ -27,9 +33,9 @@ const fitPage = ({ sections, height, photoHeight }, contentHeight) => {
  * Distributes blocks over pages. iOS has no page counters, repeated table heads or
  * `break-after: avoid`, so page breaks are computed here and are the same on both platforms.
  *
- * A section is `{ type, heading?, continuedHeading?, blocks, isKeptWithPrevious? }`. A block or a
- * heading is `{ html, height, photoHeight?, gap? }`: `height` excludes the scalable `photoHeight`,
- * and `gap` separates it from a preceding block on the same page.
+ * A section is `{ type, heading?, continuedHeading?, blocks, isKeptWithPrevious?, isKeptTogether? }`.
+ * A block or a heading is `{ html, height, photoHeight?, gap? }`: `height` excludes the scalable
+ * `photoHeight`, and `gap` separates it from a preceding block on the same page.
  * A block is never split, and a heading is placed only together with a block.
  * Returns `[{ sections: [{ type, blocks }], photoScale, sectionGap }]`.
  */
@@ -42,8 +48,10 @@ export const paginateSections = (sections, contentHeight) => {
       const isFirst = blockIndex === 0;
       const isLast = blockIndex === section.blocks.length - 1;
       const requiredHeight =
-        (isFirst ? getOpeningHeight(section) : (block.gap ?? 0) + getMinHeight(block)) +
-        (isLast && nextSection?.isKeptWithPrevious ? getOpeningHeight(nextSection) : 0);
+        (isFirst ? getOpeningHeight(section, contentHeight) : getAddedHeight(block)) +
+        (isLast && nextSection?.isKeptWithPrevious
+          ? getOpeningHeight(nextSection, contentHeight)
+          : 0);
       const usedHeight = getMinHeight(pages.at(-1));
       const startsPage = usedHeight > 0 && usedHeight + requiredHeight > contentHeight;
       if (startsPage) pages.push(createPage());

@@ -56,3 +56,15 @@ test("moves the last line to the page of the totals", () => {
     { type: "totals", blocks: [{ height: 150 }] },
   ]);
 });
+
+test.each([
+  [3, [1, 3]],
+  [10, [3, 8]],
+])("places a kept-together section of %i rows as %j blocks per page", (rowCount, expected) => {
+  const letterhead = { blocks: [{ height: 600 }] };
+  const table = { blocks: Array(rowCount).fill({ height: 100 }), isKeptTogether: true };
+  const pages = paginateSections([letterhead, table], CONTENT_HEIGHT);
+  expect(pages.map((page) => sumBy(page.sections, ({ blocks }) => blocks.length))).toEqual(
+    expected,
+  );
+});
