@@ -1,6 +1,65 @@
-import { Screen } from "../../components/index.js";
+import {
+  AppText,
+  EmptyState,
+  ListRow,
+  QueryBoundary,
+  RowGroup,
+  Screen,
+  ScreenScrollView,
+} from "../../components/index.js";
+import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
+import {
+  insightApi,
+  JobProfitsSection,
+  RevenueCard,
+  TopClientsSection,
+} from "../../features/insights/index.js";
+import ROUTES from "../../navigators/routeNames.js";
 
-// PENDING
-const InsightsScreen = () => <Screen title="Insights" isTab />;
+const InsightsScreen = ({ navigation }) => {
+  const query = useDatabaseQuery(["insights"], insightApi.getOverview);
+  const openTaxExport = () => navigation.navigate(ROUTES.TAX_EXPORT);
+  const openInvoices = () => navigation.navigate(ROUTES.MONEY, { segment: "invoices" });
+
+  const renderOverview = ({ months, revenueCents, topClients, recentJobs }) => (
+    <>
+      <RevenueCard months={months} revenueCents={revenueCents} />
+      <TopClientsSection clients={topClients} />
+      <JobProfitsSection jobs={recentJobs} />
+      <RowGroup>
+        <ListRow
+          icon="calculator"
+          title="Tax export"
+          subtitle="One ZIP for your tax preparer"
+          onPress={openTaxExport}
+        />
+      </RowGroup>
+      <AppText variant="secondary" color="textMuted" isCentered>
+        Revenue is what you were paid, tips included, less refunds and the tax you collected.
+      </AppText>
+    </>
+  );
+
+  return (
+    <Screen title="Insights" isTab actions={[{ label: "Taxes", onPress: openTaxExport }]}>
+      <QueryBoundary query={query}>
+        {(overview) => (
+          <ScreenScrollView>
+            {overview.hasPayments ? (
+              renderOverview(overview)
+            ) : (
+              <EmptyState
+                icon="stats-chart-outline"
+                title="No payments yet"
+                message="Record a payment on an invoice to see your revenue, top clients and profit per job."
+                actions={[{ label: "Go to invoices", onPress: openInvoices }]}
+              />
+            )}
+          </ScreenScrollView>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+};
 
 export default InsightsScreen;

@@ -1,6 +1,41 @@
-import { Screen } from "../../components/index.js";
+import { AppText, EmptyState, PagedList, RowGroup, Screen } from "../../components/index.js";
+import { usePagedQuery } from "../../database/hooks/useDatabaseQuery.js";
+import { insightApi, JobProfitRow, NO_JOB_PROFITS_MESSAGE } from "../../features/insights/index.js";
+import ROUTES from "../../navigators/routeNames.js";
+import { useToday } from "../../services/hooks/useClock.js";
 
-// PENDING
-const JobProfitsScreen = () => <Screen title="JobProfits" />;
+const JobProfitsScreen = ({ navigation }) => {
+  const query = usePagedQuery(["jobProfits"], insightApi.listJobProfits);
+  const today = useToday();
+  const openUninvoicedJobs = () => navigation.navigate(ROUTES.JOB_LIST, { filter: "uninvoiced" });
+
+  return (
+    <Screen title="Profit per job">
+      <PagedList
+        query={query}
+        header={
+          query.items.length > 0 && (
+            <AppText variant="secondary" color="textMuted">
+              What each job was paid, without tax, less its expenses and mileage. Newest first.
+            </AppText>
+          )
+        }
+        renderItem={({ item }) => (
+          <RowGroup>
+            <JobProfitRow job={item} today={today} />
+          </RowGroup>
+        )}
+        emptyState={
+          <EmptyState
+            icon="trending-up-outline"
+            title="No job profits yet"
+            message={NO_JOB_PROFITS_MESSAGE}
+            actions={[{ label: "See jobs to invoice", onPress: openUninvoicedJobs }]}
+          />
+        }
+      />
+    </Screen>
+  );
+};
 
 export default JobProfitsScreen;

@@ -1,6 +1,54 @@
-import { Screen } from "../../components/index.js";
+import { useState } from "react";
+import {
+  Button,
+  FilterChips,
+  QueryBoundary,
+  Screen,
+  ScreenScrollView,
+} from "../../components/index.js";
+import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
+import {
+  ArchiveContents,
+  taxExportApi,
+  TaxYearTotals,
+  useTaxExportAction,
+} from "../../features/taxExport/index.js";
 
-// PENDING
-const TaxExportScreen = () => <Screen title="TaxExport" />;
+const TaxExportScreen = () => {
+  const [selectedYear, setSelectedYear] = useState(null);
+  const query = useDatabaseQuery(
+    ["taxSummary", selectedYear],
+    (services) => taxExportApi.getSummary(services, selectedYear),
+    { keepsPreviousData: true },
+  );
+  const exportAction = useTaxExportAction();
+  const exportButton = query.data && (
+    <Button
+      label={`Export ${query.data.year}`}
+      icon="share-outline"
+      isPending={exportAction.isPending}
+      onPress={() => exportAction.run(query.data)}
+    />
+  );
+
+  return (
+    <Screen title="Tax export" footer={exportButton}>
+      <QueryBoundary query={query}>
+        {(summary) => (
+          <ScreenScrollView>
+            <FilterChips
+              label="Tax year"
+              options={summary.years.map((year) => ({ value: year, label: String(year) }))}
+              value={summary.year}
+              onChange={setSelectedYear}
+            />
+            <TaxYearTotals summary={summary} />
+            <ArchiveContents summary={summary} />
+          </ScreenScrollView>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+};
 
 export default TaxExportScreen;

@@ -1,0 +1,40 @@
+import { sumBy } from "../../../helpers/numbers.js";
+import computeJobShareCents from "../lib/computeJobShareCents.js";
+
+export const HAS_PAYMENT_SQL = `
+  EXISTS (SELECT 1 FROM invoiceJobs JOIN payments USING (invoiceId) WHERE jobId = jobs.id)`;
+export const HAS_COST_SQL = `
+  (EXISTS (SELECT 1 FROM expenses WHERE jobId = jobs.id)
+    OR EXISTS (SELECT 1 FROM trips WHERE jobId = jobs.id))`;
+
+const INVOICES_JSON_SQL = `
+  SELECT json_group_array(json_object(
+    'revenueCents', (SELECT coalesce(sum(amountCents - taxCents), 0) FROM payments
+                     WHERE invoiceId = link.invoiceId),
+    'lineCentsByJobId', json((SELECT json_group_object(jobId, amountCents) FROM invoiceJobs
+                              WHERE invoiceId = link.invoiceId))))
+  FROM invoiceJobs AS link WHERE link.jobId = jobs.id`;
+
+/**
+ * The jobs that start at or after `fromInstant` and meet `conditionSql`, newest first. The scan
+ * follows the index on startAt and stops at `limit`, so only the returned jobs are summed.
+ */
+export const readJobProfits = async (executor, { conditionSql, fromInstant, limit, offset }) => {
+  const rows = await executor.getAll(
+    `SELECT id, title, startAt, ${HAS_PAYMENT_SQL} AS hasPayment,
+       (SELECT name FROM clients WHERE clients.id = jobs.clientId) AS clientName,
+       (${INVOICES_JSON_SQL}) AS invoicesJson,
+       (SELECT coalesce(sum(amountCents), 0) FROM expenses WHERE jobId = jobs.id)
+         + (SELECT coalesce(sum(valueCents), 0) FROM trips WHERE jobId = jobs.id) AS costCents,
+       EXISTS (SELECT 1 FROM trips WHERE jobId = jobs.id AND valueCents IS NULL) AS hasUnratedTrip
+     FROM jobs WHERE startAt >= ? AND (${conditionSql})
+     ORDER BY startAt DESC, endAt DESC, rowid DESC LIMIT ? OFFSET ?`,
+    [fromInstant ?? Number.MIN_SAFE_INTEGER, limit, offset ?? 0],
+  );
+  return rows.map(({ invoicesJson, ...job }) => {
+    const revenueCents = sumBy(JSON.parse(invoicesJson), (invoice) =>
+      computeJobShareCents(invoice, job.id),
+    );
+    return { ...job, revenueCents, profitCents: revenueCents - job.costCents };
+  });
+};

@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import { AppText, Card, RowGroup, Section } from "../../../components/index.js";
+import ROUTES from "../../../navigators/routeNames.js";
+import { useToday } from "../../../services/hooks/useClock.js";
+import { NO_JOB_PROFITS_MESSAGE } from "../constants.js";
+import JobProfitRow from "./JobProfitRow.js";
+
+const JobProfitsSection = ({ jobs }) => {
+  const navigation = useNavigation();
+  const today = useToday();
+
+  return (
+    <Section
+      title="Profit per job"
+      action={{ label: "See all", onPress: () => navigation.navigate(ROUTES.JOB_PROFITS) }}
+    >
+      {jobs.length > 0 ? (
+        <RowGroup>
+          {jobs.map((job) => (
+            <JobProfitRow key={job.id} job={job} today={today} />
+          ))}
+        </RowGroup>
+      ) : (
+        <Card>
+          <AppText color="textMuted">{NO_JOB_PROFITS_MESSAGE}</AppText>
+        </Card>
+      )}
+    </Section>
+  );
+};
+
+export default JobProfitsSection;

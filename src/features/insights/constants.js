@@ -1,0 +1,6 @@
+export const MONTH_COUNT = 12;
+export const TOP_CLIENT_COUNT = 5;
+export const RECENT_JOB_COUNT = 5;
+
+export const NO_JOB_PROFITS_MESSAGE =
+  "Create invoices from your jobs, and link expenses and trips to them, to see what each job earns.";

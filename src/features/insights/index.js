@@ -1,0 +1,6 @@
+export { default as insightApi } from "./api/insightApi.js";
+export { default as JobProfitRow } from "./components/JobProfitRow.js";
+export { default as JobProfitsSection } from "./components/JobProfitsSection.js";
+export { default as RevenueCard } from "./components/RevenueCard.js";
+export { default as TopClientsSection } from "./components/TopClientsSection.js";
+export { NO_JOB_PROFITS_MESSAGE } from "./constants.js";

@@ -1,0 +1,107 @@
+import { computeTaxSummary } from "../lib/computeTaxSummary.js";
+import { getYearRange } from "../lib/taxYears.js";
+
+const DATE_COLUMNS = {
+  invoices: "issueDate",
+  payments: "paidDate",
+  expenses: "date",
+  trips: "date",
+};
+
+/** Each year with an issued invoice, a payment, an expense or a trip. */
+export const readRecordedYears = async (executor) => {
+  const previousDatesSql = Object.entries(DATE_COLUMNS).map(
+    ([table, column]) =>
+      `(SELECT coalesce(max(${column}), '') FROM ${table} WHERE ${column} < year)`,
+  );
+  // One index seek for each table and year. The start value "A" sorts after every date.
+  const rows = await executor.getAll(
+    `WITH RECURSIVE years (year) AS (
+       VALUES ('A')
+       UNION ALL SELECT substr(max(${previousDatesSql}), 1, 4) FROM years WHERE year != ''
+     )
+     SELECT year FROM years WHERE year NOT IN ('A', '')`,
+  );
+  return rows.map(({ year }) => Number(year));
+};
+
+const PAYMENT_GROUPS_SQL = `
+  SELECT (CAST(substr(paidDate, 6, 2) AS INTEGER) + 2) / 3 AS quarter, method,
+    count(*) AS paymentCount, sum(max(amountCents, 0)) AS receivedCents,
+    sum(min(amountCents, 0)) AS refundCents, sum(taxCents) AS taxCents, sum(tipCents) AS tipCents
+  FROM payments WHERE paidDate BETWEEN ? AND ? GROUP BY quarter, method`;
+
+const EXPENSE_GROUPS_SQL = `
+  SELECT category, count(*) AS expenseCount, count(receiptFile) AS receiptCount,
+    sum(amountCents) AS amountCents, sum(deductibleCents) AS deductibleCents
+  FROM expenses WHERE date BETWEEN ? AND ? GROUP BY category`;
+
+// A year has a rate on every date or on none. With none, it is one period whose rate is NULL.
+const RATE_PERIODS_SQL = `
+  WITH bounds (firstYearDate, lastYearDate) AS (VALUES (?, ?)),
+    periods AS MATERIALIZED (
+      SELECT coalesce(effectiveDate, firstYearDate) AS fromDate,
+        coalesce(lastDate, lastYearDate) AS toDate, ratePerMile, isPrefilled
+      FROM bounds
+      LEFT JOIN mileageRatePeriods ON effectiveDate BETWEEN firstYearDate AND lastYearDate
+    )`;
+
+const TRIP_GROUPS_SQL = `${RATE_PERIODS_SQL}
+  SELECT periods.*, count(*) AS tripCount, round(sum(miles), 1) AS miles,
+    coalesce(sum(valueCents), 0) AS valueCents
+  FROM periods CROSS JOIN trips ON date BETWEEN fromDate AND toDate
+  GROUP BY fromDate ORDER BY fromDate`;
+
+/** The result of computeTaxSummary, with `year` and `invoiceCount`. It reads only indexes. */
+export const readTaxSummary = async (executor, year) => {
+  const dateRange = getYearRange(year);
+  return {
+    year,
+    invoiceCount: await executor.getValue(
+      "SELECT count(*) FROM invoices WHERE issueDate BETWEEN ? AND ?",
+      dateRange,
+    ),
+    ...computeTaxSummary({
+      paymentGroups: await executor.getAll(PAYMENT_GROUPS_SQL, dateRange),
+      expenseGroups: await executor.getAll(EXPENSE_GROUPS_SQL, dateRange),
+      ratePeriods: await executor.getAll(TRIP_GROUPS_SQL, dateRange),
+    }),
+  };
+};
+
+// The name as it was at issue, which is the one on the invoice's PDF.
+const INVOICE_CLIENT_SQL = "partiesJson ->> '$.client.name' AS clientName";
+const JOB_COLUMNS_SQL = "jobs.title AS jobTitle, clients.name AS clientName";
+const JOB_JOINS_SQL = `
+  LEFT JOIN jobs ON jobs.id = jobId LEFT JOIN clients ON clients.id = jobs.clientId`;
+
+// A draft has no issueDate.
+const RECORD_QUERIES = {
+  invoices: `
+    SELECT number, issueDate, dueDate, ${INVOICE_CLIENT_SQL}, status, subtotalCents, discountCents,
+      taxPct, taxCents, tipCents, totalCents, paidCents, writeOffCents, balanceCents
+    FROM invoices WHERE issueDate BETWEEN ? AND ? ORDER BY issueDate, issuedAt, sequenceNo`,
+  payments: `
+    SELECT paidDate, number, ${INVOICE_CLIENT_SQL}, method, amountCents, payments.taxCents,
+      payments.tipCents, note
+    FROM payments JOIN invoices ON invoices.id = invoiceId
+    WHERE paidDate BETWEEN ? AND ? ORDER BY paidDate, payments.createdAt`,
+  expenses: `
+    SELECT date, vendor, category, amountCents, deductiblePct, deductibleCents, receiptFile,
+      ${JOB_COLUMNS_SQL}
+    FROM expenses ${JOB_JOINS_SQL} WHERE date BETWEEN ? AND ? ORDER BY date, expenses.createdAt`,
+  trips: `${RATE_PERIODS_SQL}
+    SELECT date, origin, destination, purpose, miles, ratePerMile, valueCents, source,
+      ${JOB_COLUMNS_SQL}
+    FROM periods CROSS JOIN trips ON date BETWEEN fromDate AND toDate ${JOB_JOINS_SQL}
+    ORDER BY date, trips.createdAt`,
+};
+
+/** `{ invoices, payments, expenses, trips }` of `year`, each oldest first. */
+export const readTaxRecords = async (executor, year) => {
+  const records = {};
+  for (const [table, sql] of Object.entries(RECORD_QUERIES)) {
+    records[table] = await executor.getAll(sql, getYearRange(year));
+  }
+  return records;
+};

@@ -1,0 +1,106 @@
+import { throwIfAborted } from "../../../helpers/errors.js";
+import { formatNumber, sumBy } from "../../../helpers/numbers.js";
+import requireFreeSpace from "../../../helpers/requireFreeSpace.js";
+import { buildFileName } from "../../../helpers/text.js";
+import writeZipArchive from "../../../helpers/zip/writeZipArchive.js";
+import { printBrandedPdf } from "../../documents/api/printContent.js";
+import { EXPENSE_CATEGORIES } from "../../expenses/constants.js";
+import { createTemporaryUri, runWithTemporaryFiles } from "../../media/api/temporaryFiles.js";
+import { readProfile } from "../../profile/api/profileRows.js";
+import { getTaxRegion } from "../../profile/lib/taxRegions.js";
+import { CSV_COLUMN_BUILDERS } from "../lib/csv/csvColumns.js";
+import { encodeCsv } from "../lib/csv/encodeCsv.js";
+import buildSummaryContent from "../lib/summary/buildSummaryContent.js";
+import { readTaxRecords, readTaxSummary } from "./taxYearQueries.js";
+
+// The fraction of the progress bar at which each phase starts.
+const PHASE_STARTS = { csv: 0.1, pdf: 0.2, receipts: 0.35 };
+
+// The sequence number precedes the vendor, so truncation and case folding keep the name unique.
+const buildReceiptEntryName = ({ date, vendor, category, receiptFile }, index) => {
+  const sequenceNo = String(index + 1).padStart(3, "0");
+  const stem = `${date} ${sequenceNo} ${vendor ?? EXPENSE_CATEGORIES[category].label}`;
+  return `receipts/${buildFileName(stem, receiptFile.split(".").pop())}`;
+};
+
+/** Adds `receiptEntryName` and `receiptByteCount`, or `isReceiptMissing`, to one with a receipt. */
+const inspectReceipt = async ({ fileStore, mediaStore }, expense, index) => {
+  if (!expense.receiptFile) return expense;
+  const receiptByteCount = await fileStore.getFileSize(mediaStore.getUri(expense.receiptFile));
+  return receiptByteCount
+    ? { ...expense, receiptByteCount, receiptEntryName: buildReceiptEntryName(expense, index) }
+    : { ...expense, isReceiptMissing: true };
+};
+
+const readTaxYear = async (services, year, reportProgress) => {
+  // One transaction, so the summary and the rows describe the same moment.
+  const { profile, summary, records } = await services.database.runTransaction(
+    async (transaction) => ({
+      profile: await readProfile(transaction),
+      summary: await readTaxSummary(transaction, year),
+      records: await readTaxRecords(transaction, year),
+    }),
+  );
+  const expenses = [];
+  for (const [index, expense] of records.expenses.entries()) {
+    await reportProgress((PHASE_STARTS.csv * index) / summary.expenseCount, "Checking receipts");
+    expenses.push(await inspectReceipt(services, expense, index));
+  }
+  return {
+    businessName: profile.name,
+    currency: profile.currency,
+    region: getTaxRegion(profile),
+    summary,
+    records: { ...records, expenses },
+    missingReceiptCount: expenses.filter(({ isReceiptMissing }) => isReceiptMissing).length,
+  };
+};
+
+/** Resolves to `[{ name, bytes }]`: summary.pdf and the CSV files. */
+const buildDocuments = async (services, taxYear, { signal, reportProgress }) => {
+  const csvFiles = [];
+  for (const [table, buildColumns] of Object.entries(CSV_COLUMN_BUILDERS)) {
+    await reportProgress(PHASE_STARTS.csv, `Listing ${table}`);
+    const bytes = encodeCsv(buildColumns(taxYear), taxYear.records[table]);
+    csvFiles.push({ name: `${table}.csv`, bytes });
+  }
+  await reportProgress(PHASE_STARTS.pdf, "Making the summary");
+  const content = buildSummaryContent(taxYear, services.clock.getNow());
+  const bytes = await runWithTemporaryFiles(services, async (trackUri) =>
+    services.fileStore.readBytes(trackUri(await printBrandedPdf(services, content, { signal }))),
+  );
+  return [{ name: "summary.pdf", bytes }, ...csvFiles];
+};
+
+/** The caller suspends media cleanup, so a receipt cannot be deleted between the two passes. */
+const writeTaxArchive = async (services, year, { signal, onProgress }) => {
+  const { fileStore, mediaStore } = services;
+  const reportProgress = async (fraction, detail) => {
+    await onProgress?.(fraction, detail);
+    throwIfAborted(signal);
+  };
+
+  const taxYear = await readTaxYear(services, year, reportProgress);
+  const receipts = taxYear.records.expenses.filter(({ receiptEntryName }) => receiptEntryName);
+  // The documents fit in the margin that requireFreeSpace adds.
+  const receiptByteCount = sumBy(receipts, (receipt) => receipt.receiptByteCount);
+  await requireFreeSpace(services, receiptByteCount, "This export");
+  const documents = await buildDocuments(services, taxYear, { signal, reportProgress });
+
+  const fileName = buildFileName(`Tax export ${year} ${taxYear.businessName}`, "zip");
+  const uri = await createTemporaryUri(services, fileName);
+  await writeZipArchive(services, uri, async (addEntry) => {
+    for (const { name, bytes } of documents) await addEntry(name, bytes);
+    for (const [index, { receiptEntryName, receiptFile }] of receipts.entries()) {
+      await reportProgress(
+        PHASE_STARTS.receipts + ((1 - PHASE_STARTS.receipts) * index) / receipts.length,
+        `Adding receipt ${formatNumber(index + 1)} of ${formatNumber(receipts.length)}`,
+      );
+      await addEntry(receiptEntryName, await fileStore.readBytes(mediaStore.getUri(receiptFile)));
+    }
+    await reportProgress(1, "Finishing");
+  });
+  return { uri, missingReceiptCount: taxYear.missingReceiptCount };
+};
+
+export default writeTaxArchive;

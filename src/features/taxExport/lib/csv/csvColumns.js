@@ -1,0 +1,93 @@
+import { formatPlainAmount } from "../../../../helpers/money.js";
+import { joinLines } from "../../../documents/lib/content/formatting.js";
+import { EXPENSE_CATEGORIES } from "../../../expenses/constants.js";
+import { INVOICE_STATUS_CONFIG, PAYMENT_METHOD_LABELS } from "../../../invoices/constants.js";
+import { formatRate } from "../../../trips/lib/mileageRates.js";
+import { isCoveredByMileage } from "../computeTaxSummary.js";
+import { escapeText } from "./encodeCsv.js";
+
+const createTextColumn = (field) => (record) => escapeText(record[field]);
+const createAmountColumn = (field) => (record) => formatPlainAmount(record[field]);
+
+const JOB_COLUMNS = { Job: createTextColumn("jobTitle"), Client: createTextColumn("clientName") };
+
+// A refund is written off, so the stored status of a fully refunded invoice is "paid".
+const formatInvoiceStatus = ({ status, paidCents, writeOffCents }) =>
+  status === "paid" && paidCents === 0 && writeOffCents > 0
+    ? "Refunded"
+    : INVOICE_STATUS_CONFIG[status].label;
+
+const buildInvoiceColumns = ({ region }) => ({
+  Invoice: createTextColumn("number"),
+  "Issue date": ({ issueDate }) => issueDate,
+  "Due date": ({ dueDate }) => dueDate,
+  Client: createTextColumn("clientName"),
+  Status: formatInvoiceStatus,
+  Subtotal: createAmountColumn("subtotalCents"),
+  Discount: createAmountColumn("discountCents"),
+  [`${region.taxLabel} %`]: ({ taxPct }) => taxPct,
+  [region.taxLabel]: createAmountColumn("taxCents"),
+  Tip: createAmountColumn("tipCents"),
+  Total: createAmountColumn("totalCents"),
+  "Paid to date": createAmountColumn("paidCents"),
+  "Written off": createAmountColumn("writeOffCents"),
+  Balance: createAmountColumn("balanceCents"),
+});
+
+const buildPaymentColumns = ({ region }) => ({
+  Date: ({ paidDate }) => paidDate,
+  Type: ({ amountCents }) => (amountCents < 0 ? "Refund" : "Payment"),
+  Invoice: createTextColumn("number"),
+  Client: createTextColumn("clientName"),
+  Method: ({ method }) => PAYMENT_METHOD_LABELS[method],
+  Amount: createAmountColumn("amountCents"),
+  [region.taxLabel]: createAmountColumn("taxCents"),
+  "Gross receipts": ({ amountCents, taxCents }) => formatPlainAmount(amountCents - taxCents),
+  "Tip included": createAmountColumn("tipCents"),
+  Note: createTextColumn("note"),
+});
+
+const buildExpenseColumns = ({ region, summary }) => {
+  const isCovered = ({ category }) => isCoveredByMileage(category, summary.mileage);
+  return {
+    Date: ({ date }) => date,
+    Vendor: createTextColumn("vendor"),
+    Category: ({ category }) => EXPENSE_CATEGORIES[category].label,
+    "Schedule C line":
+      region.usesIrsRules && (({ category }) => EXPENSE_CATEGORIES[category].scheduleCLine),
+    Amount: createAmountColumn("amountCents"),
+    "Deductible %": ({ deductiblePct }) => deductiblePct,
+    "Deductible amount": (expense) =>
+      formatPlainAmount(isCovered(expense) ? 0 : expense.deductibleCents),
+    ...JOB_COLUMNS,
+    "Receipt file": ({ receiptEntryName }) => receiptEntryName,
+    Note: (expense) =>
+      [
+        isCovered(expense) && "Not deducted: the mileage rate covers it.",
+        expense.isReceiptMissing && "The receipt photo is missing.",
+      ]
+        .filter(Boolean)
+        .join(" "),
+  };
+};
+
+const buildTripColumns = () => ({
+  Date: ({ date }) => date,
+  From: ({ origin }) => escapeText(joinLines(origin)),
+  To: ({ destination }) => escapeText(joinLines(destination)),
+  Purpose: createTextColumn("purpose"),
+  Miles: ({ miles }) => miles.toFixed(1),
+  "Rate per mile": ({ ratePerMile }) =>
+    ratePerMile === null ? "No rate" : formatRate(ratePerMile),
+  Deduction: ({ valueCents }) => (valueCents === null ? "" : formatPlainAmount(valueCents)),
+  Source: ({ source }) => (source === "gps" ? "GPS" : "Manual"),
+  ...JOB_COLUMNS,
+});
+
+/** By table, `buildColumns({ region, summary })`, which returns the `columns` of encodeCsv. */
+export const CSV_COLUMN_BUILDERS = {
+  invoices: buildInvoiceColumns,
+  payments: buildPaymentColumns,
+  expenses: buildExpenseColumns,
+  trips: buildTripColumns,
+};

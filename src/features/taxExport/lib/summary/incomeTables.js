@@ -1,0 +1,47 @@
+import { formatNumber } from "../../../../helpers/numbers.js";
+import { formatLine, LINE_COLUMN } from "./buildTable.js";
+
+const QUARTER_LABELS = ["Q1: Jan – Mar", "Q2: Apr – Jun", "Q3: Jul – Sep", "Q4: Oct – Dec"];
+
+export const defineIncomeTable = ({ region, summary: { income } }) => ({
+  heading: "Income",
+  columns: { Item: null, [LINE_COLUMN]: 90, Amount: 110 },
+  rows: [
+    ["Payments received", "", income.receivedCents],
+    ["Refunds given", "", income.refundCents],
+    [`${region.taxLabel} collected`, "", -income.taxCents],
+  ],
+  totalRow: ["Gross receipts", formatLine("1"), income.grossReceiptsCents],
+  trailingRow: ["Tips included in gross receipts", "", income.tipCents],
+});
+
+export const defineQuarterTable = ({ region, summary: { income } }) => {
+  const buildRow = (label, { netCents, grossReceiptsCents, taxCents }) => [
+    label,
+    netCents,
+    grossReceiptsCents,
+    taxCents,
+  ];
+  return {
+    heading: `${region.taxLabel} by quarter`,
+    columns: { Quarter: null, "Net received": 120, "Gross receipts": 120, [region.taxLabel]: 110 },
+    rows: income.quarters.map((totals, index) => buildRow(QUARTER_LABELS[index], totals)),
+    totalRow: buildRow("Full year", income),
+  };
+};
+
+export const defineMethodTable = ({ summary: { income } }) => {
+  const buildRow = ({ label, paymentCount, receivedCents, refundCents, netCents }) => [
+    label,
+    formatNumber(paymentCount),
+    receivedCents,
+    refundCents,
+    netCents,
+  ];
+  return {
+    heading: "Payments by method",
+    columns: { Method: null, Entries: 60, Received: 120, Refunded: 120, "Net received": 110 },
+    rows: income.methods.map(buildRow),
+    totalRow: buildRow({ ...income, label: "All methods" }),
+  };
+};
