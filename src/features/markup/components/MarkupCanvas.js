@@ -58,12 +58,14 @@ const MarkupCanvas = ({ controller, state, photo, blurTextureUri, viewport }) =>
 
   const gesture = useMemo(() => {
     const toImagePoint = ({ x, y }) => [(x * photo.width) / width, (y * photo.height) / height];
-    // A tap never activates the pan, but it still begins and finalizes it.
+    // A tap never activates the pan, so the first point comes from the touch itself.
     return Gesture.Pan()
       .runOnJS(true)
       .minDistance(0)
       .maxPointers(1)
-      .onBegin((event) => controller.beginGesture(toImagePoint(event)))
+      .onTouchesDown(({ numberOfTouches, changedTouches }) => {
+        if (numberOfTouches === 1) controller.beginGesture(toImagePoint(changedTouches[0]));
+      })
       .onUpdate((event) => controller.updateGesture(toImagePoint(event)))
       .onFinalize(() => controller.endGesture());
   }, [controller, photo.width, photo.height, width, height]);

@@ -103,6 +103,7 @@ const createMarkupController = (image, initialAnnotations) => {
   };
 
   const updateGesture = (rawPoint) => {
+    if (!gesture) return;
     const point = clampPoint(rawPoint);
     const { path, draggedIndex } = gesture;
     const [start] = path;
