@@ -5,6 +5,7 @@ import "./panel.css";
 const MIN_PANEL_WINDOW_WIDTH = 760;
 
 const sectionModules = require.context("./sections", false, /Section\.js$/);
+const SECTION_PATHS = [...new Set(["./DataSection.js", ...sectionModules.keys()])];
 
 const ControlPanel = ({ deviceServices }) => {
   const { deviceState } = deviceServices;
@@ -15,7 +16,7 @@ const ControlPanel = ({ deviceServices }) => {
     <aside className="control-panel" aria-label="Development controls">
       <h1>Development controls</h1>
       <p>They stand in for the phone. Escape is Android&apos;s back button.</p>
-      {sectionModules.keys().map((modulePath) => {
+      {SECTION_PATHS.map((modulePath) => {
         const Section = sectionModules(modulePath).default;
         return <Section key={modulePath} deviceServices={deviceServices} />;
       })}

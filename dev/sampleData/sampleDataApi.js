@@ -1,4 +1,52 @@
-// PENDING
-const sampleDataApi = {};
+import { SCHEMA_VERSION } from "../../src/database/migrateDatabase.js";
+import backupApi from "../../src/features/backup/api/backupApi.js";
+import replaceAllData from "../../src/features/backup/api/replaceAllData.js";
+import planApi from "../../src/features/plan/api/planApi.js";
+import { updateProfileRow } from "../../src/features/profile/api/profileRows.js";
+import { insertDueJobs } from "../../src/features/recurrence/api/generateJobs.js";
+import { DATA_SETS } from "./dataSets.js";
+import { writeSampleMedia } from "./images/sampleMedia.js";
+import insertSampleRows from "./insertSampleRows.js";
+
+const setPlan = (services, plan) => {
+  services.billing.setPlan(plan);
+  return planApi.refreshEntitlement(services);
+};
+
+const sampleDataApi = {
+  /**
+   * Replaces all data and switches to Pro. `size` is a key of DATA_SETS, `seed` is an integer, and
+   * `onProgress` receives a fraction. Resolves to the ids of the featured records, by name.
+   */
+  loadSampleData: async (services, { size = "demo", seed = 1, onProgress } = {}) => {
+    const dataSet = DATA_SETS[size];
+    if (!dataSet) throw new Error(`size (${size}) must be one of: ${Object.keys(DATA_SETS)}`);
+    await setPlan(services, "lifetime");
+    let result;
+    await replaceAllData(services, {
+      schemaVersion: SCHEMA_VERSION,
+      writeMedia: (directoryUri) => writeSampleMedia(services, directoryUri),
+      insertRows: async (transaction) => {
+        result = await insertSampleRows(services, transaction, { dataSet, seed, onProgress });
+      },
+    });
+    // replaceAllData keeps the previous data's document numbers when they are higher.
+    await services.database.runTransaction(async (transaction) => {
+      await updateProfileRow(transaction, result.counters);
+      await insertDueJobs(services, transaction);
+    });
+    await backupApi.markBackupSaved(services, services.clock.getNow());
+    return result.ids;
+  },
+
+  /** Unlike the app's "Delete all data", this also resets the plan and the usage counts. */
+  eraseAllData: async (services) => {
+    await backupApi.deleteAllData(services);
+    await services.database.runTransaction((transaction) =>
+      transaction.run("DELETE FROM usageCounters"),
+    );
+    await setPlan(services, "free");
+  },
+};
 
 export default sampleDataApi;

@@ -17,7 +17,7 @@ export const readInvoice = async (executor, invoiceId) => {
 export const requireInvoice = async (executor, invoiceId) =>
   requireRecord(await readInvoice(executor, invoiceId), "invoice", invoiceId);
 
-const buildInvoiceRow = (invoice) => {
+export const buildInvoiceRow = (invoice) => {
   const { lines, parties, payments, ...columns } = invoice;
   return {
     ...columns,

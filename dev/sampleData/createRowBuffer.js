@@ -1,0 +1,17 @@
+import { BACKUP_TABLES } from "../../src/features/backup/constants.js";
+
+/** Collects rows by table for bulk insertion. The rows of one table must have the same columns. */
+const createRowBuffer = () => {
+  const rowsByTable = new Map(BACKUP_TABLES.map((table) => [table, []]));
+  return {
+    addRow: (table, row) => {
+      rowsByTable.get(table).push(row);
+      return row;
+    },
+    flushRows: async (transaction) => {
+      for (const [table, rows] of rowsByTable) await transaction.insertRows(table, rows.splice(0));
+    },
+  };
+};
+
+export default createRowBuffer;
