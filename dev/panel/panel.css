@@ -79,3 +79,8 @@
   padding: 4px 8px;
   font: inherit;
 }
+/* A phone keeps the layout and the scroll position of a covered screen; display: none loses both. */
+.phone-frame [style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
