@@ -22,7 +22,7 @@ const TaxYearTotals = ({ summary }) => {
       <YearTotalCard
         title={`${profitCents < 0 ? "Loss" : "Profit"} in ${year}`}
         total={formatAmount(profitCents)}
-        detail="Income less deductions, before income tax"
+        detail="Gross receipts less deductions"
       />
       {mileage.isRateMissing ? <MissingRateBanner year={year} /> : null}
       <Section title="Income">

@@ -14,8 +14,9 @@ const listScheduleCDeductions = ({ expenses, mileage, deductionCents }) => {
     sumBy(expenses.categories, ({ scheduleCLine, deductibleCents }) =>
       scheduleCLine === VEHICLE_LINE ? deductibleCents : 0,
     );
+  const vehicleCosts = mileage.valueCents > 0 ? "mileage" : "fuel, upkeep";
   return [
-    ["Car and truck expenses, with any mileage", formatLine(VEHICLE_LINE), -vehicleCents],
+    [`Car and truck: ${vehicleCosts}, parking and tolls`, formatLine(VEHICLE_LINE), -vehicleCents],
     ["All other deductible expenses", "By category", vehicleCents - deductionCents],
   ];
 };
