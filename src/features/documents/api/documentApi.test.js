@@ -88,16 +88,16 @@ test("rejects an unknown theme and a deleted record", async () => {
   expect(await documentApi.getPreview(services, request)).toBeNull();
 });
 
-test("printBrandedPdf renders a caller's template under the letterhead without quota", async () => {
+test("printBrandedPdf renders a caller's sections under the letterhead without quota", async () => {
   const uri = await printBrandedPdf(services, {
     name: "summary",
     title: "Tax summary",
     facts: [],
-    sections: [{ type: "custom", template: "<p>{{text}}</p>", view: { text: "<i>" }, height: 18 }],
+    sections: [{ type: "text", text: "<i>" }],
   });
   const html = new TextDecoder().decode(await services.fileStore.readBytes(uri));
   expect(uri).toMatch(/\/summary\.pdf$/);
   expect(html).toContain("Bright Line Exterior Care");
-  expect(html).toContain("<p>&lt;i&gt;</p>");
+  expect(html).toContain(">&lt;i&gt;</p>");
   expect(await readPdfCount()).toBe(0);
 });

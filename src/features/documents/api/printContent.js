@@ -27,7 +27,6 @@ export const printContent = async (services, content, { themeName, photoUris, si
  *   first column has no `width` and the others are right-aligned
  * - `{ type: "totals", rows: [{ label, amount }], highlight: { label, amount } }`
  * - `{ type: "text", text }`
- * - `{ type: "custom", template, view, height }`: Mustache that fits `height` pixels
  */
 export const printBrandedPdf = async (services, body, { signal } = {}) => {
   const profile = await readProfile(services.database);

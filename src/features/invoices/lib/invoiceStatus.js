@@ -8,6 +8,10 @@ export const getDisplayStatus = (invoice, today) =>
 
 export const getCreditCents = ({ balanceCents }) => Math.max(0, -balanceCents);
 
+/** A refund is written off, so the stored status of such an invoice remains "paid". */
+export const isFullyRefunded = ({ status, paidCents, writeOffCents }) =>
+  status === "paid" && paidCents === 0 && writeOffCents > 0;
+
 /** The due date that a draft has if it is issued on `today`. */
 export const getDraftDueDate = (draft, today, defaultDueDays) =>
   draft.hasCustomDueDate ? draft.dueDate : addDays(today, defaultDueDays);

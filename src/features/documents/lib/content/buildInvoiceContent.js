@@ -2,7 +2,7 @@ import { formatLongDate } from "../../../../helpers/dates.js";
 import { sumBy } from "../../../../helpers/numbers.js";
 import { joinDetails } from "../../../../helpers/text.js";
 import { PAYMENT_METHOD_LABELS } from "../../../invoices/constants.js";
-import { getCreditCents } from "../../../invoices/lib/invoiceStatus.js";
+import { getCreditCents, isFullyRefunded } from "../../../invoices/lib/invoiceStatus.js";
 import { buildQrSvg } from "../../../invoices/lib/paymentQrCode.js";
 import { buildClientFact } from "./formatting.js";
 import {
@@ -21,9 +21,8 @@ const STAMPS = {
   refunded: { label: "Refunded", tone: "neutral" },
 };
 
-// A refund is written off, so the status of a fully refunded invoice remains "paid".
-const getStamp = ({ status, paidCents, writeOffCents }) =>
-  STAMPS[status === "paid" && paidCents === 0 && writeOffCents > 0 ? "refunded" : status] ?? null;
+const getStamp = (invoice) =>
+  STAMPS[isFullyRefunded(invoice) ? "refunded" : invoice.status] ?? null;
 
 const buildFacts = (invoice) => {
   const { status, issueDate, dueDate, payments, parties } = invoice;

@@ -107,7 +107,6 @@ const BLOCK_FACTORIES = {
   signature: createSignatureBlocks,
   pairs: createPairBlocks,
   gallery: createGalleryBlocks,
-  custom: ({ template, view, height }) => [createBlock(template, view, height)],
 };
 
 /** Turns a section of a document's content into the input of `paginateSections`. */

@@ -2,6 +2,7 @@ import { formatPlainAmount } from "../../../../helpers/money.js";
 import { joinLines } from "../../../documents/lib/content/formatting.js";
 import { EXPENSE_CATEGORIES } from "../../../expenses/constants.js";
 import { INVOICE_STATUS_CONFIG, PAYMENT_METHOD_LABELS } from "../../../invoices/constants.js";
+import { isFullyRefunded } from "../../../invoices/lib/invoiceStatus.js";
 import { formatRate } from "../../../trips/lib/mileageRates.js";
 import { isCoveredByMileage } from "../computeTaxSummary.js";
 import { escapeText } from "./encodeCsv.js";
@@ -11,11 +12,8 @@ const createAmountColumn = (field) => (record) => formatPlainAmount(record[field
 
 const JOB_COLUMNS = { Job: createTextColumn("jobTitle"), Client: createTextColumn("clientName") };
 
-// A refund is written off, so the stored status of a fully refunded invoice is "paid".
-const formatInvoiceStatus = ({ status, paidCents, writeOffCents }) =>
-  status === "paid" && paidCents === 0 && writeOffCents > 0
-    ? "Refunded"
-    : INVOICE_STATUS_CONFIG[status].label;
+const formatInvoiceStatus = (invoice) =>
+  isFullyRefunded(invoice) ? "Refunded" : INVOICE_STATUS_CONFIG[invoice.status].label;
 
 const buildInvoiceColumns = ({ region }) => ({
   Invoice: createTextColumn("number"),
