@@ -9,7 +9,7 @@ const ArchiveContents = ({ summary }) => {
     formatCount(summary.income.paymentCount, "payment"),
     formatCount(summary.expenseCount, "expense"),
     formatCount(summary.mileage.tripCount, "trip"),
-  ];
+  ].map((text) => text.replace(" ", "\u00a0"));
 
   return (
     <Section title="In the ZIP">

@@ -38,7 +38,10 @@ h1 { font-size: 34px; line-height: 40px; letter-spacing: -0.03em; }
 .facts { display: block; }
 .fact { padding-bottom: ${FACT_ROW_GAP}px; }
 .fact .label { position: absolute; left: -${SIDE_HEADING_WIDTH}px; top: 1px; }
-h2 { margin-left: -${SIDE_HEADING_WIDTH}px; border-top: 1px solid var(--rule); color: var(--muted); }
+h2 {
+  margin-left: -${SIDE_HEADING_WIDTH}px; padding-right: calc(100% + 12px);
+  border-top: 1px solid var(--rule); color: var(--muted);
+}
 h2::before { content: ""; display: block; height: ${SECTION_PADDING - 1}px; }
 .table h2::before { height: ${SECTION_PADDING + 6}px; }
 .continued { display: block; font-size: inherit; }
@@ -48,7 +51,8 @@ h2::before { content: ""; display: block; height: ${SECTION_PADDING - 1}px; }
 .photo-label { padding-top: 4px; color: var(--muted); font-size: 9px; }
 .photo-label b { color: var(--brand-text); text-transform: uppercase; }
 figcaption { color: var(--text); }
-.table-head { border-bottom: 1px solid var(--text); }
+.table-head, .table-row.strong { border-bottom: 1px solid var(--text); }
+.table-row.strong { color: var(--brand-text); }
 .total-highlight { border-top: 1px solid var(--text); font-size: inherit; }
 .total-highlight p + p { color: var(--brand-text); font-size: 24px; letter-spacing: -0.02em; }
 .payment { padding: 0 0 0 ${SIDE_HEADING_WIDTH}px; }

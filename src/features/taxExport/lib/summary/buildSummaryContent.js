@@ -1,3 +1,4 @@
+import dayjs from "dayjs";
 import { formatLongDate } from "../../../../helpers/dates.js";
 import { buildTable } from "./buildTable.js";
 import {
@@ -32,7 +33,7 @@ const buildSummaryContent = (taxYear, preparedAt) => {
   return {
     name: `Tax summary ${year}`,
     title: "Tax summary",
-    subtitle: `Tax year ${year}`,
+    subtitle: year < dayjs(preparedAt).year() ? `Tax year ${year}` : `Tax year ${year} so far`,
     facts: [
       { label: "Period", value: `Jan 1 – Dec 31, ${year}`, widthRatio: 1.5 },
       { label: "Accounting", value: "Cash basis" },

@@ -22,10 +22,13 @@ export const listFileNotes = ({ records, summary, currency, missingReceiptCount 
   const voidText = voidCount > 0 ? `, plus ${voidCount} marked Void` : "";
   const refundCount = records.payments.filter(({ amountCents }) => amountCents < 0).length;
   const refundText = refundCount > 0 ? ` and ${formatCount(refundCount, "refund")} (negative)` : "";
+  const photoCount = summary.receiptCount - missingReceiptCount;
+  const photoText =
+    photoCount > 0 ? `, with ${formatCount(photoCount, "photo")} in the receipts folder` : "";
   return [
     `invoices.csv: ${formatCount(billedInvoices.length, "invoice")} issued for ${formatMoney(billedCents, currency)}${voidText}. Drafts are left out.`,
     `payments.csv: ${formatCount(records.payments.length - refundCount, "payment")}${refundText}.`,
-    `expenses.csv: ${formatCount(records.expenses.length, "expense")}, with ${formatCount(summary.receiptCount - missingReceiptCount, "photo")} in the receipts folder.`,
+    `expenses.csv: ${formatCount(records.expenses.length, "expense")}${photoText}.`,
     `trips.csv: the mileage log of ${formatCount(records.trips.length, "trip")}.`,
   ];
 };
