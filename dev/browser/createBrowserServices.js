@@ -11,6 +11,7 @@ import BrowserHtmlPreview from "./BrowserHtmlPreview.js";
 import browserImageProcessor from "./browserImageProcessor.js";
 import browserPdfPrinter from "./browserPdfPrinter.js";
 import { browserDocumentPicker, createBrowserImagePicker } from "./browserPickers.js";
+import downloadFile from "./downloadFile.js";
 
 const STORAGE_KEY = "deviceState";
 
@@ -28,7 +29,7 @@ const createBrowserServices = () => {
     imagePicker: createBrowserImagePicker(fakes),
     imageProcessor: browserImageProcessor,
     pdfPrinter: browserPdfPrinter,
-    shareSheet: createFakeShareSheet(browserFileStore),
+    shareSheet: createFakeShareSheet(browserFileStore, downloadFile),
     sqlite,
     DateTimePicker: BrowserDateTimePicker,
     HtmlPreview: BrowserHtmlPreview,

@@ -1,9 +1,6 @@
-import createStore from "../../src/helpers/createStore.js";
-
 /** Records each shared file. Like Android's share sheet, it rejects an overlapping call. */
-const createFakeShareSheet = (fileStore) => {
-  const store = createStore({ sharedFiles: [] });
-  const listSharedFiles = () => store.getState().sharedFiles;
+const createFakeShareSheet = (fileStore, onShare) => {
+  const sharedFiles = [];
   let isSharing = false;
 
   const shareFile = async (uri, { mimeType }) => {
@@ -12,14 +9,15 @@ const createFakeShareSheet = (fileStore) => {
     try {
       const size = await fileStore.getFileSize(uri);
       if (size === null) throw new Error(`No file exists at uri (${uri})`);
-      const name = decodeURIComponent(uri.split("/").pop());
-      store.updateState({ sharedFiles: [...listSharedFiles(), { uri, name, mimeType, size }] });
+      const file = { uri, name: decodeURIComponent(uri.split("/").pop()), mimeType, size };
+      await onShare?.(file);
+      sharedFiles.push(file);
     } finally {
       isSharing = false;
     }
   };
 
-  return { shareFile, listSharedFiles, subscribe: store.subscribe };
+  return { shareFile, listSharedFiles: () => [...sharedFiles] };
 };
 
 export default createFakeShareSheet;
