@@ -8,8 +8,12 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "build", "release");
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|e2e|bench)\/|doneslip-dev|\.test\.js$/;
 
 const platformArgs = PLATFORMS.flatMap((platform) => ["--platform", platform]);
+// The Hermes compiler rejects syntax and regular expressions that a phone cannot run. Its Linux
+// build exists only for x64.
+const bytecodeArgs =
+  process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
 await runExpo(
-  ["export", ...platformArgs, "--source-maps", "--no-bytecode", "--output-dir", OUTPUT_DIRECTORY],
+  ["export", ...platformArgs, "--source-maps", ...bytecodeArgs, "--output-dir", OUTPUT_DIRECTORY],
   { cwd: ROOT_DIRECTORY },
 );
 
