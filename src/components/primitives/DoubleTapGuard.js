@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import createEmitter from "../../helpers/createEmitter.js";
 
@@ -27,7 +27,8 @@ export const DoubleTapGuard = () => {
   const originRef = useRef(null);
   const [position, setPosition] = useState(null);
 
-  useEffect(
+  // A layout effect ends with the ref. An overlay that unmounts with the whole app emits later.
+  useLayoutEffect(
     () =>
       blockEmitter.subscribe(({ pageX, pageY }) =>
         originRef.current.measure((x, y, width, height, originX, originY) =>
