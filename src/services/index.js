@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { Platform } from "react-native";
 import appState from "./appState.js";
 import authenticator from "./authenticator.js";
@@ -21,6 +20,7 @@ import location from "./location.js";
 import notifications from "./notifications.js";
 import pdfPrinter from "./pdfPrinter.js";
 import shareSheet from "./shareSheet.js";
+import SheetTextInput from "./SheetTextInput.js";
 import sqlite from "./sqlite.js";
 import taskSwitcher from "./taskSwitcher.js";
 
@@ -48,9 +48,9 @@ const deviceServices = {
   notifications,
   pdfPrinter,
   shareSheet,
+  SheetTextInput,
   sqlite,
   taskSwitcher,
-  SheetTextInput: BottomSheetTextInput,
 };
 
 export default deviceServices;

@@ -1,8 +1,8 @@
-import { useContext, useState } from "react";
+import { useContext, useRef, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { TEXT_STYLES, useTheme } from "../../assets/theme/index.js";
 import { useServices } from "../../services/hooks/useServices.js";
-import { IsInSheetContext } from "../overlays/Sheet.js";
+import { SheetFocusContext } from "../overlays/Sheet.js";
 import AppText from "../primitives/AppText.js";
 import Icon from "../primitives/Icon.js";
 import useInputStyles from "./useInputStyles.js";
@@ -23,13 +23,16 @@ const Input = ({
   const inputStyles = useInputStyles();
   const { colors, isDark } = useTheme();
   const { SheetTextInput } = useServices();
-  const NativeInput = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
+  const setFocusedSheetField = useContext(SheetFocusContext);
+  const NativeInput = setFocusedSheetField ? SheetTextInput : TextInput;
+  const boxRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   // No lineHeight: on iOS it shifts the text of a single-line input.
   const { fontFamily, fontSize } = TEXT_STYLES[variant];
 
   return (
     <View
+      ref={boxRef}
       style={[
         inputStyles.box,
         isFocused && inputStyles.focusedBox,
@@ -45,10 +48,12 @@ const Input = ({
         keyboardAppearance={isDark ? "dark" : "light"}
         onFocus={(event) => {
           setIsFocused(true);
+          setFocusedSheetField?.(boxRef.current);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setIsFocused(false);
+          setFocusedSheetField?.(null);
           onBlur?.(event);
         }}
         style={[

@@ -7,8 +7,10 @@ import { createThemedStyles, RADII, SCREEN_MARGIN } from "../../assets/theme/ind
 import { confirmDiscard } from "./dialogs.js";
 import Overlay from "./Overlay.js";
 import SheetHeader from "./SheetHeader.js";
+import useFocusedFieldScroll from "./useFocusedFieldScroll.js";
 
-export const IsInSheetContext = createContext(false);
+/** The enclosing sheet's `setFocusedField`, or null outside a sheet. */
+export const SheetFocusContext = createContext(null);
 
 const ANIMATION_CONFIG = { duration: 220 };
 const MIN_HEIGHT = 120;
@@ -37,6 +39,7 @@ const Sheet = ({
   const maxHeight = useSafeAreaFrame().height - insets.top - TOP_GAP;
   const sheetRef = useRef(null);
   const isOpenRef = useRef(false);
+  const { scrollViewProps, contentRef, setFocusedField } = useFocusedFieldScroll();
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -76,13 +79,14 @@ const Sheet = ({
         onChange={() => (isOpenRef.current = true)}
         onClose={() => onClose()}
       >
-        <IsInSheetContext value>
+        <SheetFocusContext value={setFocusedField}>
           <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
             <SheetHeader {...{ title, subtitle, icon, tone }} onClose={requestClose} />
             {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
           </View>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...scrollViewProps}>
             <View
+              ref={contentRef}
               onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
               style={styles.content}
             >
@@ -95,7 +99,7 @@ const Sheet = ({
           >
             {footer}
           </View>
-        </IsInSheetContext>
+        </SheetFocusContext>
       </BottomSheet>
     </Overlay>
   );
