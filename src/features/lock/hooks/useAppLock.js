@@ -8,7 +8,10 @@ import { createLockState, reduceLockState } from "../lib/lockState.js";
 const useAppLock = () => {
   const { appState, clock, taskSwitcher } = useServices();
   const isLockEnabled = Boolean(useProfile()?.isLockEnabled);
-  const [state, dispatch] = useReducer(reduceLockState, isLockEnabled, createLockState);
+  const [state, dispatch] = useReducer(
+    reduceLockState,
+    createLockState(isLockEnabled, appState.getState()),
+  );
 
   const { run: requestUnlock } = useAction(async (services) => {
     dispatch({ type: "authenticationStarted" });
@@ -20,22 +23,24 @@ const useAppLock = () => {
     }
   });
 
-  useEffect(
-    () =>
-      appState.subscribe((nextAppState) =>
-        dispatch({
-          type: "appStateChanged",
-          appState: nextAppState,
-          now: clock.getNow(),
-          isLockEnabled,
-        }),
-      ),
-    [appState, clock, isLockEnabled],
-  );
-
   useEffect(() => {
-    if (state.isLocked) requestUnlock();
-  }, [requestUnlock, state.isLocked]);
+    const applyAppState = (nextAppState) =>
+      dispatch({
+        type: "appStateChanged",
+        appState: nextAppState,
+        now: clock.getNow(),
+        isLockEnabled,
+      });
+    // At launch, the state can change between the first render and this subscription.
+    applyAppState(appState.getState());
+    return appState.subscribe(applyAppState);
+  }, [appState, clock, isLockEnabled]);
+
+  // A task can launch the app in the background, where the system refuses to show its prompt.
+  const shouldPrompt = state.isLocked && state.isActive && state.isPromptPending;
+  useEffect(() => {
+    if (shouldPrompt) requestUnlock();
+  }, [requestUnlock, shouldPrompt]);
 
   useEffect(() => {
     if (!isLockEnabled) return undefined;

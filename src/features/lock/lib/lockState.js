@@ -1,9 +1,11 @@
 const MAX_BACKGROUND_MS = 60_000;
 
-export const createLockState = (isLocked) => ({
+/** `isPromptPending` means that the system prompt opens once the app is locked and active. */
+export const createLockState = (isLocked, appState = "active") => ({
   isLocked,
   hasUnlocked: !isLocked,
-  isActive: true,
+  isActive: appState === "active",
+  isPromptPending: isLocked,
   isAuthenticating: false,
   backgroundedAt: null,
 });
@@ -18,7 +20,8 @@ const applyAppState = (state, { appState, now }) => {
   // A negative duration means that the phone's clock was set back.
   const backgroundMs = now - (state.backgroundedAt ?? now);
   const isLocked = state.isLocked || backgroundMs > MAX_BACKGROUND_MS || backgroundMs < 0;
-  return { ...state, isLocked, isActive: true, backgroundedAt: null };
+  const isPromptPending = state.isPromptPending || state.backgroundedAt !== null;
+  return { ...state, isLocked, isPromptPending, isActive: true, backgroundedAt: null };
 };
 
 export const reduceLockState = (state, event) => {
@@ -26,7 +29,9 @@ export const reduceLockState = (state, event) => {
     const nextState = applyAppState(state, event);
     return event.isLockEnabled ? nextState : { ...nextState, isLocked: state.isLocked };
   }
-  if (event.type === "authenticationStarted") return { ...state, isAuthenticating: true };
+  if (event.type === "authenticationStarted") {
+    return { ...state, isAuthenticating: true, isPromptPending: false };
+  }
   const unlockedState = event.isSuccess && {
     isLocked: false,
     hasUnlocked: true,
