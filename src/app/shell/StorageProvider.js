@@ -5,20 +5,29 @@ import { deleteTemporaryFiles } from "../../features/media/index.js";
 import { ServicesContext } from "../../services/hooks/useServices.js";
 import StorageErrorScreen from "./StorageErrorScreen.js";
 
+const cleanedServices = new WeakSet();
+
+const openStorageAfterCleanup = async (deviceServices) => {
+  // Once for each JavaScript context: Android mounts the app again when it recreates the activity,
+  // while a backup can still be writing its file or another app reading it.
+  if (!cleanedServices.has(deviceServices)) {
+    cleanedServices.add(deviceServices);
+    // Temporary files go first: on a full disk, their space lets the database open.
+    await deleteTemporaryFiles(deviceServices).catch(console.error);
+  }
+  return openStorage(deviceServices);
+};
+
 /** Opens the database and provides `services`, or shows why it could not. */
 const StorageProvider = ({ deviceServices, children }) => {
   const [{ services, error }, setResult] = useState({});
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    // Temporary files go first: on a full disk, their space lets the database open.
-    deleteTemporaryFiles(deviceServices)
-      .catch(console.error)
-      .then(() => openStorage(deviceServices))
-      .then(
-        (openedServices) => setResult({ services: openedServices }),
-        (openError) => setResult({ error: openError }),
-      );
+    openStorageAfterCleanup(deviceServices).then(
+      (openedServices) => setResult({ services: openedServices }),
+      (openError) => setResult({ error: openError }),
+    );
   }, [attemptCount, deviceServices]);
 
   if (error) {
