@@ -1,4 +1,5 @@
 import nativeModule from "expo-image-picker/src/ExponentImagePicker";
+import { Platform } from "react-native";
 import imagePicker from "./imagePicker.js";
 
 jest.mock("expo-image-picker/src/ExponentImagePicker", () => ({ __esModule: true, default: {} }));
@@ -9,6 +10,9 @@ const mockNativeResult = (methodName, result) => {
   nativeModule[methodName] = jest.fn().mockResolvedValue(result);
   return nativeModule[methodName];
 };
+
+jest.useFakeTimers();
+afterEach(() => jest.runOnlyPendingTimers());
 
 test.each([
   [1, false],
@@ -36,6 +40,16 @@ test.each([
 test("a cancelled camera gives no assets", async () => {
   mockNativeResult("launchCameraAsync", { canceled: true, assets: null });
   expect(await imagePicker.capturePhoto()).toEqual([]);
+});
+
+test("iOS reopens the camera only after the previous one has closed", async () => {
+  const launchCamera = mockNativeResult("launchCameraAsync", { canceled: true, assets: null });
+  await imagePicker.capturePhoto();
+  imagePicker.capturePhoto();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(launchCamera).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 2 }));
+  await jest.runOnlyPendingTimersAsync();
+  expect(launchCamera).toHaveBeenCalledTimes(2);
 });
 
 test("a denied camera permission gives false", async () => {
