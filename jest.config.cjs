@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
 const DEVICE_TEST_PATTERN = "\\.device\\.test\\.js$";
 const ROOTS = ["<rootDir>/src", "<rootDir>/dev"];
 
@@ -7,6 +9,11 @@ const createDeviceProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ROOTS,
   testMatch: ["**/*.device.test.js"],
+  // As Metro does, compile @gorhom/bottom-sheet from its source, which holds worklets.
+  moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace("|expo|", "|expo|@gorhom|"),
+  ),
   resolver: "react-native-worklets/jest/resolver.js",
   setupFilesAfterEnv: ["<rootDir>/dev/testing/setupDeviceTests.js"],
 });

@@ -1,4 +1,3 @@
-import { rmSync } from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
 
@@ -18,7 +17,6 @@ const createNodeSqlite = (directory) => ({
       },
     };
   },
-  deleteDatabase: async (databaseName) => rmSync(path.join(directory, databaseName)),
 });
 
 export default createNodeSqlite;

@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { openDatabaseAsync } from "expo-sqlite";
 
 const sqlite = {
   openConnection: async (databaseName) => {
@@ -11,9 +11,6 @@ const sqlite = {
       close: () => connection.closeAsync(),
     };
   },
-
-  /** Rejects when the database is open or missing. */
-  deleteDatabase: (databaseName) => deleteDatabaseAsync(databaseName),
 };
 
 export default sqlite;
