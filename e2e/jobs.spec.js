@@ -1,3 +1,4 @@
+import { TEST_CLIENT } from "../dev/testing/clientFixtures.js";
 import { createIssuedAppInvoice } from "../dev/testing/invoiceFixtures.js";
 import { createAppJob, toTestInstant } from "../dev/testing/jobFixtures.js";
 import { expect, test } from "./support/test.js";
@@ -148,4 +149,27 @@ test("the tiles open overdue invoices and the work to invoice or dismiss", async
 
   await app.tap("1 overdue $200.00");
   await expect(app.getByRole("radio", /^Overdue/)).toBeChecked();
+});
+
+test("jobs that were never started stay on Today, and are then invoiced together", async ({
+  app,
+}) => {
+  const clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
+  for (const date of ["2027-01-04", "2027-01-05", "2027-01-06"]) {
+    await createAppJob(app, { clientId, startAt: toTestInstant("10:00", date) });
+  }
+  await expect(app.getText("Not completed · 3")).toBeVisible();
+  await app.tap("See all jobs not completed");
+  for (const name of [/Jan 4/, /Jan 5/]) {
+    await app.tap(name);
+    await app.tap("Complete");
+    await app.tap("Back");
+  }
+  await app.tap("Back");
+  await expect(app.getText("Not completed · 1")).toBeVisible();
+
+  await app.tap("2 to invoice $450.00");
+  await app.getButton("Invoice 2 visits").first().click();
+  await app.tap("Create invoice");
+  await expect(app.getText(/^Driveway wash \(Jan [45], 2027\)$/)).toHaveCount(2);
 });

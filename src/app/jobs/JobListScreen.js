@@ -13,9 +13,11 @@ import { useClient } from "../../features/clients/index.js";
 import { jobApi, JobCard } from "../../features/jobs/index.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
 import ROUTES from "../../navigators/routeNames.js";
+import { useToday } from "../../services/hooks/useClock.js";
 import UninvoicedJobCard from "./UninvoicedJobCard.js";
 
 const renderClientJob = ({ item }) => <JobCard job={item} hasClientName={false} />;
+const renderUnfinishedJob = ({ item }) => <JobCard job={item} />;
 const renderUninvoicedJob = ({ item }) => <UninvoicedJobCard job={item} />;
 
 const ClientJobList = ({ clientId }) => {
@@ -83,12 +85,35 @@ const UninvoicedJobList = () => {
   );
 };
 
-/** Its params are `{ clientId }` or `{ filter: "uninvoiced" }`. */
-const JobListScreen = ({ route: { params } }) =>
-  params.filter === "uninvoiced" ? (
-    <UninvoicedJobList />
-  ) : (
-    <ClientJobList clientId={params.clientId} />
+const UnfinishedJobList = () => {
+  const date = useToday();
+  const query = usePagedQuery(["unfinishedJobs", date], (services, page) =>
+    jobApi.listUnfinishedJobs(services, { date, ...page }),
   );
+
+  return (
+    <Screen title="Not completed">
+      <PagedList
+        query={query}
+        renderItem={renderUnfinishedJob}
+        emptyState={
+          <EmptyState
+            icon="checkmark-done"
+            title="All caught up"
+            message="Jobs from earlier days wait here until you complete, move or cancel them."
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+const LISTS_BY_FILTER = { uninvoiced: UninvoicedJobList, unfinished: UnfinishedJobList };
+
+/** Its params are `{ clientId }` or `{ filter }`, a key of LISTS_BY_FILTER. */
+const JobListScreen = ({ route: { params } }) => {
+  const JobList = LISTS_BY_FILTER[params.filter] ?? ClientJobList;
+  return <JobList clientId={params.clientId} />;
+};
 
 export default JobListScreen;

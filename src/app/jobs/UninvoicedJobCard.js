@@ -15,7 +15,7 @@ import {
 } from "../../components/index.js";
 import { jobApi } from "../../features/jobs/index.js";
 import { formatShortDate } from "../../helpers/dates.js";
-import { joinDetails } from "../../helpers/text.js";
+import { formatCount, joinDetails } from "../../helpers/text.js";
 import ROUTES from "../../navigators/routeNames.js";
 import { useToday } from "../../services/hooks/useClock.js";
 import useJobInvoiceAction from "../invoices/useJobInvoiceAction.js";
@@ -25,6 +25,14 @@ const UninvoicedJobCard = ({ job }) => {
   const today = useToday();
   const { formatAmount } = useCurrency();
   const invoiceAction = useJobInvoiceAction(job);
+  const invoiceButtonProps =
+    job.clientJobCount > 1
+      ? {
+          label: `Invoice ${formatCount(job.clientJobCount, "visit")}`,
+          onPress: () => navigation.navigate(ROUTES.JOB_BILLING, { clientId: job.clientId }),
+        }
+      : { label: invoiceAction.label, onPress: invoiceAction.run };
+
   const skipAction = useAction(async (services) => {
     const isConfirmed = await confirmAction({
       title: `No invoice for “${job.title}”?`,
@@ -66,11 +74,11 @@ const UninvoicedJobCard = ({ job }) => {
           style={styles.button}
         />
         <Button
-          label={invoiceAction.label}
+          {...invoiceButtonProps}
           variant="tinted"
           isCompact
           isPending={invoiceAction.isPending}
-          onPress={invoiceAction.run}
+
           style={styles.button}
         />
       </Row>

@@ -5,12 +5,26 @@ import { useDeleteJobAction } from "../../features/recurrence/index.js";
 import { useOpenTemplateEditor } from "../../features/templates/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 
+const getCancellationTexts = ({ recurrenceId }) =>
+  recurrenceId
+    ? {
+        label: "Skip this visit",
+        title: "Skip this visit only?",
+        confirmLabel: "Skip visit",
+        cancelLabel: "Keep visit",
+      }
+    : {
+        label: "Cancel job",
+        title: "Cancel this job?",
+        confirmLabel: "Cancel job",
+        cancelLabel: "Keep job",
+      };
+
 const confirmAndCancelJob = async (services, job) => {
+  const { label, ...dialogTexts } = getCancellationTexts(job);
   const isConfirmed = await confirmAction({
-    title: job.recurrenceId ? "Cancel this visit only?" : "Cancel this job?",
+    ...dialogTexts,
     message: "It stays on your schedule as cancelled, and you can restore it.",
-    confirmLabel: "Cancel job",
-    cancelLabel: "Keep job",
     isDestructive: true,
   });
   if (isConfirmed) await jobApi.cancelJob(services, job.id);
@@ -36,7 +50,7 @@ const listStatusActions = (services, job) => {
       onPress: () => jobApi.restoreJob(services, id),
     },
     (status === "scheduled" || status === "in_progress") && {
-      label: "Cancel job",
+      label: getCancellationTexts(job).label,
       icon: "close-circle",
       onPress: () => confirmAndCancelJob(services, job),
     },

@@ -10,13 +10,18 @@ import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import { BackupPrompt } from "../../features/backup/index.js";
 import { useInvoiceSummary } from "../../features/invoices/index.js";
 import { jobApi, JobCard } from "../../features/jobs/index.js";
-import { useBlockedOccurrences } from "../../features/recurrence/index.js";
+import {
+  BlockedOccurrenceCard,
+  BlockedOccurrencesBanner,
+  useBlockedOccurrences,
+} from "../../features/recurrence/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 import { useToday } from "../../services/hooks/useClock.js";
 import DayJobsSection from "./DayJobsSection.js";
 import MoneyTiles from "./MoneyTiles.js";
 import QuickActions from "./QuickActions.js";
 import TodayHero from "./TodayHero.js";
+import UnfinishedJobsSection from "./UnfinishedJobsSection.js";
 
 const TodayScreen = () => {
   const navigation = useNavigation();
@@ -25,8 +30,12 @@ const TodayScreen = () => {
     jobApi.getDayOverview(services, today),
   );
   const invoiceQuery = useInvoiceSummary();
-  const blockedQuery = useBlockedOccurrences(today, today);
-  const blockedOccurrences = blockedQuery.data ?? [];
+  const blockedQuery = useBlockedOccurrences(today);
+  const allBlockedOccurrences = blockedQuery.data ?? [];
+  const blockedOccurrences = allBlockedOccurrences.filter(
+    ({ occurrenceDate }) => occurrenceDate === today,
+  );
+  const nextBlockedOccurrence = allBlockedOccurrences[blockedOccurrences.length];
 
   const emptyState = (
     <EmptyState
@@ -44,15 +53,18 @@ const TodayScreen = () => {
     />
   );
 
-  const renderOverview = ({ jobs, unfinishedJobs, nextJob, uninvoiced }) => {
+  const renderOverview = ({ jobs, unfinishedJobs, unfinishedJobCount, nextJob, uninvoiced }) => {
     // Rendering sooner would flash "0 overdue" or "No jobs today".
     if (invoiceQuery.isPending || blockedQuery.isPending) return null;
     const isEmpty = jobs.length + blockedOccurrences.length === 0;
+    const hasWork = blockedOccurrences.length > 0 || jobs.some((job) => job.status !== "cancelled");
+    const isNextBlocked = nextBlockedOccurrence?.startAt < (nextJob?.startAt ?? Infinity);
+    const nextEntry = isNextBlocked ? nextBlockedOccurrence : nextJob;
     return (
       <ScreenScrollView>
         <TodayHero
           jobs={jobs}
-          nextJob={nextJob}
+          nextJob={nextEntry}
           hasBlockedOccurrence={blockedOccurrences.length > 0}
         />
         <MoneyTiles
@@ -62,21 +74,20 @@ const TodayScreen = () => {
         />
         {isEmpty ? null : <QuickActions />}
         <BackupPrompt />
-        {unfinishedJobs.length > 0 && (
-          <Section title="Still in progress">
-            {unfinishedJobs.map((job) => (
-              <JobCard key={job.id} job={job} />
-            ))}
-          </Section>
-        )}
+        <BlockedOccurrencesBanner occurrences={allBlockedOccurrences} />
+        <UnfinishedJobsSection jobs={unfinishedJobs} jobCount={unfinishedJobCount} />
         {isEmpty ? (
           emptyState
         ) : (
           <DayJobsSection date={today} jobs={jobs} blockedOccurrences={blockedOccurrences} />
         )}
-        {isEmpty && nextJob ? (
+        {nextEntry && !hasWork ? (
           <Section title="Next job">
-            <JobCard job={nextJob} />
+            {isNextBlocked ? (
+              <BlockedOccurrenceCard occurrence={nextEntry} />
+            ) : (
+              <JobCard job={nextEntry} />
+            )}
           </Section>
         ) : null}
       </ScreenScrollView>

@@ -1,6 +1,7 @@
 export { default as bookingApi } from "./api/bookingApi.js";
 export { default as recurrenceApi } from "./api/recurrenceApi.js";
 export { default as BlockedOccurrenceCard } from "./components/BlockedOccurrenceCard.js";
+export { default as BlockedOccurrencesBanner } from "./components/BlockedOccurrencesBanner.js";
 export { default as RecurrenceSummary } from "./components/RecurrenceSummary.js";
 export { PENDING_STATUS_CONFIG } from "./constants.js";
 export { default as useBlockedOccurrences } from "./hooks/useBlockedOccurrences.js";

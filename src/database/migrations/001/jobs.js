@@ -34,7 +34,10 @@ export default `
   ) STRICT;
   CREATE INDEX jobsByStart ON jobs (startAt, endAt);
   CREATE INDEX jobsByClient ON jobs (clientId, startAt);
-  CREATE INDEX jobsInProgress ON jobs (startAt) WHERE status = 'in_progress';
+  CREATE INDEX openJobs ON jobs (startAt, endAt, status)
+    WHERE status IN ('scheduled', 'in_progress');
+  CREATE INDEX uninvoicedJobsByClient ON jobs (clientId, startAt)
+    WHERE status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0;
   CREATE INDEX uninvoicedJobs ON jobs (startAt, priceCents)
     WHERE status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0;
 

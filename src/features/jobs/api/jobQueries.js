@@ -3,7 +3,7 @@ import { buildSearchCondition } from "../../../helpers/searchText.js";
 import { MAX_JOB_DURATION_MS } from "../constants.js";
 import { readChecklistItems } from "./checklistRows.js";
 
-const MAX_UNFINISHED_JOB_COUNT = 10;
+const UNFINISHED_PREVIEW_COUNT = 2;
 
 // CROSS JOIN keeps jobs as the outer loop, so its indexes give the order.
 const SELECT_JOBS_SQL = `
@@ -12,8 +12,14 @@ const SELECT_JOBS_SQL = `
     clients.phone AS clientPhone, clients.address AS clientAddress
   FROM jobs CROSS JOIN clients ON clients.id = jobs.clientId`;
 
-// The condition of the partial index uninvoicedJobs.
+// Its first term is the condition of the partial index openJobs. The parameters bound a day.
+const UNFINISHED_SQL = `status IN ('scheduled', 'in_progress')
+  AND (endAt <= ? OR (status = 'in_progress' AND startAt >= ?))`;
+
+// The condition of the partial indexes uninvoicedJobs and uninvoicedJobsByClient.
 const UNINVOICED_SQL = "status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0";
+
+const getDayBounds = (date) => [toInstant(date), toInstant(addDays(date, 1))];
 
 /** The row plus `client`, `checklistItems`, `photoCount` and `completePairCount`, or null. */
 export const getJob = async ({ database }, id) => {
@@ -49,10 +55,21 @@ export const listClientJobs = ({ database }, { clientId, limit, offset = 0 }) =>
     offset,
   ]);
 
-/** Latest first. */
+/** Open jobs that ended before `date`, and those of later days that are in progress. Latest first. */
+export const listUnfinishedJobs = ({ database }, { date, limit, offset = 0 }) =>
+  database.getAll(
+    `${SELECT_JOBS_SQL} WHERE ${UNFINISHED_SQL} ORDER BY startAt DESC LIMIT ? OFFSET ?`,
+    [...getDayBounds(date), limit, offset],
+  );
+
+/** Latest first. `clientJobCount` counts the uninvoiced jobs of the row's client. */
 export const listUninvoicedJobs = ({ database }, { limit, offset = 0 }) =>
   database.getAll(
-    `${SELECT_JOBS_SQL} WHERE ${UNINVOICED_SQL} ORDER BY startAt DESC LIMIT ? OFFSET ?`,
+    `SELECT *,
+       (SELECT COUNT(*) FROM jobs WHERE clientId = page.clientId AND ${UNINVOICED_SQL})
+         AS clientJobCount
+     FROM (${SELECT_JOBS_SQL} WHERE ${UNINVOICED_SQL} ORDER BY startAt DESC LIMIT ? OFFSET ?) AS page
+     ORDER BY startAt DESC`,
     [limit, offset],
   );
 
@@ -82,24 +99,23 @@ export const countClientJobs = ({ database }, clientId) =>
   database.getValue("SELECT COUNT(*) FROM jobs WHERE clientId = ?", [clientId]);
 
 /**
- * What Today shows for `date`: its `jobs`, the `unfinishedJobs` in progress on other days, the
- * `nextJob` scheduled after it (or null) and the `uninvoiced` summary.
+ * What Today shows for `date`: its `jobs`, the first `unfinishedJobs` and their full
+ * `unfinishedJobCount`, the `nextJob` scheduled after it (or null) and the `uninvoiced` summary.
  */
 export const getDayOverview = async (services, date) => {
-  const dayStart = toInstant(date);
-  const dayEnd = toInstant(addDays(date, 1));
-  const [jobs, unfinishedJobs, nextJob, uninvoiced] = await Promise.all([
+  const [dayStart, dayEnd] = getDayBounds(date);
+  const [jobs, unfinishedJobs, unfinishedJobCount, nextJob, uninvoiced] = await Promise.all([
     listJobsBetween(services, dayStart, dayEnd),
-    services.database.getAll(
-      `${SELECT_JOBS_SQL} WHERE status = 'in_progress' AND (endAt <= ? OR startAt >= ?)
-       ORDER BY startAt DESC LIMIT ?`,
-      [dayStart, dayEnd, MAX_UNFINISHED_JOB_COUNT],
-    ),
+    listUnfinishedJobs(services, { date, limit: UNFINISHED_PREVIEW_COUNT }),
+    services.database.getValue(`SELECT COUNT(*) FROM jobs WHERE ${UNFINISHED_SQL}`, [
+      dayStart,
+      dayEnd,
+    ]),
     services.database.getFirst(
       `${SELECT_JOBS_SQL} WHERE startAt >= ? AND status = 'scheduled' ORDER BY startAt LIMIT 1`,
       [dayEnd],
     ),
     getUninvoicedSummary(services),
   ]);
-  return { jobs, unfinishedJobs, nextJob, uninvoiced };
+  return { jobs, unfinishedJobs, unfinishedJobCount, nextJob, uninvoiced };
 };

@@ -60,11 +60,18 @@ test("getDayOverview separates the day's jobs, unfinished jobs and the next job"
   );
   await jobApi.cancelJob(services, await createJob("cancelled", MIDNIGHT + MS_PER_DAY));
   await createJob("next", MIDNIGHT + 2 * MS_PER_DAY);
+  await createJob("never started", MIDNIGHT - MS_PER_DAY);
+  await createJob("oldest", MIDNIGHT - 400 * MS_PER_DAY);
+  await jobApi.cancelJob(services, await createJob("past cancelled", MIDNIGHT - MS_PER_DAY));
 
-  const { jobs, unfinishedJobs, nextJob } = await jobApi.getDayOverview(services, TEST_DATE);
+  const { jobs, unfinishedJobs, unfinishedJobCount, nextJob } = await jobApi.getDayOverview(
+    services,
+    TEST_DATE,
+  );
 
   expect(listTitles(jobs)).toEqual(["longest", "overnight", "afternoon"]);
-  expect(listTitles(unfinishedJobs)).toEqual(["yesterday"]);
+  expect(listTitles(unfinishedJobs)).toEqual(["yesterday", "never started"]);
+  expect(unfinishedJobCount).toBe(3);
   expect(nextJob).toMatchObject({ title: "next", clientName: "Maple Court Rentals" });
 });
 
@@ -88,6 +95,18 @@ test("uninvoiced work leaves out open, invoiced and skipped jobs", async () => {
   expect(await jobApi.getUninvoicedSummary(services)).toEqual({ jobCount: 2, totalCents: 14_000 });
 });
 
+test("clientJobCount includes the client's uninvoiced jobs outside the page", async () => {
+  const clientId = await createTestClient(services);
+  await createCompletedTestJob(services, { clientId });
+  await createCompletedTestJob(services, { clientId, startAt: MIDNIGHT - MS_PER_DAY });
+  await createTestJob(services, { clientId });
+  await createCompletedTestJob(services, { startAt: MIDNIGHT });
+
+  const jobs = await jobApi.listUninvoicedJobs(services, { limit: 2 });
+
+  expect(jobs.map((job) => job.clientJobCount)).toEqual([2, 1]);
+});
+
 test("listNearestJobs orders by distance from now, and filters by text and client", async () => {
   const clientId = await createTestClient(services, { name: "Zoë Café" });
   await createJob("Old patio", MIDNIGHT - 90 * MS_PER_DAY, { clientId });
@@ -108,13 +127,16 @@ test("Today and the job screen read only bounded index ranges and partial indexe
     const rows = await services.database.getAll(`EXPLAIN QUERY PLAN ${sql}`, params);
     planSteps.push(...rows.map((row) => row.detail));
   };
-  const explainServices = { database: { getAll: explainQuery, getFirst: explainQuery } };
+  const explainServices = {
+    database: { getAll: explainQuery, getFirst: explainQuery, getValue: explainQuery },
+  };
 
   await jobApi.getDayOverview(explainServices, TEST_DATE);
   await jobApi.getJob(explainServices, "id");
 
   expect(planSteps.filter((step) => /^SCAN [a-z]/.test(step))).toEqual([
-    expect.stringContaining("INDEX jobsInProgress"),
+    expect.stringContaining("INDEX openJobs"),
+    expect.stringContaining("INDEX openJobs"),
     expect.stringContaining("INDEX uninvoicedJobs"),
   ]);
 });

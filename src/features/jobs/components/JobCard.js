@@ -16,7 +16,7 @@ const JobCard = ({ job, hasClientName = true }) => {
       title={job.title}
       subtitle={
         hasClientName
-          ? joinDetails(date, job.clientName)
+          ? joinDetails(date, job.status === "scheduled" && formatTime(job.startAt), job.clientName)
           : joinDetails(date, formatTime(job.startAt), job.address)
       }
       amountCents={job.priceCents}

@@ -1,18 +1,24 @@
 import { memo } from "react";
 import { createThemedStyles } from "../../../assets/theme/index.js";
 import { IconBox, RecordCard } from "../../../components/index.js";
-import { formatTime } from "../../../helpers/dates.js";
+import { formatShortDate, formatTime } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
+import { useToday } from "../../../services/hooks/useClock.js";
 import { PENDING_STATUS_CONFIG } from "../constants.js";
 import usePendingOccurrenceMenu from "../hooks/usePendingOccurrenceMenu.js";
 
 const BlockedOccurrenceCard = ({ occurrence }) => {
   const menu = usePendingOccurrenceMenu();
+  const today = useToday();
   return (
     <RecordCard
       leading={<IconBox icon="lock-closed" tone="neutral" />}
       title={occurrence.title}
-      subtitle={joinDetails(formatTime(occurrence.startAt), occurrence.clientName)}
+      subtitle={joinDetails(
+        occurrence.occurrenceDate !== today && formatShortDate(occurrence.startAt, today),
+        formatTime(occurrence.startAt),
+        occurrence.clientName,
+      )}
       status={PENDING_STATUS_CONFIG.blocked}
       onPress={() => menu.run(occurrence)}
       style={useStyles().card}

@@ -1,9 +1,11 @@
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import { addDays } from "../../../helpers/dates.js";
 import recurrenceApi from "../api/recurrenceApi.js";
+import { GENERATION_DAY_COUNT } from "../constants.js";
 
-const useBlockedOccurrences = (fromDate, toDate) =>
-  useDatabaseQuery(["blockedOccurrences", fromDate, toDate], (services) =>
-    recurrenceApi.listBlockedOccurrences(services, fromDate, toDate),
+const useBlockedOccurrences = (today) =>
+  useDatabaseQuery(["blockedOccurrences", today], (services) =>
+    recurrenceApi.listBlockedOccurrences(services, today, addDays(today, GENERATION_DAY_COUNT)),
   );
 
 export default useBlockedOccurrences;
