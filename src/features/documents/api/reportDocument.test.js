@@ -2,7 +2,7 @@ import sharp from "sharp";
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import { printTestDocument } from "../../../../dev/testing/documentFixtures.js";
 import { createPhotoBytes, createPhotoFile } from "../../../../dev/testing/imageFixtures.js";
-import { createCompletedTestJob } from "../../../../dev/testing/jobFixtures.js";
+import { createCompletedTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
 import { TEST_SIGNATURE } from "../../../../dev/testing/signatureFixtures.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import jobApi from "../../jobs/api/jobApi.js";
@@ -114,4 +114,17 @@ test("prints the sign-off only while the job is completed", async () => {
 
   await jobApi.reopenJob(services, jobId);
   expect((await printReport()).text).not.toContain("Dana Whitfield");
+});
+
+test("a job completed the next day keeps its own date, unless a photo is from that day", async () => {
+  await jobApi.reopenJob(services, jobId);
+  services.clock.setNow(toTestInstant("08:00", "2027-01-08"));
+  await jobApi.completeJob(services, jobId);
+
+  const { fileName, text } = await printReport();
+  expect(fileName).toContain("2027-01-07");
+  expect(text).toMatch(/Completed Jan 7(?!,)/);
+
+  await addPhoto();
+  expect((await printReport()).text).toContain("Completed Jan 8, 8:00 AM");
 });

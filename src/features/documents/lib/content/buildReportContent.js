@@ -16,8 +16,17 @@ const STATUS_PREFIXES = {
   cancelled: "Was scheduled",
 };
 
-const getStatusInstant = ({ status, startAt, startedAt, completedAt }) =>
-  ({ in_progress: startedAt, completed: completedAt })[status] ?? startAt;
+/**
+ * Returns `{ instant, hasTime }`. A status set after the job's last day was only recorded late,
+ * unless a photo from after that day shows that the work was late too.
+ */
+const getStatusTime = ({ status, startAt, endAt, startedAt, completedAt }, photos) => {
+  const instant = { in_progress: startedAt, completed: completedAt }[status] ?? startAt;
+  const isLate = (time) => toLocalDate(time) > toLocalDate(endAt);
+  return isLate(instant) && !photos.some(({ takenAt }) => isLate(takenAt))
+    ? { instant: status === "completed" ? endAt : startAt, hasTime: false }
+    : { instant, hasTime: true };
+};
 
 const buildWorkFact = ({ checklistItems, photoCount }) => {
   const doneCount = checklistItems.filter(({ isDone }) => isDone).length;
@@ -30,9 +39,12 @@ const buildWorkFact = ({ checklistItems, photoCount }) => {
 
 /** `parties` has no client notes, and the proof score is never part of a report. */
 const buildReportContent = ({ job, photos, signOff, parties, logoFile }) => {
-  const statusInstant = getStatusInstant(job);
+  const { instant: statusInstant, hasTime } = getStatusTime(job, flattenPhotos(photos));
   const formatInstant = (instant) =>
     `${formatShortDate(instant, statusInstant)}, ${formatTime(instant)}`;
+  const statusText = hasTime
+    ? formatInstant(statusInstant)
+    : formatShortDate(statusInstant, statusInstant);
   const buildPhoto = ({ sharedFile, width, height, role, takenAt, caption }) => ({
     file: sharedFile,
     width,
@@ -65,7 +77,7 @@ const buildReportContent = ({ job, photos, signOff, parties, logoFile }) => {
       {
         label: "Job",
         value: job.title,
-        detail: `${STATUS_PREFIXES[job.status]} ${formatInstant(statusInstant)}`,
+        detail: `${STATUS_PREFIXES[job.status]} ${statusText}`,
         widthRatio: 1.4,
       },
       buildWorkFact(job),
