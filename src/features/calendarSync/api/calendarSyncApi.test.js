@@ -61,7 +61,12 @@ test("an event follows its job and client, and has the notes of neither", async 
   await clientApi.updateClient(services, clientId, { ...TEST_CLIENT, name: "Ana" });
   await syncCalendar();
   expect(listEvents()).toMatchObject([
-    { id, title: "Driveway wash · Ana", location: "", startAt: toTestInstant("12:00") },
+    {
+      id,
+      title: "Driveway wash · Ana",
+      location: TEST_CLIENT.address,
+      startAt: toTestInstant("12:00"),
+    },
   ]);
 
   await jobApi.cancelJob(services, jobId);

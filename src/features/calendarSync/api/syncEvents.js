@@ -4,8 +4,9 @@ import { areEventsEqual, buildJobEvent, isJobEvent } from "../lib/jobEvents.js";
 
 // The job's columns are NULL for a deleted job, and the link's for a job without an event.
 const ENTRIES_SQL = `
-  SELECT targets.jobId, eventId, pendingChangeCount, title, jobs.address, startAt, endAt,
-    clients.name AS clientName, status != 'cancelled' AS isEventExpected
+  SELECT targets.jobId, eventId, pendingChangeCount, title, startAt, endAt,
+    COALESCE(jobs.address, clients.address) AS address, clients.name AS clientName,
+    status != 'cancelled' AS isEventExpected
   FROM (
     SELECT id AS jobId FROM jobs WHERE startAt BETWEEN ? AND ?
     UNION
