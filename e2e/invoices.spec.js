@@ -231,3 +231,19 @@ test("one invoice bills a month of visits, and voiding it frees them", async ({ 
   await expect(app.getButton("Invoice 3 completed visits")).toBeVisible();
   await expectAmountRow(app, "Balance", "$0.00");
 });
+
+test("a new invoice offers the client's completed visits, and asks only about typed lines", async ({
+  app,
+}) => {
+  await app.launch();
+  await createCompletedJob(app);
+  await startInvoice(app);
+  await app.tap("Invoice 1 completed visit");
+  await expect(app.getByRole("heading", "Invoice visits")).toBeVisible();
+  await app.tap("Back");
+
+  await startInvoice(app);
+  await addDocumentLine(app, { description: "Sealant", unitPrice: "40" });
+  await app.tap("Invoice 1 completed visit");
+  await expect(app.getButton("Discard")).toBeVisible();
+});

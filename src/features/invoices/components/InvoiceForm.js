@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import { useWatch } from "react-hook-form";
 import {
   Banner,
   Card,
@@ -5,6 +7,7 @@ import {
   TextField,
   useValidatedForm,
 } from "../../../components/index.js";
+import ROUTES from "../../../navigators/routeNames.js";
 import { ClientField } from "../../clients/index.js";
 import {
   LineItemsCard,
@@ -15,6 +18,7 @@ import {
 } from "../../pricing/index.js";
 import { isClientLocked, isPricingLocked } from "../lib/invoiceEditRules.js";
 import { invoiceSchema } from "../lib/invoiceSchema.js";
+import BillableJobsButton from "./BillableJobsButton.js";
 import DueDateField from "./DueDateField.js";
 
 const LockedLineItems = ({ control }) => <LineItemsCard document={useFormTotals(control)} />;
@@ -23,12 +27,18 @@ const LockedLineItems = ({ control }) => <LineItemsCard document={useFormTotals(
 const InvoiceForm = ({ invoice, title, notice, defaultValues, firstLineDescription, onSubmit }) => {
   const form = useValidatedForm({ schema: invoiceSchema, defaultValues, onSubmit });
   const { control } = form;
+  const navigation = useNavigation();
+  const clientId = useWatch({ control, name: "clientId" });
+  const isBlankDraft = !invoice && !defaultValues.jobId;
+  // A picked client alone is no reason to ask before leaving for that client's completed jobs.
+  const hasOnlyClient =
+    isBlankDraft && Object.keys(form.formState.dirtyFields).join() === "clientId";
   const isDraft = !invoice?.number;
   const isLocked = Boolean(invoice) && isPricingLocked(invoice);
 
   return (
     <FormScreen
-      form={form}
+      form={{ ...form, isDirty: form.isDirty && !hasOnlyClient }}
       title={title}
       submitLabel={isDraft ? "Save draft" : "Save"}
       summary={<PricingSummary form={form} />}
@@ -40,6 +50,12 @@ const InvoiceForm = ({ invoice, title, notice, defaultValues, firstLineDescripti
           name="clientId"
           isDisabled={invoice ? isClientLocked(invoice) : Boolean(defaultValues.jobId)}
         />
+        {isBlankDraft && clientId ? (
+          <BillableJobsButton
+            clientId={clientId}
+            onPress={() => navigation.replace(ROUTES.JOB_BILLING, { clientId })}
+          />
+        ) : null}
       </Card>
       {isLocked ? null : (
         <PricingFields form={form} hasTip firstLineDescription={firstLineDescription} />
