@@ -12,6 +12,7 @@ test("acceptance 7: the 11th job of a month opens the upgrade sheet and is not s
   for (let index = 0; index < 10; index++) await createAppJob(app, { clientId });
 
   await app.tap("Add job");
+  await expect(app.getText("No free jobs left until the 1st")).toBeVisible();
   await app.openPicker("Client");
   await app.getText("Elm Street Cafe").click();
   await app.fill("Title", "Patio wash");
@@ -72,4 +73,17 @@ test("a slow or unreachable store changes nothing, and a restored purchase works
   await app.reload();
   await openPlanScreen();
   await expect(app.getText("Pro Lifetime")).toBeVisible();
+});
+
+test("a lapsed trial is explained, and is not offered again", async ({ app }) => {
+  await app.launch();
+  await app.openTab("More");
+  await app.tap(/^Plan/);
+  await app.tap("Start 14-day free trial");
+  await expect(app.getText("Pro Yearly")).toBeVisible();
+
+  await app.setTime("2027-01-22T09:00");
+  await expect(app.getText(/^Your Pro plan has ended/)).toBeVisible();
+  await expect(app.getButton("Get Pro for $79.99")).toBeVisible();
+  await expect(app.getText(/free trial|Free for/)).toHaveCount(0);
 });

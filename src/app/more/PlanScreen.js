@@ -19,7 +19,8 @@ import {
 import { formatLongDate } from "../../helpers/dates.js";
 
 const describeStatus = ({ isPro, plan, isInTrial, expiresAt }) => {
-  if (!isPro) return "Everything you've saved stays yours on any plan.";
+  if (plan === "free") return "Everything you've saved stays yours on any plan.";
+  if (!isPro) return "Your Pro plan has ended. Everything you've saved stays yours.";
   if (plan === "lifetime") return "Yours for good. Thank you.";
   const term = isInTrial ? "Free trial until" : "Paid through";
   return `${term} ${formatLongDate(expiresAt)}. Cancel in your phone's subscription settings.`;

@@ -9,15 +9,18 @@ import {
 import planApi from "../api/planApi.js";
 import { PAID_PLANS, TRIAL_DAYS } from "../constants.js";
 
-const describeTerms = (plan) => {
+import useIsTrialAvailable from "../hooks/useIsTrialAvailable.js";
+
+const describeTerms = (plan, hasTrial) => {
   const { price, period } = PAID_PLANS[plan];
   if (!period) return `One payment of ${price}.`;
-  const trialText = plan === "yearly" ? `Free for ${TRIAL_DAYS} days, then ` : "";
+  const trialText = hasTrial ? `Free for ${TRIAL_DAYS} days, then ` : "";
   return `${trialText}${price} a ${period}. Renews until you cancel.`;
 };
 
 /** Buys `plan`, when given, and restores earlier purchases. */
 const PurchaseButtons = ({ plan, onUpgraded }) => {
+  const hasTrial = useIsTrialAvailable() && plan === "yearly";
   const storeAction = useAction(async (services, requestEntitlement, inactiveMessage) => {
     const isPro = await runWithProgress("Contacting the store", (task) =>
       requestEntitlement(services, task),
@@ -44,14 +47,14 @@ const PurchaseButtons = ({ plan, onUpgraded }) => {
         <>
           <Button
             label={
-              plan === "yearly"
+              hasTrial
                 ? `Start ${TRIAL_DAYS}-day free trial`
                 : `Get Pro for ${PAID_PLANS[plan].price}`
             }
             onPress={purchasePlan}
           />
           <AppText variant="caption" color="textMuted" isCentered>
-            {describeTerms(plan)}
+            {describeTerms(plan, hasTrial)}
           </AppText>
         </>
       ) : null}

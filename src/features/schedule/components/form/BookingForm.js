@@ -1,6 +1,7 @@
 import { FormScreen } from "../../../../components/index.js";
 import useBookingForm from "../../hooks/useBookingForm.js";
 import DetailFields from "./DetailFields.js";
+import { ExhaustedQuotaBanner, RecurrenceQuotaBanner } from "./quotaBanners.js";
 import RecurrenceFields from "./RecurrenceFields.js";
 import TimeFields from "./TimeFields.js";
 
@@ -11,9 +12,11 @@ const BookingForm = ({ booking, target, stored, isClientFixed, onSubmit }) => {
 
   return (
     <FormScreen form={form} title={stored ? "Edit job" : "New job"} submitLabel="Save job">
+      {stored ? null : <ExhaustedQuotaBanner />}
       <DetailFields form={form} isClientFixed={isClientFixed} />
       <TimeFields form={form} target={target} />
       <RecurrenceFields form={form} stored={stored} />
+      {stored?.recurrence ? null : <RecurrenceQuotaBanner control={form.control} />}
     </FormScreen>
   );
 };
