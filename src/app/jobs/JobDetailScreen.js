@@ -10,7 +10,7 @@ import {
   useOptimisticChecklist,
 } from "../../features/jobs/index.js";
 import { JobPhotosSection } from "../../features/photos/index.js";
-import { RecurrenceSummary } from "../../features/recurrence/index.js";
+import { RecurrenceSummary, SeriesChecklistButton } from "../../features/recurrence/index.js";
 import { JobSignOffSection } from "../../features/signOff/index.js";
 import JobDocumentsSection from "./JobDocumentsSection.js";
 import JobFooter from "./JobFooter.js";
@@ -39,7 +39,9 @@ const JobDetail = ({ storedJob }) => {
           <Divider />
           <ProofScore job={job} />
         </Card>
-        <ChecklistSection jobId={job.id} items={items} onSetDone={setItemDone} />
+        <ChecklistSection jobId={job.id} items={items} onSetDone={setItemDone}>
+          {job.recurrenceId ? <SeriesChecklistButton job={storedJob} /> : null}
+        </ChecklistSection>
         <MemoizedPhotosSection jobId={job.id} />
         <JobNotesSection jobId={job.id} notes={job.notes} />
         <JobSignOffSection job={storedJob} />

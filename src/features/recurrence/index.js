@@ -1,8 +1,10 @@
 export { default as bookingApi } from "./api/bookingApi.js";
+export { default as clientAddressApi } from "./api/clientAddressApi.js";
 export { default as recurrenceApi } from "./api/recurrenceApi.js";
 export { default as BlockedOccurrenceCard } from "./components/BlockedOccurrenceCard.js";
 export { default as BlockedOccurrencesBanner } from "./components/BlockedOccurrencesBanner.js";
 export { default as RecurrenceSummary } from "./components/RecurrenceSummary.js";
+export { default as SeriesChecklistButton } from "./components/SeriesChecklistButton.js";
 export { PENDING_STATUS_CONFIG } from "./constants.js";
 export { default as useBlockedOccurrences } from "./hooks/useBlockedOccurrences.js";
 export { default as useDeleteJobAction } from "./hooks/useDeleteJobAction.js";

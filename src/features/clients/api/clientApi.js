@@ -2,13 +2,7 @@ import { AppError, requireRecord } from "../../../helpers/errors.js";
 import { buildSearchCondition } from "../../../helpers/searchText.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { clientSchema } from "../lib/clientSchema.js";
-import {
-  buildClientColumns,
-  buildClientRow,
-  readClient,
-  requireClient,
-  updateClientArchived,
-} from "./clientRows.js";
+import { buildClientRow, readClient, updateClientArchived, updateClientRow } from "./clientRows.js";
 
 const readRecordCounts = (executor, id) =>
   executor.getFirst(
@@ -62,11 +56,7 @@ const clientApi = {
 
   /** Fields that `changes` omits keep their values. */
   updateClient: ({ database }, id, changes) =>
-    database.runTransaction(async (transaction) => {
-      const client = await requireClient(transaction, id);
-      const values = parseInput(clientSchema, { ...client, ...changes });
-      await transaction.updateRow("clients", id, buildClientColumns(values));
-    }),
+    database.runTransaction((transaction) => updateClientRow(transaction, id, changes)),
 
   setClientArchived: ({ database }, id, isArchived) =>
     database.runTransaction((transaction) => updateClientArchived(transaction, id, isArchived)),

@@ -2,6 +2,9 @@ import { requireRecord } from "../../../helpers/errors.js";
 import { buildSearchText } from "../../../helpers/searchText.js";
 import { foldText } from "../../../helpers/text.js";
 
+import { parseInput } from "../../../helpers/validation.js";
+import { clientSchema } from "../lib/clientSchema.js";
+
 export const readClient = (executor, id) =>
   executor.getFirst("SELECT * FROM clients WHERE id = ?", [id]);
 
@@ -9,7 +12,7 @@ export const requireClient = async (executor, id) =>
   requireRecord(await readClient(executor, id), "client", id);
 
 /** The editable columns, and those derived from them. */
-export const buildClientColumns = ({ name, phone, email, address, notes }) => ({
+const buildClientColumns = ({ name, phone, email, address, notes }) => ({
   name,
   phone: phone ?? null,
   email: email ?? null,
@@ -26,6 +29,12 @@ export const buildClientRow = ({ crypto, clock }, values) => ({
   isArchived: false,
   createdAt: clock.getNow(),
 });
+
+export const updateClientRow = async (transaction, id, changes) => {
+  const client = await requireClient(transaction, id);
+  const values = parseInput(clientSchema, { ...client, ...changes });
+  await transaction.updateRow("clients", id, buildClientColumns(values));
+};
 
 export const updateClientArchived = async (transaction, id, isArchived) => {
   requireRecord(await transaction.updateRow("clients", id, { isArchived }), "client", id);

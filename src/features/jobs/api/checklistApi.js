@@ -67,6 +67,15 @@ const checklistApi = {
       return { isReopened: !isDone && (await reopenJobIfGated(transaction, job.id)) };
     }),
 
+  /** Required items are left for the user to confirm one by one. */
+  checkOptionalItems: ({ database }, jobId) =>
+    database.runTransaction(async (transaction) => {
+      await transaction.run(
+        "UPDATE checklistItems SET isDone = 1 WHERE jobId = ? AND NOT isRequired",
+        [jobId],
+      );
+    }),
+
   deleteItem: ({ database }, id) =>
     database.runTransaction(async (transaction) => {
       await transaction.run("DELETE FROM checklistItems WHERE id = ?", [id]);

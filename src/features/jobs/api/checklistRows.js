@@ -4,7 +4,7 @@ import { CHECKLIST_LIMIT_MESSAGE } from "../../templates/lib/templateSchema.js";
 
 export const readChecklistItems = (executor, jobId) =>
   executor.getAll(
-    `SELECT id, text, isRequired, isDone, sortIndex FROM checklistItems
+    `SELECT id, text, isRequired, isDone, isCustom, sortIndex FROM checklistItems
      WHERE jobId = ? ORDER BY sortIndex`,
     [jobId],
   );

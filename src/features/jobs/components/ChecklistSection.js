@@ -11,18 +11,21 @@ import {
 } from "../../../components/index.js";
 import { AddItemsSheet, EditItemSheet } from "../../templates/index.js";
 import checklistApi from "../api/checklistApi.js";
+import { listMissingItems } from "../lib/completionGate.js";
 import ChecklistRow from "./ChecklistRow.js";
 import EmptyChecklistCard from "./EmptyChecklistCard.js";
 
 // A longer list would slow the screen's first render and bury the sections below it.
 const COLLAPSED_ITEM_COUNT = 30;
 
-const ChecklistCard = ({ items, onSetDone }) => {
+const ChecklistCard = ({ jobId, items, onSetDone }) => {
   const [isExpanded, setIsExpanded] = useState(items.length <= COLLAPSED_ITEM_COUNT);
   const [isEditing, setIsEditing] = useState(false);
   const [editedItem, setEditedItem] = useState(null);
   const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
 
+  const isPartlyDone = items.some((item) => item.isDone) && items.some((item) => !item.isDone);
+  const checkRestAction = useAction((services) => checklistApi.checkOptionalItems(services, jobId));
   const removeAction = useAction(async (services, item) => {
     const isConfirmed = await confirmAction({
       title: "Remove this item?",
@@ -54,6 +57,9 @@ const ChecklistCard = ({ items, onSetDone }) => {
             onPress={() => setIsExpanded(true)}
           />
         )}
+        {isPartlyDone && !isEditing && listMissingItems(items).length === 0 ? (
+          <TextButton label="Check the rest" icon="checkmark-done" onPress={checkRestAction.run} />
+        ) : null}
         <TextButton
           label={isEditing ? "Done editing" : "Edit items"}
           color={isEditing ? "primaryText" : "textMuted"}
@@ -71,8 +77,8 @@ const ChecklistCard = ({ items, onSetDone }) => {
   );
 };
 
-/** `items` and `onSetDone` come from useOptimisticChecklist. */
-const ChecklistSection = ({ jobId, items, onSetDone }) => {
+/** `items` and `onSetDone` come from useOptimisticChecklist. `children` follow the list. */
+const ChecklistSection = ({ jobId, items, onSetDone, children }) => {
   const [isAdding, setIsAdding] = useState(false);
   const doneCount = items.filter((item) => item.isDone).length;
 
@@ -82,10 +88,11 @@ const ChecklistSection = ({ jobId, items, onSetDone }) => {
       action={{ label: "Add item", onPress: () => setIsAdding(true) }}
     >
       {items.length > 0 ? (
-        <ChecklistCard items={items} onSetDone={onSetDone} />
+        <ChecklistCard jobId={jobId} items={items} onSetDone={onSetDone} />
       ) : (
         <EmptyChecklistCard jobId={jobId} />
       )}
+      {children}
       {isAdding ? (
         <AddItemsSheet
           existingItemCount={items.length}
@@ -101,5 +108,5 @@ export default ChecklistSection;
 
 const styles = StyleSheet.create({
   card: { paddingTop: 6, paddingBottom: 0 },
-  actions: { justifyContent: "space-around" },
+  actions: { flexWrap: "wrap", justifyContent: "space-around" },
 });

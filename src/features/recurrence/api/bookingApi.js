@@ -14,6 +14,7 @@ import {
   updateFutureOccurrences,
   updateOccurrence,
 } from "./bookingRows.js";
+import copyChecklistToSeries from "./copyChecklistToSeries.js";
 import { insertDueJobs } from "./generateJobs.js";
 import { excludeOccurrence } from "./recurrenceRows.js";
 import { readSeries, readTarget } from "./seriesRows.js";
@@ -91,6 +92,14 @@ const bookingApi = {
       }
       if (booking.rule) await insertDueJobs(services, transaction);
       return protectedJobCount;
+    }),
+
+  /** Applies the job's checklist to its series from it on. Resolves as updateBooking does. */
+  applyChecklistToSeries: (services, jobId) =>
+    services.database.runTransaction(async (transaction) => {
+      const source = await readTarget(services, transaction, { jobId });
+      requireRecord(source?.recurrences[0], "job", jobId);
+      return copyChecklistToSeries(services, transaction, source);
     }),
 
   /** Always deletes the target itself. Resolves to the count of later jobs that it left alone. */

@@ -2,8 +2,10 @@ import { StyleSheet } from "react-native";
 import { AppText, Icon, Row } from "../../../components/index.js";
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { formatShortDate, toLocalDate } from "../../../helpers/dates.js";
+import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
-import recurrenceApi from "../api/recurrenceApi.js";
+import bookingApi from "../api/bookingApi.js";
+import useRecurrence from "../hooks/useRecurrence.js";
 import { buildPattern } from "../lib/bookings.js";
 import { describePattern } from "../lib/describePattern.js";
 
@@ -22,20 +24,28 @@ const describeRecurrence = (recurrence, date, today) => {
     .join(" ");
 };
 
-const RecurrenceSummary = ({ job: { recurrenceId, startAt } }) => {
+const RecurrenceSummary = ({ job: { id: jobId, recurrenceId, startAt, status } }) => {
   const today = useToday();
-  const { data: recurrence } = useDatabaseQuery(
-    ["recurrence", recurrenceId],
-    (services) => recurrenceApi.getRecurrence(services, recurrenceId),
-    { isEnabled: Boolean(recurrenceId) },
+  const { data: recurrence } = useRecurrence(recurrenceId);
+  // A finished job offers "Book again", which would duplicate the next occurrence unless it is named.
+  const isFinished = status === "completed" || status === "cancelled";
+  const { data: stored } = useDatabaseQuery(
+    ["booking", jobId],
+    (services) => bookingApi.getBooking(services, { jobId }),
+    { isEnabled: Boolean(recurrenceId) && isFinished },
   );
+  const nextDate =
+    isFinished && stored?.nextDates.find((date) => date <= (stored.booking.endDate ?? date));
 
   if (!recurrenceId) return null;
   return (
     <Row gap={8}>
-      <Icon name="repeat" size={18} color="textMuted" />
+      <Icon name="repeat" size={16} color="textMuted" />
       <AppText variant="secondary" color="textMuted" style={styles.text}>
-        {recurrence ? describeRecurrence(recurrence, toLocalDate(startAt), today) : "Repeats"}
+        {joinDetails(
+          recurrence ? describeRecurrence(recurrence, toLocalDate(startAt), today) : "Repeats",
+          nextDate && `Next visit ${formatShortDate(nextDate, today)}`,
+        )}
       </AppText>
     </Row>
   );

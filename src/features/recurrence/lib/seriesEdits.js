@@ -30,7 +30,7 @@ const limitEndDate = (recurrence, endDate) => ({
 const mergeTemplate = (jobTemplate, changes) => {
   const merged = { ...jobTemplate, ...changes };
   // A checklist copied from the first job applies only together with that job's template.
-  if (merged.templateId !== jobTemplate.templateId) delete merged.checklistItems;
+  if (merged.templateId !== jobTemplate.templateId) merged.checklistItems = changes.checklistItems;
   return merged;
 };
 
@@ -47,7 +47,7 @@ const changeJobs = (series, changes) => {
 };
 
 /** Occurrences before `date` that are still pending keep the old template, in a row of their own. */
-const changeTemplates = (series, changes, date, { today, createId }) => {
+export const changeTemplates = (series, changes, date, { today, createId }) => {
   const recurrences = series.recurrences.flatMap((recurrence) => {
     const isLatest = recurrence === series.recurrences.at(-1);
     if (!isLatest && !isActiveOn(recurrence, date)) return [recurrence];

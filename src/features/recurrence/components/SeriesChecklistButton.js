@@ -1,0 +1,44 @@
+import { Button, showToast, useAction } from "../../../components/index.js";
+import { toLocalDate } from "../../../helpers/dates.js";
+import { useToday } from "../../../services/hooks/useClock.js";
+import { useTemplates } from "../../templates/index.js";
+import bookingApi from "../api/bookingApi.js";
+import useRecurrence from "../hooks/useRecurrence.js";
+import { describeEditResult } from "../lib/editMessages.js";
+
+const serializeItems = (items) =>
+  JSON.stringify(items.map(({ text, isRequired }) => [text, isRequired]));
+
+/** Shown while the checklist of a current, recurring `job` differs from that of its series. */
+const SeriesChecklistButton = ({ job }) => {
+  const today = useToday();
+  const { data: recurrence } = useRecurrence(job.recurrenceId);
+  const { data: templates } = useTemplates();
+  const applyAction = useAction(async (services) => {
+    const protectedJobCount = await bookingApi.applyChecklistToSeries(services, job.id);
+    showToast(describeEditResult("Future visits updated", protectedJobCount));
+  });
+  if (!recurrence || !templates) return null;
+
+  const date = toLocalDate(job.startAt);
+  const { templateId, checklistItems } = recurrence.jobTemplate;
+  const seriesItems = checklistItems ?? templates.find(({ id }) => id === templateId)?.items ?? [];
+  const isCurrent = date >= today || job.status === "in_progress";
+  const isLast = recurrence.endDate !== null && recurrence.endDate <= date;
+  if (!isCurrent || isLast || serializeItems(seriesItems) === serializeItems(job.checklistItems)) {
+    return null;
+  }
+
+  return (
+    <Button
+      label="Use this list for future visits"
+      icon="repeat"
+      variant="tinted"
+      isCompact
+      isPending={applyAction.isPending}
+      onPress={applyAction.run}
+    />
+  );
+};
+
+export default SeriesChecklistButton;
