@@ -1,5 +1,6 @@
-import { getPathLength, getPreciseDistance } from "geolib";
+import { getPreciseDistance } from "geolib";
 import { MS_PER_MINUTE } from "../../../helpers/dates.js";
+import { clampNumber } from "../../../helpers/numbers.js";
 
 // A fix is `{ latitude, longitude, timestampMs, accuracyMeters, speedMetersPerSecond }`.
 
@@ -16,6 +17,8 @@ const MAX_DRIFT_SEGMENT_COUNT = 4;
 const MAX_DRIFT_METERS = 400;
 const MIN_PARKED_DURATION_MS = 5 * MS_PER_MINUTE;
 const MAX_PARKED_SEGMENT_METERS = 100;
+const MAX_DOPPLER_GAP_SECONDS = 5;
+const MAX_SPEED_CHANGE_PER_SECOND = 5;
 const DISTANCE_RESOLUTION_METERS = 0.01;
 
 /** The JSON-serializable state of the distance filter. Its size does not grow with the route. */
@@ -34,7 +37,7 @@ export const INITIAL_ODOMETER = {
 const measureMeters = (fromFix, toFix) =>
   getPreciseDistance(fromFix, toFix, DISTANCE_RESOLUTION_METERS);
 
-const measurePathMeters = (fixes) => getPathLength(fixes, measureMeters);
+const getElapsedSeconds = (fromFix, toFix) => (toFix.timestampMs - fromFix.timestampMs) / 1000;
 
 // iOS reports an invalid fix with a negative accuracy.
 const isUsableFix = ({ latitude, longitude, timestampMs, accuracyMeters }) =>
@@ -44,13 +47,49 @@ const isUsableFix = ({ latitude, longitude, timestampMs, accuracyMeters }) =>
 
 const isPlausibleMove = (fromFix, toFix, toleranceMeters = 0) =>
   measureMeters(fromFix, toFix) - toleranceMeters <=
-  (MAX_SPEED_METERS_PER_SECOND * (toFix.timestampMs - fromFix.timestampMs)) / 1000;
+  MAX_SPEED_METERS_PER_SECOND * getElapsedSeconds(fromFix, toFix);
+
+const isMoving = (fix) => fix.speedMetersPerSecond >= MIN_MOVING_SPEED_METERS_PER_SECOND;
 
 const getNoiseMeters = (countedFix, fix) => {
-  const isMoving = fix.speedMetersPerSecond >= MIN_MOVING_SPEED_METERS_PER_SECOND;
-  const factor = isMoving ? MOVING_ACCURACY_FACTOR : STATIONARY_ACCURACY_FACTOR;
+  const factor = isMoving(fix) ? MOVING_ACCURACY_FACTOR : STATIONARY_ACCURACY_FACTOR;
   return factor * Math.max(countedFix.accuracyMeters, fix.accuracyMeters);
 };
+
+const hasContinuousSpeed = (fromFix, toFix) => {
+  const seconds = getElapsedSeconds(fromFix, toFix);
+  const speedChange = Math.abs(toFix.speedMetersPerSecond - fromFix.speedMetersPerSecond);
+  return (
+    [fromFix, toFix].every(isMoving) &&
+    seconds <= MAX_DOPPLER_GAP_SECONDS &&
+    speedChange <= MAX_SPEED_CHANGE_PER_SECOND * seconds
+  );
+};
+
+// Adds `dopplerMeters`, the integral of a speed that has been continuous since `dopplerStartMs`.
+const integrateSpeed = (lastFix, fix) => {
+  if (!lastFix || !hasContinuousSpeed(lastFix, fix)) {
+    return { ...fix, dopplerStartMs: fix.timestampMs, dopplerMeters: 0 };
+  }
+  const meanSpeed = (lastFix.speedMetersPerSecond + fix.speedMetersPerSecond) / 2;
+  const dopplerMeters = lastFix.dopplerMeters + meanSpeed * getElapsedSeconds(lastFix, fix);
+  return { ...fix, dopplerStartMs: lastFix.dopplerStartMs, dopplerMeters };
+};
+
+// Position noise lengthens a segment by about noise² ÷ length, and does not affect the Doppler
+// speed. The speed corrects no more than that, which bounds the effect of a wrong one.
+const measureSegmentMeters = (fromFix, toFix) => {
+  const meters = measureMeters(fromFix, toFix);
+  if (toFix.dopplerStartMs !== fromFix.dopplerStartMs) return meters;
+  const maxCorrection = getNoiseMeters(fromFix, toFix) ** 2 / meters;
+  const dopplerMeters = toFix.dopplerMeters - fromFix.dopplerMeters;
+  return clampNumber(dopplerMeters, meters - maxCorrection, meters + maxCorrection);
+};
+
+const measurePathMeters = (fixes) =>
+  fixes
+    .slice(1)
+    .reduce((meters, fix, index) => meters + measureSegmentMeters(fixes[index], fix), 0);
 
 // The last segment has no later fix to remove it, so it is judged by how slowly it was covered.
 const getTotalMeters = ({ committedMeters, countedFixes, lastFix }) => {
@@ -66,7 +105,8 @@ const getTotalMeters = ({ committedMeters, countedFixes, lastFix }) => {
 
 const isConfirmed = ({ fixCount }) => fixCount >= CONFIRMATION_FIX_COUNT;
 
-const applyPlausibleFix = ({ committedMeters, countedFixes, fixCount }, fix) => {
+const applyPlausibleFix = ({ committedMeters, countedFixes, fixCount, lastFix }, reportedFix) => {
+  const fix = integrateSpeed(lastFix, reportedFix);
   const matchIndex = countedFixes.findIndex(
     (countedFix, index) =>
       measureMeters(countedFix, fix) < getNoiseMeters(countedFix, fix) &&

@@ -36,6 +36,15 @@ test("measures a drive within 1%, and within 2% without speeds or with drift", (
   expectDriveMiles(addNoise(DRIVE, NOISE_MODELS["slow drift"], 1), 0.02);
 });
 
+test.each(["open sky", "constant 30 m accuracy", "understated error"])(
+  "the Doppler speed keeps uncorrelated position noise under 2.5%%: %s",
+  (modelName) => {
+    for (const seed of [1, 2, 3]) {
+      expectDriveMiles(addNoise(DRIVE, NOISE_MODELS[modelName], seed), 0.025);
+    }
+  },
+);
+
 test.each([
   [200, { accuracyMeters: 50, speedMetersPerSecond: 20 }, 200],
   [300, { accuracyMeters: 50.1 }, 0],
