@@ -94,6 +94,31 @@ test("a drive to a job survives a killed app and is saved with its route", async
   await expect(app.getByRole("img", "Route of the trip").locator("polyline")).toBeVisible();
 });
 
+test("one tap describes the drive to the day's job, and another the drive back", async ({
+  app,
+}) => {
+  await app.launch({ profile: { address: "12 Palm Ln" } });
+  const jobId = await createAppJob(app);
+  const recordTrip = async (...chipNames) => {
+    await app.tap("Start trip");
+    await driveMiles(app, 1);
+    await app.tap("Stop");
+    for (const name of chipNames) await app.tap(name, "radio");
+    await app.tap("Save trip");
+    await expect(app.getButton("Start trip")).toBeVisible();
+  };
+
+  await recordTrip("Maple Court Rentals, 1:30 PM");
+  await app.callApi("jobApi.completeJob", jobId);
+  await recordTrip("Maple Court Rentals, 1:30 PM", "Drive back from a job");
+  expect(
+    await app.queryRows("SELECT origin, destination, jobId FROM trips ORDER BY createdAt"),
+  ).toEqual([
+    { origin: "12 Palm Ln", destination: "418 Maple Ct", jobId },
+    { origin: "418 Maple Ct", destination: "12 Palm Ln", jobId: null },
+  ]);
+});
+
 test("a weak or approximate signal is named instead of counted as zero miles", async ({ app }) => {
   await app.launch();
   await app.callService("location.setSignal", "approximate");

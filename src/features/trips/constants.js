@@ -7,6 +7,7 @@ export const RECORDING_NOTIFICATION = {
 export const NO_RATE_STATUS = { label: "No rate", tone: "warning" };
 
 export const COMMON_PURPOSES = ["Drive to a job", "Pick up supplies", "Give an estimate"];
+export const RETURN_PURPOSE = "Drive back from a job";
 
 /** `needsSettings` marks a status that the user can fix only in the phone's settings. */
 export const RECORDING_STATUS_CONFIG = {

@@ -1,8 +1,10 @@
+import { addDays, toInstant } from "../../../helpers/dates.js";
 import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
+import jobApi from "../../jobs/api/jobApi.js";
 import { requireJob } from "../../jobs/api/jobRows.js";
 import createLedgerQueries from "../../ledger/api/createLedgerQueries.js";
-import { buildJobTripValues } from "../lib/tripDefaults.js";
+import { buildJobTripValues, buildTripSuggestions } from "../lib/tripDefaults.js";
 import { tripSchema } from "../lib/tripSchema.js";
 import { insertTrip, revalueTrips } from "./tripRows.js";
 
@@ -13,6 +15,8 @@ const ledgerQueries = createLedgerQueries({
     round(total(miles), 1) AS miles, coalesce(sum(valueCents), 0) AS valueCents`,
 });
 
+const readBusinessAddress = (database) => database.getValue("SELECT address FROM businessProfile");
+
 const tripApi = {
   listTrips: ledgerQueries.listRows,
   getYearSummary: ledgerQueries.getYearSummary,
@@ -21,12 +25,11 @@ const tripApi = {
 
   /** The likely fields of a new trip. It starts where the day's last one ended, or at the business. */
   getTripDefaults: async ({ database }, { date, jobId }) => {
-    const origin = await database.getValue(
-      `SELECT coalesce(
-         (SELECT destination FROM trips WHERE date = ? ORDER BY createdAt DESC LIMIT 1),
-         (SELECT address FROM businessProfile))`,
+    const lastTrip = await database.getFirst(
+      "SELECT destination FROM trips WHERE date = ? ORDER BY createdAt DESC LIMIT 1",
       [date],
     );
+    const origin = lastTrip ? lastTrip.destination : await readBusinessAddress(database);
     const job = await database.getFirst(
       `SELECT title, jobs.address, name AS clientName, clients.address AS clientAddress
        FROM jobs JOIN clients ON clients.id = clientId WHERE jobs.id = ?`,
@@ -43,6 +46,13 @@ const tripApi = {
       jobId,
     };
   },
+
+  /** Resolves to the result of buildTripSuggestions for `date`. */
+  listSuggestions: async (services, date) =>
+    buildTripSuggestions(
+      await jobApi.listJobsBetween(services, toInstant(date), toInstant(addDays(date, 1))),
+      await readBusinessAddress(services.database),
+    ),
 
   createTrip: async (services, input) => {
     const values = parseInput(tripSchema, input);

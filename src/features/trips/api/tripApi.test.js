@@ -3,6 +3,7 @@ import { TEST_DATE } from "../../../../dev/testing/testData.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import { createTestTrip, TEST_TRIP } from "../../../../dev/testing/tripFixtures.js";
 import jobApi from "../../jobs/api/jobApi.js";
+import profileApi from "../../profile/api/profileApi.js";
 import tripApi from "./tripApi.js";
 
 test.each([
@@ -65,6 +66,16 @@ test("a new trip is prefilled from its job and from the day's last trip", async 
 
   await createTestTrip(services, await getDefaults());
   expect(await getDefaults()).toMatchObject({ origin: "418 Maple Ct", destination: null });
+});
+
+test("only the day's first trip starts at the business address", async () => {
+  const services = await createTestServices();
+  await profileApi.updateProfile(services, { address: "12 Palm Ln" });
+  const getDefaults = () => tripApi.getTripDefaults(services, { date: TEST_DATE });
+  expect(await getDefaults()).toMatchObject({ origin: "12 Palm Ln" });
+
+  await createTestTrip(services, { date: TEST_DATE, destination: null });
+  expect(await getDefaults()).toMatchObject({ origin: null });
 });
 
 test("deleting a job only unlinks its trips", async () => {

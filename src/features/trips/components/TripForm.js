@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import {
@@ -6,7 +7,6 @@ import {
   Card,
   DateField,
   FieldRow,
-  FilterChips,
   FormScreen,
   showToast,
   TextField,
@@ -14,16 +14,14 @@ import {
 } from "../../../components/index.js";
 import { JobField } from "../../jobs/index.js";
 import { useDeleteAction } from "../../ledger/index.js";
-import { COMMON_PURPOSES } from "../constants.js";
 import useMileageRates from "../hooks/useMileageRates.js";
 import { findRateForDate, getYear } from "../lib/mileageRates.js";
 import { buildJobTripValues } from "../lib/tripDefaults.js";
 import { tripSchema } from "../lib/tripSchema.js";
 import MissingRateBanner from "./MissingRateBanner.js";
+import PurposeChips from "./PurposeChips.js";
 import RouteMap from "./RouteMap.js";
 import TripValueSummary from "./TripValueSummary.js";
-
-const PURPOSE_OPTIONS = COMMON_PURPOSES.map((purpose) => ({ value: purpose, label: purpose }));
 
 /**
  * The screen that edits the fields of `trip` and passes them to `saveTrip(services, values)`.
@@ -51,17 +49,25 @@ const TripForm = ({ title, trip, milesHint, saveTrip, deletion, renderActions })
   });
   const { control } = form;
   const deleteAction = useDeleteAction(form, deletion);
-  const [date, purpose] = useWatch({ control, name: ["date", "purpose"] });
+  const [date, purpose, jobId] = useWatch({ control, name: ["date", "purpose", "jobId"] });
+  const [filledValues, setFilledValues] = useState(trip.jobId && !trip.id ? trip : {});
   const rate = rates && findRateForDate(rates, date);
 
   const setField = (name, value) =>
     form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
 
-  const fillEmptyFields = (job) => {
-    if (!job) return;
-    for (const [name, value] of Object.entries(buildJobTripValues(job))) {
-      if (!form.getValues(name)) setField(name, value);
+  // A field follows the chosen job or chip until the user types in it.
+  const fillUntypedFields = (values) => {
+    for (const name of ["jobId", "purpose", "destination"]) {
+      const value = form.getValues(name);
+      if (!value || value === filledValues[name]) setField(name, values[name] ?? null);
     }
+    setFilledValues(values);
+  };
+  const selectJob = (job) => job && fillUntypedFields(buildJobTripValues(job));
+  const selectSuggestion = (values) => {
+    fillUntypedFields(values);
+    for (const [name, value] of Object.entries(values)) setField(name, value);
   };
 
   return (
@@ -99,16 +105,9 @@ const TripForm = ({ title, trip, milesHint, saveTrip, deletion, renderActions })
       </Card>
       {rate === null ? <MissingRateBanner year={getYear(date)} /> : null}
       <Card gap={12}>
-        <JobField control={control} name="jobId" onSelect={fillEmptyFields} />
+        <JobField control={control} name="jobId" onSelect={selectJob} />
         <TextField control={control} name="purpose" label="Purpose" placeholder="What it was for" />
-        {!purpose || COMMON_PURPOSES.includes(purpose) ? (
-          <FilterChips
-            label="Common purposes"
-            options={PURPOSE_OPTIONS}
-            value={purpose}
-            onChange={(value) => setField("purpose", value)}
-          />
-        ) : null}
+        <PurposeChips {...{ date, purpose, jobId }} onSelect={selectSuggestion} />
         <TextField
           control={control}
           name="origin"

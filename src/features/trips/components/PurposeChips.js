@@ -1,0 +1,27 @@
+import { FilterChips } from "../../../components/index.js";
+import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import tripApi from "../api/tripApi.js";
+
+/** The likely trips on `date`, hidden once another purpose is typed. `onSelect` gets their fields. */
+const PurposeChips = ({ date, purpose, jobId, onSelect }) => {
+  const { data: suggestions = [] } = useDatabaseQuery(
+    ["tripSuggestions", date],
+    (services) => tripApi.listSuggestions(services, date),
+    { keepsPreviousData: true },
+  );
+  const selectedIndex = suggestions.findIndex(
+    ({ values }) => values.purpose === purpose && (values.jobId ?? jobId) === jobId,
+  );
+  if (purpose && selectedIndex === -1) return null;
+
+  return (
+    <FilterChips
+      label="Likely purposes"
+      options={suggestions.map(({ label }, index) => ({ value: index, label }))}
+      value={selectedIndex}
+      onChange={(index) => onSelect(suggestions[index].values)}
+    />
+  );
+};
+
+export default PurposeChips;
