@@ -48,6 +48,11 @@ const saveMarkup = async (app) => {
 const readMarkedFile = async (app) =>
   (await app.queryRows("SELECT markedFile FROM photos"))[0].markedFile;
 
+const readMarkedImage = async (app) =>
+  decodeImage(
+    await app.readFile(await app.callService("mediaStore.getUri", await readMarkedFile(app))),
+  );
+
 for (const [name, size, orientation] of [
   ["landscape", { width: 2400, height: 1600 }, 8],
   ["portrait", { width: 1200, height: 1600 }, 6],
@@ -105,8 +110,7 @@ test("a reopened mark can be moved or deleted, and Remove markup returns to the 
   await dragAcross(getCanvas(app), [0.3, 0.4], [0.3, 0.8]);
   await saveMarkup(app);
 
-  const markedUri = await app.callService("mediaStore.getUri", await readMarkedFile(app));
-  const image = await decodeImage(await app.readFile(markedUri));
+  const image = await readMarkedImage(app);
   expect(hasColor(image, [0.3, 0.8], "red"), "the moved arrow").toBe(true);
   expect(hasColor(image, [0.3, 0.4], "red"), "its previous position").toBe(false);
   expect(hasColor(image, [0.7, 0.75], "red"), "the deleted circle").toBe(false);
@@ -117,6 +121,38 @@ test("a reopened mark can be moved or deleted, and Remove markup returns to the 
   await app.tap("Remove");
   await expect(app.getButton("Mark up Before photo")).toBeVisible();
   expect(await readMarkedFile(app)).toBeNull();
+});
+
+test("a pinch draws nothing, and a zoomed brush blurs only the area under it", async ({
+  app,
+  page,
+}) => {
+  await openEditor(app);
+  const getZoom = async () => (await getCanvas(app).boundingBox()).width / 390;
+  await app.tap("Blur", "radio");
+  const session = await page.context().newCDPSession(page);
+  for (const offset of [30, 50, 70, 90, 110]) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: offset === 30 ? "touchStart" : "touchMove",
+      touchPoints: [-offset, offset].map((x, id) => ({ id, x: 195 + x, y: 360 })),
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await expect.poll(getZoom).toBeGreaterThan(1.3);
+  await expect(getCanvas(app)).toHaveAccessibleName("Photo with 0 marks");
+
+  await drawWithTool(app, "Zoom", [0.5, 0.5]);
+  await expect.poll(getZoom).toBe(1);
+  await drawWithTool(app, "Zoom", [0.2, PLATE_Y]);
+  await expect.poll(getZoom).toBeCloseTo(3, 4);
+  await drawWithTool(app, "Blur", [0.16, PLATE_Y], [0.4, PLATE_Y]);
+  await saveMarkup(app);
+
+  const image = await readMarkedImage(app);
+  expect(measureEdgeContrast(image, [0.16, PLATE_Y], 0.4), "under the brush").toBeLessThan(12);
+  expect(measureEdgeContrast(image, [0.16, PLATE_Y + 0.023], 0.4), "beside it").toBeGreaterThan(
+    150,
+  );
 });
 
 test("a failed flattening saves nothing, keeps the marks, and a retry reaches the shared pair", async ({

@@ -8,7 +8,7 @@ export const ANNOTATION_COLORS = {
 
 export const BLUR_COVER_COLOR = "#8E8E93";
 
-/** By the annotation type that each tool draws. */
+/** By the annotation type that each tool draws. `zoom` draws nothing. */
 export const MARKUP_TOOLS = {
   arrow: { label: "Arrow", icon: "arrow-forward", hint: "Drag toward what you're pointing at." },
   circle: {
@@ -18,6 +18,11 @@ export const MARKUP_TOOLS = {
   },
   blur: { label: "Blur", icon: "water-outline", hint: "Paint over what you want to hide." },
   text: { label: "Text", icon: "text", hint: "Tap where the text goes." },
+  zoom: {
+    label: "Zoom",
+    icon: "search-outline",
+    hint: "Tap to zoom in or out. Drag to look around.",
+  },
 };
 
 export const MAX_ANNOTATION_COUNT = 200;

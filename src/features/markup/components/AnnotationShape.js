@@ -14,10 +14,10 @@ const LINE_PROPS = { fill: "none", strokeLinecap: "round", strokeLinejoin: "roun
 const buildPathData = ([start, ...points]) =>
   [`M${start} l0.1,0`, ...points.map((point) => `L${point}`)].join(" ");
 
-const getStrokeProps = ({ color }, image) => ({
+const getStrokeProps = ({ color, zoom }, image) => ({
   ...LINE_PROPS,
   stroke: ANNOTATION_COLORS[color].fill,
-  strokeWidth: getMetrics(image).strokeWidth,
+  strokeWidth: getMetrics(image, zoom).strokeWidth,
 });
 
 const ArrowShape = ({ annotation, image }) => {
@@ -34,7 +34,7 @@ const BlurShape = ({ annotation, image, stroke = BLUR_COVER_COLOR, widthRatio = 
   <Path
     d={buildPathData(annotation.points)}
     stroke={stroke}
-    strokeWidth={getMetrics(image).brushWidth * widthRatio}
+    strokeWidth={getMetrics(image, annotation.zoom).brushWidth * widthRatio}
     {...LINE_PROPS}
   />
 );

@@ -1,10 +1,12 @@
-import { useMemo, useSyncExternalStore } from "react";
+import { useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Rect } from "react-native-svg";
 import { useTheme } from "../../../assets/theme/index.js";
 import { formatCount } from "../../../helpers/text.js";
 import { fitToViewport, MediaImage } from "../../media/index.js";
+import useCanvasGesture from "../hooks/useCanvasGesture.js";
 import { computeSelectionBounds, getMetrics } from "../lib/annotationGeometry.js";
 import AnnotationLayer from "./AnnotationLayer.js";
 import AnnotationShape from "./AnnotationShape.js";
@@ -35,7 +37,7 @@ const DraftLayer = ({ draftStore, image }) => {
 // Light dashes on a dark line, so that it shows on any photo.
 const SelectionOutline = ({ annotation, image }) => {
   const { colors } = useTheme();
-  const dashLength = getMetrics(image).strokeWidth;
+  const dashLength = getMetrics(image, annotation.zoom).strokeWidth;
   const props = {
     ...computeSelectionBounds(annotation, image),
     rx: dashLength,
@@ -52,51 +54,44 @@ const SelectionOutline = ({ annotation, image }) => {
 
 /** The photo, fitted into `viewport`, with its annotations. `state` is the controller's. */
 const MarkupCanvas = ({ controller, state, photo, blurTextureUri, viewport }) => {
-  const { annotations, selectedIndex, isMoving } = state;
-  const { width, height } = fitToViewport(photo, viewport);
+  const { annotations, selectedIndex, isMoving, tool } = state;
   const selection = annotations[selectedIndex];
-
-  const gesture = useMemo(() => {
-    const toImagePoint = ({ x, y }) => [(x * photo.width) / width, (y * photo.height) / height];
-    // A tap never activates the pan, so the first point comes from the touch itself.
-    return Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .maxPointers(1)
-      .onTouchesDown(({ numberOfTouches, changedTouches }) => {
-        if (numberOfTouches === 1) controller.beginGesture(toImagePoint(changedTouches[0]));
-      })
-      .onUpdate((event) => controller.updateGesture(toImagePoint(event)))
-      .onFinalize(() => controller.endGesture());
-  }, [controller, photo.width, photo.height, width, height]);
+  const isZoomTool = tool === "zoom";
+  const { gesture, zoom } = useCanvasGesture({ controller, photo, viewport, isZoomTool });
+  const zoomStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = zoom.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={`Photo with ${formatCount(annotations.length, "mark")}`}
-        collapsable={false}
-        style={{ width, height }}
-      >
-        <MediaImage
-          fileName={photo.originalFile}
-          contentFit="fill"
-          style={StyleSheet.absoluteFill}
-        />
-        <SvgLayer image={photo}>
-          <AnnotationLayer
-            annotations={
-              isMoving ? annotations.filter((other) => other !== selection) : annotations
-            }
-            image={photo}
-            blurTextureProps={{ href: blurTextureUri }}
+      <View collapsable={false} style={styles.viewport}>
+        <Animated.View
+          accessible
+          role="img"
+          aria-label={`Photo with ${formatCount(annotations.length, "mark")}`}
+          style={[fitToViewport(photo, viewport), zoomStyle]}
+        >
+          <MediaImage
+            fileName={photo.originalFile}
+            contentFit="fill"
+            isFullResolution
+            style={StyleSheet.absoluteFill}
           />
-          {selection && !isMoving ? (
-            <SelectionOutline annotation={selection} image={photo} />
-          ) : null}
-        </SvgLayer>
-        <DraftLayer draftStore={controller.draftStore} image={photo} />
+          <SvgLayer image={photo}>
+            <AnnotationLayer
+              annotations={
+                isMoving ? annotations.filter((other) => other !== selection) : annotations
+              }
+              image={photo}
+              blurTextureProps={{ href: blurTextureUri }}
+            />
+            {selection && !isMoving ? (
+              <SelectionOutline annotation={selection} image={photo} />
+            ) : null}
+          </SvgLayer>
+          <DraftLayer draftStore={controller.draftStore} image={photo} />
+        </Animated.View>
       </View>
     </GestureDetector>
   );
@@ -104,4 +99,7 @@ const MarkupCanvas = ({ controller, state, photo, blurTextureUri, viewport }) =>
 
 export default MarkupCanvas;
 
-const styles = StyleSheet.create({ layer: { pointerEvents: "none" } });
+const styles = StyleSheet.create({
+  viewport: { flex: 1, alignItems: "center", justifyContent: "center" },
+  layer: { pointerEvents: "none" },
+});

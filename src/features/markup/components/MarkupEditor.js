@@ -80,5 +80,5 @@ export default MarkupEditor;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   body: { flex: 1, backgroundColor: colors.photoBackground },
-  viewport: { flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  viewport: { flex: 1, overflow: "hidden" },
 }));

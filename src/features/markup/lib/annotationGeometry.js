@@ -5,18 +5,25 @@ import { estimateTextWidth, LINE_HEIGHT_RATIO, wrapText } from "../../media/lib/
 
 const ARROWHEAD_ANGLE = Math.PI / 6;
 const ELLIPSE_SEGMENT_COUNT = 24;
+// A thinner line would not show at a report's printed size.
+const MAX_LINE_ZOOM = 2;
 
-/** Sizes relative to the long side, so annotations look the same at any resolution. */
-export const getMetrics = ({ width, height }) => {
+/**
+ * Sizes relative to the long side, so annotations look the same at any resolution. They shrink with
+ * the view's `zoom`, which keeps their size under the finger.
+ */
+export const getMetrics = ({ width, height }, zoom = 1) => {
   const unit = Math.max(width, height) / 100;
+  const touchUnit = unit / zoom;
+  const lineUnit = unit / Math.min(zoom, MAX_LINE_ZOOM);
   return {
-    strokeWidth: 1.1 * unit,
-    arrowheadLength: 5 * unit,
-    brushWidth: 8 * unit,
+    strokeWidth: 1.1 * lineUnit,
+    arrowheadLength: 5 * lineUnit,
+    brushWidth: 8 * touchUnit,
     fontSize: 3.8 * unit,
-    minPointSpacing: unit / 2,
-    tapTolerance: 2 * unit,
-    hitTolerance: 4.5 * unit,
+    minPointSpacing: touchUnit / 2,
+    tapTolerance: 2 * touchUnit,
+    hitTolerance: 4.5 * touchUnit,
   };
 };
 
@@ -31,8 +38,11 @@ export const computeBounds = (points, padding = 0) => {
 };
 
 /** The ends of the two lines that form an arrow's head. */
-export const computeArrowheadPoints = ({ points: [tail, tip] }, image) => {
-  const length = Math.min(getMetrics(image).arrowheadLength, computeDistance(tail, tip) * 0.6);
+export const computeArrowheadPoints = ({ points: [tail, tip], zoom }, image) => {
+  const length = Math.min(
+    getMetrics(image, zoom).arrowheadLength,
+    computeDistance(tail, tip) * 0.6,
+  );
   const angle = Math.atan2(tail[1] - tip[1], tail[0] - tip[0]);
   return [angle - ARROWHEAD_ANGLE, angle + ARROWHEAD_ANGLE].map((sideAngle) => [
     Math.round(tip[0] + length * Math.cos(sideAngle)),
@@ -89,7 +99,7 @@ const listOutlinePoints = (annotation, image) => {
 
 /** The box that shows a selection, and by which the annotation is dragged. */
 export const computeSelectionBounds = (annotation, image) => {
-  const { hitTolerance, tapTolerance } = getMetrics(image);
+  const { hitTolerance, tapTolerance } = getMetrics(image, annotation.zoom);
   const isLine = annotation.type === "arrow" || annotation.type === "blur";
   return computeBounds(listOutlinePoints(annotation, image), isLine ? hitTolerance : tapTolerance);
 };
@@ -106,9 +116,9 @@ const computeSegmentDistance = (point, start, end) => {
   return computeDistance(point, [start[0] + fraction * dx, start[1] + fraction * dy]);
 };
 
-const isAnnotationHit = (annotation, point, image) => {
+const isAnnotationHit = (annotation, point, image, viewZoom) => {
   if (annotation.type === "text") return isInSelectionBounds(annotation, point, image);
-  const { hitTolerance } = getMetrics(image);
+  const { hitTolerance } = getMetrics(image, Math.min(viewZoom, annotation.zoom ?? 1));
   return listOutlinePoints(annotation, image).some(
     (start, index, points) =>
       computeSegmentDistance(point, start, points[index + 1] ?? start) <= hitTolerance,
@@ -118,8 +128,10 @@ const isAnnotationHit = (annotation, point, image) => {
 export const isBlur = ({ type }) => type === "blur";
 
 /** The index of the topmost annotation at `point`, or -1. Blur is drawn under the others. */
-export const findAnnotationIndex = (annotations, point, image) => {
-  const hits = annotations.filter((annotation) => isAnnotationHit(annotation, point, image));
+export const findAnnotationIndex = (annotations, point, image, viewZoom) => {
+  const hits = annotations.filter((annotation) =>
+    isAnnotationHit(annotation, point, image, viewZoom),
+  );
   return annotations.indexOf(hits.findLast((annotation) => !isBlur(annotation)) ?? hits.at(-1));
 };
 

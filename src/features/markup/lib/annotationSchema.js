@@ -10,6 +10,8 @@ import {
 // A point is [x, y] in pixels of the original photo.
 const pointsSchema = z.array(z.tuple([z.number(), z.number()]));
 const color = z.enum(Object.keys(ANNOTATION_COLORS));
+// The magnification of the view in which it was drawn; absent means 1.
+const zoom = z.number().min(1).optional();
 
 export const annotationTextSchema = z.object({
   text: createRequiredTextSchema("Type the text to show.", MAX_ANNOTATION_TEXT_LENGTH),
@@ -17,10 +19,14 @@ export const annotationTextSchema = z.object({
 
 const annotationSchema = z.discriminatedUnion("type", [
   // The tail, then the tip.
-  z.object({ type: z.literal("arrow"), color, points: pointsSchema.length(2) }),
+  z.object({ type: z.literal("arrow"), color, zoom, points: pointsSchema.length(2) }),
   // Opposite corners of the bounding box.
-  z.object({ type: z.literal("circle"), color, points: pointsSchema.length(2) }),
-  z.object({ type: z.literal("blur"), points: pointsSchema.min(1).max(MAX_STROKE_POINT_COUNT) }),
+  z.object({ type: z.literal("circle"), color, zoom, points: pointsSchema.length(2) }),
+  z.object({
+    type: z.literal("blur"),
+    zoom,
+    points: pointsSchema.min(1).max(MAX_STROKE_POINT_COUNT),
+  }),
   // The center of the label.
   annotationTextSchema.extend({ type: z.literal("text"), color, points: pointsSchema.length(1) }),
 ]);

@@ -29,12 +29,12 @@ const findCircleCorners = (path) => {
     : [path[0], path.at(-1)];
 };
 
-const buildAnnotation = ({ tool, color }, path, image) => {
-  if (tool === "blur") return { type: tool, points: path };
-  if (tool === "text") return null;
+const buildAnnotation = ({ tool, color }, { path, zoom }, image) => {
+  if (tool === "blur") return { type: tool, zoom, points: path };
+  if (tool !== "arrow" && tool !== "circle") return null;
   const points = tool === "circle" ? findCircleCorners(path) : [path[0], path.at(-1)];
-  const isVisible = computeDistance(...points) > getMetrics(image).tapTolerance;
-  return isVisible ? { type: tool, color, points } : null;
+  const isVisible = computeDistance(...points) > getMetrics(image, zoom).tapTolerance;
+  return isVisible ? { type: tool, color, zoom, points } : null;
 };
 
 /**
@@ -44,7 +44,6 @@ const buildAnnotation = ({ tool, color }, path, image) => {
  * rest and does not, so only the draft's own layer renders during a drag.
  */
 const createMarkupController = (image, initialAnnotations) => {
-  const { minPointSpacing, tapTolerance } = getMetrics(image);
   const draftStore = createStore({ annotation: null });
   const store = createStore({
     annotations: initialAnnotations,
@@ -81,31 +80,32 @@ const createMarkupController = (image, initialAnnotations) => {
   };
 
   // Any other drag draws, so an arrow can start on a circle and blur strokes can overlap.
-  const findDraggedIndex = (point) => {
+  const findDraggedIndex = (point, zoom) => {
     const { annotations, selectedIndex, tool } = store.getState();
     if (getSelection() && isInSelectionBounds(getSelection(), point, image)) return selectedIndex;
-    return tool === "text" ? findAnnotationIndex(annotations, point, image) : NO_SELECTION;
+    return tool === "text" ? findAnnotationIndex(annotations, point, image, zoom) : NO_SELECTION;
   };
 
-  const handleTap = (point) => {
+  const handleTap = ({ path: [point], zoom }) => {
     const { annotations, tool, color } = store.getState();
-    const selectedIndex = findAnnotationIndex(annotations, point, image);
+    const selectedIndex = findAnnotationIndex(annotations, point, image, zoom);
     if (selectedIndex !== NO_SELECTION || getSelection()) store.updateState({ selectedIndex });
-    else if (tool === "blur") addAnnotation({ type: tool, points: [point] });
+    else if (tool === "blur") addAnnotation({ type: tool, zoom, points: [point] });
     else if (tool === "text") {
       store.updateState({ editedText: { type: tool, color, points: [point], text: "" } });
     }
   };
 
-  const beginGesture = (rawPoint) => {
+  const beginGesture = (rawPoint, zoom = 1) => {
     const point = clampPoint(rawPoint);
-    gesture = { path: [point], draggedIndex: findDraggedIndex(point), isDrag: false };
+    gesture = { path: [point], zoom, draggedIndex: findDraggedIndex(point, zoom), isDrag: false };
   };
 
   const updateGesture = (rawPoint) => {
     if (!gesture) return;
     const point = clampPoint(rawPoint);
-    const { path, draggedIndex } = gesture;
+    const { path, zoom, draggedIndex } = gesture;
+    const { minPointSpacing, tapTolerance } = getMetrics(image, zoom);
     const [start] = path;
     if (computeDistance(path.at(-1), point) < minPointSpacing) return;
     if (path.length === MAX_STROKE_POINT_COUNT) return;
@@ -117,18 +117,23 @@ const createMarkupController = (image, initialAnnotations) => {
     }
     const annotation = store.getState().isMoving
       ? moveAnnotation(getSelection(), [point[0] - start[0], point[1] - start[1]], image)
-      : buildAnnotation(store.getState(), gesture.path, image);
+      : buildAnnotation(store.getState(), gesture, image);
     draftStore.updateState({ annotation });
+  };
+
+  const cancelGesture = () => {
+    if (store.getState().isMoving) store.updateState({ isMoving: false });
+    draftStore.updateState({ annotation: null });
+    gesture = null;
   };
 
   const endGesture = () => {
     if (!gesture) return;
     const { annotation } = draftStore.getState();
-    if (!gesture.isDrag) handleTap(gesture.path[0]);
+    if (!gesture.isDrag) handleTap(gesture);
     else if (store.getState().isMoving) replaceSelection([annotation], { isMoving: false });
     else if (annotation) addAnnotation(annotation);
-    draftStore.updateState({ annotation: null });
-    gesture = null;
+    cancelGesture();
   };
 
   // A second finger can press a button, which would change the annotations under the drag.
@@ -142,6 +147,7 @@ const createMarkupController = (image, initialAnnotations) => {
     beginGesture,
     updateGesture,
     endGesture,
+    cancelGesture,
     selectTool: ignoreDuringGesture((tool) =>
       store.updateState({ tool, selectedIndex: NO_SELECTION }),
     ),

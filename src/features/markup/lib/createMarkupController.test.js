@@ -151,3 +151,28 @@ test("any input leaves valid annotations inside the image, and Undo returns to t
     }),
   );
 });
+
+test("a drag too short for the whole photo draws in a zoomed view, and keeps that zoom", () => {
+  const editor = createEditor();
+  editor.touchPoints("100,100 112,100");
+  expect(editor.getAnnotations()).toEqual([]);
+
+  editor.beginGesture([100, 100], 4);
+  editor.updateGesture([112, 100]);
+  editor.endGesture();
+  expect(annotationsSchema.parse(editor.getAnnotations())).toMatchObject([{ zoom: 4 }]);
+});
+
+test.each([
+  ["draws", [600, 600]],
+  ["moves the selection", [200, 200]],
+])("a drag that %s changes nothing once a pinch cancels it", (description, start) => {
+  const editor = createEditor([ARROW]);
+  editor.touchPoints("200,200");
+  editor.beginGesture(start);
+  editor.updateGesture([700, 700]);
+  editor.cancelGesture();
+  editor.updateGesture([800, 700]);
+  editor.endGesture();
+  expect(editor.store.getState()).toMatchObject({ annotations: [ARROW], isMoving: false });
+});
