@@ -2,6 +2,8 @@ export const PHOTO_ROLE_LABELS = { before: "Before", after: "After", extra: "Ext
 
 export const PAIR_ROLES = ["before", "after"];
 
+export const OPPOSITE_ROLES = { before: "after", after: "before" };
+
 export const EXTRAS_PER_ROW = 3;
 
 export const MISSING_PHOTO_MESSAGE = "Photo missing";

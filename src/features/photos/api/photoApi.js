@@ -1,15 +1,21 @@
 import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
+import { OPPOSITE_ROLES } from "../constants.js";
 import { groupPhotos } from "../lib/groupPhotos.js";
-import { captionSchema, photoSchema } from "../lib/photoSchema.js";
+import { captionSchema, photoSchema, slotSchema } from "../lib/photoSchema.js";
 import resolveTakenAt from "../lib/resolveTakenAt.js";
 import { storePhotoFiles } from "./photoFiles.js";
 import {
+  movePhotoRow,
+  readPhoto,
   readSortIndex,
   requirePhotoQuota,
   SELECT_PHOTOS_SQL,
   updatePhotoRow,
 } from "./photoRows.js";
+
+const resolvePairId = ({ crypto }, { role, pairId }) =>
+  role === "extra" ? null : (pairId ?? crypto.createId());
 
 const photoApi = {
   /** Resolves to `{ pairs: [{ pairId, before, after }], extras }`. An empty slot is null. */
@@ -27,7 +33,7 @@ const photoApi = {
     const { crypto, clock } = services;
     const values = parseInput(photoSchema, input);
     const id = crypto.createId();
-    const pairId = values.role === "extra" ? null : (values.pairId ?? crypto.createId());
+    const pairId = resolvePairId(services, values);
     const row = { ...values, id, pairId, takenAt: resolveTakenAt(input.exif, clock.getNow()) };
     await storePhotoFiles(services, input, async (transaction, { imageFile, ...imageColumns }) => {
       await requirePhotoQuota(services, transaction, row.jobId);
@@ -59,21 +65,26 @@ const photoApi = {
       updatePhotoRow(transaction, id, parseInput(captionSchema, input)),
     ),
 
+  /**
+   * Moves a photo within its job, with its caption and markup. `input` is `{ role, pairId? }`, as
+   * for addPhoto. When that slot is filled, the two photos exchange slots.
+   */
+  movePhoto: (services, id, input) =>
+    services.database.runTransaction(async (transaction) => {
+      const slot = parseInput(slotSchema, input);
+      const photo = requireRecord(await readPhoto(transaction, id), "photo", id);
+      await movePhotoRow(transaction, photo, { ...slot, pairId: resolvePairId(services, slot) });
+    }),
+
   /** Exchanges the roles in a pair. A pair with one photo moves it to the other slot. */
   swapPair: ({ database }, pairId) =>
     database.runTransaction(async (transaction) => {
-      const { id, role } = requireRecord(
-        await transaction.getFirst("SELECT id, role FROM photos WHERE pairId = ?", [pairId]),
+      const photo = requireRecord(
+        await transaction.getFirst("SELECT * FROM photos WHERE pairId = ?", [pairId]),
         "pair",
         pairId,
       );
-      // SQLite checks UNIQUE (pairId, role) row by row, so one photo leaves the pair first.
-      await updatePhotoRow(transaction, id, { pairId: null, role: "extra" });
-      await transaction.run("UPDATE photos SET role = ? WHERE pairId = ?", [role, pairId]);
-      await updatePhotoRow(transaction, id, {
-        pairId,
-        role: role === "before" ? "after" : "before",
-      });
+      await movePhotoRow(transaction, photo, { pairId, role: OPPOSITE_ROLES[photo.role] });
     }),
 
   deletePhoto: ({ database }, id) =>

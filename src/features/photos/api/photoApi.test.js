@@ -173,3 +173,41 @@ test("deleting a photo, a pair or the job deletes exactly their files", async ()
   await jobApi.deleteJob(services, jobId);
   expect(await listMediaFiles(services)).toEqual([]);
 });
+
+describe("movePhoto", () => {
+  const photos = {};
+  const getCaption = (photo) => photo?.caption ?? "-";
+
+  beforeEach(async () => {
+    photos.B1 = await addPhoto({ role: "before", caption: "B1" });
+    photos.A1 = await addPhoto({ role: "after", caption: "A1", pairId: photos.B1.pairId });
+    photos.B2 = await addPhoto({ role: "before", caption: "B2" });
+    photos.A2 = await addPhoto({ role: "after", caption: "A2", pairId: photos.B2.pairId });
+    photos.B3 = await addPhoto({ role: "before", caption: "B3" });
+    photos.X = await addPhoto({ caption: "X" });
+  });
+
+  test.each([
+    ["A1", "after", "B2", "B1/A2 B2/A1 B3/- X"],
+    ["A1", "after", "B3", "B1/- B2/A2 B3/A1 X"],
+    ["A1", "after", "B1", "B1/A1 B2/A2 B3/- X"],
+    ["X", "after", "B1", "B1/X B2/A2 B3/- A1"],
+    ["X", "before", null, "B1/A1 B2/A2 B3/- X/-"],
+    ["B3", "extra", null, "B1/A1 B2/A2 X B3"],
+  ])("moving %s to the %s slot of %s gives %s", async (name, role, partnerName, expected) => {
+    await photoApi.movePhoto(services, photos[name].id, {
+      role,
+      pairId: photos[partnerName]?.pairId,
+    });
+    const { pairs, extras } = await listJobPhotos();
+    const pairNames = pairs.map(({ before, after }) => [before, after].map(getCaption).join("/"));
+    expect([...pairNames, ...extras.map(getCaption)].join(" ")).toBe(expected);
+  });
+
+  test.each(["before", "after"])("refuses the %s slot of another job's pair", async (role) => {
+    const { pairId } = await addPhoto({ role: "before", jobId: await createTestJob(services) });
+    await expectRefusal(() => photoApi.movePhoto(services, photos.A1.id, { role, pairId }), {
+      code: "SLOT_UNAVAILABLE",
+    });
+  });
+});

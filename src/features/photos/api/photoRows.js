@@ -42,3 +42,21 @@ export const readSortIndex = async (transaction, { jobId, pairId, role }) => {
   );
   return requireRecord(job, "job", jobId).nextSortIndex ?? 0;
 };
+
+/** Moves `photo` to the slot `{ pairId, role }`. A photo in that slot takes the vacated one. */
+export const movePhotoRow = async (transaction, photo, slot) => {
+  const displacedPhoto = await transaction.getFirst(
+    "SELECT id, sortIndex FROM photos WHERE pairId = ? AND role = ? AND jobId = ?",
+    [slot.pairId, slot.role, photo.jobId],
+  );
+  if (!displacedPhoto) {
+    const sortIndex = await readSortIndex(transaction, { ...slot, jobId: photo.jobId });
+    await updatePhotoRow(transaction, photo.id, { ...slot, sortIndex });
+    return;
+  }
+  const { pairId, role, sortIndex } = photo;
+  // SQLite checks UNIQUE (pairId, role) row by row, so one photo leaves its pair first.
+  await updatePhotoRow(transaction, photo.id, { pairId: null, role: "extra" });
+  await updatePhotoRow(transaction, displacedPhoto.id, { pairId, role, sortIndex });
+  await updatePhotoRow(transaction, photo.id, { ...slot, sortIndex: displacedPhoto.sortIndex });
+};

@@ -7,19 +7,22 @@ import photoApi from "../api/photoApi.js";
 import { getPhotoName } from "../lib/photoLabels.js";
 import CaptionSheet from "./CaptionSheet.js";
 import { capturePhotos } from "./capturePhotos.js";
+import MovePhotoSheet from "./MovePhotoSheet.js";
 import ToolButton from "./ToolButton.js";
 
 /** The actions on one photo. */
 const PhotoToolbar = ({ photo }) => {
   const navigation = useNavigation();
   const [isEditingCaption, setIsEditingCaption] = useState(false);
+  const [isMoving, setIsMoving] = useState(false);
   const name = getPhotoName(photo);
 
   const replacePhoto = useAction(async (services) => {
     const source = await chooseImageSource(
       `Replace the ${name}${photo.markedFile ? " and its markup" : ""}`,
     );
-    if (source) await capturePhotos(services, { replacedPhotoId: photo.id }, source);
+    if (source)
+      await capturePhotos(services, { jobId: photo.jobId, replacedPhotoId: photo.id }, source);
   });
 
   const deletePhoto = useAction(async (services) => {
@@ -40,6 +43,7 @@ const PhotoToolbar = ({ photo }) => {
       icon: "chatbox-ellipses-outline",
       onPress: () => setIsEditingCaption(true),
     },
+    { label: "Move", icon: "swap-horizontal-outline", onPress: () => setIsMoving(true) },
     { label: "Replace", icon: "camera-reverse-outline", onPress: replacePhoto.run },
     { label: "Delete", icon: "trash-outline", onPress: deletePhoto.run },
   ];
@@ -52,6 +56,7 @@ const PhotoToolbar = ({ photo }) => {
       {isEditingCaption ? (
         <CaptionSheet photo={photo} onClose={() => setIsEditingCaption(false)} />
       ) : null}
+      {isMoving ? <MovePhotoSheet photo={photo} onClose={() => setIsMoving(false)} /> : null}
     </Row>
   );
 };

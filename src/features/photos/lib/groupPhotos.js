@@ -1,4 +1,4 @@
-import { EXTRAS_PER_ROW } from "../constants.js";
+import { EXTRAS_PER_ROW, OPPOSITE_ROLES } from "../constants.js";
 
 /** Groups photos, in their given order, as `{ pairs: [{ pairId, before, after }], extras }`. */
 export const groupPhotos = (photos) => {
@@ -17,6 +17,13 @@ export const flattenPhotos = ({ pairs, extras }) =>
   [...pairs.flatMap(({ before, after }) => [before, after]), ...extras].filter(Boolean);
 
 export const isAwaitingAfter = ({ before, after }) => before !== null && after === null;
+
+/** The photos of other pairs that `photo` can be paired with, as `{ partner, number }`. */
+export const listPartners = (photo, pairs) =>
+  pairs.flatMap((pair, index) => {
+    const partner = pair[OPPOSITE_ROLES[photo.role]] ?? pair.before ?? pair.after;
+    return pair.pairId === photo.pairId ? [] : [{ partner, number: index + 1 }];
+  });
 
 /** Grid rows: `{ id, number, pair }` and `{ id, number, extras }`, numbered from 1 by type. */
 export const buildGridRows = ({ pairs, extras }) => ({

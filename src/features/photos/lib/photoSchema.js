@@ -4,8 +4,9 @@ import { PHOTO_ROLE_LABELS } from "../constants.js";
 
 export const captionSchema = z.object({ caption: createOptionalTextSchema() });
 
-export const photoSchema = captionSchema.extend({
-  jobId: z.string(),
+export const slotSchema = z.object({
   role: z.enum(Object.keys(PHOTO_ROLE_LABELS)),
   pairId: optionalIdSchema,
 });
+
+export const photoSchema = captionSchema.extend({ jobId: z.string(), ...slotSchema.shape });
