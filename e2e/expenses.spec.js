@@ -1,6 +1,6 @@
 import { TEST_EXPENSE } from "../dev/testing/expenseFixtures.js";
 import { createAppJob } from "../dev/testing/jobFixtures.js";
-import { createPhotoUpload } from "./support/photoFixtures.js";
+import { createPhotoUpload, writeGeneratedPhoto } from "./support/photoFixtures.js";
 import { expect, test } from "./support/test.js";
 
 const openExpenseList = async (app) => {
@@ -60,6 +60,37 @@ test("a file that is not an image is refused at the receipt, and the form keeps 
   await expect(app.page.getByRole("alert")).toBeHidden();
   await app.tap("Save expense");
   await expect(app.getButton(/^Supplies.*\$10\.00 Receipt/)).toBeVisible();
+});
+
+test("a form that Android destroyed behind the camera returns with its values and receipt", async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  for (const values of [
+    { vendor: "elm cafe", date: "2027-01-02" },
+    { vendor: "Elm Cafe", date: "2027-01-03", category: "meals" },
+    { vendor: null },
+  ]) {
+    await app.callApi("expenseApi.createExpense", { ...TEST_EXPENSE, ...values });
+  }
+  await openExpenseList(app);
+  await app.tap("Add expense");
+  await app.fill("Amount", "38.20");
+  await expect(page.getByRole("radio")).toHaveText(["Elm Cafe"]);
+  await app.tap("Elm Cafe", "radio");
+  await app.tap("Add receipt photo");
+  await Promise.all([page.waitForEvent("filechooser"), app.tap("Take photo")]);
+  const uri = await writeGeneratedPhoto(app);
+  await app.callService("deviceState.updateState", { pendingPickerAssets: [{ uri, exif: null }] });
+
+  await app.reload();
+  await expect(app.getField("Amount")).toHaveValue("38.20");
+  await app.tap("Back");
+  await app.tap("Keep editing");
+  await app.tap("Save expense");
+  await openExpenseList(app);
+  await expect(app.getButton(/^Elm Cafe.*Meals.*50%.*\$38\.20 Receipt/)).toBeVisible();
 });
 
 test("the list totals each month and year, and follows a deletion", async ({ app }) => {

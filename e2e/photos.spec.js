@@ -31,7 +31,7 @@ const answerCameraRun = (page, files) => {
   page.on("filechooser", answerCamera);
 };
 
-test("shoots all the Befores from one tap, and matches the Afters to them later", async ({
+test("shoots all the Befores from one tap, matches the Afters later, and corrects a match", async ({
   app,
   page,
 }) => {
@@ -60,6 +60,13 @@ test("shoots all the Befores from one tap, and matches the Afters to them later"
     { before: { width: 403 }, after: { width: 503 } },
     { before: { width: 404 }, after: { width: 504 } },
   ]);
+
+  await app.tap("After photo 1");
+  await app.tap("Move After photo");
+  await app.tap("Before photo 3");
+  await expect(app.getText("Photo moved")).toBeVisible();
+  const movedPhotos = await app.callApi("photoApi.listJobPhotos", jobId);
+  expect(movedPhotos.pairs.map(({ after }) => after?.width)).toEqual([503, undefined, 501, 504]);
 });
 
 test("builds a pair, captions, replaces, swaps and shares it, then deletes it", async ({ app }) => {
@@ -77,6 +84,7 @@ test("builds a pair, captions, replaces, swaps and shares it, then deletes it", 
   await expect(app.getButton("View After photo")).toBeVisible();
   await app.tap("Replace Before photo");
   await app.chooseFiles(replacement, () => app.tap("Choose from library"));
+  await expect.poll(() => app.queryRows("SELECT id FROM photos WHERE width = 400")).toHaveLength(1);
   await app.tap("Swap Before and After");
   await expect
     .poll(() => app.callApi("photoApi.listJobPhotos", jobId))
@@ -132,7 +140,6 @@ test("an After taken while Android destroyed the app reaches its pair at the nex
   await app.callService("deviceState.updateState", { pendingPickerAssets: [{ uri, exif: null }] });
 
   await app.reload();
-  await app.navigate("JobDetail", { jobId });
   await expect(app.getButton("After photo 1")).toBeVisible();
   expect(await app.callService("fileStore.getFileSize", uri)).toBeNull();
 });

@@ -1,10 +1,10 @@
 import useReconciliation from "../../database/hooks/useReconciliation.js";
 import { useChangeTracking } from "../../features/backup/index.js";
 import { useCalendarSync } from "../../features/calendarSync/index.js";
-import { usePendingCaptureRecovery } from "../../features/photos/index.js";
 import { usePlanSync } from "../../features/plan/index.js";
 import { useRecurrenceGeneration } from "../../features/recurrence/index.js";
 import { useReminderSync } from "../../features/reminders/index.js";
+import useCaptureRecovery from "./useCaptureRecovery.js";
 
 const deleteUnreferencedMedia = ({ mediaStore }) => mediaStore.deleteUnreferencedFiles();
 
@@ -13,7 +13,7 @@ const BackgroundEffects = () => {
   useReconciliation(deleteUnreferencedMedia);
   useChangeTracking();
   usePlanSync();
-  usePendingCaptureRecovery();
+  useCaptureRecovery();
   useRecurrenceGeneration();
   useCalendarSync();
   useReminderSync();

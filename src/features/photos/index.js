@@ -1,5 +1,6 @@
 export { default as photoApi } from "./api/photoApi.js";
 export { default as CaptureButtons } from "./components/CaptureButtons.js";
+export { recoverPhotoCapture } from "./components/capturePhotos.js";
 export { default as DarkAppearance } from "./components/DarkAppearance.js";
 export { default as JobPhotoList } from "./components/JobPhotoList.js";
 export { default as JobPhotosSection } from "./components/JobPhotosSection.js";
@@ -9,6 +10,5 @@ export { default as sharePairImage } from "./components/sharePairImage.js";
 export { default as ToolButton } from "./components/ToolButton.js";
 export { PAIR_ROLES } from "./constants.js";
 export { default as useJobPhotos } from "./hooks/useJobPhotos.js";
-export { default as usePendingCaptureRecovery } from "./hooks/usePendingCaptureRecovery.js";
 export { flattenPhotos } from "./lib/groupPhotos.js";
 export { getPhotoName } from "./lib/photoLabels.js";

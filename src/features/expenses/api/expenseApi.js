@@ -1,10 +1,14 @@
 import { requireRecord } from "../../../helpers/errors.js";
+import { foldText } from "../../../helpers/text.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requireJob } from "../../jobs/api/jobRows.js";
 import createLedgerQueries from "../../ledger/api/createLedgerQueries.js";
 import { importImage } from "../../media/api/importImage.js";
 import { computeDeduction } from "../lib/computeDeduction.js";
 import { expenseSchema } from "../lib/expenseSchema.js";
+
+const RECENT_EXPENSE_COUNT = 50;
+const MAX_VENDOR_COUNT = 6;
 
 const ledgerQueries = createLedgerQueries({
   table: "expenses",
@@ -39,6 +43,18 @@ const expenseApi = {
   getYearSummary: ledgerQueries.getYearSummary,
 
   getExpense: ({ database }, id) => database.getFirst("SELECT * FROM expenses WHERE id = ?", [id]),
+
+  /** Resolves to `{ vendor, category, deductiblePct }` of each recent vendor's last expense. */
+  listRecentVendors: async ({ database }) => {
+    const expenses = await database.getAll(
+      "SELECT vendor, category, deductiblePct FROM expenses ORDER BY date DESC, createdAt DESC LIMIT ?",
+      [RECENT_EXPENSE_COUNT],
+    );
+    const vendorKeys = expenses.map(({ vendor }) => vendor && foldText(vendor));
+    return expenses
+      .filter(({ vendor }, index) => vendor && vendorKeys.indexOf(vendorKeys[index]) === index)
+      .slice(0, MAX_VENDOR_COUNT);
+  },
 
   createExpense: async (services, input) => {
     const id = services.crypto.createId();

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import {
   AmountField,
@@ -20,6 +21,7 @@ import { computeDeduction } from "../lib/computeDeduction.js";
 import { expenseSchema } from "../lib/expenseSchema.js";
 import CategoryField from "./CategoryField.js";
 import ReceiptField from "./ReceiptField.js";
+import RecentVendorChips from "./RecentVendorChips.js";
 
 const deductionSchema = expenseSchema.pick({
   amountCents: true,
@@ -35,8 +37,8 @@ const DeductionSummary = ({ control }) => {
   return <AmountRow label="Deductible amount" amountCents={amountCents} />;
 };
 
-/** The screen that edits `expense`, or creates it when it has no `id`. */
-const ExpenseForm = ({ expense }) => {
+/** The screen that edits `expense`, or creates it when it has no `id`. `draft` holds unsaved values. */
+const ExpenseForm = ({ expense, draft }) => {
   const navigation = useNavigation();
   const today = useToday();
   const { formatAmount } = useCurrency();
@@ -60,7 +62,12 @@ const ExpenseForm = ({ expense }) => {
       navigation.goBack();
     },
   });
-  const { control } = form;
+  const { control, reset } = form;
+
+  // Not as default values, because leaving the form must still ask first.
+  useEffect(() => {
+    if (draft) reset(draft, { keepDefaultValues: true });
+  }, [draft, reset]);
 
   const deleteAction = useDeleteAction(form, {
     title: "Delete this expense?",
@@ -100,8 +107,9 @@ const ExpenseForm = ({ expense }) => {
           type="name"
           placeholder="Optional"
         />
+        {id ? null : <RecentVendorChips form={form} />}
         <CategoryField control={control} name="category" onSelect={applyDefaultPct} />
-        <ReceiptField control={control} storedFile={receiptFile} />
+        <ReceiptField form={form} expense={expense} />
       </Card>
       <Card gap={12}>
         <DateField control={control} name="date" label="Date" />

@@ -6,8 +6,11 @@ import { Button, Field, Row, Touchable, useAction } from "../../../components/in
 import { chooseImageSource, MediaImage, pickImages } from "../../media/index.js";
 import ReceiptViewer from "./ReceiptViewer.js";
 
-/** Edits `receiptUri` and `isReceiptRemoved`. `storedFile` changes only when the form is saved. */
-const ReceiptField = ({ control, storedFile }) => {
+/** Edits `receiptUri` and `isReceiptRemoved`. The stored file changes only when the form is saved. */
+const ReceiptField = ({
+  form: { control, getValues },
+  expense: { id, receiptFile: storedFile },
+}) => {
   const { field: uriField, fieldState } = useController({ control, name: "receiptUri" });
   const { field: removalField } = useController({ control, name: "isReceiptRemoved" });
   const [isViewerOpen, setIsViewerOpen] = useState(false);
@@ -15,7 +18,9 @@ const ReceiptField = ({ control, storedFile }) => {
 
   const pickAction = useAction(async (services) => {
     const imageSource = await chooseImageSource("Receipt photo");
-    const [image] = imageSource ? await pickImages(services, imageSource) : [];
+    if (!imageSource) return;
+    const target = { expenseId: id, expenseDraft: getValues() };
+    const [image] = await pickImages(services, { source: imageSource, target });
     if (image) uriField.onChange(image.uri);
   });
 

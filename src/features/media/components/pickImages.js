@@ -1,4 +1,5 @@
 import { showActionSheet, showPermissionDialog } from "../../../components/index.js";
+import { runWithPendingTarget } from "../api/pendingCapture.js";
 
 /** Resolves to "camera", "library", or null when the user cancels. */
 export const chooseImageSource = (title) =>
@@ -10,8 +11,7 @@ export const chooseImageSource = (title) =>
     ],
   });
 
-/** Resolves to `[{ uri, exif }]`; empty when the user cancels or denies the camera. */
-export const pickImages = async (services, source, selectionLimit = 1) => {
+const openPicker = async (services, source, selectionLimit) => {
   const { imagePicker } = services;
   if (source === "library") return imagePicker.pickPhotos(selectionLimit);
   if (await imagePicker.requestCameraPermission()) return imagePicker.capturePhoto();
@@ -21,3 +21,10 @@ export const pickImages = async (services, source, selectionLimit = 1) => {
   });
   return [];
 };
+
+/**
+ * Resolves to `[{ uri, exif }]`; empty when the user cancels or denies the camera. If the app is
+ * destroyed meanwhile, usePendingCaptureRecovery receives the images with `target`.
+ */
+export const pickImages = (services, { source, target, selectionLimit = 1 }) =>
+  runWithPendingTarget(services, target, () => openPicker(services, source, selectionLimit));

@@ -4,9 +4,9 @@ import photoApi from "./photoApi.js";
 import { requirePhotoQuota } from "./photoRows.js";
 
 // A "target" says where picked photos go. `{ jobId, role }` adds new pairs or extras,
-// `{ jobId, role, pairIds }` fills those pairs in order, and `{ replacedPhotoId }` replaces one.
+// `{ jobId, role, pairIds }` fills those pairs in order, and `{ jobId, replacedPhotoId }`
+// replaces one.
 
-const TARGET_STORAGE_KEY = "pendingPhotoTarget";
 const SKIPPABLE_ERROR_CODES = ["INVALID_IMAGE", "IMAGE_TOO_LARGE"];
 
 /** The picker's `selectionLimit`, where 0 means unlimited. Throws at the photo quota. */
@@ -15,25 +15,6 @@ export const readSelectionLimit = async (services, { jobId, pairIds, replacedPho
   const remainingCount = await requirePhotoQuota(services, services.database, jobId);
   const limit = Math.min(remainingCount, pairIds?.length ?? Infinity);
   return limit === Infinity ? 0 : limit;
-};
-
-/** Persists `target` during `pickAssets()`: Android may destroy the app behind the camera. */
-export const runWithPendingTarget = async ({ keyValueStore }, target, pickAssets) => {
-  await keyValueStore.setItem(TARGET_STORAGE_KEY, target);
-  try {
-    return await pickAssets();
-  } finally {
-    await keyValueStore.removeItem(TARGET_STORAGE_KEY);
-  }
-};
-
-/** Resolves to `{ target, assets }` of a picker that outlived the app, or to null. */
-export const takePendingCapture = async ({ keyValueStore, imagePicker }) => {
-  const target = await keyValueStore.getItem(TARGET_STORAGE_KEY);
-  if (!target) return null;
-  await keyValueStore.removeItem(TARGET_STORAGE_KEY);
-  const assets = await imagePicker.takePendingAssets();
-  return assets.length > 0 ? { target, assets } : null;
 };
 
 /**

@@ -1,13 +1,13 @@
-import { runWithProgress, showDialog } from "../../../components/index.js";
+import { runWithProgress, showDialog, showToast } from "../../../components/index.js";
 import { formatByteCount } from "../../../helpers/bytes.js";
 import { MAX_IMAGE_BYTES } from "../../../helpers/limits.js";
 import { formatCount } from "../../../helpers/text.js";
 import { pickImages } from "../../media/index.js";
-import { importAssets, readSelectionLimit, runWithPendingTarget } from "../api/photoImport.js";
+import { importAssets, readSelectionLimit } from "../api/photoImport.js";
 
 // `target` is described in api/photoImport.js.
 
-export const importWithProgress = async (services, target, assets) => {
+const importWithProgress = async (services, target, assets) => {
   const { savedCount, skippedCount } = await runWithProgress(
     assets.length === 1 ? "Saving photo" : "Saving photos",
     (progress) => importAssets(services, target, assets, progress),
@@ -23,9 +23,7 @@ export const importWithProgress = async (services, target, assets) => {
 /** Opens `source`, "camera" or "library", once. Resolves to the count of picked files. */
 export const capturePhotos = async (services, target, source) => {
   const selectionLimit = await readSelectionLimit(services, target);
-  const assets = await runWithPendingTarget(services, target, () =>
-    pickImages(services, source, selectionLimit),
-  );
+  const assets = await pickImages(services, { source, target, selectionLimit });
   if (assets.length > 0) await importWithProgress(services, target, assets);
   return assets.length;
 };
@@ -35,4 +33,10 @@ export const captureUntilCancelled = async (services, target) => {
   let photoCount = 0;
   while ((await capturePhotos(services, target, "camera")) > 0) photoCount++;
   return photoCount;
+};
+
+/** Saves the photos of a picker that outlived the app. */
+export const recoverPhotoCapture = async (services, { target, assets }) => {
+  await importWithProgress(services, target, assets);
+  showToast("Your last photo was saved to its job.");
 };

@@ -1,0 +1,22 @@
+import { useNavigation } from "@react-navigation/native";
+import { recoverExpenseDraft } from "../../features/expenses/index.js";
+import { usePendingCaptureRecovery } from "../../features/media/index.js";
+import { recoverPhotoCapture } from "../../features/photos/index.js";
+import ROUTES from "../../navigators/routeNames.js";
+
+/** Returns the user to the job or the expense that was open when Android destroyed the app. */
+const useCaptureRecovery = () => {
+  const navigation = useNavigation();
+  usePendingCaptureRecovery(async (services, capture) => {
+    const { expenseDraft, expenseId, jobId } = capture.target;
+    if (expenseDraft) {
+      const draft = await recoverExpenseDraft(services, capture);
+      navigation.navigate(ROUTES.EXPENSE_FORM, { expenseId, draft });
+    } else if (capture.assets.length > 0) {
+      navigation.navigate(ROUTES.JOB_DETAIL, { jobId });
+      await recoverPhotoCapture(services, capture);
+    }
+  });
+};
+
+export default useCaptureRecovery;

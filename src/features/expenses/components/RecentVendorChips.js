@@ -1,0 +1,29 @@
+import { useWatch } from "react-hook-form";
+import { FilterChips } from "../../../components/index.js";
+import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import expenseApi from "../api/expenseApi.js";
+
+/** A chip fills in a vendor, with the category and the percentage of its last expense. */
+const RecentVendorChips = ({ form: { control, setValue } }) => {
+  const { data: expenses = [] } = useDatabaseQuery(["recentVendors"], expenseApi.listRecentVendors);
+  const selectedVendor = useWatch({ control, name: "vendor" });
+  if (expenses.length === 0) return null;
+
+  const selectVendor = (vendor) => {
+    const values = expenses.find((expense) => expense.vendor === vendor);
+    for (const [name, value] of Object.entries(values)) {
+      setValue(name, value, { shouldDirty: true, shouldValidate: true });
+    }
+  };
+
+  return (
+    <FilterChips
+      label="Recent vendors"
+      options={expenses.map(({ vendor }) => ({ value: vendor, label: vendor }))}
+      value={selectedVendor}
+      onChange={selectVendor}
+    />
+  );
+};
+
+export default RecentVendorChips;

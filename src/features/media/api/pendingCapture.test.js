@@ -1,0 +1,38 @@
+import { createTestServices } from "../../../../dev/testing/testServices.js";
+import { runWithPendingTarget, takePendingCapture } from "./pendingCapture.js";
+
+let services;
+
+describe("a picker that outlives the app", () => {
+  const assets = [{ uri: "file:///cache/ImagePicker/a.jpg", exif: null }];
+  const target = { jobId: "job", role: "after", pairIds: ["pair"] };
+
+  beforeEach(async () => {
+    services = await createTestServices();
+    services.imagePicker = { takePendingAssets: jest.fn().mockResolvedValue(assets) };
+  });
+
+  const openUnsettledPicker = () =>
+    new Promise((resolve) => {
+      runWithPendingTarget(services, target, () => new Promise(() => resolve()));
+    });
+
+  test("is recovered with its target, once", async () => {
+    await openUnsettledPicker();
+    expect(await takePendingCapture(services)).toEqual({ target, assets });
+    expect(await takePendingCapture(services)).toBeNull();
+  });
+
+  test("recovers only the target when the user had cancelled it", async () => {
+    await openUnsettledPicker();
+    services.imagePicker.takePendingAssets.mockResolvedValue([]);
+    expect(await takePendingCapture(services)).toEqual({ target, assets: [] });
+  });
+
+  test("never lands on the job of an earlier picker that failed", async () => {
+    await expect(
+      runWithPendingTarget(services, target, () => Promise.reject(new Error("No camera"))),
+    ).rejects.toThrow("No camera");
+    expect(await takePendingCapture(services)).toBeNull();
+  });
+});
