@@ -56,7 +56,7 @@ const ClientForm = ({ client = {} }) => {
     <FormScreen
       form={form}
       title={client.id ? "Edit client" : "New client"}
-      backButton="close"
+
       submitLabel="Save client"
     >
       <Card gap={12}>

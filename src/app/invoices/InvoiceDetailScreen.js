@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
 import {
   AppText,
   Banner,
   Button,
+  ButtonPair,
   Card,
   QueryBoundary,
-  Row,
   RowGroup,
   Screen,
   ScreenScrollView,
@@ -31,22 +30,17 @@ const InvoiceButtons = ({ invoice, issueAction, shareAction, paymentAction }) =>
   if (invoice.status === "paid") {
     return <Button label="Share receipt" icon="share-outline" onPress={shareAction.run} />;
   }
-  const hasBalance = invoice.balanceCents > 0;
+
   const firstButton =
     invoice.status === "draft"
       ? { label: "Issue", isPending: issueAction.isPending, onPress: issueAction.run }
       : { label: "Send", onPress: shareAction.run };
+  if (invoice.balanceCents <= 0) return <Button {...firstButton} />;
   return (
-    <Row>
-      <Button
-        {...firstButton}
-        variant={hasBalance ? "secondary" : "primary"}
-        style={styles.firstButton}
-      />
-      {hasBalance ? (
-        <Button label="Record payment" onPress={paymentAction.run} style={styles.paymentButton} />
-      ) : null}
-    </Row>
+    <ButtonPair
+      primary={{ label: "Record payment", onPress: paymentAction.run }}
+      secondary={firstButton}
+    />
   );
 };
 
@@ -115,5 +109,3 @@ const InvoiceDetailScreen = ({ route }) => {
 };
 
 export default InvoiceDetailScreen;
-
-const styles = StyleSheet.create({ firstButton: { flex: 2 }, paymentButton: { flex: 3 } });

@@ -23,7 +23,7 @@ const NewInvoiceForm = ({ navigation, clientId = null, job }) => {
       title={isExtras ? "Invoice extras" : "New invoice"}
       notice={
         isExtras
-          ? `"${job.title}" already has an invoice. This second one is for extra work.`
+          ? `“${job.title}” already has an invoice. This second one is for extra work.`
           : null
       }
       firstLineDescription={hasPricedLine ? undefined : jobLine?.description}

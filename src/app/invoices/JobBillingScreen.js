@@ -84,7 +84,7 @@ const JobPicker = ({ navigation, jobs }) => {
             key={monthLabel}
             title={monthLabel}
             action={{
-              label: monthJobs.every(isJobSelected) ? "Clear" : "Select all",
+              label: monthJobs.every(isJobSelected) ? "Select none" : "Select all",
               onPress: () => toggleJobs(monthJobs.map((job) => job.id)),
             }}
           >

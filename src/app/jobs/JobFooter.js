@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { AppText, Button, Icon, Row, showToast, useAction } from "../../components/index.js";
+import { AppText, ButtonPair, Icon, Row, showToast, useAction } from "../../components/index.js";
 import { describeMissingItems, jobApi, listMissingItems } from "../../features/jobs/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 import useJobInvoiceAction from "../invoices/useJobInvoiceAction.js";
@@ -56,21 +56,14 @@ const JobFooter = ({ job }) => {
           </AppText>
         </Row>
       ) : null}
-      <Row>
-        <Button
-          label="Report PDF"
-          variant="secondary"
-          onPress={() =>
-            navigation.navigate(ROUTES.DOCUMENT_PREVIEW, { type: "report", id: job.id })
-          }
-          style={styles.reportButton}
-        />
-        <Button
-          {...getMainButtonProps()}
-          disabled={statusAction.isPending}
-          style={styles.mainButton}
-        />
-      </Row>
+      <ButtonPair
+        primary={{ ...getMainButtonProps(), disabled: statusAction.isPending }}
+        secondary={{
+          label: "Report PDF",
+          onPress: () =>
+            navigation.navigate(ROUTES.DOCUMENT_PREVIEW, { type: "report", id: job.id }),
+        }}
+      />
     </>
   );
 };
@@ -79,6 +72,4 @@ export default JobFooter;
 
 const styles = StyleSheet.create({
   missingItems: { flex: 1 },
-  reportButton: { flex: 2 },
-  mainButton: { flex: 3 },
 });

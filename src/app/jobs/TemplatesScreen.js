@@ -37,6 +37,7 @@ const CustomTemplatesSection = ({ templates, isPro, onSelect }) => (
   <Section title="Your templates">
     {isPro === false && (
       <Banner
+        tone="warning"
         icon="lock-closed"
         message={
           templates.length > 0
@@ -65,7 +66,7 @@ const TemplatesScreen = () => {
   const selectedTemplate = query.data?.find((template) => template.id === selectedId);
 
   return (
-    <Screen title="Templates">
+    <Screen title="Checklist templates">
       <QueryBoundary query={query}>
         {(templates) => (
           <ScreenScrollView hasFloatingButton>

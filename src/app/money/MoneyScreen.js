@@ -28,7 +28,11 @@ const MoneyScreen = ({ navigation, route }) => {
       title="Money"
       isTab
       actions={[
-        { icon: "search", label: "Search", onPress: () => navigation.navigate(ROUTES.SEARCH) },
+        {
+          icon: "search-outline",
+          label: "Search",
+          onPress: () => navigation.navigate(ROUTES.SEARCH),
+        },
       ]}
     >
       {segment === "invoices" && (

@@ -19,7 +19,7 @@ const BusinessProfileScreen = () => {
 
   return (
     <FormScreen form={form} title="Business profile">
-      <Section title="On your PDFs">
+      <Section title="On your documents">
         <Card gap={12}>
           <BusinessIdentityFields control={form.control} />
           <ContactFields control={form.control} />

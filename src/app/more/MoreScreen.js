@@ -51,7 +51,7 @@ const MoreScreen = ({ navigation }) => {
           <RowGroup>
             <RouteRow routeName={ROUTES.CLIENTS} icon="people" title="Clients" />
             <RouteRow routeName={ROUTES.TEMPLATES} icon="checkbox" title="Checklist templates" />
-            <RouteRow routeName={ROUTES.SAVED_ITEMS} icon="pricetags" title="Saved line items" />
+            <RouteRow routeName={ROUTES.SAVED_ITEMS} icon="bookmark" title="Saved line items" />
           </RowGroup>
         </Section>
         <Section title="Invoices and tax">

@@ -5,7 +5,7 @@ import {
   JobPhotoList,
   useJobPhotos,
 } from "../../features/photos/index.js";
-import { formatCount } from "../../helpers/text.js";
+import { joinDetails } from "../../helpers/text.js";
 
 const JobPhotosScreen = ({ route }) => {
   const { jobId } = route.params;
@@ -13,7 +13,7 @@ const JobPhotosScreen = ({ route }) => {
     <QueryBoundary query={useJobPhotos(jobId)} screenTitle="Photos">
       {(jobPhotos) => (
         <Screen
-          title={formatCount(flattenPhotos(jobPhotos).length, "photo")}
+          title={joinDetails("Photos", flattenPhotos(jobPhotos).length)}
           footer={<CaptureButtons jobId={jobId} pairs={jobPhotos.pairs} />}
         >
           <JobPhotoList jobId={jobId} jobPhotos={jobPhotos} />

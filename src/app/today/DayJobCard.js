@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, Card, StatusPill } from "../../components/index.js";
+import { AppText, Card, StatusPill, WrappingRow } from "../../components/index.js";
 import { formatJobDuration, JOB_STATUS_CONFIG } from "../../features/jobs/index.js";
 import { formatShortDate, formatTime, toLocalDate } from "../../helpers/dates.js";
 import ROUTES from "../../navigators/routeNames.js";
@@ -23,17 +23,18 @@ const DayJobCard = ({ job, date }) => {
           {formatJobDuration(job)}
         </AppText>
       </View>
-      <View style={styles.content}>
-        <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {job.title}
-          </AppText>
-          <AppText variant="secondary" color="textMuted" numberOfLines={2}>
-            {job.clientName}
-          </AppText>
-        </View>
-        <StatusPill {...JOB_STATUS_CONFIG[job.status]} />
-      </View>
+      <WrappingRow
+        minTextWidth={120}
+        trailing={<StatusPill {...JOB_STATUS_CONFIG[job.status]} />}
+        style={styles.content}
+      >
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {job.title}
+        </AppText>
+        <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+          {job.clientName}
+        </AppText>
+      </WrappingRow>
     </Card>
   );
 };
@@ -44,7 +45,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row" },
   time: { minWidth: 68 },
   startTime: { fontSize: 14 },
-  // On a narrow phone the status wraps under the text instead of truncating it.
-  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", gap: 6 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  content: { flex: 1, alignItems: "flex-start", rowGap: 6 },
 });

@@ -16,7 +16,7 @@ const MileageRatesScreen = () => (
     <QueryBoundary query={useMileageRates()}>
       {(rates) => (
         <ScreenScrollView>
-          <AppText color="textMuted">
+          <AppText variant="secondary" color="textMuted">
             A trip is worth its miles times the rate per mile on its date. Each year needs its own
             rate.
           </AppText>

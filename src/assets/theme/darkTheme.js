@@ -9,6 +9,7 @@ export default {
     raisedSurface: "#45454B",
     inputBackground: "#242427",
     border: "#2E2E32",
+    controlBorder: "#404047",
     strongBorder: "#52525B",
     text: "#F5F5F7",
     textMuted: "#A1A1AA",

@@ -6,6 +6,7 @@ export default {
     raisedSurface: "#FFFFFF",
     inputBackground: "#F9FAFB",
     border: "#E5E7EB",
+    controlBorder: "#D8DCE2",
     strongBorder: "#C9CED6",
     text: "#1A1D26",
     textMuted: "#5F6775",

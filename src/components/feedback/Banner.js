@@ -1,16 +1,22 @@
-import { StyleSheet, View } from "react-native";
-import { RADII, useTheme } from "../../assets/theme/index.js";
+import { View } from "react-native";
+import { createThemedStyles, RADII, useTheme } from "../../assets/theme/index.js";
+import WrappingRow from "../layout/WrappingRow.js";
 import AppText from "../primitives/AppText.js";
 import Icon from "../primitives/Icon.js";
 import TextButton from "../primitives/TextButton.js";
 
 /** An inline notice. `action` is `{ label, onPress }`. */
 const Banner = ({ tone = "info", icon = "information-circle", title, message, action }) => {
+  const styles = useStyles();
   const { background, text } = useTheme().tones[tone];
   return (
     <View style={[styles.banner, { backgroundColor: background }]}>
       <Icon name={icon} size={18} tone={tone} />
-      <View style={styles.text}>
+      <WrappingRow
+        minTextWidth={140}
+        trailing={action ? <TextButton color="text" style={styles.action} {...action} /> : null}
+        style={styles.content}
+      >
         {title ? (
           <AppText variant="label" style={{ color: text }}>
             {title}
@@ -19,21 +25,23 @@ const Banner = ({ tone = "info", icon = "information-circle", title, message, ac
         <AppText variant="secondary" style={{ color: text }}>
           {message}
         </AppText>
-      </View>
-      {action ? <TextButton color="text" {...action} /> : null}
+      </WrappingRow>
     </View>
   );
 };
 
 export default Banner;
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   banner: {
     flexDirection: "row",
     alignItems: "center",
     gap: 10,
-    paddingHorizontal: 12,
+    paddingLeft: 12,
+    paddingRight: 10,
+    paddingVertical: 10,
     borderRadius: RADII.field,
   },
-  text: { flex: 1, paddingVertical: 10 },
-});
+  content: { flex: 1, rowGap: 8 },
+  action: { paddingHorizontal: 12, borderRadius: 10, backgroundColor: colors.surface },
+}));

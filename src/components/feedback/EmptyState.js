@@ -38,7 +38,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 16,
     paddingVertical: 32,
   },
-  circle: { padding: 22, borderRadius: 40, backgroundColor: colors.strongPrimaryTint },
+  circle: {
+    width: 80,
+    height: 80,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 40,
+    backgroundColor: colors.strongPrimaryTint,
+  },
   message: { maxWidth: 310 },
   actions: { minWidth: 220, maxWidth: "100%", gap: 12, marginTop: 10 },
 }));

@@ -16,10 +16,9 @@ const SkeletonRows = ({ style }) => {
     return () => clearTimeout(timeoutId);
   }, []);
 
-  if (!isVisible) return null;
   return (
     <View role="progressbar" aria-label="Loading" style={[styles.rows, style]}>
-      {TITLE_WIDTHS.map((width) => (
+      {(isVisible ? TITLE_WIDTHS : []).map((width) => (
         <Card key={width}>
           <View style={[styles.bar, { width }]} />
           <View style={styles.bar} />

@@ -1,7 +1,12 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import { createThemedStyles, RADII, SCREEN_MARGIN } from "../../assets/theme/index.js";
+import {
+  createThemedStyles,
+  RADII,
+  SCREEN_MARGIN,
+  ThemeProvider,
+} from "../../assets/theme/index.js";
 import AppText from "../primitives/AppText.js";
 import Icon from "../primitives/Icon.js";
 
@@ -21,7 +26,12 @@ const ToastMessage = ({ icon, color, message }) => {
 
 const createToastRenderer = (icon, color) =>
   function renderToast({ text1, isVisible }) {
-    return isVisible ? <ToastMessage icon={icon} color={color} message={text1} /> : null;
+    return isVisible ? (
+      // Dark in both themes, so that it stands out from the white cards under it.
+      <ThemeProvider colorScheme="dark">
+        <ToastMessage icon={icon} color={color} message={text1} />
+      </ThemeProvider>
+    ) : null;
   };
 
 const TOAST_RENDERERS = {
@@ -53,7 +63,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingVertical: 12,
     borderRadius: RADII.button,
     backgroundColor: colors.raisedSurface,
-    boxShadow: shadows.overlay,
+    boxShadow: shadows.card,
     pointerEvents: "none",
   },
   message: { flexShrink: 1 },

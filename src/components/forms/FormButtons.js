@@ -1,22 +1,11 @@
-import { StyleSheet } from "react-native";
-import Row from "../layout/Row.js";
-import Button from "../primitives/Button.js";
+import ButtonPair from "../layout/ButtonPair.js";
 
 /** A form's submit button, after an optional `secondaryAction` of `{ label, onPress }`. */
 const FormButtons = ({ form, submitLabel = "Save", secondaryAction }) => (
-  <Row>
-    {secondaryAction ? (
-      <Button variant="secondary" style={styles.secondary} {...secondaryAction} />
-    ) : null}
-    <Button
-      label={submitLabel}
-      isPending={form.isPending}
-      onPress={form.submit}
-      style={styles.submit}
-    />
-  </Row>
+  <ButtonPair
+    primary={{ label: submitLabel, isPending: form.isPending, onPress: form.submit }}
+    secondary={secondaryAction}
+  />
 );
 
 export default FormButtons;
-
-const styles = StyleSheet.create({ secondary: { flex: 1 }, submit: { flex: 2 } });

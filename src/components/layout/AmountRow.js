@@ -1,23 +1,25 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useCurrency } from "../CurrencyProvider.js";
 import AppText from "../primitives/AppText.js";
-import Row from "./Row.js";
 
 /** One line of a totals block. */
 const AmountRow = ({ label, amountCents, isEmphasized, color }) => {
   const variant = isEmphasized ? "header" : "body";
   return (
-    <Row>
+    <View style={styles.row}>
       <AppText variant={variant} color={color} style={styles.label}>
         {label}
       </AppText>
       <AppText variant={variant} color={color} isTabular>
         {useCurrency().formatAmount(amountCents)}
       </AppText>
-    </Row>
+    </View>
   );
 };
 
 export default AmountRow;
 
-const styles = StyleSheet.create({ label: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", columnGap: 10 },
+  label: { flexGrow: 1, flexShrink: 1 },
+});

@@ -12,11 +12,11 @@ const Section = ({ title, action, detail, children }) => (
         {title}
       </AppText>
       {detail ? (
-        <AppText variant="label" color="primaryText" isTabular>
+        <AppText variant="label" isTabular maxFontSizeMultiplier={1.4}>
           {detail}
         </AppText>
       ) : null}
-      {action ? <TextButton {...action} /> : null}
+      {action ? <TextButton style={styles.action} {...action} /> : null}
     </Row>
     <View style={styles.content}>{children}</View>
   </View>
@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
   // The header is as tall as its touch target; the negative margins restore the visual spacing.
   section: { marginTop: -10 },
   header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -2 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 10 },
+  action: { justifyContent: "flex-end" },
   content: { gap: 10 },
 });

@@ -26,7 +26,12 @@ const Chip = ({ label, count, countColor, isSelected, ...props }) => {
 export default Chip;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, maxWidth: 260, justifyContent: "center" },
+  touchTarget: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: 260,
+    paddingVertical: 4,
+    justifyContent: "center",
+  },
   chip: {
     minWidth: MIN_TOUCH_SIZE,
     flexDirection: "row",
@@ -36,7 +41,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 8,
     borderRadius: RADII.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.primaryTint },

@@ -26,7 +26,7 @@ const PagedList = ({ query, header, emptyState, ...props }) => (
     maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
     keyboardShouldPersistTaps="handled"
     keyboardDismissMode="on-drag"
-    contentContainerStyle={styles.content}
+    contentContainerStyle={query.items.length > 0 ? styles.content : styles.emptyContent}
     {...props}
   />
 );
@@ -35,6 +35,7 @@ export default PagedList;
 
 const styles = StyleSheet.create({
   content: { padding: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  emptyContent: { flexGrow: 1, padding: SCREEN_MARGIN },
   header: { gap: CARD_GAP, paddingBottom: CARD_GAP },
   separator: { height: CARD_GAP },
 });

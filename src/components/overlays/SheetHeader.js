@@ -17,7 +17,12 @@ const SheetHeader = ({ title, subtitle, icon, tone, onClose }) => {
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+            <AppText
+              variant="secondary"
+              color="textMuted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
               {subtitle}
             </AppText>
           ) : null}

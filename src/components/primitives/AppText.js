@@ -8,6 +8,7 @@ const AppText = ({ variant = "body", color = "text", isTabular, isCentered, styl
     <Text
       maxFontSizeMultiplier={2}
       style={[
+        styles.text,
         styles[variant],
         { color: colors[color] },
         isTabular && styles.tabular,
@@ -23,6 +24,8 @@ export default AppText;
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,
+  // As on a phone, a word that is wider than its row breaks instead of overflowing.
+  text: { minWidth: 0 },
   tabular: { fontVariant: ["tabular-nums"] },
   centered: { textAlign: "center" },
 });

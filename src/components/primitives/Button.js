@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   compact: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADII.field },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
-  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.controlBorder },
   tinted: { backgroundColor: colors.primaryTint },
   danger: { backgroundColor: colors.dangerFill },
   inverse: { backgroundColor: colors.onPrimary },

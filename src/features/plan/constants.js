@@ -24,7 +24,7 @@ export const PAID_PLANS = {
     trialNote: `${TRIAL_DAYS}-day free trial`,
   },
   monthly: { label: "Monthly", price: "$9.99", period: "month", note: "Cancel any time" },
-  lifetime: { label: "Lifetime", price: "$199.99", period: null, note: "Pay once" },
+  lifetime: { label: "Lifetime", price: "$199.99", period: null, note: "Yours for good" },
 };
 
 export const PRO_BENEFITS = [

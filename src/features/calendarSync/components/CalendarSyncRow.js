@@ -36,7 +36,7 @@ const CalendarSyncRow = () => {
 
   return (
     <SwitchRow
-      icon="calendar-outline"
+      icon="calendar"
       title="Calendar sync"
       subtitle={SUBTITLES[status]}
       value={status === "on"}

@@ -1,5 +1,4 @@
-import { StyleSheet } from "react-native";
-import { Button, Row } from "../../../components/index.js";
+import { ButtonPair } from "../../../components/index.js";
 
 // Each entry is `[label, action]`, and the last one is the main action.
 const listButtons = ({ status, depositCents, invoiceStatus }, actions) => {
@@ -30,24 +29,11 @@ const listButtons = ({ status, depositCents, invoiceStatus }, actions) => {
 };
 
 /** `actions` is the result of useEstimateActions. */
-const EstimateFooter = ({ estimate, actions }) => (
-  <Row>
-    {listButtons(estimate, actions).map(([label, { run, isPending }], index, buttons) => {
-      const variant = index === buttons.length - 1 ? "primary" : "secondary";
-      return (
-        <Button
-          key={label}
-          label={label}
-          variant={variant}
-          isPending={isPending}
-          onPress={run}
-          style={styles[variant]}
-        />
-      );
-    })}
-  </Row>
-);
+const EstimateFooter = ({ estimate, actions }) => {
+  const [primary, secondary] = listButtons(estimate, actions)
+    .map(([label, { run, isPending }]) => ({ label, isPending, onPress: run }))
+    .reverse();
+  return <ButtonPair primary={primary} secondary={secondary} />;
+};
 
 export default EstimateFooter;
-
-const styles = StyleSheet.create({ secondary: { flex: 1 }, primary: { flex: 2 } });

@@ -34,7 +34,7 @@ const EstimateList = ({ header, clientId }) => {
 
   const emptyState = hasEstimates ? (
     <EmptyState
-      icon="filter"
+      icon="document-text-outline"
       title={status ? `No ${status} estimates` : "No estimates"}
       message="Your estimates are under the other filters."
       actions={[{ label: "Show all", onPress: () => setFilter(ALL_FILTER) }]}
@@ -66,7 +66,7 @@ const EstimateList = ({ header, clientId }) => {
           </>
         }
         emptyState={emptyState}
-        renderItem={({ item }) => <EstimateCard estimate={item} />}
+        renderItem={({ item }) => <EstimateCard estimate={item} hasClientName={!clientId} />}
       />
       {hasEstimates ? <FloatingButton label="New estimate" onPress={openEditor} /> : null}
     </>

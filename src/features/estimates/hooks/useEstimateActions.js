@@ -66,8 +66,7 @@ const useEstimateActions = (estimate) => {
   const openMenu = (services) =>
     showActionSheet({
       title: number,
-      subtitle: estimate.client.name,
-      icon: "document-text",
+
       actions: [
         status === "draft" && {
           label: "Mark as sent",

@@ -40,9 +40,9 @@ const ExpenseList = ({ header }) => {
       formatMonthTotals={({ amountCents }) => formatAmount(amountCents)}
       emptyState={
         <EmptyState
-          icon="receipt-outline"
+          icon="card-outline"
           title="No expenses yet"
-          message="Add what you spend on the business, with a photo of the receipt, and it's ready at tax time."
+          message="Add what you spend and snap the receipt, and it's ready at tax time."
           actions={[addAction]}
         />
       }

@@ -30,7 +30,7 @@ const ReceiptField = ({
   };
 
   return (
-    <Field label="Receipt" errorMessage={fieldState.error?.message}>
+    <Field label="Receipt (optional)" errorMessage={fieldState.error?.message}>
       {source.uri || source.fileName ? (
         <Row gap={12}>
           <Touchable aria-label="View receipt" onPress={() => setIsViewerOpen(true)}>

@@ -11,9 +11,9 @@ const BillableJobRow = ({ job, today, isSelected, onToggle }) => (
     aria-checked={isSelected}
     leading={
       <Icon
-        name={isSelected ? "checkbox" : "square-outline"}
+        name={isSelected ? "checkmark-circle" : "ellipse-outline"}
         size={26}
-        color={isSelected ? "primaryText" : "textMuted"}
+        color={isSelected ? "successText" : "textMuted"}
       />
     }
     title={formatRelativeDate(job.startAt, today)}
@@ -22,7 +22,8 @@ const BillableJobRow = ({ job, today, isSelected, onToggle }) => (
       job.address,
       job.acceptedEstimateId && "Has a signed estimate",
     )}
-    trailing={
+    trailing={null}
+    value={
       job.priceCents === null ? (
         <StatusPill label="No price" tone="warning" />
       ) : (

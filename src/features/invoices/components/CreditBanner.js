@@ -39,7 +39,7 @@ const CreditBanner = ({ invoice }) => {
       actions: targets.map((target) => ({
         label: target.number,
         subtitle: `${formatAmount(target.balanceCents)} left`,
-        icon: "receipt-outline",
+        icon: "receipt",
         onPress: () => applyAction.run(target.id, invoice.id),
       })),
     });

@@ -68,7 +68,8 @@ const InvoiceForm = ({ invoice, title, notice, defaultValues, firstLineDescripti
           name="notes"
           label="Notes"
           type="multiline"
-          placeholder="Printed on the invoice"
+          placeholder="Optional"
+          hint="Printed on the invoice."
         />
       </Card>
       {isLocked ? <LockedLineItems control={control} /> : null}

@@ -1,39 +1,31 @@
-import { StyleSheet, View } from "react-native";
-import {
-  AmountRow,
-  AppText,
-  Card,
-  ProgressBar,
-  Row,
-  StatusPill,
-} from "../../../components/index.js";
+import { AmountRow, Card, Divider, ProgressBar } from "../../../components/index.js";
 import { useToday } from "../../../services/hooks/useClock.js";
+import { ClientStatusRow } from "../../clients/index.js";
 import { INVOICE_STATUS_CONFIG } from "../constants.js";
 import { describeDates } from "../lib/describeInvoice.js";
 import BalanceRow from "./BalanceRow.js";
 
 const InvoiceSummaryCard = ({ invoice }) => {
   const today = useToday();
-  const { status, displayStatus, totalCents, paidCents, writeOffCents, balanceCents } = invoice;
-  const hasProgress = status !== "draft" && status !== "void";
+  const { displayStatus, totalCents, paidCents, writeOffCents, balanceCents } = invoice;
 
   return (
     <Card gap={8}>
-      <Row>
-        <View style={styles.title}>
-          <AppText variant="bodyStrong">{invoice.parties.client.name}</AppText>
-          <AppText
-            variant="secondary"
-            color={displayStatus === "overdue" ? "dangerText" : "textMuted"}
-          >
-            {describeDates(invoice, today)}
-          </AppText>
-        </View>
-        <StatusPill {...INVOICE_STATUS_CONFIG[displayStatus]} />
-      </Row>
-      {hasProgress ? (
-        <ProgressBar fraction={balanceCents > 0 ? 1 - balanceCents / totalCents : 1} />
-      ) : null}
+      <ClientStatusRow
+        clientId={invoice.clientId}
+        name={invoice.parties.client.name}
+        detail={describeDates(invoice, today)}
+        detailColor={displayStatus === "overdue" ? "dangerText" : "textMuted"}
+        status={INVOICE_STATUS_CONFIG[displayStatus]}
+      />
+      {paidCents > 0 ? (
+        <ProgressBar
+          fraction={balanceCents > 0 ? 1 - balanceCents / totalCents : 1}
+          color={balanceCents > 0 ? "brand" : "successText"}
+        />
+      ) : (
+        <Divider />
+      )}
       <AmountRow label="Total" amountCents={totalCents} />
       <AmountRow label="Paid" amountCents={paidCents} />
       {writeOffCents > 0 && <AmountRow label="Refunded, not owed" amountCents={writeOffCents} />}
@@ -43,5 +35,3 @@ const InvoiceSummaryCard = ({ invoice }) => {
 };
 
 export default InvoiceSummaryCard;
-
-const styles = StyleSheet.create({ title: { flex: 1 } });

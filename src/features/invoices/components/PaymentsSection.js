@@ -34,7 +34,7 @@ const PaymentsSection = ({ invoice }) => {
           transfer && `credit from ${transfer.sourceNumber}`,
           payment.note,
         )}
-        trailing={<RowAmount amountCents={payment.amountCents} hasChevron={isEditable} />}
+        value={<RowAmount amountCents={payment.amountCents} />}
         {...(isEditable && { onPress: () => paymentMenu.run(payment) })}
       />
     );

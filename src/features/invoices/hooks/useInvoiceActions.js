@@ -68,6 +68,7 @@ const useInvoiceActions = (invoice) => {
     });
     if (!isConfirmed) return;
     await invoiceApi.deleteInvoice(services, invoiceId);
+    showToast("Draft deleted");
     navigation.goBack();
   };
 
@@ -78,30 +79,30 @@ const useInvoiceActions = (invoice) => {
         {
           label: "Edit invoice",
           subtitle: isPricingLocked(invoice) ? "Tip, due date and notes" : null,
-          icon: "create-outline",
+          icon: "create",
           onPress: () => navigation.navigate(ROUTES.INVOICE_EDITOR, { invoiceId }),
         },
         status === "paid" && {
           label: "Record payment",
           subtitle: "A tip or an extra payment",
-          icon: "cash-outline",
+          icon: "cash",
           onPress: () => showPaymentSheet({ invoice }),
         },
         invoice.paidCents > 0 && {
           label: "Record refund",
-          icon: "arrow-undo-outline",
+          icon: "arrow-undo",
           onPress: () => showPaymentSheet({ invoice, isRefund: true }),
         },
         status === "draft"
           ? {
               label: "Delete draft",
-              icon: "trash-outline",
+              icon: "trash",
               isDestructive: true,
               onPress: () => deleteDraft(services),
             }
           : {
               label: "Void invoice",
-              icon: "ban-outline",
+              icon: "ban",
               isDestructive: true,
               onPress: () => voidInvoice(services),
             },

@@ -44,7 +44,9 @@ const usePaymentMenu = (invoice) => {
         confirmLabel: "Delete",
         isDestructive: true,
       });
-      if (isConfirmed) await paymentApi.deletePayment(services, payment.id);
+      if (!isConfirmed) return;
+      await paymentApi.deletePayment(services, payment.id);
+      showToast(`${title} deleted`);
     };
 
     return showActionSheet({
@@ -56,7 +58,7 @@ const usePaymentMenu = (invoice) => {
       actions: [
         {
           label: `Edit ${noun}`,
-          icon: "create-outline",
+          icon: "create",
           onPress: () => showPaymentSheet({ invoice, payment }),
         },
         transfer && {
@@ -66,7 +68,7 @@ const usePaymentMenu = (invoice) => {
         },
         {
           label: `Delete ${noun}`,
-          icon: "trash-outline",
+          icon: "trash",
           isDestructive: true,
           onPress: deletePayment,
         },

@@ -8,17 +8,20 @@ import {
   Row,
   StatusPill,
   Touchable,
+  WrappingRow,
 } from "../../../components/index.js";
 
 const ChecklistRow = ({ item, isEditing, onSetDone, onEdit, onRemove }) => {
   const { id, text, isRequired, isDone } = item;
   const label = (
-    <>
-      <AppText color={isDone ? "textMuted" : "text"} style={styles.text}>
-        {text}
-      </AppText>
-      {isRequired ? <StatusPill label="Must do" tone={isDone ? "neutral" : "warning"} /> : null}
-    </>
+    <WrappingRow
+      trailing={
+        isRequired ? <StatusPill label="Must do" tone={isDone ? "neutral" : "warning"} /> : null
+      }
+      style={styles.text}
+    >
+      <AppText color={isDone ? "textMuted" : "text"}>{text}</AppText>
+    </WrappingRow>
   );
 
   if (isEditing) {

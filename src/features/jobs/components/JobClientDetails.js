@@ -1,19 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
-import { MIN_TOUCH_SIZE } from "../../../assets/theme/index.js";
-import {
-  AppText,
-  Avatar,
-  Icon,
-  Row,
-  StatusPill,
-  Touchable,
-  useCurrency,
-} from "../../../components/index.js";
+import { StyleSheet } from "react-native";
+import { AppText, Icon, Row, useCurrency } from "../../../components/index.js";
 import { formatRelativeDate, toLocalDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../navigators/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
+import { ClientStatusRow } from "../../clients/index.js";
 import { ContactButtons } from "../../contact/index.js";
 import { JOB_STATUS_CONFIG } from "../constants.js";
 import { formatJobTimeRange } from "../lib/jobText.js";
@@ -39,7 +29,6 @@ const DetailLine = ({ icon, text, color = "textMuted" }) =>
 
 /** Who, when and where, for the job's top card. `children` are further detail lines. */
 const JobClientDetails = ({ job, children }) => {
-  const navigation = useNavigation();
   const today = useToday();
   const { formatAmount } = useCurrency();
   const { client } = job;
@@ -50,25 +39,15 @@ const JobClientDetails = ({ job, children }) => {
       {job.title.length > MAX_HEADER_TITLE_LENGTH && (
         <AppText variant="header">{job.title}</AppText>
       )}
-      <Touchable
-        accessibilityHint="Opens the client"
-        onPress={() => navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId: client.id })}
-        style={styles.client}
-      >
-        <Avatar name={client.name} />
-        <View style={styles.clientContent}>
-          <View style={styles.clientText}>
-            <AppText variant="bodyStrong">{client.name}</AppText>
-            <AppText variant="secondary" color="textMuted">
-              {joinDetails(
-                formatJobTimeRange(job),
-                job.priceCents !== null && formatAmount(job.priceCents),
-              )}
-            </AppText>
-          </View>
-          <StatusPill {...JOB_STATUS_CONFIG[job.status]} />
-        </View>
-      </Touchable>
+      <ClientStatusRow
+        clientId={client.id}
+        name={client.name}
+        detail={joinDetails(
+          formatJobTimeRange(job),
+          job.priceCents !== null && formatAmount(job.priceCents),
+        )}
+        status={JOB_STATUS_CONFIG[job.status]}
+      />
       {toLocalDate(job.startAt) !== today && (
         <DetailLine icon="calendar-outline" text={formatRelativeDate(job.startAt, today)} />
       )}
@@ -92,9 +71,6 @@ const JobClientDetails = ({ job, children }) => {
 export default JobClientDetails;
 
 const styles = StyleSheet.create({
-  client: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 10 },
-  clientContent: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
-  clientText: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   detail: { alignItems: "flex-start" },
   detailText: { flex: 1 },
 });

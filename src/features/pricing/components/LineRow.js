@@ -16,12 +16,7 @@ const LineRow = ({ index, description, qty, unitPriceCents, taxable, hasTaxNote,
           `${formatNumber(qty)} × ${formatAmount(unitPriceCents)}`,
           hasTaxNote && !taxable && "No tax",
         )}
-        trailing={
-          <RowAmount
-            amountCents={computeLineCents({ qty, unitPriceCents })}
-            hasChevron={Boolean(onPress)}
-          />
-        }
+        value={<RowAmount amountCents={computeLineCents({ qty, unitPriceCents })} />}
         {...(onPress && { onPress: () => onPress(index) })}
       />
       <Divider />

@@ -19,7 +19,7 @@ const LogoField = ({ control }) => {
   return (
     <Field label="Logo (optional)">
       <Row>
-        <BusinessLogo uri={uri} placeholderIcon="image-outline" />
+        <BusinessLogo uri={uri} placeholderIcon="image" />
         <Button
           label={uri ? "Change logo" : "Add logo"}
           variant="secondary"

@@ -33,12 +33,12 @@ const usePendingOccurrenceMenu = () => {
     return showActionSheet({
       title,
       subtitle: joinDetails(formatRelativeDate(startAt, today), formatTime(startAt), clientName),
-      icon: isBlocked ? "lock-closed" : "repeat",
+
       actions: [
         isBlocked && {
           label: "Unlock with Pro",
           subtitle: `This month's ${FREE_QUOTAS.jobs} free jobs are used. The count restarts on the 1st.`,
-          icon: "lock-open-outline",
+          icon: "lock-open",
           onPress: () => showUpgradeSheet("jobs"),
         },
         {
@@ -46,12 +46,12 @@ const usePendingOccurrenceMenu = () => {
           subtitle: isBlocked
             ? null
             : `It becomes a job ${GENERATION_DAY_COUNT} days before its date.`,
-          icon: "create-outline",
+          icon: "create",
           onPress: () => navigation.navigate(ROUTES.JOB_FORM, target),
         },
         {
           label: "Skip this visit",
-          icon: "play-skip-forward-outline",
+          icon: "play-skip-forward",
           onPress: () =>
             confirmDeletion("single", "Visit skipped", {
               title: `Skip ${dateText}?`,
@@ -61,7 +61,7 @@ const usePendingOccurrenceMenu = () => {
         },
         {
           label: "End the series here",
-          icon: "trash-outline",
+          icon: "trash",
           isDestructive: true,
           onPress: () =>
             confirmDeletion("future", "Series ended", {

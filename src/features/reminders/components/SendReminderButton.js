@@ -15,7 +15,7 @@ const chooseChannel = (client, channels) =>
   showActionSheet({
     title: "Send reminder",
     subtitle: "You can edit it before sending.",
-    icon: "notifications",
+
     actions: channels.map(({ channel, ...action }) => ({
       ...action,
       subtitle: client[channel],

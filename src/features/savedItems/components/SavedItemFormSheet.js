@@ -2,6 +2,7 @@ import {
   AmountField,
   confirmAction,
   FormSheet,
+  showToast,
   SwitchField,
   TextButton,
   TextField,
@@ -34,6 +35,7 @@ const SavedItemFormSheet = ({ item, onClose }) => {
     });
     if (!isConfirmed) return;
     await savedItemApi.deleteSavedItem(services, item.id);
+    showToast("Saved item deleted");
     onClose();
   });
 

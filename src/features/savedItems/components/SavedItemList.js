@@ -21,7 +21,11 @@ const SavedItemList = () => {
     </>
   );
   const emptyState = hasItems ? (
-    <EmptyState icon="search" title="No matches" message="Try another word." />
+    <EmptyState
+      icon="search-outline"
+      title="No matches"
+      message="Check the spelling, or try fewer words."
+    />
   ) : (
     <EmptyState
       icon="bookmark-outline"

@@ -50,7 +50,7 @@ const LiveTrip = ({ recording }) => {
 
   return (
     <Screen title="Trip" footer={footer}>
-      <ScreenScrollView>
+      <ScreenScrollView tabIndex={0}>
         <Card gap={4} style={styles.counter}>
           <StatusPill label={label} tone={tone} />
           <AppText variant="figure" isTabular maxFontSizeMultiplier={1} style={styles.miles}>

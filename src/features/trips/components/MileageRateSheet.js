@@ -87,7 +87,12 @@ const MileageRateSheet = ({ year, yearRates: [firstRate, changedRate] = [], onCl
         </>
       ) : null}
       {firstRate && !firstRate.isPrefilled ? (
-        <TextButton label="Remove my rate" color="dangerText" onPress={removeAction.run} />
+        <TextButton
+          label="Remove my rate"
+          icon="trash-outline"
+          color="dangerText"
+          onPress={removeAction.run}
+        />
       ) : null}
     </FormSheet>
   );

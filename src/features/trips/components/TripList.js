@@ -20,7 +20,7 @@ const TripList = ({ header }) => {
   const { data: recording } = useDatabaseQuery(["tripRecording"], tripRecordingApi.getRecording);
   const startAction = {
     label: "Start trip",
-    icon: "navigate",
+    icon: "car-outline",
     onPress: () => navigation.navigate(ROUTES.TRIP_TRACKER),
   };
   const manualEntryAction = {

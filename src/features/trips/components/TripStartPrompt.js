@@ -25,7 +25,7 @@ const TripStartPrompt = ({ jobId, onStart }) => {
   };
   const actions = isBlocked
     ? [manualEntryAction, { label: "Open Settings", onPress: settingsAction.run }]
-    : [{ label: "Start trip", icon: "navigate", onPress: onStart }, manualEntryAction];
+    : [{ label: "Start trip", icon: "car-outline", onPress: onStart }, manualEntryAction];
 
   return (
     <Screen title="Trip">

@@ -7,30 +7,35 @@ import { layoutDay } from "../../lib/layoutDay.js";
 import EntryBlock from "./EntryBlock.js";
 import SlotButton from "./SlotButton.js";
 
-// A component of its own, so that only the line renders each minute.
-const CurrentTimeLine = () => {
+// A component of its own, so that only the line renders each minute. The line is drawn under
+// `children`, where it cannot look like the strike-through of a cancelled job.
+const CurrentTimeMarker = ({ children }) => {
   const styles = useStyles();
   const top = (getMinuteOfDay(useCurrentMinute()) / 60) * HOUR_HEIGHT;
   return (
-    <View testID="current-time-line" style={[styles.line, { top }]}>
-      <View style={styles.dot} />
-    </View>
+    <>
+      <View testID="current-time-line" style={[styles.line, { top }]} />
+      {children}
+      <View style={[styles.dot, { top }]} />
+    </>
   );
 };
 
-const DayColumn = ({ date, entries, isToday, isCompact, onPressSlot, onPressEntry }) => (
-  <View style={useStyles().column}>
-    {isCompact ? (
-      <SlotButton date={date} onPress={onPressSlot} />
-    ) : (
-      HOURS.map((hour) => <SlotButton key={hour} date={date} hour={hour} onPress={onPressSlot} />)
-    )}
-    {layoutDay(entries, date).map((block) => (
-      <EntryBlock key={block.entry.id} block={block} isCompact={isCompact} onPress={onPressEntry} />
-    ))}
-    {isToday ? <CurrentTimeLine /> : null}
-  </View>
-);
+const DayColumn = ({ date, entries, isToday, isCompact, onPressSlot, onPressEntry }) => {
+  const blocks = layoutDay(entries, date).map((block) => (
+    <EntryBlock key={block.entry.id} block={block} isCompact={isCompact} onPress={onPressEntry} />
+  ));
+  return (
+    <View style={useStyles().column}>
+      {isCompact ? (
+        <SlotButton date={date} onPress={onPressSlot} />
+      ) : (
+        HOURS.map((hour) => <SlotButton key={hour} date={date} hour={hour} onPress={onPressSlot} />)
+      )}
+      {isToday ? <CurrentTimeMarker>{blocks}</CurrentTimeMarker> : blocks}
+    </View>
+  );
+};
 
 export default DayColumn;
 
@@ -45,5 +50,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.brand,
     pointerEvents: "none",
   },
-  dot: { width: 8, height: 8, marginTop: -3, borderRadius: 4, backgroundColor: colors.brand },
+  dot: {
+    position: "absolute",
+    left: 0,
+    width: 4,
+    height: 10,
+    marginTop: -5,
+    borderRadius: 2,
+    backgroundColor: colors.brand,
+    pointerEvents: "none",
+  },
 }));

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { useTheme } from "../../../../assets/theme/index.js";
 import { AppText, Icon, Row, Touchable } from "../../../../components/index.js";
 import { formatShortDate } from "../../../../helpers/dates.js";
@@ -11,6 +11,7 @@ import { HOUR_HEIGHT } from "../../constants.js";
 const STATUS_CONFIG = { ...JOB_STATUS_CONFIG, ...PENDING_STATUS_CONFIG };
 const STATUS_ICONS = { blocked: "lock-closed", completed: "checkmark", in_progress: "play" };
 const LINE_HEIGHT = 17;
+const MAX_FONT_SCALE = 1.3;
 const VERTICAL_PADDING = 4;
 const BLOCK_GAP = 2;
 
@@ -20,7 +21,7 @@ const BlockText = ({ entry: { status }, style, ...props }) => {
     <AppText
       variant="caption"
       numberOfLines={1}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[{ color }, status === "cancelled" && styles.cancelled, style]}
       {...props}
     />
@@ -39,7 +40,7 @@ const listNameLines = (name, isFullWidth) =>
 const CompactContent = ({ entry, lineCount, isFullWidth }) => (
   <>
     {listNameLines(entry.clientName, isFullWidth)
-      .slice(0, lineCount - 1)
+      .slice(0, Math.max(lineCount - 1, 1))
       .map((text, index) => (
         <BlockText
           key={index}
@@ -100,6 +101,7 @@ const EntryBlock = ({ block, isCompact, onPress }) => {
     entry.status in PENDING_STATUS_CONFIG
       ? [styles.pending, { borderColor: tones[tone].text, backgroundColor: colors.surface }]
       : { backgroundColor: tones[tone].background };
+  const lineHeight = LINE_HEIGHT * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
   const Content = isCompact ? CompactContent : DetailedContent;
   const dateText = formatShortDate(entry.startAt, entry.startAt);
 
@@ -118,7 +120,7 @@ const EntryBlock = ({ block, isCompact, onPress }) => {
       >
         <Content
           entry={entry}
-          lineCount={Math.floor((height - 2 * VERTICAL_PADDING) / LINE_HEIGHT)}
+          lineCount={Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight)}
           isFullWidth={columnCount === 1}
         />
       </Touchable>

@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE } from "../../../assets/theme/index.js";
+import { AppText, Avatar, StatusPill, Touchable } from "../../../components/index.js";
+import ROUTES from "../../../navigators/routeNames.js";
+
+/** The first row of a job, an estimate or an invoice. It opens the client. */
+const ClientStatusRow = ({ clientId, name, detail, detailColor = "textMuted", status }) => {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      accessibilityHint="Opens the client"
+      onPress={() => navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId })}
+      style={styles.row}
+    >
+      <Avatar name={name} />
+      <View style={styles.text}>
+        <View style={styles.title}>
+          <AppText variant="bodyStrong" style={styles.name}>
+            {name}
+          </AppText>
+          <StatusPill {...status} />
+        </View>
+        <AppText variant="secondary" color={detailColor}>
+          {detail}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+};
+
+export default ClientStatusRow;
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 10 },
+  text: { flex: 1, gap: 1 },
+  title: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8, rowGap: 2 },
+  name: { flexGrow: 1, flexShrink: 1 },
+});
