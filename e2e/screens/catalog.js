@@ -1,0 +1,13 @@
+import emptyScenarios from "./emptyScenarios.js";
+import longTextScenarios from "./longTextScenarios.js";
+import moneyScenarios from "./moneyScenarios.js";
+import workScenarios from "./workScenarios.js";
+
+/**
+ * Every screen, sheet and main dialog. A scenario's `arrange(app)` launches the app and resolves to
+ * record ids. Its `listStates(ids)` returns `{ [stateName]: [route, params, ...steps] }`, where a
+ * step is the name of a button to tap or a function of the AppDriver.
+ */
+const SCENARIOS = { ...emptyScenarios, ...workScenarios, ...moneyScenarios, ...longTextScenarios };
+
+export default SCENARIOS;

@@ -1,0 +1,49 @@
+import ROUTES from "../../src/navigators/routeNames.js";
+import { expect } from "../support/test.js";
+
+const TAB_ROUTES = [ROUTES.TODAY, ROUTES.SCHEDULE, ROUTES.MONEY, ROUTES.INSIGHTS, ROUTES.MORE];
+const IDLE_FRAME_COUNT = 4;
+
+/** Resolves once nothing is loading and the DOM has stopped changing. */
+export const waitUntilIdle = (page) =>
+  page.evaluate(async (idleFrameCount) => {
+    const { database } = await window.doneslip.getServices();
+    const isLoading = () =>
+      document.querySelector("[aria-label=Loading]") ||
+      document.querySelector("iframe")?.contentDocument.readyState === "loading" ||
+      [...document.images].some((image) => !image.complete && image.y < innerHeight);
+    let frameCount = 0;
+    const observer = new MutationObserver(() => (frameCount = 0));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    while (frameCount++ < idleFrameCount) {
+      await database.getAll("SELECT 1");
+      await new Promise(requestAnimationFrame);
+      if (isLoading()) frameCount = 0;
+    }
+    observer.disconnect();
+  }, IDLE_FRAME_COUNT);
+
+/** Makes the state's route the only mounted one, then runs its steps. */
+export const openState = async (app, [name, params, ...steps]) => {
+  const routes = TAB_ROUTES.includes(name)
+    ? [{ name: ROUTES.TABS, params: { screen: name, params } }]
+    : [{ name, params }];
+  await app.page.evaluate((state) => window.doneslip.navigationRef.reset(state), { routes });
+  for (const step of steps) {
+    await waitUntilIdle(app.page);
+    await (typeof step === "function" ? step(app) : app.tap(step));
+  }
+};
+
+export const closeState = async (app, [, , ...steps]) => {
+  // A function step can leave a toast or an edited form, which a navigation reset would keep.
+  if (steps.some((step) => typeof step === "function")) await app.reload();
+  else if ((await app.page.getByRole("dialog").count()) > 0) await app.pressBackButton();
+  await expect(app.page.getByRole("dialog")).toHaveCount(0);
+};
+
+export const applyVariant = async (page, { width, height, colorScheme }) => {
+  await page.setViewportSize({ width, height });
+  await page.emulateMedia({ colorScheme });
+  await waitUntilIdle(page);
+};
