@@ -132,9 +132,10 @@ test.each([
 test("leaving the markup editor asks after a stroke", async () => {
   await openRouteCase(ROUTES.PHOTO_MARKUP);
   await performAction(() => {
-    const { handlers } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props.gesture;
-    handlers.onTouchesDown({ numberOfTouches: 1, changedTouches: [{ x: 200, y: 100 }] });
-    handlers.onUpdate({ x: 350, y: 220 });
+    const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props;
+    const [{ handlers }] = gesture.toGestureArray();
+    handlers.onTouchesDown({ numberOfTouches: 1, changedTouches: [{ x: 200, y: 300 }] });
+    handlers.onUpdate({ x: 350, y: 400 });
     handlers.onFinalize();
   });
   await expectDiscardPrompt(ROUTES.PHOTO_MARKUP);
