@@ -52,8 +52,8 @@ test("the client picker creates the client that a search did not find", async ({
   await app.tap("Add job");
   await app.openPicker("Client");
   await app.fill("Search clients", "ana ruiz");
-  await app.tap("New client");
   await app.tap("Add client");
+  await app.tap("Save client");
   await expect(app.getButton("Client: Ana Ruiz")).toBeVisible();
 });
 

@@ -22,9 +22,9 @@ test("an end before the start is refused until the job ends on a later day", asy
   await expect(app.getText("The end must be after the start.")).toBeVisible();
 
   await app.openPicker("Client");
-  await app.tap("New client");
-  await app.fill("Name", "Northside Bakery");
   await app.tap("Add client");
+  await app.fill("Name", "Northside Bakery");
+  await app.tap("Save client");
   await app.fill("Title", "Night clean");
   await app.tap("Save job");
   await expect(app.getText(/^Not saved yet/)).toBeVisible();

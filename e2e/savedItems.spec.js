@@ -10,7 +10,7 @@ const openSavedItems = async (app) => {
 test("an item is saved and edited in More, then picked in both editors", async ({ app }) => {
   await app.launch({ isPro: true });
   await openSavedItems(app);
-  await app.tap("New item");
+  await app.tap("Add saved item");
   await app.fill("Description", ITEM.description);
   await app.fill("Unit price", "80");
   await app.tap("Save item");
@@ -39,7 +39,7 @@ test("the picker pages, searches and creates an item", async ({ app }) => {
 
   await app.fill("Search saved items", "facade");
   await expect(app.getText("Nothing matches that search.")).toBeVisible();
-  await app.tap("New saved item");
+  await app.tap("Add saved item");
   await app.fill("Description", "Façade wash");
   await app.fill("Unit price", "310");
   await app.tap("Save item");

@@ -23,6 +23,6 @@ test("a client signs off a completed job, and the signature survives reopening i
   await expect(app.getText("Signed before the job was reopened.")).toBeVisible();
 
   await app.tap("Remove");
-  await app.tap("Remove sign-off");
+  await app.tap("Remove");
   await expect(app.getButton(/^Get client sign-off/)).toBeVisible();
 });

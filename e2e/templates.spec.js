@@ -30,7 +30,7 @@ test.beforeEach(({ app }) => app.launch({ isPro: true }));
 
 test("a new template is ordered by dragging and by the item menu", async ({ app, page }) => {
   await openTemplates(app);
-  await app.tap("New template");
+  await app.tap("Add template");
   await app.fill("Name", "Office");
   await app.tap("Save template");
   await expect(app.getText("Add at least one item.")).toBeVisible();

@@ -41,7 +41,7 @@ const empty = {
     ],
     "job-form": [ROUTES.JOB_FORM],
     "client-sheet": [ROUTES.JOB_FORM, {}, /^Client:/],
-    "new-client-sheet": [ROUTES.JOB_FORM, {}, /^Client:/, /^(New|Add) client/],
+    "new-client-sheet": [ROUTES.JOB_FORM, {}, /^Client:/, "Add client"],
     "jobs-to-invoice": [ROUTES.JOB_LIST, { filter: "uninvoiced" }],
     "job-deleted": [ROUTES.JOB_DETAIL, { jobId: "missing" }],
     "invoice-editor": [ROUTES.INVOICE_EDITOR],

@@ -77,7 +77,7 @@ test.each([
   [ROUTES.INVOICE_EDITOR, ["Add line"]],
   [ROUTES.INVOICE_EDITOR, ["Saved items"]],
   [ROUTES.ESTIMATE_DETAIL, ["More actions"]],
-  [ROUTES.SAVED_ITEMS, ["New item"]],
+  [ROUTES.SAVED_ITEMS, ["Add saved item"]],
   [ROUTES.REMINDER_SETTINGS, ["Add a day"]],
   [ROUTES.MILEAGE_RATES, [/Your rate/]],
   [ROUTES.TRIP_FORM, [/^Job/]],

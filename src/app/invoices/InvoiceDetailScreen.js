@@ -31,16 +31,18 @@ const InvoiceButtons = ({ invoice, issueAction, shareAction, paymentAction }) =>
     return <Button label="Share receipt" icon="share-outline" onPress={shareAction.run} />;
   }
 
-  const firstButton =
-    invoice.status === "draft"
-      ? { label: "Issue", isPending: issueAction.isPending, onPress: issueAction.run }
-      : { label: "Send", onPress: shareAction.run };
-  if (invoice.balanceCents <= 0) return <Button {...firstButton} />;
-  return (
-    <ButtonPair
-      primary={{ label: "Record payment", onPress: paymentAction.run }}
-      secondary={firstButton}
-    />
+  const isDraft = invoice.status === "draft";
+  const sendButton = isDraft
+    ? { label: "Issue", isPending: issueAction.isPending, onPress: issueAction.run }
+    : { label: "Send", onPress: shareAction.run };
+  const paymentButton = invoice.balanceCents > 0 && {
+    label: "Record payment",
+    onPress: paymentAction.run,
+  };
+  return isDraft || !paymentButton ? (
+    <ButtonPair primary={sendButton} secondary={paymentButton} />
+  ) : (
+    <ButtonPair primary={paymentButton} secondary={sendButton} />
   );
 };
 

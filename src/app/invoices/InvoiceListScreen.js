@@ -1,5 +1,7 @@
 import { EmptyState, FloatingButton, PagedList, Screen } from "../../components/index.js";
+import { useClient } from "../../features/clients/index.js";
 import { ClientBalanceCard, InvoiceCard, useInvoices } from "../../features/invoices/index.js";
+import { joinDetails } from "../../helpers/text.js";
 import ROUTES from "../../navigators/routeNames.js";
 
 const renderInvoice = ({ item }) => <InvoiceCard invoice={item} hasClientName={false} />;
@@ -7,8 +9,9 @@ const renderInvoice = ({ item }) => <InvoiceCard invoice={item} hasClientName={f
 /** Every invoice of one client. */
 const InvoiceListScreen = ({ navigation, route }) => {
   const { clientId } = route.params;
+  const { data: client } = useClient(clientId);
   return (
-    <Screen title="Invoices">
+    <Screen title={joinDetails("Invoices", client?.name)}>
       <PagedList
         query={useInvoices({ clientId })}
         renderItem={renderInvoice}

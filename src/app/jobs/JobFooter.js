@@ -31,10 +31,12 @@ const JobFooter = ({ job }) => {
         onPress: () => statusAction.run(jobApi.restoreJob, "Job restored"),
       };
     }
+    // Until the job starts, the screen's primary button is Start job.
+    const enabledVariant = job.status === "scheduled" ? "tinted" : "primary";
     // It only looks disabled: a tap reaches the API, whose refusal names the missing items.
     return {
       label: "Complete",
-      variant: isGated ? "disabled" : "primary",
+      variant: isGated ? "disabled" : enabledVariant,
       accessibilityHint: isGated ? "Check the must-do items first" : undefined,
       onPress: () => statusAction.run(jobApi.completeJob, "Job completed"),
     };

@@ -84,7 +84,7 @@ const TemplatesScreen = () => {
           </ScreenScrollView>
         )}
       </QueryBoundary>
-      <FloatingButton label="New template" onPress={openEditor} />
+      <FloatingButton label="Add template" onPress={openEditor} />
       {selectedTemplate ? (
         <TemplateSheet
           template={selectedTemplate}

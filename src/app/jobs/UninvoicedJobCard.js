@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE } from "../../assets/theme/index.js";
 import {
   AppText,
@@ -11,9 +11,10 @@ import {
   Row,
   Touchable,
   useAction,
-  useCurrency,
+  WrappingRow,
 } from "../../components/index.js";
 import { jobApi } from "../../features/jobs/index.js";
+import { RowAmount } from "../../features/pricing/index.js";
 import { formatShortDate } from "../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
 import ROUTES from "../../navigators/routeNames.js";
@@ -23,7 +24,7 @@ import useJobInvoiceAction from "../invoices/useJobInvoiceAction.js";
 const UninvoicedJobCard = ({ job }) => {
   const navigation = useNavigation();
   const today = useToday();
-  const { formatAmount } = useCurrency();
+
   const invoiceAction = useJobInvoiceAction(job);
   const invoiceButtonProps =
     job.clientJobCount > 1
@@ -51,19 +52,17 @@ const UninvoicedJobCard = ({ job }) => {
         style={styles.summary}
       >
         <Avatar name={job.clientName} />
-        <View style={styles.text}>
+        <WrappingRow
+          trailing={job.priceCents === null ? null : <RowAmount amountCents={job.priceCents} />}
+          style={styles.text}
+        >
           <AppText variant="bodyStrong" numberOfLines={2}>
             {job.title}
           </AppText>
           <AppText variant="secondary" color="textMuted" numberOfLines={2}>
             {joinDetails(formatShortDate(job.startAt, today), job.clientName)}
           </AppText>
-        </View>
-        {job.priceCents !== null && (
-          <AppText variant="bodyStrong" isTabular maxFontSizeMultiplier={1.4}>
-            {formatAmount(job.priceCents)}
-          </AppText>
-        )}
+        </WrappingRow>
       </Touchable>
       <Row gap={8} style={styles.buttons}>
         <Button

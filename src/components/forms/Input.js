@@ -59,6 +59,7 @@ const Input = ({
         style={[
           inputStyles.value,
           styles.input,
+          !icon && !prefix && styles.leadingInput,
           { fontFamily, fontSize, color: colors.text },
           props.multiline && styles.multiline,
         ]}
@@ -75,5 +76,7 @@ export default Input;
 const styles = StyleSheet.create({
   // The box's border shows focus.
   input: { outlineStyle: "solid", outlineWidth: 0 },
+  // Covers the box's padding, so that a tap there focuses it.
+  leadingInput: { marginLeft: -14, paddingLeft: 14 },
   multiline: { minHeight: 88, maxHeight: 220, textAlignVertical: "top" },
 });

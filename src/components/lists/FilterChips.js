@@ -2,16 +2,16 @@ import { ScrollView, StyleSheet } from "react-native";
 import { SCREEN_MARGIN } from "../../assets/theme/index.js";
 import Chip from "./Chip.js";
 
-/** `options` is `[{ value, label, count?, countColor? }]`. It scrolls past the screen margin. */
-const FilterChips = ({ label, options, value, onChange }) => (
+/** `options` is `[{ value, label, count?, countColor? }]`. It scrolls across its parent's `inset`. */
+const FilterChips = ({ label, options, value, onChange, inset = SCREEN_MARGIN }) => (
   <ScrollView
     horizontal
     role="radiogroup"
     aria-label={label}
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"
-    style={styles.scrollView}
-    contentContainerStyle={styles.content}
+    style={[styles.scrollView, { marginHorizontal: -inset }]}
+    contentContainerStyle={[styles.content, { paddingHorizontal: inset }]}
   >
     {options.map((option) => (
       <Chip
@@ -31,6 +31,6 @@ const FilterChips = ({ label, options, value, onChange }) => (
 export default FilterChips;
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN, marginVertical: -4 },
-  content: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+  scrollView: { flexGrow: 0, flexShrink: 0, marginVertical: -4 },
+  content: { gap: 8 },
 });

@@ -95,7 +95,11 @@ const Sheet = ({
           </BottomSheetScrollView>
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: insets.bottom + (footer ? 12 : 0) }]}
+            style={[
+              styles.footer,
+              Boolean(footer) && fittedHeight > maxHeight && styles.dividedFooter,
+              { paddingBottom: insets.bottom + (footer ? 12 : 0) },
+            ]}
           >
             {footer}
           </View>
@@ -119,4 +123,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   toolbar: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
   content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
   footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+  dividedFooter: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -1,7 +1,6 @@
 import { requireRecord } from "../../../helpers/errors.js";
 import { buildSearchText } from "../../../helpers/searchText.js";
 import { foldText } from "../../../helpers/text.js";
-
 import { parseInput } from "../../../helpers/validation.js";
 import { clientSchema } from "../lib/clientSchema.js";
 
@@ -12,7 +11,7 @@ export const requireClient = async (executor, id) =>
   requireRecord(await readClient(executor, id), "client", id);
 
 /** The editable columns, and those derived from them. */
-const buildClientColumns = ({ name, phone, email, address, notes }) => ({
+export const buildClientColumns = ({ name, phone, email, address, notes }) => ({
   name,
   phone: phone ?? null,
   email: email ?? null,

@@ -71,7 +71,7 @@ const ClientPickerSheet = ({ selectedClientId, onSelect, onRequestCreate, onClos
             onChangeText={(text) => setFilter({ query: text, limit: PAGE_SIZE })}
           />
           <Button
-            label="New client"
+            label="Add client"
             icon="person-add"
             variant="tinted"
             isCompact

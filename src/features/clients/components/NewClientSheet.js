@@ -18,7 +18,7 @@ const NewClientSheet = ({ initialValues, onCreate, onClose }) => {
       form={form}
       title="New client"
       icon="person-add"
-      submitLabel="Add client"
+      submitLabel="Save client"
       onClose={onClose}
     >
       <ClientFormFields control={form.control} />

@@ -2,17 +2,23 @@ import { View } from "react-native";
 import { createThemedStyles } from "../../../assets/theme/index.js";
 import { Header, Overlay } from "../../../components/index.js";
 import { ImagePager } from "../../media/index.js";
+import { DarkAppearance } from "../../photos/index.js";
 
 /** `source` is `{ fileName }` or `{ uri }`. */
 const ReceiptViewer = ({ source, onClose }) => {
   const styles = useStyles();
   return (
-    <Overlay label="Receipt" onDismiss={onClose}>
-      <View style={styles.viewer}>
-        <Header title="Receipt" leftAction={{ icon: "close", label: "Close", onPress: onClose }} />
-        <ImagePager images={[{ ...source, label: "Receipt photo" }]} />
-      </View>
-    </Overlay>
+    <DarkAppearance>
+      <Overlay label="Receipt" onDismiss={onClose}>
+        <View style={styles.viewer}>
+          <Header
+            title="Receipt"
+            leftAction={{ icon: "close", label: "Close", onPress: onClose }}
+          />
+          <ImagePager images={[{ ...source, label: "Receipt photo" }]} />
+        </View>
+      </Overlay>
+    </DarkAppearance>
   );
 };
 

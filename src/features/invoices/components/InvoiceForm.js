@@ -40,7 +40,7 @@ const InvoiceForm = ({ invoice, title, notice, defaultValues, firstLineDescripti
     <FormScreen
       form={{ ...form, isDirty: form.isDirty && !hasOnlyClient }}
       title={title}
-      submitLabel={isDraft ? "Save draft" : "Save"}
+      submitLabel={isDraft ? "Save draft" : "Save invoice"}
       summary={<PricingSummary form={form} />}
     >
       {notice ? <Banner message={notice} /> : null}

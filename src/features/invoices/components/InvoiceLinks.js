@@ -2,19 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { ListRow, RowGroup, Section } from "../../../components/index.js";
 import ROUTES from "../../../navigators/routeNames.js";
 
-/** The client, job and estimate that the invoice belongs to. */
+/** The job and estimate that the invoice belongs to. */
 const InvoiceLinks = ({ invoice }) => {
   const navigation = useNavigation();
-  const { clientId, jobId, estimateId } = invoice;
+  const { jobId, estimateId } = invoice;
+  if (!jobId && !estimateId) return null;
   return (
     <Section title="Related">
       <RowGroup>
-        <ListRow
-          icon="person"
-          title={invoice.client.name}
-          subtitle="Client"
-          onPress={() => navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId })}
-        />
         {jobId ? (
           <ListRow
             icon="briefcase"

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { AppText, Card, QueryBoundary, Section } from "../../../components/index.js";
+import { AppText, Card, QueryBoundary, Section, TextButton } from "../../../components/index.js";
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { formatNumber } from "../../../helpers/numbers.js";
 import ROUTES from "../../../navigators/routeNames.js";
@@ -22,22 +22,20 @@ const ClientJobsSection = ({ clientId }) => {
   const query = useDatabaseQuery(["clientJobPreview", clientId], (services) =>
     loadPreview(services, clientId),
   );
-  const listAction = {
-    label: "See all",
-    "aria-label": "See all jobs",
-    onPress: () => navigation.navigate(ROUTES.JOB_LIST, { clientId }),
-  };
 
   return (
     <QueryBoundary query={query} isInline>
       {({ jobs, jobCount }) => (
-        <Section
-          title={jobCount > 0 ? `Jobs · ${formatNumber(jobCount)}` : "Jobs"}
-          action={jobCount > jobs.length ? listAction : null}
-        >
+        <Section title={jobCount > 0 ? `Jobs · ${formatNumber(jobCount)}` : "Jobs"}>
           {jobs.map((job) => (
             <JobCard key={job.id} job={job} hasClientName={false} />
           ))}
+          {jobCount > jobs.length && (
+            <TextButton
+              label="See all jobs"
+              onPress={() => navigation.navigate(ROUTES.JOB_LIST, { clientId })}
+            />
+          )}
           {jobCount === 0 && (
             <Card>
               <AppText color="textMuted">No jobs yet.</AppText>

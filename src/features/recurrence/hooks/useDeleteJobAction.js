@@ -8,7 +8,7 @@ const SERIES_NOTE = "Future visits that you've worked on are kept.";
 const chooseScope = (job) => {
   const message = describeJobDeletion(job);
   if (!job.recurrenceId) {
-    const choices = [{ value: "single", label: "Delete job", variant: "danger" }];
+    const choices = [{ value: "single", label: "Delete", variant: "danger" }];
     return showDialog({ title: "Delete this job?", message, choices });
   }
   return showDialog({

@@ -34,7 +34,7 @@ const SavedItemList = () => {
       actions={[
         isFree
           ? { label: "Unlock with Pro", icon: "lock-open-outline", onPress: openForm }
-          : { label: "New item", icon: "add", onPress: openForm },
+          : { label: "Add saved item", icon: "add", onPress: openForm },
       ]}
     />
   );
@@ -47,7 +47,7 @@ const SavedItemList = () => {
         emptyState={emptyState}
         renderItem={({ item }) => <SavedItemCard item={item} onPress={openForm} />}
       />
-      {hasItems ? <FloatingButton label="New item" onPress={openForm} /> : null}
+      {hasItems ? <FloatingButton label="Add saved item" onPress={openForm} /> : null}
     </>
   );
 };

@@ -44,7 +44,7 @@ const SavedItemSheet = ({ onSelect, onClose }) => {
         ) : null
       }
       footer={
-        <Button label="New saved item" icon="add" variant="tinted" onPress={formAction.run} />
+        <Button label="Add saved item" icon="add" variant="tinted" onPress={formAction.run} />
       }
       onClose={onClose}
     >
@@ -57,7 +57,8 @@ const SavedItemSheet = ({ onSelect, onClose }) => {
                 key={item.id}
                 title={item.description}
                 subtitle={formatTaxability(item)}
-                trailing={
+                trailing={null}
+                value={
                   <AppText variant="bodyStrong" isTabular>
                     {formatAmount(item.unitPriceCents)}
                   </AppText>

@@ -26,7 +26,7 @@ const JobSignOffSection = ({ job }) => {
     const isConfirmed = await confirmAction({
       title: "Remove this sign-off?",
       message: `The signature of ${signOff.signerName} will be deleted for good.`,
-      confirmLabel: "Remove sign-off",
+      confirmLabel: "Remove",
       isDestructive: true,
     });
     if (isConfirmed) await signOffApi.deleteSignOff(services, job.id);

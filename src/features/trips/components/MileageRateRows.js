@@ -1,12 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import {
-  AppText,
-  Icon,
-  ListRow,
-  RowGroup,
-  StatusPill,
-  useCurrency,
-} from "../../../components/index.js";
+import { AppText, ListRow, RowGroup, StatusPill, useCurrency } from "../../../components/index.js";
 import { formatShortDate } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { NO_RATE_STATUS } from "../constants.js";
@@ -22,24 +15,21 @@ const YearRow = ({ year, yearRates }) => {
     <ListRow
       title={String(year)}
       subtitle={firstRate ? (firstRate.isPrefilled ? "IRS rate" : "Your rate") : "Tap to enter it"}
-      trailing={
-        <>
-          <View style={styles.rates}>
-            {firstRate ? (
-              <AppText variant="bodyStrong" isTabular>
-                {formatPrice(firstRate)}
-              </AppText>
-            ) : (
-              <StatusPill {...NO_RATE_STATUS} />
-            )}
-            {changedRate ? (
-              <AppText variant="secondary" color="textMuted">
-                {`${formatPrice(changedRate)} from ${formatShortDate(changedRate.effectiveDate, firstRate.effectiveDate)}`}
-              </AppText>
-            ) : null}
-          </View>
-          <Icon name="chevron-forward" size={18} color="textMuted" />
-        </>
+      value={
+        <View style={styles.rates}>
+          {firstRate ? (
+            <AppText variant="bodyStrong" isTabular>
+              {formatPrice(firstRate)}
+            </AppText>
+          ) : (
+            <StatusPill {...NO_RATE_STATUS} />
+          )}
+          {changedRate ? (
+            <AppText variant="secondary" color="textMuted">
+              {`${formatPrice(changedRate)} from ${formatShortDate(changedRate.effectiveDate, firstRate.effectiveDate)}`}
+            </AppText>
+          ) : null}
+        </View>
       }
       onPress={() => showMileageRateSheet({ year, yearRates })}
     />
@@ -63,4 +53,4 @@ const MileageRateRows = ({ rates }) => {
 
 export default MileageRateRows;
 
-const styles = StyleSheet.create({ rates: { maxWidth: "60%", alignItems: "flex-end" } });
+const styles = StyleSheet.create({ rates: { alignItems: "flex-end", marginLeft: "auto" } });

@@ -1,3 +1,4 @@
+import { CARD_PADDING } from "../../../assets/theme/index.js";
 import { FilterChips } from "../../../components/index.js";
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import tripApi from "../api/tripApi.js";
@@ -17,6 +18,7 @@ const PurposeChips = ({ date, purpose, jobId, onSelect }) => {
   return (
     <FilterChips
       label="Likely purposes"
+      inset={CARD_PADDING}
       options={suggestions.map(({ label }, index) => ({ value: index, label }))}
       value={selectedIndex}
       onChange={(index) => onSelect(suggestions[index].values)}
