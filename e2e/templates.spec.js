@@ -84,8 +84,8 @@ test("a job's checklist becomes a template, and deleting that leaves the job", a
 
   await openTemplates(app);
   await app.tap(/^Driveway wash 11 items/);
-  await app.tap("Delete");
   await app.tap("Delete template");
+  await app.tap("Delete");
 
   await expect(app.getText(/^None yet/)).toBeVisible();
   expect((await app.callApi("jobApi.getJob", jobId)).checklistItems).toHaveLength(11);

@@ -6,7 +6,9 @@ const FAILING_IMPACTS = ["serious", "critical"];
 const SCHEDULE_LABEL_PATTERN = /^New job on |^\w+day, \w+ \d+$|, \w{3} \d+, \d+:\d\d/;
 
 const listAxeFindings = async (page) => {
-  const { violations } = await new AxeBuilder({ page })
+  // Sending axe's source takes longer than running it, so a page receives it only once.
+  const axeSource = (await page.evaluate(() => "axe" in window)) ? ";" : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     // The default mode opens a second page for each run, to support cross-origin frames.
     .setLegacyMode()
     .options({ resultTypes: ["violations"] })

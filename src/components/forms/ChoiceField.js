@@ -1,6 +1,6 @@
 import { useController } from "react-hook-form";
 import { View } from "react-native";
-import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from "../../assets/theme/index.js";
+import { createThemedStyles, FIELD_HEIGHT, RADII } from "../../assets/theme/index.js";
 import AppText from "../primitives/AppText.js";
 import Touchable from "../primitives/Touchable.js";
 import Field from "./Field.js";
@@ -50,11 +50,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   choice: {
     flexGrow: 1,
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: FIELD_HEIGHT,
     justifyContent: "center",
     paddingHorizontal: 4,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     borderRadius: RADII.field,
   },
   selectedChoice: { borderColor: colors.primary, backgroundColor: colors.primaryTint },

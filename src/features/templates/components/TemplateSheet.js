@@ -2,13 +2,17 @@ import { StyleSheet, View } from "react-native";
 import {
   AppText,
   Button,
+  ButtonPair,
   confirmAction,
   Icon,
   QueryBoundary,
   Row,
   Sheet,
+  showToast,
   StatusPill,
+  TextButton,
   useAction,
+  WrappingRow,
 } from "../../../components/index.js";
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import templateApi from "../api/templateApi.js";
@@ -24,10 +28,12 @@ const TemplateSheet = ({ template, isPro, onOpenEditor, onClose }) => {
     const isConfirmed = await confirmAction({
       title: `Delete “${name}”?`,
       message: "Jobs that already have this checklist keep it.",
-      confirmLabel: "Delete template",
+      confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (isConfirmed) await templateApi.deleteTemplate(services, id);
+    if (!isConfirmed) return;
+    await templateApi.deleteTemplate(services, id);
+    showToast("Template deleted");
   });
 
   const editTemplate = () => onOpenEditor({ templateId: id });
@@ -39,25 +45,10 @@ const TemplateSheet = ({ template, isPro, onOpenEditor, onClose }) => {
     }
     if (!isPro) return <Button label="Edit with Pro" icon="lock-closed" onPress={editTemplate} />;
     return (
-      <>
-        <Row>
-          <Button
-            label="Delete"
-            variant="secondary"
-            isCompact
-            onPress={deleteAction.run}
-            style={styles.flexible}
-          />
-          <Button
-            label="Duplicate"
-            variant="secondary"
-            isCompact
-            onPress={duplicateTemplate}
-            style={styles.flexible}
-          />
-        </Row>
-        <Button label="Edit template" onPress={editTemplate} />
-      </>
+      <ButtonPair
+        primary={{ label: "Edit template", onPress: editTemplate }}
+        secondary={{ label: "Duplicate", onPress: duplicateTemplate }}
+      />
     );
   };
 
@@ -75,17 +66,29 @@ const TemplateSheet = ({ template, isPro, onOpenEditor, onClose }) => {
             {items.map(({ text, isRequired }, index) => (
               <Row key={index} role="listitem" style={styles.item}>
                 <Icon name="checkmark" size={18} color="textMuted" />
-                <AppText style={styles.flexible}>{text}</AppText>
-                {isRequired ? <StatusPill label="Must do" tone="warning" /> : null}
+                <WrappingRow
+                  trailing={isRequired ? <StatusPill label="Must do" tone="warning" /> : null}
+                  style={styles.text}
+                >
+                  <AppText>{text}</AppText>
+                </WrappingRow>
               </Row>
             ))}
           </View>
         )}
       </QueryBoundary>
+      {isPro && !template.isBuiltIn ? (
+        <TextButton
+          label="Delete template"
+          icon="trash-outline"
+          color="dangerText"
+          onPress={deleteAction.run}
+        />
+      ) : null}
     </Sheet>
   );
 };
 
 export default TemplateSheet;
 
-const styles = StyleSheet.create({ flexible: { flex: 1 }, item: { paddingVertical: 8 } });
+const styles = StyleSheet.create({ text: { flex: 1 }, item: { paddingVertical: 8 } });
