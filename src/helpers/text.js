@@ -20,6 +20,10 @@ export const formatCount = (count, singular, plural = `${singular}s`) =>
 /** Joins the non-empty parts with a middle dot. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
 
+/** "a", "a and b" or "a, b and c" */
+export const joinWithAnd = (parts) =>
+  [parts.slice(0, -1).join(", "), parts.at(-1)].filter(Boolean).join(" and ");
+
 export const getInitials = (name) =>
   name
     .split(/\s+/)

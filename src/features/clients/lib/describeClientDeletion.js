@@ -1,4 +1,4 @@
-import { formatCount } from "../../../helpers/text.js";
+import { formatCount, joinWithAnd } from "../../../helpers/text.js";
 
 const NOUNS_BY_COUNT_NAME = {
   jobCount: "job",
@@ -12,8 +12,7 @@ const describeClientDeletion = (counts) => {
     .filter(([countName]) => counts[countName] > 0)
     .map(([countName, noun]) => formatCount(counts[countName], noun));
   if (parts.length === 0) return "This can't be undone.";
-  const list = [parts.slice(0, -1).join(", "), parts.at(-1)].filter(Boolean).join(" and ");
-  return `This also deletes their ${list}. Trips and expenses are kept. It can't be undone.`;
+  return `This also deletes their ${joinWithAnd(parts)}. Trips and expenses are kept. It can't be undone.`;
 };
 
 export default describeClientDeletion;

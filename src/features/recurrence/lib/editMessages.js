@@ -1,7 +1,4 @@
-import { formatCount } from "../../../helpers/text.js";
-
-const joinWithAnd = (parts) =>
-  [parts.slice(0, -1).join(", "), parts.at(-1)].filter(Boolean).join(" and ");
+import { formatCount, joinWithAnd } from "../../../helpers/text.js";
 
 /** Names what is deleted with `job`, a result of jobApi.getJob. */
 export const describeJobDeletion = ({ title, checklistItems, photoCount, notes }) => {

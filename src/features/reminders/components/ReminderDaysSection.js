@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, Card, Chip, Section, useAction } from "../../../components/index.js";
-import { formatCount } from "../../../helpers/text.js";
+import { formatCount, joinWithAnd } from "../../../helpers/text.js";
 import reminderApi from "../api/reminderApi.js";
 import { SUGGESTED_REMINDER_DAYS } from "../constants.js";
 import ReminderDaySheet from "./ReminderDaySheet.js";
 
 // "3, 7 and 14 days"
 const formatDayList = (days) =>
-  [days.slice(0, -1).join(", "), formatCount(days.at(-1), "day")].filter(Boolean).join(" and ");
+  joinWithAnd([...days.slice(0, -1), formatCount(days.at(-1), "day")]);
 
 const ReminderDaysSection = ({ reminderDays }) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
