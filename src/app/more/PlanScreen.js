@@ -33,7 +33,10 @@ const PlanDetails = ({ status }) => {
   const purchasablePlan = canChangePlan && selectedPlan !== currentPlan ? selectedPlan : null;
 
   return (
-    <Screen title="Plan" footer={<PurchaseButtons plan={purchasablePlan} />}>
+    <Screen
+      title="Plan"
+      footer={<PurchaseButtons plan={purchasablePlan} isSubscribed={status.isPro} />}
+    >
       <ScreenScrollView>
         <HeroCard>
           <AppText variant="label" color="onPrimary">

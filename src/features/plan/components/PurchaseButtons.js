@@ -11,15 +11,19 @@ import { PAID_PLANS, TRIAL_DAYS } from "../constants.js";
 
 import useIsTrialAvailable from "../hooks/useIsTrialAvailable.js";
 
-const describeTerms = (plan, hasTrial) => {
+const describeTerms = (plan, { hasTrial, isSubscribed }) => {
   const { price, period } = PAID_PLANS[plan];
-  if (!period) return `One payment of ${price}.`;
+  // A store does not end a subscription when a one-time product is bought.
+  const cancellationText = isSubscribed
+    ? " Then cancel your subscription in your phone's settings."
+    : "";
+  if (!period) return `One payment of ${price}.${cancellationText}`;
   const trialText = hasTrial ? `Free for ${TRIAL_DAYS} days, then ` : "";
   return `${trialText}${price} a ${period}. Renews until you cancel.`;
 };
 
 /** Buys `plan`, when given, and restores earlier purchases. */
-const PurchaseButtons = ({ plan, onUpgraded }) => {
+const PurchaseButtons = ({ plan, isSubscribed, onUpgraded }) => {
   const hasTrial = useIsTrialAvailable() && plan === "yearly";
   const storeAction = useAction(async (services, requestEntitlement, inactiveMessage) => {
     const isPro = await runWithProgress("Contacting the store", (task) =>
@@ -54,7 +58,7 @@ const PurchaseButtons = ({ plan, onUpgraded }) => {
             onPress={purchasePlan}
           />
           <AppText variant="caption" color="textMuted" isCentered>
-            {describeTerms(plan, hasTrial)}
+            {describeTerms(plan, { hasTrial, isSubscribed })}
           </AppText>
         </>
       ) : null}
