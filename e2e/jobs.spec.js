@@ -147,6 +147,10 @@ test("the tiles open overdue invoices and the work to invoice or dismiss", async
   await expect(app.getText("Nothing to invoice")).toBeVisible();
   await app.tap("Back");
 
+  await expect(app.getText("1 draft invoice not issued yet")).toBeVisible();
+  await app.tap("Review draft invoices");
+  await expect(app.getByRole("radio", /^Draft/)).toBeChecked();
+  await app.openTab("Today");
   await app.tap("1 overdue $200.00");
   await expect(app.getByRole("radio", /^Overdue/)).toBeChecked();
 });

@@ -18,6 +18,7 @@ import {
 import ROUTES from "../../navigators/routeNames.js";
 import { useToday } from "../../services/hooks/useClock.js";
 import DayJobsSection from "./DayJobsSection.js";
+import DraftInvoicesBanner from "./DraftInvoicesBanner.js";
 import MoneyTiles from "./MoneyTiles.js";
 import QuickActions from "./QuickActions.js";
 import TodayHero from "./TodayHero.js";
@@ -73,6 +74,7 @@ const TodayScreen = () => {
           isHiddenWhenZero={isEmpty}
         />
         {isEmpty ? null : <QuickActions />}
+        <DraftInvoicesBanner draftCount={invoiceQuery.data?.draftCount} />
         <BackupPrompt />
         <BlockedOccurrencesBanner occurrences={allBlockedOccurrences} />
         <UnfinishedJobsSection jobs={unfinishedJobs} jobCount={unfinishedJobCount} />
