@@ -126,21 +126,27 @@ test("a series with only locked visits can be edited and ended, and an upgrade c
 test("a visit's checklist and a client's new address carry on to the next visit", async ({
   app,
 }) => {
-  await app.launch();
+  await app.launch({ isPro: true });
+  const templateId = await app.callApi("templateApi.createTemplate", {
+    name: "Tidy",
+    items: [{ text: "Dust" }],
+  });
   const clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
   await app.callApi(
     "bookingApi.createBooking",
-    buildBookingInput({ clientId, address: TEST_CLIENT.address, date: "2027-01-07" }),
+    buildBookingInput({ clientId, address: TEST_CLIENT.address, date: "2027-01-07", templateId }),
   );
   await app.tap("Start job");
+  await app.tap("Dust", "checkbox");
+  await expect(app.getText("Every Thursday")).toBeVisible();
+  await expect(app.getButton("Use this list for future visits")).toBeHidden();
   await app.tap("Add item");
   await app.fill("What needs doing", "Feed the cat\nWater the ferns");
   await app.tap("Add");
   await app.tap("Use this list for future visits");
   await expect(app.getButton("Use this list for future visits")).toBeHidden();
-  await app.tap("Feed the cat", "checkbox");
   await app.tap("Check the rest");
-  await expect(app.getText("Checklist · 2 of 2")).toBeVisible();
+  await expect(app.getText("Checklist · 3 of 3")).toBeVisible();
   await app.tap("Complete");
   await expect(app.getText("Every Thursday · Next visit Jan 14")).toBeVisible();
 
@@ -150,7 +156,7 @@ test("a visit's checklist and a client's new address carry on to the next visit"
   await app.tap("Save client");
   await app.tap("Change upcoming visits");
   await app.tap(/Jan 14.*9 New Road/);
-  await expect(app.getText("Checklist · 0 of 2")).toBeVisible();
+  await expect(app.getText("Checklist · 0 of 3")).toBeVisible();
   await app.tap("Job menu");
   await app.tap("Skip this visit");
   await app.tap("Skip visit");

@@ -16,6 +16,19 @@ beforeEach(async () => {
 
 const getJob = (id) => jobApi.getJob(services, id);
 
+test("checkOptionalItems leaves the required items and other jobs unchecked", async () => {
+  const jobId = await createTestJob(services, TEMPLATE);
+  const otherJobId = await createTestJob(services, TEMPLATE);
+
+  await checklistApi.checkOptionalItems(services, jobId);
+
+  const { checklistItems } = await getJob(jobId);
+  expect(checklistItems.map((item) => item.isDone)).toEqual(
+    checklistItems.map((item) => !item.isRequired),
+  );
+  expect((await getJob(otherJobId)).checklistItems.some((item) => item.isDone)).toBe(false);
+});
+
 test("concurrent checks all count", async () => {
   const { id, checklistItems } = await getJob(await createTestJob(services, TEMPLATE));
 

@@ -139,4 +139,7 @@ test("Today and the job screen read only bounded index ranges and partial indexe
     expect.stringContaining("INDEX openJobs"),
     expect.stringContaining("INDEX uninvoicedJobs"),
   ]);
+
+  await jobApi.listUninvoicedJobs(explainServices, { limit: 30 });
+  expect(planSteps).toContainEqual(expect.stringMatching(/^SEARCH .* uninvoicedJobsByClient/));
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { RecordCard } from "../../../components/index.js";
-import { formatShortDate, formatTime } from "../../../helpers/dates.js";
+import { formatShortDate, formatTime, toLocalDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../navigators/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
@@ -10,13 +10,15 @@ import { JOB_STATUS_CONFIG } from "../constants.js";
 /** A job in a list that spans days. `job` is a row with `clientName`. */
 const JobCard = ({ job, hasClientName = true }) => {
   const navigation = useNavigation();
-  const date = formatShortDate(job.startAt, useToday());
+  const today = useToday();
+  const date = formatShortDate(job.startAt, today);
+  const isUpcoming = job.status === "scheduled" && toLocalDate(job.startAt) >= today;
   return (
     <RecordCard
       title={job.title}
       subtitle={
         hasClientName
-          ? joinDetails(date, job.status === "scheduled" && formatTime(job.startAt), job.clientName)
+          ? joinDetails(date, isUpcoming && formatTime(job.startAt), job.clientName)
           : joinDetails(date, formatTime(job.startAt), job.address)
       }
       amountCents={job.priceCents}

@@ -46,7 +46,7 @@ const readNextDates = async (services, source) => {
  * `scope` is "single" or "future".
  */
 const bookingApi = {
-  /** Resolves to `{ booking, recurrence, nextDates, isProtected }`, or to null. */
+  /** Resolves to `{ booking, recurrence, nextDates, isProtected, isInvoiced }`, or to null. */
   getBooking: async (services, target) => {
     const source = await readTarget(services, services.database, target);
     if (!source) return null;
@@ -56,6 +56,7 @@ const bookingApi = {
       recurrence,
       nextDates: recurrence ? await readNextDates(services, source) : [],
       isProtected: Boolean(source.occurrence.isProtected),
+      isInvoiced: Boolean(source.occurrence.isInvoiced),
     };
   },
 

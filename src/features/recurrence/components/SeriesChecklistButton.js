@@ -1,7 +1,8 @@
 import { Button, showToast, useAction } from "../../../components/index.js";
+import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { toLocalDate } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
-import { useTemplates } from "../../templates/index.js";
+import { readTemplate } from "../../templates/api/templateRows.js";
 import bookingApi from "../api/bookingApi.js";
 import useRecurrence from "../hooks/useRecurrence.js";
 import { describeEditResult } from "../lib/editMessages.js";
@@ -13,16 +14,20 @@ const serializeItems = (items) =>
 const SeriesChecklistButton = ({ job }) => {
   const today = useToday();
   const { data: recurrence } = useRecurrence(job.recurrenceId);
-  const { data: templates } = useTemplates();
+  const { templateId, checklistItems } = recurrence?.jobTemplate ?? {};
+  const templateQuery = useDatabaseQuery(
+    ["template", templateId],
+    ({ database }) => readTemplate(database, templateId),
+    { isEnabled: Boolean(recurrence) },
+  );
   const applyAction = useAction(async (services) => {
     const protectedJobCount = await bookingApi.applyChecklistToSeries(services, job.id);
     showToast(describeEditResult("Future visits updated", protectedJobCount));
   });
-  if (!recurrence || !templates) return null;
+  if (!recurrence || !templateQuery.isSuccess) return null;
 
   const date = toLocalDate(job.startAt);
-  const { templateId, checklistItems } = recurrence.jobTemplate;
-  const seriesItems = checklistItems ?? templates.find(({ id }) => id === templateId)?.items ?? [];
+  const seriesItems = checklistItems ?? templateQuery.data?.items ?? [];
   const isCurrent = date >= today || job.status === "in_progress";
   const isLast = recurrence.endDate !== null && recurrence.endDate <= date;
   if (!isCurrent || isLast || serializeItems(seriesItems) === serializeItems(job.checklistItems)) {

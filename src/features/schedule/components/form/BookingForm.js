@@ -13,7 +13,7 @@ const BookingForm = ({ booking, target, stored, isClientFixed, onSubmit }) => {
   return (
     <FormScreen form={form} title={stored ? "Edit job" : "New job"} submitLabel="Save job">
       {stored ? null : <ExhaustedQuotaBanner />}
-      <DetailFields form={form} isClientFixed={isClientFixed} />
+      <DetailFields form={form} isClientFixed={isClientFixed} isInvoiced={stored?.isInvoiced} />
       <TimeFields form={form} target={target} />
       <RecurrenceFields form={form} stored={stored} />
       {stored?.recurrence ? null : <RecurrenceQuotaBanner control={form.control} />}

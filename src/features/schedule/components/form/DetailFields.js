@@ -21,7 +21,7 @@ const filterByText = (items, getText, typedText) =>
     ? items
     : items.filter((item) => foldText(getText(item)).includes(foldText(typedText ?? "").trim()));
 
-const DetailFields = ({ form, isClientFixed }) => {
+const DetailFields = ({ form, isClientFixed, isInvoiced }) => {
   const { control, changeValues, prefillValues, getValues } = form;
   const { formatAmount } = useCurrency();
   const [clientId, title, address, priceCents] = useWatch({
@@ -75,7 +75,12 @@ const DetailFields = ({ form, isClientFixed }) => {
         name="templateId"
         onSelect={(template) => template && prefillValues({ title: template.name })}
       />
-      <AmountField control={control} name="priceCents" label="Price" />
+      <AmountField
+        control={control}
+        name="priceCents"
+        label="Price"
+        hint={isInvoiced ? "This job's invoice keeps its own amount. Edit that separately." : null}
+      />
     </Card>
   );
 };
