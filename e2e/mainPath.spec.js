@@ -3,6 +3,7 @@ import readPdf from "./support/readPdf.js";
 import { expect, test } from "./support/test.js";
 
 const BUSINESS_NAME = "Rosa's Home Cleaning";
+const BUSINESS_PHONE = "555-010-0199";
 const CLIENT_NAME = "Zoë Whitfield";
 const CLIENT_ADDRESS = "77 Alder Lane";
 const CLIENT_NOTES = "Gate code 4821";
@@ -88,12 +89,21 @@ test("an empty phone reaches a proven, invoiced and paid job by taps alone", asy
 
   await test.step("invoice and its PDF", async () => {
     await app.tap("Create invoice");
+    await app.tap(/^Add your phone or email/);
+    await app.fill("Phone", BUSINESS_PHONE);
+    await app.tap("Save");
     await app.tap("Issue");
     await app.tap("Send");
     await expect(app.getText("4 of 5 free PDFs left this month.")).toBeVisible();
     const pdf = await sharePdf(app);
     expect(pdf.name).toBe(`Invoice INV-0001 ${CLIENT_NAME}.pdf`);
-    for (const text of [BUSINESS_NAME, CLIENT_NAME, "INV-0001", "House cleaning (Jan 7, 2027)"]) {
+    for (const text of [
+      BUSINESS_NAME,
+      BUSINESS_PHONE,
+      CLIENT_NAME,
+      "INV-0001",
+      "House cleaning (Jan 7, 2027)",
+    ]) {
       expect(pdf.text).toContain(text);
     }
     expect(pdf.text).toContain("Total $200.00 Balance due $200.00");

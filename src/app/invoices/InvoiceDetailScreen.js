@@ -23,6 +23,7 @@ import {
   useInvoiceActions,
 } from "../../features/invoices/index.js";
 import { LineItemsCard } from "../../features/pricing/index.js";
+import { MissingContactRow } from "../../features/profile/index.js";
 import { SendReminderButton } from "../../features/reminders/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 
@@ -92,6 +93,7 @@ const InvoiceDetail = ({ invoice }) => {
           </Section>
         ) : null}
         {invoice.balanceCents > 0 && <HowToPaySection />}
+        {isDraft ? <MissingContactRow /> : null}
         <InvoiceLinks invoice={invoice} />
       </ScreenScrollView>
     </Screen>

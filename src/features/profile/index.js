@@ -3,6 +3,7 @@ export { default as BrandColorField } from "./components/BrandColorField.js";
 export { default as BusinessIdentityFields } from "./components/BusinessIdentityFields.js";
 export { default as BusinessLogo } from "./components/BusinessLogo.js";
 export { default as ContactFields } from "./components/ContactFields.js";
+export { default as MissingContactRow } from "./components/MissingContactRow.js";
 export { default as NumberingFields } from "./components/NumberingFields.js";
 export { default as RegionFields } from "./components/RegionFields.js";
 export { default as useLogoUri } from "./hooks/useLogoUri.js";
