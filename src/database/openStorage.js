@@ -11,6 +11,7 @@ const CONNECTION_PRAGMAS = `
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -32000;
 `;
 
 const storagePromises = new WeakMap();
