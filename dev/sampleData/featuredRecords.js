@@ -36,8 +36,10 @@ const INVOICES = {
   draftInvoiceId: [1, "cafe", "storefront", { status: "draft" }],
 };
 const ESTIMATES = {
-  declinedEstimateId: [16, "cafe", "deck", { status: "declined" }],
-  sentEstimateId: [4, "bakery", "gutters", { status: "sent" }],
+  firstEstimateId: [28, "lofts", "house", { status: "declined" }],
+  unansweredEstimateId: [22, "lofts", "driveway", { status: "sent" }],
+  declinedEstimateId: [16, "lofts", "deck", { status: "declined" }],
+  sentEstimateId: [4, "lofts", "gutters", { status: "sent" }],
   acceptedEstimateId: [2, "dental", "house", { status: "accepted" }],
   draftEstimateId: [1, "rentals", "deck", { status: "draft" }],
 };
