@@ -10,6 +10,7 @@ const useAction = (action) => {
   const services = useServices();
   const latestAction = useRef(action);
   const isRunning = useRef(false);
+  const isPendingObserved = useRef(false);
   const [isPending, setIsPending] = useState(false);
 
   useLayoutEffect(() => {
@@ -20,7 +21,7 @@ const useAction = (action) => {
     async (...args) => {
       if (isRunning.current) return;
       isRunning.current = true;
-      setIsPending(true);
+      setIsPending(isPendingObserved.current);
       try {
         await latestAction.current(services, ...args);
       } catch (error) {
@@ -32,7 +33,14 @@ const useAction = (action) => {
     [services],
   );
 
-  return { run, isPending };
+  return {
+    run,
+    // A getter, so that a screen that never reads it does not render when the action opens a menu.
+    get isPending() {
+      isPendingObserved.current = true;
+      return isPending;
+    },
+  };
 };
 
 export default useAction;

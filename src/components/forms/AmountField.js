@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { formatPlainAmount } from "../../helpers/money.js";
 import { useCurrency } from "../CurrencyProvider.js";
 import TextField from "./TextField.js";
@@ -13,4 +14,4 @@ const AmountField = (props) => (
   />
 );
 
-export default AmountField;
+export default memo(AmountField);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { createThemedStyles, FIELD_HEIGHT, RADII } from "../../assets/theme/index.js";
@@ -44,7 +45,7 @@ const ChoiceField = ({ control, name, label, hint, options, columnCount = 3, onS
   );
 };
 
-export default ChoiceField;
+export default memo(ChoiceField);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 8 },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import { formatRelativeDate } from "../../helpers/dates.js";
 import { useToday } from "../../services/hooks/useClock.js";
@@ -28,4 +29,4 @@ const DateField = ({ control, name, onSelect, ...props }) => {
   );
 };
 
-export default DateField;
+export default memo(DateField);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useController } from "react-hook-form";
 import OptionSheet from "../overlays/OptionSheet.js";
 import PickerButton from "./PickerButton.js";
@@ -32,4 +32,4 @@ const SelectField = ({ control, name, options, onSelect, ...props }) => {
   );
 };
 
-export default SelectField;
+export default memo(SelectField);

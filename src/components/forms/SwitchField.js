@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import SwitchRow from "../lists/SwitchRow.js";
 
@@ -13,4 +14,4 @@ const SwitchField = ({ control, name, label, hint }) => {
   );
 };
 
-export default SwitchField;
+export default memo(SwitchField);

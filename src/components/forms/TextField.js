@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import Field from "./Field.js";
 import Input from "./Input.js";
@@ -45,4 +46,4 @@ const TextField = ({
   );
 };
 
-export default TextField;
+export default memo(TextField);

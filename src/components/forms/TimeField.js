@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import { formatTime, toInstant } from "../../helpers/dates.js";
 import { pickTime, TIME_REFERENCE_DATE } from "./pickDateTime.js";
@@ -29,4 +30,4 @@ const TimeField = ({ control, name, onSelect, ...props }) => {
   );
 };
 
-export default TimeField;
+export default memo(TimeField);

@@ -1,17 +1,31 @@
-import { NavigationRouteContext } from "@react-navigation/native";
-import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useContext, useMemo } from "react";
-import useIsScreenFocused from "../../services/hooks/useIsScreenFocused.js";
+import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
+import { useContext, useEffect, useEffectEvent, useMemo } from "react";
 import { useServices } from "../../services/hooks/useServices.js";
 
 const PAGE_SIZE = 30;
 
+const isOutdated = ({ state }) => state.isInvalidated || state.data === undefined;
+
 // A covered screen keeps its data and refetches when it is focused again. The route key keeps
 // that outdated data from becoming the initial values of a form on another screen.
-const useScreenQueryOptions = (queryKey, isEnabled) => {
-  const routeKey = useContext(NavigationRouteContext)?.key;
-  const isFocused = useIsScreenFocused();
-  return { queryKey: [routeKey, ...queryKey], enabled: isFocused && isEnabled };
+const useScreenQueryOptions = (localKey, isEnabled) => {
+  const queryClient = useQueryClient();
+  const navigation = useContext(NavigationContext);
+  const queryKey = [useContext(NavigationRouteContext)?.key, ...localKey];
+
+  const handleFocus = useEffectEvent(() =>
+    queryClient.refetchQueries({ queryKey, predicate: isOutdated }, { cancelRefetch: false }),
+  );
+  useEffect(() => navigation?.addListener("focus", () => handleFocus()), [navigation]);
+
+  // A function, because focus as React state would render both screens on each navigation.
+  return { queryKey, enabled: () => isEnabled && (navigation?.isFocused() ?? true) };
 };
 
 /**
@@ -44,7 +58,7 @@ export const usePagedQuery = (queryKey, loadPage) => {
 
   const loadNextPage = () => {
     // Without cancelRefetch: false, the next page would replace a pending refresh of the others.
-    if (!screenOptions.enabled || !hasNextPage) return;
+    if (!screenOptions.enabled() || !hasNextPage) return;
     const fetchPage = () => fetchNextPage({ cancelRefetch: false });
     if (isFetching) fetchPage().then(fetchPage);
     else fetchPage();

@@ -7,7 +7,6 @@ import { useInvoiceSummary } from "../../features/invoices/index.js";
 import { ActiveTripBar } from "../../features/trips/index.js";
 import ROUTES from "../routeNames.js";
 import TabButton from "./TabButton.js";
-import TABS from "./tabs.js";
 
 const PILL_SPRING = { duration: 280, dampingRatio: 0.8 };
 
@@ -35,11 +34,10 @@ const TabBar = ({ state, navigation }) => {
           {state.routes.map(({ key, name }, index) => (
             <TabButton
               key={key}
-              label={TABS[name].label}
-              icon={TABS[name].icon}
+              routeName={name}
               overdueCount={name === ROUTES.MONEY ? overdueCount : 0}
               isSelected={index === state.index}
-              onPress={() => navigation.navigate(name, undefined, { merge: true })}
+              navigation={navigation}
             />
           ))}
         </View>

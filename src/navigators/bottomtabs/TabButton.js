@@ -1,10 +1,13 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { createThemedStyles, RADII } from "../../assets/theme/index.js";
 import { AppText, Icon, Touchable } from "../../components/index.js";
+import TABS from "./tabs.js";
 
 const MAX_BADGE_COUNT = 99;
 
-const TabButton = ({ label, icon, overdueCount, isSelected, onPress }) => {
+const TabButton = ({ routeName, overdueCount, isSelected, navigation }) => {
+  const { label, icon } = TABS[routeName];
   const styles = useStyles();
   const color = isSelected ? "primaryText" : "textMuted";
   return (
@@ -12,7 +15,7 @@ const TabButton = ({ label, icon, overdueCount, isSelected, onPress }) => {
       role="tab"
       aria-selected={isSelected}
       aria-label={overdueCount > 0 ? `${label}, ${overdueCount} overdue` : label}
-      onPress={onPress}
+      onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
       style={styles.tab}
     >
       <View>
@@ -37,7 +40,7 @@ const TabButton = ({ label, icon, overdueCount, isSelected, onPress }) => {
   );
 };
 
-export default TabButton;
+export default memo(TabButton);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tab: { flex: 1, height: 54, alignItems: "center", justifyContent: "center", gap: 1 },

@@ -9,6 +9,7 @@ import useTemplateItems from "../hooks/useTemplateItems.js";
 import { getRowShift } from "../lib/dragOrder.js";
 import AddItemsSheet from "./AddItemsSheet.js";
 import EditItemSheet from "./EditItemSheet.js";
+import ShowMoreButton, { ITEMS_PER_PAGE } from "./ShowMoreButton.js";
 import TemplateItemRow from "./TemplateItemRow.js";
 
 // A copy follows the finger and unmounts in the commit that reorders the rows, so nothing jumps.
@@ -32,6 +33,12 @@ const TemplateItemsField = ({ form, autoScroll }) => {
   });
   const [isAdding, setIsAdding] = useState(false);
   const [editedKey, setEditedKey] = useState(null);
+  const [shownCount, setShownCount] = useState(ITEMS_PER_PAGE);
+
+  const appendItems = (services, newItems) => {
+    editor.appendItems(newItems);
+    setShownCount(Infinity);
+  };
 
   const renderRow = (index) => (
     <TemplateItemRow
@@ -58,7 +65,7 @@ const TemplateItemsField = ({ form, autoScroll }) => {
         {items.length > 0 && (
           <Card style={styles.card}>
             <View role="list">
-              {items.map(({ key }, index) => (
+              {items.slice(0, shownCount).map(({ key }, index) => (
                 <View
                   key={key}
                   role="listitem"
@@ -79,6 +86,11 @@ const TemplateItemsField = ({ form, autoScroll }) => {
                 <DragPreview offset={previewOffset}>{renderRow(drag.fromIndex)}</DragPreview>
               ) : null}
             </View>
+            <ShowMoreButton
+              itemCount={items.length}
+              shownCount={shownCount}
+              onChange={setShownCount}
+            />
           </Card>
         )}
         <Button
@@ -91,7 +103,7 @@ const TemplateItemsField = ({ form, autoScroll }) => {
       {isAdding ? (
         <AddItemsSheet
           existingItemCount={items.length}
-          onSave={(services, newItems) => editor.appendItems(newItems)}
+          onSave={appendItems}
           onClose={() => setIsAdding(false)}
         />
       ) : null}

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   AppText,
@@ -17,10 +18,12 @@ import {
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import templateApi from "../api/templateApi.js";
 import { describeTemplate } from "../lib/templateText.js";
+import ShowMoreButton, { ITEMS_PER_PAGE } from "./ShowMoreButton.js";
 
 /** A template's items and actions. `template` is an entry of listTemplates. */
 const TemplateSheet = ({ template, isPro, onOpenEditor, onClose }) => {
   const { id, name } = template;
+  const [shownCount, setShownCount] = useState(ITEMS_PER_PAGE);
   const query = useDatabaseQuery(["template", id], (services) =>
     templateApi.getTemplate(services, id),
   );
@@ -63,7 +66,7 @@ const TemplateSheet = ({ template, isPro, onOpenEditor, onClose }) => {
       <QueryBoundary query={query} isInline>
         {({ items }) => (
           <View role="list">
-            {items.map(({ text, isRequired }, index) => (
+            {items.slice(0, shownCount).map(({ text, isRequired }, index) => (
               <Row key={index} role="listitem" style={styles.item}>
                 <Icon name="checkmark" size={18} color="textMuted" />
                 <WrappingRow
@@ -77,6 +80,11 @@ const TemplateSheet = ({ template, isPro, onOpenEditor, onClose }) => {
           </View>
         )}
       </QueryBoundary>
+      <ShowMoreButton
+        itemCount={template.itemCount}
+        shownCount={shownCount}
+        onChange={setShownCount}
+      />
       {isPro && !template.isBuiltIn ? (
         <TextButton
           label="Delete template"

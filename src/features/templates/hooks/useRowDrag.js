@@ -51,7 +51,8 @@ const createDragController = ({ getKeys, onMove, autoScroll, previewOffset, setD
       const keys = getKeys();
       session = {
         key,
-        rowHeights: keys.map((rowKey) => heightsByKey.get(rowKey)),
+        // The rows after the shown pages have no height.
+        rowHeights: keys.flatMap((rowKey) => heightsByKey.get(rowKey) ?? []),
         fromIndex: keys.indexOf(key),
         startScrollOffset: autoScroll.getOffset(),
         startPointerY: pointerY,
