@@ -45,7 +45,8 @@ export default `
   ) STRICT;
   -- It covers the sums, which then read no row with a route.
   CREATE INDEX tripsByDate ON trips (date, createdAt, miles, valueCents);
-  CREATE INDEX tripsByJob ON trips (jobId, valueCents);
+  -- Without valueCents: a new rate would rewrite nearly every page of an index in random id order.
+  CREATE INDEX tripsByJob ON trips (jobId);
 
   -- Miles have 1 decimal and rates 4, so integer arithmetic rounds half-up exactly.
   CREATE VIEW tripValuations AS
