@@ -1,8 +1,18 @@
 import { openOverlay } from "../../../components/index.js";
+import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import invoiceApi from "../api/invoiceApi.js";
 import PaymentSheet from "./PaymentSheet.js";
+
+// Just after an edit, the screen still holds the invoice with its previous balance.
+const CurrentPaymentSheet = ({ invoice, ...props }) => {
+  const { data, isPending } = useDatabaseQuery(["paymentInvoice", invoice.id], (services) =>
+    invoiceApi.getInvoiceDetail(services, invoice.id),
+  );
+  return isPending ? null : <PaymentSheet invoice={data ?? invoice} {...props} />;
+};
 
 /** Resolves when the sheet closes. */
 const showPaymentSheet = (props) =>
-  openOverlay((close) => <PaymentSheet {...props} onClose={close} />);
+  openOverlay((close) => <CurrentPaymentSheet {...props} onClose={close} />);
 
 export default showPaymentSheet;
