@@ -22,6 +22,15 @@ const readRecentJobs = (database, clientId) =>
     clientId ? [clientId] : [],
   );
 
+// A title that always has one price is a package. Any other price was agreed with its client.
+const removeClientDetails = (jobs) =>
+  jobs.map((job) => {
+    const hasOnePrice = jobs.every(
+      ({ title, priceCents }) => title !== job.title || priceCents === job.priceCents,
+    );
+    return { ...job, address: null, priceCents: hasOnePrice ? job.priceCents : null };
+  });
+
 const scheduleApi = {
   /** Jobs and pending occurrences that overlap the half-open range of instants, in start order. */
   listEntries: async (services, rangeStart, rangeEnd) => {
@@ -49,7 +58,7 @@ const scheduleApi = {
 
   /**
    * Resolves to `{ addresses, jobs }` from the client's latest jobs, with one job for each title
-   * and price. A client without jobs gets the titles of other clients' jobs, without their prices.
+   * and price. A client without jobs gets those of other clients.
    */
   getSuggestions: async ({ database }, clientId) => {
     const [clientAddress, clientJobs] = await Promise.all([
@@ -57,13 +66,7 @@ const scheduleApi = {
       clientId ? readRecentJobs(database, clientId) : [],
     ]);
     const jobs =
-      clientJobs.length > 0
-        ? clientJobs
-        : (await readRecentJobs(database)).map((job) => ({
-            ...job,
-            address: null,
-            priceCents: null,
-          }));
+      clientJobs.length > 0 ? clientJobs : removeClientDetails(await readRecentJobs(database));
     return {
       addresses: listDistinct(
         [clientAddress, ...jobs.map(({ address }) => address)],

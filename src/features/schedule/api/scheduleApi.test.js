@@ -31,7 +31,7 @@ test("overlaps include a planned occurrence that began the night before", async 
   ).toMatchObject([{ occurrenceDate: "2027-03-02", status: "planned" }]);
 });
 
-test("suggestions are distinct and latest first, and another client gets only the titles", async () => {
+test("suggestions are distinct and latest first, and another client gets only unvarying prices", async () => {
   const services = await createTestServices();
   const clientId = await createTestClient(services, { address: "Office" });
   for (const [time, address, priceCents] of [
@@ -45,9 +45,13 @@ test("suggestions are distinct and latest first, and another client gets only th
     addresses: ["Office", "unit 1", "Unit 2"],
     jobs: [{ priceCents: 100 }, { priceCents: 200 }],
   });
+  await createTestJob(services, { clientId, title: "Wax", priceCents: 300 });
   const otherClientId = await createTestClient(services, { address: null });
   expect(await scheduleApi.getSuggestions(services, otherClientId)).toMatchObject({
     addresses: [],
-    jobs: [{ title: "Driveway wash", priceCents: null, address: null }],
+    jobs: [
+      { title: "Wax", priceCents: 300, address: null },
+      { title: "Driveway wash", priceCents: null, address: null },
+    ],
   });
 });
