@@ -39,12 +39,12 @@ const JobDetail = ({ storedJob }) => {
           <Divider />
           <ProofScore job={job} />
         </Card>
+        <JobSignOffSection job={storedJob} />
         <ChecklistSection jobId={job.id} items={items} onSetDone={setItemDone}>
           {job.recurrenceId ? <SeriesChecklistButton job={storedJob} /> : null}
         </ChecklistSection>
         <MemoizedPhotosSection jobId={job.id} />
         <JobNotesSection jobId={job.id} notes={job.notes} />
-        <JobSignOffSection job={storedJob} />
         <JobDocumentsSection jobId={job.id} />
       </ScreenScrollView>
     </Screen>
