@@ -179,7 +179,9 @@ test("a failed flattening saves nothing, keeps the marks, and a retry reaches th
 
   const [slot] = await app.queryRows("SELECT jobId, pairId FROM photos");
   await addGeneratedPhoto(app, { ...slot, role: "after" });
-  const { bytes } = await app.captureSharedFile(() => app.tap("Share as one picture"));
+  await app.tap("Share as one picture");
+  await expect(app.getText("The After photo isn't blurred")).toBeVisible();
+  const { bytes } = await app.captureSharedFile(() => app.tap("Share anyway"));
   const image = await decodeImage(bytes);
   // The 4:3 Before spans the image's width, at its top.
   const plateY = (PLATE_Y * image.width * 0.75) / image.height;

@@ -6,6 +6,7 @@ import {
   ScreenScrollView,
   useAction,
 } from "../../components/index.js";
+import { confirmUnevenBlur } from "../../features/markup/index.js";
 import {
   PAIR_ROLES,
   PairSlotCard,
@@ -20,7 +21,9 @@ const PhotoPairScreen = ({ navigation, route }) => {
   const query = useJobPhotos(jobId);
   const pair = query.data?.pairs.find((candidate) => candidate.pairId === pairId);
 
-  const sharePair = useAction((services) => sharePairImage(services, pair));
+  const sharePair = useAction(async (services) => {
+    if (await confirmUnevenBlur(pair)) await sharePairImage(services, pair);
+  });
   const swapPair = useAction((services) => photoApi.swapPair(services, pairId));
   const deletePair = useAction(async (services) => {
     const isConfirmed = await confirmAction({
