@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import { decodeImage, getColorDistance } from "../dev/testing/imagePixels.js";
 import { createAppJob } from "../dev/testing/jobFixtures.js";
 import {
@@ -126,6 +127,23 @@ test("a denied camera and damaged files are explained, and only good photos are 
   await addExtras([damagedFile, ...(await createUploads(401))]);
   await expect(app.getText("1 photo added, 1 skipped")).toBeVisible();
   expect(await app.queryRows("SELECT width FROM photos")).toEqual([{ width: 401 }]);
+});
+
+test("a transparent image is stored on white", async ({ app }) => {
+  await openNewJob(app);
+  const svg = '<svg width="400" height="300"><circle cx="200" cy="150" r="50"/></svg>';
+  const buffer = await sharp(Buffer.from(svg)).png().toBuffer();
+  await app.tap("More ways to add photos");
+  await app.chooseFiles({ name: "diagram.png", mimeType: "image/png", buffer }, () =>
+    app.tap("Extras from library"),
+  );
+  await expect(app.getButton("Extra photo 1")).toBeVisible();
+
+  const [{ originalFile }] = await app.queryRows("SELECT originalFile FROM photos");
+  const uri = await app.callService("mediaStore.getUri", originalFile);
+  const image = await decodeImage(await app.readFile(uri));
+  expect(getColorDistance(image, [0.1, 0.1], "#FFFFFF")).toBeLessThan(10);
+  expect(getColorDistance(image, [0.5, 0.5], "#000000")).toBeLessThan(10);
 });
 
 test("an After taken while Android destroyed the app reaches its pair at the next launch", async ({

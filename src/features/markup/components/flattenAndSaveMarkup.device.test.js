@@ -19,6 +19,12 @@ const ANNOTATIONS = [
   { type: "blur", points: [[400, 300]] },
 ];
 
+// PNGs of one RGBA pixel.
+const OPAQUE_PNG =
+  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR4nGNgYGD4DwABBAEAX+XDSwAAAABJRU5ErkJggg==";
+const TRANSPARENT_PNG =
+  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAAC0lEQVR4nGNgAAIAAAUAAXpeqz8AAAAASUVORK5CYII=";
+
 let nextId = 0;
 const services = {
   backButton: { subscribe: () => () => {} },
@@ -31,6 +37,7 @@ const services = {
   fileStore: {
     cacheDirectoryUri: "file:///cache/",
     getFileSize: async () => 1000,
+    readBytes: jest.fn(),
     createDirectory: jest.fn(),
     copyFile: jest.fn(),
     deleteFile: jest.fn(),
@@ -38,6 +45,8 @@ const services = {
   },
 };
 
+const setCapturedPng = (base64) =>
+  services.fileStore.readBytes.mockResolvedValue(Buffer.from(base64, "base64"));
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const findNativeViews = (...types) =>
   screen.UNSAFE_root.findAll(({ type }) => types.includes(type));
@@ -64,6 +73,7 @@ beforeEach(() => {
   jest.spyOn(PixelRatio, "get").mockReturnValue(3);
   jest.spyOn(markupApi, "saveMarkup").mockResolvedValue();
   nativeSvgModule.toDataURL.mockImplementation((tag, options, callback) => callback("UE5H"));
+  setCapturedPng(OPAQUE_PNG);
   render(
     <ServicesContext value={services}>
       <OverlayProvider />
@@ -137,6 +147,14 @@ test.each([
     "toDataURL returns no image",
     captureWith((tag, options, callback) => callback()),
     matchFailure(/no image/),
+  ],
+  [
+    "the photo is evicted between its load and the capture",
+    () => {
+      setCapturedPng(TRANSPARENT_PNG);
+      return loadAllImages();
+    },
+    matchFailure(/transparent/),
   ],
   [
     "the user cancels",

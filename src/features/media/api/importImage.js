@@ -21,7 +21,8 @@ export const importImage = async (services, sourceUri, encoding = ORIGINAL_ENCOD
     // The native encoders report a full disk with no more detail than an undecodable file.
     await requireFreeSpace(services, 0, "This image");
     throw new AppError("INVALID_IMAGE", `Cannot encode the image at ${sourceUri}`, {
-      userMessage: "That file is damaged or isn't an image. Choose another one.",
+      userMessage:
+        "That file is damaged or isn't an image that Doneslip can open. Choose a JPEG or PNG.",
       cause,
     });
   }

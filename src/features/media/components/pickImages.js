@@ -1,5 +1,6 @@
 import { showActionSheet, showPermissionDialog } from "../../../components/index.js";
 import { runWithPendingTarget } from "../api/pendingCapture.js";
+import removeTransparency from "./removeTransparency.js";
 
 /** Resolves to "camera", "library", or null when the user cancels. */
 export const chooseImageSource = (title) =>
@@ -26,5 +27,10 @@ const openPicker = async (services, source, selectionLimit) => {
  * Resolves to `[{ uri, exif }]`; empty when the user cancels or denies the camera. If the app is
  * destroyed meanwhile, usePendingCaptureRecovery receives the images with `target`.
  */
-export const pickImages = (services, { source, target, selectionLimit = 1 }) =>
-  runWithPendingTarget(services, target, () => openPicker(services, source, selectionLimit));
+export const pickImages = async (services, { source, target, selectionLimit = 1 }) => {
+  const assets = await runWithPendingTarget(services, target, () =>
+    openPicker(services, source, selectionLimit),
+  );
+  for (const asset of assets) asset.uri = await removeTransparency(services, asset.uri);
+  return assets;
+};

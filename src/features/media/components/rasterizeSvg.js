@@ -3,10 +3,19 @@ import { PixelRatio, StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 import { openOverlay } from "../../../components/index.js";
 import { AppError, throwIfAborted } from "../../../helpers/errors.js";
+import hasTransparentArea from "../api/hasTransparentArea.js";
 import { createTemporaryUri, runWithTemporaryFiles } from "../api/temporaryFiles.js";
 
 // An SVG Image has no error event on a phone, so a failed load shows only as a timeout.
 const TIMEOUT_MS = 30_000;
+// Text drawn on a smaller image, such as one from a text message, would be illegible.
+const MIN_LONG_SIDE = 1000;
+
+const createCaptureError = (cause) =>
+  new AppError("RASTERIZATION_FAILED", `Cannot capture the SVG: ${cause.message}`, {
+    userMessage: "The picture couldn't be made, so nothing was saved. Try again.",
+    cause,
+  });
 
 // It renders without a portal, and so behind the app: both phones capture only a drawn view.
 const SvgCapture = ({ width, height, hrefs, renderContent, onDrawn }) => {
@@ -23,6 +32,7 @@ const SvgCapture = ({ width, height, hrefs, renderContent, onDrawn }) => {
     return () => cancelAnimationFrame(frameId);
   }, [isLoaded, onDrawn]);
 
+  const pixelsPerPoint = PixelRatio.get() * Math.min(1, Math.max(width, height) / MIN_LONG_SIDE);
   const getImageProps = (name) => ({
     href: hrefs[name],
     onLoad: () => setUnloadedNames((names) => names.filter((other) => other !== name)),
@@ -34,8 +44,8 @@ const SvgCapture = ({ width, height, hrefs, renderContent, onDrawn }) => {
         ref={svgRef}
         id={useId()}
         // Whole points, because the library truncates a fraction.
-        width={Math.ceil(width / PixelRatio.get())}
-        height={Math.ceil(height / PixelRatio.get())}
+        width={Math.ceil(width / pixelsPerPoint)}
+        height={Math.ceil(height / pixelsPerPoint)}
         viewBox={`0 0 ${width} ${height}`}
         preserveAspectRatio="none"
       >
@@ -62,19 +72,17 @@ const captureContent = async ({ imageProcessor }, { signal, ...captureProps }) =
     return await capture;
   } catch (cause) {
     throwIfAborted(signal);
-    throw new AppError("RASTERIZATION_FAILED", `Cannot capture the SVG: ${cause.message}`, {
-      userMessage: "The picture couldn't be made, so nothing was saved. Try again.",
-      cause,
-    });
+    throw createCaptureError(cause);
   } finally {
     clearTimeout(timeoutId);
   }
 };
 
 /**
- * Draws `renderContent(getImageProps)` at about `width` by `height` pixels, and resolves to the URI
+ * Draws `renderContent(getImageProps)` at no less than `width` by `height` pixels, and resolves to the URI
  * of a temporary PNG. `imageUris` holds file URIs by name; the content must spread
- * `getImageProps(name)` on one SVG Image for each name whose URI is not null.
+ * `getImageProps(name)` on one SVG Image for each name whose URI is not null. It must cover
+ * the whole area, because a transparent part counts as an image that was not drawn.
  */
 const rasterizeSvg = (services, { imageUris, ...options }) =>
   runWithTemporaryFiles(services, async (trackUri) => {
@@ -88,7 +96,10 @@ const rasterizeSvg = (services, { imageUris, ...options }) =>
     const base64 = await captureContent(services, { ...options, hrefs });
     const outputUri = await createTemporaryUri(services, "capture.png");
     await services.fileStore.writeBase64(outputUri, base64);
-    return outputUri;
+    // Android silently omits an Image whose bitmap left its memory cache after onLoad.
+    if (!(await hasTransparentArea(services, outputUri))) return outputUri;
+    trackUri(outputUri);
+    throw createCaptureError(new Error("The capture has a transparent area"));
   });
 
 export default rasterizeSvg;

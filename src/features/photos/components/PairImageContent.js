@@ -1,5 +1,6 @@
-import { G, Image, Rect } from "react-native-svg";
+import { G, Image, Path, Rect } from "react-native-svg";
 import lightTheme from "../../../assets/theme/lightTheme.js";
+import { clampNumber } from "../../../helpers/numbers.js";
 import { SvgTextLines } from "../../media/index.js";
 import { estimateTextWidth, LINE_HEIGHT_RATIO, wrapText } from "../../media/lib/textLayout.js";
 import buildBrandPalette from "../../profile/lib/brandPalette.js";
@@ -8,8 +9,10 @@ import { PAIR_ROLES, PHOTO_ROLE_LABELS } from "../constants.js";
 // The image leaves the app, so it never follows the phone's dark mode.
 const { colors } = lightTheme;
 const MARGIN = 32;
+const HOLE_INSET = 2;
 const BADGE = { fontSize: 40, height: 72, padding: 28 };
 const LOGO_PADDING = 10;
+const MAX_LOGO_ASPECT_RATIO = 3;
 const MAX_NAME_FONT_SIZE = 58;
 const PHONE_FONT_SIZE = 36;
 
@@ -41,8 +44,9 @@ const fitName = (name, maxWidth, maxHeight, fontSize = MAX_NAME_FONT_SIZE) => {
 };
 
 const BrandBanner = ({ frame, business, getImageProps }) => {
-  const logoSize = frame.height - 2 * MARGIN;
-  const textX = business.hasLogo ? logoSize + 2 * MARGIN : 1.5 * MARGIN;
+  const logoHeight = frame.height - 2 * MARGIN;
+  const logoWidth = logoHeight * clampNumber(business.logoAspectRatio, 1, MAX_LOGO_ASPECT_RATIO);
+  const textX = business.logoAspectRatio ? logoWidth + 2 * MARGIN : 1.5 * MARGIN;
   const centerY = frame.y + frame.height / 2;
   const phoneHeight = business.phone ? PHONE_FONT_SIZE * LINE_HEIGHT_RATIO : 0;
   const name = fitName(
@@ -56,21 +60,21 @@ const BrandBanner = ({ frame, business, getImageProps }) => {
   return (
     <>
       <Rect {...frame} fill={palette.fill} />
-      {business.hasLogo ? (
+      {business.logoAspectRatio ? (
         <>
           <Rect
             x={MARGIN}
             y={frame.y + MARGIN}
-            width={logoSize}
-            height={logoSize}
+            width={logoWidth}
+            height={logoHeight}
             rx={20}
             fill={colors.surface}
           />
           <Image
             x={MARGIN + LOGO_PADDING}
             y={frame.y + MARGIN + LOGO_PADDING}
-            width={logoSize - 2 * LOGO_PADDING}
-            height={logoSize - 2 * LOGO_PADDING}
+            width={logoWidth - 2 * LOGO_PADDING}
+            height={logoHeight - 2 * LOGO_PADDING}
             {...getImageProps("logo")}
           />
         </>
@@ -93,10 +97,20 @@ const BrandBanner = ({ frame, business, getImageProps }) => {
   );
 };
 
+const buildRectangleData = ({ x = 0, y = 0, width, height }, inset) =>
+  `M${x + inset},${y + inset} H${x + width - inset} V${y + height - inset} H${x + inset} Z`;
+
+// It has a hole under each photo, so that rasterizeSvg detects one that was not drawn.
+const Background = ({ layout }) => {
+  const holes = PAIR_ROLES.map((role) => buildRectangleData(layout[role], HOLE_INSET));
+  const pathData = [buildRectangleData(layout, 0), ...holes].join(" ");
+  return <Path d={pathData} fillRule="evenodd" fill={colors.surface} />;
+};
+
 /** The SVG elements of a shared pair. `layout` is as from computePairLayout. */
 const PairImageContent = ({ layout, business, getImageProps }) => (
   <>
-    <Rect width={layout.width} height={layout.height} fill={colors.surface} />
+    <Background layout={layout} />
     {PAIR_ROLES.map((role) => (
       <G key={role}>
         <Image {...layout[role]} preserveAspectRatio="none" {...getImageProps(role)} />

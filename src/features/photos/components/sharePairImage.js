@@ -12,22 +12,24 @@ import { requirePhotoUri } from "../api/photoFiles.js";
 import computePairLayout from "../lib/computePairLayout.js";
 import PairImageContent from "./PairImageContent.js";
 
-// A logo whose file is missing is left out instead of failing the image.
-const findLogoUri = async ({ fileStore, mediaStore }, { logoFile }) => {
-  const uri = logoFile && mediaStore.getUri(logoFile);
-  return uri && (await fileStore.getFileSize(uri)) ? uri : null;
-};
+const LOGO_ENCODING = { maxLongSide: 400, format: "png", quality: 1 };
+
+// A logo whose file is missing or damaged is left out instead of failing the image.
+const readLogo = (services, { logoFile }) =>
+  logoFile &&
+  importImage(services, services.mediaStore.getUri(logoFile), LOGO_ENCODING).catch(() => null);
 
 const createPairImage = (services, pair, { signal, onProgress }) =>
   runWithTemporaryFiles(services, async (trackUri) => {
     const profile = await profileApi.getProfile(services);
     const layout = computePairLayout(pair);
+    const logo = await readLogo(services, profile);
     const imageUris = {
       before: await requirePhotoUri(services, pair.before.sharedFile),
       after: await requirePhotoUri(services, pair.after.sharedFile),
-      logo: await findLogoUri(services, profile),
+      logo: logo && trackUri(logo.uri),
     };
-    const business = { ...profile, hasLogo: imageUris.logo !== null };
+    const business = { ...profile, logoAspectRatio: logo && logo.width / logo.height };
     await onProgress(0.3);
     const pngUri = await rasterizeSvg(services, {
       width: layout.width,
