@@ -1,6 +1,9 @@
 import { AppError } from "../../../helpers/errors.js";
 import { readEntitlement, readIsPro, readMonthlyUsage } from "./quotas.js";
 
+// The result of the latest purchase or restore, by services.
+const requestResults = new WeakMap();
+
 const cacheEntitlement = async (services, { plan, active, expiresAt, inTrial }) => {
   const values = [plan, active, expiresAt, inTrial];
   // An unchanged entitlement writes nothing, so it triggers no refetch.
@@ -31,7 +34,10 @@ const awaitStoreRequest = (services, request, signal) =>
   new Promise((resolve, reject) => {
     signal?.addEventListener("abort", () => reject(new AppError("ABORTED", "signal is aborted")));
     request
-      .then((entitlement) => cacheEntitlement(services, entitlement), throwStoreError)
+      .then((entitlement) => {
+        requestResults.set(services, entitlement);
+        return cacheEntitlement(services, entitlement);
+      }, throwStoreError)
       .then(resolve, reject);
   });
 
@@ -47,8 +53,11 @@ const planApi = {
 
   /** Keeps the cached entitlement when the store does not answer. */
   refreshEntitlement: async (services) => {
+    const previousResult = requestResults.get(services);
     const entitlement = await services.billing.getEntitlement().catch(() => null);
-    if (entitlement) await cacheEntitlement(services, entitlement);
+    // Closing the store's sheet resumes the app, so a refresh can overlap the purchase.
+    const isOutdated = requestResults.get(services) !== previousResult;
+    if (entitlement && !isOutdated) await cacheEntitlement(services, entitlement);
   },
 
   // Both resolve to whether the user is now on Pro.

@@ -87,3 +87,16 @@ test("a purchase that completes after Cancel still grants Pro", async () => {
   await new Promise(services.database.subscribeToCommits);
   expect(await getIsPro(services)).toBe(true);
 });
+
+test("a refresh that began before a purchase does not undo it", async () => {
+  const services = await createTestServices();
+  const freeEntitlement = await services.billing.getEntitlement();
+  let resolveRefresh;
+  services.billing.getEntitlement = () => new Promise((resolve) => (resolveRefresh = resolve));
+
+  const refresh = planApi.refreshEntitlement(services);
+  await planApi.purchasePlan(services, "lifetime");
+  resolveRefresh(freeEntitlement);
+  await refresh;
+  expect(await getIsPro(services)).toBe(true);
+});
