@@ -78,7 +78,7 @@ test("a truncated backup is refused, and a whole one replaces the data", async (
 
   await chooseBackup(app, toZipFile(bytes));
   await expect(
-    app.getText(/replaces everything now on this phone \(1 client, 1 job\)/),
+    app.getText(/replaces everything now on this phone \(1 client, 1 job\).*gone for good/s),
   ).toBeVisible();
   await app.tap("Replace and restore");
   await expect(app.getText("No jobs today")).toBeVisible();

@@ -23,10 +23,12 @@ import {
   ZIP64_LOCATOR_SIZE,
 } from "./zipRecords.js";
 
-// Errors have the code ZIP_UNRECOGNIZED, ZIP_TRUNCATED, ZIP_ENCRYPTED or ZIP_CORRUPT.
-// `reader` is the result of fileStore.openReader.
+// Errors have the code ZIP_UNRECOGNIZED, ZIP_TRUNCATED, ZIP_ENCRYPTED, ZIP_UNSUPPORTED or
+// ZIP_CORRUPT. `reader` is the result of fileStore.openReader.
 
 const ENCRYPTED_FLAG = 0x01;
+// Stored and Deflate.
+const SUPPORTED_METHODS = [0, 8];
 // Enough for more than two million entries.
 const MAX_DIRECTORY_BYTES = 256 * 2 ** 20;
 
@@ -111,6 +113,9 @@ export const listZipEntries = async (reader) => {
 
 /** Resolves to the entry's verified content. Check `entry.size` against a limit first. */
 export const readZipEntry = async (reader, entry) => {
+  if (!SUPPORTED_METHODS.includes(entry.method)) {
+    throw new AppError("ZIP_UNSUPPORTED", `${entry.name} has compression method ${entry.method}`);
+  }
   // Deflate expands incompressible data by far less than this.
   if (!(entry.compressedSize <= entry.size * 1.2 + 1024)) {
     throw createCorruptionError(`${entry.name} has compressedSize ${entry.compressedSize}`);

@@ -14,6 +14,8 @@ import { countRows, insertTablePage, listReferencedMediaFiles } from "./tablePag
 
 // Rows with their indexes, in the database and once more in its write-ahead log.
 const DATABASE_BYTES_PER_JSON_BYTE = 4;
+// The messages of SQLITE_FULL, SQLITE_IOERR and SQLITE_NOMEM.
+const DEVICE_ERROR_PATTERN = /disk is full|disk I\/O error|out of memory/;
 
 const requireValid = (isValid, message) => {
   if (!isValid) throw createBackupError("BACKUP_CORRUPT", message);
@@ -48,9 +50,13 @@ const insertPages = async (transaction, { manifest, pageCount, readPage }, repor
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     const page = readPage(pageIndex);
     requireValid(tables.includes(page.table), `rowCounts lacks table ${page.table}`);
-    await insertTablePage(transaction, page).catch((cause) => {
-      throw createBackupError("BACKUP_CORRUPT", `Cannot insert rows into ${page.table}`, cause);
-    });
+    try {
+      await insertTablePage(transaction, page);
+    } catch (error) {
+      // Reported as damaged, an intact backup could be discarded.
+      if (DEVICE_ERROR_PATTERN.test(error.message)) throw error;
+      throw createBackupError("BACKUP_CORRUPT", `Cannot insert rows into ${page.table}`, error);
+    }
     await reportProgress((pageIndex + 1) / pageCount, "Restoring your records");
   }
 
@@ -71,6 +77,26 @@ const verifyRecords = async (transaction) => {
     profile && CURRENCIES[profile.currency] && getTaxRegion(profile),
     "businessProfile is missing, or has an unknown currency or countryCode",
   );
+};
+
+// Queries compare dates as text, so a row with another format would drop out of every total.
+const verifyDates = async (transaction) => {
+  const dateColumns = await transaction.getAll(
+    `SELECT tables.name AS tableName, columns.name AS columnName
+     FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
+     WHERE tables.type = 'table' AND columns.type = 'TEXT'
+       AND (columns.name = 'date' OR columns.name GLOB '*Date')`,
+  );
+  for (const { tableName, columnName } of dateColumns) {
+    const column = quoteIdentifier(columnName);
+    const invalidDate = await transaction.getValue(
+      `SELECT ${column} FROM ${quoteIdentifier(tableName)} WHERE ${column} NOT GLOB '????-??-??' LIMIT 1`,
+    );
+    requireValid(
+      invalidDate === null,
+      `${tableName}.${columnName} (${invalidDate}) is not YYYY-MM-DD`,
+    );
+  }
 };
 
 const verifyMediaReferences = async (transaction, { manifest, mediaEntries }) => {
@@ -104,6 +130,7 @@ const applyBackup = async (services, backup, task) => {
       insertPages(transaction, backup, createProgressReporter(task, 0.8, 1)),
     verifyRows: async (transaction) => {
       await verifyRecords(transaction);
+      await verifyDates(transaction);
       await verifyMediaReferences(transaction, backup);
     },
   });

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import JSZip from "jszip";
 import { readZipFile } from "../../../../dev/node/readZipFile.js";
 import { createTestBusiness } from "../../../../dev/testing/businessFixtures.js";
+import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import { createIssuedTestInvoice } from "../../../../dev/testing/invoiceFixtures.js";
 import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
 import {
@@ -11,11 +12,18 @@ import {
   readBusinessData,
 } from "../../../../dev/testing/testServices.js";
 import { MS_PER_DAY } from "../../../helpers/dates.js";
+import {
+  CENTRAL_FIELDS,
+  CENTRAL_HEADER_SIZE,
+  writeField,
+} from "../../../helpers/zip/zipRecords.js";
 import calendarSyncApi from "../../calendarSync/api/calendarSyncApi.js";
 import planApi from "../../plan/api/planApi.js";
 import profileApi from "../../profile/api/profileApi.js";
 import { BACKUP_TABLES, EXCLUDED_TABLES } from "../constants.js";
 import backupApi from "./backupApi.js";
+
+const DEFLATE64_METHOD = 9;
 
 const createEmptyPhone = () => createTestServices({ profile: null });
 
@@ -161,6 +169,33 @@ test.each([
   ["BACKUP_CORRUPT", "damaged", (bytes) => editCell(bytes, "jobs", "clientId", "unknown")],
   ["BACKUP_CORRUPT", "damaged", (bytes) => editCell(bytes, "businessProfile", "currency", "XXX")],
   ["BACKUP_CORRUPT", "damaged", (bytes) => editData(bytes, (data) => data.pages.pop())],
+  ["BACKUP_CORRUPT", "damaged", (bytes) => editCell(bytes, "payments", "paidDate", "01/07/2027")],
+  [
+    "BACKUP_CORRUPT",
+    "damaged",
+    (bytes) => editData(bytes, ({ pages }) => (pages[0].columns[0] = "id.")),
+  ],
+  [
+    "BACKUP_CORRUPT",
+    "damaged",
+    (bytes) =>
+      editFiles(bytes, (files) => {
+        files["data.json"] = Buffer.from(
+          `${files["data.json"]}`.replace(/[^ -ÿ\n]/g, "?"),
+          "latin1",
+        );
+      }),
+  ],
+  [
+    "ZIP_UNSUPPORTED",
+    "compression",
+    (bytes) => {
+      const archive = Buffer.from(bytes);
+      const headerOffset = archive.lastIndexOf("data.json") - CENTRAL_HEADER_SIZE;
+      writeField(archive.subarray(headerOffset), CENTRAL_FIELDS.method, DEFLATE64_METHOD);
+      return archive;
+    },
+  ],
   [
     "BACKUP_CORRUPT",
     "damaged",
@@ -184,6 +219,21 @@ test.each([
     );
   },
 );
+
+test("a full disk during a restore is not reported as a damaged backup", async () => {
+  const source = await createTestServices();
+  for (let index = 0; index < 20; index++)
+    await createTestClient(source, { notes: "x".repeat(10_000) });
+  const target = await createTestServices();
+  const expectedData = await readBusinessData(target);
+  // SQLite raises the limit to the current page count.
+  await target.database.getValue("PRAGMA max_page_count = 1");
+
+  await expect(restoreBytes(target, await createBackupBytes(source))).rejects.toMatchObject({
+    code: "SQLITE_FULL",
+  });
+  expect(await readBusinessData(target)).toEqual(expectedData);
+});
 
 test("none of 1,000 corruptions restores changed data", async () => {
   const services = await createBusinessPhone();

@@ -1,5 +1,6 @@
 import { confirmAction, showToast, useAction } from "../../../components/index.js";
 import backupApi from "../api/backupApi.js";
+import describeDataLoss from "../lib/describeDataLoss.js";
 import describeRowCounts from "../lib/describeRowCounts.js";
 
 const useDeleteAllDataAction = () =>
@@ -13,17 +14,13 @@ const useDeleteAllDataAction = () =>
     });
     if (!isConfirmed) return;
 
-    const { lastBackupAt, hasChanges } = await backupApi.getBackupStatus(services);
-    const isRecoverable = lastBackupAt !== null && !hasChanges;
     const lossWarning = {
       title: "This can't be undone",
-      message: lastBackupAt
-        ? "What you changed since your last saved backup will be gone for good."
-        : "You have no saved backup, so this phone has the only copy.",
+      message: describeDataLoss(await backupApi.getBackupStatus(services)),
       confirmLabel: "Delete anyway",
       isDestructive: true,
     };
-    if (!isRecoverable && !(await confirmAction(lossWarning))) return;
+    if (lossWarning.message && !(await confirmAction(lossWarning))) return;
 
     await backupApi.deleteAllData(services);
     showToast("All data deleted");

@@ -10,6 +10,7 @@ import { throwIfAborted } from "../../../helpers/errors.js";
 import { useProfile } from "../../profile/index.js";
 import formatInvoiceNumber from "../../profile/lib/formatInvoiceNumber.js";
 import backupApi from "../api/backupApi.js";
+import describeDataLoss from "../lib/describeDataLoss.js";
 import describeRowCounts from "../lib/describeRowCounts.js";
 import { getRestoredInvoiceNo } from "../lib/restoredProfile.js";
 
@@ -20,6 +21,7 @@ const confirmRestore = async (services, manifest, profile) => {
     `${businessName}, saved ${formatLongDate(createdAt)} at ${formatTime(createdAt)}: ${describeRowCounts(rowCounts)}.`,
     profile &&
       `It replaces everything now on this phone (${describeRowCounts(await backupApi.countRecords(services))}).`,
+    profile && describeDataLoss(await backupApi.getBackupStatus(services)),
     `Your next invoice will be ${formatInvoiceNumber({ ...manifest, nextInvoiceNo })}.`,
   ];
   return confirmAction({

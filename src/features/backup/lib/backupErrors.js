@@ -9,6 +9,8 @@ const USER_MESSAGES = {
   ZIP_UNRECOGNIZED: NOT_A_BACKUP,
   ZIP_TRUNCATED: "This backup is incomplete. Download or copy it again.",
   ZIP_ENCRYPTED: "This ZIP has a password. Zip it again without one.",
+  ZIP_UNSUPPORTED:
+    "Doneslip can't read this ZIP's compression. Zip it again with the standard one, Deflate.",
   ZIP_CORRUPT: DAMAGED,
   BACKUP_UNRECOGNIZED: NOT_A_BACKUP,
   BACKUP_AMBIGUOUS: "This ZIP holds more than one backup. Zip only the one you want.",

@@ -38,6 +38,15 @@ const parseJson = (text, schema = z.unknown()) => {
   }
 };
 
+// Without `fatal`, a file saved in another encoding would restore with its accents replaced.
+const decodeText = (bytes) => {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch (cause) {
+    throw createBackupError("BACKUP_CORRUPT", "data.json is not valid UTF-8", cause);
+  }
+};
+
 const splitLines = (bytes) => {
   const lines = [];
   for (let start = 0, end; start < bytes.length; start = end + 1) {
@@ -49,7 +58,6 @@ const splitLines = (bytes) => {
 };
 
 const splitDocument = (bytes) => {
-  const decodeText = (textBytes) => new TextDecoder().decode(textBytes);
   const firstLine = decodeText(bytes.subarray(0, Math.max(0, bytes.indexOf(LINE_FEED))));
   if (!firstLine.endsWith(PAGES_OPENING)) {
     // Another program has reformatted the file.
