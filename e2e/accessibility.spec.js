@@ -1,3 +1,3 @@
-import { defineScreenTests } from "./screens/defineScreenTests.js";
+import defineScreenTests from "./screens/defineScreenTests.js";
 
-defineScreenTests({ variantNames: ["390-light", "320-dark"] });
+defineScreenTests({ colorSchemesByWidth: { 390: ["light"], 320: ["dark"] } });

@@ -80,7 +80,7 @@ test("a client with invoices is archived instead, and can come back", async ({ a
   await app.tap(CLIENT_CARD_NAME);
   await expect(app.getButton(/INV-0001/)).toBeVisible();
   await app.tap("Unarchive");
-  await expect(app.getButton("New job")).toBeVisible();
+  await expect(app.getButton("Add job")).toBeVisible();
 });
 
 test("one search finds a job by its address and an invoice by its number", async ({ app }) => {

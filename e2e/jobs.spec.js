@@ -93,7 +93,7 @@ test("a job takes a template and edits, and is cancelled and restored", async ({
   await app.tap("Remove");
   await app.tap("Edit Wash the full surface");
   await app.fill("What needs doing", "Wash the patio");
-  await app.tap("Save");
+  await app.tap("Save item");
   await app.tap("Done editing");
   await expect(app.getText("Checklist · 0 of 9")).toBeVisible();
   await expect(app.getByRole("checkbox", "Wash the patio")).toBeVisible();

@@ -55,7 +55,7 @@ test("an empty phone reaches a proven, invoiced and paid job by taps alone", asy
   });
 
   await test.step("job", async () => {
-    await app.tap("New job");
+    await app.tap("Add job");
     await app.selectOption("Checklist", /^House cleaning/);
     await app.fill("Price", "200");
     await app.tap("Save job");

@@ -2,22 +2,31 @@ import ROUTES from "../../src/navigators/routeNames.js";
 import { expect, test } from "../support/test.js";
 import SCENARIOS from "./catalog.js";
 import listFindings from "./listFindings.js";
-import { applyVariant, closeState, openState } from "./stateNavigation.js";
+import { closeState, openState, waitUntilIdle } from "./stateNavigation.js";
 
-const SCENARIO_TIMEOUT_MS = 900_000;
+const SCENARIO_TIMEOUT_MS = 600_000;
+const HEIGHTS_BY_WIDTH = { 390: 844, 320: 568 };
+const OVERLAY_NAME_PATTERN = /-(sheet|dialog|menu)$/;
 
-export const VARIANTS = {
-  "390-light": { width: 390, height: 844, colorScheme: "light" },
-  "390-dark": { width: 390, height: 844, colorScheme: "dark" },
-  "320-light": { width: 320, height: 568, colorScheme: "light" },
-  "320-dark": { width: 320, height: 568, colorScheme: "dark" },
+const checkState = async (app, { name, width, colorSchemes, onChecked }) => {
+  const { page } = app;
+  if (OVERLAY_NAME_PATTERN.test(name)) {
+    await expect(page.getByRole("dialog").getByRole("heading").first()).toBeInViewport();
+  }
+  for (const colorScheme of colorSchemes) {
+    await page.emulateMedia({ colorScheme });
+    await waitUntilIdle(page);
+    const captureName = `${width}-${colorScheme}/${name}`;
+    expect.soft(await listFindings(page), captureName).toEqual([]);
+    await onChecked?.(page, captureName);
+  }
 };
 
 /**
- * Defines a test for each scenario. It checks, in each of `variantNames`, the states whose
- * "scenario-state" name matches `namePattern`, and then awaits `onChecked(page, name, variantName)`.
+ * Defines a test for each scenario at each width. It checks the states whose "scenario-state" name
+ * matches `namePattern`, and awaits `onChecked(page, captureName)` after each check.
  */
-export const defineScreenTests = ({ variantNames, namePattern = /./, onChecked }) => {
+const defineScreenTests = ({ colorSchemesByWidth, namePattern = /./, onChecked }) => {
   test.use({ contextOptions: { reducedMotion: "reduce" } });
 
   test("every route has a state in the catalog", () => {
@@ -34,25 +43,21 @@ export const defineScreenTests = ({ variantNames, namePattern = /./, onChecked }
         .filter(([name]) => namePattern.test(name));
     if (listSelectedStates().length === 0) continue;
 
-    test(`the "${scenarioName}" states have no accessibility or layout finding`, async ({
-      app,
-      page,
-    }) => {
-      test.setTimeout(SCENARIO_TIMEOUT_MS);
-      let previousState = [];
-      for (const [name, state] of listSelectedStates(await arrange(app))) {
-        await test.step(name, async () => {
-          await closeState(app, previousState);
-          previousState = state;
-          await applyVariant(page, VARIANTS[variantNames[0]]);
-          await openState(app, state);
-          for (const variantName of variantNames) {
-            await applyVariant(page, VARIANTS[variantName]);
-            expect.soft(await listFindings(page), `${name} at ${variantName}`).toEqual([]);
-            await onChecked?.(page, name, variantName);
-          }
-        });
-      }
-    });
+    for (const [width, colorSchemes] of Object.entries(colorSchemesByWidth)) {
+      test(`"${scenarioName}" states are accessible and fit ${width} px`, async ({ app, page }) => {
+        test.setTimeout(SCENARIO_TIMEOUT_MS);
+        await page.setViewportSize({ width: Number(width), height: HEIGHTS_BY_WIDTH[width] });
+        const states = listSelectedStates(await arrange(app));
+        for (const [index, [name, state]] of states.entries()) {
+          await test.step(name, async () => {
+            await openState(app, state);
+            await checkState(app, { name, width, colorSchemes, onChecked });
+            if (index < states.length - 1) await closeState(app, state);
+          });
+        }
+      });
+    }
   }
 };
+
+export default defineScreenTests;

@@ -84,7 +84,7 @@ const free = {
   },
   listStates: ({ jobId, clientId }) => ({
     "today-blocked": [ROUTES.TODAY],
-    "blocked-occurrence-sheet": [ROUTES.TODAY, {}, /^Turnover clean/],
+    "blocked-occurrence-sheet": [ROUTES.TODAY, {}, /^Turnover clean.*Locked/],
     "schedule-blocked": [ROUTES.SCHEDULE],
     job: [ROUTES.JOB_DETAIL, { jobId }],
     "job-photos": [ROUTES.JOB_PHOTOS, { jobId }],

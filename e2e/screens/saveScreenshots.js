@@ -1,4 +1,4 @@
-import { applyVariant, waitUntilIdle } from "./stateNavigation.js";
+import { waitUntilIdle } from "./stateNavigation.js";
 
 const MAX_HEIGHT = 2000;
 
@@ -9,18 +9,22 @@ const listScrollPositions = () =>
     .map((element) => ({ element, scrollTop: element.scrollTop }));
 
 /** Saves the viewport and, when its content scrolls, a taller capture with the suffix "-tall". */
-const saveScreenshots = async (page, variant, basePath) => {
-  await waitUntilIdle(page);
+const saveScreenshots = async (page, basePath) => {
   await page.screenshot({ path: `${basePath}.png`, animations: "disabled" });
+  // An open sheet does not follow a change of the viewport.
+  if ((await page.getByRole("dialog").count()) > 0) return;
+  const viewport = page.viewportSize();
   const positionsHandle = await page.evaluateHandle(listScrollPositions);
   const scrollDistance = await positionsHandle.evaluate((positions) =>
     Math.max(...positions.map(({ element }) => element.scrollHeight - element.clientHeight)),
   );
   if (scrollDistance <= 1) return;
-  const height = Math.min(variant.height + scrollDistance, MAX_HEIGHT);
-  await applyVariant(page, { ...variant, height });
+  const height = Math.min(viewport.height + scrollDistance, MAX_HEIGHT);
+  await page.setViewportSize({ ...viewport, height });
+  await waitUntilIdle(page);
   await page.screenshot({ path: `${basePath}-tall.png`, animations: "disabled" });
-  await applyVariant(page, variant);
+  await page.setViewportSize(viewport);
+  await waitUntilIdle(page);
   await positionsHandle.evaluate((positions) => {
     for (const { element, scrollTop } of positions) element.scrollTop = scrollTop;
   });

@@ -1,12 +1,9 @@
-// Run by `npm run screenshots`. SCREENS and VARIANTS are regular expressions that select a subset.
-import { defineScreenTests, VARIANTS } from "./defineScreenTests.js";
+// Run by `npm run screenshots`. SCREENS is a regular expression that selects states by name.
+import defineScreenTests from "./defineScreenTests.js";
 import saveScreenshots from "./saveScreenshots.js";
 
-const OUTPUT_DIRECTORY = "build/screenshots";
-
 defineScreenTests({
-  variantNames: Object.keys(VARIANTS).filter((name) => new RegExp(process.env.VARIANTS).test(name)),
+  colorSchemesByWidth: { 390: ["light", "dark"], 320: ["light", "dark"] },
   namePattern: new RegExp(process.env.SCREENS),
-  onChecked: (page, name, variantName) =>
-    saveScreenshots(page, VARIANTS[variantName], `${OUTPUT_DIRECTORY}/${variantName}/${name}`),
+  onChecked: (page, captureName) => saveScreenshots(page, `build/screenshots/${captureName}`),
 });

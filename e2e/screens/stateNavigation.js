@@ -41,9 +41,3 @@ export const closeState = async (app, [, , ...steps]) => {
   else if ((await app.page.getByRole("dialog").count()) > 0) await app.pressBackButton();
   await expect(app.page.getByRole("dialog")).toHaveCount(0);
 };
-
-export const applyVariant = async (page, { width, height, colorScheme }) => {
-  await page.setViewportSize({ width, height });
-  await page.emulateMedia({ colorScheme });
-  await waitUntilIdle(page);
-};

@@ -63,7 +63,7 @@ const ClientDetail = ({ client }) => {
             onPress={unarchiveAction.run}
           />
         ) : (
-          <Button icon="add" {...createRouteAction("New job", ROUTES.JOB_FORM)} />
+          <Button icon="add" {...createRouteAction("Add job", ROUTES.JOB_FORM)} />
         )
       }
     >

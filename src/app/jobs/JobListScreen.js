@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import {
-  AppText,
   EmptyState,
   FloatingButton,
   HeroCard,
@@ -54,17 +53,11 @@ const UninvoicedJobList = () => {
   const { data: summary } = useDatabaseQuery(["uninvoicedSummary"], jobApi.getUninvoicedSummary);
 
   const header = summary?.jobCount > 0 && (
-    <HeroCard>
-      <AppText variant="label" color="onPrimary">
-        Done, not yet invoiced
-      </AppText>
-      <AppText variant="figure" color="onPrimary" isTabular maxFontSizeMultiplier={1.3}>
-        {formatAmount(summary.totalCents)}
-      </AppText>
-      <AppText variant="secondary" color="onPrimary">
-        {formatCount(summary.jobCount, "completed job")}
-      </AppText>
-    </HeroCard>
+    <HeroCard
+      label="Done, not yet invoiced"
+      figure={formatAmount(summary.totalCents)}
+      detail={formatCount(summary.jobCount, "completed job")}
+    />
   );
 
   return (
@@ -75,7 +68,7 @@ const UninvoicedJobList = () => {
         renderItem={renderUninvoicedJob}
         emptyState={
           <EmptyState
-            icon="checkmark-done"
+            icon="checkmark-done-outline"
             title="Nothing to invoice"
             message="Completed jobs wait here until you invoice them."
           />

@@ -1,5 +1,4 @@
 import {
-  AppText,
   Button,
   HeroCard,
   ListRow,
@@ -37,17 +36,11 @@ const BackupScreen = ({ navigation }) => {
     >
       <ScreenScrollView>
         {status ? (
-          <HeroCard>
-            <AppText variant="label" color="onPrimary">
-              Last saved backup
-            </AppText>
-            <AppText variant="title" color="onPrimary">
-              {status.lastBackupAt ? formatLongDate(status.lastBackupAt) : "None yet"}
-            </AppText>
-            <AppText variant="secondary" color="onPrimary">
-              {describeStatus(status)}
-            </AppText>
-          </HeroCard>
+          <HeroCard
+            label="Last saved backup"
+            title={status.lastBackupAt ? formatLongDate(status.lastBackupAt) : "None yet"}
+            detail={describeStatus(status)}
+          />
         ) : null}
         <RowGroup>
           <ListRow

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import {
-  AppText,
   Card,
   HeroCard,
   QueryBoundary,
@@ -38,17 +37,11 @@ const PlanDetails = ({ status }) => {
       footer={<PurchaseButtons plan={purchasablePlan} isSubscribed={status.isPro} />}
     >
       <ScreenScrollView>
-        <HeroCard>
-          <AppText variant="label" color="onPrimary">
-            Current plan
-          </AppText>
-          <AppText variant="title" color="onPrimary">
-            {currentPlan ? `Pro ${PAID_PLANS[currentPlan].label}` : "Free"}
-          </AppText>
-          <AppText variant="secondary" color="onPrimary">
-            {describeStatus(status)}
-          </AppText>
-        </HeroCard>
+        <HeroCard
+          label="Current plan"
+          title={currentPlan ? `Pro ${PAID_PLANS[currentPlan].label}` : "Free"}
+          detail={describeStatus(status)}
+        />
         <Section title="This month">
           <UsageCard usage={status.usage} isPro={status.isPro} />
         </Section>

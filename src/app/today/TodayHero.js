@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { AppText, Button, HeroCard, Row, useAction } from "../../components/index.js";
+import { Button, HeroCard, Row, useAction } from "../../components/index.js";
 import { ContactButtons } from "../../features/contact/index.js";
 import { findFeaturedJob, jobApi } from "../../features/jobs/index.js";
 import { formatRelativeDate, formatTime } from "../../helpers/dates.js";
@@ -18,16 +18,7 @@ const FeaturedJobHero = ({ job, caption }) => {
   });
 
   return (
-    <HeroCard>
-      <AppText variant="label" color="onPrimary">
-        {caption}
-      </AppText>
-      <AppText variant="title" color="onPrimary" numberOfLines={2}>
-        {job.title}
-      </AppText>
-      <AppText color="onPrimary" numberOfLines={3}>
-        {joinDetails(job.clientName, address)}
-      </AppText>
+    <HeroCard label={caption} title={job.title} detail={joinDetails(job.clientName, address)}>
       <Row gap={8} style={styles.buttons}>
         <Button
           label={isStarted ? "Continue" : "Start job"}
@@ -57,19 +48,15 @@ const TodayHero = ({ jobs, nextJob, hasBlockedOccurrence }) => {
   const completedCount = jobs.filter((job) => job.status === "completed").length;
   if (completedCount === 0 || hasBlockedOccurrence) return null;
   return (
-    <HeroCard>
-      <AppText variant="label" color="onPrimary">
-        {formatCount(completedCount, "job")} completed
-      </AppText>
-      <AppText variant="title" color="onPrimary">
-        All done for today
-      </AppText>
-      <AppText color="onPrimary">
-        {nextJob
+    <HeroCard
+      label={`${formatCount(completedCount, "job")} completed`}
+      title="All done for today"
+      detail={
+        nextJob
           ? `Next job: ${formatRelativeDate(nextJob.startAt, today)} at ${formatTime(nextJob.startAt)}`
-          : "Nothing else is booked yet."}
-      </AppText>
-    </HeroCard>
+          : "Nothing else is booked yet."
+      }
+    />
   );
 };
 

@@ -13,6 +13,6 @@ export default ButtonPair;
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 10 },
-  secondary: { minWidth: "33%", maxWidth: "50%" },
+  secondary: { minWidth: "33%", maxWidth: "55%" },
   primary: { flex: 1 },
 });

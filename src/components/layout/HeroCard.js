@@ -1,9 +1,19 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { View } from "react-native";
 import { createThemedStyles, RADII, useTheme } from "../../assets/theme/index.js";
+import AppText from "../primitives/AppText.js";
 
-/** Text inside uses `color="onPrimary"`. At most one on a screen. */
-const HeroCard = ({ children }) => {
+const FIGURE_PROPS = {
+  variant: "figure",
+  isTabular: true,
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.5,
+};
+const TITLE_PROPS = { variant: "title", numberOfLines: 3, maxFontSizeMultiplier: 1.6 };
+
+/** A `label` above a `figure` (a formatted number) or a `title`. At most one on a screen. */
+const HeroCard = ({ label, figure, title, detail, children }) => {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -14,6 +24,15 @@ const HeroCard = ({ children }) => {
       style={styles.card}
     >
       <View style={styles.circle} />
+      <AppText variant="label" color="onPrimary">
+        {label}
+      </AppText>
+      <AppText color="onPrimary" {...(figure ? FIGURE_PROPS : TITLE_PROPS)}>
+        {figure ?? title}
+      </AppText>
+      <AppText variant={figure ? "secondary" : "body"} color="onPrimary">
+        {detail}
+      </AppText>
       {children}
     </LinearGradient>
   );
@@ -31,6 +50,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: 170,
     borderRadius: 85,
     backgroundColor: colors.brand,
-    opacity: 0.35,
+    // Any higher, and white text over it falls below the 4.5:1 contrast of WCAG AA.
+    opacity: 0.3,
   },
 }));

@@ -23,7 +23,7 @@ const ListRow = ({ icon, tone, leading, title, subtitle, value, trailing, ...pro
   return (
     <Container style={styles.row} {...props}>
       {icon ? <IconBox icon={icon} tone={tone} size={36} /> : leading}
-      <WrappingRow minTextWidth={120} trailing={valueElement} style={styles.text}>
+      <WrappingRow minTextWidth={108} trailing={valueElement} style={styles.text}>
         <AppText color={tone === "danger" ? "dangerText" : "text"}>{title}</AppText>
         {subtitle ? (
           <AppText variant="secondary" color="textMuted">

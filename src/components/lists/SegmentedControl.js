@@ -45,7 +45,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.border,
   },
-  touchTarget: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 3 },
+  // A longer label gets a wider segment, so that four of them fit on a 320 px screen.
+  touchTarget: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 3 },
   segment: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: 10 },
   selectedSegment: { backgroundColor: colors.raisedSurface, boxShadow: shadows.card },
 }));

@@ -1,3 +1,2 @@
 export { default as LedgerList } from "./components/LedgerList.js";
-export { default as YearTotalCard } from "./components/YearTotalCard.js";
 export { default as useDeleteAction } from "./hooks/useDeleteAction.js";

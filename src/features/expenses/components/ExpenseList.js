@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { EmptyState, useCurrency } from "../../../components/index.js";
+import { EmptyState, HeroCard, useCurrency } from "../../../components/index.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../navigators/routeNames.js";
-import { LedgerList, YearTotalCard } from "../../ledger/index.js";
+import { LedgerList } from "../../ledger/index.js";
 import expenseApi from "../api/expenseApi.js";
 import ExpenseCard from "./ExpenseCard.js";
 
@@ -18,9 +18,9 @@ const ExpenseList = ({ header }) => {
   };
 
   const renderSummary = ({ year, amountCents, expenseCount, receiptCount }) => (
-    <YearTotalCard
-      title={`Spent in ${year}`}
-      total={formatAmount(amountCents)}
+    <HeroCard
+      label={`Spent in ${year}`}
+      figure={formatAmount(amountCents)}
       detail={joinDetails(
         formatCount(expenseCount, "expense"),
         formatCount(receiptCount, "receipt"),

@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { AppText, HeroCard, useCurrency } from "../../../components/index.js";
+import { HeroCard, useCurrency } from "../../../components/index.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 
@@ -7,22 +7,16 @@ const ReceivablesHero = ({ summary }) => {
   const { formatAmount } = useCurrency();
   const monthName = dayjs(useToday()).format("MMMM");
   return (
-    <HeroCard>
-      <AppText variant="label" color="onPrimary">
-        Owed to you
-      </AppText>
-      <AppText variant="figure" color="onPrimary" isTabular numberOfLines={1} adjustsFontSizeToFit>
-        {formatAmount(summary.owedCents)}
-      </AppText>
-      <AppText variant="secondary" color="onPrimary">
-        {joinDetails(
-          summary.overdueCents > 0
-            ? `${formatAmount(summary.overdueCents)} overdue`
-            : "Nothing overdue",
-          `${formatAmount(summary.receivedCents)} received in ${monthName}`,
-        )}
-      </AppText>
-    </HeroCard>
+    <HeroCard
+      label="Owed to you"
+      figure={formatAmount(summary.owedCents)}
+      detail={joinDetails(
+        summary.overdueCents > 0
+          ? `${formatAmount(summary.overdueCents)} overdue`
+          : "Nothing overdue",
+        `${formatAmount(summary.receivedCents)} received in ${monthName}`,
+      )}
+    />
   );
 };
 

@@ -18,7 +18,7 @@ const BlockedOccurrencesBanner = ({ occurrences }) => {
       icon="lock-closed"
       title={`${formatCount(dates.length, "visit")} locked from ${formatShortDate(dates[0], today)}`}
       message={`This month's ${FREE_QUOTAS.jobs} free jobs are used.`}
-      action={{ label: "Get Pro", onPress: () => showUpgradeSheet("jobs") }}
+      action={{ label: "See Pro", onPress: () => showUpgradeSheet("jobs") }}
     />
   );
 };

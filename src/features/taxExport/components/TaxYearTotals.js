@@ -3,10 +3,10 @@ import {
   AppText,
   Card,
   Divider,
+  HeroCard,
   Section,
   useCurrency,
 } from "../../../components/index.js";
-import { YearTotalCard } from "../../ledger/index.js";
 import { getTaxRegion, useProfile } from "../../profile/index.js";
 import { formatMiles, MissingRateBanner } from "../../trips/index.js";
 
@@ -19,9 +19,9 @@ const TaxYearTotals = ({ summary }) => {
 
   return (
     <>
-      <YearTotalCard
-        title={`${profitCents < 0 ? "Loss" : "Profit"} in ${year}`}
-        total={formatAmount(profitCents)}
+      <HeroCard
+        label={`${profitCents < 0 ? "Loss" : "Profit"} in ${year}`}
+        figure={formatAmount(profitCents)}
         detail="Gross receipts less deductions"
       />
       {mileage.isRateMissing ? <MissingRateBanner year={year} /> : null}

@@ -14,7 +14,13 @@ const EditItemSheet = ({ item, onSave, onClose }) => {
   });
 
   return (
-    <FormSheet form={form} title="Edit item" icon="create" onClose={onClose}>
+    <FormSheet
+      form={form}
+      title="Edit item"
+      icon="create"
+      submitLabel="Save item"
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="text"

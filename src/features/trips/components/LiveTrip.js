@@ -3,6 +3,7 @@ import {
   AppText,
   Banner,
   Button,
+  ButtonPair,
   Card,
   Screen,
   ScreenScrollView,
@@ -35,15 +36,15 @@ const LiveTrip = ({ recording }) => {
 
   const footer =
     status === "interrupted" ? (
-      <>
-        <Button
-          label="Resume trip"
-          icon="play"
-          isPending={resumeAction.isPending}
-          onPress={resumeAction.run}
-        />
-        <Button label="Finish trip" variant="secondary" {...stopProps} />
-      </>
+      <ButtonPair
+        primary={{
+          label: "Resume trip",
+          icon: "play",
+          isPending: resumeAction.isPending,
+          onPress: resumeAction.run,
+        }}
+        secondary={{ label: "Finish trip", ...stopProps }}
+      />
     ) : (
       <Button label="Stop" icon="stop" {...stopProps} />
     );

@@ -3,10 +3,8 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import {
-  AppText,
   Card,
   DateField,
-  FieldRow,
   FormScreen,
   showToast,
   TextField,
@@ -84,24 +82,18 @@ const TripForm = ({ title, trip, milesHint, saveTrip, deletion, renderActions })
         <RouteMap routePolyline={trip.routePolyline} style={styles.map} />
       ) : null}
       {renderActions?.(form)}
-      <Card gap={6}>
-        <FieldRow>
-          <TextField
-            control={control}
-            name="miles"
-            label="Miles"
-            type="decimal"
-            variant="bodyStrong"
-            placeholder="0.0"
-            suffix="mi"
-          />
-          <DateField control={control} name="date" label="Date" icon={null} />
-        </FieldRow>
-        {milesHint ? (
-          <AppText variant="secondary" color="textMuted">
-            {milesHint}
-          </AppText>
-        ) : null}
+      <Card gap={12}>
+        <TextField
+          control={control}
+          name="miles"
+          label="Miles"
+          type="decimal"
+          variant="title"
+          placeholder="0.0"
+          suffix="mi"
+          hint={milesHint}
+        />
+        <DateField control={control} name="date" label="Date" />
       </Card>
       {rate === null ? <MissingRateBanner year={getYear(date)} /> : null}
       <Card gap={12}>

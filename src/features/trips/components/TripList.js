@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { Button, EmptyState, Row, useCurrency } from "../../../components/index.js";
+import { Button, EmptyState, HeroCard, Row, useCurrency } from "../../../components/index.js";
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../navigators/routeNames.js";
-import { LedgerList, YearTotalCard } from "../../ledger/index.js";
+import { LedgerList } from "../../ledger/index.js";
 import tripApi from "../api/tripApi.js";
 import tripRecordingApi from "../api/tripRecordingApi.js";
 import { formatMiles } from "../lib/miles.js";
@@ -33,9 +33,9 @@ const TripList = ({ header }) => {
 
   const renderSummary = (summary) => (
     <>
-      <YearTotalCard
-        title={`Driven in ${summary.year}`}
-        total={formatMiles(summary.miles)}
+      <HeroCard
+        label={`Driven in ${summary.year}`}
+        figure={formatMiles(summary.miles)}
         detail={joinDetails(
           formatValue(summary, " deduction"),
           formatCount(summary.tripCount, "trip"),
@@ -50,7 +50,7 @@ const TripList = ({ header }) => {
             onPress={() => navigation.navigate(ROUTES.MILEAGE_RATES)}
           />
         </Row>
-      </YearTotalCard>
+      </HeroCard>
       {summary.unratedCount > 0 ? <MissingRateBanner year={summary.year} /> : null}
     </>
   );

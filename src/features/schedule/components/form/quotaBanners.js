@@ -17,7 +17,7 @@ export const ExhaustedQuotaBanner = () =>
       icon="lock-closed"
       title="No free jobs left until the 1st"
       message={`The free plan adds ${FREE_QUOTAS.jobs} jobs a month, and each repeat visit counts as one.`}
-      action={{ label: "Get Pro", onPress: () => showUpgradeSheet("jobs") }}
+      action={{ label: "See Pro", onPress: () => showUpgradeSheet("jobs") }}
     />
   );
 

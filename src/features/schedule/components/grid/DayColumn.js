@@ -44,7 +44,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   line: {
     position: "absolute",
     left: 0,
-    right: 0,
+    right: 2,
     height: 2,
     marginTop: -1,
     backgroundColor: colors.brand,
