@@ -12,6 +12,7 @@ import { createTestServices } from "../../../../dev/testing/testServices.js";
 import { createTestTrip } from "../../../../dev/testing/tripFixtures.js";
 import { toInstant } from "../../../helpers/dates.js";
 import invoiceApi from "../../invoices/api/invoiceApi.js";
+import paymentApi from "../../invoices/api/paymentApi.js";
 import mileageRateApi from "../../trips/api/mileageRateApi.js";
 import taxExportApi from "./taxExportApi.js";
 
@@ -52,6 +53,18 @@ describe("income", () => {
     expect(summaryText).toContain("Cash 1 $0.00 −$108.00 −$108.00 Zelle 1 $108.00 $0.00 $108.00");
   });
 
+  test("applied credit names the invoice that it came from", async () => {
+    const services = await createTestServices();
+    const clientId = await createTestClient(services);
+    const sourceId = await createIssuedTestInvoice(services, { clientId });
+    await recordTestPayment(services, sourceId, 25_000, { overpayment: "credit" });
+    await paymentApi.applyCredit(services, await createIssuedTestInvoice(services, { clientId }));
+
+    expect((await exportTestYear(services, 2027)).payments).toContainEqual(
+      expect.objectContaining({ Amount: "50.00", Note: "Overpayment moved from INV-0001." }),
+    );
+  });
+
   test("invoices.csv has each invoice's own total, marks void ones and omits drafts", async () => {
     const services = await createTestServices();
     await createIssuedTestInvoice(services, {
@@ -66,7 +79,13 @@ describe("income", () => {
     const { invoices, summaryText } = await exportTestYear(services, 2027);
 
     expect(invoices).toMatchObject([
-      { Invoice: "INV-0001", Status: "Issued", "Sales tax": "7.70", Total: "147.70" },
+      {
+        Invoice: "INV-0001",
+        Status: "Issued",
+        "Taxable amount": "93.33",
+        "Sales tax": "7.70",
+        Total: "147.70",
+      },
       { Invoice: "INV-0002", Status: "Void", Total: "200.00", Balance: "0.00" },
     ]);
     expect(summaryText).toContain("1 invoice issued for $147.70, plus 1 marked Void");

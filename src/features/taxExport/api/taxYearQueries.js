@@ -79,11 +79,12 @@ const JOB_JOINS_SQL = `
 const RECORD_QUERIES = {
   invoices: `
     SELECT number, issueDate, dueDate, ${INVOICE_CLIENT_SQL}, status, subtotalCents, discountCents,
-      taxPct, taxCents, tipCents, totalCents, paidCents, writeOffCents, balanceCents
+      taxPct, taxCents, tipCents, totalCents, paidCents, writeOffCents, balanceCents, linesJson
     FROM invoices WHERE issueDate BETWEEN ? AND ? ORDER BY issueDate, issuedAt, sequenceNo`,
   payments: `
     SELECT paidDate, number, ${INVOICE_CLIENT_SQL}, method, amountCents, payments.taxCents,
-      payments.tipCents, note
+      payments.tipCents, note,
+      (SELECT number FROM invoices WHERE id = sourceInvoiceId) AS sourceNumber
     FROM payments JOIN invoices ON invoices.id = invoiceId
     WHERE paidDate BETWEEN ? AND ? ORDER BY paidDate, payments.createdAt`,
   expenses: `

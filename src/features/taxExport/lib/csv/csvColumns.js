@@ -1,8 +1,11 @@
-import { formatPlainAmount } from "../../../../helpers/money.js";
+import Big from "big.js";
+import { formatPlainAmount, roundCents } from "../../../../helpers/money.js";
+import { sumBy } from "../../../../helpers/numbers.js";
 import { joinLines } from "../../../documents/lib/content/formatting.js";
 import { EXPENSE_CATEGORIES } from "../../../expenses/constants.js";
 import { INVOICE_STATUS_CONFIG, PAYMENT_METHOD_LABELS } from "../../../invoices/constants.js";
 import { isFullyRefunded } from "../../../invoices/lib/invoiceStatus.js";
+import { computeLineCents } from "../../../pricing/lib/computeTotals.js";
 import { formatRate } from "../../../trips/lib/mileageRates.js";
 import { isCoveredByMileage } from "../computeTaxSummary.js";
 import { escapeText } from "./encodeCsv.js";
@@ -15,6 +18,14 @@ const JOB_COLUMNS = { Job: createTextColumn("jobTitle"), Client: createTextColum
 const formatInvoiceStatus = (invoice) =>
   isFullyRefunded(invoice) ? "Refunded" : INVOICE_STATUS_CONFIG[invoice.status].label;
 
+/** The taxable lines less their share of the discount; 0 on an invoice with no tax rate. */
+const computeTaxableCents = ({ linesJson, subtotalCents, discountCents, taxPct }) => {
+  if (taxPct === 0 || subtotalCents === 0) return 0;
+  const taxableLines = JSON.parse(linesJson).filter(({ taxable }) => taxable);
+  const lineCents = new Big(sumBy(taxableLines, computeLineCents));
+  return roundCents(lineCents.times(subtotalCents - discountCents).div(subtotalCents));
+};
+
 const buildInvoiceColumns = ({ region }) => ({
   Invoice: createTextColumn("number"),
   "Issue date": ({ issueDate }) => issueDate,
@@ -23,6 +34,7 @@ const buildInvoiceColumns = ({ region }) => ({
   Status: formatInvoiceStatus,
   Subtotal: createAmountColumn("subtotalCents"),
   Discount: createAmountColumn("discountCents"),
+  "Taxable amount": (invoice) => formatPlainAmount(computeTaxableCents(invoice)),
   [`${region.taxLabel} %`]: ({ taxPct }) => taxPct,
   [region.taxLabel]: createAmountColumn("taxCents"),
   Tip: createAmountColumn("tipCents"),
@@ -42,7 +54,8 @@ const buildPaymentColumns = ({ region }) => ({
   [region.taxLabel]: createAmountColumn("taxCents"),
   "Gross receipts": ({ amountCents, taxCents }) => formatPlainAmount(amountCents - taxCents),
   "Tip included": createAmountColumn("tipCents"),
-  Note: createTextColumn("note"),
+  Note: ({ sourceNumber, note }) =>
+    escapeText(sourceNumber ? `Overpayment moved from ${sourceNumber}. ${note ?? ""}` : note),
 });
 
 const buildExpenseColumns = ({ region, summary }) => {
