@@ -10,7 +10,12 @@ import importLogo from "./importLogo.js";
 import { readProfile, updateProfileRow } from "./profileRows.js";
 
 const readIsCurrencyFixed = async (executor) =>
-  Boolean(await executor.getValue("SELECT 1 FROM invoices WHERE number IS NOT NULL LIMIT 1"));
+  Boolean(
+    await executor.getValue(
+      `SELECT EXISTS (SELECT 1 FROM invoices WHERE number IS NOT NULL)
+         OR EXISTS (SELECT 1 FROM estimates WHERE signatureFile IS NOT NULL)`,
+    ),
+  );
 
 const requireUnusedInvoiceNumber = async (transaction, profile) => {
   const { invoicePrefix, nextInvoiceNo } = profile;
@@ -41,10 +46,15 @@ const requireUnusedInvoiceNumber = async (transaction, profile) => {
 const validateProfileChanges = async (transaction, profile, changes) => {
   const isChanged = (field) => field in changes && changes[field] !== profile[field];
   if (isChanged("currency") && (await readIsCurrencyFixed(transaction))) {
-    throw new AppError("CURRENCY_FIXED", `currency (${profile.currency}) has issued invoices`, {
-      userMessage: "The currency can't change once you've issued an invoice.",
-      field: "currency",
-    });
+    throw new AppError(
+      "CURRENCY_FIXED",
+      `currency (${profile.currency}) is on an issued or signed document`,
+      {
+        userMessage:
+          "The currency can't change once an invoice is issued or an estimate is signed.",
+        field: "currency",
+      },
+    );
   }
   if (Object.keys(numberingSchema.shape).some(isChanged)) {
     await requireUnusedInvoiceNumber(transaction, { ...profile, ...changes });

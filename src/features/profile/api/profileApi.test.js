@@ -1,5 +1,9 @@
 import fc from "fast-check";
 import sharp from "sharp";
+import {
+  createSignedTestEstimate,
+  createTestEstimate,
+} from "../../../../dev/testing/estimateFixtures.js";
 import { writePickedFile } from "../../../../dev/testing/imageFixtures.js";
 import {
   createIssuedTestInvoice,
@@ -81,18 +85,24 @@ test("stores the logo as a small transparent PNG, and deletes it when removed", 
   expect(await listMediaFiles(services)).toEqual([]);
 });
 
-test("the currency is fixed by an issued invoice, not by a draft", async () => {
-  const services = await createTestServices();
-  await createTestInvoice(services);
-  await applyChanges(services, { currency: "CAD" });
-  await createIssuedTestInvoice(services);
-  await expect(applyChanges(services, { currency: "USD" })).rejects.toMatchObject({
-    code: "CURRENCY_FIXED",
-  });
-  expect(await applyChanges(services, { currency: "CAD", countryCode: "CA" })).toMatchObject({
-    countryCode: "CA",
-  });
-});
+test.each([
+  ["an issued invoice", createTestInvoice, createIssuedTestInvoice],
+  ["a signed estimate", createTestEstimate, createSignedTestEstimate],
+])(
+  "the currency is fixed by %s, not by a draft",
+  async (label, createDraft, createFinalDocument) => {
+    const services = await createTestServices();
+    await createDraft(services);
+    await applyChanges(services, { currency: "CAD" });
+    await createFinalDocument(services);
+    await expect(applyChanges(services, { currency: "USD" })).rejects.toMatchObject({
+      code: "CURRENCY_FIXED",
+    });
+    expect(await applyChanges(services, { currency: "CAD", countryCode: "CA" })).toMatchObject({
+      countryCode: "CA",
+    });
+  },
+);
 
 test("the next number must be above the highest used with the same prefix", async () => {
   const services = await createTestServices({ profile: { nextInvoiceNo: 7 } });

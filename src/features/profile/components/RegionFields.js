@@ -43,8 +43,8 @@ const RegionFields = ({ form: { control, setValue }, isCurrencyFixed }) => {
         isDisabled={isCurrencyFixed}
         hint={
           isCurrencyFixed
-            ? "Fixed, because you've issued invoices in it."
-            : "You can change it until you issue an invoice."
+            ? "Fixed, because an invoice or a signed estimate uses it."
+            : "You can change it until your first invoice or signed estimate."
         }
       />
     </>

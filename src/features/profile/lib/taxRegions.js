@@ -39,7 +39,14 @@ export const TAX_REGIONS = {
   ZZ: defineRegion("Somewhere else", "USD", "Tax"),
 };
 
-export const getTaxRegion = ({ countryCode }) => TAX_REGIONS[countryCode];
+// These states have no sales tax. Businesses pass on a general excise or gross receipts tax.
+const US_STATE_REGIONS = {
+  HI: { ...TAX_REGIONS.US, taxLabel: "GET" },
+  NM: { ...TAX_REGIONS.US, taxLabel: "GRT" },
+};
+
+export const getTaxRegion = ({ countryCode, stateCode }) =>
+  (countryCode === "US" && US_STATE_REGIONS[stateCode]) || TAX_REGIONS[countryCode];
 
 /**
  * The key of TAX_REGIONS for a locale such as "en-GB" or "zh-Hans-SG". iOS reports a region that

@@ -1,5 +1,5 @@
 import { CURRENCIES } from "../../../helpers/currencies.js";
-import { inferCountryCode, TAX_REGIONS } from "./taxRegions.js";
+import { getTaxRegion, inferCountryCode, TAX_REGIONS } from "./taxRegions.js";
 
 test("the regions' currencies are exactly the offered ones", () => {
   const currencies = Object.values(TAX_REGIONS).map(({ currency }) => currency);
@@ -15,4 +15,14 @@ test.each([
   ["en", "US"],
 ])("infers the country of %s", (locale, expectedCode) => {
   expect(inferCountryCode(locale)).toBe(expectedCode);
+});
+
+test.each([
+  ["US", null, "Sales tax"],
+  ["US", "TX", "Sales tax"],
+  ["US", "HI", "GET"],
+  ["US", "NM", "GRT"],
+  ["GB", "HI", "VAT"],
+])("the tax label of %s with stateCode %s is %s", (countryCode, stateCode, expectedLabel) => {
+  expect(getTaxRegion({ countryCode, stateCode }).taxLabel).toBe(expectedLabel);
 });
