@@ -34,7 +34,7 @@ const NewInvoiceForm = ({ navigation, clientId = null, job }) => {
         lines: hasPricedLine ? [jobLine] : [],
         discountType: "pct",
         discountValue: 0,
-        taxPct: defaultTaxPct,
+        taxPct: job?.invoiceTaxPct ?? defaultTaxPct,
         tipCents: 0,
         dueDate: null,
         notes: "",

@@ -33,4 +33,5 @@ export const INVOICE_FILTERS = {
     countKey: "paidCount",
     emptyMessage: "Record a payment on an invoice and it moves here.",
   },
+  void: { countKey: "voidCount", emptyMessage: "An invoice that you cancel is kept here." },
 };

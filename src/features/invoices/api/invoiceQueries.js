@@ -14,6 +14,7 @@ const buildFilterCondition = (filter, today) =>
     partly_paid: ["sortGroup = 0 AND openDueDate >= ? AND status = 'partly_paid'", today],
     draft: ["sortGroup = 1"],
     paid: ["sortGroup = 2 AND status = 'paid'"],
+    void: ["sortGroup = 2 AND status = 'void'"],
   })[filter];
 
 export const readInvoicePage = async (executor, today, options) => {
@@ -55,6 +56,7 @@ export const readInvoiceSummary = async (executor, today) => {
     ...sums,
     draftCount: countsByStatus.draft ?? 0,
     paidCount: countsByStatus.paid ?? 0,
+    voidCount: countsByStatus.void ?? 0,
     invoiceCount: sumBy(Object.values(countsByStatus), (count) => count),
   };
 };

@@ -24,6 +24,7 @@ const readJobBilling = (executor, jobId) =>
   executor.getFirst(
     `SELECT id, clientId, title, startAt, priceCents,
        (SELECT invoices.id ${BILLING_INVOICE_SQL}) AS invoiceId,
+       (SELECT taxPct ${BILLING_INVOICE_SQL}) AS invoiceTaxPct,
        (SELECT estimateId FROM invoices
         WHERE jobId = jobs.id AND status = 'void' AND NOT isExtras AND +estimateId IS NOT NULL)
          AS voidedEstimateId,
@@ -41,8 +42,8 @@ const assertJobCompleted = ({ id, status, title }) => {
 
 const jobBillingApi = {
   /**
-   * The job's billing columns, with its `invoiceId`, its `acceptedEstimateId`, and the
-   * `voidedEstimateId` of a converted estimate whose invoice is void. Each can be null.
+   * The job's billing columns, with its `invoiceId` and `invoiceTaxPct`, its `acceptedEstimateId`,
+   * and the `voidedEstimateId` of a converted estimate whose invoice is void. Each can be null.
    */
   getJobBilling: ({ database }, jobId) => readJobBilling(database, jobId),
 

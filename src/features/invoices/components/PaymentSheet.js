@@ -23,7 +23,8 @@ const getRefundConfig = (invoice, formatAmount) => ({
   noun: "refund",
   icon: "arrow-undo",
   subtitle: `Paid ${formatAmount(invoice.paidCents)}`,
-  amountHint: "A refund never adds to what the client owes.",
+  amountHint:
+    "A refund never adds to what the client owes. If a check bounced, delete its payment instead.",
   defaultAmountCents: getCreditCents(invoice) || invoice.paidCents,
   successMessage: "Refund saved",
   createRecord: paymentApi.recordRefund,

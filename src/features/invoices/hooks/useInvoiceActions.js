@@ -24,7 +24,7 @@ const describeFreedJobs = (invoice) => {
 const useInvoiceActions = (invoice) => {
   const navigation = useNavigation();
   const { formatAmount } = useCurrency();
-  const { id: invoiceId, status } = invoice;
+  const { id: invoiceId, jobId, status } = invoice;
 
   const issueInvoice = async (services) =>
     showToast(`Issued as ${await invoiceApi.issueInvoice(services, invoiceId)}`);
@@ -82,6 +82,13 @@ const useInvoiceActions = (invoice) => {
           icon: "create",
           onPress: () => navigation.navigate(ROUTES.INVOICE_EDITOR, { invoiceId }),
         },
+        jobId &&
+          isPricingLocked(invoice) && {
+            label: "Invoice extras",
+            subtitle: "Extra work goes on a second invoice",
+            icon: "receipt",
+            onPress: () => navigation.navigate(ROUTES.INVOICE_EDITOR, { jobId }),
+          },
         status === "paid" && {
           label: "Record payment",
           subtitle: "A tip or an extra payment",

@@ -22,7 +22,7 @@ const usePaymentMenu = (invoice) => {
       payment.addedTipCents > 0 && `Its ${formatAmount(payment.addedTipCents)} tip goes with it.`,
       transfer &&
         payment.amountCents > 0 &&
-        `Credit already applied to ${transfer.number} stays there.`,
+        `Credit already applied to ${transfer.number} stays there: if this payment bounced, delete that part too.`,
     ]
       .filter(Boolean)
       .join(" ");
@@ -68,6 +68,7 @@ const usePaymentMenu = (invoice) => {
         },
         {
           label: `Delete ${noun}`,
+          subtitle: payment.amountCents > 0 ? "If it bounced, or was entered by mistake" : null,
           icon: "trash",
           isDestructive: true,
           onPress: deletePayment,

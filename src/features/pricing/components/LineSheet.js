@@ -19,7 +19,7 @@ import { lineSchema, optionalAmountSchema, quantitySchema } from "../lib/pricing
 import QuantityField from "./QuantityField.js";
 
 /** Edits `line`, or a new one without it. `onSave(line, { isAddingAnother })` gets a valid line. */
-const LineSheet = ({ line, defaultDescription = "", onSave, onRemove, onClose }) => {
+const LineSheet = ({ line, defaultDescription = "", onSave, onRemove, onClose, children }) => {
   const { formatAmount } = useCurrency();
   const form = useValidatedForm({
     schema: lineSchema,
@@ -72,6 +72,7 @@ const LineSheet = ({ line, defaultDescription = "", onSave, onRemove, onClose })
         <QuantityField form={form} />
       </FieldRow>
       <SwitchField control={control} name="taxable" label="Taxable" />
+      {children}
       <Row style={styles.actions}>
         <TextButton label="Save for reuse" icon="bookmark-outline" onPress={saveItemAction.run} />
         {line ? (

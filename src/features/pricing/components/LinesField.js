@@ -5,6 +5,7 @@ import { AppText, Button, Card, Field, FieldRow, Section } from "../../../compon
 import { MAX_DOCUMENT_LINE_COUNT } from "../../../helpers/limits.js";
 import { SavedItemSheet } from "../../savedItems/index.js";
 import { MAX_LINE_COUNT_MESSAGE } from "../lib/pricingSchema.js";
+import LinePositionRow from "./LinePositionRow.js";
 import LineRow from "./LineRow.js";
 import LineSheet from "./LineSheet.js";
 
@@ -17,12 +18,21 @@ const LinesField = ({ control, firstLineDescription }) => {
   const lines = field.value;
   // The index past the last line is a new line.
   const [editedIndex, setEditedIndex] = useState(firstLineDescription ? 0 : null);
+  // A new key clears the sheet for the next line. Moving a line keeps what is typed in it.
+  const [sheetKey, setSheetKey] = useState(0);
   const [isPickingSavedItem, setIsPickingSavedItem] = useState(false);
   const isFull = lines.length >= MAX_DOCUMENT_LINE_COUNT;
 
   const replaceEditedLine = (newLines, nextIndex) => {
     field.onChange([...lines.slice(0, editedIndex), ...newLines, ...lines.slice(editedIndex + 1)]);
     setEditedIndex(nextIndex);
+    setSheetKey(sheetKey + 1);
+  };
+  const moveEditedLine = (toIndex) => {
+    const nextLines = lines.filter((line, index) => index !== editedIndex);
+    nextLines.splice(toIndex, 0, lines[editedIndex]);
+    field.onChange(nextLines);
+    setEditedIndex(toIndex);
   };
   const saveLine = (line, { isAddingAnother }) => {
     const nextIndex = editedIndex + 1;
@@ -69,13 +79,17 @@ const LinesField = ({ control, firstLineDescription }) => {
       </Card>
       {editedIndex !== null && (
         <LineSheet
-          key={editedIndex}
+          key={sheetKey}
           line={lines[editedIndex]}
           defaultDescription={lines.length === 0 ? firstLineDescription : undefined}
           onSave={saveLine}
           onRemove={() => replaceEditedLine([], null)}
           onClose={() => setEditedIndex(null)}
-        />
+        >
+          {lines.length > 1 && editedIndex < lines.length && (
+            <LinePositionRow index={editedIndex} lineCount={lines.length} onMove={moveEditedLine} />
+          )}
+        </LineSheet>
       )}
       {isPickingSavedItem ? (
         <SavedItemSheet

@@ -1,6 +1,7 @@
 import { Banner, Card, Divider, FieldRow } from "../../../components/index.js";
 import { getTaxRegion, useProfile } from "../../profile/index.js";
 import useFormTotals from "../hooks/useFormTotals.js";
+import DefaultTaxButton from "./DefaultTaxButton.js";
 import LinesField from "./LinesField.js";
 import OptionalAmountField from "./OptionalAmountField.js";
 import PercentageField from "./PercentageField.js";
@@ -21,7 +22,7 @@ const LiveTotals = ({ control }) => {
 };
 
 /** The lines, discount and tax of a form over createPricedDocumentSchema, with their totals. */
-const PricingFields = ({ form, hasTip, firstLineDescription, children }) => {
+const PricingFields = ({ form, hasTip, firstLineDescription }) => {
   const { control } = form;
   const { taxLabel } = getTaxRegion(useProfile());
   return (
@@ -38,7 +39,7 @@ const PricingFields = ({ form, hasTip, firstLineDescription, children }) => {
           <PercentageField control={control} name="taxPct" label={taxLabel} />
           {hasTip ? <OptionalAmountField control={control} name="tipCents" label="Tip" /> : null}
         </FieldRow>
-        {children}
+        <DefaultTaxButton control={control} />
         <LiveTotals control={control} />
       </Card>
     </>
