@@ -155,3 +155,36 @@ test("an invoiced job's estimate is billed as extras by choice, and again after 
   await app.tap("Bill as extras");
   await expect(app.getText("Draft invoice")).toBeVisible();
 });
+
+test("a doorstep quote keeps its line order and tax rate, and links to a job added later", async ({
+  app,
+}) => {
+  await app.launch();
+  const clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
+  await app.tap("New estimate");
+  await app.selectOption("Client", TEST_CLIENT.name);
+  await addDocumentLine(app, { description: "Boards", unitPrice: "100" });
+  await addDocumentLine(app, { description: "Labor", unitPrice: "65" });
+  await app.tap(/^Labor/);
+  await app.fill("Quantity", "2");
+  await app.tap("Move up");
+  await expect(app.getText("Line 1 of 2")).toBeVisible();
+  await app.tap("Save line");
+  await expect(app.getButton(/^(Labor|Boards)/)).toHaveText([/Labor.*\$130\.00/, /Boards/]);
+  await app.fill("Sales tax", "8.25");
+  await app.tap("Use 8.25% from now on");
+  await app.fill("Deposit", "30");
+  await app.tap("Save estimate");
+  await signEstimate(app);
+  await app.tap("Record deposit");
+  await app.tap("Save deposit");
+  await expect(app.getButton("View invoice")).toBeVisible();
+  expect(await app.callApi("profileApi.getProfile")).toMatchObject({ defaultTaxPct: 8.25 });
+
+  await app.callApi("profileApi.updateProfile", { defaultTaxPct: 5 });
+  await app.navigate("JobDetail", { jobId: await createAppJob(app, { clientId }) });
+  await app.tap("Link EST-0001");
+  await app.tap(/^INV-0001.*Partly paid/);
+  await chooseMenuAction(app, /^Invoice extras/);
+  await expect(app.getField("Sales tax")).toHaveValue("8.25");
+});

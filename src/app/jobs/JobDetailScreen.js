@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { Card, Divider, QueryBoundary, Screen, ScreenScrollView } from "../../components/index.js";
+import { LinkEstimateBanners } from "../../features/estimates/index.js";
 import {
   ChecklistSection,
   JobClientDetails,
@@ -39,6 +40,7 @@ const JobDetail = ({ storedJob }) => {
           <Divider />
           <ProofScore job={job} />
         </Card>
+        <LinkEstimateBanners jobId={job.id} />
         <JobSignOffSection job={storedJob} />
         <ChecklistSection jobId={job.id} items={items} onSetDone={setItemDone}>
           {job.recurrenceId ? <SeriesChecklistButton job={storedJob} /> : null}

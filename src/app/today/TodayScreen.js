@@ -50,6 +50,11 @@ const TodayScreen = () => {
           icon: "car-outline",
           onPress: () => navigation.navigate(ROUTES.TRIP_TRACKER),
         },
+        {
+          label: "New estimate",
+          icon: "document-text-outline",
+          onPress: () => navigation.navigate(ROUTES.ESTIMATE_EDITOR),
+        },
       ]}
     />
   );

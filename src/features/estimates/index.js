@@ -7,6 +7,7 @@ export { default as EstimateForm } from "./components/EstimateForm.js";
 export { default as EstimateLinks } from "./components/EstimateLinks.js";
 export { default as EstimateList } from "./components/EstimateList.js";
 export { default as EstimateSummaryCard } from "./components/EstimateSummaryCard.js";
+export { default as LinkEstimateBanners } from "./components/LinkEstimateBanners.js";
 export { default as useEstimate } from "./hooks/useEstimate.js";
 export { default as useEstimateActions } from "./hooks/useEstimateActions.js";
 export { buildDuplicateValues, buildNewEstimateValues } from "./lib/estimateFormValues.js";

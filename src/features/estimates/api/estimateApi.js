@@ -6,10 +6,11 @@ import { readCurrentParties } from "../../pricing/api/parties.js";
 import { storeSignature } from "../../signatures/api/signatureFiles.js";
 import { assertEstimateStatus, assertNotSigned, isEstimateSigned } from "../lib/estimateRules.js";
 import { getEstimateValues } from "../lib/estimateSchema.js";
-import { readEstimatePage, readStatusCounts } from "./estimateQueries.js";
+import { readEstimatePage, readLinkableEstimates, readStatusCounts } from "./estimateQueries.js";
 import {
   insertEstimate,
   insertEstimateInvoice,
+  linkEstimateJob,
   parseEstimateColumns,
   readEstimate,
   requireEstimate,
@@ -39,6 +40,14 @@ const estimateApi = {
 
   /** Resolves to `{ [status]: count }`, without the statuses that no estimate has. */
   countEstimatesByStatus: ({ database }, filters = {}) => readStatusCounts(database, filters),
+
+  listLinkableEstimates: ({ database }, jobId) => readLinkableEstimates(database, jobId),
+
+  /** Links a signed estimate, and its invoice, to a job that was not scheduled from it. */
+  linkJob: (services, id, jobId) =>
+    services.database.runTransaction((transaction) =>
+      linkEstimateJob(services, transaction, id, jobId),
+    ),
 
   createEstimate: (services, input) =>
     services.database.runTransaction((transaction) => insertEstimate(services, transaction, input)),

@@ -202,3 +202,24 @@ test("linkEstimateJob takes one job of the same client, and another only after a
   await jobApi.deleteJob(services, secondJobId);
   expect(await getEstimate(id)).toMatchObject({ status: "accepted", jobId: null });
 });
+
+test("a job that was scheduled separately is offered its client's open signed estimates", async () => {
+  const listLinkableIds = async (id) =>
+    (await estimateApi.listLinkableEstimates(services, id)).map((estimate) => estimate.id);
+  const jobId = await createTestJob(services, { clientId });
+  await createTestEstimate(services, { clientId });
+  await createSignedTestEstimate(services);
+  await estimateApi.declineEstimate(services, await createSignedEstimate());
+  const paidId = await createSignedEstimate({ depositValue: 100 });
+  await estimateApi.recordDeposit(services, paidId, buildPaymentInput(40_000));
+  const id = await createSignedEstimate({ depositValue: 25 });
+  expect(await listLinkableIds(jobId)).toEqual([id]);
+  const invoiceId = await estimateApi.recordDeposit(services, id, buildPaymentInput(10_000));
+  expect(await listLinkableIds(jobId)).toEqual([id]);
+
+  await estimateApi.linkJob(services, id, jobId);
+  expect(await getInvoice(invoiceId)).toMatchObject({ jobId });
+  expect(await listLinkableIds(await createTestJob(services, { clientId }))).toEqual([]);
+  await createSignedEstimate();
+  expect(await listLinkableIds(jobId)).toEqual([]);
+});

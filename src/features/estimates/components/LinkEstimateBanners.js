@@ -1,0 +1,32 @@
+import { memo } from "react";
+import { Banner, showToast, useAction, useCurrency } from "../../../components/index.js";
+import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import estimateApi from "../api/estimateApi.js";
+
+/** Offers the client's signed estimates that have no job. Unlinked, both could be invoiced. */
+const LinkEstimateBanners = ({ jobId }) => {
+  const { formatAmount } = useCurrency();
+  const { data: estimates = [] } = useDatabaseQuery(["linkableEstimates", jobId], (services) =>
+    estimateApi.listLinkableEstimates(services, jobId),
+  );
+  const linkAction = useAction(async (services, { id, number }) => {
+    await estimateApi.linkJob(services, id, jobId);
+    showToast(`${number} linked to this job`);
+  });
+
+  return estimates.map((estimate) => (
+    <Banner
+      key={estimate.id}
+      icon="document-text"
+      title={`Is this the job for ${estimate.number}?`}
+      message={`It's signed for ${formatAmount(estimate.totalCents)}. Link them to bill the work once.`}
+      action={{
+        label: "Link",
+        "aria-label": `Link ${estimate.number}`,
+        onPress: () => linkAction.run(estimate),
+      }}
+    />
+  ));
+};
+
+export default memo(LinkEstimateBanners);
