@@ -28,7 +28,7 @@ const JobDetail = ({ storedJob }) => {
   return (
     <Screen
       title={job.title}
-      actions={[{ icon: "ellipsis-horizontal", label: "Job menu", onPress: openMenu }]}
+      actions={[{ icon: "ellipsis-horizontal", label: "More actions", onPress: openMenu }]}
       footer={<JobFooter job={job} />}
     >
       <ScreenScrollView>

@@ -29,7 +29,7 @@ const PhotoPairScreen = ({ navigation, route }) => {
     const isConfirmed = await confirmAction({
       title: "Delete this pair?",
       message: "Its photos, captions and markup go with it. This can't be undone.",
-      confirmLabel: "Delete pair",
+      confirmLabel: "Delete",
       isDestructive: true,
     });
     if (!isConfirmed) return;

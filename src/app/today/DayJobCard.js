@@ -1,13 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { AppText, Card, StatusPill, WrappingRow } from "../../components/index.js";
 import { formatJobDuration, JOB_STATUS_CONFIG } from "../../features/jobs/index.js";
 import { formatShortDate, formatTime, toLocalDate } from "../../helpers/dates.js";
 import ROUTES from "../../navigators/routeNames.js";
 
+const TIME_COLUMN_WIDTH = 68;
+const MAX_TIME_FONT_SCALE = 1.3;
+
 const DayJobCard = ({ job, date }) => {
   const navigation = useNavigation();
+  const minWidth = TIME_COLUMN_WIDTH * Math.min(PixelRatio.getFontScale(), MAX_TIME_FONT_SCALE);
   const startsOnDate = toLocalDate(job.startAt) === date;
   return (
     <Card
@@ -15,11 +19,15 @@ const DayJobCard = ({ job, date }) => {
       onPress={() => navigation.navigate(ROUTES.JOB_DETAIL, { jobId: job.id })}
       style={styles.card}
     >
-      <View style={styles.time}>
-        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3} style={styles.startTime}>
+      <View style={{ minWidth }}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+          style={styles.startTime}
+        >
           {startsOnDate ? formatTime(job.startAt) : formatShortDate(job.startAt, date)}
         </AppText>
-        <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3}>
+        <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
           {formatJobDuration(job)}
         </AppText>
       </View>
@@ -43,7 +51,7 @@ export default memo(DayJobCard);
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row" },
-  time: { minWidth: 68 },
+
   startTime: { fontSize: 14 },
   content: { flex: 1, alignItems: "flex-start", rowGap: 6 },
 });

@@ -10,7 +10,7 @@ const DraftInvoicesBanner = ({ draftCount }) => {
 
   return (
     <Banner
-      icon="document-text"
+      icon="receipt"
       message={`${formatCount(draftCount, "draft invoice")} not issued yet`}
       action={{
         label: "Review",

@@ -21,5 +21,5 @@ export default AmountRow;
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", columnGap: 10 },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -30,7 +30,7 @@ const HeroCard = ({ label, figure, title, detail, children }) => {
       <AppText color="onPrimary" {...(figure ? FIGURE_PROPS : TITLE_PROPS)}>
         {figure ?? title}
       </AppText>
-      <AppText variant={figure ? "secondary" : "body"} color="onPrimary">
+      <AppText variant={figure ? "secondary" : "body"} color="onPrimary" numberOfLines={5}>
         {detail}
       </AppText>
       {children}

@@ -17,5 +17,6 @@ export default WrappingRow;
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8, rowGap: 2 },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // No flexShrink: Yoga zeroes the basis of the only child that grows and shrinks, so nothing wraps.
+  text: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 10 },
   text: { flex: 1, gap: 1 },
   title: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8, rowGap: 2 },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -1,4 +1,5 @@
 import { useWatch } from "react-hook-form";
+import { CARD_PADDING } from "../../../assets/theme/index.js";
 import { FilterChips } from "../../../components/index.js";
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import expenseApi from "../api/expenseApi.js";
@@ -19,6 +20,7 @@ const RecentVendorChips = ({ form: { control, setValue } }) => {
   return (
     <FilterChips
       label="Recent vendors"
+      inset={CARD_PADDING}
       options={expenses.map(({ vendor }) => ({ value: vendor, label: vendor }))}
       value={selectedVendor}
       onChange={selectVendor}

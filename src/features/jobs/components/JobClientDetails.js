@@ -9,7 +9,7 @@ import { JOB_STATUS_CONFIG } from "../constants.js";
 import { formatJobTimeRange } from "../lib/jobText.js";
 
 // The header truncates a longer title on a small phone, so the card repeats it in full.
-const MAX_HEADER_TITLE_LENGTH = 20;
+const MAX_HEADER_TITLE_LENGTH = 22;
 
 const DetailLine = ({ icon, text, color = "textMuted" }) =>
   text ? (

@@ -18,6 +18,7 @@ const CaptionSheet = ({ photo, onClose }) => {
       icon="chatbox-ellipses"
       title="Photo caption"
       subtitle="Printed under the photo in the report"
+      submitLabel="Save caption"
       onClose={onClose}
     >
       <TextField

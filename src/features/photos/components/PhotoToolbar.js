@@ -29,7 +29,7 @@ const PhotoToolbar = ({ photo }) => {
     const isConfirmed = await confirmAction({
       title: `Delete this ${name}?`,
       message: "Its caption and markup go with it. This can't be undone.",
-      confirmLabel: "Delete photo",
+      confirmLabel: "Delete",
       isDestructive: true,
     });
     if (isConfirmed) await photoApi.deletePhoto(services, photo.id);
