@@ -11,7 +11,7 @@ const openJob = async (app, items = []) => {
 };
 
 const chooseMenuAction = async (app, label) => {
-  await app.tap("Job menu");
+  await app.tap("More actions");
   await app.tap(label);
 };
 

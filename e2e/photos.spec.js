@@ -78,7 +78,7 @@ test("builds a pair, captions, replaces, swaps and shares it, then deletes it", 
   await app.chooseFiles(await createUploads(401), () => app.tap("Take Before photo"));
   await app.tap("Caption Before photo");
   await app.fill("Caption", "Oil stain");
-  await app.tap("Save");
+  await app.tap("Save caption");
   await app.chooseFiles(await createUploads(402), () =>
     app.tap("Choose from library: After photo"),
   );
@@ -102,7 +102,7 @@ test("builds a pair, captions, replaces, swaps and shares it, then deletes it", 
   await app.tap("Delete pair");
   await app
     .getByRole("dialog", "Delete this pair?")
-    .getByRole("button", { name: "Delete pair" })
+    .getByRole("button", { name: "Delete" })
     .click();
   await expect(app.getText(/^Shoot all your Befores/)).toBeVisible();
 });
@@ -193,7 +193,7 @@ test("the viewer zooms and swipes, and a missing file can be deleted from it", a
   await dragAcross(photo, [0.9, 0.5], [0.2, 0.5]);
   await expect(app.getByRole("img", "Extra photo is missing")).toBeInViewport({ ratio: 0.9 });
   await app.tap("Delete Extra photo");
-  await app.tap("Delete photo");
+  await app.tap("Delete");
   await expect(app.getText(/^1 of 1/)).toBeVisible();
   await expect(photo).toBeInViewport({ ratio: 0.9 });
 });

@@ -55,7 +55,7 @@ test("a weekly series is created, skipped once, moved, extended on resume and en
   const clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
   const chooseJobAction = async (actionName) => {
     await app.tap(/^Pool care/);
-    await app.tap("Job menu");
+    await app.tap("More actions");
     await app.tap(actionName);
   };
 
@@ -157,7 +157,7 @@ test("a visit's checklist and a client's new address carry on to the next visit"
   await app.tap("Change upcoming visits");
   await app.tap(/Jan 14.*9 New Road/);
   await expect(app.getText("Checklist · 0 of 3")).toBeVisible();
-  await app.tap("Job menu");
+  await app.tap("More actions");
   await app.tap("Skip this visit");
   await app.tap("Skip visit");
   await expect(app.getText("Every Thursday · Next visit Jan 21")).toBeVisible();

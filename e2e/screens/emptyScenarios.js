@@ -5,6 +5,12 @@ import ROUTES from "../../src/navigators/routeNames.js";
 
 const chooseClientFile = (app) =>
   app.chooseFiles(getClientFilePath("jobber.csv"), () => app.tap("Choose file"));
+const chooseNewBackup = async (app) => {
+  const { uri } = await app.callApi("backupApi.createBackup");
+  const file = { name: "backup.zip", mimeType: "application/zip", buffer: await app.readFile(uri) };
+  await app.chooseFiles(file, () => app.tap(/^Restore from a backup/));
+  await app.getButton("Replace and restore").waitFor();
+};
 const denyPermission = (name) => (app) => app.callService("permissions.setStatus", name, "denied");
 
 const onboarding = {
@@ -58,6 +64,19 @@ const empty = {
     backup: [ROUTES.BACKUP],
     plan: [ROUTES.PLAN],
     "upgrade-sheet": [ROUTES.TEMPLATES, {}, "See Pro"],
+    "backup-saved-dialog": [
+      ROUTES.BACKUP,
+      {},
+      "Back up now",
+      (app) => app.getButton("Not yet").waitFor(),
+    ],
+    "restore-dialog": [ROUTES.BACKUP, {}, chooseNewBackup],
+    "progress-dialog": [
+      ROUTES.PLAN,
+      {},
+      (app) => app.callService("billing.setMode", "slow"),
+      "Restore purchases",
+    ],
     "location-denied": [ROUTES.TODAY, {}, denyPermission("location"), "Start trip"],
     "calendar-denied-dialog": [
       ROUTES.MORE,
@@ -85,6 +104,8 @@ const free = {
   listStates: ({ jobId, clientId }) => ({
     "today-blocked": [ROUTES.TODAY],
     "blocked-occurrence-sheet": [ROUTES.TODAY, {}, /^Turnover clean.*Locked/],
+    "jobs-unfinished": [ROUTES.JOB_LIST, { filter: "unfinished" }],
+    "job-form": [ROUTES.JOB_FORM],
     "schedule-blocked": [ROUTES.SCHEDULE],
     job: [ROUTES.JOB_DETAIL, { jobId }],
     "job-photos": [ROUTES.JOB_PHOTOS, { jobId }],

@@ -22,8 +22,8 @@ const jobs = {
     started: [ROUTES.JOB_DETAIL, { jobId }],
     completed: [ROUTES.JOB_DETAIL, { jobId: completedJobId }],
     cancelled: [ROUTES.JOB_DETAIL, { jobId: ids.cancelledJobId }],
-    menu: [ROUTES.JOB_DETAIL, { jobId }, "Job menu"],
-    "delete-dialog": [ROUTES.JOB_DETAIL, { jobId: completedJobId }, "Job menu", "Delete job"],
+    menu: [ROUTES.JOB_DETAIL, { jobId }, "More actions"],
+    "delete-dialog": [ROUTES.JOB_DETAIL, { jobId: completedJobId }, "More actions", "Delete job"],
     "checklist-editing": [ROUTES.JOB_DETAIL, { jobId }, "Edit items"],
     "add-items-sheet": [ROUTES.JOB_DETAIL, { jobId }, "Add item"],
     "to-invoice": [ROUTES.JOB_LIST, { filter: "uninvoiced" }],
@@ -35,6 +35,7 @@ const jobs = {
     "photo-pair": [ROUTES.PHOTO_PAIR, { jobId, pairId: ids.pairId }],
     "photo-viewer": [ROUTES.PHOTO_VIEWER, { jobId, photoId }],
     "photo-caption-sheet": [ROUTES.PHOTO_VIEWER, { jobId, photoId }, /^Caption/],
+    "photo-move-sheet": [ROUTES.PHOTO_VIEWER, { jobId, photoId }, /^Move/],
     "photo-markup": [ROUTES.PHOTO_MARKUP, { photoId }],
     "photo-text-sheet": [
       ROUTES.PHOTO_MARKUP,

@@ -62,7 +62,7 @@ const expectDiscardPrompt = async (routeName) => {
 test.each([
   [ROUTES.BUSINESS_PROFILE, [/^State/]],
   [ROUTES.CLIENT_DETAIL, ["More actions"]],
-  [ROUTES.JOB_DETAIL, ["Job menu"]],
+  [ROUTES.JOB_DETAIL, ["More actions"]],
   [ROUTES.JOB_DETAIL, ["Add item"]],
   [ROUTES.JOB_DETAIL, ["More ways to add photos"]],
   [ROUTES.JOB_FORM, [/^Client/]],
@@ -107,7 +107,7 @@ test("an edited sheet asks before it closes", async () => {
 
 test("the app can unmount with an open sheet, as when Android destroys its activity", async () => {
   await openRouteCase(ROUTES.JOB_DETAIL);
-  await tapControl("Job menu");
+  await tapControl("More actions");
   expect(() => screen.unmount()).not.toThrow();
 });
 
