@@ -18,3 +18,17 @@ export const buildSearchCondition = (columnSql, query) => {
   const terms = parseSearchTerms(query);
   return { sql: terms.map(() => `instr(${columnSql}, ?)`).join(" AND ") || "1", params: terms };
 };
+
+/** Each term must be in the row's own searchText or, if `canMatchClient(term)`, in its client's. */
+export const buildTermCondition = (terms, canMatchClient = () => true) => ({
+  // The unary + keeps the planner on the covering index, which also gives the order.
+  sql:
+    terms
+      .map((term) =>
+        canMatchClient(term)
+          ? "(instr(searchText, ?) OR +clientId IN (SELECT id FROM clients WHERE instr(searchText, ?)))"
+          : "instr(searchText, ?)",
+      )
+      .join(" AND ") || "1",
+  params: terms.flatMap((term) => (canMatchClient(term) ? [term, term] : [term])),
+});

@@ -1,5 +1,5 @@
 import { addDays, toInstant } from "../../../helpers/dates.js";
-import { buildSearchCondition } from "../../../helpers/searchText.js";
+import { buildTermCondition, parseSearchTerms } from "../../../helpers/searchText.js";
 import { MAX_JOB_DURATION_MS } from "../constants.js";
 import { readChecklistItems } from "./checklistRows.js";
 
@@ -82,11 +82,11 @@ export const getUninvoicedSummary = ({ database }) =>
 /** The jobs that start nearest to now, nearest first. `query` matches title, address and client. */
 export const listNearestJobs = ({ database, clock }, { clientId, query = "", limit }) => {
   const now = clock.getNow();
-  const search = buildSearchCondition("jobs.searchText || ' ' || clients.searchText", query);
-  const selectSql = `${SELECT_JOBS_SQL} WHERE ${search.sql} ${clientId ? "AND clientId = ?" : ""}`;
+  const search = buildTermCondition(parseSearchTerms(query));
+  const selectSql = `SELECT rowid FROM jobs WHERE ${search.sql} ${clientId ? "AND clientId = ?" : ""}`;
   const params = [...search.params, ...(clientId ? [clientId] : []), now, limit];
   return database.getAll(
-    `SELECT * FROM (
+    `${SELECT_JOBS_SQL} WHERE jobs.rowid IN (
        SELECT * FROM (${selectSql} AND startAt <= ? ORDER BY startAt DESC LIMIT ?)
        UNION ALL
        SELECT * FROM (${selectSql} AND startAt > ? ORDER BY startAt LIMIT ?)

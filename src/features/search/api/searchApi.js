@@ -1,19 +1,10 @@
-import { buildSearchCondition, parseSearchTerms } from "../../../helpers/searchText.js";
+import {
+  buildSearchCondition,
+  buildTermCondition,
+  parseSearchTerms,
+} from "../../../helpers/searchText.js";
 
 const hasDigit = (text) => /\d/.test(text);
-
-/** Each term must be in the row's own searchText or, if `canMatchClient(term)`, in its client's. */
-const buildTermCondition = (terms, canMatchClient) => ({
-  // The unary + keeps the planner on the covering index, which also gives the order.
-  sql: terms
-    .map((term) =>
-      canMatchClient(term)
-        ? "(instr(searchText, ?) OR +clientId IN (SELECT id FROM clients WHERE instr(searchText, ?)))"
-        : "instr(searchText, ?)",
-    )
-    .join(" AND "),
-  params: terms.flatMap((term) => (canMatchClient(term) ? [term, term] : [term])),
-});
 
 const searchTable = (database, { table, columnsSql, condition, order }, { limit, offset }) =>
   database.getAll(
@@ -54,7 +45,7 @@ const SEARCHES_BY_TYPE = {
       {
         table: "jobs",
         columnsSql: "id, title, address, startAt, status, priceCents",
-        condition: buildTermCondition(terms, () => true),
+        condition: buildTermCondition(terms),
         order: { sql: "startAt DESC", params: [] },
       },
       page,
