@@ -1,4 +1,3 @@
-import { revalueTrips } from "../../src/features/trips/api/tripRows.js";
 import { addDays, toInstant, toLocalDate } from "../../src/helpers/dates.js";
 import { buildSearchText } from "../../src/helpers/searchText.js";
 import { buildLine } from "./billingRecords.js";
@@ -82,7 +81,6 @@ const insertSampleRows = async ({ clock, crypto }, transaction, { dataSet, seed,
   }
   await flushRows(transaction);
   await insertMissingRates(transaction);
-  await revalueTrips(transaction);
   return { ids, counters: context.counters };
 };
 

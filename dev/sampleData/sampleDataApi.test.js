@@ -32,7 +32,9 @@ test.each(["demo", "month"])(
       nextInvoiceNo: Math.max(...tables.invoices.map(({ sequenceNo }) => sequenceNo)) + 1,
       nextEstimateNo: tables.estimates.length + 1,
     });
-    expect(tables.trips.filter(({ valueCents }) => valueCents === null)).toEqual([]);
+    expect(await database.getAll("SELECT id FROM valuedTrips WHERE valueCents IS NULL")).toEqual(
+      [],
+    );
     const { annotationsJson } = tables.photos.find(({ id }) => id === markedPhotoId);
     expect(annotationsSchema.safeParse(JSON.parse(annotationsJson)).error).toBeUndefined();
     expect(

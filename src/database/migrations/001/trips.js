@@ -32,8 +32,6 @@ export default `
     jobId TEXT REFERENCES jobs (id) ON DELETE SET NULL,
     date TEXT NOT NULL,
     miles REAL NOT NULL CHECK (miles >= 0),
-    -- A stored copy of tripValuations.valueCents; NULL when the date has no rate.
-    valueCents INTEGER,
     source TEXT NOT NULL CHECK (source IN ('gps', 'manual')),
     startedAt INTEGER,
     endedAt INTEGER,
@@ -44,22 +42,15 @@ export default `
     routePolyline TEXT
   ) STRICT;
   -- It covers the sums, which then read no row with a route.
-  CREATE INDEX tripsByDate ON trips (date, createdAt, miles, valueCents);
-  -- Without valueCents: a new rate would rewrite nearly every page of an index in random id order.
+  CREATE INDEX tripsByDate ON trips (date, createdAt, miles);
   CREATE INDEX tripsByJob ON trips (jobId);
 
+  -- valueCents is NULL when the date has no rate. It is not stored, so a new rate rewrites no trip.
   -- Miles have 1 decimal and rates 4, so integer arithmetic rounds half-up exactly.
-  CREATE VIEW tripValuations AS
-    SELECT trips.rowid AS tripRowid, date,
+  CREATE VIEW valuedTrips AS
+    SELECT trips.*,
       (CAST(round(miles * 10) * round(ratePerMile * 10000) AS INTEGER) + 500) / 1000 AS valueCents
     FROM trips LEFT JOIN mileageRatePeriods ON date BETWEEN effectiveDate AND lastDate;
-
-  CREATE TRIGGER revalueTripsAfterRegionChange AFTER UPDATE OF countryCode ON businessProfile
-    WHEN OLD.countryCode != NEW.countryCode
-    BEGIN
-      UPDATE trips SET valueCents = valuation.valueCents FROM tripValuations AS valuation
-      WHERE trips.rowid = tripRowid AND trips.valueCents IS NOT valuation.valueCents;
-    END;
 
   -- The trip between Start and Save. It belongs to this device and is not backed up.
   CREATE TABLE tripRecording (

@@ -104,7 +104,7 @@ describe("revenue", () => {
     for (const [sql, params] of getAllSpy.mock.calls) {
       const steps = await getAll(`EXPLAIN QUERY PLAN ${sql}`, params);
       expect(steps.map(({ detail }) => detail).join("\n")).not.toMatch(
-        /SCAN (?!json_each|\(subquery)|USING INDEX paymentsByDate/,
+        /SCAN (clients|jobs|invoice|link|payments|expenses|trips)|USING INDEX paymentsByDate/,
       );
     }
   });

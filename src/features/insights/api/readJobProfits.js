@@ -25,8 +25,10 @@ export const readJobProfits = async (executor, { conditionSql, fromInstant, limi
        (SELECT name FROM clients WHERE clients.id = jobs.clientId) AS clientName,
        (${INVOICES_JSON_SQL}) AS invoicesJson,
        (SELECT coalesce(sum(amountCents), 0) FROM expenses WHERE jobId = jobs.id)
-         + (SELECT coalesce(sum(valueCents), 0) FROM trips WHERE jobId = jobs.id) AS costCents,
-       EXISTS (SELECT 1 FROM trips WHERE jobId = jobs.id AND valueCents IS NULL) AS hasUnratedTrip
+         + (SELECT coalesce(sum(valueCents), 0) FROM valuedTrips WHERE jobId = jobs.id)
+         AS costCents,
+       EXISTS (SELECT 1 FROM valuedTrips WHERE jobId = jobs.id AND valueCents IS NULL)
+         AS hasUnratedTrip
      FROM jobs WHERE startAt >= ? AND (${conditionSql})
      ORDER BY startAt DESC, endAt DESC, rowid DESC LIMIT ? OFFSET ?`,
     [fromInstant ?? Number.MIN_SAFE_INTEGER, limit, offset ?? 0],

@@ -5,19 +5,20 @@ const getMonth = ({ date }) => date.slice(0, 7);
 
 /**
  * The queries of a LedgerList over `table`, which needs an index that starts with
- * (date, createdAt). `columnsSql` selects a row and `totalsSql` the aggregates of a period.
+ * (date, createdAt). `columnsSql` selects a row and `totalsSql` the aggregates of a period, both
+ * from `view`.
  */
-const createLedgerQueries = ({ table, columnsSql, totalsSql }) => ({
+const createLedgerQueries = ({ table, view = table, columnsSql, totalsSql }) => ({
   /** Newest first. Each row has the `monthTotals` of its whole month, not only of this page. */
   listRows: async ({ database }, { year, limit, offset = 0 }) => {
     const rows = await database.getAll(
-      `SELECT ${columnsSql} FROM ${table} WHERE date BETWEEN ? AND ?
+      `SELECT ${columnsSql} FROM ${view} WHERE date BETWEEN ? AND ?
        ORDER BY date DESC, createdAt DESC LIMIT ? OFFSET ?`,
       [...getDateRange(year), limit, offset],
     );
     if (rows.length === 0) return rows;
     const totals = await database.getAll(
-      `SELECT substr(date, 1, 7) AS month, ${totalsSql} FROM ${table}
+      `SELECT substr(date, 1, 7) AS month, ${totalsSql} FROM ${view}
        WHERE date BETWEEN ? AND ? GROUP BY month`,
       [`${getMonth(rows.at(-1))}-01`, `${getMonth(rows[0])}-31`],
     );
@@ -37,7 +38,7 @@ const createLedgerQueries = ({ table, columnsSql, totalsSql }) => ({
        )
        SELECT ${totalsSql},
          (SELECT json_group_array(year) FROM years WHERE year IS NOT NULL) AS yearsJson
-       FROM ${table} WHERE date BETWEEN ? AND ?`,
+       FROM ${view} WHERE date BETWEEN ? AND ?`,
       getDateRange(year),
     );
     return { ...totals, year, years: JSON.parse(yearsJson).map(Number) };

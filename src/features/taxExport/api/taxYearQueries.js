@@ -49,7 +49,7 @@ const RATE_PERIODS_SQL = `
 const TRIP_GROUPS_SQL = `${RATE_PERIODS_SQL}
   SELECT periods.*, count(*) AS tripCount, round(sum(miles), 1) AS miles,
     coalesce(sum(valueCents), 0) AS valueCents
-  FROM periods CROSS JOIN trips ON date BETWEEN fromDate AND toDate
+  FROM periods CROSS JOIN valuedTrips ON date BETWEEN fromDate AND toDate
   GROUP BY fromDate ORDER BY fromDate`;
 
 /** The result of computeTaxSummary, with `year` and `invoiceCount`. It reads only indexes. */
@@ -94,8 +94,8 @@ const RECORD_QUERIES = {
   trips: `${RATE_PERIODS_SQL}
     SELECT date, origin, destination, purpose, miles, ratePerMile, valueCents, source,
       ${JOB_COLUMNS_SQL}
-    FROM periods CROSS JOIN trips ON date BETWEEN fromDate AND toDate ${JOB_JOINS_SQL}
-    ORDER BY date, trips.createdAt`,
+    FROM periods CROSS JOIN valuedTrips ON date BETWEEN fromDate AND toDate ${JOB_JOINS_SQL}
+    ORDER BY date, valuedTrips.createdAt`,
 };
 
 /** `{ invoices, payments, expenses, trips }` of `year`, each oldest first. */

@@ -2,13 +2,11 @@ import { parseInput } from "../../../helpers/validation.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import { getTaxRegion } from "../../profile/lib/taxRegions.js";
 import { createYearRatesSchema } from "../lib/yearRatesSchema.js";
-import { revalueTrips } from "./tripRows.js";
 
 const replaceYearRates = async (transaction, year, rows) => {
   const dateRange = [`${year}-01-01`, `${year}-12-31`];
   await transaction.run("DELETE FROM mileageRates WHERE effectiveDate BETWEEN ? AND ?", dateRange);
   await transaction.insertRows("mileageRates", rows);
-  await revalueTrips(transaction, ...dateRange);
 };
 
 const mileageRateApi = {

@@ -6,10 +6,11 @@ import { requireJob } from "../../jobs/api/jobRows.js";
 import createLedgerQueries from "../../ledger/api/createLedgerQueries.js";
 import { buildJobTripValues, buildTripSuggestions } from "../lib/tripDefaults.js";
 import { tripSchema } from "../lib/tripSchema.js";
-import { insertTrip, revalueTrips } from "./tripRows.js";
+import { insertTrip } from "./tripRows.js";
 
 const ledgerQueries = createLedgerQueries({
   table: "trips",
+  view: "valuedTrips",
   columnsSql: "id, jobId, date, miles, valueCents, source, origin, destination, purpose",
   totalsSql: `count(*) AS tripCount, count(*) - count(valueCents) AS unratedCount,
     round(total(miles), 1) AS miles, coalesce(sum(valueCents), 0) AS valueCents`,
@@ -21,7 +22,7 @@ const tripApi = {
   listTrips: ledgerQueries.listRows,
   getYearSummary: ledgerQueries.getYearSummary,
 
-  getTrip: ({ database }, id) => database.getFirst("SELECT * FROM trips WHERE id = ?", [id]),
+  getTrip: ({ database }, id) => database.getFirst("SELECT * FROM valuedTrips WHERE id = ?", [id]),
 
   /** The likely fields of a new trip. It starts where the day's last one ended, or at the business. */
   getTripDefaults: async ({ database }, { date, jobId }) => {
@@ -66,7 +67,6 @@ const tripApi = {
     await database.runTransaction(async (transaction) => {
       if (values.jobId) await requireJob(transaction, values.jobId);
       requireRecord(await transaction.updateRow("trips", id, values), "trip", id);
-      await revalueTrips(transaction, values.date, values.date);
     });
   },
 
