@@ -56,6 +56,9 @@ export default `
     ON invoices (${SORT_GROUP_SQL}, ${OPEN_DUE_DATE_SQL}, issuedAt DESC, createdAt DESC);
   CREATE INDEX invoicesByClient
     ON invoices (clientId, ${SORT_GROUP_SQL}, ${OPEN_DUE_DATE_SQL}, issuedAt DESC, createdAt DESC);
+  CREATE INDEX voidInvoices
+    ON invoices (${SORT_GROUP_SQL}, ${OPEN_DUE_DATE_SQL}, issuedAt DESC, createdAt DESC)
+    WHERE status = 'void';
   CREATE INDEX invoicesByJob ON invoices (jobId);
   CREATE INDEX invoicesByIssueDate ON invoices (issueDate);
   CREATE INDEX invoicesBySequence ON invoices (numberPrefix, sequenceNo);
@@ -84,9 +87,10 @@ export default `
   -- One row for each job that an invoice bills. amountCents weights the job's share of revenue.
   CREATE TABLE invoiceJobs (
     invoiceId TEXT NOT NULL REFERENCES invoices (id) ON DELETE CASCADE,
-    jobId TEXT NOT NULL REFERENCES jobs (id) ON DELETE CASCADE,
+    -- NULL for a deleted job, whose share must not pass to the invoice's other jobs.
+    jobId TEXT REFERENCES jobs (id) ON DELETE SET NULL,
     amountCents INTEGER NOT NULL,
-    PRIMARY KEY (invoiceId, jobId)
+    UNIQUE (invoiceId, jobId)
   ) STRICT;
   CREATE INDEX invoiceJobsByJob ON invoiceJobs (jobId);
 

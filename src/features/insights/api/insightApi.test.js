@@ -12,6 +12,7 @@ import { createTestTrip } from "../../../../dev/testing/tripFixtures.js";
 import { toInstant } from "../../../helpers/dates.js";
 import jobBillingApi from "../../invoices/api/jobBillingApi.js";
 import paymentApi from "../../invoices/api/paymentApi.js";
+import jobApi from "../../jobs/api/jobApi.js";
 import insightApi from "./insightApi.js";
 
 let services;
@@ -135,6 +136,9 @@ describe("profit per job", () => {
     await recordTestPayment(services, invoiceId, 10_000);
 
     expect((await listJobProfits()).map((job) => job.revenueCents)).toEqual([6_667, 3_333]);
+
+    await jobApi.deleteJob(services, jobIds[0]);
+    expect((await listJobProfits()).map((job) => job.revenueCents)).toEqual([6_667]);
   });
 
   test("the list pages newest first, and the overview puts paid jobs first", async () => {

@@ -11,7 +11,8 @@ const INVOICES_JSON_SQL = `
   SELECT json_group_array(json_object(
     'revenueCents', (SELECT coalesce(sum(amountCents - taxCents), 0) FROM payments
                      WHERE invoiceId = link.invoiceId),
-    'lineCentsByJobId', json((SELECT json_group_object(jobId, amountCents) FROM invoiceJobs
+    'lineCentsByJobId', json((SELECT json_group_object(coalesce(jobId, 'deleted' || rowid), amountCents)
+                              FROM invoiceJobs
                               WHERE invoiceId = link.invoiceId))))
   FROM invoiceJobs AS link WHERE link.jobId = jobs.id`;
 

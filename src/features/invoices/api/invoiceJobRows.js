@@ -61,11 +61,11 @@ export const writeInvoiceJobs = async (transaction, previousInvoice, invoice) =>
     if (serializeJobLinks(previousInvoice) === serializeJobLinks(invoice)) return;
     await transaction.run("DELETE FROM invoiceJobs WHERE invoiceId = ?", [invoice.id]);
   }
-  // The join skips a line whose job has been deleted.
+  // The join gives NULL for a line whose job has been deleted.
   await transaction.run(
     `INSERT INTO invoiceJobs (invoiceId, jobId, amountCents)
      SELECT ?, jobs.id, shares.value FROM json_each(?) AS shares
-     CROSS JOIN jobs ON jobs.id = shares.key`,
+     LEFT JOIN jobs ON jobs.id = shares.key`,
     [invoice.id, JSON.stringify(Object.fromEntries(sumLineCentsByJob(invoice)))],
   );
   await refreshInvoicedFlags(transaction, previousInvoice, invoice);

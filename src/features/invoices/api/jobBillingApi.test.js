@@ -122,6 +122,9 @@ describe("many jobs", () => {
       lines: lines.map((line) => ({ ...line, qty: 2 })),
     });
     expect((await invoiceApi.getInvoice(services, invoiceId)).totalCents).toBe(60_000);
-    expect(await readJobShares()).toEqual([{ jobId: januaryJobId, amountCents: 36_000 }]);
+    expect(await readJobShares()).toEqual([
+      { jobId: null, amountCents: 24_000 },
+      { jobId: januaryJobId, amountCents: 36_000 },
+    ]);
   });
 });
