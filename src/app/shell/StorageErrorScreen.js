@@ -3,7 +3,7 @@ import SplashScreenDismissal from "./SplashScreenDismissal.js";
 
 const DEFAULT_MESSAGE =
   "Nothing was changed or deleted. Check that your phone has free space, then try again. " +
-  "Don't uninstall the app: that would erase your records.";
+  "Reinstalling erases your records, so do that only if you have a backup to restore.";
 
 const StorageErrorScreen = ({ error, onRetry }) => (
   <>
