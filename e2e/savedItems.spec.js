@@ -67,3 +67,16 @@ test("after Pro ends, items stay listed, and editing or picking one offers the u
   await app.tap(/^Gutter cleaning/);
   await expect(upgradeReason).toBeVisible();
 });
+
+test("a line is saved for reuse as soon as the upgrade that it needed is bought", async ({
+  app,
+}) => {
+  await app.launch();
+  await app.navigate("EstimateEditor");
+  await app.tap("Add line");
+  await app.fill("Description", ITEM.description);
+  await app.fill("Unit price", "85");
+  await app.tap("Save for reuse");
+  await app.tap("Start 14-day free trial");
+  await expect.poll(() => app.callApi("savedItemApi.listSavedItems")).toMatchObject([ITEM]);
+});

@@ -13,6 +13,7 @@ import {
   useCurrency,
   useValidatedForm,
 } from "../../../components/index.js";
+import { ensurePro } from "../../plan/index.js";
 import { savedItemApi } from "../../savedItems/index.js";
 import { computeLineCents } from "../lib/computeTotals.js";
 import { lineSchema, optionalAmountSchema, quantitySchema } from "../lib/pricingSchema.js";
@@ -43,6 +44,7 @@ const LineSheet = ({ line, defaultDescription = "", onSave, onRemove, onClose, c
   );
   const saveItemAction = useAction((services) =>
     handleSubmit(async (values) => {
+      if (!(await ensurePro(services, "savedItems"))) return;
       await savedItemApi.createSavedItem(services, values);
       showToast("Added to your saved items");
     })(),

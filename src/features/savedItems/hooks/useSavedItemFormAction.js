@@ -1,13 +1,11 @@
 import { openOverlay, useAction } from "../../../components/index.js";
-import { readIsPro } from "../../plan/api/quotas.js";
-import { showUpgradeSheet } from "../../plan/index.js";
+import { ensurePro } from "../../plan/index.js";
 import SavedItemFormSheet from "../components/SavedItemFormSheet.js";
 
 /** `run(item?)` opens the item form. On the free plan, the upgrade sheet opens first. */
 const useSavedItemFormAction = () =>
   useAction(async (services, item) => {
-    const isPro =
-      (await readIsPro(services, services.database)) || (await showUpgradeSheet("savedItems"));
+    const isPro = await ensurePro(services, "savedItems");
     if (isPro) await openOverlay((close) => <SavedItemFormSheet item={item} onClose={close} />);
   });
 
