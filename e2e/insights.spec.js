@@ -2,6 +2,7 @@ import { TEST_CLIENT } from "../dev/testing/clientFixtures.js";
 import { TEST_EXPENSE } from "../dev/testing/expenseFixtures.js";
 import { buildPaymentInput, createIssuedAppInvoice } from "../dev/testing/invoiceFixtures.js";
 import { createAppJob } from "../dev/testing/jobFixtures.js";
+import { TEST_TRIP } from "../dev/testing/tripFixtures.js";
 import { expect, test } from "./support/test.js";
 
 test("the first payment fills Insights, whose rows open their records", async ({ app }) => {
@@ -26,7 +27,9 @@ test("the first payment fills Insights, whose rows open their records", async ({
   await app.tap("Back");
   await app.tap("See all");
   await app.tap(/^Driveway wash \$157\.50 .*\$200\.00 earned · \$42\.50 costs$/);
-  await expect(app.getByRole("heading", "Checklist")).toBeVisible();
+  await expect(app.getButton(new RegExp(`^${TEST_EXPENSE.vendor}`))).toBeVisible();
+  await app.callApi("tripApi.createTrip", { ...TEST_TRIP, jobId, date: "2026-12-01", miles: 10 });
+  await expect(app.getText("$50.10")).toBeVisible();
 });
 
 test("a tap or a drag on the chart shows that month's revenue", async ({ app, page }) => {

@@ -201,7 +201,7 @@ test("a check with a tip is corrected, then bounces", async ({ app }) => {
   await expectAmountRow(app, "Tip", "$20.00");
 
   await app.tap(/^Check Jan 7/);
-  await app.tap("Delete payment");
+  await app.tap(/^Delete payment/);
   await app.tap("Delete");
   await expectAmountRow(app, "Balance", "$200.00");
   await expect(app.getText("Issued")).toBeVisible();

@@ -13,6 +13,7 @@ import {
 import { JobPhotosSection } from "../../features/photos/index.js";
 import { RecurrenceSummary, SeriesChecklistButton } from "../../features/recurrence/index.js";
 import { JobSignOffSection } from "../../features/signOff/index.js";
+import JobCostsSection from "./JobCostsSection.js";
 import JobDocumentsSection from "./JobDocumentsSection.js";
 import JobFooter from "./JobFooter.js";
 import useJobMenu from "./useJobMenu.js";
@@ -48,6 +49,7 @@ const JobDetail = ({ storedJob }) => {
         <MemoizedPhotosSection jobId={job.id} />
         <JobNotesSection jobId={job.id} notes={job.notes} />
         <JobDocumentsSection jobId={job.id} />
+        <JobCostsSection jobId={job.id} />
       </ScreenScrollView>
     </Screen>
   );

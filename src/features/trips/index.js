@@ -8,6 +8,7 @@ export { default as MileageRateRows } from "./components/MileageRateRows.js";
 export { showMileageRateSheet } from "./components/MileageRateSheet.js";
 export { default as MissingRateBanner } from "./components/MissingRateBanner.js";
 export { default as RecordedTripForm } from "./components/RecordedTripForm.js";
+export { default as TripCard } from "./components/TripCard.js";
 export { default as TripForm } from "./components/TripForm.js";
 export { default as TripList } from "./components/TripList.js";
 export { default as TripStartPrompt } from "./components/TripStartPrompt.js";

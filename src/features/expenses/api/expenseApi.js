@@ -40,6 +40,7 @@ const saveExpense = async (services, input, writeRow) => {
 
 const expenseApi = {
   listExpenses: ledgerQueries.listRows,
+  listJobExpenses: ledgerQueries.listJobRows,
   getYearSummary: ledgerQueries.getYearSummary,
 
   getExpense: ({ database }, id) => database.getFirst("SELECT * FROM expenses WHERE id = ?", [id]),

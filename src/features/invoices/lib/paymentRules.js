@@ -25,7 +25,7 @@ const applyChanges = (invoice, changes, field) => {
     netCents += amountCents;
     if (netCents >= 0) continue;
     throw new AppError("REFUND_EXCEEDS_PAID", `netCents (${netCents}) is negative on ${paidDate}`, {
-      userMessage: `The refund on ${formatLongDate(paidDate)} would be more than was paid by then.`,
+      userMessage: `The refund on ${formatLongDate(paidDate)} would be more than was paid by then.${field ? "" : " Delete that refund first."}`,
       field,
     });
   }

@@ -26,6 +26,12 @@ const createLedgerQueries = ({ table, view = table, columnsSql, totalsSql }) => 
     return rows.map((row) => ({ ...row, monthTotals: totalsByMonth.get(getMonth(row)) }));
   },
 
+  /** The rows linked to a job, oldest first. */
+  listJobRows: ({ database }, jobId) =>
+    database.getAll(`SELECT ${columnsSql} FROM ${view} WHERE jobId = ? ORDER BY date, createdAt`, [
+      jobId,
+    ]),
+
   /** The totals of `year`, and `years`: each year that has a row, newest first. */
   getYearSummary: async ({ database }, year) => {
     // One index seek for each year, where SELECT DISTINCT would scan the index.

@@ -20,6 +20,7 @@ const readBusinessAddress = (database) => database.getValue("SELECT address FROM
 
 const tripApi = {
   listTrips: ledgerQueries.listRows,
+  listJobTrips: ledgerQueries.listJobRows,
   getYearSummary: ledgerQueries.getYearSummary,
 
   getTrip: ({ database }, id) => database.getFirst("SELECT * FROM valuedTrips WHERE id = ?", [id]),

@@ -1,0 +1,34 @@
+import { memo } from "react";
+import { Section, useCurrency } from "../../components/index.js";
+import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
+import { expenseApi, ExpenseCard } from "../../features/expenses/index.js";
+import { tripApi, TripCard } from "../../features/trips/index.js";
+import { sumBy } from "../../helpers/numbers.js";
+
+/** The expenses and trips that Insights subtracts from the job's revenue. */
+const JobCostsSection = ({ jobId }) => {
+  const { formatAmount } = useCurrency();
+  const { data: [expenses, trips] = [[], []] } = useDatabaseQuery(["jobCosts", jobId], (services) =>
+    Promise.all([
+      expenseApi.listJobExpenses(services, jobId),
+      tripApi.listJobTrips(services, jobId),
+    ]),
+  );
+  if (expenses.length + trips.length === 0) return null;
+
+  const costCents =
+    sumBy(expenses, (expense) => expense.amountCents) +
+    sumBy(trips, (trip) => trip.valueCents ?? 0);
+  return (
+    <Section title="Costs" detail={formatAmount(costCents)}>
+      {expenses.map((expense) => (
+        <ExpenseCard key={expense.id} expense={expense} />
+      ))}
+      {trips.map((trip) => (
+        <TripCard key={trip.id} trip={trip} />
+      ))}
+    </Section>
+  );
+};
+
+export default memo(JobCostsSection);
