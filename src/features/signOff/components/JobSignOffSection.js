@@ -15,10 +15,9 @@ import signOffApi from "../api/signOffApi.js";
 const JobSignOffSection = ({ job }) => {
   const navigation = useNavigation();
   const isCompleted = job.status === "completed";
-  const { data: signOff } = useDatabaseQuery(
-    ["signOff", job.id],
-    (services) => signOffApi.getSignOff(services, job.id),
-    { isEnabled: isCompleted },
+  // Loaded before completion, so that the section does not shift the checklist a moment later.
+  const { data: signOff } = useDatabaseQuery(["signOff", job.id], (services) =>
+    signOffApi.getSignOff(services, job.id),
   );
   const openSignaturePad = () => navigation.navigate(ROUTES.JOB_SIGN_OFF, { jobId: job.id });
 

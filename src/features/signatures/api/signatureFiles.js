@@ -20,8 +20,10 @@ export const storeSignature = async (services, input, writeRows) => {
 };
 
 /** Resolves to `{ viewBox, pathData }`, or to null for a missing or damaged file. */
-export const readSignature = async ({ fileStore, mediaStore }, signatureFile) => {
-  const uri = mediaStore.getUri(signatureFile);
-  if ((await fileStore.getFileSize(uri)) === null) return null;
-  return parseSignatureSvg(new TextDecoder().decode(await fileStore.readBytes(uri)));
-};
+export const readSignature = ({ fileStore, mediaStore }, signatureFile) =>
+  // The commit that removes a signature starts both this read and the file's deletion.
+  mediaStore.suspendCleanup(async () => {
+    const uri = mediaStore.getUri(signatureFile);
+    if ((await fileStore.getFileSize(uri)) === null) return null;
+    return parseSignatureSvg(new TextDecoder().decode(await fileStore.readBytes(uri)));
+  });
