@@ -1,6 +1,14 @@
-import { getPreciseDistance } from "geolib";
+import { getPathLength } from "geolib";
 import { MS_PER_MINUTE } from "../../../helpers/dates.js";
-import { clampNumber } from "../../../helpers/numbers.js";
+import {
+  EMPTY_PATH,
+  extendPath,
+  getElapsedSeconds,
+  getPathMeters,
+  integrateSpeed,
+  isMoving,
+  measureMeters,
+} from "./pathLength.js";
 
 // A fix is `{ latitude, longitude, timestampMs, accuracyMeters, speedMetersPerSecond }`.
 
@@ -8,7 +16,6 @@ export const METERS_PER_MILE = 1609.344;
 
 const MAX_ACCURACY_METERS = 50;
 const MAX_SPEED_METERS_PER_SECOND = (150 * METERS_PER_MILE) / 3600;
-const MIN_MOVING_SPEED_METERS_PER_SECOND = 2;
 const MOVING_ACCURACY_FACTOR = 2;
 const STATIONARY_ACCURACY_FACTOR = 4;
 const CONFIRMATION_FIX_COUNT = 5;
@@ -17,14 +24,11 @@ const MAX_DRIFT_SEGMENT_COUNT = 4;
 const MAX_DRIFT_METERS = 400;
 const MIN_PARKED_DURATION_MS = 5 * MS_PER_MINUTE;
 const MAX_PARKED_SEGMENT_METERS = 100;
-const MAX_DOPPLER_GAP_SECONDS = 5;
-const MAX_SPEED_CHANGE_PER_SECOND = 5;
-const DISTANCE_RESOLUTION_METERS = 0.01;
 
 /** The JSON-serializable state of the distance filter. Its size does not grow with the route. */
 export const INITIAL_ODOMETER = {
-  /** The distance up to the first of `countedFixes`. */
-  committedMeters: 0,
+  /** The path before the first of `countedFixes`. */
+  committedPath: EMPTY_PATH,
   /** The newest counted fixes. A fix that returns to one of them removes those after it. */
   countedFixes: [],
   /** The last plausible fix, counted or not, and the number of them since the last restart. */
@@ -33,11 +37,6 @@ export const INITIAL_ODOMETER = {
   /** Consecutive fixes that agree with each other but not with `lastFix`. */
   outlierFixes: [],
 };
-
-const measureMeters = (fromFix, toFix) =>
-  getPreciseDistance(fromFix, toFix, DISTANCE_RESOLUTION_METERS);
-
-const getElapsedSeconds = (fromFix, toFix) => (toFix.timestampMs - fromFix.timestampMs) / 1000;
 
 // iOS reports an invalid fix with a negative accuracy.
 const isUsableFix = ({ latitude, longitude, timestampMs, accuracyMeters }) =>
@@ -49,63 +48,27 @@ const isPlausibleMove = (fromFix, toFix, toleranceMeters = 0) =>
   measureMeters(fromFix, toFix) - toleranceMeters <=
   MAX_SPEED_METERS_PER_SECOND * getElapsedSeconds(fromFix, toFix);
 
-const isMoving = (fix) => fix.speedMetersPerSecond >= MIN_MOVING_SPEED_METERS_PER_SECOND;
-
 const getNoiseMeters = (countedFix, fix) => {
   const factor = isMoving(fix) ? MOVING_ACCURACY_FACTOR : STATIONARY_ACCURACY_FACTOR;
   return factor * Math.max(countedFix.accuracyMeters, fix.accuracyMeters);
 };
 
-const hasContinuousSpeed = (fromFix, toFix) => {
-  const seconds = getElapsedSeconds(fromFix, toFix);
-  const speedChange = Math.abs(toFix.speedMetersPerSecond - fromFix.speedMetersPerSecond);
-  return (
-    [fromFix, toFix].every(isMoving) &&
-    seconds <= MAX_DOPPLER_GAP_SECONDS &&
-    speedChange <= MAX_SPEED_CHANGE_PER_SECOND * seconds
-  );
-};
-
-// Adds `dopplerMeters`, the integral of a speed that has been continuous since `dopplerStartMs`.
-const integrateSpeed = (lastFix, fix) => {
-  if (!lastFix || !hasContinuousSpeed(lastFix, fix)) {
-    return { ...fix, dopplerStartMs: fix.timestampMs, dopplerMeters: 0 };
-  }
-  const meanSpeed = (lastFix.speedMetersPerSecond + fix.speedMetersPerSecond) / 2;
-  const dopplerMeters = lastFix.dopplerMeters + meanSpeed * getElapsedSeconds(lastFix, fix);
-  return { ...fix, dopplerStartMs: lastFix.dopplerStartMs, dopplerMeters };
-};
-
-// Position noise lengthens a segment by about noise² ÷ length, and does not affect the Doppler
-// speed. The speed corrects no more than that, which bounds the effect of a wrong one.
-const measureSegmentMeters = (fromFix, toFix) => {
-  const meters = measureMeters(fromFix, toFix);
-  if (toFix.dopplerStartMs !== fromFix.dopplerStartMs) return meters;
-  const maxCorrection = getNoiseMeters(fromFix, toFix) ** 2 / meters;
-  const dopplerMeters = toFix.dopplerMeters - fromFix.dopplerMeters;
-  return clampNumber(dopplerMeters, meters - maxCorrection, meters + maxCorrection);
-};
-
-const measurePathMeters = (fixes) =>
-  fixes
-    .slice(1)
-    .reduce((meters, fix, index) => meters + measureSegmentMeters(fixes[index], fix), 0);
+const measurePathMeters = (fixes) => getPathLength(fixes, measureMeters);
 
 // The last segment has no later fix to remove it, so it is judged by how slowly it was covered.
-const getTotalMeters = ({ committedMeters, countedFixes, lastFix }) => {
+const getTotalMeters = ({ committedPath, countedFixes, lastFix }) => {
   const lastSegment = countedFixes.slice(-2);
   const endsInDrift =
     lastSegment.length === 2 &&
     lastFix.timestampMs - lastSegment[0].timestampMs >= MIN_PARKED_DURATION_MS &&
     measurePathMeters(lastSegment) <= MAX_PARKED_SEGMENT_METERS;
-  return (
-    committedMeters + measurePathMeters(endsInDrift ? countedFixes.slice(0, -1) : countedFixes)
-  );
+  const pendingFixes = endsInDrift ? countedFixes.slice(0, -1) : countedFixes;
+  return getPathMeters(pendingFixes.reduce(extendPath, committedPath));
 };
 
 const isConfirmed = ({ fixCount }) => fixCount >= CONFIRMATION_FIX_COUNT;
 
-const applyPlausibleFix = ({ committedMeters, countedFixes, fixCount, lastFix }, reportedFix) => {
+const applyPlausibleFix = ({ committedPath, countedFixes, fixCount, lastFix }, reportedFix) => {
   const fix = integrateSpeed(lastFix, reportedFix);
   const matchIndex = countedFixes.findIndex(
     (countedFix, index) =>
@@ -115,7 +78,7 @@ const applyPlausibleFix = ({ committedMeters, countedFixes, fixCount, lastFix },
   const path = matchIndex === -1 ? [...countedFixes, fix] : countedFixes.slice(0, matchIndex + 1);
   const commitCount = Math.max(0, path.length - 1 - MAX_DRIFT_SEGMENT_COUNT);
   return {
-    committedMeters: committedMeters + measurePathMeters(path.slice(0, commitCount + 1)),
+    committedPath: path.slice(0, commitCount).reduce(extendPath, committedPath),
     countedFixes: path.slice(commitCount),
     lastFix: fix,
     fixCount: fixCount + 1,
@@ -128,8 +91,9 @@ const applyPlausibleFix = ({ committedMeters, countedFixes, fixCount, lastFix },
 const applyOutliers = (odometer, outlierFixes) => {
   const requiredCount = Math.min(CONFIRMATION_FIX_COUNT, odometer.fixCount + 1);
   if (outlierFixes.length < requiredCount) return { ...odometer, outlierFixes };
-  const committedMeters = isConfirmed(odometer) ? getTotalMeters(odometer) : 0;
-  return outlierFixes.reduce(applyPlausibleFix, { ...INITIAL_ODOMETER, committedMeters });
+  const closedMeters = isConfirmed(odometer) ? getTotalMeters(odometer) : 0;
+  const committedPath = { ...EMPTY_PATH, closedMeters };
+  return outlierFixes.reduce(applyPlausibleFix, { ...INITIAL_ODOMETER, committedPath });
 };
 
 /** Returns the odometer after `fix`. */

@@ -45,6 +45,13 @@ test.each(["open sky", "constant 30 m accuracy", "understated error"])(
   },
 );
 
+test.each([0.3, 0.6, 1.5, 3.6])("ignores a speed that is %d times the true one", (factor) => {
+  expectDriveMiles(
+    DRIVE.map((fix) => ({ ...fix, speedMetersPerSecond: fix.speedMetersPerSecond * factor })),
+    0.02,
+  );
+});
+
 test.each([
   [200, { accuracyMeters: 50, speedMetersPerSecond: 20 }, 200],
   [300, { accuracyMeters: 50.1 }, 0],
