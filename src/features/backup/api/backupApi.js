@@ -15,6 +15,7 @@ import writeBackup from "./writeBackup.js";
 
 const LAST_BACKUP_KEY = "lastBackupAt";
 const LAST_CHANGE_KEY = "lastChangeAt";
+const TIME_KEYS = [LAST_BACKUP_KEY, LAST_CHANGE_KEY];
 
 // The latest archive of this launch. It can be gigabytes, so the next backup deletes it first.
 const archiveUris = new WeakMap();
@@ -28,9 +29,7 @@ const readArchive = async ({ fileStore }, uri, callback) => {
 
 // The times only drive the reminder on Today, so failing to store them is not an error.
 const resetBackupTimes = ({ keyValueStore }, instant) =>
-  Promise.allSettled(
-    [LAST_BACKUP_KEY, LAST_CHANGE_KEY].map((key) => keyValueStore.setItem(key, instant)),
-  );
+  Promise.allSettled(TIME_KEYS.map((key) => keyValueStore.setItem(key, instant)));
 
 // `task` is `{ signal, onProgress }` from runWithProgress.
 const backupApi = {
@@ -74,9 +73,12 @@ const backupApi = {
     keyValueStore.setItem(LAST_CHANGE_KEY, clock.getNow()),
 
   getBackupStatus: async ({ database, keyValueStore, clock }) => {
-    const lastBackupAt = await keyValueStore.getItem(LAST_BACKUP_KEY);
+    // Read together: Today loads this status while a restore is still resetting both times.
+    const [lastBackupAt, lastChangeAt] = await Promise.all(
+      TIME_KEYS.map((key) => keyValueStore.getItem(key)),
+    );
     const baselineAt = lastBackupAt ?? (await readProfile(database))?.createdAt;
-    const hasChanges = (await keyValueStore.getItem(LAST_CHANGE_KEY)) > baselineAt;
+    const hasChanges = lastChangeAt > baselineAt;
     const isDue = hasChanges && clock.getNow() - baselineAt >= BACKUP_PROMPT_DAYS * MS_PER_DAY;
     return { lastBackupAt, hasChanges, isDue };
   },

@@ -377,3 +377,18 @@ test("a backup is due after 30 days, and only with changes", async () => {
   await backupApi.markBackupSaved(services, services.clock.getNow());
   expect(await getIsDueAfter(90)).toBe(false);
 });
+
+test("a status that loads while a restore is finishing does not ask for a backup", async () => {
+  const source = await createTestServices();
+  const target = await createEmptyPhone();
+  for (const { clock } of [source, target]) clock.setNow(clock.getNow() + 40 * MS_PER_DAY);
+  const { setItem } = target.keyValueStore;
+  let statusPromise;
+  target.keyValueStore.setItem = (key, value) => {
+    statusPromise ??= backupApi.getBackupStatus(target);
+    return setItem(key, value);
+  };
+
+  await restoreBytes(target, await createBackupBytes(source));
+  expect((await statusPromise).isDue).toBe(false);
+});
