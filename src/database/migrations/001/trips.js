@@ -63,4 +63,5 @@ export default `
     odometerJson TEXT NOT NULL CHECK (json_valid(odometerJson)),
     routePolyline TEXT NOT NULL DEFAULT ''
   ) STRICT;
+  CREATE INDEX tripRecordingByJob ON tripRecording (jobId);
 `;
