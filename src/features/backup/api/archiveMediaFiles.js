@@ -23,7 +23,8 @@ const writeCacheEntries = (database, entries) =>
   );
 
 /**
- * Adds each file with `addEntry`, and awaits `onFile(fileCount)` after each.
+ * Adds each file with `addEntry`, and awaits `onFile(fileCount)` for each.
+ * Resolves to the names of the files that could not be read, which must not block the rest.
  *
  * CRC-32 takes about a minute per gigabyte on the phone's interpreter, so each header is cached.
  * Its key is a native digest of the bytes being written: a file damaged since the last backup never
@@ -31,6 +32,7 @@ const writeCacheEntries = (database, entries) =>
  */
 const archiveMediaFiles = async (services, fileNames, addEntry, onFile) => {
   const { database, fileStore, mediaStore, crypto } = services;
+  const unreadableFiles = [];
   let fileCount = 0;
 
   while (fileCount < fileNames.length) {
@@ -38,7 +40,12 @@ const archiveMediaFiles = async (services, fileNames, addEntry, onFile) => {
     const cacheEntries = await readCacheEntries(database, batch);
     const newCacheEntries = [];
     for (const fileName of batch) {
-      const bytes = await fileStore.readBytes(mediaStore.getUri(fileName));
+      await onFile(++fileCount);
+      const bytes = await fileStore.readBytes(mediaStore.getUri(fileName)).catch(() => null);
+      if (!bytes) {
+        unreadableFiles.push(fileName);
+        continue;
+      }
       const digest = await crypto.computeDigest(bytes);
       const cached = cacheEntries.get(fileName);
       const isCached = digest.every((byte, index) => byte === cached?.digest[index]);
@@ -48,10 +55,10 @@ const archiveMediaFiles = async (services, fileNames, addEntry, onFile) => {
         isCached ? cached.header : null,
       );
       if (!isCached) newCacheEntries.push({ fileName, digest, header });
-      await onFile(++fileCount);
     }
     if (newCacheEntries.length > 0) await writeCacheEntries(database, newCacheEntries);
   }
+  return unreadableFiles;
 };
 
 export default archiveMediaFiles;

@@ -164,7 +164,7 @@ test.each([
   [
     "BACKUP_MEDIA_MISSING",
     "photos are gone",
-    (bytes) => editFiles(bytes, (files) => delete files[Object.keys(files).at(-1)]),
+    (bytes) => editFiles(bytes, (files) => delete files[Object.keys(files)[0]]),
   ],
   ["BACKUP_CORRUPT", "damaged", (bytes) => editCell(bytes, "jobs", "clientId", "unknown")],
   ["BACKUP_CORRUPT", "damaged", (bytes) => editCell(bytes, "businessProfile", "currency", "XXX")],
@@ -321,6 +321,18 @@ test("a missing media file is reported and listed, and blocks nothing", async ()
   expect(missingFileCount).toBe(1);
   expect(JSON.parse((await readZipFile(bytes))["data.json"]).missingMedia).toEqual([fileName]);
   expect(await readBusinessData(target)).toEqual(await readBusinessData(source));
+});
+
+test("an unreadable media file is reported like a missing one", async () => {
+  const source = await createBusinessPhone();
+  jest.spyOn(source.fileStore, "readBytes").mockRejectedValueOnce(new Error("EIO"));
+
+  const { uri, missingFileCount } = await backupApi.createBackup(source);
+  const target = await createEmptyPhone();
+  await restoreBytes(target, await source.fileStore.readBytes(uri));
+
+  expect(missingFileCount).toBe(1);
+  expect(await listMediaFiles(target)).toHaveLength((await listMediaFiles(source)).length - 1);
 });
 
 test("a file damaged since the last backup does not go out under its cached CRC", async () => {

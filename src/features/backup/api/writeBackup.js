@@ -80,8 +80,8 @@ const writeSnapshot = (services, writeText, task) =>
     { isSilent: true },
   );
 
-const writeDataFile = async (services, uri, task) => {
-  const writer = await services.fileStore.openWriter(uri);
+const writeDataFile = async ({ fileStore }, uri, writeContent) => {
+  const writer = await fileStore.openWriter(uri);
   let byteCount = 0;
   const writeText = async (text) => {
     const bytes = new TextEncoder().encode(text);
@@ -95,33 +95,37 @@ const writeDataFile = async (services, uri, task) => {
     }
     await writer.write(bytes);
   };
-  try {
-    const media = await writeSnapshot(services, writeText, task);
-    await writeText(encodeDataFooter(media.missingFiles));
-    return media;
-  } finally {
-    await writer.close();
-  }
+  return writeContent(writeText).finally(writer.close);
 };
 
-/** Writes the backup ZIP to `uri`. Resolves to the count of media files that were missing. */
-const writeBackup = (services, uri, task) =>
-  services.mediaStore.suspendCleanup(async () => {
-    const dataUri = await createTemporaryUri(services, DATA_ENTRY_NAME);
-    const reportProgress = createProgressReporter(task, 0.15, 1);
-    try {
-      const { presentFiles, missingFiles } = await writeDataFile(services, dataUri, task);
-      await writeZipArchive(services, uri, async (addEntry) => {
-        await addEntry(DATA_ENTRY_NAME, await services.fileStore.readBytes(dataUri));
-        await archiveMediaFiles(services, presentFiles, addEntry, (fileCount) =>
-          reportProgress(fileCount / presentFiles.length, "Copying your photos"),
-        );
-        await reportProgress(1, "Finishing");
-      });
-      return missingFiles.length;
-    } finally {
-      await services.fileStore.deleteFile(dataUri);
-    }
-  });
+/** Writes the backup ZIP to `uri`. Resolves to the count of missing or unreadable media files. */
+const writeBackup = async (services, uri, task) => {
+  const { fileStore, mediaStore } = services;
+  const dataUri = await createTemporaryUri(services, DATA_ENTRY_NAME);
+  const reportProgress = createProgressReporter(task, 0.15, 1);
+  let missingFiles;
+
+  // data.json is the last entry, because it lists the files that turn out to be unreadable.
+  const addEntries = async (addEntry) => {
+    await writeDataFile(services, dataUri, async (writeText) => {
+      const media = await writeSnapshot(services, writeText, task);
+      const unreadableFiles = await archiveMediaFiles(
+        services,
+        media.presentFiles,
+        addEntry,
+        (fileCount) => reportProgress(fileCount / media.presentFiles.length, "Copying your photos"),
+      );
+      missingFiles = [...media.missingFiles, ...unreadableFiles];
+      await writeText(encodeDataFooter(missingFiles));
+    });
+    await addEntry(DATA_ENTRY_NAME, await fileStore.readBytes(dataUri));
+    await reportProgress(1, "Finishing");
+  };
+
+  await mediaStore
+    .suspendCleanup(() => writeZipArchive(services, uri, addEntries))
+    .finally(() => fileStore.deleteFile(dataUri));
+  return missingFiles.length;
+};
 
 export default writeBackup;

@@ -14,7 +14,7 @@ const useBackupAction = (onSaved) =>
     );
     if (missingFileCount > 0) {
       await showDialog({
-        title: `${formatCount(missingFileCount, "image file")} couldn't be found`,
+        title: `${formatCount(missingFileCount, "image file")} couldn't be read`,
         message: "Everything else is in the backup, and it will restore normally.",
         cancelLabel: "Continue",
       });
