@@ -49,8 +49,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: 170,
     height: 170,
     borderRadius: 85,
-    backgroundColor: colors.brand,
-    // Any higher, and white text over it falls below the 4.5:1 contrast of WCAG AA.
-    opacity: 0.3,
+    // No lighter than the gradient's start, where white text has a 4.7:1 contrast.
+    backgroundColor: colors.primary,
   },
 }));
