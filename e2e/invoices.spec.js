@@ -207,6 +207,28 @@ test("a check with a tip is corrected, then bounces", async ({ app }) => {
   await expect(app.getText("Issued")).toBeVisible();
 });
 
+test("the rest of an overdue invoice is written off, and the write-off is undone", async ({
+  app,
+}) => {
+  await app.launch();
+  const invoiceId = await createIssuedAppInvoice(app, { dueDate: "2027-01-01" });
+  await app.callApi("paymentApi.recordPayment", invoiceId, buildPaymentInput(5000));
+  await app.openTab("Money");
+  await app.tap(/INV-0001.*Overdue$/);
+
+  await chooseMenuAction(app, /^Write off balance/);
+  await expect(app.getText("Write off $150.00?")).toBeVisible();
+  await app.tap("Write off");
+  await expectAmountRow(app, "Balance", "$0.00");
+  await expect(app.getText("$150.00").locator("..")).toHaveText("Written off$150.00");
+
+  await app.tap("Back");
+  await app.tap(/INV-0001 · \$50\.00 paid.*Written off$/);
+  await chooseMenuAction(app, /^Undo write-off/);
+  await expectAmountRow(app, "Balance", "$150.00");
+  await expect(app.getButton(/^Send reminder/)).toBeVisible();
+});
+
 test("one invoice bills a month of visits, and voiding it frees them", async ({ app }) => {
   await app.launch();
   const clientId = await createClient(app);

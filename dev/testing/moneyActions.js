@@ -73,6 +73,8 @@ export const MONEY_ACTIONS = {
   ),
   issue: defineAction(2, "invoices", invoiceApi.issueInvoice),
   void: defineAction(1, "invoices", invoiceApi.voidInvoice),
+  writeOff: defineAction(3, "invoices", invoiceApi.writeOffBalance),
+  undoWriteOff: defineAction(1, "invoices", invoiceApi.undoWriteOff),
   delete: defineAction(1, "invoices", invoiceApi.deleteInvoice),
   pay: defineAction(8, "invoices", paymentApi.recordPayment, paymentArbitrary),
   refund: defineAction(5, "invoices", paymentApi.recordRefund, paymentArbitrary),

@@ -20,7 +20,13 @@ const expectConsistentInvoice = (invoice, payments) => {
     status: getExpectedStatus(invoice),
   });
   const refundedCents = sumBy(payments, ({ amountCents }) => Math.max(0, -amountCents));
-  expect(invoice.writeOffCents).toBeLessThanOrEqual(refundedCents);
+  const refundWriteOffCents = sumColumn(payments, "writeOffCents");
+  expect(refundWriteOffCents).toBeLessThanOrEqual(refundedCents);
+  expect(invoice.writeOffCents).toBe(refundWriteOffCents + invoice.balanceWriteOffCents);
+  // A written-off balance never turns into credit, and needs an invoice that can be owed.
+  if (invoice.balanceCents < 0 || ["draft", "void"].includes(invoice.status)) {
+    expect(invoice.balanceWriteOffCents).toBe(0);
+  }
   // Credit is money that the business still holds.
   expect(-invoice.balanceCents).toBeLessThanOrEqual(paidCents);
 

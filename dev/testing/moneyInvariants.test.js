@@ -19,9 +19,13 @@ const sumIncomeByDateAndMethod = ({ payments }) => {
 const listOwedCents = ({ invoices }) =>
   invoices.map(({ balanceCents }) => Math.max(0, balanceCents));
 
+const listPayments = ({ payments }) => payments;
+
 // By action name, what an accepted action must leave unchanged.
 const CONSERVED_VALUE_SELECTORS = {
   refund: listOwedCents,
+  writeOff: listPayments,
+  undoWriteOff: listPayments,
   applyCredit: sumIncomeByDateAndMethod,
   returnCredit: sumIncomeByDateAndMethod,
 };

@@ -28,7 +28,7 @@ import { SendReminderButton } from "../../features/reminders/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 
 const InvoiceButtons = ({ invoice, issueAction, shareAction, paymentAction }) => {
-  if (invoice.status === "paid") {
+  if (invoice.displayStatus === "paid") {
     return <Button label="Share receipt" icon="share-outline" onPress={shareAction.run} />;
   }
 

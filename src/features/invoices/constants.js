@@ -1,10 +1,11 @@
-/** By display status: a stored status, or "overdue". */
+/** By display status: a stored status, "overdue" or "written_off". */
 export const INVOICE_STATUS_CONFIG = {
   draft: { label: "Draft", tone: "neutral" },
   issued: { label: "Issued", tone: "info" },
   partly_paid: { label: "Partly paid", tone: "warning" },
   paid: { label: "Paid", tone: "success" },
   overdue: { label: "Overdue", tone: "danger" },
+  written_off: { label: "Written off", tone: "neutral" },
   void: { label: "Void", tone: "neutral" },
 };
 

@@ -34,7 +34,11 @@ export default `
       CHECK (totalCents = subtotalCents - discountCents + taxCents + tipCents),
     -- Payments less refunds.
     paidCents INTEGER NOT NULL DEFAULT 0 CHECK (paidCents >= 0),
+    -- The write-offs of its refunds, plus balanceWriteOffCents.
     writeOffCents INTEGER NOT NULL DEFAULT 0 CHECK (writeOffCents >= 0),
+    -- The unpaid amount that the user wrote off.
+    balanceWriteOffCents INTEGER NOT NULL DEFAULT 0
+      CHECK (balanceWriteOffCents BETWEEN 0 AND writeOffCents),
     -- Negative for a credit; 0 when void.
     balanceCents INTEGER NOT NULL,
     issuedAt INTEGER,
@@ -68,7 +72,7 @@ export default `
 
   CREATE VIEW invoiceListItems AS
     SELECT id, clientId, status, number, totalCents, paidCents, writeOffCents, balanceCents,
-      issueDate, dueDate, issuedAt, createdAt,
+      balanceWriteOffCents, issueDate, dueDate, issuedAt, createdAt,
       (SELECT name FROM clients WHERE clients.id = clientId) AS clientName,
       ${SORT_GROUP_SQL} AS sortGroup, ${OPEN_DUE_DATE_SQL} AS openDueDate
     FROM invoices;

@@ -71,6 +71,17 @@ test("refunds and write-offs add up to the balance, and a full refund is no rece
   expect((await printInvoice(id)).text).toContain("Invoice INV-0001 Refunded");
 });
 
+test("an invoice with a written-off balance says so, and is no receipt", async () => {
+  const id = await createIssuedTestInvoice(services);
+  await recordTestPayment(services, id, 5_000);
+  await invoiceApi.writeOffBalance(services, id);
+
+  const { text } = await printInvoice(id);
+  expect(text).toContain("Invoice INV-0001 Written off");
+  expect(text).toContain("Total $200.00 Payments −$50.00 Written off −$150.00 Balance due $0.00");
+  expect(text).not.toMatch(/How to pay|Receipt/);
+});
+
 test("marks every page of a draft", async () => {
   const lines = Array.from({ length: 60 }, () => buildLine(100));
   const { fileName, text } = await printInvoice(await createTestInvoice(services, { lines }));

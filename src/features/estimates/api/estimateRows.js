@@ -20,6 +20,7 @@ export const readEstimate = async (executor, id) => {
     `SELECT estimates.*,
        invoices.id AS invoiceId, invoices.number AS invoiceNumber, invoices.status AS invoiceStatus,
        invoices.balanceCents AS invoiceBalanceCents,
+       invoices.balanceWriteOffCents AS invoiceBalanceWriteOffCents,
        jobs.title AS jobTitle, jobs.startAt AS jobStartAt, jobs.status AS jobStatus,
        jobs.isInvoiced AS isJobInvoiced
      FROM estimates

@@ -5,7 +5,7 @@ import { joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../navigators/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { INVOICE_STATUS_CONFIG } from "../../invoices/index.js";
-import { isInvoiceOpen } from "../../invoices/lib/invoiceStatus.js";
+import { getSettlementStatus, isInvoiceOpen } from "../../invoices/lib/invoiceStatus.js";
 import { JOB_STATUS_CONFIG } from "../../jobs/index.js";
 import { canScheduleJob } from "../lib/estimateRules.js";
 
@@ -14,7 +14,11 @@ const EstimateLinks = ({ estimate }) => {
   const navigation = useNavigation();
   const today = useToday();
   const { formatAmount } = useCurrency();
-  const { id, clientId, invoiceId, invoiceNumber, invoiceStatus, jobId } = estimate;
+  const { id, clientId, invoiceId, invoiceNumber, jobId } = estimate;
+  const invoiceStatus = getSettlementStatus({
+    status: estimate.invoiceStatus,
+    balanceWriteOffCents: estimate.invoiceBalanceWriteOffCents,
+  });
   const isSchedulable = canScheduleJob(estimate);
 
   if (!invoiceId && !jobId && !isSchedulable) return null;

@@ -10,6 +10,7 @@ import {
   createStatusError,
   getDisplayStatus,
   getDraftDueDate,
+  isInvoiceOpen,
 } from "../lib/invoiceStatus.js";
 import { sortPaymentsByDate } from "../lib/settleInvoice.js";
 import { refreshInvoicedFlags } from "./invoiceJobRows.js";
@@ -90,6 +91,24 @@ const invoiceApi = {
       const invoice = await requireInvoice(transaction, invoiceId);
       assertVoidable(invoice);
       await writeInvoice(transaction, invoice, { ...invoice, status: "void" });
+    }),
+
+  /** Closes an open invoice without a payment, so revenue does not change. */
+  writeOffBalance: ({ database }, invoiceId) =>
+    database.runTransaction(async (transaction) => {
+      const invoice = await requireInvoice(transaction, invoiceId);
+      if (!isInvoiceOpen(invoice)) {
+        throw createStatusError(invoice, "write off", "Nothing is owed on this invoice.");
+      }
+      const balanceWriteOffCents = invoice.balanceWriteOffCents + invoice.balanceCents;
+      await writeInvoice(transaction, invoice, { ...invoice, balanceWriteOffCents });
+    }),
+
+  /** Reverses writeOffBalance. The write-offs of refunds stay. */
+  undoWriteOff: ({ database }, invoiceId) =>
+    database.runTransaction(async (transaction) => {
+      const invoice = await requireInvoice(transaction, invoiceId);
+      await writeInvoice(transaction, invoice, { ...invoice, balanceWriteOffCents: 0 });
     }),
 
   /** A trigger returns the draft's estimate to accepted. */

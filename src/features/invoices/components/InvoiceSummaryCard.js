@@ -8,6 +8,8 @@ import BalanceRow from "./BalanceRow.js";
 const InvoiceSummaryCard = ({ invoice }) => {
   const today = useToday();
   const { displayStatus, totalCents, paidCents, writeOffCents, balanceCents } = invoice;
+  const unpaidCents = balanceCents + invoice.balanceWriteOffCents;
+  const writeOffLabel = invoice.balanceWriteOffCents > 0 ? "Written off" : "Refunded, not owed";
 
   return (
     <Card gap={8}>
@@ -20,15 +22,15 @@ const InvoiceSummaryCard = ({ invoice }) => {
       />
       {paidCents > 0 ? (
         <ProgressBar
-          fraction={balanceCents > 0 ? 1 - balanceCents / totalCents : 1}
-          color={balanceCents > 0 ? "brand" : "successText"}
+          fraction={unpaidCents > 0 ? 1 - unpaidCents / totalCents : 1}
+          color={unpaidCents > 0 ? "brand" : "successText"}
         />
       ) : (
         <Divider />
       )}
       <AmountRow label="Total" amountCents={totalCents} />
       <AmountRow label="Paid" amountCents={paidCents} />
-      {writeOffCents > 0 && <AmountRow label="Refunded, not owed" amountCents={writeOffCents} />}
+      {writeOffCents > 0 && <AmountRow label={writeOffLabel} amountCents={writeOffCents} />}
       <BalanceRow balanceCents={balanceCents} />
     </Card>
   );

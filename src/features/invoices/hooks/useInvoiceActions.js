@@ -11,7 +11,7 @@ import ROUTES from "../../../navigators/routeNames.js";
 import invoiceApi from "../api/invoiceApi.js";
 import showPaymentSheet from "../components/showPaymentSheet.js";
 import { isPricingLocked } from "../lib/invoiceEditRules.js";
-import { assertVoidable } from "../lib/invoiceStatus.js";
+import { assertVoidable, isInvoiceOpen } from "../lib/invoiceStatus.js";
 import { sumLineCentsByJob } from "../lib/jobLines.js";
 
 const describeFreedJobs = (invoice) => {
@@ -24,7 +24,7 @@ const describeFreedJobs = (invoice) => {
 const useInvoiceActions = (invoice) => {
   const navigation = useNavigation();
   const { formatAmount } = useCurrency();
-  const { id: invoiceId, jobId, status } = invoice;
+  const { id: invoiceId, jobId, status, balanceWriteOffCents } = invoice;
 
   const issueInvoice = async (services) =>
     showToast(`Issued as ${await invoiceApi.issueInvoice(services, invoiceId)}`);
@@ -54,6 +54,18 @@ const useInvoiceActions = (invoice) => {
       isDestructive: true,
     });
     if (isConfirmed) await invoiceApi.voidInvoice(services, invoiceId);
+  };
+
+  const writeOffBalance = async (services) => {
+    // Just after an edit, `invoice` still has its previous balance.
+    const { balanceCents } = await invoiceApi.getInvoice(services, invoiceId);
+    const isConfirmed = await confirmAction({
+      title: `Write off ${formatAmount(balanceCents)}?`,
+      message:
+        "The client no longer owes it, and reminders stop. Your income doesn't change. You can undo this.",
+      confirmLabel: "Write off",
+    });
+    if (isConfirmed) await invoiceApi.writeOffBalance(services, invoiceId);
   };
 
   const deleteDraft = async (services) => {
@@ -91,7 +103,8 @@ const useInvoiceActions = (invoice) => {
           },
         status === "paid" && {
           label: "Record payment",
-          subtitle: "A tip or an extra payment",
+          subtitle:
+            balanceWriteOffCents > 0 ? "If they pay after all" : "A tip or an extra payment",
           icon: "cash",
           onPress: () => showPaymentSheet({ invoice }),
         },
@@ -99,6 +112,18 @@ const useInvoiceActions = (invoice) => {
           label: "Record refund",
           icon: "arrow-undo",
           onPress: () => showPaymentSheet({ invoice, isRefund: true }),
+        },
+        isInvoiceOpen(invoice) && {
+          label: "Write off balance",
+          subtitle: "If it will never be paid",
+          icon: "remove-circle",
+          onPress: () => writeOffBalance(services),
+        },
+        balanceWriteOffCents > 0 && {
+          label: "Undo write-off",
+          subtitle: `The client owes ${formatAmount(balanceWriteOffCents)} again`,
+          icon: "refresh",
+          onPress: () => invoiceApi.undoWriteOff(services, invoiceId),
         },
         status === "draft"
           ? {

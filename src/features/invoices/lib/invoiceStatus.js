@@ -3,14 +3,18 @@ import { AppError } from "../../../helpers/errors.js";
 
 export const isInvoiceOpen = ({ status }) => status === "issued" || status === "partly_paid";
 
+/** The stored status, or "written_off" where it is "paid" only because of a write-off. */
+export const getSettlementStatus = ({ status, balanceWriteOffCents }) =>
+  status === "paid" && balanceWriteOffCents > 0 ? "written_off" : status;
+
 export const getDisplayStatus = (invoice, today) =>
-  isInvoiceOpen(invoice) && today > invoice.dueDate ? "overdue" : invoice.status;
+  isInvoiceOpen(invoice) && today > invoice.dueDate ? "overdue" : getSettlementStatus(invoice);
 
 export const getCreditCents = ({ balanceCents }) => Math.max(0, -balanceCents);
 
 /** A refund is written off, so the stored status of such an invoice remains "paid". */
-export const isFullyRefunded = ({ status, paidCents, writeOffCents }) =>
-  status === "paid" && paidCents === 0 && writeOffCents > 0;
+export const isFullyRefunded = (invoice) =>
+  getSettlementStatus(invoice) === "paid" && invoice.paidCents === 0 && invoice.writeOffCents > 0;
 
 /** The due date that a draft has if it is issued on `today`. */
 export const getDraftDueDate = (draft, today, defaultDueDays) =>
@@ -31,8 +35,9 @@ export const assertVoidable = (invoice) => {
     throw createStatusError(invoice, "void", "A draft has no number to void. Delete it instead.");
   }
   if (invoice.paidCents !== 0) {
+    const writeOffHint = isInvoiceOpen(invoice) ? " To keep them, write off the balance." : "";
     throw new AppError("INVOICE_HAS_PAYMENTS", `paidCents (${invoice.paidCents}) must be 0`, {
-      userMessage: "Refund or delete this invoice's payments before you void it.",
+      userMessage: `Refund or delete this invoice's payments before you void it.${writeOffHint}`,
     });
   }
 };

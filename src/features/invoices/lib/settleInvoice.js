@@ -74,14 +74,18 @@ export const settleInvoice = (invoice) => {
   const totals = computeTotals(invoice);
   const payments = limitWriteOffs(invoice.payments, totals.totalCents);
   const paidCents = sumBy(payments, (payment) => payment.amountCents);
-  const writeOffCents = sumBy(payments, (payment) => payment.writeOffCents);
-  const balanceCents =
-    invoice.status === "void" ? 0 : totals.totalCents - paidCents - writeOffCents;
+  const refundWriteOffCents = sumBy(payments, (payment) => payment.writeOffCents);
+  const unpaidCents =
+    invoice.status === "void" ? 0 : totals.totalCents - paidCents - refundWriteOffCents;
+  // A later payment or a lower total shrinks the write-off, so that it does not turn into credit.
+  const balanceWriteOffCents = clampNumber(unpaidCents, 0, invoice.balanceWriteOffCents ?? 0);
+  const balanceCents = unpaidCents - balanceWriteOffCents;
   return {
     ...invoice,
     ...totals,
     paidCents,
-    writeOffCents,
+    writeOffCents: refundWriteOffCents + balanceWriteOffCents,
+    balanceWriteOffCents,
     balanceCents,
     status: getSettledStatus(invoice.status, paidCents, balanceCents),
     payments: allocatePayments(payments, { ...totals, tipCents: invoice.tipCents }),

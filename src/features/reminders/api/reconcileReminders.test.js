@@ -89,6 +89,7 @@ test("a payment updates the amount, and the last one removes scheduled and deliv
 });
 
 test.each([
+  ["a write-off", (invoiceId) => invoiceApi.writeOffBalance(services, invoiceId)],
   ["voiding", (invoiceId) => invoiceApi.voidInvoice(services, invoiceId)],
   ["disabling reminders", () => reminderApi.setRemindersEnabled(services, false)],
   ["denying the permission", () => services.permissions.setStatus("notifications", "denied")],

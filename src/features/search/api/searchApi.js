@@ -52,7 +52,8 @@ const SEARCHES_BY_TYPE = {
     ),
   invoices: createDocumentSearch(
     "invoices",
-    "id, number, status, totalCents, paidCents, writeOffCents, balanceCents, issueDate, dueDate",
+    `id, number, status, totalCents, paidCents, writeOffCents, balanceWriteOffCents, balanceCents,
+     issueDate, dueDate`,
   ),
   estimates: createDocumentSearch("estimates", "id, number, status, totalCents, createdAt"),
 };

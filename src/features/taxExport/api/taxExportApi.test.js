@@ -38,6 +38,22 @@ describe("income", () => {
     ]);
   });
 
+  test("a written-off invoice is marked, and only its payments are income", async () => {
+    const services = await createTestServices();
+    const id = await createIssuedTestInvoice(services, { lines: [buildLine(10_000)], taxPct: 8 });
+    await recordTestPayment(services, id, 2_700);
+    await invoiceApi.writeOffBalance(services, id);
+    await invoiceApi.writeOffBalance(services, await createIssuedTestInvoice(services));
+
+    const { invoices, summaryText } = await exportTestYear(services, 2027);
+
+    expect(invoices).toMatchObject([
+      { Status: "Written off", "Paid to date": "27.00", "Written off": "81.00", Balance: "0.00" },
+      { Status: "Written off", "Paid to date": "0.00", "Written off": "200.00", Balance: "0.00" },
+    ]);
+    expect(summaryText).toContain("Jan – Mar $27.00 $25.00 $2.00");
+  });
+
   test("a refund is a negative number that returns its sales tax", async () => {
     const services = await createTestServices();
     const id = await createIssuedTestInvoice(services, { lines: [buildLine(10_000)], taxPct: 8 });

@@ -79,7 +79,8 @@ const JOB_JOINS_SQL = `
 const RECORD_QUERIES = {
   invoices: `
     SELECT number, issueDate, dueDate, ${INVOICE_CLIENT_SQL}, status, subtotalCents, discountCents,
-      taxPct, taxCents, tipCents, totalCents, paidCents, writeOffCents, balanceCents, linesJson
+      taxPct, taxCents, tipCents, totalCents, paidCents, writeOffCents, balanceWriteOffCents,
+      balanceCents, linesJson
     FROM invoices WHERE issueDate BETWEEN ? AND ? ORDER BY issueDate, issuedAt, sequenceNo`,
   payments: `
     SELECT paidDate, number, ${INVOICE_CLIENT_SQL}, method, amountCents, payments.taxCents,

@@ -2,7 +2,11 @@ import { formatLongDate } from "../../../../helpers/dates.js";
 import { sumBy } from "../../../../helpers/numbers.js";
 import { joinDetails } from "../../../../helpers/text.js";
 import { PAYMENT_METHOD_LABELS } from "../../../invoices/constants.js";
-import { getCreditCents, isFullyRefunded } from "../../../invoices/lib/invoiceStatus.js";
+import {
+  getCreditCents,
+  getSettlementStatus,
+  isFullyRefunded,
+} from "../../../invoices/lib/invoiceStatus.js";
 import { buildQrSvg } from "../../../invoices/lib/paymentQrCode.js";
 import { buildClientFact } from "./formatting.js";
 import {
@@ -19,10 +23,11 @@ const STAMPS = {
   void: { label: "Void", tone: "danger" },
   paid: { label: "Paid", tone: "success" },
   refunded: { label: "Refunded", tone: "neutral" },
+  written_off: { label: "Written off", tone: "neutral" },
 };
 
 const getStamp = (invoice) =>
-  STAMPS[isFullyRefunded(invoice) ? "refunded" : invoice.status] ?? null;
+  STAMPS[isFullyRefunded(invoice) ? "refunded" : getSettlementStatus(invoice)] ?? null;
 
 const buildFacts = (invoice) => {
   const { status, issueDate, dueDate, payments, parties } = invoice;

@@ -4,7 +4,7 @@ import { sumBy } from "../../../../helpers/numbers.js";
 import { joinLines } from "../../../documents/lib/content/formatting.js";
 import { EXPENSE_CATEGORIES } from "../../../expenses/constants.js";
 import { INVOICE_STATUS_CONFIG, PAYMENT_METHOD_LABELS } from "../../../invoices/constants.js";
-import { isFullyRefunded } from "../../../invoices/lib/invoiceStatus.js";
+import { getSettlementStatus, isFullyRefunded } from "../../../invoices/lib/invoiceStatus.js";
 import { computeLineCents } from "../../../pricing/lib/computeTotals.js";
 import { formatRate } from "../../../trips/lib/mileageRates.js";
 import { isCoveredByMileage } from "../computeTaxSummary.js";
@@ -16,7 +16,7 @@ const createAmountColumn = (field) => (record) => formatPlainAmount(record[field
 const JOB_COLUMNS = { Job: createTextColumn("jobTitle"), Client: createTextColumn("clientName") };
 
 const formatInvoiceStatus = (invoice) =>
-  isFullyRefunded(invoice) ? "Refunded" : INVOICE_STATUS_CONFIG[invoice.status].label;
+  isFullyRefunded(invoice) ? "Refunded" : INVOICE_STATUS_CONFIG[getSettlementStatus(invoice)].label;
 
 /** The taxable lines less their share of the discount; 0 on an invoice with no tax rate. */
 const computeTaxableCents = ({ linesJson, subtotalCents, discountCents, taxPct }) => {
