@@ -69,10 +69,13 @@ test("deleting a client names what goes with it", async ({ app }) => {
 test("a client with invoices is archived instead, and can come back", async ({ app }) => {
   await createIssuedAppInvoice(app, { clientId });
   await app.callApi("bookingApi.createBooking", buildBookingInput({ clientId }));
+  await createAppJob(app, { clientId, title: "Gutter clean" });
   await requestClientDeletion(app);
   await app.tap("Archive instead");
+  await expect(app.getText(/has 1 repeating job and 1 upcoming one-time job\./)).toBeVisible();
   await app.tap("Archive and stop visits");
-  await expect(app.getText("No jobs yet.")).toBeVisible();
+  await expect(app.getButton(/Gutter clean.*Cancelled/)).toBeVisible();
+  expect(await app.queryRows("SELECT id FROM jobs")).toHaveLength(1);
 
   await app.tap("Back");
   await expect(app.getText("No active clients")).toBeVisible();

@@ -2,23 +2,27 @@ import { useNavigation } from "@react-navigation/native";
 import { confirmAction, showDialog, showToast, useAction } from "../../components/index.js";
 import { clientApi, describeClientDeletion } from "../../features/clients/index.js";
 import { recurrenceApi } from "../../features/recurrence/index.js";
-import { formatCount } from "../../helpers/text.js";
+import { formatCount, joinWithAnd } from "../../helpers/text.js";
 
 const archiveClient = async (services, client) => {
-  const recurrenceCount = await recurrenceApi.countActiveRecurrences(services, client.id);
+  const counts = await recurrenceApi.countUpcomingBookings(services, client.id);
+  const bookingTexts = [
+    counts.recurrenceCount > 0 && formatCount(counts.recurrenceCount, "repeating job"),
+    counts.oneOffJobCount > 0 && formatCount(counts.oneOffJobCount, "upcoming one-time job"),
+  ].filter(Boolean);
   const choice =
-    recurrenceCount === 0
+    bookingTexts.length === 0
       ? "keep"
       : await showDialog({
-          title: "Stop their repeating visits too?",
-          message: `${client.name} has ${formatCount(recurrenceCount, "repeating job")}. If you only archive, new visits keep appearing on your schedule.`,
+          title: "Stop their upcoming visits too?",
+          message: `${client.name} has ${joinWithAnd(bookingTexts)}. If you only archive, their visits stay booked.`,
           choices: [
             { value: "end", label: "Archive and stop visits" },
             { value: "keep", label: "Archive only", variant: "tinted" },
           ],
         });
   if (choice === null) return;
-  if (choice === "end") await recurrenceApi.archiveClientAndEndRecurrences(services, client.id);
+  if (choice === "end") await recurrenceApi.archiveClientAndEndBookings(services, client.id);
   else await clientApi.setClientArchived(services, client.id, true);
 };
 

@@ -1,5 +1,6 @@
 import { toLocalDate } from "../../../helpers/dates.js";
 import { updateClientArchived } from "../../clients/api/clientRows.js";
+import { applyJobTransition } from "../../jobs/api/jobStatusRows.js";
 import { endSeriesBefore } from "./bookingRows.js";
 import { insertDueJobs, readPendingOccurrences } from "./generateJobs.js";
 import { readSeriesRecurrences } from "./recurrenceRows.js";
@@ -12,6 +13,13 @@ const readActiveSeriesIds = async ({ clock }, executor, clientId) => {
   );
   return rows.map(({ id }) => id);
 };
+
+const readUpcomingOneOffJobs = ({ clock }, executor, clientId) =>
+  executor.getAll(
+    `SELECT id FROM jobs
+     WHERE clientId = ? AND startAt >= ? AND status = 'scheduled' AND +recurrenceId IS NULL`,
+    [clientId, clock.getNow()],
+  );
 
 const recurrenceApi = {
   /** Resolves to the count of created jobs. With none to create, it writes nothing. */
@@ -34,16 +42,22 @@ const recurrenceApi = {
       ({ status }) => status === "blocked",
     ),
 
-  countActiveRecurrences: async (services, clientId) =>
-    (await readActiveSeriesIds(services, services.database, clientId)).length,
+  countUpcomingBookings: async (services, clientId) => ({
+    recurrenceCount: (await readActiveSeriesIds(services, services.database, clientId)).length,
+    oneOffJobCount: (await readUpcomingOneOffJobs(services, services.database, clientId)).length,
+  }),
 
-  archiveClientAndEndRecurrences: (services, clientId) =>
+  /** Ends the client's active recurrences and cancels its upcoming one-off jobs. */
+  archiveClientAndEndBookings: (services, clientId) =>
     services.database.runTransaction(async (transaction) => {
       await updateClientArchived(transaction, clientId, true);
       const today = toLocalDate(services.clock.getNow());
       for (const id of await readActiveSeriesIds(services, transaction, clientId)) {
         const recurrences = await readSeriesRecurrences(transaction, id);
         await endSeriesBefore(services, transaction, { recurrences }, today);
+      }
+      for (const { id } of await readUpcomingOneOffJobs(services, transaction, clientId)) {
+        await applyJobTransition(services, transaction, id, "cancel");
       }
     }),
 };
