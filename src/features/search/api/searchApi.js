@@ -1,36 +1,55 @@
+import { toInstant, toLocalDate } from "../../../helpers/dates.js";
 import {
   buildSearchCondition,
   buildTermCondition,
   parseSearchTerms,
 } from "../../../helpers/searchText.js";
 
+const CLIENT_NAME_SQL = "(SELECT name FROM clients WHERE clients.id = clientId) AS clientName";
+const NOON_MINUTE_OF_DAY = 12 * 60;
+
 const hasDigit = (text) => /\d/.test(text);
 
-const searchTable = (database, { table, columnsSql, condition, order }, { limit, offset }) =>
-  database.getAll(
-    `SELECT ${columnsSql}, (SELECT name FROM clients WHERE clients.id = clientId) AS clientName
-     FROM ${table} WHERE rowid IN (
+// Nearest to noon today first, which lists today's jobs first and keeps the order between pages.
+// One index scan runs in each direction from noon, and stops once it could fill the page.
+const searchJobs = ({ database, clock }, terms, { limit, offset }) => {
+  const noonAt = toInstant(toLocalDate(clock.getNow()), NOON_MINUTE_OF_DAY);
+  const condition = buildTermCondition(terms);
+  const buildScanSql = (operator, direction) => `SELECT * FROM (
+    SELECT rowid FROM jobs WHERE startAt ${operator} ? AND ${condition.sql}
+    ORDER BY startAt ${direction}, rowid LIMIT ?)`;
+  const scanParams = [noonAt, ...condition.params, offset + limit];
+  return database.getAll(
+    `SELECT id, title, address, startAt, status, priceCents, ${CLIENT_NAME_SQL} FROM jobs
+     WHERE rowid IN (${buildScanSql(">=", "ASC")} UNION ALL ${buildScanSql("<", "DESC")})
+     ORDER BY abs(startAt - ?), rowid LIMIT ? OFFSET ?`,
+    [...scanParams, ...scanParams, noonAt, limit, offset],
+  );
+};
+
+const createDocumentSearch =
+  (table, columnsSql) =>
+  ({ database }, terms, page) => {
+    // "inv46" becomes "inv" and "46", which both occur in "inv0046".
+    const splitTerms = parseSearchTerms(terms.join(" ").replace(/\d+/g, " $& "));
+    const numberTerm = splitTerms.findLast(hasDigit);
+    // For "46", INV-0046 comes before INV-0146 and INV-0460.
+    const order = numberTerm
+      ? { sql: "searchText NOT LIKE ?, length(searchText), searchText", params: [`%${numberTerm}`] }
+      : { sql: "createdAt DESC", params: [] };
+    // Digits mean the document's number, not every client with them in a phone or ZIP code.
+    const condition = buildTermCondition(splitTerms, (term) => !hasDigit(term));
+    return database.getAll(
+      `SELECT ${columnsSql}, ${CLIENT_NAME_SQL} FROM ${table} WHERE rowid IN (
        SELECT rowid FROM ${table} WHERE ${condition.sql} ORDER BY ${order.sql} LIMIT ? OFFSET ?
      ) ORDER BY ${order.sql}`,
-    [...condition.params, ...order.params, limit, offset, ...order.params],
-  );
-
-const createDocumentSearch = (table, columnsSql) => (database, terms, page) => {
-  // "inv46" becomes "inv" and "46", which both occur in "inv0046".
-  const splitTerms = parseSearchTerms(terms.join(" ").replace(/\d+/g, " $& "));
-  const numberTerm = splitTerms.findLast(hasDigit);
-  // For "46", INV-0046 comes before INV-0146 and INV-0460.
-  const order = numberTerm
-    ? { sql: "searchText NOT LIKE ?, length(searchText), searchText", params: [`%${numberTerm}`] }
-    : { sql: "createdAt DESC", params: [] };
-  // Digits mean the document's number, not every client with them in a phone or ZIP code.
-  const condition = buildTermCondition(splitTerms, (term) => !hasDigit(term));
-  return searchTable(database, { table, columnsSql, condition, order }, page);
-};
+      [...condition.params, ...order.params, page.limit, page.offset, ...order.params],
+    );
+  };
 
 const SEARCHES_BY_TYPE = {
   // Matches in the name, which ends at the first space of searchText, come first.
-  clients: (database, terms, { limit, offset }) => {
+  clients: ({ database }, terms, { limit, offset }) => {
     const { sql, params } = buildSearchCondition("searchText", terms.join(" "));
     return database.getAll(
       `SELECT id, name, phone, email, address, isArchived FROM clients WHERE ${sql}
@@ -39,17 +58,7 @@ const SEARCHES_BY_TYPE = {
       [...params, terms[0], limit, offset],
     );
   },
-  jobs: (database, terms, page) =>
-    searchTable(
-      database,
-      {
-        table: "jobs",
-        columnsSql: "id, title, address, startAt, status, priceCents",
-        condition: buildTermCondition(terms),
-        order: { sql: "startAt DESC", params: [] },
-      },
-      page,
-    ),
+  jobs: searchJobs,
   invoices: createDocumentSearch(
     "invoices",
     `id, number, status, totalCents, paidCents, writeOffCents, balanceWriteOffCents, balanceCents,
@@ -60,9 +69,9 @@ const SEARCHES_BY_TYPE = {
 
 const searchApi = {
   /** `type` is "clients", "jobs", "invoices" or "estimates". An empty `query` matches nothing. */
-  listMatches: async ({ database }, { type, query, limit, offset = 0 }) => {
+  listMatches: async (services, { type, query, limit, offset = 0 }) => {
     const terms = parseSearchTerms(query);
-    return terms.length > 0 ? SEARCHES_BY_TYPE[type](database, terms, { limit, offset }) : [];
+    return terms.length > 0 ? SEARCHES_BY_TYPE[type](services, terms, { limit, offset }) : [];
   },
 
   /** Resolves to `[{ type, records }]` with the first `limit` records of each type that has any. */

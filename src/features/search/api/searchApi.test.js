@@ -1,7 +1,7 @@
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import { createTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
 import { createIssuedTestInvoice } from "../../../../dev/testing/invoiceFixtures.js";
-import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
+import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import clientApi from "../../clients/api/clientApi.js";
 import profileApi from "../../profile/api/profileApi.js";
@@ -44,4 +44,21 @@ test("pages one type, with the client's name", async () => {
   expect(
     await searchApi.listMatches(services, { type: "invoices", query: "46", limit: 1, offset: 1 }),
   ).toMatchObject([{ number: "INV-0146", clientName: "Lofts" }]);
+});
+
+test("pages jobs by their distance from today, in both directions", async () => {
+  const clientId = await createTestClient(services, { name: "Weekly" });
+  const dates = ["01-07", "01-06", "01-09", "01-09", "01-10", "01-01", "02-04"];
+  const expectedIds = [];
+  for (const date of dates) {
+    const startAt = toTestInstant("08:00", `2027-${date}`);
+    expectedIds.push(await createTestJob(services, { clientId, startAt }));
+  }
+
+  const pages = await Promise.all(
+    [0, 3, 6].map((offset) =>
+      searchApi.listMatches(services, { type: "jobs", query: "weekly", limit: 3, offset }),
+    ),
+  );
+  expect(pages.flat().map(({ id }) => id)).toEqual(expectedIds);
 });
