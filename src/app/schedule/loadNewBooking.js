@@ -1,8 +1,7 @@
 import { clientApi } from "../../features/clients/index.js";
-import { estimateApi } from "../../features/estimates/index.js";
+import { estimateApi, suggestJobTitle } from "../../features/estimates/index.js";
 import { jobApi } from "../../features/jobs/index.js";
 import { buildCopiedBooking, buildNewBooking } from "../../features/schedule/index.js";
-import { MAX_NAME_LENGTH } from "../../helpers/limits.js";
 
 /** The form's initial values for the route's params, or null when their source was deleted. */
 const loadNewBooking = async (services, { clientId, startAt, copyJobId, estimateId }) => {
@@ -16,7 +15,7 @@ const loadNewBooking = async (services, { clientId, startAt, copyJobId, estimate
     if (!estimate) return null;
     return {
       ...buildNewBooking({ now, startAt, client: estimate.client }),
-      title: estimate.lines[0]?.description.split("\n")[0].slice(0, MAX_NAME_LENGTH) ?? "",
+      title: suggestJobTitle(estimate.lines),
       // A job's price is before tax.
       priceCents: estimate.subtotalCents - estimate.discountCents,
     };

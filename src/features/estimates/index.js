@@ -12,3 +12,4 @@ export { default as useEstimate } from "./hooks/useEstimate.js";
 export { default as useEstimateActions } from "./hooks/useEstimateActions.js";
 export { buildDuplicateValues, buildNewEstimateValues } from "./lib/estimateFormValues.js";
 export { getEstimateValues } from "./lib/estimateSchema.js";
+export { default as suggestJobTitle } from "./lib/suggestJobTitle.js";
