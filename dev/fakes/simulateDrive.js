@@ -1,7 +1,7 @@
 import { computeDestinationPoint } from "geolib";
 import { METERS_PER_MILE } from "../../src/features/trips/lib/odometer.js";
 
-export const SECONDS_PER_MILE = 100;
+const SECONDS_PER_MILE = 100;
 const SPEED_METERS_PER_SECOND = METERS_PER_MILE / SECONDS_PER_MILE;
 const SECONDS_PER_STREET = 25;
 const STREET_BEARINGS = [90, 90, 0, 90, 60, 35, 0, 0, 90, 90, 120, 180, 90, 75, 45, 0, 330, 0, 90];

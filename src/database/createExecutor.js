@@ -71,6 +71,7 @@ const createExecutor = (connection, onWrite) => {
         id,
       ]);
     },
+    deleteRow: (table, id) => run(`DELETE FROM ${quoteIdentifier(table)} WHERE id = ?`, [id]),
   };
 };
 

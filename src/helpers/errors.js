@@ -21,7 +21,9 @@ export const requireRecord = (record, recordType, id) => {
   });
 };
 
+export const createAbortError = () => new AppError("ABORTED", "signal is aborted");
+
 /** React Native's AbortSignal has no throwIfAborted method. */
 export const throwIfAborted = (signal) => {
-  if (signal?.aborted) throw new AppError("ABORTED", "signal is aborted");
+  if (signal?.aborted) throw createAbortError();
 };

@@ -27,6 +27,12 @@ export const parseInput = (schema, input) => {
   });
 };
 
+/** The result of a zod transform that fails with `message` at `field`. */
+export const rejectField = (context, field, message) => {
+  context.addIssue({ code: "custom", path: [field], message });
+  return z.NEVER;
+};
+
 const formatLengthMessage = (maxLength) => `The limit is ${formatCount(maxLength, "character")}.`;
 
 export const createRequiredTextSchema = (requiredMessage, maxLength = MAX_NAME_LENGTH) =>

@@ -1,4 +1,3 @@
-import dayjs from "dayjs";
 import { useReducer } from "react";
 import {
   AmountRow,
@@ -14,6 +13,7 @@ import {
 } from "../../components/index.js";
 import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import { BillableJobRow, jobBillingApi } from "../../features/invoices/index.js";
+import { formatMonth } from "../../helpers/dates.js";
 import { MAX_DOCUMENT_LINE_COUNT } from "../../helpers/limits.js";
 import { sumBy } from "../../helpers/numbers.js";
 import { formatCount } from "../../helpers/text.js";
@@ -25,7 +25,7 @@ const TITLE = "Invoice visits";
 const groupJobsByMonth = (jobs) => {
   const jobsByMonth = new Map();
   for (const job of jobs) {
-    const monthLabel = dayjs(job.startAt).format("MMMM YYYY");
+    const monthLabel = formatMonth(job.startAt);
     jobsByMonth.set(monthLabel, [...(jobsByMonth.get(monthLabel) ?? []), job]);
   }
   return [...jobsByMonth];

@@ -11,8 +11,7 @@ const NewJobForm = ({ navigation, params }) => {
   const query = useDatabaseQuery(["newBooking"], (services) => loadNewBooking(services, params));
 
   const createJob = async (services, booking) => {
-    const linkEstimate = (transaction, id) =>
-      linkEstimateJob(services, transaction, estimateId, id);
+    const linkEstimate = (transaction, id) => linkEstimateJob(transaction, estimateId, id);
     const jobId = await bookingApi.createBooking(services, booking, {
       copyJobId,
       onInsert: estimateId && linkEstimate,

@@ -21,7 +21,6 @@ export default {
     brand: "#FF5722",
     accent: "#0052FF",
     successText: "#15803D",
-    successFill: "#15803D",
     warningText: "#92400E",
     dangerText: "#B91C1C",
     dangerFill: "#B91C1C",

@@ -6,15 +6,11 @@ import { CARD_GAP, FLOATING_BUTTON_CLEARANCE, SCREEN_MARGIN } from "../../assets
 const KEYBOARD_CLEARANCE = 130;
 
 /** A screen's scrolling column of cards. It keeps the focused input above the keyboard. */
-const ScreenScrollView = ({ hasFloatingButton, contentContainerStyle, ...props }) => (
+const ScreenScrollView = ({ hasFloatingButton, ...props }) => (
   <KeyboardAwareScrollView
     bottomOffset={KEYBOARD_CLEARANCE}
     keyboardShouldPersistTaps="handled"
-    contentContainerStyle={[
-      styles.content,
-      hasFloatingButton && styles.floatingButtonClearance,
-      contentContainerStyle,
-    ]}
+    contentContainerStyle={[styles.content, hasFloatingButton && styles.floatingButtonClearance]}
     {...props}
   />
 );

@@ -12,4 +12,3 @@ export { default as SvgTextLines } from "./components/SvgTextLines.js";
 export { default as useLayoutSize } from "./hooks/useLayoutSize.js";
 export { default as usePendingCaptureRecovery } from "./hooks/usePendingCaptureRecovery.js";
 export { default as useZoom } from "./hooks/useZoom.js";
-export { default as fitToViewport } from "./lib/fitToViewport.js";

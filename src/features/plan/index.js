@@ -1,4 +1,3 @@
-export { createUpgradeError } from "./api/quotas.js";
 export { default as ensurePro } from "./components/ensurePro.js";
 export { default as PlanOptions } from "./components/PlanOptions.js";
 export { default as ProBenefits } from "./components/ProBenefits.js";

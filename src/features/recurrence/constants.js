@@ -1,7 +1,6 @@
 export const GENERATION_DAY_COUNT = 30;
 export const MAX_WEEK_INTERVAL = 52;
 export const PREVIEW_DATE_COUNT = 4;
-export const MINUTES_PER_DAY = 24 * 60;
 
 export const RECURRENCE_TASK_NAME = "generate-recurring-jobs";
 export const RECURRENCE_TASK_INTERVAL_MINUTES = 12 * 60;

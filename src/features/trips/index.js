@@ -1,4 +1,3 @@
-export { default as mileageRateApi } from "./api/mileageRateApi.js";
 export { default as tripApi } from "./api/tripApi.js";
 export { default as tripRecordingApi } from "./api/tripRecordingApi.js";
 export { default as ActiveTripBar } from "./components/ActiveTripBar.js";

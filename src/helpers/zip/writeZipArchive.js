@@ -1,4 +1,5 @@
 import { concatBytes } from "../bytes.js";
+import { MS_PER_MINUTE } from "../dates.js";
 import { encodeEntryHeader } from "./zipEntryCodec.js";
 import { buildEndRecords, buildLocalHeader, relocateCentralHeader } from "./zipRecords.js";
 
@@ -13,7 +14,7 @@ const HEADERS_PER_CHUNK = 1000;
 const writeZipArchive = async ({ fileStore, clock }, uri, addEntries) => {
   // ZIP times have no time zone, and jszip writes the UTC fields of a Date.
   const now = clock.getNow();
-  const modifiedAt = now - new Date(now).getTimezoneOffset() * 60_000;
+  const modifiedAt = now - new Date(now).getTimezoneOffset() * MS_PER_MINUTE;
   const writer = await fileStore.openWriter(uri);
   const directoryChunks = [];
   let pendingHeaders = [];

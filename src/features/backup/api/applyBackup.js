@@ -1,4 +1,5 @@
 import { quoteIdentifier } from "../../../database/createExecutor.js";
+import createProgressReporter from "../../../helpers/createProgressReporter.js";
 import { CURRENCIES } from "../../../helpers/currencies.js";
 import { sumBy } from "../../../helpers/numbers.js";
 import requireFreeSpace from "../../../helpers/requireFreeSpace.js";
@@ -8,7 +9,6 @@ import { getTaxRegion } from "../../profile/lib/taxRegions.js";
 import { EXCLUDED_TABLES } from "../constants.js";
 import { isMediaFileName } from "../lib/backupEntries.js";
 import { createBackupError } from "../lib/backupErrors.js";
-import createProgressReporter from "./createProgressReporter.js";
 import replaceAllData from "./replaceAllData.js";
 import { countRows, insertTablePage, listReferencedMediaFiles } from "./tablePages.js";
 
@@ -117,7 +117,7 @@ const verifyMediaReferences = async (transaction, { manifest, mediaEntries }) =>
 };
 
 /** Replaces all data with an opened backup, or rejects with nothing changed. */
-const applyBackup = async (services, backup, task) => {
+const applyBackup = async (services, backup, progress) => {
   const mediaBytes = sumBy([...backup.mediaEntries.values()], ({ size }) => size);
   const databaseBytes = backup.dataEntry.size * DATABASE_BYTES_PER_JSON_BYTE;
   await requireFreeSpace(services, mediaBytes + databaseBytes, "Restoring this backup");
@@ -125,9 +125,9 @@ const applyBackup = async (services, backup, task) => {
   await replaceAllData(services, {
     schemaVersion: backup.manifest.schemaVersion,
     writeMedia: (directoryUri) =>
-      extractMedia(services, backup, directoryUri, createProgressReporter(task, 0, 0.8)),
+      extractMedia(services, backup, directoryUri, createProgressReporter(progress, 0, 0.8)),
     insertRows: (transaction) =>
-      insertPages(transaction, backup, createProgressReporter(task, 0.8, 1)),
+      insertPages(transaction, backup, createProgressReporter(progress, 0.8, 1)),
     verifyRows: async (transaction) => {
       await verifyRecords(transaction);
       await verifyDates(transaction);

@@ -31,16 +31,16 @@ const readArchive = async ({ fileStore }, uri, callback) => {
 const resetBackupTimes = ({ keyValueStore }, instant) =>
   Promise.allSettled(TIME_KEYS.map((key) => keyValueStore.setItem(key, instant)));
 
-// `task` is `{ signal, onProgress }` from runWithProgress.
+// `progress` is `{ signal, onProgress }` from runWithProgress.
 const backupApi = {
   /** Resolves to `{ uri, createdAt, missingFileCount }`. */
-  createBackup: async (services, task = {}) => {
+  createBackup: async (services, progress = {}) => {
     if (archiveUris.has(services)) await services.fileStore.deleteFile(archiveUris.get(services));
     const createdAt = services.clock.getNow();
     const fileName = buildFileName(`Doneslip backup ${toLocalDate(createdAt)}`, "zip");
     const uri = await createTemporaryUri(services, fileName);
     archiveUris.set(services, uri);
-    return { uri, createdAt, missingFileCount: await writeBackup(services, uri, task) };
+    return { uri, createdAt, missingFileCount: await writeBackup(services, uri, progress) };
   },
 
   /** Checks the archive's index and data.json. Resolves to the argument of restoreBackup. */
@@ -51,9 +51,9 @@ const backupApi = {
       return { uri, ...entries, ...parseDataFile(dataBytes, SCHEMA_VERSION) };
     }),
 
-  restoreBackup: async (services, backup, task = {}) => {
+  restoreBackup: async (services, backup, progress = {}) => {
     await readArchive(services, backup.uri, (reader) =>
-      applyBackup(services, { ...backup, reader }, task),
+      applyBackup(services, { ...backup, reader }, progress),
     );
     await resetBackupTimes(services, backup.manifest.createdAt);
   },

@@ -1,4 +1,5 @@
 import { SCHEMA_VERSION } from "../../../database/migrateDatabase.js";
+import createProgressReporter from "../../../helpers/createProgressReporter.js";
 import { MAX_BACKUP_DATA_BYTES } from "../../../helpers/limits.js";
 import requireFreeSpace from "../../../helpers/requireFreeSpace.js";
 import writeZipArchive from "../../../helpers/zip/writeZipArchive.js";
@@ -8,7 +9,6 @@ import { BACKUP_TABLES, DATA_ENTRY_NAME } from "../constants.js";
 import { createBackupError } from "../lib/backupErrors.js";
 import { encodeDataFooter, encodeDataHeader, encodeDataPage } from "../lib/dataFile.js";
 import archiveMediaFiles from "./archiveMediaFiles.js";
-import createProgressReporter from "./createProgressReporter.js";
 import { countRows, listReferencedMediaFiles, readTablePages } from "./tablePages.js";
 
 // Two ZIP headers and a cache row for each file.
@@ -52,14 +52,14 @@ const writeRecords = async ({ clock }, transaction, writeText, reportProgress) =
 };
 
 // One transaction, so the rows and the list of media files describe the same moment.
-const writeSnapshot = (services, writeText, task) =>
+const writeSnapshot = (services, writeText, progress) =>
   services.database.runTransaction(
     async (transaction) => {
       const fileNames = await listReferencedMediaFiles(transaction);
       const media = await inspectMediaFiles(
         services,
         fileNames,
-        createProgressReporter(task, 0, 0.05),
+        createProgressReporter(progress, 0, 0.05),
       );
       // data.json is smaller than the database, and exists twice until the archive is closed.
       const databaseBytes = await transaction.getValue(
@@ -70,7 +70,7 @@ const writeSnapshot = (services, writeText, task) =>
         services,
         transaction,
         writeText,
-        createProgressReporter(task, 0.05, 0.15),
+        createProgressReporter(progress, 0.05, 0.15),
       );
       await transaction.run(
         "DELETE FROM backupEntryCache WHERE fileName NOT IN referencedMediaFiles",
@@ -99,16 +99,16 @@ const writeDataFile = async ({ fileStore }, uri, writeContent) => {
 };
 
 /** Writes the backup ZIP to `uri`. Resolves to the count of missing or unreadable media files. */
-const writeBackup = async (services, uri, task) => {
+const writeBackup = async (services, uri, progress) => {
   const { fileStore, mediaStore } = services;
   const dataUri = await createTemporaryUri(services, DATA_ENTRY_NAME);
-  const reportProgress = createProgressReporter(task, 0.15, 1);
+  const reportProgress = createProgressReporter(progress, 0.15, 1);
   let missingFiles;
 
   // data.json is the last entry, because it lists the files that turn out to be unreadable.
   const addEntries = async (addEntry) => {
     await writeDataFile(services, dataUri, async (writeText) => {
-      const media = await writeSnapshot(services, writeText, task);
+      const media = await writeSnapshot(services, writeText, progress);
       const unreadableFiles = await archiveMediaFiles(
         services,
         media.presentFiles,

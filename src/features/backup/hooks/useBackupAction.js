@@ -9,8 +9,8 @@ import backupApi from "../api/backupApi.js";
 
 const useBackupAction = (onSaved) =>
   useAction(async (services) => {
-    const { uri, createdAt, missingFileCount } = await runWithProgress("Backing up", (task) =>
-      backupApi.createBackup(services, task),
+    const { uri, createdAt, missingFileCount } = await runWithProgress("Backing up", (progress) =>
+      backupApi.createBackup(services, progress),
     );
     if (missingFileCount > 0) {
       await showDialog({

@@ -5,7 +5,7 @@ import {
   showToast,
   useAction,
 } from "../../../components/index.js";
-import { formatLongDate, formatTime } from "../../../helpers/dates.js";
+import { formatLongDateTime } from "../../../helpers/dates.js";
 import { throwIfAborted } from "../../../helpers/errors.js";
 import { useProfile } from "../../profile/index.js";
 import formatInvoiceNumber from "../../profile/lib/formatInvoiceNumber.js";
@@ -18,7 +18,7 @@ const confirmRestore = async (services, manifest, profile) => {
   const { businessName, createdAt, rowCounts } = manifest;
   const nextInvoiceNo = getRestoredInvoiceNo(manifest, profile);
   const paragraphs = [
-    `${businessName}, saved ${formatLongDate(createdAt)} at ${formatTime(createdAt)}: ${describeRowCounts(rowCounts)}.`,
+    `${businessName}, saved ${formatLongDateTime(createdAt)}: ${describeRowCounts(rowCounts)}.`,
     profile &&
       `It replaces everything now on this phone (${describeRowCounts(await backupApi.countRecords(services))}).`,
     profile && describeDataLoss(await backupApi.getBackupStatus(services)),
@@ -43,7 +43,9 @@ const useRestoreAction = (onRestored) => {
       return openedBackup;
     });
     if (!(await confirmRestore(services, backup.manifest, profile))) return;
-    await runWithProgress("Restoring", (task) => backupApi.restoreBackup(services, backup, task));
+    await runWithProgress("Restoring", (progress) =>
+      backupApi.restoreBackup(services, backup, progress),
+    );
     showToast("Backup restored");
     onRestored?.();
   };

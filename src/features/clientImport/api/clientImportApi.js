@@ -1,4 +1,4 @@
-import { throwIfAborted } from "../../../helpers/errors.js";
+import createProgressReporter from "../../../helpers/createProgressReporter.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { buildClientRow } from "../../clients/api/clientRows.js";
 import { clientSchema } from "../../clients/lib/clientSchema.js";
@@ -46,6 +46,7 @@ const clientImportApi = {
         progress,
         [0, 0],
       );
+      const reportProgress = createProgressReporter(progress);
       let addedCount = 0;
       for (let offset = 0; offset < entries.length; offset += INSERT_BATCH_SIZE) {
         const rows = entries
@@ -57,8 +58,7 @@ const clientImportApi = {
           .filter((row) => !savedIndex.findDuplicate(buildMatchKeys(row)));
         await transaction.insertRows("clients", rows);
         addedCount += rows.length;
-        await progress.onProgress?.((offset + INSERT_BATCH_SIZE) / entries.length);
-        throwIfAborted(progress.signal);
+        await reportProgress((offset + INSERT_BATCH_SIZE) / entries.length);
       }
       return addedCount;
     }),

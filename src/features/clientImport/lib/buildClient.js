@@ -1,3 +1,4 @@
+import { removeDuplicates } from "../../../helpers/arrays.js";
 import { buildSearchText } from "../../../helpers/searchText.js";
 import { clientSchema } from "../../clients/lib/clientSchema.js";
 import { extractContactDetails, getPhoneKey } from "./extractContactDetails.js";
@@ -7,13 +8,6 @@ import { collapseWhitespace, containsWords } from "./words.js";
 // Not only punctuation, and not a phone number, date or timestamp where the name belongs.
 const isName = (text) =>
   /[\p{L}\p{N}]/u.test(text) && !/^[\d\s()+./:-]{7,}$|\d:\d\d:\d\d/.test(text);
-
-const removeDuplicates = (values, getKey) =>
-  values.length < 2
-    ? values
-    : values.filter(
-        (value, index) => values.findIndex((other) => getKey(other) === getKey(value)) === index,
-      );
 
 const resolveName = (record) => {
   const { fullName, firstName, middleName, lastName, nameSuffix, company, contactName } = record;

@@ -1,9 +1,6 @@
+import { formatByteCount } from "../../../helpers/bytes.js";
 import { AppError } from "../../../helpers/errors.js";
-import {
-  BYTES_PER_MEGABYTE,
-  MAX_CLIENT_FILE_BYTES,
-  MAX_CLIENT_FILE_ROW_COUNT,
-} from "../../../helpers/limits.js";
+import { MAX_CLIENT_FILE_BYTES, MAX_CLIENT_FILE_ROW_COUNT } from "../../../helpers/limits.js";
 import { formatCount } from "../../../helpers/text.js";
 
 export const createFileError = (message, userMessage, cause) =>
@@ -20,7 +17,7 @@ export const validateByteCount = (byteCount) => {
   if (byteCount <= MAX_CLIENT_FILE_BYTES) return;
   throw createFileError(
     `byteCount (${byteCount}) exceeds ${MAX_CLIENT_FILE_BYTES}`,
-    `This file is too large. The limit is ${MAX_CLIENT_FILE_BYTES / BYTES_PER_MEGABYTE} MB. Export it without photos, or in parts.`,
+    `This file is too large. The limit is ${formatByteCount(MAX_CLIENT_FILE_BYTES)}. Export it without photos, or in parts.`,
   );
 };
 

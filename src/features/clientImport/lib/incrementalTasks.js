@@ -1,4 +1,4 @@
-import { throwIfAborted } from "../../../helpers/errors.js";
+import createProgressReporter from "../../../helpers/createProgressReporter.js";
 
 // A task is a generator that yields its progress, from 0 to 1, and returns its result. The same
 // code can therefore run to completion at once, or in slices between which the screen can draw.
@@ -20,11 +20,11 @@ export const runTaskSync = (task) => {
 };
 
 /** Reports the task's progress scaled to the range from `startFraction` to `endFraction`. */
-export const runTask = async (task, { signal, onProgress }, [startFraction, endFraction]) => {
+export const runTask = async (task, progress, [startFraction, endFraction]) => {
+  const reportProgress = createProgressReporter(progress, startFraction, endFraction);
   let step = task.next();
   while (!step.done) {
-    await onProgress?.(startFraction + step.value * (endFraction - startFraction));
-    throwIfAborted(signal);
+    await reportProgress(step.value);
     step = task.next();
   }
   return step.value;

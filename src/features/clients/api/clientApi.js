@@ -70,7 +70,7 @@ const clientApi = {
           userMessage: "A client with invoices can't be deleted. Archive the client instead.",
         });
       }
-      await transaction.run("DELETE FROM clients WHERE id = ?", [id]);
+      await transaction.deleteRow("clients", id);
     }),
 };
 

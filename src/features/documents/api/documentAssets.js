@@ -1,5 +1,6 @@
+import createProgressReporter from "../../../helpers/createProgressReporter.js";
 import { formatTime } from "../../../helpers/dates.js";
-import { AppError, throwIfAborted } from "../../../helpers/errors.js";
+import { AppError } from "../../../helpers/errors.js";
 
 // Neither platform's print web view loads local files, so every asset is inlined as base64.
 
@@ -81,12 +82,12 @@ const downscalePhoto = async (services, { sharedFile, takenAt }, encoding) => {
  * Maps each `sharedFile` to the data URI of a print-size copy, or to null when it is missing.
  * Photos are decoded one at a time to bound native memory.
  */
-export const downscalePhotos = async (services, photos, { signal, onProgress }) => {
+export const downscalePhotos = async (services, photos, progress) => {
+  const reportProgress = createProgressReporter(progress);
   const encoding = getPhotoEncoding(photos.length);
   const imageUris = {};
   for (const [index, photo] of photos.entries()) {
-    await onProgress(index / (photos.length + 1), `Photo ${index + 1} of ${photos.length}`);
-    throwIfAborted(signal);
+    await reportProgress(index / (photos.length + 1), `Photo ${index + 1} of ${photos.length}`);
     imageUris[photo.sharedFile] = await downscalePhoto(services, photo, encoding);
   }
   return imageUris;

@@ -44,10 +44,8 @@ const estimateApi = {
   listLinkableEstimates: ({ database }, jobId) => readLinkableEstimates(database, jobId),
 
   /** Links a signed estimate, and its invoice, to a job that was not scheduled from it. */
-  linkJob: (services, id, jobId) =>
-    services.database.runTransaction((transaction) =>
-      linkEstimateJob(services, transaction, id, jobId),
-    ),
+  linkJob: ({ database }, id, jobId) =>
+    database.runTransaction((transaction) => linkEstimateJob(transaction, id, jobId)),
 
   createEstimate: (services, input) =>
     services.database.runTransaction((transaction) => insertEstimate(services, transaction, input)),
@@ -64,7 +62,7 @@ const estimateApi = {
   deleteEstimate: (services, id) =>
     runEstimateTransaction(services, id, async (transaction, estimate) => {
       assertNotSigned(estimate);
-      await transaction.run("DELETE FROM estimates WHERE id = ?", [id]);
+      await transaction.deleteRow("estimates", id);
     }),
 
   /** Changes only a draft, so sharing the PDF of any other estimate can call it too. */

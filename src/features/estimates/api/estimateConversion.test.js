@@ -34,7 +34,7 @@ const createJobOn = (date) =>
   createTestJob(services, { clientId, startAt: toEveningInstant(date) });
 const linkJob = (estimateId, jobId) =>
   services.database.runTransaction((transaction) =>
-    linkEstimateJob(services, transaction, estimateId, jobId),
+    linkEstimateJob(transaction, estimateId, jobId),
   );
 
 describe("convertEstimate", () => {

@@ -79,7 +79,7 @@ export const insertEstimateInvoice = async (services, transaction, estimate, { i
 };
 
 /** Links a signed estimate, and its invoice, to the job that was scheduled from it. */
-export const linkEstimateJob = async (services, transaction, estimateId, jobId) => {
+export const linkEstimateJob = async (transaction, estimateId, jobId) => {
   const estimate = await requireEstimate(transaction, estimateId);
   assertEstimateStatus(estimate, ["accepted", "converted"]);
   if (!canScheduleJob(estimate)) {
@@ -89,7 +89,7 @@ export const linkEstimateJob = async (services, transaction, estimateId, jobId) 
   }
   assertSameClient(await requireJob(transaction, jobId), estimate.clientId);
   if (estimate.invoiceId && estimate.invoiceStatus !== "void") {
-    await linkInvoiceJob(services, transaction, estimate.invoiceId, jobId);
+    await linkInvoiceJob(transaction, estimate.invoiceId, jobId);
   }
   await transaction.updateRow("estimates", estimateId, { jobId });
 };

@@ -1,8 +1,8 @@
 import { AmountRow, Card, Divider } from "../../../components/index.js";
 import { formatShortDate } from "../../../helpers/dates.js";
-import { formatNumber } from "../../../helpers/numbers.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { ClientStatusRow } from "../../clients/index.js";
+import { formatPortionLabel } from "../../pricing/lib/totalRows.js";
 import { ESTIMATE_STATUS_CONFIG } from "../constants.js";
 
 const EstimateSummaryCard = ({ estimate }) => {
@@ -21,7 +21,7 @@ const EstimateSummaryCard = ({ estimate }) => {
       <AmountRow label="Total" amountCents={estimate.totalCents} isEmphasized />
       {depositCents > 0 && (
         <AmountRow
-          label={depositType === "pct" ? `Deposit (${formatNumber(depositValue)}%)` : "Deposit"}
+          label={formatPortionLabel("Deposit", depositType, depositValue)}
           amountCents={depositCents}
         />
       )}

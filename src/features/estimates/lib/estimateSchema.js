@@ -3,6 +3,7 @@ import {
   createRequiredTextSchema,
   optionalIdSchema,
   percentageSchema,
+  rejectField,
 } from "../../../helpers/validation.js";
 import { computePortionCents, computeTotals } from "../../pricing/lib/computeTotals.js";
 import {
@@ -20,8 +21,7 @@ const parseDeposit = (values, context) => {
     values.depositType === "amount" && depositValue > computeTotals(values).totalCents;
   if (!error && !exceedsTotal) return { ...values, depositValue };
   const message = error?.issues[0].message ?? "The deposit can't be more than the total.";
-  context.addIssue({ code: "custom", path: ["depositValue"], message });
-  return z.NEVER;
+  return rejectField(context, "depositValue", message);
 };
 
 /** `depositValue` is a percentage of the total, or cents. */

@@ -1,3 +1,4 @@
+import { removeDuplicates } from "../../../helpers/arrays.js";
 import { requireRecord } from "../../../helpers/errors.js";
 import { foldText } from "../../../helpers/text.js";
 import { parseInput } from "../../../helpers/validation.js";
@@ -51,10 +52,9 @@ const expenseApi = {
       "SELECT vendor, category, deductiblePct FROM expenses ORDER BY date DESC, createdAt DESC LIMIT ?",
       [RECENT_EXPENSE_COUNT],
     );
-    const vendorKeys = expenses.map(({ vendor }) => vendor && foldText(vendor));
-    return expenses
-      .filter(({ vendor }, index) => vendor && vendorKeys.indexOf(vendorKeys[index]) === index)
-      .slice(0, MAX_VENDOR_COUNT);
+    const vendorExpenses = expenses.filter(({ vendor }) => vendor);
+    const lastExpenses = removeDuplicates(vendorExpenses, ({ vendor }) => foldText(vendor));
+    return lastExpenses.slice(0, MAX_VENDOR_COUNT);
   },
 
   createExpense: async (services, input) => {
@@ -71,9 +71,7 @@ const expenseApi = {
     ),
 
   deleteExpense: async ({ database }, id) => {
-    await database.runTransaction((transaction) =>
-      transaction.run("DELETE FROM expenses WHERE id = ?", [id]),
-    );
+    await database.runTransaction((transaction) => transaction.deleteRow("expenses", id));
   },
 };
 

@@ -118,7 +118,7 @@ const invoiceApi = {
       if (invoice.status !== "draft") {
         throw createStatusError(invoice, "delete", "Only a draft can be deleted. Void it instead.");
       }
-      await transaction.run("DELETE FROM invoices WHERE id = ?", [invoiceId]);
+      await transaction.deleteRow("invoices", invoiceId);
       await refreshInvoicedFlags(transaction, invoice);
     }),
 };

@@ -1,5 +1,9 @@
+import { getMonthKey } from "../../../helpers/dates.js";
 import { sumBy } from "../../../helpers/numbers.js";
 import { getDisplayStatus } from "../lib/invoiceStatus.js";
+
+/** The condition of the partial index openInvoices. */
+export const OPEN_INVOICE_SQL = "status IN ('issued', 'partly_paid')";
 
 /** The condition of the partial index invoiceBalancesByClient. */
 export const HAS_BALANCE_SQL = "balanceCents != 0 AND status != 'draft'";
@@ -37,7 +41,7 @@ export const readInvoicePage = async (executor, today, options) => {
 
 /** Reads only open invoices and this month's payments, so its cost does not grow with history. */
 export const readInvoiceSummary = async (executor, today) => {
-  const month = today.slice(0, 7);
+  const month = getMonthKey(today);
   const { statusCountsJson, ...sums } = await executor.getFirst(
     `SELECT coalesce(sum(balanceCents), 0) AS owedCents,
        coalesce(sum(balanceCents) FILTER (WHERE isOverdue), 0) AS overdueCents,
@@ -48,7 +52,7 @@ export const readInvoiceSummary = async (executor, today) => {
        (SELECT coalesce(sum(amountCents), 0) FROM payments WHERE paidDate BETWEEN ? AND ?)
          AS receivedCents
      FROM (SELECT status, balanceCents, dueDate < ? AS isOverdue FROM invoices
-           WHERE status IN ('issued', 'partly_paid'))`,
+           WHERE ${OPEN_INVOICE_SQL})`,
     [`${month}-01`, `${month}-31`, today],
   );
   const countsByStatus = JSON.parse(statusCountsJson);

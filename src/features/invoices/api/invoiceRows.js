@@ -51,7 +51,7 @@ export const issueInvoiceRow = async ({ clock }, transaction, invoiceId) => {
   });
 };
 
-export const linkInvoiceJob = async (services, transaction, invoiceId, jobId) => {
+export const linkInvoiceJob = async (transaction, invoiceId, jobId) => {
   const invoice = await requireInvoice(transaction, invoiceId);
   await writeInvoice(transaction, invoice, { ...invoice, jobId });
 };

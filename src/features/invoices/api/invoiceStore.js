@@ -42,7 +42,7 @@ const writePayments = async (transaction, previousPayments, payments) => {
     remainingPaymentsById.delete(payment.id);
   }
   for (const paymentId of remainingPaymentsById.keys()) {
-    await transaction.run("DELETE FROM payments WHERE id = ?", [paymentId]);
+    await transaction.deleteRow("payments", paymentId);
   }
 };
 

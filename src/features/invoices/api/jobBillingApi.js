@@ -2,13 +2,13 @@ import { z } from "zod";
 import { AppError, requireRecord } from "../../../helpers/errors.js";
 import { MAX_DOCUMENT_LINE_COUNT } from "../../../helpers/limits.js";
 import { parseInput } from "../../../helpers/validation.js";
+import { UNINVOICED_SQL } from "../../jobs/api/jobQueries.js";
 import { MAX_LINE_COUNT_MESSAGE } from "../../pricing/lib/pricingSchema.js";
 import { buildJobLine } from "../lib/jobLines.js";
 import { BILLING_INVOICE_SQL, requireJobs } from "./invoiceJobRows.js";
 import { insertInvoice } from "./invoiceRows.js";
 
-const BILLABLE_JOBS_SQL = `FROM jobs
-  WHERE clientId = ? AND status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0`;
+const BILLABLE_JOBS_SQL = `FROM jobs WHERE clientId = ? AND ${UNINVOICED_SQL}`;
 
 const jobIdsSchema = z
   .array(z.string())

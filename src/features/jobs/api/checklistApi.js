@@ -78,7 +78,7 @@ const checklistApi = {
 
   deleteItem: ({ database }, id) =>
     database.runTransaction(async (transaction) => {
-      await transaction.run("DELETE FROM checklistItems WHERE id = ?", [id]);
+      await transaction.deleteRow("checklistItems", id);
     }),
 };
 

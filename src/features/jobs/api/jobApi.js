@@ -25,7 +25,7 @@ const jobApi = {
   /** Foreign keys delete its checklist and photos, and unlink its documents, trips and expenses. */
   deleteJob: ({ database }, id) =>
     database.runTransaction(async (transaction) => {
-      await transaction.run("DELETE FROM jobs WHERE id = ?", [id]);
+      await transaction.deleteRow("jobs", id);
     }),
 
   startJob: createTransitionMethod("start"),

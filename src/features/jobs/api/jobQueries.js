@@ -1,4 +1,4 @@
-import { addDays, toInstant } from "../../../helpers/dates.js";
+import { getDayBounds } from "../../../helpers/dates.js";
 import { buildTermCondition, parseSearchTerms } from "../../../helpers/searchText.js";
 import { MAX_JOB_DURATION_MS } from "../constants.js";
 import { readChecklistItems } from "./checklistRows.js";
@@ -17,9 +17,7 @@ const UNFINISHED_SQL = `status IN ('scheduled', 'in_progress')
   AND (endAt <= ? OR (status = 'in_progress' AND startAt >= ?))`;
 
 // The condition of the partial indexes uninvoicedJobs and uninvoicedJobsByClient.
-const UNINVOICED_SQL = "status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0";
-
-const getDayBounds = (date) => [toInstant(date), toInstant(addDays(date, 1))];
+export const UNINVOICED_SQL = "status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0";
 
 /** The row plus `client`, `checklistItems`, `photoCount` and `completePairCount`, or null. */
 export const getJob = async ({ database }, id) => {

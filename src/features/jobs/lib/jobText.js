@@ -1,4 +1,10 @@
-import { formatShortDate, formatTime, MS_PER_MINUTE, toLocalDate } from "../../../helpers/dates.js";
+import {
+  formatShortDateTime,
+  formatStartTime,
+  formatTime,
+  MS_PER_MINUTE,
+  toLocalDate,
+} from "../../../helpers/dates.js";
 
 /** "45 min", "2 h", "1 h 30" or "2 d 4 h" */
 export const formatJobDuration = ({ startAt, endAt }) => {
@@ -16,15 +22,12 @@ export const formatJobTimeRange = ({ startAt, endAt }) => {
   const startTime = formatTime(startAt);
   const endTime = formatTime(endAt);
   if (toLocalDate(startAt) !== toLocalDate(endAt)) {
-    return `${startTime} – ${formatShortDate(endAt, startAt)}, ${endTime}`;
+    return `${startTime} – ${formatShortDateTime(endAt, startAt)}`;
   }
   const [startDigits, startMeridiem] = startTime.split(" ");
   return `${endTime.endsWith(startMeridiem) ? startDigits : startTime} – ${endTime}`;
 };
 
 /** A job in progress has no `startedAt` when it was completed without a start, then reopened. */
-export const describeJobStart = ({ startedAt }, today) => {
-  if (startedAt === null) return "Reopened";
-  const dayText = toLocalDate(startedAt) === today ? "" : ` ${formatShortDate(startedAt, today)}`;
-  return `Started${dayText} at ${formatTime(startedAt)}`;
-};
+export const describeJobStart = ({ startedAt }, today) =>
+  startedAt === null ? "Reopened" : formatStartTime(startedAt, today);

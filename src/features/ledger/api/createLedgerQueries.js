@@ -1,7 +1,9 @@
+import { getMonthKey, getYearRange } from "../../../helpers/dates.js";
+
 const ALL_DATES = ["0000-01-01", "9999-12-31"];
 
-const getDateRange = (year) => (year ? [`${year}-01-01`, `${year}-12-31`] : ALL_DATES);
-const getMonth = ({ date }) => date.slice(0, 7);
+const getDateRange = (year) => (year ? getYearRange(year) : ALL_DATES);
+const getMonth = ({ date }) => getMonthKey(date);
 
 /**
  * The queries of a LedgerList over `table`, which needs an index that starts with

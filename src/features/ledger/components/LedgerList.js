@@ -1,7 +1,7 @@
-import dayjs from "dayjs";
 import { useState } from "react";
 import { FilterChips, FloatingButton, PagedList, Section } from "../../../components/index.js";
 import { useDatabaseQuery, usePagedQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import { formatMonth, getYear } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 
 const buildYearOptions = (years) => [
@@ -26,7 +26,7 @@ const LedgerList = ({
 }) => {
   const today = useToday();
   const [filterYear, setFilterYear] = useState(null);
-  const summaryYear = filterYear ?? dayjs(today).year();
+  const summaryYear = filterYear ?? getYear(today);
   const { data: summary } = useDatabaseQuery(
     [name, "summary", summaryYear],
     (services) => getYearSummary(services, summaryYear),
@@ -43,10 +43,7 @@ const LedgerList = ({
     const row = renderRow(item);
     if (query.items[index - 1]?.monthTotals.month === item.monthTotals.month) return row;
     return (
-      <Section
-        title={dayjs(item.date).format("MMMM YYYY")}
-        detail={formatMonthTotals(item.monthTotals)}
-      >
+      <Section title={formatMonth(item.date)} detail={formatMonthTotals(item.monthTotals)}>
         {row}
       </Section>
     );

@@ -1,5 +1,6 @@
 import { Gesture } from "react-native-gesture-handler";
-import { fitToViewport, useZoom } from "../../media/index.js";
+import { fitToViewport } from "../../../helpers/imageSize.js";
+import { useZoom } from "../../media/index.js";
 
 const TAP_ZOOM_SCALE = 3;
 const MAX_TAP_DISTANCE = 10;

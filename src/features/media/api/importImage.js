@@ -1,5 +1,6 @@
+import { formatByteCount } from "../../../helpers/bytes.js";
 import { AppError } from "../../../helpers/errors.js";
-import { BYTES_PER_MEGABYTE, MAX_IMAGE_BYTES } from "../../../helpers/limits.js";
+import { MAX_IMAGE_BYTES } from "../../../helpers/limits.js";
 import requireFreeSpace from "../../../helpers/requireFreeSpace.js";
 
 export const ORIGINAL_ENCODING = { maxLongSide: 2048, format: "jpeg", quality: 0.82 };
@@ -12,7 +13,7 @@ export const importImage = async (services, sourceUri, encoding = ORIGINAL_ENCOD
   const byteCount = await services.fileStore.getFileSize(sourceUri);
   if (byteCount > MAX_IMAGE_BYTES) {
     throw new AppError("IMAGE_TOO_LARGE", `byteCount (${byteCount}) exceeds ${MAX_IMAGE_BYTES}`, {
-      userMessage: `That image is too large. The limit is ${MAX_IMAGE_BYTES / BYTES_PER_MEGABYTE} MB.`,
+      userMessage: `That image is too large. The limit is ${formatByteCount(MAX_IMAGE_BYTES)}.`,
     });
   }
   try {

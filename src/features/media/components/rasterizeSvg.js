@@ -3,6 +3,7 @@ import { PixelRatio, StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 import { openOverlay } from "../../../components/index.js";
 import { AppError, throwIfAborted } from "../../../helpers/errors.js";
+import { rejectOnAbort, rejectOnTimeout } from "../../../helpers/promises.js";
 import hasTransparentArea from "../api/hasTransparentArea.js";
 import { createTemporaryUri, runWithTemporaryFiles } from "../api/temporaryFiles.js";
 
@@ -57,13 +58,11 @@ const SvgCapture = ({ width, height, hrefs, renderContent, onDrawn }) => {
 
 const captureContent = async ({ imageProcessor }, { signal, ...captureProps }) => {
   throwIfAborted(signal);
-  let timeoutId;
   let handleDrawn;
-  const capture = new Promise((resolve, reject) => {
+  const base64Promise = new Promise((resolve, reject) => {
     handleDrawn = (svg) => imageProcessor.captureSvg(svg).then(resolve, reject);
-    timeoutId = setTimeout(() => reject(new Error(`Timeout after ${TIMEOUT_MS} ms`)), TIMEOUT_MS);
-    signal.addEventListener("abort", reject);
   });
+  const capture = rejectOnTimeout(rejectOnAbort(base64Promise, signal), TIMEOUT_MS);
   openOverlay((close) => {
     capture.then(close, close);
     return <SvgCapture {...captureProps} onDrawn={handleDrawn} />;
@@ -73,8 +72,6 @@ const captureContent = async ({ imageProcessor }, { signal, ...captureProps }) =
   } catch (cause) {
     throwIfAborted(signal);
     throw createCaptureError(cause);
-  } finally {
-    clearTimeout(timeoutId);
   }
 };
 

@@ -34,7 +34,9 @@ const removeTransparency = async (services, uri) => {
   const isTransparent =
     ALPHA_FORMAT_PATTERN.test(uri) && (await hasTransparentArea(services, uri).catch(() => false));
   if (!isTransparent) return uri;
-  return runWithProgress("Preparing the picture", (task) => drawOnWhite(services, uri, task));
+  return runWithProgress("Preparing the picture", (progress) =>
+    drawOnWhite(services, uri, progress),
+  );
 };
 
 export default removeTransparency;

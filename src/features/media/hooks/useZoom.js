@@ -1,6 +1,6 @@
 import { Gesture } from "react-native-gesture-handler";
 import { clamp, useSharedValue, withTiming } from "react-native-reanimated";
-import fitToViewport from "../lib/fitToViewport.js";
+import { fitToViewport } from "../../../helpers/imageSize.js";
 
 export const NO_ZOOM = { scale: 1, x: 0, y: 0 };
 export const ANIMATION_CONFIG = { duration: 200 };

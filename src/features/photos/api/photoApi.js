@@ -88,9 +88,7 @@ const photoApi = {
     }),
 
   deletePhoto: ({ database }, id) =>
-    database.runTransaction((transaction) =>
-      transaction.run("DELETE FROM photos WHERE id = ?", [id]),
-    ),
+    database.runTransaction((transaction) => transaction.deleteRow("photos", id)),
 
   deletePair: ({ database }, pairId) =>
     database.runTransaction((transaction) =>

@@ -1,4 +1,4 @@
-import { throwIfAborted } from "../../../helpers/errors.js";
+import createProgressReporter from "../../../helpers/createProgressReporter.js";
 import { runWithTemporaryFiles } from "../../media/api/temporaryFiles.js";
 import photoApi from "./photoApi.js";
 import { requirePhotoQuota } from "./photoRows.js";
@@ -22,15 +22,15 @@ export const readSelectionLimit = async (services, { jobId, pairIds, replacedPho
  * data. An unusable file is skipped unless all are; any other failure stops the import and keeps
  * the photos before it. Resolves to `{ savedCount, skippedCount }`.
  */
-export const importAssets = (services, target, assets, { signal, onProgress } = {}) =>
+export const importAssets = (services, target, assets, progress = {}) =>
   runWithTemporaryFiles(services, async (trackUri) => {
     const { jobId, role, pairIds, replacedPhotoId } = target;
+    const reportProgress = createProgressReporter(progress);
     const skippedErrors = [];
     assets.forEach(({ uri }) => trackUri(uri));
     for (const [index, asset] of assets.entries()) {
-      await onProgress?.((index + 0.5) / assets.length, `${index + 1} of ${assets.length}`);
-      throwIfAborted(signal);
-      const input = { ...asset, jobId, role, pairId: pairIds?.[index], signal };
+      await reportProgress((index + 0.5) / assets.length, `${index + 1} of ${assets.length}`);
+      const input = { ...asset, jobId, role, pairId: pairIds?.[index], signal: progress.signal };
       try {
         if (replacedPhotoId) await photoApi.replacePhoto(services, replacedPhotoId, input);
         else await photoApi.addPhoto(services, input);

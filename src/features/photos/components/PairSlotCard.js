@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { createThemedStyles, RADII } from "../../../assets/theme/index.js";
 import { AppText, Button, Card, Row, Touchable, useAction } from "../../../components/index.js";
+import { formatShortDateTime } from "../../../helpers/dates.js";
 import { clampNumber } from "../../../helpers/numbers.js";
 import ROUTES from "../../../navigators/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { MediaImage } from "../../media/index.js";
 import { MISSING_PHOTO_MESSAGE, PHOTO_ROLE_LABELS } from "../constants.js";
-import { formatTakenAt, getPhotoName } from "../lib/photoLabels.js";
+import { getPhotoName } from "../lib/photoLabels.js";
 import { capturePhotos } from "./capturePhotos.js";
 import PhotoToolbar from "./PhotoToolbar.js";
 
@@ -27,7 +28,7 @@ const PairSlotCard = ({ jobId, pairId, role, photo }) => {
           {PHOTO_ROLE_LABELS[role]}
         </AppText>
         <AppText variant="secondary" color="textMuted">
-          {photo ? formatTakenAt(photo, today) : "No photo yet"}
+          {photo ? formatShortDateTime(photo.takenAt, today) : "No photo yet"}
         </AppText>
       </Row>
       {photo ? (

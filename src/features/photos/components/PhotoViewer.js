@@ -2,11 +2,12 @@ import { useState } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "../../../assets/theme/index.js";
 import { AppText, IconButton, Row, Screen } from "../../../components/index.js";
+import { formatShortDateTime } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { ImagePager } from "../../media/index.js";
 import { MISSING_PHOTO_MESSAGE } from "../constants.js";
-import { formatTakenAt, getPhotoName } from "../lib/photoLabels.js";
+import { getPhotoName } from "../lib/photoLabels.js";
 import PhotoToolbar from "./PhotoToolbar.js";
 
 const toPagerImage = (photo) => ({
@@ -46,7 +47,10 @@ const PhotoViewer = ({ photos, initialPhotoId }) => {
             </AppText>
           ) : null}
           <AppText variant="secondary" color="textMuted" isCentered>
-            {joinDetails(`${index + 1} of ${photos.length}`, formatTakenAt(photo, today))}
+            {joinDetails(
+              `${index + 1} of ${photos.length}`,
+              formatShortDateTime(photo.takenAt, today),
+            )}
           </AppText>
         </View>
         <IconButton

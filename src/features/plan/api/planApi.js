@@ -1,4 +1,5 @@
 import { AppError } from "../../../helpers/errors.js";
+import { rejectOnAbort } from "../../../helpers/promises.js";
 import { readEntitlement, readIsPro, readMonthlyUsage } from "./quotas.js";
 
 // The result of the latest purchase or restore, by services.
@@ -30,16 +31,13 @@ const throwStoreError = (cause) => {
 };
 
 // A store request cannot be withdrawn. `signal` only ends the wait, and a late result still applies.
-const awaitStoreRequest = (services, request, signal) =>
-  new Promise((resolve, reject) => {
-    signal?.addEventListener("abort", () => reject(new AppError("ABORTED", "signal is aborted")));
-    request
-      .then((entitlement) => {
-        requestResults.set(services, entitlement);
-        return cacheEntitlement(services, entitlement);
-      }, throwStoreError)
-      .then(resolve, reject);
-  });
+const awaitStoreRequest = (services, request, signal) => {
+  const applyResult = (entitlement) => {
+    requestResults.set(services, entitlement);
+    return cacheEntitlement(services, entitlement);
+  };
+  return rejectOnAbort(request.then(applyResult, throwStoreError), signal);
+};
 
 const planApi = {
   getPlanStatus: async (services) => ({

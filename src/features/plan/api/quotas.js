@@ -1,4 +1,4 @@
-import { toLocalDate } from "../../../helpers/dates.js";
+import { getMonthKey, toLocalDate } from "../../../helpers/dates.js";
 import { AppError } from "../../../helpers/errors.js";
 import { FREE_QUOTAS, UPGRADE_REASONS } from "../constants.js";
 import { isProEntitlement } from "../lib/entitlement.js";
@@ -7,7 +7,7 @@ import { isProEntitlement } from "../lib/entitlement.js";
 
 const COUNTER_COLUMNS = { jobs: "jobsCreated", pdfs: "pdfsGenerated" };
 
-const getMonthKey = ({ clock }) => toLocalDate(clock.getNow()).slice(0, 7);
+const getCurrentMonthKey = ({ clock }) => getMonthKey(toLocalDate(clock.getNow()));
 
 /** `reason` is a key of UPGRADE_REASONS. showError opens the upgrade sheet for this error. */
 export const createUpgradeError = (reason) =>
@@ -30,7 +30,7 @@ export const requirePro = async (services, executor, reason) => {
 export const readMonthlyUsage = async (services, executor, quota) =>
   (await executor.getValue(
     `SELECT ${COUNTER_COLUMNS[quota]} FROM usageCounters WHERE monthKey = ?`,
-    [getMonthKey(services)],
+    [getCurrentMonthKey(services)],
   )) ?? 0;
 
 const readRemainingCount = async (services, executor, quota, usedCount) =>
@@ -57,6 +57,6 @@ export const consumeMonthlyQuota = async (services, transaction, quota, count = 
   await transaction.run(
     `INSERT INTO usageCounters (monthKey, ${column}) VALUES (?, ?)
      ON CONFLICT (monthKey) DO UPDATE SET ${column} = ${column} + excluded.${column}`,
-    [getMonthKey(services), count],
+    [getCurrentMonthKey(services), count],
   );
 };

@@ -26,8 +26,8 @@ const describeTerms = (plan, { hasTrial, isSubscribed }) => {
 const PurchaseButtons = ({ plan, isSubscribed, onUpgraded }) => {
   const hasTrial = useIsTrialAvailable() && plan === "yearly";
   const storeAction = useAction(async (services, requestEntitlement, inactiveMessage) => {
-    const isPro = await runWithProgress("Contacting the store", (task) =>
-      requestEntitlement(services, task),
+    const isPro = await runWithProgress("Contacting the store", (progress) =>
+      requestEntitlement(services, progress),
     );
     if (!isPro) {
       showToast(inactiveMessage, "error");
@@ -39,7 +39,7 @@ const PurchaseButtons = ({ plan, isSubscribed, onUpgraded }) => {
 
   const purchasePlan = () =>
     storeAction.run(
-      (services, task) => planApi.purchasePlan(services, plan, task),
+      (services, progress) => planApi.purchasePlan(services, plan, progress),
       "The store hasn't approved the purchase yet. Pro starts when it does.",
     );
   const restorePurchases = () =>

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button, Card, Field, FieldRow, Section } from "../../../components/index.js";
+import { moveItem } from "../../../helpers/arrays.js";
 import { MAX_DOCUMENT_LINE_COUNT } from "../../../helpers/limits.js";
 import { SavedItemSheet } from "../../savedItems/index.js";
 import { MAX_LINE_COUNT_MESSAGE } from "../lib/pricingSchema.js";
@@ -29,9 +30,7 @@ const LinesField = ({ control, firstLineDescription }) => {
     setSheetKey(sheetKey + 1);
   };
   const moveEditedLine = (toIndex) => {
-    const nextLines = lines.filter((line, index) => index !== editedIndex);
-    nextLines.splice(toIndex, 0, lines[editedIndex]);
-    field.onChange(nextLines);
+    field.onChange(moveItem(lines, editedIndex, toIndex));
     setEditedIndex(toIndex);
   };
   const saveLine = (line, { isAddingAnother }) => {

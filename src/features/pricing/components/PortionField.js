@@ -9,7 +9,7 @@ const CONFIG_BY_TYPE = {
 };
 
 /** A percentage or an amount: the form fields `typeName` ("pct" or "amount") and `valueName`. */
-const PortionField = ({ form, label, typeName, valueName, hint }) => {
+const PortionField = ({ form, label, typeName, valueName }) => {
   const { control } = form;
   const { symbol } = useCurrency();
   const { ValueField, formatValue } = CONFIG_BY_TYPE[useWatch({ control, name: typeName })];
@@ -23,7 +23,7 @@ const PortionField = ({ form, label, typeName, valueName, hint }) => {
 
   return (
     <FieldRow>
-      <ValueField control={control} name={valueName} label={label} hint={hint} />
+      <ValueField control={control} name={valueName} label={label} />
       <ChoiceField
         control={control}
         name={typeName}

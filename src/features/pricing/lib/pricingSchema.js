@@ -12,6 +12,7 @@ import {
   createRequiredTextSchema,
   notesSchema,
   percentageSchema,
+  rejectField,
 } from "../../../helpers/validation.js";
 import { computeLineCents, computeTotals } from "./computeTotals.js";
 
@@ -68,20 +69,17 @@ const PRICING_FIELDS = {
 };
 
 const parseDependentFields = (values, context) => {
-  const rejectField = (field, message) => {
-    context.addIssue({ code: "custom", path: [field], message });
-    return z.NEVER;
-  };
   const discount = DISCOUNT_SCHEMAS[values.discountType].safeParse(values.discountValue);
-  if (!discount.success) return rejectField("discountValue", discount.error.issues[0].message);
+  if (!discount.success)
+    return rejectField(context, "discountValue", discount.error.issues[0].message);
 
   const parsedValues = { ...values, discountValue: discount.data };
   const { subtotalCents, totalCents } = computeTotals({ ...parsedValues, tipCents: 0 });
   if (Math.max(subtotalCents, totalCents) > MAX_AMOUNT_CENTS) {
-    return rejectField("lines", MAX_TOTAL_MESSAGE);
+    return rejectField(context, "lines", MAX_TOTAL_MESSAGE);
   }
   if (totalCents + (values.tipCents ?? 0) > MAX_AMOUNT_CENTS) {
-    return rejectField("tipCents", MAX_TOTAL_MESSAGE);
+    return rejectField(context, "tipCents", MAX_TOTAL_MESSAGE);
   }
   return parsedValues;
 };

@@ -1,5 +1,9 @@
 import { formatNumber } from "../../../helpers/numbers.js";
 
+/** "Deposit (25%)" for a percentage, and "Deposit" for an amount. */
+export const formatPortionLabel = (label, type, value) =>
+  type === "pct" ? `${label} (${formatNumber(value)}%)` : label;
+
 /** The rows under a document's lines. The last one is the total, and a discount is negative. */
 export const listTotalRows = (pricedDocument, taxLabel) => {
   const { subtotalCents, discountCents, taxCents, tipCents, totalCents } = pricedDocument;
@@ -7,7 +11,7 @@ export const listTotalRows = (pricedDocument, taxLabel) => {
   return [
     { label: "Subtotal", amountCents: subtotalCents },
     discountCents > 0 && {
-      label: discountType === "pct" ? `Discount (${formatNumber(discountValue)}%)` : "Discount",
+      label: formatPortionLabel("Discount", discountType, discountValue),
       amountCents: -discountCents,
     },
     taxPct > 0 && { label: `${taxLabel} (${formatNumber(taxPct)}%)`, amountCents: taxCents },

@@ -1,11 +1,11 @@
-import { addDays, toLocalDate } from "../../../helpers/dates.js";
+import { addDays, getMaxDate, toLocalDate } from "../../../helpers/dates.js";
 import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requireClient } from "../../clients/api/clientRows.js";
 import { PREVIEW_DATE_COUNT } from "../constants.js";
 import { buildBooking } from "../lib/bookings.js";
 import { bookingSchema } from "../lib/bookingSchema.js";
-import { getMaxDate, listNextDates } from "../lib/occurrenceDates.js";
+import { listNextDates } from "../lib/occurrenceDates.js";
 import { setEndDate } from "../lib/seriesEdits.js";
 import {
   endSeriesBefore,
@@ -109,7 +109,7 @@ const bookingApi = {
       const source = await readTarget(services, transaction, target);
       if (!source) return 0;
       const { occurrence } = source;
-      if (occurrence.id) await transaction.run("DELETE FROM jobs WHERE id = ?", [occurrence.id]);
+      if (occurrence.id) await transaction.deleteRow("jobs", occurrence.id);
       else await excludeOccurrence(transaction, occurrence);
 
       if (!occurrence.recurrenceId || scope !== "future") return 0;

@@ -1,4 +1,4 @@
-import { addDays, toLocalDate } from "../../../helpers/dates.js";
+import { addDays, getMinDate, toLocalDate } from "../../../helpers/dates.js";
 import { insertJob, updateJobRow } from "../../jobs/api/jobRows.js";
 import { readTemplate } from "../../templates/api/templateRows.js";
 import {
@@ -9,7 +9,6 @@ import {
   requireValidEndDate,
 } from "../lib/bookings.js";
 import { toInstantRange } from "../lib/jobTimes.js";
-import { getMinDate } from "../lib/occurrenceDates.js";
 import { editSeries, setEndDate } from "../lib/seriesEdits.js";
 import { encodeRecurrence, excludeOccurrence } from "./recurrenceRows.js";
 import { updateSeries } from "./seriesRows.js";

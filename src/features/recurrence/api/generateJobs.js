@@ -1,9 +1,9 @@
-import { addDays, toLocalDate } from "../../../helpers/dates.js";
+import { addDays, getMaxDate, getMinDate, toLocalDate } from "../../../helpers/dates.js";
 import { insertJob } from "../../jobs/api/jobRows.js";
 import { readRemainingMonthlyQuota } from "../../plan/api/quotas.js";
 import { GENERATION_DAY_COUNT } from "../constants.js";
 import { buildOccurrence } from "../lib/bookings.js";
-import { getMaxDate, getMinDate, listPendingDates } from "../lib/occurrenceDates.js";
+import { listPendingDates } from "../lib/occurrenceDates.js";
 import { readActiveRecurrences } from "./recurrenceRows.js";
 
 // The id breaks ties, so that the placeholders and the generation agree on the order.

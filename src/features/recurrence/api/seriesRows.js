@@ -84,7 +84,7 @@ export const updateSeries = async (services, transaction, source, applyEdit) => 
 
   for (const job of series.jobs) {
     const editedJob = jobs.find(({ id }) => id === job.id);
-    if (!editedJob) await transaction.run("DELETE FROM jobs WHERE id = ?", [job.id]);
+    if (!editedJob) await transaction.deleteRow("jobs", job.id);
     else if (editedJob.changes) {
       await updateJobRow(services, transaction, job.id, buildJobChanges(job, editedJob.changes));
     }

@@ -1,5 +1,5 @@
 import { Banner } from "../../../components/index.js";
-import { formatShortDate } from "../../../helpers/dates.js";
+import { formatShortDate, getMonthKey } from "../../../helpers/dates.js";
 import { formatCount } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { FREE_QUOTAS, showUpgradeSheet } from "../../plan/index.js";
@@ -9,7 +9,7 @@ const BlockedOccurrencesBanner = ({ occurrences }) => {
   const today = useToday();
   const dates = occurrences
     .map(({ occurrenceDate }) => occurrenceDate)
-    .filter((date) => date.startsWith(today.slice(0, 7)));
+    .filter((date) => date.startsWith(getMonthKey(today)));
   if (dates.length === 0) return null;
 
   return (

@@ -1,8 +1,9 @@
 import { z } from "zod";
-import { createDecimalSchema, dateSchema } from "../../../helpers/validation.js";
+import { MINUTES_PER_DAY } from "../../../helpers/dates.js";
+import { createDecimalSchema, dateSchema, rejectField } from "../../../helpers/validation.js";
 import { MAX_JOB_DURATION_DAYS } from "../../jobs/constants.js";
 import { JOB_FIELDS } from "../../jobs/lib/jobSchema.js";
-import { MAX_WEEK_INTERVAL, MINUTES_PER_DAY } from "../constants.js";
+import { MAX_WEEK_INTERVAL } from "../constants.js";
 import { getDurationMinutes } from "./jobTimes.js";
 
 const { startAt, endAt, ...DETAIL_SCHEMAS } = JOB_FIELDS;
@@ -46,8 +47,7 @@ const parseInterval = (values, context) => {
   if (values.rule !== "nweekly") return { ...values, interval: 1 };
   const { data, error } = weekIntervalSchema.safeParse(values.interval);
   if (!error) return { ...values, interval: data };
-  context.addIssue({ code: "custom", path: ["interval"], message: error.issues[0].message });
-  return z.NEVER;
+  return rejectField(context, "interval", error.issues[0].message);
 };
 
 const addDurationChecks = (schema) =>

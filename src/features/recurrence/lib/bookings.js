@@ -1,8 +1,7 @@
-import { addDays } from "../../../helpers/dates.js";
+import { addDays, getMonthDay, getWeekday, isLastDayOfMonth } from "../../../helpers/dates.js";
 import { AppError } from "../../../helpers/errors.js";
 import { DETAIL_FIELDS } from "./bookingSchema.js";
 import { TIME_FIELDS, toInstantRange, toLocalTimes } from "./jobTimes.js";
-import { getMonthDay, getWeekday, isLastDayOfMonth } from "./occurrenceDates.js";
 
 const pickFields = (values, fields) =>
   Object.fromEntries(fields.map((field) => [field, values[field]]));

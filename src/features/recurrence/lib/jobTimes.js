@@ -1,12 +1,12 @@
 import {
   countDaysBetween,
   getMinuteOfDay,
+  MINUTES_PER_DAY,
   MS_PER_MINUTE,
   toInstant,
   toLocalDate,
 } from "../../../helpers/dates.js";
 import { MAX_JOB_DURATION_MS } from "../../jobs/constants.js";
-import { MINUTES_PER_DAY } from "../constants.js";
 
 // "Local times" are wall-clock values: `{ date, startMinute, endMinute, endDayOffset }`.
 

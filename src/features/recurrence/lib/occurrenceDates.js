@@ -1,18 +1,16 @@
-import { addDays, countDaysBetween } from "../../../helpers/dates.js";
+import {
+  addDays,
+  countDaysBetween,
+  getMaxDate,
+  getMinDate,
+  getMonthDay,
+  getWeekday,
+} from "../../../helpers/dates.js";
 
 // The arithmetic here is on dates in UTC, so no result depends on the phone's time zone.
 
 const createRange = (first, last) =>
   Array.from({ length: Math.max(0, last - first + 1) }, (_, index) => first + index);
-
-/** Both ignore null arguments. */
-export const getMinDate = (...dates) => dates.filter(Boolean).sort()[0];
-export const getMaxDate = (...dates) => dates.filter(Boolean).sort().at(-1);
-
-/** Sunday is 0. */
-export const getWeekday = (date) => new Date(Date.parse(date)).getUTCDay();
-export const getMonthDay = (date) => Number(date.slice(8));
-export const isLastDayOfMonth = (date) => getMonthDay(addDays(date, 1)) === 1;
 
 /** The longest distance between two consecutive occurrences. */
 export const getPeriodDayCount = ({ rule, interval }) =>

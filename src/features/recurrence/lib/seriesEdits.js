@@ -1,10 +1,8 @@
-import { addDays, countDaysBetween } from "../../../helpers/dates.js";
+import { addDays, countDaysBetween, getMaxDate, getMinDate } from "../../../helpers/dates.js";
 import { GENERATION_DAY_COUNT } from "../constants.js";
 import assignDates from "./assignDates.js";
 import { buildRecurrence, hasPatternChanged, selectTemplateChanges } from "./bookings.js";
 import {
-  getMaxDate,
-  getMinDate,
   getPeriodDayCount,
   listConsumedDates,
   listNextDates,

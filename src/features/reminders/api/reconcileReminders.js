@@ -1,10 +1,9 @@
 import { Mutex } from "async-mutex";
 import { addDays, toInstant, toLocalDate } from "../../../helpers/dates.js";
+import { OPEN_INVOICE_SQL } from "../../invoices/api/invoiceQueries.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import { MAX_SCHEDULED_REMINDER_COUNT, REMINDER_MINUTE_OF_DAY } from "../constants.js";
 import buildReminderNotification from "../lib/buildReminderNotification.js";
-
-const OPEN_INVOICE_SQL = "status IN ('issued', 'partly_paid')";
 
 const reconciliationMutex = new Mutex();
 // A force stop cancels Android's alarms although they stay listed, so the first run of each launch

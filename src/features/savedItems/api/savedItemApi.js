@@ -70,9 +70,7 @@ const savedItemApi = {
     }),
 
   deleteSavedItem: (services, id) =>
-    runProTransaction(services, (transaction) =>
-      transaction.run("DELETE FROM savedLineItems WHERE id = ?", [id]),
-    ),
+    runProTransaction(services, (transaction) => transaction.deleteRow("savedLineItems", id)),
 
   /** Resolves to a document line: a copy that later changes to the item do not affect. */
   pickSavedItem: (services, id) =>

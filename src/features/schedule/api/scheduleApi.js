@@ -1,3 +1,4 @@
+import { removeDuplicates } from "../../../helpers/arrays.js";
 import { toLocalDate } from "../../../helpers/dates.js";
 import { foldText } from "../../../helpers/text.js";
 import { listJobsBetween } from "../../jobs/api/jobQueries.js";
@@ -7,12 +8,8 @@ const RECENT_JOB_COUNT = 100;
 const MAX_SUGGESTION_COUNT = 20;
 
 const listDistinct = (items, getText) => {
-  const itemsByText = new Map();
-  for (const item of items.filter(getText)) {
-    const text = foldText(getText(item));
-    if (!itemsByText.has(text)) itemsByText.set(text, item);
-  }
-  return [...itemsByText.values()].slice(0, MAX_SUGGESTION_COUNT);
+  const distinctItems = removeDuplicates(items.filter(getText), (item) => foldText(getText(item)));
+  return distinctItems.slice(0, MAX_SUGGESTION_COUNT);
 };
 
 const readRecentJobs = (database, clientId) =>

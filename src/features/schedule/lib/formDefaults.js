@@ -1,7 +1,7 @@
-import { addDays, getMinuteOfDay, toLocalDate } from "../../../helpers/dates.js";
+import { addDays, getMaxDate, getMinuteOfDay, toLocalDate } from "../../../helpers/dates.js";
 import { buildBooking } from "../../recurrence/lib/bookings.js";
 import { computeEndTime } from "../../recurrence/lib/jobTimes.js";
-import { getMaxDate, listNextDates } from "../../recurrence/lib/occurrenceDates.js";
+import { listNextDates } from "../../recurrence/lib/occurrenceDates.js";
 
 export const DEFAULT_START_MINUTE = 9 * 60;
 export const DEFAULT_DURATION_MINUTES = 60;

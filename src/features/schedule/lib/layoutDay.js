@@ -1,19 +1,17 @@
-import { addDays, getMinuteOfDay, toInstant } from "../../../helpers/dates.js";
-import { MINUTES_PER_DAY } from "../../recurrence/constants.js";
+import { getDayBounds, getMinuteOfDay, MINUTES_PER_DAY } from "../../../helpers/dates.js";
 import { MIN_BLOCK_MINUTES } from "../constants.js";
 
 /** The `entries` that overlap `date`. One that ends at midnight is not on the next day. */
 export const filterEntriesByDate = (entries, date) => {
-  const dayStart = toInstant(date);
-  const dayEnd = toInstant(addDays(date, 1));
+  const [dayStart, dayEnd] = getDayBounds(date);
   return entries.filter(({ startAt, endAt }) => startAt < dayEnd && endAt > dayStart);
 };
 
 // Wall-clock minutes, so a block lines up with the hour labels on a daylight saving day too.
 const clipToDate = (entry, date) => {
-  const start = entry.startAt < toInstant(date) ? 0 : getMinuteOfDay(entry.startAt);
-  const end =
-    entry.endAt >= toInstant(addDays(date, 1)) ? MINUTES_PER_DAY : getMinuteOfDay(entry.endAt);
+  const [dayStart, dayEnd] = getDayBounds(date);
+  const start = entry.startAt < dayStart ? 0 : getMinuteOfDay(entry.startAt);
+  const end = entry.endAt >= dayEnd ? MINUTES_PER_DAY : getMinuteOfDay(entry.endAt);
   const startMinute = Math.min(start, MINUTES_PER_DAY - MIN_BLOCK_MINUTES);
   return { entry, startMinute, endMinute: Math.max(end, startMinute + MIN_BLOCK_MINUTES) };
 };

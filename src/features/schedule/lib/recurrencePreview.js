@@ -1,15 +1,16 @@
-import { addDays, formatShortDate } from "../../../helpers/dates.js";
+import {
+  addDays,
+  formatShortDate,
+  getMaxDate,
+  getMonthDay,
+  isLastDayOfMonth,
+} from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { PREVIEW_DATE_COUNT } from "../../recurrence/constants.js";
 import { buildPattern, hasPatternChanged } from "../../recurrence/lib/bookings.js";
 import { patternFieldsSchema } from "../../recurrence/lib/bookingSchema.js";
 import { describePattern, formatMonthDay } from "../../recurrence/lib/describePattern.js";
-import {
-  getMaxDate,
-  getMonthDay,
-  isLastDayOfMonth,
-  listNextDates,
-} from "../../recurrence/lib/occurrenceDates.js";
+import { listNextDates } from "../../recurrence/lib/occurrenceDates.js";
 
 /**
  * `{ title, nextDates }` for the form's `fields`, or null while they are invalid or have no rule.

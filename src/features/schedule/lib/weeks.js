@@ -1,6 +1,5 @@
 import dayjs from "dayjs";
-import { addDays } from "../../../helpers/dates.js";
-import { getWeekday } from "../../recurrence/lib/occurrenceDates.js";
+import { addDays, getWeekday } from "../../../helpers/dates.js";
 
 /** Monday to Sunday of the week that includes `date`. */
 export const listWeekDates = (date) => {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 import { AppText, Card, Divider } from "../../../components/index.js";
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
-import { formatLongDate, formatTime } from "../../../helpers/dates.js";
+import { formatLongDateTime } from "../../../helpers/dates.js";
 import { readSignature } from "../api/signatureFiles.js";
 import StrokePath from "./StrokePath.js";
 
@@ -30,7 +30,7 @@ const SignatureCard = ({ record: { signatureFile, signerName, signedAt } }) => {
       <View>
         <AppText variant="bodyStrong">{`Signed by ${signerName}`}</AppText>
         <AppText variant="secondary" color="textMuted">
-          {`${formatLongDate(signedAt)} at ${formatTime(signedAt)}`}
+          {formatLongDateTime(signedAt)}
         </AppText>
       </View>
     </Card>

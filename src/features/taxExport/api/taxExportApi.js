@@ -16,11 +16,11 @@ const taxExportApi = {
 
   /**
    * Resolves to `{ uri, missingReceiptCount }`. It is free on every plan.
-   * `task` is `{ signal, onProgress }` from runWithProgress.
+   * `progress` is `{ signal, onProgress }` from runWithProgress.
    */
-  createArchive: (services, year, task = {}) =>
+  createArchive: (services, year, progress = {}) =>
     services.mediaStore.suspendCleanup(() =>
-      writeTaxArchive(services, parseInput(taxYearSchema, year), task),
+      writeTaxArchive(services, parseInput(taxYearSchema, year), progress),
     ),
 };
 

@@ -1,5 +1,5 @@
+import { getYearRange } from "../../../helpers/dates.js";
 import { computeTaxSummary } from "../lib/computeTaxSummary.js";
-import { getYearRange } from "../lib/taxYears.js";
 
 const DATE_COLUMNS = {
   invoices: "issueDate",

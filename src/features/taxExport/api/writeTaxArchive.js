@@ -1,4 +1,4 @@
-import { throwIfAborted } from "../../../helpers/errors.js";
+import createProgressReporter from "../../../helpers/createProgressReporter.js";
 import { formatNumber, sumBy } from "../../../helpers/numbers.js";
 import requireFreeSpace from "../../../helpers/requireFreeSpace.js";
 import { buildFileName } from "../../../helpers/text.js";
@@ -73,12 +73,10 @@ const buildDocuments = async (services, taxYear, { signal, reportProgress }) => 
 };
 
 /** The caller suspends media cleanup, so a receipt cannot be deleted between the two passes. */
-const writeTaxArchive = async (services, year, { signal, onProgress }) => {
+const writeTaxArchive = async (services, year, progress) => {
   const { fileStore, mediaStore } = services;
-  const reportProgress = async (fraction, detail) => {
-    await onProgress?.(fraction, detail);
-    throwIfAborted(signal);
-  };
+  const { signal } = progress;
+  const reportProgress = createProgressReporter(progress);
 
   const taxYear = await readTaxYear(services, year, reportProgress);
   const receipts = taxYear.records.expenses.filter(({ receiptEntryName }) => receiptEntryName);

@@ -23,7 +23,7 @@ const useTaxExportAction = () =>
     if (summary.mileage.isRateMissing && !(await confirmMissingRate(summary))) return;
     const { uri, missingReceiptCount } = await runWithProgress(
       `Exporting ${summary.year}`,
-      (task) => taxExportApi.createArchive(services, summary.year, task),
+      (progress) => taxExportApi.createArchive(services, summary.year, progress),
     );
     if (missingReceiptCount > 0) {
       await showDialog({

@@ -7,10 +7,6 @@ const YEAR_MESSAGE = "Pick a tax year.";
 
 export const taxYearSchema = z.int(YEAR_MESSAGE).min(1, YEAR_MESSAGE).max(9999, YEAR_MESSAGE);
 
-/** `[fromDate, toDate]`, both included. */
-export const getYearRange = (year) =>
-  ["01-01", "12-31"].map((monthAndDay) => `${String(year).padStart(4, "0")}-${monthAndDay}`);
-
 /**
  * `years` is `recordedYears` with the year of `now` and the one before, newest first.
  * `defaultYear` is the previous year from January to April, provided that it has records.

@@ -62,7 +62,7 @@ const templateApi = {
   deleteTemplate: (services, id) =>
     services.database.runTransaction(async (transaction) => {
       await requireWritableTemplate(services, transaction, id);
-      await transaction.run("DELETE FROM checklistTemplates WHERE id = ?", [id]);
+      await transaction.deleteRow("checklistTemplates", id);
     }),
 };
 

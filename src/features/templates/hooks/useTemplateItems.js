@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useController } from "react-hook-form";
+import { moveItem } from "../../../helpers/arrays.js";
 import { useServices } from "../../../services/hooks/useServices.js";
-import { moveItem } from "../lib/dragOrder.js";
 
 /**
  * The form's `items`, `[{ key, text, isRequired }]`, and an `editor` with a stable identity.

@@ -29,9 +29,3 @@ export const getRowShift = ({ rowHeights, fromIndex, toIndex }, index) => {
   if (index < fromIndex && index >= toIndex) return rowHeights[fromIndex];
   return 0;
 };
-
-export const moveItem = (items, fromIndex, toIndex) => {
-  const movedItems = [...items];
-  movedItems.splice(toIndex, 0, ...movedItems.splice(fromIndex, 1));
-  return movedItems;
-};

@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { findDropIndex, getRowOffset, getRowShift, moveItem } from "./dragOrder.js";
+import { moveItem } from "../../../helpers/arrays.js";
+import { findDropIndex, getRowOffset, getRowShift } from "./dragOrder.js";
 
 const dragArbitrary = fc
   .array(fc.integer({ min: 52, max: 240 }), { minLength: 1, maxLength: 30 })

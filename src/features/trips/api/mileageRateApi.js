@@ -1,10 +1,11 @@
+import { getYearRange } from "../../../helpers/dates.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import { getTaxRegion } from "../../profile/lib/taxRegions.js";
 import { createYearRatesSchema } from "../lib/yearRatesSchema.js";
 
 const replaceYearRates = async (transaction, year, rows) => {
-  const dateRange = [`${year}-01-01`, `${year}-12-31`];
+  const dateRange = getYearRange(year);
   await transaction.run("DELETE FROM mileageRates WHERE effectiveDate BETWEEN ? AND ?", dateRange);
   await transaction.insertRows("mileageRates", rows);
 };

@@ -1,4 +1,4 @@
-import { addDays, toInstant } from "../../../helpers/dates.js";
+import { getDayBounds } from "../../../helpers/dates.js";
 import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
 import jobApi from "../../jobs/api/jobApi.js";
@@ -52,7 +52,7 @@ const tripApi = {
   /** Resolves to the result of buildTripSuggestions for `date`. */
   listSuggestions: async (services, date) =>
     buildTripSuggestions(
-      await jobApi.listJobsBetween(services, toInstant(date), toInstant(addDays(date, 1))),
+      await jobApi.listJobsBetween(services, ...getDayBounds(date)),
       await readBusinessAddress(services.database),
     ),
 
@@ -72,9 +72,7 @@ const tripApi = {
   },
 
   deleteTrip: async ({ database }, id) => {
-    await database.runTransaction((transaction) =>
-      transaction.run("DELETE FROM trips WHERE id = ?", [id]),
-    );
+    await database.runTransaction((transaction) => transaction.deleteRow("trips", id));
   },
 };
 

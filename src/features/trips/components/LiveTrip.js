@@ -10,7 +10,7 @@ import {
   StatusPill,
   useAction,
 } from "../../../components/index.js";
-import { formatShortDate, formatTime, toLocalDate } from "../../../helpers/dates.js";
+import { formatStartTime } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import tripRecordingApi from "../api/tripRecordingApi.js";
 import { RECORDING_STATUS_CONFIG } from "../constants.js";
@@ -18,11 +18,6 @@ import useResumeAction from "../hooks/useResumeAction.js";
 import { useRecordingStatus } from "../hooks/useTripRecording.js";
 import { formatRecordedMiles } from "../lib/miles.js";
 import RouteMap from "./RouteMap.js";
-
-const formatStart = (startedAt, today) =>
-  toLocalDate(startedAt) === today
-    ? `Started at ${formatTime(startedAt)}`
-    : `Started ${formatShortDate(startedAt, today)} at ${formatTime(startedAt)}`;
 
 /** The tracker's screen for a recording that has not been stopped. */
 const LiveTrip = ({ recording }) => {
@@ -58,7 +53,7 @@ const LiveTrip = ({ recording }) => {
             {formatRecordedMiles(recording)}
           </AppText>
           <AppText variant="secondary" color="textMuted" isCentered>
-            {formatStart(recording.startedAt, today)}
+            {formatStartTime(recording.startedAt, today)}
           </AppText>
         </Card>
         {message ? (

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { AppText, ListRow, RowGroup, StatusPill, useCurrency } from "../../../components/index.js";
-import { formatShortDate } from "../../../helpers/dates.js";
+import { formatShortDate, getYear } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { NO_RATE_STATUS } from "../constants.js";
-import { formatRate, getYear, listYearRates } from "../lib/mileageRates.js";
+import { formatRate, listYearRates } from "../lib/mileageRates.js";
 import { showMileageRateSheet } from "./MileageRateSheet.js";
 
 const YearRow = ({ year, yearRates }) => {

@@ -10,10 +10,11 @@ import {
   TextField,
   useValidatedForm,
 } from "../../../components/index.js";
+import { getYear } from "../../../helpers/dates.js";
 import { JobField } from "../../jobs/index.js";
 import { useDeleteAction } from "../../ledger/index.js";
 import useMileageRates from "../hooks/useMileageRates.js";
-import { findRateForDate, getYear } from "../lib/mileageRates.js";
+import { findRateForDate } from "../lib/mileageRates.js";
 import { buildJobTripValues } from "../lib/tripDefaults.js";
 import { tripSchema } from "../lib/tripSchema.js";
 import MissingRateBanner from "./MissingRateBanner.js";

@@ -1,8 +1,7 @@
 import Big from "big.js";
+import { getYear } from "../../../helpers/dates.js";
 import { roundCents } from "../../../helpers/money.js";
 import { hasMoreDecimalsThan } from "../../../helpers/numbers.js";
-
-export const getYear = (date) => Number(date.slice(0, 4));
 
 export const listYearRates = (rates, year) =>
   rates.filter(({ effectiveDate }) => getYear(effectiveDate) === year);

@@ -1,7 +1,7 @@
 import { z } from "zod";
+import { getYear } from "../../../helpers/dates.js";
 import { MAX_RATE_DECIMALS } from "../../../helpers/limits.js";
 import { createDecimalSchema, dateSchema } from "../../../helpers/validation.js";
-import { getYear } from "./mileageRates.js";
 
 const MAX_RATE_PER_MILE = 1_000;
 // The IRS publishes its rate in cents, and 70 typed for 0.70 would multiply the deduction by 100.

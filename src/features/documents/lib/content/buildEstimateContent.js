@@ -1,6 +1,6 @@
 import { formatLongDate } from "../../../../helpers/dates.js";
-import { formatNumber } from "../../../../helpers/numbers.js";
 import { joinDetails } from "../../../../helpers/text.js";
+import { formatPortionLabel } from "../../../pricing/lib/totalRows.js";
 import { buildClientFact, buildSignatureSection } from "./formatting.js";
 import {
   buildAmountFact,
@@ -21,7 +21,7 @@ const STAMPS = {
 const buildDepositRows = (estimate) => {
   const { depositCents, depositType, depositValue, totalCents } = estimate;
   if (depositCents === 0) return [];
-  const label = depositType === "pct" ? `Deposit (${formatNumber(depositValue)}%)` : "Deposit";
+  const label = formatPortionLabel("Deposit", depositType, depositValue);
   return [
     buildAmountRow(estimate, label, depositCents),
     buildAmountRow(estimate, "Remaining after deposit", totalCents - depositCents),

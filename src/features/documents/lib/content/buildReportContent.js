@@ -1,7 +1,7 @@
 import {
   formatLongDate,
   formatShortDate,
-  formatTime,
+  formatShortDateTime,
   toLocalDate,
 } from "../../../../helpers/dates.js";
 import { formatCount } from "../../../../helpers/text.js";
@@ -40,8 +40,7 @@ const buildWorkFact = ({ checklistItems, photoCount }) => {
 /** `parties` has no client notes, and the proof score is never part of a report. */
 const buildReportContent = ({ job, photos, signOff, parties, logoFile }) => {
   const { instant: statusInstant, hasTime } = getStatusTime(job, flattenPhotos(photos));
-  const formatInstant = (instant) =>
-    `${formatShortDate(instant, statusInstant)}, ${formatTime(instant)}`;
+  const formatInstant = (instant) => formatShortDateTime(instant, statusInstant);
   const statusText = hasTime
     ? formatInstant(statusInstant)
     : formatShortDate(statusInstant, statusInstant);

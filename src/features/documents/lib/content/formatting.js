@@ -1,4 +1,4 @@
-import { formatLongDate, formatTime } from "../../../../helpers/dates.js";
+import { formatLongDateTime } from "../../../../helpers/dates.js";
 
 const MAX_ADDRESS_LINE_COUNT = 4;
 
@@ -18,5 +18,5 @@ export const buildSignatureSection = (heading, { signatureFile, signerName, sign
   heading,
   file: signatureFile,
   signerName,
-  detail: `Signed ${formatLongDate(signedAt)} at ${formatTime(signedAt)}`,
+  detail: `Signed ${formatLongDateTime(signedAt)}`,
 });
