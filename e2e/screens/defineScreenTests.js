@@ -2,7 +2,7 @@ import ROUTES from "../../src/navigators/routeNames.js";
 import { expect, test } from "../support/test.js";
 import SCENARIOS from "./catalog.js";
 import listFindings from "./listFindings.js";
-import { closeState, openState, waitUntilIdle } from "./stateNavigation.js";
+import { openState, waitUntilIdle } from "./stateNavigation.js";
 
 const SCENARIO_TIMEOUT_MS = 600_000;
 const HEIGHTS_BY_WIDTH = { 390: 844, 320: 568 };
@@ -47,12 +47,10 @@ const defineScreenTests = ({ colorSchemesByWidth, namePattern = /./, onChecked }
       test(`"${scenarioName}" states are accessible and fit ${width} px`, async ({ app, page }) => {
         test.setTimeout(SCENARIO_TIMEOUT_MS);
         await page.setViewportSize({ width: Number(width), height: HEIGHTS_BY_WIDTH[width] });
-        const states = listSelectedStates(await arrange(app));
-        for (const [index, [name, state]] of states.entries()) {
+        for (const [name, state] of listSelectedStates(await arrange(app))) {
           await test.step(name, async () => {
             await openState(app, state);
             await checkState(app, { name, width, colorSchemes, onChecked });
-            if (index < states.length - 1) await closeState(app, state);
           });
         }
       });

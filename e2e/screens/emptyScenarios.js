@@ -128,8 +128,10 @@ const lock = {
     screen: [
       ROUTES.TODAY,
       {},
-      (app) => app.page.reload(),
-      (app) => app.getButton("Unlock").waitFor(),
+      async (app) => {
+        await app.page.reload();
+        await app.getButton("Unlock").waitFor();
+      },
     ],
   }),
 };

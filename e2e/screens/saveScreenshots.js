@@ -1,4 +1,4 @@
-import { waitUntilIdle } from "./stateNavigation.js";
+import { hasOverlay, waitUntilIdle } from "./stateNavigation.js";
 
 const MAX_HEIGHT = 2000;
 
@@ -12,7 +12,7 @@ const listScrollPositions = () =>
 const saveScreenshots = async (page, basePath) => {
   await page.screenshot({ path: `${basePath}.png`, animations: "disabled" });
   // An open sheet does not follow a change of the viewport.
-  if ((await page.getByRole("dialog").count()) > 0) return;
+  if (await hasOverlay(page)) return;
   const viewport = page.viewportSize();
   const positionsHandle = await page.evaluateHandle(listScrollPositions);
   const scrollDistance = await positionsHandle.evaluate((positions) =>

@@ -1,5 +1,4 @@
 import ROUTES from "../../src/navigators/routeNames.js";
-import { expect } from "../support/test.js";
 
 const TAB_ROUTES = [ROUTES.TODAY, ROUTES.SCHEDULE, ROUTES.MONEY, ROUTES.INSIGHTS, ROUTES.MORE];
 const IDLE_FRAME_COUNT = 4;
@@ -23,21 +22,26 @@ export const waitUntilIdle = (page) =>
     observer.disconnect();
   }, IDLE_FRAME_COUNT);
 
+export const hasOverlay = async (page) => (await page.getByRole("dialog").count()) > 0;
+
 /** Makes the state's route the only mounted one, then runs its steps. */
 export const openState = async (app, [name, params, ...steps]) => {
   const routes = TAB_ROUTES.includes(name)
     ? [{ name: ROUTES.TABS, params: { screen: name, params } }]
     : [{ name, params }];
-  await app.page.evaluate((state) => window.doneslip.navigationRef.reset(state), { routes });
-  for (const step of steps) {
+  const resetNavigation = async () => {
+    await app.page.evaluate((state) => window.doneslip.navigationRef.reset(state), { routes });
     await waitUntilIdle(app.page);
-    await (typeof step === "function" ? step(app) : app.tap(step));
+  };
+  if (await hasOverlay(app.page)) await app.pressBackButton();
+  await resetNavigation();
+  // An edited form blocks the reset with its discard dialog.
+  if (await hasOverlay(app.page)) {
+    await app.reload();
+    await resetNavigation();
   }
-};
-
-export const closeState = async (app, [, , ...steps]) => {
-  // A function step can leave a toast or an edited form, which a navigation reset would keep.
-  if (steps.some((step) => typeof step === "function")) await app.reload();
-  else if ((await app.page.getByRole("dialog").count()) > 0) await app.pressBackButton();
-  await expect(app.page.getByRole("dialog")).toHaveCount(0);
+  for (const step of steps) {
+    await (typeof step === "function" ? step(app) : app.tap(step));
+    await waitUntilIdle(app.page);
+  }
 };
