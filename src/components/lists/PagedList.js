@@ -1,35 +1,44 @@
 import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { CARD_GAP, FLOATING_BUTTON_CLEARANCE, SCREEN_MARGIN } from "../../assets/theme/index.js";
 import QueryBoundary from "../feedback/QueryBoundary.js";
 
 // The default keeps the first visible row in position, which hides a row inserted above it.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
+// Pixels of rows to mount beyond the viewport. Until the first scroll, about one row is enough.
+const INITIAL_DRAW_DISTANCE = 40;
+const SCROLLING_DRAW_DISTANCE = 250;
 
 const getItemId = (item) => item.id;
 const Separator = () => <View style={styles.separator} />;
 
 /** A virtualized list over the result of usePagedQuery. `header` scrolls with the rows. */
-const PagedList = ({ query, header, emptyState, ...props }) => (
-  <FlashList
-    data={query.items}
-    keyExtractor={getItemId}
-    ItemSeparatorComponent={Separator}
-    ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-    ListEmptyComponent={
-      <QueryBoundary query={query} isInline>
-        {() => emptyState}
-      </QueryBoundary>
-    }
-    onEndReached={query.loadNextPage}
-    onEndReachedThreshold={0.5}
-    maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-    keyboardShouldPersistTaps="handled"
-    keyboardDismissMode="on-drag"
-    contentContainerStyle={query.items.length > 0 ? styles.content : styles.emptyContent}
-    {...props}
-  />
-);
+const PagedList = ({ query, header, emptyState, ...props }) => {
+  const [hasScrolled, setHasScrolled] = useState(false);
+  return (
+    <FlashList
+      data={query.items}
+      keyExtractor={getItemId}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={
+        <QueryBoundary query={query} isInline>
+          {() => emptyState}
+        </QueryBoundary>
+      }
+      drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      onScroll={() => setHasScrolled(true)}
+      onEndReached={query.loadNextPage}
+      onEndReachedThreshold={0.5}
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={query.items.length > 0 ? styles.content : styles.emptyContent}
+      {...props}
+    />
+  );
+};
 
 export default PagedList;
 

@@ -7,6 +7,7 @@ import {
   QueryBoundary,
   SearchField,
   Sheet,
+  TextButton,
 } from "../../../components/index.js";
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { formatRelativeDate } from "../../../helpers/dates.js";
@@ -14,14 +15,18 @@ import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import jobApi from "../api/jobApi.js";
 
-const MAX_OPTION_COUNT = 40;
+const PAGE_SIZE = 15;
+// As many as fit above the keyboard, because each keystroke renders them.
+const FIRST_MATCH_COUNT = 4;
+
+const createFilter = (query) => ({ query, limit: query ? FIRST_MATCH_COUNT : PAGE_SIZE });
 
 const JobPickerSheet = ({ selectedJobId, onSelect, onClose }) => {
   const today = useToday();
-  const [query, setQuery] = useState("");
+  const [{ query, limit }, setFilter] = useState(createFilter(""));
   const jobsQuery = useDatabaseQuery(
-    ["jobOptions", query],
-    (services) => jobApi.listNearestJobs(services, { query, limit: MAX_OPTION_COUNT }),
+    ["jobOptions", query, limit],
+    (services) => jobApi.listNearestJobs(services, { query, limit: limit + 1 }),
     { keepsPreviousData: true },
   );
 
@@ -44,24 +49,30 @@ const JobPickerSheet = ({ selectedJobId, onSelect, onClose }) => {
     <Sheet
       title="Job"
       isFullHeight
-      toolbar={<SearchField label="Search jobs" onChangeText={setQuery} />}
+      toolbar={
+        <SearchField
+          label="Search jobs"
+          onChangeText={(text) => setFilter(createFilter(text.trim()))}
+        />
+      }
       onClose={onClose}
     >
       <QueryBoundary query={jobsQuery} isInline>
         {(jobs) => (
           <>
             <View role="radiogroup" aria-label="Job">
-              {[null, ...jobs].map(renderOption)}
+              {[null, ...jobs.slice(0, limit)].map(renderOption)}
             </View>
             {jobs.length === 0 && (
               <AppText color="textMuted" isCentered>
-                {query.trim() ? "No job matches that search." : "You have no jobs yet."}
+                {query ? "No job matches that search." : "You have no jobs yet."}
               </AppText>
             )}
-            {jobs.length === MAX_OPTION_COUNT && (
-              <AppText variant="secondary" color="textMuted" isCentered>
-                Search by title, client or address to find other jobs.
-              </AppText>
+            {jobs.length > limit && (
+              <TextButton
+                label="Show more"
+                onPress={() => setFilter({ query, limit: limit + PAGE_SIZE })}
+              />
             )}
           </>
         )}

@@ -2,6 +2,9 @@ import { ScrollView, StyleSheet } from "react-native";
 import { CARD_PADDING } from "../../../../assets/theme/index.js";
 import { Chip } from "../../../../components/index.js";
 
+// Each keystroke renders the chips, and typing narrows them to any of the others.
+const MAX_CHIP_COUNT = 6;
+
 /** `suggestions` is `[{ label, onPress }]`. The row scrolls to the edges of its card. */
 const SuggestionChips = ({ label, suggestions }) => {
   if (suggestions.length === 0) return null;
@@ -15,7 +18,7 @@ const SuggestionChips = ({ label, suggestions }) => {
       style={styles.row}
       contentContainerStyle={styles.chips}
     >
-      {suggestions.map((suggestion) => (
+      {suggestions.slice(0, MAX_CHIP_COUNT).map((suggestion) => (
         <Chip key={suggestion.label} {...suggestion} />
       ))}
     </ScrollView>
