@@ -67,10 +67,10 @@ const insertSampleRows = async ({ clock, crypto }, transaction, { dataSet, seed,
   const firstDay = createDay(dataSet.dayCount);
   addSettings(firstDay);
   context.featuredClients = addFeaturedClients(firstDay);
-  const { lofts } = context.featuredClients;
+  const { lofts, cafe } = context.featuredClients;
   context.recurrenceId = addWeeklyRecurrence(firstDay, lofts).id;
 
-  const ids = { clientId: lofts.id, templateId: context.templateId };
+  const ids = { clientId: lofts.id, secondClientId: cafe.id, templateId: context.templateId };
   for (let daysAgo = dataSet.dayCount; daysAgo >= -FUTURE_DAY_COUNT; daysAgo--) {
     const day = createDay(daysAgo);
     if (daysAgo !== 0) addRoutineRecords(day);
