@@ -1,13 +1,20 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { FilterChips, FloatingButton, PagedList, Section } from "../../../components/index.js";
 import { useDatabaseQuery, usePagedQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { formatMonth, getYear } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 
-const buildYearOptions = (years) => [
-  { value: null, label: "All" },
-  ...years.map((year) => ({ value: year, label: String(year) })),
-];
+const YearChips = ({ years, ...props }) => {
+  const options = years.map((year) => ({ value: year, label: String(year) }));
+  return (
+    <FilterChips label="Year" options={[{ value: null, label: "All" }, ...options]} {...props} />
+  );
+};
+const MemoizedYearChips = memo(YearChips);
+
+// Its props are the columns, because a changed month total gives every item a new identity.
+const LedgerRow = ({ renderRow, ...columns }) => renderRow(columns);
+const MemoizedLedgerRow = memo(LedgerRow);
 
 /**
  * Dated records by month, under one year's summary and a year filter. `listRows` and
@@ -39,11 +46,11 @@ const LedgerList = ({
   // The last record of the selected year was deleted or moved.
   if (filterYear && summary && !years.includes(filterYear)) setFilterYear(null);
 
-  const renderItem = ({ item, index }) => {
-    const row = renderRow(item);
-    if (query.items[index - 1]?.monthTotals.month === item.monthTotals.month) return row;
+  const renderItem = ({ item: { monthTotals, ...columns }, index }) => {
+    const row = <MemoizedLedgerRow renderRow={renderRow} {...columns} />;
+    if (query.items[index - 1]?.monthTotals.month === monthTotals.month) return row;
     return (
-      <Section title={formatMonth(item.date)} detail={formatMonthTotals(item.monthTotals)}>
+      <Section title={formatMonth(columns.date)} detail={formatMonthTotals(monthTotals)}>
         {row}
       </Section>
     );
@@ -58,12 +65,7 @@ const LedgerList = ({
             {header}
             {years.length > 0 ? renderSummary(summary) : null}
             {years.some((year) => year !== summary.year) || filterYear ? (
-              <FilterChips
-                label="Year"
-                options={buildYearOptions(years)}
-                value={filterYear}
-                onChange={setFilterYear}
-              />
+              <MemoizedYearChips years={years} value={filterYear} onChange={setFilterYear} />
             ) : null}
           </>
         }
