@@ -93,6 +93,20 @@ for (const [name, size, orientation] of [
   });
 }
 
+test("a small photo is enlarged, so that its text is sharp", async ({ app }) => {
+  await openEditor(app, { width: 200, height: 150 });
+  await app.tap("Yellow", "radio");
+  await drawWithTool(app, "Text", [0.5, 0.5]);
+  await app.fill("Text", "Crack was there");
+  await app.tap("Add text");
+  await saveMarkup(app);
+
+  const image = await readMarkedImage(app);
+  expect(image).toMatchObject({ width: 1000, height: 750 });
+  expect(hasColor(image, [0.5, 0.535], "yellow"), "the label").toBe(true);
+  expect(measureEdgeContrast(image, [0.4, 0.5], 0.6), "its letters").toBeGreaterThan(100);
+});
+
 test("a reopened mark can be moved or deleted, and Remove markup returns to the original", async ({
   app,
 }) => {

@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { decodeImage, getColorDistance } from "../dev/testing/imagePixels.js";
+import { decodeImage, getColorDistance, measureEdgeContrast } from "../dev/testing/imagePixels.js";
 import { createAppJob } from "../dev/testing/jobFixtures.js";
 import {
   addGeneratedPhoto,
@@ -196,4 +196,24 @@ test("the viewer zooms and swipes, and a missing file can be deleted from it", a
   await app.tap("Delete");
   await expect(app.getText(/^1 of 1/)).toBeVisible();
   await expect(photo).toBeInViewport({ ratio: 0.9 });
+});
+
+test("a wide logo has the banner's full height in a shared pair of small photos", async ({
+  app,
+}) => {
+  const jobId = await openNewJob(app);
+  const svgContent = '<rect width="100%" height="100%" fill="#FF00FF" />';
+  const logoUri = await writeGeneratedPhoto(app, { width: 600, height: 200, svgContent });
+  await app.callApi("profileApi.updateProfile", { logoUri });
+  const size = { width: 200, height: 150 };
+  const { pairId } = await addGeneratedPhoto(app, { jobId, role: "before" }, size);
+  await addGeneratedPhoto(app, { jobId, role: "after", pairId }, size);
+  await app.navigate("PhotoPair", { jobId, pairId });
+
+  const { bytes } = await app.captureSharedFile(() => app.tap("Share as one picture"));
+  const image = await decodeImage(bytes);
+  expect(getColorDistance(image, [0.055, 0.943], "#FF00FF"), "its top left").toBeLessThan(30);
+  expect(getColorDistance(image, [0.25, 0.977], "#FF00FF"), "its bottom right").toBeLessThan(30);
+  expect(measureEdgeContrast(image, [0.055, 0.96], 0.25), "no text over it").toBeLessThan(30);
+  expect(measureEdgeContrast(image, [0.3, 0.96], 0.7), "the name beside it").toBeGreaterThan(100);
 });

@@ -10,18 +10,28 @@ import {
   performAction,
   tapControl,
 } from "./appDriver.js";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform, ScrollView, TextInput, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import invoiceApi from "../../../src/features/invoices/api/invoiceApi.js";
+import photoApi from "../../../src/features/photos/api/photoApi.js";
+import planApi from "../../../src/features/plan/api/planApi.js";
 import ROUTES from "../../../src/navigators/routeNames.js";
+import { createSmallPhoto } from "../businessFixtures.js";
+import { createSignedTestEstimate } from "../estimateFixtures.js";
+import { writePickedFile } from "../imageFixtures.js";
+import { createIssuedTestInvoice } from "../invoiceFixtures.js";
+import nativeModules from "./nativeModules.js";
 import { createRouteRecords, ROUTE_CASES } from "./routeCases.js";
 
 const DISCARD_TITLE = "Discard changes?";
 
+let services;
 let ids;
 
 beforeAll(async () => {
-  ids = await createRouteRecords(await getServices());
+  services = await getServices();
+  ids = await createRouteRecords(services);
 });
 beforeEach(() => launchApp());
 
@@ -45,6 +55,27 @@ const cancelDiscardPrompt = Platform.select({
 const openPaymentSheet = async () => {
   await openRouteCase(ROUTES.INVOICE_DETAIL);
   await tapControl("Record payment");
+};
+
+const touchMarkupCanvas = (startPoint, ...points) =>
+  performAction(() => {
+    const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props;
+    const [{ handlers }] = gesture.toGestureArray();
+    handlers.onTouchesDown({ numberOfTouches: 1, changedTouches: [startPoint] });
+    points.forEach((point) => handlers.onUpdate(point));
+    handlers.onFinalize();
+  });
+
+const setPlan = (plan) => {
+  nativeModules.StoreBilling.setPlan(plan);
+  return performAction(() => planApi.refreshEntitlement(services));
+};
+
+const expectOnlySheetToClose = async (routeName, expectedTitle = expect.any(String)) => {
+  expect(listOverlayTitles()).toEqual([expectedTitle]);
+  await closeSheet();
+  expect(listOverlayTitles()).toEqual([]);
+  expect(getRouteName()).toBe(routeName);
 };
 
 const expectDiscardPrompt = async (routeName) => {
@@ -85,11 +116,54 @@ test.each([
 ])("on %s, the sheet behind %p closes and the screen stays", async (routeName, controlNames) => {
   await openRouteCase(routeName);
   for (const controlName of controlNames) await tapControl(controlName);
-  expect(listOverlayTitles()).toHaveLength(1);
+  await expectOnlySheetToClose(routeName);
+});
 
-  await closeSheet();
-  expect(listOverlayTitles()).toEqual([]);
-  expect(getRouteName()).toBe(routeName);
+describe("on the free plan", () => {
+  beforeEach(() => setPlan("free"));
+  afterEach(() => setPlan("lifetime"));
+
+  test("the upgrade sheet closes before the sheet under it", async () => {
+    await openRouteCase(ROUTES.INVOICE_EDITOR);
+    await tapControl(/^Saved items/);
+    await tapControl("See Pro");
+    expect(listOverlayTitles()).toEqual(["Saved items", "Upgrade to Pro"]);
+    await closeSheet();
+    await expectOnlySheetToClose(ROUTES.INVOICE_EDITOR, "Saved items");
+  });
+});
+
+test("the deposit sheet closes and the screen stays", async () => {
+  const input = { clientId: ids.clientId, depositType: "pct", depositValue: 25 };
+  const estimateId = await act(() => createSignedTestEstimate(services, input));
+  await openRoute(ROUTES.ESTIMATE_DETAIL, { estimateId });
+  await tapControl("Record deposit");
+  await expectOnlySheetToClose(ROUTES.ESTIMATE_DETAIL, "Record deposit");
+});
+
+test("the after-capture sheet closes and the screen stays", async () => {
+  const uri = await createSmallPhoto(services, 6);
+  await act(() => photoApi.addPhoto(services, { jobId: ids.jobId, role: "before", uri }));
+  await openRouteCase(ROUTES.JOB_DETAIL);
+  await tapControl("Take 1 After");
+  await expectOnlySheetToClose(ROUTES.JOB_DETAIL, "After 1 of 1");
+});
+
+test("the markup text sheet closes and the screen stays", async () => {
+  await openRouteCase(ROUTES.PHOTO_MARKUP);
+  await tapControl("Text", "radio");
+  await touchMarkupCanvas({ x: 300, y: 380 });
+  await expectOnlySheetToClose(ROUTES.PHOTO_MARKUP, "Text on the photo");
+});
+
+test("the payment sheet has the balance of an edit that its screen has not loaded yet", async () => {
+  const invoiceId = await act(() => createIssuedTestInvoice(services, { clientId: ids.clientId }));
+  await openRoute(ROUTES.INVOICE_DETAIL, { invoiceId });
+  await Promise.all([
+    invoiceApi.updateInvoice(services, invoiceId, { tipCents: 2500 }),
+    tapControl("Record payment"),
+  ]);
+  expect(screen.getByLabelText("Amount")).toHaveDisplayValue("225.00");
 });
 
 test("an edited sheet asks before it closes", async () => {
@@ -131,14 +205,19 @@ test.each([
 
 test("leaving the markup editor asks after a stroke", async () => {
   await openRouteCase(ROUTES.PHOTO_MARKUP);
-  await performAction(() => {
-    const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props;
-    const [{ handlers }] = gesture.toGestureArray();
-    handlers.onTouchesDown({ numberOfTouches: 1, changedTouches: [{ x: 200, y: 300 }] });
-    handlers.onUpdate({ x: 350, y: 400 });
-    handlers.onFinalize();
-  });
+  await touchMarkupCanvas({ x: 200, y: 300 }, { x: 350, y: 400 });
   await expectDiscardPrompt(ROUTES.PHOTO_MARKUP);
+});
+
+test("leaving the client import review asks after a client is deselected", async () => {
+  const uri = await writePickedFile(services, Buffer.from("Name,Phone\nAda Park,555-010-0177\n"));
+  nativeModules.ExpoDocumentPicker.getDocumentAsync.mockResolvedValueOnce({
+    assets: [{ uri, name: "clients.csv" }],
+  });
+  await openRouteCase(ROUTES.CLIENT_IMPORT);
+  await tapControl("Choose file");
+  await tapControl(/Ada Park/, "checkbox");
+  await expectDiscardPrompt(ROUTES.CLIENT_IMPORT);
 });
 
 test("a sheet focuses its first field only after it has opened", async () => {
