@@ -4,6 +4,7 @@ import {
   Banner,
   Button,
   Card,
+  EmptyCard,
   QueryBoundary,
   Screen,
   ScreenScrollView,
@@ -17,12 +18,6 @@ import { ClientBalanceCard, InvoiceCards } from "../../features/invoices/index.j
 import { ClientJobsSection } from "../../features/jobs/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 import useClientActions from "./useClientActions.js";
-
-const EmptyCard = ({ message }) => (
-  <Card>
-    <AppText color="textMuted">{message}</AppText>
-  </Card>
-);
 
 const ClientDetail = ({ client }) => {
   const navigation = useNavigation();

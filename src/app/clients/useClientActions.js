@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { confirmAction, showDialog, showToast, useAction } from "../../components/index.js";
+import { confirmDeletion, showDialog, showToast, useAction } from "../../components/index.js";
 import { clientApi, describeClientDeletion } from "../../features/clients/index.js";
 import { recurrenceApi } from "../../features/recurrence/index.js";
 import { formatCount, joinWithAnd } from "../../helpers/text.js";
@@ -48,11 +48,9 @@ const useClientActions = (client) => {
       return;
     }
     const photoCount = await clientApi.countClientPhotos(services, client.id);
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: `Delete ${client.name}?`,
       message: describeClientDeletion({ ...counts, photoCount }),
-      confirmLabel: "Delete",
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await clientApi.deleteClient(services, client.id);

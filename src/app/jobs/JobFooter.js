@@ -1,13 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { AppText, ButtonPair, Icon, Row, showToast, useAction } from "../../components/index.js";
+import {
+  AppText,
+  ButtonPair,
+  DOUBLE_TAP_INTERVAL_MS,
+  Icon,
+  Row,
+  showToast,
+  useAction,
+} from "../../components/index.js";
 import { describeMissingItems, jobApi, listMissingItems } from "../../features/jobs/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 import useJobInvoiceAction from "../invoices/useJobInvoiceAction.js";
 
 const MAX_NAMED_ITEM_COUNT = 2;
-// A status change puts the next action under the finger, where a double tap would run it too.
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 const JobFooter = ({ job }) => {
   const navigation = useNavigation();
@@ -15,6 +21,7 @@ const JobFooter = ({ job }) => {
   const statusAction = useAction(async (services, changeStatus, message) => {
     await changeStatus(services, job.id);
     showToast(message);
+    // The next action is now under the finger, where a double tap would run it too.
     await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
   });
   const missingItems = job.status === "cancelled" ? [] : listMissingItems(job.checklistItems);

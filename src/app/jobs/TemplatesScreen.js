@@ -1,8 +1,7 @@
 import { useState } from "react";
 import {
-  AppText,
   Banner,
-  Card,
+  EmptyCard,
   FloatingButton,
   ListRow,
   QueryBoundary,
@@ -49,11 +48,7 @@ const CustomTemplatesSection = ({ templates, isPro, onSelect }) => (
     )}
     {templates.length > 0 && <TemplateRows templates={templates} onSelect={onSelect} />}
     {isPro && templates.length === 0 ? (
-      <Card>
-        <AppText color="textMuted">
-          None yet. Start a new one, or open a built-in one and duplicate it.
-        </AppText>
-      </Card>
+      <EmptyCard message="None yet. Start a new one, or open a built-in one and duplicate it." />
     ) : null}
   </Section>
 );

@@ -9,12 +9,12 @@ import {
   Card,
   confirmAction,
   Row,
+  RowAmount,
   Touchable,
   useAction,
   WrappingRow,
 } from "../../components/index.js";
 import { jobApi } from "../../features/jobs/index.js";
-import { RowAmount } from "../../features/pricing/index.js";
 import { formatShortDate } from "../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
 import ROUTES from "../../navigators/routeNames.js";

@@ -1,6 +1,5 @@
-import { QueryBoundary } from "../../components/index.js";
+import { DarkAppearance, QueryBoundary } from "../../components/index.js";
 import { MarkupEditor, useMarkup } from "../../features/markup/index.js";
-import { DarkAppearance } from "../../features/photos/index.js";
 
 const PhotoMarkupScreen = ({ route }) => (
   <DarkAppearance>

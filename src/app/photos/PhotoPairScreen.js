@@ -1,6 +1,6 @@
 import {
   Button,
-  confirmAction,
+  confirmDeletion,
   QueryBoundary,
   Screen,
   ScreenScrollView,
@@ -26,11 +26,9 @@ const PhotoPairScreen = ({ navigation, route }) => {
   });
   const swapPair = useAction((services) => photoApi.swapPair(services, pairId));
   const deletePair = useAction(async (services) => {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: "Delete this pair?",
       message: "Its photos, captions and markup go with it. This can't be undone.",
-      confirmLabel: "Delete",
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await photoApi.deletePair(services, pairId);

@@ -1,11 +1,6 @@
 import { useEffect } from "react";
-import { QueryBoundary } from "../../components/index.js";
-import {
-  DarkAppearance,
-  flattenPhotos,
-  PhotoViewer,
-  useJobPhotos,
-} from "../../features/photos/index.js";
+import { DarkAppearance, QueryBoundary } from "../../components/index.js";
+import { flattenPhotos, PhotoViewer, useJobPhotos } from "../../features/photos/index.js";
 
 const PhotoViewerScreen = ({ navigation, route }) => {
   const { jobId, photoId } = route.params;

@@ -2,9 +2,8 @@ import { useState } from "react";
 import { View } from "react-native";
 import { foldText } from "../../helpers/text.js";
 import SearchField from "../forms/SearchField.js";
-import ListRow from "../lists/ListRow.js";
+import RadioRow from "../lists/RadioRow.js";
 import AppText from "../primitives/AppText.js";
-import Icon from "../primitives/Icon.js";
 import Sheet from "./Sheet.js";
 
 const MIN_SEARCHABLE_OPTION_COUNT = 13;
@@ -26,14 +25,14 @@ const OptionSheet = ({ options, value, onSelect, onClose, ...sheetProps }) => {
     >
       <View role="radiogroup" aria-label={sheetProps.title}>
         {matches.map((option) => (
-          <ListRow
+          <RadioRow
             key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
+
+            isSelected={option.value === value}
             icon={option.icon}
             title={option.label}
             subtitle={option.subtitle}
-            trailing={option.value === value ? <Icon name="checkmark" color="primaryText" /> : null}
+
             onPress={() => {
               onClose();
               onSelect(option.value);

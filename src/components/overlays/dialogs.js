@@ -23,6 +23,9 @@ export const confirmAction = async ({ confirmLabel, isDestructive, ...dialog }) 
   return Boolean(await showDialog({ ...dialog, choices }));
 };
 
+export const confirmDeletion = (dialog) =>
+  confirmAction({ confirmLabel: "Delete", isDestructive: true, ...dialog });
+
 export const confirmDiscard = () =>
   confirmAction({
     title: "Discard changes?",

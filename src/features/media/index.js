@@ -9,6 +9,5 @@ export { default as MediaImage } from "./components/MediaImage.js";
 export { chooseImageSource, pickImages } from "./components/pickImages.js";
 export { default as rasterizeSvg } from "./components/rasterizeSvg.js";
 export { default as SvgTextLines } from "./components/SvgTextLines.js";
-export { default as useLayoutSize } from "./hooks/useLayoutSize.js";
 export { default as usePendingCaptureRecovery } from "./hooks/usePendingCaptureRecovery.js";
 export { default as useZoom } from "./hooks/useZoom.js";

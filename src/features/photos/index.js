@@ -1,7 +1,6 @@
 export { default as photoApi } from "./api/photoApi.js";
 export { default as CaptureButtons } from "./components/CaptureButtons.js";
 export { recoverPhotoCapture } from "./components/capturePhotos.js";
-export { default as DarkAppearance } from "./components/DarkAppearance.js";
 export { default as JobPhotoList } from "./components/JobPhotoList.js";
 export { default as JobPhotosSection } from "./components/JobPhotosSection.js";
 export { default as PairSlotCard } from "./components/PairSlotCard.js";

@@ -1,7 +1,12 @@
 import { useMemo, useState } from "react";
-import { Card, OptionSheet, PagedList, PickerButton } from "../../../components/index.js";
+import {
+  Card,
+  OptionSheet,
+  PagedList,
+  PickerButton,
+  useArrayPages,
+} from "../../../components/index.js";
 import { COLUMN_ROLE_LABELS } from "../constants.js";
-import useArrayPages from "../hooks/useArrayPages.js";
 import { buildExcerpt } from "../lib/words.js";
 
 const ROLE_OPTIONS = Object.entries(COLUMN_ROLE_LABELS).map(([value, label]) => ({ value, label }));

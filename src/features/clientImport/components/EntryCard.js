@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, Card, Icon, StatusPill } from "../../../components/index.js";
+import { AppText, Card, CheckboxIcon, StatusPill } from "../../../components/index.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { isImportable } from "../lib/duplicates.js";
 
@@ -9,11 +9,6 @@ const getStatus = ({ match, isArchived }) => {
   if (match?.type === "repeated") return { label: "Duplicate: merged with the first" };
   if (match) return { label: "Possible duplicate", tone: "warning" };
   return isArchived ? { label: "Archived" } : null;
-};
-
-const getCheckboxIcon = (entry, isSelected) => {
-  if (!isImportable(entry)) return "remove-circle-outline";
-  return isSelected ? "checkmark-circle" : "ellipse-outline";
 };
 
 const EntryCard = ({ entry, isSelected, onChange }) => {
@@ -31,11 +26,7 @@ const EntryCard = ({ entry, isSelected, onChange }) => {
       onPress={() => onChange([entry], !isSelected)}
       style={styles.card}
     >
-      <Icon
-        name={getCheckboxIcon(entry, isSelected)}
-        size={26}
-        color={isSelected ? "successText" : "textMuted"}
-      />
+      <CheckboxIcon isChecked={isSelected} isDisabled={!isImportable(entry)} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isSelected ? "text" : "textMuted"} numberOfLines={2}>
           {name}

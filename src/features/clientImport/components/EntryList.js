@@ -7,10 +7,10 @@ import {
   Row,
   SearchField,
   TextButton,
+  useArrayPages,
 } from "../../../components/index.js";
 import { formatNumber } from "../../../helpers/numbers.js";
 import { parseSearchTerms } from "../../../helpers/searchText.js";
-import useArrayPages from "../hooks/useArrayPages.js";
 import { isImportable } from "../lib/duplicates.js";
 import EntryCard from "./EntryCard.js";
 

@@ -1,5 +1,4 @@
-import { AppText, Card, PagedList } from "../../../components/index.js";
-import useArrayPages from "../hooks/useArrayPages.js";
+import { AppText, Card, PagedList, useArrayPages } from "../../../components/index.js";
 
 /** `rowLabel` is what the file's format calls a row. */
 const SkippedRowList = ({ skippedRows, rowLabel, header }) => (

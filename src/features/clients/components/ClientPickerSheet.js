@@ -4,9 +4,8 @@ import {
   AppText,
   Avatar,
   Button,
-  Icon,
-  ListRow,
   QueryBoundary,
+  RadioRow,
   SearchField,
   Sheet,
 } from "../../../components/index.js";
@@ -29,17 +28,15 @@ const ClientPickerSheet = ({ selectedClientId, onSelect, onRequestCreate, onClos
     <>
       <View role="radiogroup" aria-label="Client">
         {clients.slice(0, limit).map((client) => (
-          <ListRow
+          <RadioRow
             key={client.id}
-            role="radio"
+
             aria-label={client.name}
-            aria-checked={client.id === selectedClientId}
+            isSelected={client.id === selectedClientId}
             leading={<Avatar name={client.name} />}
             title={client.name}
             subtitle={formatClientSummary(client)}
-            trailing={
-              client.id === selectedClientId ? <Icon name="checkmark" color="primaryText" /> : null
-            }
+
             onPress={() => onSelect(client)}
           />
         ))}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import {
   confirmAction,
+  confirmDeletion,
   openOverlay,
   showActionSheet,
   showToast,
@@ -51,11 +52,9 @@ const useEstimateActions = (estimate) => {
   };
 
   const deleteEstimate = async (services) => {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: `Delete ${number}?`,
       message: `This estimate for ${estimate.client.name} will be deleted for good.`,
-      confirmLabel: "Delete",
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await estimateApi.deleteEstimate(services, estimateId);

@@ -1,8 +1,7 @@
 import { View } from "react-native";
 import { createThemedStyles } from "../../../assets/theme/index.js";
-import { Header, Overlay } from "../../../components/index.js";
+import { DarkAppearance, Header, Overlay } from "../../../components/index.js";
 import { ImagePager } from "../../media/index.js";
-import { DarkAppearance } from "../../photos/index.js";
 
 /** `source` is `{ fileName }` or `{ uri }`. */
 const ReceiptViewer = ({ source, onClose }) => {

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { AppText, Card, RowGroup, Section } from "../../../components/index.js";
+import { EmptyCard, RowGroup, Section } from "../../../components/index.js";
 import ROUTES from "../../../navigators/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { NO_JOB_PROFITS_MESSAGE } from "../constants.js";
@@ -21,9 +21,7 @@ const JobProfitsSection = ({ jobs }) => {
           ))}
         </RowGroup>
       ) : (
-        <Card>
-          <AppText color="textMuted">{NO_JOB_PROFITS_MESSAGE}</AppText>
-        </Card>
+        <EmptyCard message={NO_JOB_PROFITS_MESSAGE} />
       )}
     </Section>
   );

@@ -1,9 +1,8 @@
 import dayjs from "dayjs";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { AppText, useCurrency } from "../../../components/index.js";
+import { AppText, useCurrency, useLayoutSize } from "../../../components/index.js";
 import { clampNumber } from "../../../helpers/numbers.js";
-import { useLayoutSize } from "../../media/index.js";
 import { formatAxisTick, listAxisTicks } from "../lib/revenueAxis.js";
 import RevenueLine from "./RevenueLine.js";
 

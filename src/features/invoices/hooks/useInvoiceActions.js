@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import {
   confirmAction,
+  confirmDeletion,
   showActionSheet,
   showDialog,
   showToast,
@@ -72,11 +73,9 @@ const useInvoiceActions = (invoice) => {
     const estimateNotice = invoice.estimateId
       ? ` ${invoice.estimateNumber} goes back to accepted.`
       : "";
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: `Delete this ${formatAmount(invoice.totalCents)} draft?`,
       message: `This can't be undone.${describeFreedJobs(invoice)}${estimateNotice}`,
-      confirmLabel: "Delete",
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await invoiceApi.deleteInvoice(services, invoiceId);

@@ -1,5 +1,5 @@
 import {
-  confirmAction,
+  confirmDeletion,
   showActionSheet,
   showToast,
   useAction,
@@ -38,11 +38,9 @@ const usePaymentMenu = (invoice) => {
       showToast(`Moved back to ${transfer.sourceNumber}`);
     };
     const deletePayment = async () => {
-      const isConfirmed = await confirmAction({
+      const isConfirmed = await confirmDeletion({
         title: `Delete this ${title}?`,
         message: describeDeletion(payment),
-        confirmLabel: "Delete",
-        isDestructive: true,
       });
       if (!isConfirmed) return;
       await paymentApi.deletePayment(services, payment.id);

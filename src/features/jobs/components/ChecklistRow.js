@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE } from "../../../assets/theme/index.js";
 import {
   AppText,
+  CheckboxIcon,
   Icon,
   IconButton,
   Row,
@@ -55,11 +56,7 @@ const ChecklistRow = ({ item, isEditing, onSetDone, onEdit, onRemove }) => {
       onPress={() => onSetDone(id, !isDone)}
       style={styles.row}
     >
-      <Icon
-        name={isDone ? "checkmark-circle" : "ellipse-outline"}
-        size={26}
-        color={isDone ? "successText" : "textMuted"}
-      />
+      <CheckboxIcon isChecked={isDone} />
       {label}
     </Touchable>
   );

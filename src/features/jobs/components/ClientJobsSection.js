@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { AppText, Card, QueryBoundary, Section, TextButton } from "../../../components/index.js";
+import { EmptyCard, QueryBoundary, Section, TextButton } from "../../../components/index.js";
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { formatNumber } from "../../../helpers/numbers.js";
 import ROUTES from "../../../navigators/routeNames.js";
@@ -36,11 +36,7 @@ const ClientJobsSection = ({ clientId }) => {
               onPress={() => navigation.navigate(ROUTES.JOB_LIST, { clientId })}
             />
           )}
-          {jobCount === 0 && (
-            <Card>
-              <AppText color="textMuted">No jobs yet.</AppText>
-            </Card>
-          )}
+          {jobCount === 0 && <EmptyCard message="No jobs yet." />}
         </Section>
       )}
     </QueryBoundary>

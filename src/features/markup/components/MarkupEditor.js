@@ -2,8 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useRef, useState, useSyncExternalStore } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "../../../assets/theme/index.js";
-import { confirmAction, Screen, useAction, useDiscardGuard } from "../../../components/index.js";
-import { useLayoutSize } from "../../media/index.js";
+import {
+  confirmAction,
+  Screen,
+  useAction,
+  useDiscardGuard,
+  useLayoutSize,
+} from "../../../components/index.js";
 import { getPhotoName } from "../../photos/index.js";
 import markupApi from "../api/markupApi.js";
 import createMarkupController from "../lib/createMarkupController.js";

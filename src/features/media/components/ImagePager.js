@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import useLayoutSize from "../hooks/useLayoutSize.js";
+import { useLayoutSize } from "../../../components/index.js";
 import usePagerGesture from "../hooks/usePagerGesture.js";
 import MediaImage from "./MediaImage.js";
 

@@ -1,5 +1,5 @@
-import { useMemo, useState } from "react";
-import { EmptyState, PagedList } from "../../../components/index.js";
+import { useMemo } from "react";
+import { EmptyState, PagedList, useArrayPages } from "../../../components/index.js";
 import { buildGridRows } from "../lib/groupPhotos.js";
 import PhotoGridRow from "./PhotoGridRow.js";
 
@@ -9,19 +9,14 @@ const getRowType = ({ pair }) => (pair ? "pair" : "extras");
 
 /** Every photo of a job, virtualized. `jobPhotos` is as from photoApi.listJobPhotos. */
 const JobPhotoList = ({ jobId, jobPhotos }) => {
-  const [rowLimit, setRowLimit] = useState(PAGE_ROW_COUNT);
-  const items = useMemo(() => {
+  const rows = useMemo(() => {
     const { pairRows, extraRows } = buildGridRows(jobPhotos);
-    return [...pairRows, ...extraRows].slice(0, rowLimit);
-  }, [jobPhotos, rowLimit]);
+    return [...pairRows, ...extraRows];
+  }, [jobPhotos]);
 
   return (
     <PagedList
-      query={{
-        data: jobPhotos,
-        items,
-        loadNextPage: () => setRowLimit(items.length + PAGE_ROW_COUNT),
-      }}
+      query={useArrayPages(rows, PAGE_ROW_COUNT)}
       getItemType={getRowType}
       renderItem={({ item: { id, ...row } }) => <PhotoGridRow jobId={jobId} {...row} />}
       emptyState={

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { confirmAction, Row, useAction } from "../../../components/index.js";
+import { confirmDeletion, Row, useAction } from "../../../components/index.js";
 import ROUTES from "../../../navigators/routeNames.js";
 import { chooseImageSource } from "../../media/index.js";
 import photoApi from "../api/photoApi.js";
@@ -26,11 +26,9 @@ const PhotoToolbar = ({ photo }) => {
   });
 
   const deletePhoto = useAction(async (services) => {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: `Delete this ${name}?`,
       message: "Its caption and markup go with it. This can't be undone.",
-      confirmLabel: "Delete",
-      isDestructive: true,
     });
     if (isConfirmed) await photoApi.deletePhoto(services, photo.id);
   });

@@ -1,9 +1,8 @@
 import { memo } from "react";
-import { Divider, ListRow, useCurrency } from "../../../components/index.js";
+import { Divider, ListRow, RowAmount, useCurrency } from "../../../components/index.js";
 import { formatNumber } from "../../../helpers/numbers.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { computeLineCents } from "../lib/computeTotals.js";
-import RowAmount from "./RowAmount.js";
 
 // The line's values are separate props because the form clones its lines on every change.
 const LineRow = ({ index, description, qty, unitPriceCents, taxable, hasTaxNote, onPress }) => {

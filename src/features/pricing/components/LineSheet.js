@@ -2,6 +2,7 @@ import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import {
   AmountField,
+  DeleteButton,
   FieldRow,
   FormSheet,
   Row,
@@ -78,12 +79,7 @@ const LineSheet = ({ line, defaultDescription = "", onSave, onRemove, onClose, c
       <Row style={styles.actions}>
         <TextButton label="Save for reuse" icon="bookmark-outline" onPress={saveItemAction.run} />
         {line ? (
-          <TextButton
-            label="Remove line"
-            icon="trash-outline"
-            color="dangerText"
-            onPress={onRemove}
-          />
+          <DeleteButton label="Remove line" onPress={onRemove} />
         ) : (
           <TextButton label="Add another" icon="add" onPress={addAnotherAction.run} />
         )}

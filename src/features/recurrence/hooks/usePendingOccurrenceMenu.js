@@ -24,7 +24,7 @@ const usePendingOccurrenceMenu = () => {
     const dateText = formatShortDate(occurrenceDate, today);
     const isBlocked = occurrence.status === "blocked";
 
-    const confirmDeletion = async (scope, resultMessage, dialog) => {
+    const confirmAndDeleteBooking = async (scope, resultMessage, dialog) => {
       if (!(await confirmAction({ ...dialog, isDestructive: true }))) return;
       const protectedJobCount = await bookingApi.deleteBooking(services, target, scope);
       showToast(describeEditResult(resultMessage, protectedJobCount));
@@ -53,7 +53,7 @@ const usePendingOccurrenceMenu = () => {
           label: "Skip this visit",
           icon: "play-skip-forward",
           onPress: () =>
-            confirmDeletion("single", "Visit skipped", {
+            confirmAndDeleteBooking("single", "Visit skipped", {
               title: `Skip ${dateText}?`,
               message: `The other “${title}” visits stay as they are.`,
               confirmLabel: "Skip visit",
@@ -64,7 +64,7 @@ const usePendingOccurrenceMenu = () => {
           icon: "trash",
           isDestructive: true,
           onPress: () =>
-            confirmDeletion("future", "Series ended", {
+            confirmAndDeleteBooking("future", "Series ended", {
               title: "End this series?",
               message: `This removes “${title}” on ${dateText} and the visits after it.`,
               confirmLabel: "End series",

@@ -1,10 +1,10 @@
 import {
   AmountField,
-  confirmAction,
+  confirmDeletion,
+  DeleteButton,
   FormSheet,
   showToast,
   SwitchField,
-  TextButton,
   TextField,
   useAction,
   useValidatedForm,
@@ -27,11 +27,9 @@ const SavedItemFormSheet = ({ item, onClose }) => {
   });
 
   const deleteAction = useAction(async (services) => {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: `Delete “${item.description}”?`,
       message: "Estimates and invoices that already use it don't change.",
-      confirmLabel: "Delete",
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await savedItemApi.deleteSavedItem(services, item.id);
@@ -55,14 +53,7 @@ const SavedItemFormSheet = ({ item, onClose }) => {
       />
       <AmountField control={form.control} name="unitPriceCents" label="Unit price" />
       <SwitchField control={form.control} name="taxable" label="Taxable" />
-      {item ? (
-        <TextButton
-          label="Delete item"
-          icon="trash-outline"
-          color="dangerText"
-          onPress={deleteAction.run}
-        />
-      ) : null}
+      {item ? <DeleteButton label="Delete item" onPress={deleteAction.run} /> : null}
     </FormSheet>
   );
 };

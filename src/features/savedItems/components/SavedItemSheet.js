@@ -4,11 +4,11 @@ import {
   Button,
   ListRow,
   QueryBoundary,
+  RowAmount,
   SearchField,
   Sheet,
   TextButton,
   useAction,
-  useCurrency,
 } from "../../../components/index.js";
 import { useIsPro } from "../../plan/index.js";
 import savedItemApi from "../api/savedItemApi.js";
@@ -23,7 +23,6 @@ const NO_ITEMS_MESSAGE =
 /** Picks a saved item. `onSelect(line)` receives a document line with a quantity of 1. */
 const SavedItemSheet = ({ onSelect, onClose }) => {
   const isPro = useIsPro();
-  const { formatAmount } = useCurrency();
   const { itemsQuery, itemCount, matchCount, isSearchable, setSearchQuery } = useSavedItems();
   const formAction = useSavedItemFormAction();
   const pickAction = useAction(async (services, id) => {
@@ -58,11 +57,7 @@ const SavedItemSheet = ({ onSelect, onClose }) => {
                 title={item.description}
                 subtitle={formatTaxability(item)}
                 trailing={null}
-                value={
-                  <AppText variant="bodyStrong" isTabular>
-                    {formatAmount(item.unitPriceCents)}
-                  </AppText>
-                }
+                value={<RowAmount amountCents={item.unitPriceCents} />}
                 onPress={() => pickAction.run(item.id)}
               />
             ))}

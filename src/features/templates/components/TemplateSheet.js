@@ -4,14 +4,14 @@ import {
   AppText,
   Button,
   ButtonPair,
-  confirmAction,
+  confirmDeletion,
+  DeleteButton,
   Icon,
   QueryBoundary,
   Row,
   Sheet,
   showToast,
   StatusPill,
-  TextButton,
   useAction,
   WrappingRow,
 } from "../../../components/index.js";
@@ -28,11 +28,9 @@ const TemplateSheet = ({ template, isPro, onOpenEditor, onClose }) => {
     templateApi.getTemplate(services, id),
   );
   const deleteAction = useAction(async (services) => {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: `Delete “${name}”?`,
       message: "Jobs that already have this checklist keep it.",
-      confirmLabel: "Delete",
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await templateApi.deleteTemplate(services, id);
@@ -86,12 +84,7 @@ const TemplateSheet = ({ template, isPro, onOpenEditor, onClose }) => {
         onChange={setShownCount}
       />
       {isPro && !template.isBuiltIn ? (
-        <TextButton
-          label="Delete template"
-          icon="trash-outline"
-          color="dangerText"
-          onPress={deleteAction.run}
-        />
+        <DeleteButton label="Delete template" onPress={deleteAction.run} />
       ) : null}
     </Sheet>
   );

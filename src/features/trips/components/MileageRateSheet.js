@@ -2,11 +2,11 @@ import { useWatch } from "react-hook-form";
 import {
   confirmAction,
   DateField,
+  DeleteButton,
   FormSheet,
   openOverlay,
   showToast,
   SwitchField,
-  TextButton,
   TextField,
   useAction,
   useCurrency,
@@ -87,12 +87,7 @@ const MileageRateSheet = ({ year, yearRates: [firstRate, changedRate] = [], onCl
         </>
       ) : null}
       {firstRate && !firstRate.isPrefilled ? (
-        <TextButton
-          label="Remove my rate"
-          icon="trash-outline"
-          color="dangerText"
-          onPress={removeAction.run}
-        />
+        <DeleteButton label="Remove my rate" onPress={removeAction.run} />
       ) : null}
     </FormSheet>
   );

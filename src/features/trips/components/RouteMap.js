@@ -2,8 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Polyline } from "react-native-svg";
 import { createThemedStyles, RADII, useTheme } from "../../../assets/theme/index.js";
-import { AppText } from "../../../components/index.js";
-import { useLayoutSize } from "../../media/index.js";
+import { AppText, useLayoutSize } from "../../../components/index.js";
 import { fitRouteToViewport } from "../lib/routeGeometry.js";
 
 const PADDING = 24;

@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { ThemeProvider } from "../../../assets/theme/index.js";
+import { ThemeProvider } from "../../assets/theme/index.js";
 
 /** Keeps a screen and the status bar above it dark, whatever the system setting. */
 const DarkAppearance = ({ children }) => (

@@ -1,6 +1,7 @@
-import { AppText, useCurrency } from "../../../components/index.js";
+import { useCurrency } from "../CurrencyProvider.js";
+import AppText from "../primitives/AppText.js";
 
-/** An amount as the `value` of a ListRow. */
+/** The amount at the end of a row or a card. */
 const RowAmount = ({ amountCents }) => (
   <AppText variant="bodyStrong" isTabular>
     {useCurrency().formatAmount(amountCents)}
