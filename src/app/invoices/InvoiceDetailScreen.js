@@ -2,8 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import {
   AppText,
   Banner,
-  Button,
-  ButtonPair,
   Card,
   QueryBoundary,
   RowGroup,
@@ -16,6 +14,7 @@ import {
   CreditBanner,
   HowToPaySection,
   invoiceApi,
+  InvoiceFooter,
   InvoiceLinks,
   InvoiceSummaryCard,
   isPricingLocked,
@@ -26,26 +25,6 @@ import { LineItemsCard } from "../../features/pricing/index.js";
 import { MissingContactRow } from "../../features/profile/index.js";
 import { SendReminderButton } from "../../features/reminders/index.js";
 import ROUTES from "../../navigators/routeNames.js";
-
-const InvoiceButtons = ({ invoice, issueAction, shareAction, paymentAction }) => {
-  if (invoice.displayStatus === "paid") {
-    return <Button label="Share receipt" icon="share-outline" onPress={shareAction.run} />;
-  }
-
-  const isDraft = invoice.status === "draft";
-  const sendButton = isDraft
-    ? { label: "Issue", isPending: issueAction.isPending, onPress: issueAction.run }
-    : { label: "Send", onPress: shareAction.run };
-  const paymentButton = invoice.balanceCents > 0 && {
-    label: "Record payment",
-    onPress: paymentAction.run,
-  };
-  return isDraft || !paymentButton ? (
-    <ButtonPair primary={sendButton} secondary={paymentButton} />
-  ) : (
-    <ButtonPair primary={paymentButton} secondary={sendButton} />
-  );
-};
 
 const InvoiceDetail = ({ invoice }) => {
   const navigation = useNavigation();
@@ -68,7 +47,7 @@ const InvoiceDetail = ({ invoice }) => {
           onPress: actions.menuAction.run,
         },
       ]}
-      footer={isVoid ? null : <InvoiceButtons invoice={invoice} {...actions} />}
+      footer={isVoid ? null : <InvoiceFooter invoice={invoice} {...actions} />}
     >
       <ScreenScrollView>
         <InvoiceSummaryCard invoice={invoice} />

@@ -1,7 +1,7 @@
 import { QueryBoundary } from "../../components/index.js";
 import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import {
-  buildJobLine,
+  buildNewInvoiceForm,
   getInvoiceValues,
   invoiceApi,
   InvoiceForm,
@@ -12,11 +12,14 @@ import {
 import { useProfile } from "../../features/profile/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 
-const NewInvoiceForm = ({ navigation, clientId = null, job }) => {
+const NewInvoiceForm = ({ navigation, clientId, job }) => {
   const { defaultTaxPct } = useProfile();
-  const isExtras = Boolean(job?.invoiceId);
-  const jobLine = job && !isExtras ? buildJobLine(job) : null;
-  const hasPricedLine = jobLine?.unitPriceCents > 0;
+  const { defaultValues, firstLineDescription } = buildNewInvoiceForm({
+    clientId,
+    job,
+    defaultTaxPct,
+  });
+  const { isExtras } = defaultValues;
 
   return (
     <InvoiceForm
@@ -26,19 +29,8 @@ const NewInvoiceForm = ({ navigation, clientId = null, job }) => {
           ? `“${job.title}” already has an invoice. This second one is for extra work.`
           : null
       }
-      firstLineDescription={hasPricedLine ? undefined : jobLine?.description}
-      defaultValues={{
-        clientId,
-        jobId: job?.id ?? null,
-        isExtras,
-        lines: hasPricedLine ? [jobLine] : [],
-        discountType: "pct",
-        discountValue: 0,
-        taxPct: job?.invoiceTaxPct ?? defaultTaxPct,
-        tipCents: 0,
-        dueDate: null,
-        notes: "",
-      }}
+      firstLineDescription={firstLineDescription}
+      defaultValues={defaultValues}
       onSubmit={async (services, values) => {
         const invoiceId = await invoiceApi.createInvoice(services, values);
         navigation.replace(ROUTES.INVOICE_DETAIL, { invoiceId });
@@ -53,7 +45,7 @@ const JobInvoiceForm = ({ navigation, jobId }) => {
   );
   return (
     <QueryBoundary query={query} screenTitle="New invoice">
-      {(job) => <NewInvoiceForm navigation={navigation} clientId={job.clientId} job={job} />}
+      {(job) => <NewInvoiceForm navigation={navigation} job={job} />}
     </QueryBoundary>
   );
 };

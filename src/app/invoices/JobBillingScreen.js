@@ -12,8 +12,13 @@ import {
   useAction,
 } from "../../components/index.js";
 import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
-import { BillableJobRow, jobBillingApi } from "../../features/invoices/index.js";
-import { formatMonth } from "../../helpers/dates.js";
+import {
+  BillableJobRow,
+  groupJobsByMonth,
+  jobBillingApi,
+  listEstimatedJobIds,
+  toggleJobIds,
+} from "../../features/invoices/index.js";
 import { MAX_DOCUMENT_LINE_COUNT } from "../../helpers/limits.js";
 import { sumBy } from "../../helpers/numbers.js";
 import { formatCount } from "../../helpers/text.js";
@@ -21,25 +26,6 @@ import ROUTES from "../../navigators/routeNames.js";
 import { useToday } from "../../services/hooks/useClock.js";
 
 const TITLE = "Invoice visits";
-
-const groupJobsByMonth = (jobs) => {
-  const jobsByMonth = new Map();
-  for (const job of jobs) {
-    const monthLabel = formatMonth(job.startAt);
-    jobsByMonth.set(monthLabel, [...(jobsByMonth.get(monthLabel) ?? []), job]);
-  }
-  return [...jobsByMonth];
-};
-
-// These start cleared: converting the estimate bills the lines, discount and tax that were signed.
-const listEstimatedJobIds = (jobs) =>
-  jobs.filter((job) => job.acceptedEstimateId).map((job) => job.id);
-
-// A group is cleared when all of it is selected, and selected otherwise.
-const toggleJobIds = (clearedIds, jobIds) =>
-  jobIds.some((jobId) => clearedIds.includes(jobId))
-    ? clearedIds.filter((jobId) => !jobIds.includes(jobId))
-    : [...clearedIds, ...jobIds];
 
 const JobPicker = ({ navigation, jobs }) => {
   const today = useToday();

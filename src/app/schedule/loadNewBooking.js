@@ -1,5 +1,5 @@
 import { clientApi } from "../../features/clients/index.js";
-import { estimateApi, suggestJobTitle } from "../../features/estimates/index.js";
+import { buildEstimateJobValues, estimateApi } from "../../features/estimates/index.js";
 import { jobApi } from "../../features/jobs/index.js";
 import { buildCopiedBooking, buildNewBooking } from "../../features/schedule/index.js";
 
@@ -15,9 +15,7 @@ const loadNewBooking = async (services, { clientId, startAt, copyJobId, estimate
     if (!estimate) return null;
     return {
       ...buildNewBooking({ now, startAt, client: estimate.client }),
-      title: suggestJobTitle(estimate.lines),
-      // A job's price is before tax.
-      priceCents: estimate.subtotalCents - estimate.discountCents,
+      ...buildEstimateJobValues(estimate),
     };
   }
   const client = clientId ? await clientApi.getClient(services, clientId) : null;

@@ -13,6 +13,7 @@ import { jobApi, JobCard } from "../../features/jobs/index.js";
 import {
   BlockedOccurrenceCard,
   BlockedOccurrencesBanner,
+  buildDayAgenda,
   useBlockedOccurrences,
 } from "../../features/recurrence/index.js";
 import ROUTES from "../../navigators/routeNames.js";
@@ -33,10 +34,6 @@ const TodayScreen = () => {
   const invoiceQuery = useInvoiceSummary();
   const blockedQuery = useBlockedOccurrences(today);
   const allBlockedOccurrences = blockedQuery.data ?? [];
-  const blockedOccurrences = allBlockedOccurrences.filter(
-    ({ occurrenceDate }) => occurrenceDate === today,
-  );
-  const nextBlockedOccurrence = allBlockedOccurrences[blockedOccurrences.length];
 
   const emptyState = (
     <EmptyState
@@ -62,10 +59,11 @@ const TodayScreen = () => {
   const renderOverview = ({ jobs, unfinishedJobs, unfinishedJobCount, nextJob, uninvoiced }) => {
     // Rendering sooner would flash "0 overdue" or "No jobs today".
     if (invoiceQuery.isPending || blockedQuery.isPending) return null;
-    const isEmpty = jobs.length + blockedOccurrences.length === 0;
-    const hasWork = blockedOccurrences.length > 0 || jobs.some((job) => job.status !== "cancelled");
-    const isNextBlocked = nextBlockedOccurrence?.startAt < (nextJob?.startAt ?? Infinity);
-    const nextEntry = isNextBlocked ? nextBlockedOccurrence : nextJob;
+    const { blockedOccurrences, isEmpty, hasWork, isNextBlocked, nextEntry } = buildDayAgenda(
+      { jobs, nextJob },
+      allBlockedOccurrences,
+      today,
+    );
     return (
       <ScreenScrollView>
         <TodayHero

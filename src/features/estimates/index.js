@@ -10,6 +10,9 @@ export { default as EstimateSummaryCard } from "./components/EstimateSummaryCard
 export { default as LinkEstimateBanners } from "./components/LinkEstimateBanners.js";
 export { default as useEstimate } from "./hooks/useEstimate.js";
 export { default as useEstimateActions } from "./hooks/useEstimateActions.js";
-export { buildDuplicateValues, buildNewEstimateValues } from "./lib/estimateFormValues.js";
+export {
+  buildDuplicateValues,
+  buildEstimateJobValues,
+  buildNewEstimateValues,
+} from "./lib/estimateFormValues.js";
 export { getEstimateValues } from "./lib/estimateSchema.js";
-export { default as suggestJobTitle } from "./lib/suggestJobTitle.js";

@@ -6,6 +6,7 @@ export { default as CreditBanner } from "./components/CreditBanner.js";
 export { default as HowToPaySection } from "./components/HowToPaySection.js";
 export { default as InvoiceCard } from "./components/InvoiceCard.js";
 export { default as InvoiceCards } from "./components/InvoiceCards.js";
+export { default as InvoiceFooter } from "./components/InvoiceFooter.js";
 export { default as InvoiceForm } from "./components/InvoiceForm.js";
 export { default as InvoiceLinks } from "./components/InvoiceLinks.js";
 export { default as InvoiceList } from "./components/InvoiceList.js";
@@ -17,10 +18,11 @@ export { INVOICE_STATUS_CONFIG } from "./constants.js";
 export { default as useInvoiceActions } from "./hooks/useInvoiceActions.js";
 export { default as useInvoices } from "./hooks/useInvoices.js";
 export { default as useInvoiceSummary } from "./hooks/useInvoiceSummary.js";
+export { default as buildNewInvoiceForm } from "./lib/buildNewInvoiceForm.js";
 export {
   getInvoiceValues,
   isPricingLocked,
   PRICING_LOCKED_MESSAGE,
 } from "./lib/invoiceEditRules.js";
-export { buildJobLine } from "./lib/jobLines.js";
+export { groupJobsByMonth, listEstimatedJobIds, toggleJobIds } from "./lib/jobSelection.js";
 export { paymentSchema } from "./lib/paymentSchema.js";

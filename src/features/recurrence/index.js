@@ -10,3 +10,4 @@ export { default as useBlockedOccurrences } from "./hooks/useBlockedOccurrences.
 export { default as useDeleteJobAction } from "./hooks/useDeleteJobAction.js";
 export { default as usePendingOccurrenceMenu } from "./hooks/usePendingOccurrenceMenu.js";
 export { default as useRecurrenceGeneration } from "./hooks/useRecurrenceGeneration.js";
+export { default as buildDayAgenda } from "./lib/buildDayAgenda.js";

@@ -11,5 +11,4 @@ export default {
   [ROUTES.CLIENT_IMPORT]: {
     getComponent: () => require("../../app/clients/ClientImportScreen.js").default,
   },
-  [ROUTES.SEARCH]: { getComponent: () => require("../../app/clients/SearchScreen.js").default },
 };

@@ -1,4 +1,5 @@
 import { getEstimateValues } from "./estimateSchema.js";
+import suggestJobTitle from "./suggestJobTitle.js";
 
 /** The initial values of a new estimate, for `job` if there is one. */
 export const buildNewEstimateValues = ({ clientId, job, defaultTaxPct }) => ({
@@ -19,4 +20,10 @@ export const buildNewEstimateValues = ({ clientId, job, defaultTaxPct }) => ({
 export const buildDuplicateValues = (estimate) => ({
   ...getEstimateValues(estimate),
   jobId: estimate.isJobInvoiced || estimate.jobStatus === "cancelled" ? null : estimate.jobId,
+});
+
+/** The job form's values for a job scheduled from `estimate`. A job's price is before tax. */
+export const buildEstimateJobValues = ({ lines, subtotalCents, discountCents }) => ({
+  title: suggestJobTitle(lines),
+  priceCents: subtotalCents - discountCents,
 });

@@ -8,7 +8,8 @@ import { fitToViewport } from "../../../helpers/imageSize.js";
 import { formatCount } from "../../../helpers/text.js";
 import { MediaImage } from "../../media/index.js";
 import useCanvasGesture from "../hooks/useCanvasGesture.js";
-import { computeSelectionBounds, getMetrics } from "../lib/annotationGeometry.js";
+import { getMetrics } from "../lib/annotationGeometry.js";
+import { computeSelectionBounds } from "../lib/annotationHitTesting.js";
 import AnnotationLayer from "./AnnotationLayer.js";
 import AnnotationShape from "./AnnotationShape.js";
 

@@ -4,12 +4,11 @@ import { MAX_STROKE_POINT_COUNT } from "../constants.js";
 import {
   computeBounds,
   computeDistance,
-  findAnnotationIndex,
   getMetrics,
   isBlur,
-  isInSelectionBounds,
   moveAnnotation,
 } from "./annotationGeometry.js";
+import { findAnnotationIndex, isInSelectionBounds } from "./annotationHitTesting.js";
 
 const NO_SELECTION = -1;
 // A traced loop encloses about 79% of its bounding box, and a drag, even a bent one, under 50%.

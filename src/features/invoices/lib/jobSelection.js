@@ -1,0 +1,23 @@
+import { formatMonth } from "../../../helpers/dates.js";
+
+// The selection of jobs to bill together is held as `clearedIds`, the jobs that are left out.
+
+/** Returns `[[monthLabel, jobs]]` in the order of `jobs`. */
+export const groupJobsByMonth = (jobs) => {
+  const jobsByMonth = new Map();
+  for (const job of jobs) {
+    const monthLabel = formatMonth(job.startAt);
+    jobsByMonth.set(monthLabel, [...(jobsByMonth.get(monthLabel) ?? []), job]);
+  }
+  return [...jobsByMonth];
+};
+
+// These start cleared: converting the estimate bills the lines, discount and tax that were signed.
+export const listEstimatedJobIds = (jobs) =>
+  jobs.filter((job) => job.acceptedEstimateId).map((job) => job.id);
+
+// A group is cleared when all of it is selected, and selected otherwise.
+export const toggleJobIds = (clearedIds, jobIds) =>
+  jobIds.some((jobId) => clearedIds.includes(jobId))
+    ? clearedIds.filter((jobId) => !jobIds.includes(jobId))
+    : [...clearedIds, ...jobIds];
