@@ -229,7 +229,7 @@ test("the rest of an overdue invoice is written off, and the write-off is undone
   await expect(app.getButton(/^Send reminder/)).toBeVisible();
 });
 
-test("one invoice bills a month of visits, and voiding it frees them", async ({ app }) => {
+test("one invoice bills a month of jobs, and voiding it frees them", async ({ app }) => {
   await app.launch();
   const clientId = await createClient(app);
   for (const date of ["2026-12-22", "2026-12-29", "2027-01-05"]) {
@@ -254,7 +254,7 @@ test("one invoice bills a month of visits, and voiding it frees them", async ({ 
   await expectAmountRow(app, "Balance", "$0.00");
 });
 
-test("a new invoice offers the client's completed visits, and asks only about typed lines", async ({
+test("a new invoice offers the client's completed jobs, and asks only about typed lines", async ({
   app,
 }) => {
   await app.launch();

@@ -16,7 +16,7 @@ const REQUIRED_ITEMS = [
 ];
 const CHANNEL_NAMES = ["red", "green", "blue"];
 
-// A photo is identified by the colour of its top left corner.
+// A photo is identified by the color of its top left corner.
 const takePhoto = async (app, roleLabel, cornerColor) => {
   const svgContent = `<rect width="200" height="200" fill="${cornerColor}" />`;
   await app.chooseFiles(await createPhotoUpload({ svgContent, orientation: 6 }), () =>

@@ -48,7 +48,7 @@ test("the grid shows overlaps side by side, pages, and adds a job in a slot", as
   await expect(app.getButton("Start: 11:00 AM")).toBeVisible();
 });
 
-test("a weekly series is created, skipped once, moved, extended on resume and ended", async ({
+test("a weekly recurrence is created, skipped once, moved, extended on resume and ended", async ({
   app,
 }) => {
   await app.launch();
@@ -91,7 +91,7 @@ test("a weekly series is created, skipped once, moved, extended on resume and en
   await expect.poll(() => listJobStarts(app)).toEqual(toInstants("10:00", ["01-08"]));
 });
 
-test("a series with only locked visits can be edited and ended, and an upgrade creates the rest", async ({
+test("a recurrence with only blocked occurrences can be edited and ended, and an upgrade creates the rest", async ({
   app,
 }) => {
   await app.launch();
@@ -123,7 +123,7 @@ test("a series with only locked visits can be edited and ended, and an upgrade c
     .toEqual(toInstants("14:00", ["01-07", "01-14"]));
 });
 
-test("a visit's checklist and a client's new address carry on to the next visit", async ({
+test("an occurrence's checklist and a client's new address carry on to the next occurrence", async ({
   app,
 }) => {
   await app.launch({ isPro: true });

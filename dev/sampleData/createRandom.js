@@ -3,7 +3,7 @@ const MULTIPLIER = 48_271;
 
 /** A Lehmer generator. Each pair of `seed` and `streamIndex` gives its own sequence. */
 const createRandom = (seed, streamIndex) => {
-  // Neighbouring initial states give correlated values, so the sine scatters them.
+  // Neighboring initial states give correlated values, so the sine scatters them.
   let state =
     1 + (Math.floor(Math.abs(Math.sin(seed * 7919.5 + streamIndex)) * 1e14) % (MODULUS - 1));
 

@@ -60,7 +60,7 @@ export const addFeaturedClients = (day) =>
     }),
   );
 
-/** A series with an occurrence today, and on every seventh day back to `day`. */
+/** A recurrence with an occurrence today, and on every seventh day back to `day`. */
 export const addWeeklyRecurrence = ({ addRow, createId, date, daysAgo, templateId }, client) => {
   const { jobType, startMinute } = WEEKLY_JOB;
   const booking = bookingSchema.parse({

@@ -12,7 +12,7 @@ import { createTestExpense } from "./expenseFixtures.js";
 import { createPhotoFile } from "./imageFixtures.js";
 import { buildLine, createIssuedTestInvoice, recordTestPayment } from "./invoiceFixtures.js";
 import { createCompletedTestJob } from "./jobFixtures.js";
-import { createTestSeries } from "./recurrenceFixtures.js";
+import { createTestRecurrence } from "./recurrenceFixtures.js";
 import { TEST_SIGNATURE } from "./signatureFixtures.js";
 import { TEST_PROFILE } from "./testData.js";
 import { createTestTrip } from "./tripFixtures.js";
@@ -60,7 +60,7 @@ export const createTestBusiness = async (services) => {
     flattenedUri: await createSmallPhoto(services, 4),
   });
   await signOffApi.signOffJob(services, jobId, TEST_SIGNATURE);
-  await createTestSeries(services, { clientId });
+  await createTestRecurrence(services, { clientId });
 
   const invoiceId = await createIssuedTestInvoice(services, { clientId, jobId, taxPct: 9.975 });
   await recordTestPayment(services, invoiceId, 5_000);

@@ -17,7 +17,7 @@ export const buildBookingInput = (overrides) => ({
 });
 
 /** Resolves to the id of the first job. Without `overrides.clientId` it creates a client too. */
-export const createTestSeries = async (services, overrides = {}) => {
+export const createTestRecurrence = async (services, overrides = {}) => {
   const clientId = overrides.clientId ?? (await createTestClient(services));
   return bookingApi.createBooking(services, buildBookingInput({ ...overrides, clientId }));
 };

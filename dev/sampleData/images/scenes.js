@@ -9,7 +9,7 @@ const drawRectangle = (x, y, width, height, fill, opacity = 1) =>
 const drawLines = (pathData, color, width, opacity = 1) =>
   `<path d="${pathData}" fill="none" stroke="${color}" stroke-width="${width}" opacity="${opacity}"/>`;
 
-// The filter keeps the shape's colour, and takes its opacity from fractal noise.
+// The filter keeps the shape's color, and takes its opacity from fractal noise.
 const defineNoiseFilter = (id, frequency, octaveCount, gain, bias) => `
   <filter id="${id}" x="0" y="0" width="1" height="1" color-interpolation-filters="sRGB">
     <feTurbulence type="fractalNoise" baseFrequency="${frequency}" numOctaves="${octaveCount}"/>

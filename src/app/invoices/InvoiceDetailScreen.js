@@ -23,7 +23,7 @@ import {
 } from "../../features/invoices/index.js";
 import { LineItemsCard } from "../../features/pricing/index.js";
 import { MissingContactRow } from "../../features/profile/index.js";
-import { SendReminderButton } from "../../features/reminders/index.js";
+import { SendReminderRow } from "../../features/reminders/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 
 const InvoiceDetail = ({ invoice }) => {
@@ -57,7 +57,7 @@ const InvoiceDetail = ({ invoice }) => {
         <CreditBanner invoice={invoice} />
         {!isDraft && invoice.balanceCents > 0 && (
           <RowGroup>
-            <SendReminderButton invoice={invoice} />
+            <SendReminderRow invoice={invoice} />
           </RowGroup>
         )}
         <PaymentsSection invoice={invoice} />

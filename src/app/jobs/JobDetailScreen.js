@@ -11,7 +11,7 @@ import {
   useOptimisticChecklist,
 } from "../../features/jobs/index.js";
 import { JobPhotosSection } from "../../features/photos/index.js";
-import { RecurrenceSummary, SeriesChecklistButton } from "../../features/recurrence/index.js";
+import { RecurrenceSummary, RecurrenceChecklistButton } from "../../features/recurrence/index.js";
 import { JobSignOffSection } from "../../features/signOff/index.js";
 import JobCostsSection from "./JobCostsSection.js";
 import JobDocumentsSection from "./JobDocumentsSection.js";
@@ -44,7 +44,7 @@ const JobDetail = ({ storedJob }) => {
         <LinkEstimateBanners jobId={job.id} />
         <JobSignOffSection job={storedJob} />
         <ChecklistSection jobId={job.id} items={items} onSetDone={setItemDone}>
-          {job.recurrenceId ? <SeriesChecklistButton job={storedJob} /> : null}
+          {job.recurrenceId ? <RecurrenceChecklistButton job={storedJob} /> : null}
         </ChecklistSection>
         <MemoizedPhotosSection jobId={job.id} />
         <JobNotesSection jobId={job.id} notes={job.notes} />

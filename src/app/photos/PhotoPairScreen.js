@@ -21,11 +21,11 @@ const PhotoPairScreen = ({ navigation, route }) => {
   const query = useJobPhotos(jobId);
   const pair = query.data?.pairs.find((candidate) => candidate.pairId === pairId);
 
-  const sharePair = useAction(async (services) => {
+  const sharePairAction = useAction(async (services) => {
     if (await confirmUnevenBlur(pair)) await sharePairImage(services, pair);
   });
-  const swapPair = useAction((services) => photoApi.swapPair(services, pairId));
-  const deletePair = useAction(async (services) => {
+  const swapPairAction = useAction((services) => photoApi.swapPair(services, pairId));
+  const deletePairAction = useAction(async (services) => {
     const isConfirmed = await confirmDeletion({
       title: "Delete this pair?",
       message: "Its photos, captions and markup go with it. This can't be undone.",
@@ -36,11 +36,11 @@ const PhotoPairScreen = ({ navigation, route }) => {
   });
 
   const actions = pair && [
-    { label: "Swap Before and After", icon: "swap-vertical", onPress: swapPair.run },
-    { label: "Delete pair", icon: "trash-outline", onPress: deletePair.run },
+    { label: "Swap Before and After", icon: "swap-vertical", onPress: swapPairAction.run },
+    { label: "Delete pair", icon: "trash-outline", onPress: deletePairAction.run },
   ];
   const footer = pair?.before && pair.after && (
-    <Button label="Share as one picture" icon="share-outline" onPress={sharePair.run} />
+    <Button label="Share as one picture" icon="share-outline" onPress={sharePairAction.run} />
   );
 
   return (

@@ -49,7 +49,7 @@ const ScheduleScreen = ({ navigation }) => {
   const occurrenceMenu = usePendingOccurrenceMenu();
 
   const changePage = (direction) => setSelectedDate(addDays(date, direction * visibleDates.length));
-  const jumpToDate = useAction(async () => {
+  const jumpToDateAction = useAction(async () => {
     setSelectedDate((await pickDate("Go to date", date)) ?? selectedDate);
   });
   const openDay = (dayDate) => {
@@ -66,7 +66,9 @@ const ScheduleScreen = ({ navigation }) => {
     <Screen
       title="Schedule"
       isTab
-      actions={[{ label: "Go to date", icon: "calendar-number-outline", onPress: jumpToDate.run }]}
+      actions={[
+        { label: "Go to date", icon: "calendar-number-outline", onPress: jumpToDateAction.run },
+      ]}
     >
       <View style={styles.body}>
         <Row style={styles.toolbar}>

@@ -1,4 +1,4 @@
-/** These colours are saved into the photo, so they do not follow the theme. */
+/** These colors are saved into the photo, so they do not follow the theme. */
 export const ANNOTATION_COLORS = {
   red: { label: "Red", fill: "#FF3B30", textFill: "#FFFFFF" },
   yellow: { label: "Yellow", fill: "#FFD60A", textFill: "#1A1D26" },

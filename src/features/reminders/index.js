@@ -1,5 +1,5 @@
 export { default as reminderApi } from "./api/reminderApi.js";
 export { default as NotificationPermissionBanner } from "./components/NotificationPermissionBanner.js";
 export { default as ReminderDaysSection } from "./components/ReminderDaysSection.js";
-export { default as SendReminderButton } from "./components/SendReminderButton.js";
+export { default as SendReminderRow } from "./components/SendReminderRow.js";
 export { default as useReminderSync } from "./hooks/useReminderSync.js";

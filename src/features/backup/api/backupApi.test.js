@@ -36,10 +36,10 @@ const createBusinessPhone = async () => {
 const createBackupBytes = async (services) =>
   services.fileStore.readBytes((await backupApi.createBackup(services)).uri);
 
-const restoreBytes = async (services, bytes, task) => {
+const restoreBytes = async (services, bytes, progress) => {
   const uri = `${services.fileStore.cacheDirectoryUri}picked.zip`;
   await services.fileStore.writeBytes(uri, bytes);
-  await backupApi.restoreBackup(services, await backupApi.openBackup(services, uri), task);
+  await backupApi.restoreBackup(services, await backupApi.openBackup(services, uri), progress);
 };
 
 const zipFiles = (files, renameEntry = (name) => name) => {
@@ -354,17 +354,17 @@ test("backup and restore say how much space they need, and stop on Cancel", asyn
   await createTestJob(services);
   const expectedData = await readBusinessData(services);
   const operations = [
-    (task) => backupApi.createBackup(services, task),
-    (task) => restoreBytes(services, bytes, task),
+    (progress) => backupApi.createBackup(services, progress),
+    (progress) => restoreBytes(services, bytes, progress),
   ];
 
   for (const runOperation of operations) {
     const controller = new AbortController();
-    const task = {
+    const progress = {
       signal: controller.signal,
       onProgress: (fraction) => fraction > 0.9 && controller.abort(),
     };
-    await expect(runOperation(task)).rejects.toMatchObject({ code: "ABORTED" });
+    await expect(runOperation(progress)).rejects.toMatchObject({ code: "ABORTED" });
   }
   services.fileStore.getFreeBytes = async () => 1_000_000;
   for (const runOperation of operations) {

@@ -27,7 +27,7 @@ const CalendarSyncRow = () => {
   const enabledStatus = hasPermission === false ? "paused" : "on";
   const status = isEnabled ? enabledStatus : "off";
 
-  const toggleSync = useAction(async (services, shouldEnable) => {
+  const toggleSyncAction = useAction(async (services, shouldEnable) => {
     if (!shouldEnable) await calendarSyncApi.disableSync(services);
     else if (!(await calendarSyncApi.enableSync(services))) {
       await showPermissionDialog(services, PERMISSION_DIALOG);
@@ -40,7 +40,7 @@ const CalendarSyncRow = () => {
       title="Calendar sync"
       subtitle={SUBTITLES[status]}
       value={status === "on"}
-      onChange={toggleSync.run}
+      onChange={toggleSyncAction.run}
     />
   );
 };

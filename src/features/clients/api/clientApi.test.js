@@ -2,7 +2,7 @@ import { createTestClient, TEST_CLIENT } from "../../../../dev/testing/clientFix
 import { createSignedTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
 import { createPhotoFile } from "../../../../dev/testing/imageFixtures.js";
 import { createTestInvoice } from "../../../../dev/testing/invoiceFixtures.js";
-import { createTestSeries } from "../../../../dev/testing/recurrenceFixtures.js";
+import { createTestRecurrence } from "../../../../dev/testing/recurrenceFixtures.js";
 import {
   createTestServices,
   listMediaFiles,
@@ -55,7 +55,7 @@ test("archiving hides a client until it is undone", async () => {
 });
 
 test("deleting removes the client's jobs, recurrences, estimates and their files", async () => {
-  const jobId = await createTestSeries(services, { clientId });
+  const jobId = await createTestRecurrence(services, { clientId });
   await photoApi.addPhoto(services, { jobId, role: "extra", uri: await createPhotoFile(services) });
   await createSignedTestEstimate(services, { clientId });
 

@@ -10,7 +10,7 @@ const MASK_STROKE_PROPS = { stroke: "white", widthRatio: 1.06 };
  * Every annotation as SVG elements, for both the editor and the flattened copy.
  *
  * A blurred area is first painted opaque, and then covered by the stretched blur texture. If the
- * texture or the mask fails to draw, the area is grey instead of readable. It takes a Mask because
+ * texture or the mask fails to draw, the area is gray instead of readable. It takes a Mask because
  * a ClipPath ignores stroke width.
  */
 const AnnotationLayer = ({ annotations, image, blurTextureProps }) => {

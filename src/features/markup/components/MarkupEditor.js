@@ -44,10 +44,10 @@ const MarkupEditor = ({ markup: { photo, annotations: savedAnnotations, blurText
     isSavedRef.current = true;
     navigation.goBack();
   };
-  const saveMarkup = useAction((services) =>
+  const saveMarkupAction = useAction((services) =>
     hasChanges ? saveAndClose(services, state.annotations) : navigation.goBack(),
   );
-  const removeMarkup = useAction(async (services) => {
+  const removeMarkupAction = useAction(async (services) => {
     if (await confirmRemoval()) await saveAndClose(services, []);
   });
 
@@ -55,7 +55,7 @@ const MarkupEditor = ({ markup: { photo, annotations: savedAnnotations, blurText
     <Screen
       title={getPhotoName(photo)}
       backButton="close"
-      actions={[{ label: "Save", onPress: saveMarkup.run }]}
+      actions={[{ label: "Save", onPress: saveMarkupAction.run }]}
       footer={<MarkupToolbar controller={controller} state={state} />}
     >
       <View style={styles.body}>
@@ -67,7 +67,7 @@ const MarkupEditor = ({ markup: { photo, annotations: savedAnnotations, blurText
         <MarkupContextBar
           controller={controller}
           state={state}
-          onRemoveMarkup={photo.markedFile ? removeMarkup.run : null}
+          onRemoveMarkup={photo.markedFile ? removeMarkupAction.run : null}
         />
       </View>
       {state.editedText ? (

@@ -83,7 +83,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test("paints the blur opaque over the photo, then the masked texture, then the other marks", async () => {
+test("paints the blur opaque over the photo, then the masked texture, then the other annotations", async () => {
   await startSave();
   const [svg] = findNativeViews("RNSVGSvgView", "RNSVGSvgViewAndroid");
   expect(svg.props).toMatchObject({ bbWidth: 683, bbHeight: 455, vbWidth: 2048, align: "none" });

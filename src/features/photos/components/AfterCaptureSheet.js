@@ -22,7 +22,7 @@ const AfterCaptureSheet = ({ jobId, pairs, onClose }) => {
     if (pairCount >= pairIds.length) onClose();
     else setHandledPairIds([...handledPairIds, ...pairIds.slice(0, pairCount)]);
   };
-  const capture = useAction(async (services, source) =>
+  const captureAction = useAction(async (services, source) =>
     advancePairs(await capturePhotos(services, { jobId, role: "after", pairIds }, source)),
   );
 
@@ -42,11 +42,11 @@ const AfterCaptureSheet = ({ jobId, pairs, onClose }) => {
             <Button label="Skip" onPress={() => advancePairs(1)} {...secondaryProps} />
             <Button
               label="From library"
-              onPress={() => capture.run("library")}
+              onPress={() => captureAction.run("library")}
               {...secondaryProps}
             />
           </Row>
-          <Button label="Take After" icon="camera" onPress={() => capture.run("camera")} />
+          <Button label="Take After" icon="camera" onPress={() => captureAction.run("camera")} />
         </View>
       }
     >

@@ -11,7 +11,7 @@ const CaptureButtons = ({ jobId, pairs }) => {
   const [isMatchingAfters, setIsMatchingAfters] = useState(false);
   const awaitingPairs = pairs.filter(isAwaitingAfter);
 
-  const capture = useAction(async (services, role, source) => {
+  const captureAction = useAction(async (services, role, source) => {
     if (source === "library") {
       await capturePhotos(services, { jobId, role }, source);
       return;
@@ -28,22 +28,22 @@ const CaptureButtons = ({ jobId, pairs }) => {
           label: "Befores from library",
           subtitle: "Each one starts a pair",
           icon: "images",
-          onPress: () => capture.run("before", "library"),
+          onPress: () => captureAction.run("before", "library"),
         },
         {
           label: "Take extra photos",
           subtitle: "Damage, details, anything without a pair",
           icon: "camera",
-          onPress: () => capture.run("extra", "camera"),
+          onPress: () => captureAction.run("extra", "camera"),
         },
         {
           label: "Extras from library",
           icon: "albums",
-          onPress: () => capture.run("extra", "library"),
+          onPress: () => captureAction.run("extra", "library"),
         },
       ],
     });
-  const moreOptions = useAction(showMoreOptions);
+  const moreOptionsAction = useAction(showMoreOptions);
 
   return (
     <>
@@ -62,7 +62,7 @@ const CaptureButtons = ({ jobId, pairs }) => {
           icon="camera-outline"
           variant={pairs.length === 0 ? "tinted" : "secondary"}
           isCompact
-          onPress={() => capture.run("before", "camera")}
+          onPress={() => captureAction.run("before", "camera")}
           style={styles.mainButton}
         />
         <Button
@@ -71,7 +71,7 @@ const CaptureButtons = ({ jobId, pairs }) => {
           icon="images-outline"
           variant="secondary"
           isCompact
-          onPress={moreOptions.run}
+          onPress={moreOptionsAction.run}
         />
       </Row>
       {isMatchingAfters ? (

@@ -3,19 +3,24 @@ import { AppText, Button, Sheet, showToast, useAction } from "../../../component
 import photoApi from "../api/photoApi.js";
 import { OPPOSITE_ROLES } from "../constants.js";
 import useJobPhotos from "../hooks/useJobPhotos.js";
-import { listPartners } from "../lib/groupPhotos.js";
+import { listPairingCandidates } from "../lib/groupPhotos.js";
 import { getPhotoName } from "../lib/photoLabels.js";
 import PhotoTile from "./PhotoTile.js";
 
 const MovePhotoSheet = ({ photo, onClose }) => {
-  const partners = listPartners(photo, useJobPhotos(photo.jobId).data?.pairs ?? []);
-  const movePhoto = useAction(async (services, slot) => {
+  const candidates = listPairingCandidates(photo, useJobPhotos(photo.jobId).data?.pairs ?? []);
+  const movePhotoAction = useAction(async (services, slot) => {
     await photoApi.movePhoto(services, photo.id, slot);
     showToast("Photo moved");
     onClose();
   });
   const renderButton = (label, role) => (
-    <Button label={label} variant="secondary" isCompact onPress={() => movePhoto.run({ role })} />
+    <Button
+      label={label}
+      variant="secondary"
+      isCompact
+      onPress={() => movePhotoAction.run({ role })}
+    />
   );
 
   return (
@@ -30,21 +35,24 @@ const MovePhotoSheet = ({ photo, onClose }) => {
         </>
       }
     >
-      {partners.length > 0 && (
+      {candidates.length > 0 && (
         <>
           <AppText variant="secondary" color="textMuted">
             Tap the photo it belongs with. If that one already has a match, the two matches trade
             places.
           </AppText>
           <View style={styles.grid}>
-            {partners.map(({ partner, number }) => (
-              <View key={partner.id} style={styles.cell}>
+            {candidates.map(({ candidate, number }) => (
+              <View key={candidate.id} style={styles.cell}>
                 <PhotoTile
-                  photo={partner}
-                  role={partner.role}
+                  photo={candidate}
+                  role={candidate.role}
                   number={number}
                   onPress={() =>
-                    movePhoto.run({ pairId: partner.pairId, role: OPPOSITE_ROLES[partner.role] })
+                    movePhotoAction.run({
+                      pairId: candidate.pairId,
+                      role: OPPOSITE_ROLES[candidate.role],
+                    })
                   }
                 />
               </View>

@@ -17,7 +17,7 @@ const PairSlotCard = ({ jobId, pairId, role, photo }) => {
   const navigation = useNavigation();
   const today = useToday();
   const name = getPhotoName({ role });
-  const capture = useAction((services, source) =>
+  const captureAction = useAction((services, source) =>
     capturePhotos(services, { jobId, role, pairIds: [pairId] }, source),
   );
 
@@ -53,7 +53,7 @@ const PairSlotCard = ({ jobId, pairId, role, photo }) => {
             label={`Take ${name}`}
             icon="camera"
             variant="tinted"
-            onPress={() => capture.run("camera")}
+            onPress={() => captureAction.run("camera")}
             style={styles.cameraButton}
           />
           <Button
@@ -61,7 +61,7 @@ const PairSlotCard = ({ jobId, pairId, role, photo }) => {
             aria-label={`Choose from library: ${name}`}
             icon="images-outline"
             variant="secondary"
-            onPress={() => capture.run("library")}
+            onPress={() => captureAction.run("library")}
           />
         </>
       )}

@@ -11,7 +11,7 @@ import PhotoTile from "./PhotoTile.js";
 /** One row of buildGridRows: a pair, or up to EXTRAS_PER_ROW extras. */
 const PhotoGridRow = ({ jobId, number, pair, extras }) => {
   const navigation = useNavigation();
-  const fillSlot = useAction(async (services, role) => {
+  const fillSlotAction = useAction(async (services, role) => {
     const source = await chooseImageSource(`Add the ${PHOTO_ROLE_LABELS[role]} photo`);
     if (source) await capturePhotos(services, { jobId, role, pairIds: [pair.pairId] }, source);
   });
@@ -23,7 +23,7 @@ const PhotoGridRow = ({ jobId, number, pair, extras }) => {
       photo={pair[role]}
       role={role}
       number={number}
-      onPress={pair[role] ? openPair : () => fillSlot.run(role)}
+      onPress={pair[role] ? openPair : () => fillSlotAction.run(role)}
     />
   );
   const renderExtra = (photo, index) =>

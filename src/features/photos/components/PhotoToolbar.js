@@ -17,7 +17,7 @@ const PhotoToolbar = ({ photo }) => {
   const [isMoving, setIsMoving] = useState(false);
   const name = getPhotoName(photo);
 
-  const replacePhoto = useAction(async (services) => {
+  const replacePhotoAction = useAction(async (services) => {
     const source = await chooseImageSource(
       `Replace the ${name}${photo.markedFile ? " and its markup" : ""}`,
     );
@@ -25,7 +25,7 @@ const PhotoToolbar = ({ photo }) => {
       await capturePhotos(services, { jobId: photo.jobId, replacedPhotoId: photo.id }, source);
   });
 
-  const deletePhoto = useAction(async (services) => {
+  const deletePhotoAction = useAction(async (services) => {
     const isConfirmed = await confirmDeletion({
       title: `Delete this ${name}?`,
       message: "Its caption and markup go with it. This can't be undone.",
@@ -42,8 +42,8 @@ const PhotoToolbar = ({ photo }) => {
       onPress: () => setIsEditingCaption(true),
     },
     { label: "Move", icon: "swap-horizontal-outline", onPress: () => setIsMoving(true) },
-    { label: "Replace", icon: "camera-reverse-outline", onPress: replacePhoto.run },
-    { label: "Delete", icon: "trash-outline", onPress: deletePhoto.run },
+    { label: "Replace", icon: "camera-reverse-outline", onPress: replacePhotoAction.run },
+    { label: "Delete", icon: "trash-outline", onPress: deletePhotoAction.run },
   ];
 
   return (

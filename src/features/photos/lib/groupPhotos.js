@@ -18,11 +18,11 @@ export const flattenPhotos = ({ pairs, extras }) =>
 
 export const isAwaitingAfter = ({ before, after }) => before !== null && after === null;
 
-/** The photos of other pairs that `photo` can be paired with, as `{ partner, number }`. */
-export const listPartners = (photo, pairs) =>
+/** The photos of other pairs that `photo` can be paired with, as `{ candidate, number }`. */
+export const listPairingCandidates = (photo, pairs) =>
   pairs.flatMap((pair, index) => {
-    const partner = pair[OPPOSITE_ROLES[photo.role]] ?? pair.before ?? pair.after;
-    return pair.pairId === photo.pairId ? [] : [{ partner, number: index + 1 }];
+    const candidate = pair[OPPOSITE_ROLES[photo.role]] ?? pair.before ?? pair.after;
+    return pair.pairId === photo.pairId ? [] : [{ candidate, number: index + 1 }];
   });
 
 /** Grid rows: `{ id, number, pair }` and `{ id, number, extras }`, numbered from 1 by type. */

@@ -6,25 +6,25 @@ import { PREVIEW_DATE_COUNT } from "../constants.js";
 import { buildBooking } from "../lib/bookings.js";
 import { bookingSchema } from "../lib/bookingSchema.js";
 import { listNextDates } from "../lib/occurrenceDates.js";
-import { setEndDate } from "../lib/seriesEdits.js";
+import { setEndDate } from "../lib/recurrenceSetEdits.js";
 import {
-  endSeriesBefore,
+  endRecurrenceBefore,
   insertBooking,
-  startSeries,
+  startRecurrence,
   updateFutureOccurrences,
   updateOccurrence,
 } from "./bookingRows.js";
-import copyChecklistToSeries from "./copyChecklistToSeries.js";
+import copyChecklistToRecurrence from "./copyChecklistToRecurrence.js";
 import { insertDueJobs } from "./generateJobs.js";
 import { excludeOccurrence } from "./recurrenceRows.js";
-import { readSeries, readTarget } from "./seriesRows.js";
+import { readRecurrenceSet, readTarget } from "./recurrenceSetRows.js";
 
-/** The dates after the occurrence of `source`, as if the series had no end date. */
+/** The dates after the occurrence of `source`, as if the recurrence had no end date. */
 const readNextDates = async (services, source) => {
   const { startAt } = source.occurrence;
   const today = toLocalDate(services.clock.getNow());
   const { recurrences, jobs } = setEndDate(
-    await readSeries(services, services.database, source),
+    await readRecurrenceSet(services, services.database, source),
     null,
   );
   const pendingDates = recurrences.flatMap(({ excludedDates, ...recurrence }) => {
@@ -74,7 +74,7 @@ const bookingApi = {
       return jobId;
     }),
 
-  /** Resolves to the count of upcoming jobs that a series edit left alone. */
+  /** Resolves to the count of upcoming jobs that a recurrence edit left alone. */
   updateBooking: (services, target, input, scope = "single") =>
     services.database.runTransaction(async (transaction) => {
       const booking = parseInput(bookingSchema, input);
@@ -89,18 +89,18 @@ const bookingApi = {
         await updateOccurrence(services, transaction, occurrence, booking);
       }
       if (booking.rule && !occurrence.recurrenceId) {
-        await startSeries(services, transaction, occurrence.id, booking);
+        await startRecurrence(services, transaction, occurrence.id, booking);
       }
       if (booking.rule) await insertDueJobs(services, transaction);
       return protectedJobCount;
     }),
 
-  /** Applies the job's checklist to its series from it on. Resolves as updateBooking does. */
-  applyChecklistToSeries: (services, jobId) =>
+  /** Applies the job's checklist to its recurrence from it on. Resolves as updateBooking does. */
+  applyChecklistToRecurrence: (services, jobId) =>
     services.database.runTransaction(async (transaction) => {
       const source = await readTarget(services, transaction, { jobId });
       requireRecord(source?.recurrences[0], "job", jobId);
-      return copyChecklistToSeries(services, transaction, source);
+      return copyChecklistToRecurrence(services, transaction, source);
     }),
 
   /** Always deletes the target itself. Resolves to the count of later jobs that it left alone. */
@@ -113,7 +113,7 @@ const bookingApi = {
       else await excludeOccurrence(transaction, occurrence);
 
       if (!occurrence.recurrenceId || scope !== "future") return 0;
-      return endSeriesBefore(services, transaction, source, toLocalDate(occurrence.startAt));
+      return endRecurrenceBefore(services, transaction, source, toLocalDate(occurrence.startAt));
     }),
 };
 

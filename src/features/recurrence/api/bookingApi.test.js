@@ -2,7 +2,7 @@ import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
 import {
   buildBookingInput,
-  createTestSeries,
+  createTestRecurrence,
   editTestBooking,
   generateJobsOn,
   listJobDays,
@@ -28,7 +28,10 @@ test.each([
   [{ date: "9999-12-31" }, "date", "Pick a date in the years 2000 to 2099."],
   [{ title: " " }, "title", "Enter a title."],
 ])("refuses %j at its field", async (overrides, field, userMessage) => {
-  await expect(createTestSeries(services, overrides)).rejects.toMatchObject({ field, userMessage });
+  await expect(createTestRecurrence(services, overrides)).rejects.toMatchObject({
+    field,
+    userMessage,
+  });
   expect(await readAllTables(services)).toMatchObject({
     jobs: [],
     recurrences: [],
@@ -49,8 +52,8 @@ test("a failure of onInsert undoes the whole booking", async () => {
   });
 });
 
-test("a one-off job becomes a series whose jobs get its own checklist, unchecked", async () => {
-  const jobId = await createTestSeries(services, { rule: null });
+test("a one-off job becomes a recurrence whose jobs get its own checklist, unchecked", async () => {
+  const jobId = await createTestRecurrence(services, { rule: null });
   const [itemId] = await checklistApi.createItems(services, jobId, [
     { text: "Water the ferns", isRequired: true },
   ]);
@@ -67,8 +70,8 @@ test("a one-off job becomes a series whose jobs get its own checklist, unchecked
   ]);
 });
 
-test("a series on the 31st keeps that day when it is edited from February 28", async () => {
-  await createTestSeries(services, { date: "2027-01-31", rule: "monthly" });
+test("a recurrence on the 31st keeps that day when it is edited from February 28", async () => {
+  await createTestRecurrence(services, { date: "2027-01-31", rule: "monthly" });
   await generateJobsOn(services, "2027-02-01");
   const [, { id: jobId }] = await listTestJobs(services);
   await editTestBooking(services, { jobId }, { priceCents: 15_000 }, "future");

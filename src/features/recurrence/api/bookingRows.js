@@ -9,9 +9,9 @@ import {
   requireValidEndDate,
 } from "../lib/bookings.js";
 import { toInstantRange } from "../lib/jobTimes.js";
-import { editSeries, setEndDate } from "../lib/seriesEdits.js";
+import { editRecurrenceSet, setEndDate } from "../lib/recurrenceSetEdits.js";
 import { encodeRecurrence, excludeOccurrence } from "./recurrenceRows.js";
-import { updateSeries } from "./seriesRows.js";
+import { updateRecurrenceSet } from "./recurrenceSetRows.js";
 
 /** The checklist of job `jobId` when `templateId` alone would not reproduce it, else undefined. */
 const readCopiedChecklist = async (executor, jobId, templateId) => {
@@ -62,8 +62,8 @@ export const updateOccurrence = async (services, transaction, occurrence, bookin
   return insertJob(services, transaction, { ...occurrence, ...changes, checklistItems });
 };
 
-/** Makes the one-off job `jobId` the first occurrence of a series. */
-export const startSeries = async (services, transaction, jobId, booking) => {
+/** Makes the one-off job `jobId` the first occurrence of a recurrence. */
+export const startRecurrence = async (services, transaction, jobId, booking) => {
   const checklistItems = await readCopiedChecklist(transaction, jobId, booking.templateId);
   const columns = await insertRecurrence(services, transaction, booking, checklistItems);
   await transaction.updateRow("jobs", jobId, columns);
@@ -71,9 +71,11 @@ export const startSeries = async (services, transaction, jobId, booking) => {
 
 // `source` is a result of readTarget. These resolve to the count of protected jobs.
 
-export const endSeriesBefore = (services, transaction, source, date) => {
+export const endRecurrenceBefore = (services, transaction, source, date) => {
   const endDate = getMinDate(addDays(date, -1), source.recurrences.at(-1).endDate);
-  return updateSeries(services, transaction, source, (series) => setEndDate(series, endDate));
+  return updateRecurrenceSet(services, transaction, source, (recurrenceSet) =>
+    setEndDate(recurrenceSet, endDate),
+  );
 };
 
 export const updateFutureOccurrences = async (services, transaction, source, booking) => {
@@ -81,10 +83,12 @@ export const updateFutureOccurrences = async (services, transaction, source, boo
   if (!booking.rule) {
     const jobId = await updateOccurrence(services, transaction, source.occurrence, booking);
     await transaction.updateRow("jobs", jobId, { recurrenceId: null });
-    return endSeriesBefore(services, transaction, source, previousBooking.date);
+    return endRecurrenceBefore(services, transaction, source, previousBooking.date);
   }
   requireValidEndDate(booking);
   const today = toLocalDate(services.clock.getNow());
   const edit = { booking, previousBooking, today, createId: services.crypto.createId };
-  return updateSeries(services, transaction, source, (series) => editSeries(series, edit));
+  return updateRecurrenceSet(services, transaction, source, (recurrenceSet) =>
+    editRecurrenceSet(recurrenceSet, edit),
+  );
 };

@@ -1,6 +1,6 @@
 import { createTestClient, TEST_CLIENT } from "../../../../dev/testing/clientFixtures.js";
 import {
-  createTestSeries,
+  createTestRecurrence,
   generateJobsOn,
   listTestJobs,
 } from "../../../../dev/testing/recurrenceFixtures.js";
@@ -10,9 +10,9 @@ import clientAddressApi from "./clientAddressApi.js";
 test("a new address reaches upcoming and later jobs, but not past ones or another site", async () => {
   const services = await createTestServices({ isPro: true });
   const clientId = await createTestClient(services);
-  await createTestSeries(services, { clientId, title: "Rental", address: "Unit 4B" });
+  await createTestRecurrence(services, { clientId, title: "Rental", address: "Unit 4B" });
   expect(await clientAddressApi.getIsAddressBooked(services, clientId)).toBe(false);
-  await createTestSeries(services, {
+  await createTestRecurrence(services, {
     clientId,
     title: "Home",
     address: TEST_CLIENT.address,

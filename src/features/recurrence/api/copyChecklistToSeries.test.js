@@ -1,5 +1,5 @@
 import {
-  createTestSeries,
+  createTestRecurrence,
   editTestBooking,
   generateJobsOn,
   listTestJobs,
@@ -15,7 +15,7 @@ let jobIds;
 
 beforeEach(async () => {
   services = await createTestServices();
-  await createTestSeries(services);
+  await createTestRecurrence(services);
   jobIds = (await listTestJobs(services)).map(({ id }) => id);
 });
 
@@ -32,14 +32,14 @@ test("additions and removals reach later and generated jobs, which keep their ow
   await checklistApi.setItemDone(services, itemId, true);
   await checklistApi.createItems(services, jobIds[2], [{ text: "Oven" }]);
 
-  await bookingApi.applyChecklistToSeries(services, jobIds[1]);
+  await bookingApi.applyChecklistToRecurrence(services, jobIds[1]);
   await generateJobsOn(services, "2027-01-10");
 
   expect(await listTexts()).toEqual(["", "Cat", "Cat,Oven", "Cat", "Cat"]);
   expect((await listChecklists()).flat().filter(({ isDone }) => isDone)).toHaveLength(1);
 
   await checklistApi.deleteItem(services, itemId);
-  await bookingApi.applyChecklistToSeries(services, jobIds[1]);
+  await bookingApi.applyChecklistToRecurrence(services, jobIds[1]);
   expect(await listTexts()).toEqual(["", "", "Oven", "", ""]);
 });
 
@@ -49,7 +49,7 @@ test("an edited template skips a protected job and survives a change of weekday"
   await jobApi.startJob(services, jobIds[0]);
   await jobApi.updateJobNotes(services, jobIds[1], "Bring a ladder");
 
-  expect(await bookingApi.applyChecklistToSeries(services, jobIds[0])).toBe(1);
+  expect(await bookingApi.applyChecklistToRecurrence(services, jobIds[0])).toBe(1);
   await editTestBooking(services, { jobId: jobIds[2] }, { date: "2027-01-27" }, "future");
   await generateJobsOn(services, "2027-01-11");
 

@@ -2,7 +2,7 @@ import { setImmediate } from "node:timers/promises";
 import createNodeServices from "../../../../dev/node/createNodeServices.js";
 import { writePickedFile } from "../../../../dev/testing/imageFixtures.js";
 import {
-  createTestSeries,
+  createTestRecurrence,
   editTestBooking,
   generateJobsOn,
   listJobDays,
@@ -42,7 +42,7 @@ test("overlapping runs on two connections create and count each job once", async
   const appServices = await openTestStorage({ ...deviceServices, sqlite });
   const taskServices = await openTestStorage({ ...deviceServices, sqlite });
   deviceServices.clock.setNow(toInstant("2027-01-07"));
-  await createTestSeries(appServices);
+  await createTestRecurrence(appServices);
 
   const counts = await Promise.all(
     [appServices, taskServices].map((services) => generateJobsOn(services, "2027-01-20")),
@@ -63,8 +63,8 @@ test("overlapping runs on two connections create and count each job once", async
 
 describe("after a restore", () => {
   // Tuesdays from January 12, with the 19th deleted and February 2 moved to February 3.
-  const createSeriesBackup = async (services) => {
-    await createTestSeries(services);
+  const createRecurrenceBackup = async (services) => {
+    await createTestRecurrence(services);
     const jobs = await listTestJobs(services);
     await jobApi.deleteJob(services, jobs[1].id);
     await editTestBooking(services, { jobId: jobs[3].id }, { date: "2027-02-03" });
@@ -76,8 +76,8 @@ describe("after a restore", () => {
     await backupApi.restoreBackup(services, await backupApi.openBackup(services, uri));
   };
 
-  test("a new phone continues the series from today, without the dates in between", async () => {
-    const bytes = await createSeriesBackup(await createTestServices());
+  test("a new phone continues the recurrence from today, without the dates in between", async () => {
+    const bytes = await createRecurrenceBackup(await createTestServices());
     const services = await createTestServices({ profile: null });
     const onCommit = jest.fn();
     services.database.subscribeToCommits(onCommit);
@@ -94,7 +94,7 @@ describe("after a restore", () => {
 
   test("the same phone generates again only the jobs that the backup lacks", async () => {
     const services = await createTestServices();
-    const bytes = await createSeriesBackup(services);
+    const bytes = await createRecurrenceBackup(services);
     await generateJobsOn(services, "2027-01-18");
 
     await restoreBytes(services, bytes);

@@ -1,11 +1,11 @@
 import { toLocalDate } from "../../../helpers/dates.js";
 import { updateClientArchived } from "../../clients/api/clientRows.js";
 import { applyJobTransition } from "../../jobs/api/jobStatusRows.js";
-import { endSeriesBefore } from "./bookingRows.js";
+import { endRecurrenceBefore } from "./bookingRows.js";
 import { insertDueJobs, readPendingOccurrences } from "./generateJobs.js";
-import { readSeriesRecurrences } from "./recurrenceRows.js";
+import { readLinkedRecurrences } from "./recurrenceRows.js";
 
-const readActiveSeriesIds = async ({ clock }, executor, clientId) => {
+const readActiveRecurrenceIds = async ({ clock }, executor, clientId) => {
   const rows = await executor.getAll(
     `SELECT id FROM recurrences WHERE clientId = ? AND successorId IS NULL
        AND (endDate IS NULL OR endDate >= max(startDate, ?))`,
@@ -26,9 +26,9 @@ const recurrenceApi = {
   generateJobs: (services) =>
     services.database.runTransaction((transaction) => insertDueJobs(services, transaction)),
 
-  /** The latest recurrence of the series that includes `id`. */
+  /** The latest recurrence of the recurrence set that includes `id`. */
   getRecurrence: async ({ database }, id) =>
-    (await readSeriesRecurrences(database, id)).at(-1) ?? null,
+    (await readLinkedRecurrences(database, id)).at(-1) ?? null,
 
   /**
    * Occurrences without a job, with both dates included. Their `status` is "blocked" past the job
@@ -43,7 +43,7 @@ const recurrenceApi = {
     ),
 
   countUpcomingBookings: async (services, clientId) => ({
-    recurrenceCount: (await readActiveSeriesIds(services, services.database, clientId)).length,
+    recurrenceCount: (await readActiveRecurrenceIds(services, services.database, clientId)).length,
     oneOffJobCount: (await readUpcomingOneOffJobs(services, services.database, clientId)).length,
   }),
 
@@ -52,9 +52,9 @@ const recurrenceApi = {
     services.database.runTransaction(async (transaction) => {
       await updateClientArchived(transaction, clientId, true);
       const today = toLocalDate(services.clock.getNow());
-      for (const id of await readActiveSeriesIds(services, transaction, clientId)) {
-        const recurrences = await readSeriesRecurrences(transaction, id);
-        await endSeriesBefore(services, transaction, { recurrences }, today);
+      for (const id of await readActiveRecurrenceIds(services, transaction, clientId)) {
+        const recurrences = await readLinkedRecurrences(transaction, id);
+        await endRecurrenceBefore(services, transaction, { recurrences }, today);
       }
       for (const { id } of await readUpcomingOneOffJobs(services, transaction, clientId)) {
         await applyJobTransition(services, transaction, id, "cancel");

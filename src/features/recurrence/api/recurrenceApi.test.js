@@ -2,7 +2,7 @@ import createNodeServices from "../../../../dev/node/createNodeServices.js";
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
 import {
-  createTestSeries,
+  createTestRecurrence,
   generateJobsOn,
   listJobDays,
   listTestJobs,
@@ -28,7 +28,7 @@ const listBlockedDays = async (services) =>
 describe("generation", () => {
   test("reaches exactly 30 days ahead, and writes nothing until another date is due", async () => {
     const services = await createTestServices();
-    await createTestSeries(services);
+    await createTestRecurrence(services);
     const tables = await readAllTables(services);
     expect(await listJobDays(services)).toEqual(["01-12", "01-19", "01-26", "02-02"]);
     expect(await generateJobsOn(services, "2027-01-09")).toBe(0);
@@ -38,14 +38,14 @@ describe("generation", () => {
 
   test("creates nothing before today or after the end date", async () => {
     const services = await createTestServices();
-    await createTestSeries(services, { date: "2026-12-01", endDate: "2027-01-19" });
+    await createTestRecurrence(services, { date: "2026-12-01", endDate: "2027-01-19" });
     expect(await listJobDays(services)).toEqual(["12-01", "01-12", "01-19"]);
   });
 
   test("weekly at 9:00 in Denver from 2027-03-09 is at 9:00 on March 16", async () => {
     setTimeZone("America/Denver");
     const services = await createTestServices();
-    await createTestSeries(services, { date: "2027-03-09" });
+    await createTestRecurrence(services, { date: "2027-03-09" });
     await generateJobsOn(services, "2027-02-15");
     const instants = (await listTestJobs(services)).map(({ startAt }) =>
       new Date(startAt).toISOString(),
@@ -55,7 +55,7 @@ describe("generation", () => {
 
   test("after a change of time zone, later jobs use the new zone and no date repeats", async () => {
     const services = await createTestServices();
-    await createTestSeries(services);
+    await createTestRecurrence(services);
     setTimeZone("Pacific/Kiritimati");
     await generateJobsOn(services, "2027-01-10");
     const starts = (await listTestJobs(services)).map(({ start }) => start);
@@ -64,14 +64,14 @@ describe("generation", () => {
 
   test("overlapping runs create each job once", async () => {
     const services = await createTestServices();
-    await createTestSeries(services);
+    await createTestRecurrence(services);
     const counts = await Promise.all([1, 2, 3].map(() => generateJobsOn(services, "2027-01-20")));
     expect(counts).toEqual([2, 0, 0]);
   });
 
   test("a run that fails midway leaves nothing, and the next run completes it", async () => {
     const services = await createTestServices();
-    await createTestSeries(services);
+    await createTestRecurrence(services);
     const tables = await readAllTables(services);
     const failingServices = { ...services, crypto: { createId: () => "duplicate" } };
     await expect(generateJobsOn(failingServices, "2027-01-20")).rejects.toMatchObject({
@@ -83,7 +83,7 @@ describe("generation", () => {
 
   test("a deleted job is not generated again, even after the clock moves back", async () => {
     const services = await createTestServices();
-    await createTestSeries(services);
+    await createTestRecurrence(services);
     await jobApi.deleteJob(services, (await listTestJobs(services))[3].id);
     await generateJobsOn(services, "2026-12-20");
     await generateJobsOn(services, "2027-01-10");
@@ -100,7 +100,7 @@ describe("generation", () => {
 
     const services = await openTestStorage(deviceServices);
     clock.setNow(toInstant("2027-01-07"));
-    await createTestSeries(services, { rule: "monthly" });
+    await createTestRecurrence(services, { rule: "monthly" });
     clock.setNow(toInstant("2027-02-01"));
     await backgroundTasks.runRegisteredTasks();
     expect(await listJobDays(services)).toEqual(["01-12", "02-12"]);
@@ -110,18 +110,18 @@ describe("generation", () => {
 
 describe("the free job quota", () => {
   // Tuesdays and Fridays from February 2, with 3 of January's jobs left on January 25.
-  const createBlockedSeries = async () => {
+  const createBlockedRecurrence = async () => {
     const services = await createTestServices();
-    await createTestSeries(services, { date: "2027-02-02" });
-    await createTestSeries(services, { date: "2027-02-05" });
+    await createTestRecurrence(services, { date: "2027-02-02" });
+    await createTestRecurrence(services, { date: "2027-02-05" });
     for (let index = 0; index < 5; index++)
       await jobApi.deleteJob(services, await createTestJob(services));
     await generateJobsOn(services, "2027-01-25");
     return services;
   };
 
-  test("goes to the earliest dates of all series, and lastGeneratedUntil stops before the rest", async () => {
-    const services = await createBlockedSeries();
+  test("goes to the earliest dates of all recurrences, and lastGeneratedUntil stops before the rest", async () => {
+    const services = await createBlockedRecurrence();
     expect(await listJobDays(services)).toEqual(["02-02", "02-05", "02-09", "02-12", "02-16"]);
     expect(await listBlockedDays(services)).toEqual(["02-19", "02-23"]);
     const { recurrences } = await readAllTables(services);
@@ -129,37 +129,37 @@ describe("the free job quota", () => {
   });
 
   test("an upgrade creates the blocked jobs", async () => {
-    const services = await createBlockedSeries();
+    const services = await createBlockedRecurrence();
     await setIsPro(services, true);
     expect(await listBlockedDays(services)).toEqual([]);
     expect(await recurrenceApi.generateJobs(services)).toBe(2);
   });
 
   test("a new month creates those still ahead, and counts them in that month", async () => {
-    const services = await createBlockedSeries();
+    const services = await createBlockedRecurrence();
     const createdCount = await generateJobsOn(services, "2027-02-20");
     expect((await listJobDays(services)).slice(4, 7)).toEqual(["02-16", "02-23", "02-26"]);
     const { usageCounters } = await readAllTables(services);
     expect(usageCounters.map((row) => row.jobsCreated)).toEqual([10, createdCount]);
   });
 
-  test("a new series at the quota is refused and leaves no row", async () => {
-    const services = await createBlockedSeries();
+  test("a new recurrence at the quota is refused and leaves no row", async () => {
+    const services = await createBlockedRecurrence();
     const tables = await readAllTables(services);
     await expect(
-      createTestSeries(services, { clientId: tables.clients[0].id }),
+      createTestRecurrence(services, { clientId: tables.clients[0].id }),
     ).rejects.toMatchObject({ code: "UPGRADE_REQUIRED" });
     expect(await readAllTables(services)).toEqual(tables);
   });
 });
 
-test("archiving a client ends only that client's series and keeps its past jobs", async () => {
+test("archiving a client ends only that client's recurrences and keeps its past jobs", async () => {
   const services = await createTestServices({ isPro: true });
   const { clientId } = await jobApi.getJob(
     services,
-    await createTestSeries(services, { date: "2027-01-05" }),
+    await createTestRecurrence(services, { date: "2027-01-05" }),
   );
-  await createTestSeries(services, { date: "2027-01-20", rule: "monthly" });
+  await createTestRecurrence(services, { date: "2027-01-20", rule: "monthly" });
   expect(await recurrenceApi.countUpcomingBookings(services, clientId)).toEqual({
     recurrenceCount: 1,
     oneOffJobCount: 0,

@@ -1,4 +1,4 @@
-// A job dated after lastGeneratedUntil, as after a shortened series is extended, excludes its date.
+// A job dated after lastGeneratedUntil, as after a shortened recurrence set is extended, excludes its date.
 const SELECT_RECURRENCES_SQL = `
   SELECT *, (
     SELECT json_group_array(occurrenceDate) FROM jobs
@@ -36,8 +36,8 @@ const readRecurrences = async (executor, clauseSql, params) =>
 export const readActiveRecurrences = (executor, date) =>
   readRecurrences(executor, "WHERE endDate IS NULL OR endDate >= ?", [date]);
 
-/** Every recurrence of the series that includes `recurrenceId`, with the latest last. */
-export const readSeriesRecurrences = (executor, recurrenceId) =>
+/** Every recurrence of the recurrence set that includes `recurrenceId`, with the latest last. */
+export const readLinkedRecurrences = (executor, recurrenceId) =>
   readRecurrences(
     executor,
     `WHERE id = (SELECT COALESCE(successorId, id) FROM recurrences WHERE id = ?)

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import {
-  createTestSeries,
+  createTestRecurrence,
   editTestBooking,
   generateJobsOn,
   listTestJobs,
@@ -57,7 +57,7 @@ test("no sequence of edits regenerates or duplicates a date, in any time zone", 
           transaction.run("DELETE FROM clients"),
         );
         await generateJobsOn(services, "2027-03-01");
-        await createTestSeries(services, { date: "2027-03-02" });
+        await createTestRecurrence(services, { date: "2027-03-02" });
         const skippedDates = [];
         for (const { name, index, amount } of steps) {
           const occurrences = await listOccurrences();

@@ -12,7 +12,7 @@ import { describePattern } from "../lib/describePattern.js";
 const describeRecurrence = (recurrence, date, today) => {
   const { startDate, endDate } = recurrence;
   const patternText = describePattern(recurrence);
-  // A job from before the series changed its day would otherwise contradict the text.
+  // A job from before the recurrence changed its day would otherwise contradict the text.
   const isBeforeChange =
     date < startDate && describePattern(buildPattern({ ...recurrence, date })) !== patternText;
   return [

@@ -3,7 +3,7 @@ import bookingApi from "../api/bookingApi.js";
 import { SCOPE_LABELS } from "../constants.js";
 import { describeEditResult, describeJobDeletion } from "../lib/editMessages.js";
 
-const SERIES_NOTE = "Future visits that you've worked on are kept.";
+const RECURRENCE_NOTE = "Future visits that you've worked on are kept.";
 
 const chooseScope = (job) => {
   const message = describeJobDeletion(job);
@@ -13,7 +13,7 @@ const chooseScope = (job) => {
   }
   return showDialog({
     title: "Delete a repeating job?",
-    message: `${message} ${SERIES_NOTE}`,
+    message: `${message} ${RECURRENCE_NOTE}`,
     choices: Object.entries(SCOPE_LABELS).map(([value, label]) => ({
       value,
       label,

@@ -22,7 +22,7 @@ export const buildPattern = ({ rule, interval, date, monthDay, endDate }) => {
   };
 };
 
-/** True when `booking` needs other dates than the series has. The end date does not count. */
+/** True when `booking` needs other dates than the recurrence has. The end date does not count. */
 export const hasPatternChanged = (booking, previousBooking) =>
   hasChangedField(buildPattern(booking), buildPattern(previousBooking), [
     "rule",
@@ -64,7 +64,7 @@ export const buildOccurrence = ({ id, jobTemplate }, date) => ({
   occurrenceDate: date,
 });
 
-/** The booking that shows `job`. `recurrence` is the latest of its series, if it has one. */
+/** The booking that shows `job`. `recurrence` is the latest of its recurrence set, if it has one. */
 export const buildBooking = (job, recurrence) => ({
   ...pickFields(job, DETAIL_FIELDS),
   ...toLocalTimes(job),
@@ -83,7 +83,7 @@ export const buildJobChanges = (job, changes) => {
 };
 
 /**
- * What a series edit applies to later occurrences: only the edited fields, so that each keeps its
+ * What a recurrence edit applies to later occurrences: only the edited fields, so that each keeps its
  * own values of the others. A booking with no edit at all applies every field.
  */
 export const selectTemplateChanges = (booking, previousBooking) => {

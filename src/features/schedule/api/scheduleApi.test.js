@@ -1,6 +1,6 @@
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
-import { createTestSeries } from "../../../../dev/testing/recurrenceFixtures.js";
+import { createTestRecurrence } from "../../../../dev/testing/recurrenceFixtures.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import jobApi from "../../jobs/api/jobApi.js";
 import scheduleApi from "./scheduleApi.js";
@@ -25,7 +25,7 @@ test("overlaps omit the edited job, cancelled jobs and adjacent jobs", async () 
 
 test("overlaps include a planned occurrence that began the night before", async () => {
   const services = await createTestServices();
-  await createTestSeries(services, { startMinute: 22 * 60, endMinute: 120, endDayOffset: 1 });
+  await createTestRecurrence(services, { startMinute: 22 * 60, endMinute: 120, endDayOffset: 1 });
   expect(
     await scheduleApi.listOverlaps(services, buildRange("01:00", "03:00", "2027-03-03")),
   ).toMatchObject([{ occurrenceDate: "2027-03-02", status: "planned" }]);

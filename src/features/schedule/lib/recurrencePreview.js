@@ -14,7 +14,7 @@ import { listNextDates } from "../../recurrence/lib/occurrenceDates.js";
 
 /**
  * `{ title, nextDates }` for the form's `fields`, or null while they are invalid or have no rule.
- * An unchanged pattern shows the actual dates of the `stored` series, with its skips and moves.
+ * An unchanged pattern shows the actual dates of the `stored` recurrence, with its skips and moves.
  */
 export const previewRecurrence = (fields, stored, today) => {
   const { data: values } = patternFieldsSchema.safeParse(fields);

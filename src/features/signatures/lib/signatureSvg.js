@@ -1,6 +1,6 @@
 export const STROKE_WIDTH = 3;
 
-// The colour on paper. Screens draw the path in the theme's text colour.
+// The color on paper. Screens draw the path in the theme's text color.
 const PRINT_COLOR = "#111827";
 // A smaller view box would enlarge a short stroke to fill the space of a whole signature.
 const MIN_VIEW_BOX_SIZE = { x: 180, y: 70 };

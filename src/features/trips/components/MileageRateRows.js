@@ -40,7 +40,9 @@ const YearRow = ({ year, yearRates }) => {
 const MileageRateRows = ({ rates }) => {
   const currentYear = getYear(useToday());
   const rateYears = rates.map(({ effectiveDate }) => getYear(effectiveDate));
-  const years = [...new Set([currentYear, currentYear - 1, ...rateYears])].sort((a, b) => b - a);
+  const years = [...new Set([currentYear, currentYear - 1, ...rateYears])].sort(
+    (first, second) => second - first,
+  );
 
   return (
     <RowGroup>

@@ -4,7 +4,7 @@ import { bookingApi } from "../../../recurrence/index.js";
 import { hasRuleChanged } from "../../../recurrence/lib/bookings.js";
 import { describeEditResult } from "../../../recurrence/lib/editMessages.js";
 
-const describeSeriesEdit = (booking, { isProtected }) => {
+const describeRecurrenceEdit = (booking, { isProtected }) => {
   if (!booking.rule) {
     return "This visit becomes the last. Later visits are deleted, except any you've worked on.";
   }
@@ -18,7 +18,7 @@ const chooseScope = (booking, stored) => {
   const scopes = hasRuleChanged(booking, stored.booking) ? ["future"] : ["single", "future"];
   return showDialog({
     title: "Change a repeating job?",
-    message: describeSeriesEdit(booking, stored),
+    message: describeRecurrenceEdit(booking, stored),
     choices: scopes.map((value, index) => ({
       value,
       label: SCOPE_LABELS[value],

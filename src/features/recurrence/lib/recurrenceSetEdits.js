@@ -10,11 +10,12 @@ import {
   listPendingDates,
 } from "./occurrenceDates.js";
 
-// A series is `{ recurrences, jobs, fromDate }`, with its latest recurrence last and its jobs from
-// `fromDate` on. Each job has its local `date`, `isEditable`, and `isAnchor` when the edit starts
-// at it. Each function returns a new series: a job gets `changes`, or is omitted to be deleted.
+// A recurrence set is `{ recurrences, jobs, fromDate }`: the rows that share a successor, with the
+// latest last, and their jobs from `fromDate` on. Each job has its local `date`, `isEditable`, and
+// `isAnchor` when the edit starts at it. Each function returns a new set: a job gets `changes`, or
+// is omitted to be deleted.
 
-const listSeriesDates = ({ recurrences, fromDate }) => [
+const listAllConsumedDates = ({ recurrences, fromDate }) => [
   ...new Set(recurrences.flatMap((recurrence) => listConsumedDates(recurrence, fromDate))),
 ];
 
@@ -33,21 +34,21 @@ const mergeTemplate = (jobTemplate, changes) => {
 };
 
 /** A job that was moved to another day keeps its own time. */
-const changeJobs = (series, changes) => {
+const changeJobs = (recurrenceSet, changes) => {
   const { startMinute, endMinute, endDayOffset, ...detailChanges } = changes;
-  const seriesDates = listSeriesDates(series);
+  const consumedDates = listAllConsumedDates(recurrenceSet);
   const getChanges = (job) =>
-    job.isAnchor || seriesDates.includes(job.date) ? changes : detailChanges;
-  const jobs = series.jobs.map((job) =>
+    job.isAnchor || consumedDates.includes(job.date) ? changes : detailChanges;
+  const jobs = recurrenceSet.jobs.map((job) =>
     job.isEditable ? { ...job, changes: getChanges(job) } : job,
   );
-  return { ...series, jobs };
+  return { ...recurrenceSet, jobs };
 };
 
 /** Occurrences before `date` that are still pending keep the old template, in a row of their own. */
-export const changeTemplates = (series, changes, date, { today, createId }) => {
-  const recurrences = series.recurrences.flatMap((recurrence) => {
-    const isLatest = recurrence === series.recurrences.at(-1);
+export const changeTemplates = (recurrenceSet, changes, date, { today, createId }) => {
+  const recurrences = recurrenceSet.recurrences.flatMap((recurrence) => {
+    const isLatest = recurrence === recurrenceSet.recurrences.at(-1);
     if (!isLatest && !isActiveOn(recurrence, date)) return [recurrence];
     const changed = { ...recurrence, jobTemplate: mergeTemplate(recurrence.jobTemplate, changes) };
     const previousDate = addDays(date, -1);
@@ -58,18 +59,22 @@ export const changeTemplates = (series, changes, date, { today, createId }) => {
       { ...changed, startDate },
     ];
   });
-  return { ...series, recurrences };
+  return { ...recurrenceSet, recurrences };
 };
 
 /** Ends the existing recurrences, adds one for `booking`, and moves the jobs onto its dates. */
-const replacePattern = (series, jobTemplate, { booking, previousBooking, today, createId }) => {
-  const latest = series.recurrences.at(-1);
+const replacePattern = (
+  recurrenceSet,
+  jobTemplate,
+  { booking, previousBooking, today, createId },
+) => {
+  const latest = recurrenceSet.recurrences.at(-1);
   const successor = buildRecurrence(createId(), booking, jobTemplate);
   const splitDate = getMinDate(booking.date, previousBooking.date);
-  const oldDates = listSeriesDates(series).filter((date) => date >= splitDate);
+  const oldDates = listAllConsumedDates(recurrenceSet).filter((date) => date >= splitDate);
 
-  const anchor = series.jobs.find((job) => job.isAnchor && job.isEditable);
-  const otherJobs = series.jobs.filter((job) => job !== anchor);
+  const anchor = recurrenceSet.jobs.find((job) => job.isAnchor && job.isEditable);
+  const otherJobs = recurrenceSet.jobs.filter((job) => job !== anchor);
   // Of two jobs on one date, the second was moved there and stays.
   const movableJobs = oldDates.flatMap(
     (date) => otherJobs.find((job) => job.date === date && job.isEditable) ?? [],
@@ -104,63 +109,70 @@ const replacePattern = (series, jobTemplate, { booking, previousBooking, today, 
   });
   if (anchor) datesByJobId.set(anchor.id, booking.date);
 
-  const jobs = series.jobs.flatMap((job) => {
+  const jobs = recurrenceSet.jobs.flatMap((job) => {
     const date = datesByJobId.get(job.id);
     if (date) return [{ ...job, date, changes: { ...job.changes, date } }];
     return movableJobs.includes(job) ? [] : [job];
   });
   const recurrences = [
-    ...series.recurrences.map((recurrence) => limitEndDate(recurrence, addDays(splitDate, -1))),
-    { ...successor, excludedDates: consumedDates.filter((date) => date >= series.fromDate) },
+    ...recurrenceSet.recurrences.map((recurrence) =>
+      limitEndDate(recurrence, addDays(splitDate, -1)),
+    ),
+    { ...successor, excludedDates: consumedDates.filter((date) => date >= recurrenceSet.fromDate) },
   ];
-  return { ...series, recurrences, jobs };
+  return { ...recurrenceSet, recurrences, jobs };
 };
 
 /** Like replacePattern, but a template set for a later date, such as a new price, keeps that date. */
-const changePattern = (series, changes, edit) => {
-  const [current = series.recurrences.at(-1), ...laterRecurrences] = series.recurrences.filter(
-    (recurrence) => isActiveOn(recurrence, getMaxDate(recurrence.startDate, edit.booking.date)),
-  );
+const changePattern = (recurrenceSet, changes, edit) => {
+  const [current = recurrenceSet.recurrences.at(-1), ...laterRecurrences] =
+    recurrenceSet.recurrences.filter((recurrence) =>
+      isActiveOn(recurrence, getMaxDate(recurrence.startDate, edit.booking.date)),
+    );
   const getTemplate = ({ jobTemplate }) => mergeTemplate(jobTemplate, changes);
   return laterRecurrences.reduce(
     (result, later) => changeTemplates(result, getTemplate(later), later.startDate, edit),
-    replacePattern(series, getTemplate(current), edit),
+    replacePattern(recurrenceSet, getTemplate(current), edit),
   );
 };
 
 /** Deletes the editable jobs after `endDate`. A later or null `endDate` resumes generation. */
-export const setEndDate = (series, endDate) => {
+export const setEndDate = (recurrenceSet, endDate) => {
   const isDeleted = (job) => job.isEditable && !isActiveOn({ endDate }, job.date);
-  const releasedDates = series.jobs.filter(isDeleted).map(({ date }) => date);
-  const previousLatest = series.recurrences.at(-1);
+  const releasedDates = recurrenceSet.jobs.filter(isDeleted).map(({ date }) => date);
+  const previousLatest = recurrenceSet.recurrences.at(-1);
   const hasDatesUntilEnd = (recurrence) =>
     isActiveOn({ endDate }, recurrence.startDate) &&
     (recurrence === previousLatest || isActiveOn(recurrence, recurrence.startDate));
-  const latest = series.recurrences.findLast(hasDatesUntilEnd) ?? previousLatest;
+  const latest = recurrenceSet.recurrences.findLast(hasDatesUntilEnd) ?? previousLatest;
   const latestEndDate = latest === previousLatest ? endDate : getMinDate(latest.endDate, endDate);
 
-  // If the series is extended later, only the jobs deleted here are generated again.
+  // If the recurrence set is extended later, only the jobs deleted here are generated again.
   const lastGeneratedUntil = getMinDate(latest.lastGeneratedUntil, latest.endDate, endDate);
-  const excludedDates = [...new Set([...latest.excludedDates, ...listSeriesDates(series)])].filter(
-    (date) => date > lastGeneratedUntil && !releasedDates.includes(date),
-  );
+  const excludedDates = [
+    ...new Set([...latest.excludedDates, ...listAllConsumedDates(recurrenceSet)]),
+  ].filter((date) => date > lastGeneratedUntil && !releasedDates.includes(date));
   const recurrences = [
-    ...series.recurrences
+    ...recurrenceSet.recurrences
       .filter((recurrence) => recurrence !== latest)
       .map((recurrence) => limitEndDate(recurrence, endDate)),
     { ...latest, endDate: latestEndDate, lastGeneratedUntil, excludedDates },
   ];
-  return { ...series, recurrences, jobs: series.jobs.filter((job) => !isDeleted(job)) };
+  return {
+    ...recurrenceSet,
+    recurrences,
+    jobs: recurrenceSet.jobs.filter((job) => !isDeleted(job)),
+  };
 };
 
 /** Applies "This and future visits". `edit` is `{ booking, previousBooking, today, createId }`. */
-export const editSeries = (series, edit) => {
+export const editRecurrenceSet = (recurrenceSet, edit) => {
   const { booking, previousBooking } = edit;
   const changes = selectTemplateChanges(booking, previousBooking);
-  const changedSeries = hasPatternChanged(booking, previousBooking)
-    ? changePattern(changeJobs(series, changes), changes, edit)
-    : changeTemplates(changeJobs(series, changes), changes, booking.date, edit);
+  const changedSet = hasPatternChanged(booking, previousBooking)
+    ? changePattern(changeJobs(recurrenceSet, changes), changes, edit)
+    : changeTemplates(changeJobs(recurrenceSet, changes), changes, booking.date, edit);
   return booking.endDate === previousBooking.endDate
-    ? changedSeries
-    : setEndDate(changedSeries, booking.endDate);
+    ? changedSet
+    : setEndDate(changedSet, booking.endDate);
 };

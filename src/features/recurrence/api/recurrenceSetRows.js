@@ -2,12 +2,12 @@ import { addDays, toInstant, toLocalDate } from "../../../helpers/dates.js";
 import { updateJobRow } from "../../jobs/api/jobRows.js";
 import { buildJobChanges, buildOccurrence } from "../lib/bookings.js";
 import { listPendingDates } from "../lib/occurrenceDates.js";
-import { encodeRecurrence, readSeriesRecurrences } from "./recurrenceRows.js";
+import { encodeRecurrence, readLinkedRecurrences } from "./recurrenceRows.js";
 
 // Half of the longest period: an older occurrence cannot stand for a date from today on.
 const HISTORY_DAY_COUNT = 183;
 
-// A series edit leaves a protected job alone. The first parameter is the current instant.
+// A recurrence set edit leaves a protected job alone. The first parameter is the current instant.
 const SELECT_JOBS_SQL = `
   SELECT *, (
     startAt < ? OR status != 'scheduled' OR startedAt IS NOT NULL OR notes IS NOT NULL
@@ -30,8 +30,10 @@ export const readTarget = async ({ clock }, executor, { jobId, recurrenceId, occ
     `${SELECT_JOBS_SQL} WHERE id = ? OR (recurrenceId = ? AND occurrenceDate = ?)`,
     [clock.getNow(), jobId, recurrenceId, occurrenceDate],
   );
-  const seriesId = job ? job.recurrenceId : recurrenceId;
-  const recurrences = seriesId ? await readSeriesRecurrences(executor, seriesId) : [];
+  const targetRecurrenceId = job ? job.recurrenceId : recurrenceId;
+  const recurrences = targetRecurrenceId
+    ? await readLinkedRecurrences(executor, targetRecurrenceId)
+    : [];
   if (job) return { occurrence: job, recurrences };
 
   const recurrence = recurrences.find(({ id }) => id === recurrenceId);
@@ -42,8 +44,8 @@ export const readTarget = async ({ clock }, executor, { jobId, recurrenceId, occ
     : null;
 };
 
-/** The series of lib/seriesEdits.js, editable from `occurrence` on, or from now without one. */
-export const readSeries = async ({ clock }, executor, { recurrences, occurrence }) => {
+/** The recurrence set of lib/recurrenceSetEdits.js, editable from `occurrence` on, or from now without one. */
+export const readRecurrenceSet = async ({ clock }, executor, { recurrences, occurrence }) => {
   const now = clock.getNow();
   const fromDate = addDays(toLocalDate(now), -HISTORY_DAY_COUNT);
   const rows = await executor.getAll(
@@ -74,15 +76,15 @@ const writeRecurrences = async (transaction, previousRecurrences, recurrences) =
 };
 
 /**
- * Reads the series of `source` (a result of readTarget), and stores `applyEdit(series)`.
+ * Reads the recurrence set of `source` (a result of readTarget), and stores `applyEdit(recurrence set)`.
  * Resolves to the count of upcoming jobs from the occurrence on that were protected from the edit.
  */
-export const updateSeries = async (services, transaction, source, applyEdit) => {
-  const series = await readSeries(services, transaction, source);
-  const { recurrences, jobs } = applyEdit(series);
-  await writeRecurrences(transaction, series.recurrences, recurrences);
+export const updateRecurrenceSet = async (services, transaction, source, applyEdit) => {
+  const recurrenceSet = await readRecurrenceSet(services, transaction, source);
+  const { recurrences, jobs } = applyEdit(recurrenceSet);
+  await writeRecurrences(transaction, recurrenceSet.recurrences, recurrences);
 
-  for (const job of series.jobs) {
+  for (const job of recurrenceSet.jobs) {
     const editedJob = jobs.find(({ id }) => id === job.id);
     if (!editedJob) await transaction.deleteRow("jobs", job.id);
     else if (editedJob.changes) {

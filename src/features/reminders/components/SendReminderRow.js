@@ -24,7 +24,7 @@ const chooseChannel = (client, channels) =>
   });
 
 /** `invoice` is the result of invoiceApi.getInvoice. Renders nothing unless a balance is owed. */
-const SendReminderButton = ({ invoice }) => {
+const SendReminderRow = ({ invoice }) => {
   const navigation = useNavigation();
   const today = useToday();
   const { client, lastReminderAt } = invoice;
@@ -65,4 +65,4 @@ const SendReminderButton = ({ invoice }) => {
   );
 };
 
-export default SendReminderButton;
+export default SendReminderRow;

@@ -10,8 +10,8 @@ import { describeEditResult } from "../lib/editMessages.js";
 const serializeItems = (items) =>
   JSON.stringify(items.map(({ text, isRequired }) => [text, isRequired]));
 
-/** Shown while the checklist of a current, recurring `job` differs from that of its series. */
-const SeriesChecklistButton = ({ job }) => {
+/** Shown while the checklist of a current, recurring `job` differs from that of its recurrence. */
+const RecurrenceChecklistButton = ({ job }) => {
   const today = useToday();
   const { data: recurrence } = useRecurrence(job.recurrenceId);
   const { templateId, checklistItems } = recurrence?.jobTemplate ?? {};
@@ -21,16 +21,20 @@ const SeriesChecklistButton = ({ job }) => {
     { isEnabled: Boolean(recurrence) },
   );
   const applyAction = useAction(async (services) => {
-    const protectedJobCount = await bookingApi.applyChecklistToSeries(services, job.id);
+    const protectedJobCount = await bookingApi.applyChecklistToRecurrence(services, job.id);
     showToast(describeEditResult("Future visits updated", protectedJobCount));
   });
   if (!recurrence || !templateQuery.isSuccess) return null;
 
   const date = toLocalDate(job.startAt);
-  const seriesItems = checklistItems ?? templateQuery.data?.items ?? [];
+  const recurringItems = checklistItems ?? templateQuery.data?.items ?? [];
   const isCurrent = date >= today || job.status === "in_progress";
   const isLast = recurrence.endDate !== null && recurrence.endDate <= date;
-  if (!isCurrent || isLast || serializeItems(seriesItems) === serializeItems(job.checklistItems)) {
+  if (
+    !isCurrent ||
+    isLast ||
+    serializeItems(recurringItems) === serializeItems(job.checklistItems)
+  ) {
     return null;
   }
 
@@ -46,4 +50,4 @@ const SeriesChecklistButton = ({ job }) => {
   );
 };
 
-export default SeriesChecklistButton;
+export default RecurrenceChecklistButton;

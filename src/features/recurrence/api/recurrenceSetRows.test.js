@@ -1,5 +1,5 @@
 import {
-  createTestSeries,
+  createTestRecurrence,
   editTestBooking,
   generateJobsOn,
   listJobDays,
@@ -32,7 +32,7 @@ let jobs;
 
 beforeEach(async () => {
   services = await createTestServices({ isPro: true });
-  await createTestSeries(services);
+  await createTestRecurrence(services);
   jobs = await listTestJobs(services);
 });
 
@@ -111,7 +111,7 @@ describe.each([
       estimateApi.createEstimate(services, { clientId, jobId: id, lines: LINES }),
   ],
 ])("a job that %s", (_, protectJob) => {
-  test("survives a series edit and its end, and its week gets no second job", async () => {
+  test("survives a recurrence edit and its end, and its week gets no second job", async () => {
     await protectJob(jobs[1]);
     const expectedJob = await jobApi.getJob(services, jobs[1].id);
     await editFrom(0, { date: "2027-01-13", title: "Deep clean" });
@@ -162,13 +162,13 @@ describe("dates", () => {
     ]);
   });
 
-  test("a skipped week stays skipped when the series moves to the other end of the week", async () => {
+  test("a skipped week stays skipped when the recurrence moves to the other end of the week", async () => {
     await deleteFrom(1, "single");
     await editFrom(0, { date: "2027-01-17" });
     expect(await listJobDays(services)).toEqual(["01-17", "01-31", "02-07"]);
   });
 
-  test("ending at the first job of a new weekday returns the series to its earlier one", async () => {
+  test("ending at the first job of a new weekday returns the recurrence to its earlier one", async () => {
     await editFrom(2, { date: "2027-01-27" });
     await deleteFrom(2, "future");
     await recurrenceApi.generateJobs(services);
@@ -178,7 +178,7 @@ describe("dates", () => {
     });
   });
 
-  test("a job from before a change of weekday still edits and ends the whole series", async () => {
+  test("a job from before a change of weekday still edits and ends the whole recurrence", async () => {
     await editFrom(2, { date: "2027-01-27" });
     await editFrom(0, { priceCents: 100 });
     await generateJobsOn(services, "2027-01-11");
@@ -197,7 +197,7 @@ describe("dates", () => {
     expect(await listJobDays(services)).toEqual(["01-12", "01-19", "02-02"]);
   });
 
-  test("removing the rule makes the job a one-off and ends the series", async () => {
+  test("removing the rule makes the job a one-off and ends the recurrence", async () => {
     await editFrom(1, { rule: null, title: "Final clean" });
     await generateJobsOn(services, "2027-02-01");
     expect(await listTestJobs(services)).toMatchObject([
@@ -208,7 +208,7 @@ describe("dates", () => {
 });
 
 describe("an occurrence without a job", () => {
-  test("can be skipped, moved, or end the series", async () => {
+  test("can be skipped, moved, or end the recurrence", async () => {
     await bookingApi.deleteBooking(services, getPendingTarget("2027-02-16"), "single");
     await editTestBooking(
       services,
@@ -224,20 +224,23 @@ describe("an occurrence without a job", () => {
   test.each([
     [{}, "02-23 09:00"],
     [{ date: "2027-02-22" }, "02-22 09:00"],
-  ])("starts a series edit %j that leaves earlier pending ones alone", async (changes, start) => {
-    await editTestBooking(
-      services,
-      getPendingTarget("2027-02-23"),
-      { ...changes, priceCents: 100 },
-      "future",
-    );
-    await generateJobsOn(services, "2027-01-25");
-    expect((await listTestJobs(services)).slice(4)).toMatchObject([
-      { start: "02-09 09:00", priceCents: 14_000 },
-      { start: "02-16 09:00", priceCents: 14_000 },
-      { start, priceCents: 100 },
-    ]);
-  });
+  ])(
+    "starts a recurrenceSet edit %j that leaves earlier pending ones alone",
+    async (changes, start) => {
+      await editTestBooking(
+        services,
+        getPendingTarget("2027-02-23"),
+        { ...changes, priceCents: 100 },
+        "future",
+      );
+      await generateJobsOn(services, "2027-01-25");
+      expect((await listTestJobs(services)).slice(4)).toMatchObject([
+        { start: "02-09 09:00", priceCents: 14_000 },
+        { start: "02-16 09:00", priceCents: 14_000 },
+        { start, priceCents: 100 },
+      ]);
+    },
+  );
 });
 
 test("a price set for a later date keeps that date when the weekday changes", async () => {
