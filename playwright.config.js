@@ -2,6 +2,9 @@ import { defineConfig } from "@playwright/test";
 import { getLaunchOptions } from "./dev/server/chromium.js";
 import { TEST_TIME_ZONE } from "./dev/testing/testData.js";
 
+// Fixtures convert instants to local times, which must be the browser's.
+process.env.TZ = TEST_TIME_ZONE;
+
 export default defineConfig({
   testDir: "e2e",
   outputDir: "build/e2e",

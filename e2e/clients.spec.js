@@ -1,4 +1,4 @@
-import { TEST_CLIENT } from "../dev/testing/clientFixtures.js";
+import { createAppClient, TEST_CLIENT } from "../dev/testing/clientFixtures.js";
 import { createAppEstimate } from "../dev/testing/estimateFixtures.js";
 import { createIssuedAppInvoice } from "../dev/testing/invoiceFixtures.js";
 import { createAppJob } from "../dev/testing/jobFixtures.js";
@@ -10,7 +10,7 @@ const CLIENT_CARD_NAME = new RegExp(TEST_CLIENT.name);
 let clientId;
 test.beforeEach(async ({ app }) => {
   await app.launch();
-  clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
+  clientId = await createAppClient(app);
 });
 
 const openClientList = async (app) => {
@@ -21,8 +21,7 @@ const openClientList = async (app) => {
 const requestClientDeletion = async (app) => {
   await openClientList(app);
   await app.tap(CLIENT_CARD_NAME);
-  await app.tap("More actions");
-  await app.tap("Delete client");
+  await app.chooseMenuAction("Delete client");
 };
 
 test("adds a client, edits it, contacts it and finds it again", async ({ app }) => {

@@ -1,11 +1,11 @@
 import sharp from "sharp";
-import { TEST_CLIENT } from "../dev/testing/clientFixtures.js";
+import { createAppClient, TEST_CLIENT } from "../dev/testing/clientFixtures.js";
 import { createAppEstimate } from "../dev/testing/estimateFixtures.js";
 import { buildLine, createIssuedAppInvoice } from "../dev/testing/invoiceFixtures.js";
 import { createAppJob } from "../dev/testing/jobFixtures.js";
 import ROUTES from "../src/navigators/routeNames.js";
 import { addGeneratedPhoto } from "./support/photoFixtures.js";
-import readPdf from "./support/readPdf.js";
+import sharePdf from "./support/sharePdf.js";
 import { expect, test } from "./support/test.js";
 
 const THEME_LABELS = ["Classic", "Modern", "Bold", "Minimal"];
@@ -19,11 +19,6 @@ const getMixedText = (index) => `${index + 1}. ${MIXED_TEXTS[index % MIXED_TEXTS
 
 const openPreview = (app, type, id) => app.navigate(ROUTES.DOCUMENT_PREVIEW, { type, id });
 const getPreviewBody = (app) => app.page.getByTitle("PDF preview").contentFrame().locator("body");
-
-const sharePdf = async (app) => {
-  const { name, uri, bytes } = await app.captureSharedFile(() => app.tap("Share PDF"));
-  return { name, uri, ...(await readPdf(bytes)) };
-};
 
 const addPair = async (app, jobId, [beforeOptions, afterOptions], caption) => {
   const { pairId } = await addGeneratedPhoto(
@@ -79,7 +74,7 @@ test("an issued invoice prints the client as typed at issue, and the editor's to
 }) => {
   const name = '<b>A&B</b> "Co" / 100%';
   await app.launch({ profile: { paymentLink: "pay.example/bright" } });
-  const clientId = await app.callApi("clientApi.createClient", { ...TEST_CLIENT, name });
+  const clientId = await createAppClient(app, { name });
   const invoiceId = await createIssuedAppInvoice(app, {
     clientId,
     lines: [buildLine(4_500, { qty: 3 })],

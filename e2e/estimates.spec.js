@@ -1,4 +1,4 @@
-import { TEST_CLIENT } from "../dev/testing/clientFixtures.js";
+import { createAppClient, TEST_CLIENT } from "../dev/testing/clientFixtures.js";
 import { createAppEstimate, createSignedAppEstimate } from "../dev/testing/estimateFixtures.js";
 import { createIssuedAppInvoice } from "../dev/testing/invoiceFixtures.js";
 import { createAppJob } from "../dev/testing/jobFixtures.js";
@@ -13,16 +13,11 @@ const signEstimate = async (app) => {
   await app.tap("Done");
 };
 
-const chooseMenuAction = async (app, label) => {
-  await app.tap("More actions");
-  await app.tap(label);
-};
-
 test("acceptance 3: a $97.20 estimate is signed and converted into an invoice with its lines", async ({
   app,
 }) => {
   await app.launch();
-  await app.callApi("clientApi.createClient", TEST_CLIENT);
+  await createAppClient(app);
   await app.openTab("Money");
   await app.openTab("Estimates");
   await app.tap("New estimate");
@@ -113,9 +108,9 @@ test("a declined estimate is duplicated under a new number, and the copy is dele
 }) => {
   await app.launch();
   await app.navigate("EstimateDetail", { estimateId: await createAppEstimate(app) });
-  await chooseMenuAction(app, "Mark as sent");
+  await app.chooseMenuAction("Mark as sent");
   await expect(app.getText("Sent")).toBeVisible();
-  await chooseMenuAction(app, "Mark as declined");
+  await app.chooseMenuAction("Mark as declined");
   await expect(app.getText("Declined")).toBeVisible();
 
   await app.tap("Duplicate");
@@ -124,7 +119,7 @@ test("a declined estimate is duplicated under a new number, and the copy is dele
   await expect(app.getByRole("heading", "EST-0002")).toBeVisible();
   await expect(app.getText("$360.00").first()).toBeVisible();
 
-  await chooseMenuAction(app, "Delete estimate");
+  await app.chooseMenuAction("Delete estimate");
   await app.tap("Delete");
   await app.tap("Reopen estimate");
   await expect(app.getButton("Get signature")).toBeVisible();
@@ -137,7 +132,7 @@ test("an invoiced job's estimate is billed as extras by choice, and again after 
   app,
 }) => {
   await app.launch();
-  const clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
+  const clientId = await createAppClient(app);
   const jobId = await createAppJob(app, { clientId });
   await createIssuedAppInvoice(app, { clientId, jobId });
   const estimateId = await createSignedAppEstimate(app, { clientId, jobId });
@@ -160,7 +155,7 @@ test("a doorstep quote keeps its line order and tax rate, and links to a job add
   app,
 }) => {
   await app.launch();
-  const clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
+  const clientId = await createAppClient(app);
   await app.tap("New estimate");
   await app.selectOption("Client", TEST_CLIENT.name);
   await addDocumentLine(app, { description: "Boards", unitPrice: "100" });
@@ -185,6 +180,6 @@ test("a doorstep quote keeps its line order and tax rate, and links to a job add
   await app.navigate("JobDetail", { jobId: await createAppJob(app, { clientId }) });
   await app.tap("Link EST-0001");
   await app.tap(/^INV-0001.*Partly paid/);
-  await chooseMenuAction(app, /^Invoice extras/);
+  await app.chooseMenuAction(/^Invoice extras/);
   await expect(app.getField("Sales tax")).toHaveValue("8.25");
 });

@@ -1,4 +1,4 @@
-import { TEST_CLIENT } from "../dev/testing/clientFixtures.js";
+import { createAppClient, TEST_CLIENT } from "../dev/testing/clientFixtures.js";
 import { TEST_EXPENSE } from "../dev/testing/expenseFixtures.js";
 import { buildPaymentInput, createIssuedAppInvoice } from "../dev/testing/invoiceFixtures.js";
 import { createAppJob } from "../dev/testing/jobFixtures.js";
@@ -7,7 +7,7 @@ import { expect, test } from "./support/test.js";
 
 test("the first payment fills Insights, whose rows open their records", async ({ app }) => {
   await app.launch();
-  const clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
+  const clientId = await createAppClient(app);
   const jobId = await createAppJob(app, { clientId });
   await createIssuedAppInvoice(app, { clientId, jobId, taxPct: 8 });
   await app.callApi("expenseApi.createExpense", { ...TEST_EXPENSE, jobId });

@@ -1,4 +1,4 @@
-import { TEST_CLIENT } from "../dev/testing/clientFixtures.js";
+import { createAppClient } from "../dev/testing/clientFixtures.js";
 import { createSignedAppEstimate } from "../dev/testing/estimateFixtures.js";
 import {
   buildLine,
@@ -11,8 +11,6 @@ import { expect, test } from "./support/test.js";
 
 const expectAmountRow = (app, label, amount) =>
   expect(app.getText(label).first().locator("..")).toHaveText(`${label}${amount}`);
-
-const createClient = (app) => app.callApi("clientApi.createClient", TEST_CLIENT);
 
 const createCompletedJob = async (app, overrides) => {
   const jobId = await createAppJob(app, overrides);
@@ -33,14 +31,9 @@ const recordPayment = async (app, amount, method) => {
   await app.tap("Save payment");
 };
 
-const chooseMenuAction = async (app, name) => {
-  await app.tap("More actions");
-  await app.tap(name);
-};
-
 test("acceptance 4: an issued invoice takes the next number", async ({ app }) => {
   await app.launch();
-  await createClient(app);
+  await createAppClient(app);
   await app.openTab("More");
   await app.tap(/^Invoice settings/);
   await app.fill("Prefix", "INV-");
@@ -84,7 +77,7 @@ test("acceptance 5: two payments make an invoice partly paid, then paid", async 
 
 test("a completed job is paid in cash in four taps", async ({ app }) => {
   await app.launch();
-  const clientId = await createClient(app);
+  const clientId = await createAppClient(app);
   const zellePayment = buildPaymentInput(20_000, { method: "zelle" });
   await app.callApi(
     "paymentApi.recordPayment",
@@ -140,7 +133,7 @@ test("a job with no price opens the editor, which totals as the user types", asy
 
 test("a job is billed from its signed estimate, also after a void", async ({ app }) => {
   await app.launch();
-  const clientId = await createClient(app);
+  const clientId = await createAppClient(app);
   const jobId = await createCompletedJob(app, { clientId });
   await createSignedAppEstimate(app, { clientId, jobId });
   await app.navigate("JobDetail", { jobId });
@@ -149,20 +142,20 @@ test("a job is billed from its signed estimate, also after a void", async ({ app
   await expectAmountRow(app, "Balance", "$400.00");
   await app.tap("Issue");
   await expect(app.getByRole("heading", "INV-0001")).toBeVisible();
-  await chooseMenuAction(app, "Void invoice");
+  await app.chooseMenuAction("Void invoice");
   await app.tap("Void");
   await app.tap("Back");
 
   await app.tap("Create invoice");
   await expectAmountRow(app, "Balance", "$400.00");
-  await chooseMenuAction(app, "Delete draft");
+  await app.chooseMenuAction("Delete draft");
   await app.tap("Delete");
   await expect(app.getButton(/EST-0001.*Accepted$/)).toBeVisible();
 });
 
 test("an overpayment becomes credit, which is applied and then refunded", async ({ app }) => {
   await app.launch();
-  const clientId = await createClient(app);
+  const clientId = await createAppClient(app);
   const invoiceId = await createIssuedAppInvoice(app, { clientId });
   await createIssuedAppInvoice(app, { clientId, lines: [buildLine(3000)] });
   await app.navigate("InvoiceDetail", { invoiceId });
@@ -178,7 +171,7 @@ test("an overpayment becomes credit, which is applied and then refunded", async 
   await app.tap(/^INV-0002/);
   await expectAmountRow(app, "Credit", "$20.00");
 
-  await chooseMenuAction(app, "Record refund");
+  await app.chooseMenuAction("Record refund");
   await app.fill("Amount", "45");
   await app.tap("Save refund");
   await expectAmountRow(app, "Refunded, not owed", "$25.00");
@@ -216,7 +209,7 @@ test("the rest of an overdue invoice is written off, and the write-off is undone
   await app.openTab("Money");
   await app.tap(/INV-0001.*Overdue$/);
 
-  await chooseMenuAction(app, /^Write off balance/);
+  await app.chooseMenuAction(/^Write off balance/);
   await expect(app.getText("Write off $150.00?")).toBeVisible();
   await app.tap("Write off");
   await expectAmountRow(app, "Balance", "$0.00");
@@ -224,14 +217,14 @@ test("the rest of an overdue invoice is written off, and the write-off is undone
 
   await app.tap("Back");
   await app.tap(/INV-0001 · \$50\.00 paid.*Written off$/);
-  await chooseMenuAction(app, /^Undo write-off/);
+  await app.chooseMenuAction(/^Undo write-off/);
   await expectAmountRow(app, "Balance", "$150.00");
   await expect(app.getButton(/^Send reminder/)).toBeVisible();
 });
 
 test("one invoice bills a month of jobs, and voiding it frees them", async ({ app }) => {
   await app.launch();
-  const clientId = await createClient(app);
+  const clientId = await createAppClient(app);
   for (const date of ["2026-12-22", "2026-12-29", "2027-01-05"]) {
     await createCompletedJob(app, { clientId, startAt: toTestInstant("09:00", date) });
   }
@@ -247,7 +240,7 @@ test("one invoice bills a month of jobs, and voiding it frees them", async ({ ap
   await expect(app.getButton("Invoice 1 completed visit")).toBeVisible();
 
   await app.tap(/^INV-0001/);
-  await chooseMenuAction(app, "Void invoice");
+  await app.chooseMenuAction("Void invoice");
   await app.tap("Void");
   await app.tap("Back");
   await expect(app.getButton("Invoice 3 completed visits")).toBeVisible();

@@ -1,4 +1,4 @@
-import { TEST_CLIENT } from "../dev/testing/clientFixtures.js";
+import { createAppClient, TEST_CLIENT } from "../dev/testing/clientFixtures.js";
 import { createSignedAppEstimate } from "../dev/testing/estimateFixtures.js";
 import { createAppJob, toTestInstant } from "../dev/testing/jobFixtures.js";
 import { expect, test } from "./support/test.js";
@@ -74,7 +74,7 @@ test("an accepted estimate fills in the form and is linked to the new job", asyn
 
 test("at the free quota nothing is saved and the form keeps its input", async ({ app }) => {
   await app.launch();
-  const clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
+  const clientId = await createAppClient(app);
   for (let index = 0; index < 10; index++) await createAppJob(app, { clientId });
   await app.navigate("JobForm", { clientId });
   await app.fill("Title", "Gutter clean");

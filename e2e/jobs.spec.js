@@ -1,4 +1,4 @@
-import { TEST_CLIENT } from "../dev/testing/clientFixtures.js";
+import { createAppClient } from "../dev/testing/clientFixtures.js";
 import { createIssuedAppInvoice } from "../dev/testing/invoiceFixtures.js";
 import { createAppJob, toTestInstant } from "../dev/testing/jobFixtures.js";
 import { expect, test } from "./support/test.js";
@@ -8,11 +8,6 @@ const openJob = async (app, items = []) => {
   await app.callApi("checklistApi.createItems", jobId, items);
   await app.tap(/^1:30 PM/);
   return jobId;
-};
-
-const chooseMenuAction = async (app, label) => {
-  await app.tap("More actions");
-  await app.tap(label);
 };
 
 test.beforeEach(({ app }) => app.launch());
@@ -98,7 +93,7 @@ test("a job takes a template and edits, and is cancelled and restored", async ({
   await expect(app.getText("Checklist · 0 of 9")).toBeVisible();
   await expect(app.getByRole("checkbox", "Wash the patio")).toBeVisible();
 
-  await chooseMenuAction(app, "Cancel job");
+  await app.chooseMenuAction("Cancel job");
   await app.getByRole("dialog", "Cancel this job?").getByText("Cancel job").click();
   await expect(app.getText("Cancelled")).toBeVisible();
   await app.tap("Restore job");
@@ -158,7 +153,7 @@ test("the tiles open overdue invoices and the work to invoice or dismiss", async
 test("jobs that were never started stay on Today, and are then invoiced together", async ({
   app,
 }) => {
-  const clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
+  const clientId = await createAppClient(app);
   for (const date of ["2027-01-04", "2027-01-05", "2027-01-06"]) {
     await createAppJob(app, { clientId, startAt: toTestInstant("10:00", date) });
   }

@@ -1,5 +1,5 @@
 import { createPhotoUpload } from "./support/photoFixtures.js";
-import readPdf from "./support/readPdf.js";
+import sharePdf from "./support/sharePdf.js";
 import { expect, test } from "./support/test.js";
 
 const BUSINESS_NAME = "Rosa's Home Cleaning";
@@ -28,11 +28,6 @@ const takePhoto = async (app, roleLabel, cornerColor) => {
 const getCornerColor = ({ data }) => {
   const pixel = Array.from(data.slice(0, CHANNEL_NAMES.length));
   return CHANNEL_NAMES[pixel.indexOf(Math.max(...pixel))];
-};
-
-const sharePdf = async (app) => {
-  const { name, bytes } = await app.captureSharedFile(() => app.tap("Share PDF"));
-  return { name, ...(await readPdf(bytes)) };
 };
 
 test("an empty phone reaches a proven, invoiced and paid job by taps alone", async ({ app }) => {

@@ -1,4 +1,4 @@
-import { TEST_CLIENT } from "../dev/testing/clientFixtures.js";
+import { createAppClient, TEST_CLIENT } from "../dev/testing/clientFixtures.js";
 import { createAppJob, toTestInstant } from "../dev/testing/jobFixtures.js";
 import { buildBookingInput } from "../dev/testing/recurrenceFixtures.js";
 import { expect, test } from "./support/test.js";
@@ -52,11 +52,10 @@ test("a weekly recurrence is created, skipped once, moved, extended on resume an
   app,
 }) => {
   await app.launch();
-  const clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
+  const clientId = await createAppClient(app);
   const chooseJobAction = async (actionName) => {
     await app.tap(/^Pool care/);
-    await app.tap("More actions");
-    await app.tap(actionName);
+    await app.chooseMenuAction(actionName);
   };
 
   await app.openTab("Schedule");
@@ -95,9 +94,9 @@ test("a recurrence with only blocked occurrences can be edited and ended, and an
   app,
 }) => {
   await app.launch();
-  const clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
+  const clientId = await createAppClient(app);
   for (let index = 0; index < 9; index++) {
-    await app.callApi("jobApi.deleteJob", await createAppJob(app, { clientId }));
+    await app.callApi("bookingApi.deleteBooking", { jobId: await createAppJob(app, { clientId }) });
   }
   await app.callApi(
     "bookingApi.createBooking",
@@ -131,7 +130,7 @@ test("an occurrence's checklist and a client's new address carry on to the next 
     name: "Tidy",
     items: [{ text: "Dust" }],
   });
-  const clientId = await app.callApi("clientApi.createClient", TEST_CLIENT);
+  const clientId = await createAppClient(app);
   await app.callApi(
     "bookingApi.createBooking",
     buildBookingInput({ clientId, address: TEST_CLIENT.address, date: "2027-01-07", templateId }),
@@ -157,8 +156,7 @@ test("an occurrence's checklist and a client's new address carry on to the next 
   await app.tap("Change upcoming visits");
   await app.tap(/Jan 14.*9 New Road/);
   await expect(app.getText("Checklist · 0 of 3")).toBeVisible();
-  await app.tap("More actions");
-  await app.tap("Skip this visit");
+  await app.chooseMenuAction("Skip this visit");
   await app.tap("Skip visit");
   await expect(app.getText("Every Thursday · Next visit Jan 21")).toBeVisible();
 });

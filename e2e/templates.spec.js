@@ -77,8 +77,7 @@ test("a job's checklist becomes a template, and deleting that leaves the job", a
   const jobId = await createAppJob(app, { templateId: "pressure-washing" });
   await app.callApi("checklistApi.createItems", jobId, [{ text: "Seal the pavers" }]);
   await app.tap(/^1:30 PM/);
-  await app.tap("More actions");
-  await app.tap("Save checklist as template");
+  await app.chooseMenuAction("Save checklist as template");
   expect((await saveTemplate(app)).at(-1).text).toBe("Seal the pavers");
   await app.tap("Back");
 

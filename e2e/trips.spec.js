@@ -7,11 +7,6 @@ const openTripList = async (app) => {
   await app.tap("Trips", "tab");
 };
 
-const driveMiles = async (app, miles) => {
-  await expect(app.getButton("Stop")).toBeVisible();
-  await app.callService("location.driveMiles", miles);
-};
-
 test("acceptance 9: a 12-mile trip at this year's rate of 0.70 is worth 8.40", async ({ app }) => {
   await app.launch();
   await app.openTab("More");
@@ -68,7 +63,7 @@ test("a drive to a job survives a killed app and is saved with its route", async
   await app.launch();
   const jobId = await createAppJob(app);
   await app.navigate("TripTracker", { jobId });
-  await driveMiles(app, 3);
+  await app.driveMiles(3);
   await expect(app.getText("3.0 mi")).toBeVisible();
   await app.tap("Back");
   await app.openTab("Schedule");
@@ -80,7 +75,7 @@ test("a drive to a job survives a killed app and is saved with its route", async
   await app.tap(/^Trip interrupted.*4\.0/);
   await expect(app.getButton("Finish trip")).toBeVisible();
   await app.tap("Resume trip");
-  await driveMiles(app, 2);
+  await app.driveMiles(2);
   await app.tap("Stop");
   await expect(app.getField("Miles")).toHaveValue("6");
   await expect(app.getField("To")).toHaveValue("418 Maple Ct");
@@ -101,7 +96,7 @@ test("one tap describes the drive to the day's job, and another the drive back",
   const jobId = await createAppJob(app);
   const recordTrip = async (...chipNames) => {
     await app.tap("Start trip");
-    await driveMiles(app, 1);
+    await app.driveMiles(1);
     await app.tap("Stop");
     for (const name of chipNames) await app.tap(name, "radio");
     await app.tap("Save trip");
@@ -127,7 +122,7 @@ test("a weak or approximate signal is named instead of counted as zero miles", a
 
   await app.callService("location.setSignal", "weak");
   await app.callService("appState.setState", "active");
-  await driveMiles(app, 1);
+  await app.driveMiles(1);
   await expect(app.getText("Weak GPS signal")).toBeVisible();
   await expect(app.getText("0.0 mi")).toBeHidden();
 

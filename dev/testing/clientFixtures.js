@@ -10,3 +10,7 @@ export const TEST_CLIENT = {
 /** Resolves to the new client's id. */
 export const createTestClient = (services, overrides) =>
   clientApi.createClient(services, { ...TEST_CLIENT, ...overrides });
+
+/** createTestClient through the AppDriver of an end-to-end test. */
+export const createAppClient = (app, overrides) =>
+  app.callApi("clientApi.createClient", { ...TEST_CLIENT, ...overrides });

@@ -1,5 +1,5 @@
 import estimateApi from "../../src/features/estimates/api/estimateApi.js";
-import { createTestClient, TEST_CLIENT } from "./clientFixtures.js";
+import { createAppClient, createTestClient } from "./clientFixtures.js";
 import { buildLine } from "./invoiceFixtures.js";
 import { TEST_SIGNATURE } from "./signatureFixtures.js";
 
@@ -19,7 +19,7 @@ export const createSignedTestEstimate = async (services, overrides) => {
 
 /** createTestEstimate through the AppDriver of an end-to-end test. */
 export const createAppEstimate = async (app, overrides = {}) => {
-  const clientId = overrides.clientId ?? (await app.callApi("clientApi.createClient", TEST_CLIENT));
+  const clientId = overrides.clientId ?? (await createAppClient(app));
   return app.callApi("estimateApi.createEstimate", buildEstimateInput({ ...overrides, clientId }));
 };
 

@@ -3,13 +3,12 @@ import { openStorage } from "../../src/database/openStorage.js";
 import backupApi from "../../src/features/backup/api/backupApi.js";
 import { listReferencedMediaFiles } from "../../src/features/backup/api/tablePages.js";
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
-import jobApi from "../../src/features/jobs/api/jobApi.js";
 import markupApi from "../../src/features/markup/api/markupApi.js";
 import photoApi from "../../src/features/photos/api/photoApi.js";
 import createNodeServices from "../node/createNodeServices.js";
 import { BLUR_ANNOTATIONS, createSmallPhoto, createTestBusiness } from "./businessFixtures.js";
 import { recordTestPayment } from "./invoiceFixtures.js";
-import { toTestInstant } from "./jobFixtures.js";
+import { deleteTestJob, toTestInstant } from "./jobFixtures.js";
 import { createTestDirectory, readBusinessData } from "./testServices.js";
 
 const ACTIONS = {
@@ -25,7 +24,7 @@ const ACTIONS = {
   issuing: (services, { draftInvoiceId }) => invoiceApi.issueInvoice(services, draftInvoiceId),
   payment: (services, { invoiceId }) =>
     recordTestPayment(services, invoiceId, 90_000, { overpayment: "tip" }),
-  "job deletion": (services, { jobId }) => jobApi.deleteJob(services, jobId),
+  "job deletion": (services, { jobId }) => deleteTestJob(services, jobId),
 };
 
 // "failure" rejects one operation. "kill" also rejects every later one, so no recovery code has

@@ -1,6 +1,6 @@
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
 import paymentApi from "../../src/features/invoices/api/paymentApi.js";
-import { createTestClient, TEST_CLIENT } from "./clientFixtures.js";
+import { createAppClient, createTestClient } from "./clientFixtures.js";
 import { TEST_DATE } from "./testData.js";
 
 export const buildLine = (unitPriceCents, overrides) => ({
@@ -41,7 +41,7 @@ export const recordTestRefund = (services, invoiceId, amountCents, overrides) =>
 
 /** createIssuedTestInvoice through the AppDriver of an end-to-end test. */
 export const createIssuedAppInvoice = async (app, overrides = {}) => {
-  const clientId = overrides.clientId ?? (await app.callApi("clientApi.createClient", TEST_CLIENT));
+  const clientId = overrides.clientId ?? (await createAppClient(app));
   const input = buildInvoiceInput({ ...overrides, clientId });
   const invoiceId = await app.callApi("invoiceApi.createInvoice", input);
   await app.callApi("invoiceApi.issueInvoice", invoiceId);

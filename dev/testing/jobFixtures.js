@@ -1,13 +1,16 @@
 import checklistApi from "../../src/features/jobs/api/checklistApi.js";
 import jobApi from "../../src/features/jobs/api/jobApi.js";
+import { insertJob } from "../../src/features/jobs/api/jobRows.js";
+import bookingApi from "../../src/features/recurrence/api/bookingApi.js";
+import { toLocalTimes } from "../../src/features/recurrence/lib/jobTimes.js";
 import { MS_PER_HOUR } from "../../src/helpers/dates.js";
-import { createTestClient, TEST_CLIENT } from "./clientFixtures.js";
+import { createAppClient, createTestClient } from "./clientFixtures.js";
 import { TEST_DATE } from "./testData.js";
 
 /** The instant of `time`, "HH:mm", on a winter date in TEST_TIME_ZONE, whatever Node's own zone. */
 export const toTestInstant = (time, date = TEST_DATE) => Date.parse(`${date}T${time}:00-08:00`);
 
-/** Input for jobApi.createJob: 90 minutes from 13:30 on TEST_DATE, with no checklist. */
+/** Values for insertJob: 90 minutes from 13:30 on TEST_DATE, with no checklist. */
 export const buildJobInput = ({ startAt = toTestInstant("13:30"), ...overrides } = {}) => ({
   title: "Driveway wash",
   address: "418 Maple Ct",
@@ -20,7 +23,9 @@ export const buildJobInput = ({ startAt = toTestInstant("13:30"), ...overrides }
 /** Resolves to the new job's id. Without `overrides.clientId` it creates a client too. */
 export const createTestJob = async (services, overrides = {}) => {
   const clientId = overrides.clientId ?? (await createTestClient(services));
-  return jobApi.createJob(services, buildJobInput({ ...overrides, clientId }));
+  return services.database.runTransaction((transaction) =>
+    insertJob(services, transaction, buildJobInput({ ...overrides, clientId })),
+  );
 };
 
 /** Like createTestJob, then checks every item and completes the job. */
@@ -32,8 +37,12 @@ export const createCompletedTestJob = async (services, overrides) => {
   return jobId;
 };
 
+/** Deletes the job as its menu does. */
+export const deleteTestJob = (services, jobId) => bookingApi.deleteBooking(services, { jobId });
+
 /** createTestJob through the AppDriver of an end-to-end test. */
 export const createAppJob = async (app, overrides = {}) => {
-  const clientId = overrides.clientId ?? (await app.callApi("clientApi.createClient", TEST_CLIENT));
-  return app.callApi("jobApi.createJob", buildJobInput({ ...overrides, clientId }));
+  const clientId = overrides.clientId ?? (await createAppClient(app));
+  const input = buildJobInput({ ...overrides, clientId });
+  return app.callApi("bookingApi.createBooking", { ...input, ...toLocalTimes(input) });
 };

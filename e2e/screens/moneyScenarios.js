@@ -7,10 +7,7 @@ const LEDGER_DATE = "2026-10-15";
 
 const buildInvoiceState = (invoiceId, ...steps) => [ROUTES.INVOICE_DETAIL, { invoiceId }, ...steps];
 
-const driveMiles = async (app) => {
-  await app.getButton("Stop").waitFor();
-  await app.callService("location.driveMiles", 3);
-};
+const driveMiles = (app) => app.driveMiles(3);
 
 const invoices = {
   arrange: launchWithDemoData,

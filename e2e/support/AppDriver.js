@@ -52,6 +52,11 @@ export default class AppDriver {
     return this.tap(new RegExp(`^${name}`), "tab");
   }
 
+  async chooseMenuAction(name) {
+    await this.tap("More actions");
+    await this.tap(name);
+  }
+
   fill(label, text) {
     return this.getField(label).fill(text);
   }
@@ -114,6 +119,12 @@ export default class AppDriver {
     const instant = await this.page.evaluate((text) => new Date(text).getTime(), time);
     await this.callService("clock.setNow", instant);
     await this.callService("appState.setState", "active");
+  }
+
+  /** Waits until the tracker records, then moves the phone. */
+  async driveMiles(miles) {
+    await expect(this.getButton("Stop")).toBeVisible();
+    await this.callService("location.driveMiles", miles);
   }
 
   async setIsPro(isPro) {

@@ -9,16 +9,8 @@ export const createPhotoUpload = async (imageOptions) => ({
 });
 
 /** Writes a generated image to the cache, where it survives a reload. Resolves to its URI. */
-export const writeGeneratedPhoto = async (app, imageOptions) => {
-  const directoryUri = await app.page.evaluate(
-    () => window.doneslip.deviceServices.fileStore.cacheDirectoryUri,
-  );
-  const uri = `${directoryUri}${randomUUID()}.jpg`;
-  const bytes = await createPhotoBytes(imageOptions);
-  await app.callService("fileStore.createDirectory", directoryUri);
-  await app.callService("fileStore.writeBase64", uri, bytes.toString("base64"));
-  return uri;
-};
+export const writeGeneratedPhoto = async (app, imageOptions) =>
+  app.writeCacheFile(`${randomUUID()}.jpg`, await createPhotoBytes(imageOptions));
 
 /** Calls photoApi.addPhoto with `input` and a generated image. Resolves to `{ id, pairId }`. */
 export const addGeneratedPhoto = async (app, input, imageOptions) =>

@@ -1,5 +1,10 @@
 import { createTestClient, TEST_CLIENT } from "../../../../dev/testing/clientFixtures.js";
-import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
+import {
+  createTestJob,
+  deleteTestJob,
+  toTestInstant,
+} from "../../../../dev/testing/jobFixtures.js";
+import { editTestBooking } from "../../../../dev/testing/recurrenceFixtures.js";
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
 import clientApi from "../../clients/api/clientApi.js";
 import jobApi from "../../jobs/api/jobApi.js";
@@ -57,7 +62,7 @@ test("an event follows its job and client, and has the notes of neither", async 
   ]);
   expect(JSON.stringify(listEvents())).not.toMatch(/Gate code|Key under/);
 
-  await jobApi.updateJob(services, jobId, { address: null, startAt: toTestInstant("12:00") });
+  await editTestBooking(services, { jobId }, { address: null, startMinute: 12 * 60 });
   await clientApi.updateClient(services, clientId, { ...TEST_CLIENT, name: "Ana" });
   await syncCalendar();
   expect(listEvents()).toMatchObject([
@@ -120,7 +125,7 @@ test.each([
 test("pauses without permission and catches up when it returns", async () => {
   await enableSync();
   services.permissions.setStatus("calendar", "denied");
-  await jobApi.deleteJob(services, jobId);
+  await deleteTestJob(services, jobId);
   await syncCalendar();
   expect(listEvents()).toHaveLength(1);
   services.permissions.setStatus("calendar", "granted");

@@ -5,6 +5,7 @@ import {
 } from "../../../../dev/testing/estimateFixtures.js";
 import { buildLine } from "../../../../dev/testing/invoiceFixtures.js";
 import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
+import { editTestBooking } from "../../../../dev/testing/recurrenceFixtures.js";
 import { TEST_SIGNATURE } from "../../../../dev/testing/signatureFixtures.js";
 import { TEST_PROFILE } from "../../../../dev/testing/testData.js";
 import {
@@ -13,7 +14,6 @@ import {
   readAllTables,
 } from "../../../../dev/testing/testServices.js";
 import clientApi from "../../clients/api/clientApi.js";
-import jobApi from "../../jobs/api/jobApi.js";
 import profileApi from "../../profile/api/profileApi.js";
 import estimateApi from "./estimateApi.js";
 
@@ -156,7 +156,7 @@ test("reopening unlinks a job that now belongs to another client", async () => {
   const jobId = await createTestJob(services, { clientId });
   const id = await createTestEstimate(services, { clientId, jobId });
   await estimateApi.declineEstimate(services, id);
-  await jobApi.updateJob(services, jobId, { clientId: await createTestClient(services) });
+  await editTestBooking(services, { jobId }, { clientId: await createTestClient(services) });
   await estimateApi.reopenEstimate(services, id);
   expect((await getEstimate(id)).jobId).toBeNull();
 });

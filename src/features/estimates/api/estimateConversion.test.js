@@ -9,7 +9,8 @@ import {
   buildPaymentInput,
   createTestInvoice,
 } from "../../../../dev/testing/invoiceFixtures.js";
-import { buildJobInput, createTestJob } from "../../../../dev/testing/jobFixtures.js";
+import { createTestJob, deleteTestJob } from "../../../../dev/testing/jobFixtures.js";
+import { editTestBooking } from "../../../../dev/testing/recurrenceFixtures.js";
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
 import { toInstant } from "../../../helpers/dates.js";
 import invoiceApi from "../../invoices/api/invoiceApi.js";
@@ -171,8 +172,7 @@ describe("recordDeposit", () => {
     const invoiceId = await recordDeposit(id);
     const otherInvoiceId = await recordDeposit(await createSignedEstimate({ depositValue: 25 }));
     const jobId = await createJobOn("2027-03-01");
-    const moveJob = (date) =>
-      jobApi.updateJob(services, jobId, buildJobInput({ startAt: toEveningInstant(date) }));
+    const moveJob = (date) => editTestBooking(services, { jobId }, { date });
 
     await linkJob(id, jobId);
     expect(await getInvoice(invoiceId)).toMatchObject({ jobId, dueDate: "2027-03-15" });
@@ -199,7 +199,7 @@ test("linkEstimateJob takes one job of the same client, and another only after a
   await jobApi.cancelJob(services, firstJobId);
   await linkJob(id, secondJobId);
   expect((await getEstimate(id)).jobId).toBe(secondJobId);
-  await jobApi.deleteJob(services, secondJobId);
+  await deleteTestJob(services, secondJobId);
   expect(await getEstimate(id)).toMatchObject({ status: "accepted", jobId: null });
 });
 

@@ -6,13 +6,12 @@ import {
   recordTestPayment,
   recordTestRefund,
 } from "../../../../dev/testing/invoiceFixtures.js";
-import { createCompletedTestJob } from "../../../../dev/testing/jobFixtures.js";
+import { createCompletedTestJob, deleteTestJob } from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import { createTestTrip } from "../../../../dev/testing/tripFixtures.js";
 import { toInstant } from "../../../helpers/dates.js";
 import jobBillingApi from "../../invoices/api/jobBillingApi.js";
 import paymentApi from "../../invoices/api/paymentApi.js";
-import jobApi from "../../jobs/api/jobApi.js";
 import insightApi from "./insightApi.js";
 
 let services;
@@ -137,7 +136,7 @@ describe("profit per job", () => {
 
     expect((await listJobProfits()).map((job) => job.revenueCents)).toEqual([6_667, 3_333]);
 
-    await jobApi.deleteJob(services, jobIds[0]);
+    await deleteTestJob(services, jobIds[0]);
     expect((await listJobProfits()).map((job) => job.revenueCents)).toEqual([6_667]);
   });
 

@@ -3,10 +3,10 @@ import { buildLine, createTestInvoice } from "../../../../dev/testing/invoiceFix
 import {
   createCompletedTestJob,
   createTestJob,
+  deleteTestJob,
   toTestInstant,
 } from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
-import jobApi from "../../jobs/api/jobApi.js";
 import invoiceApi from "./invoiceApi.js";
 import jobBillingApi from "./jobBillingApi.js";
 
@@ -116,7 +116,7 @@ describe("many jobs", () => {
 
   test("a deleted job keeps its line, and the invoice stays editable", async () => {
     const invoiceId = await billBothJobs();
-    await jobApi.deleteJob(services, decemberJobId);
+    await deleteTestJob(services, decemberJobId);
     const { lines } = await invoiceApi.getInvoice(services, invoiceId);
     await invoiceApi.updateInvoice(services, invoiceId, {
       lines: lines.map((line) => ({ ...line, qty: 2 })),

@@ -3,6 +3,7 @@ import {
   createTestJob,
   toTestInstant,
 } from "../../../../dev/testing/jobFixtures.js";
+import { editTestBooking } from "../../../../dev/testing/recurrenceFixtures.js";
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
 import checklistApi from "./checklistApi.js";
 import jobApi from "./jobApi.js";
@@ -96,6 +97,6 @@ test("the 301st item is rejected, from the user or from a template", async () =>
   await expect(checklistApi.createItems(services, jobId, [{ text: "Mop" }])).rejects.toMatchObject(
     expectedError,
   );
-  await expect(jobApi.updateJob(services, jobId, TEMPLATE)).rejects.toMatchObject(expectedError);
+  await expect(editTestBooking(services, { jobId }, TEMPLATE)).rejects.toMatchObject(expectedError);
   expect(await readAllTables(services)).toEqual(expectedTables);
 });

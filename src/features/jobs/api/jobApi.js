@@ -1,7 +1,7 @@
 import { parseInput } from "../../../helpers/validation.js";
-import { jobNotesSchema, jobSchema } from "../lib/jobSchema.js";
+import { jobNotesSchema } from "../lib/jobSchema.js";
 import * as jobQueries from "./jobQueries.js";
-import { insertJob, requireJob, updateJobRow } from "./jobRows.js";
+import { requireJob } from "./jobRows.js";
 import { applyJobTransition } from "./jobStatusRows.js";
 
 const createTransitionMethod = (transitionName) => (services, id) =>
@@ -11,22 +11,6 @@ const createTransitionMethod = (transitionName) => (services, id) =>
 
 const jobApi = {
   ...jobQueries,
-
-  createJob: (services, input) =>
-    services.database.runTransaction((transaction) =>
-      insertJob(services, transaction, parseInput(jobSchema, input)),
-    ),
-
-  updateJob: (services, id, input) =>
-    services.database.runTransaction((transaction) =>
-      updateJobRow(services, transaction, id, input),
-    ),
-
-  /** Foreign keys delete its checklist and photos, and unlink its documents, trips and expenses. */
-  deleteJob: ({ database }, id) =>
-    database.runTransaction(async (transaction) => {
-      await transaction.deleteRow("jobs", id);
-    }),
 
   startJob: createTransitionMethod("start"),
   /** Throws CHECKLIST_INCOMPLETE, naming the items, while a required item is unchecked. */

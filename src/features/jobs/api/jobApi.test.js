@@ -4,8 +4,10 @@ import { createIssuedTestInvoice } from "../../../../dev/testing/invoiceFixtures
 import {
   createCompletedTestJob,
   createTestJob,
+  deleteTestJob,
   toTestInstant,
 } from "../../../../dev/testing/jobFixtures.js";
+import { editTestBooking } from "../../../../dev/testing/recurrenceFixtures.js";
 import {
   createTestServices,
   readAllTables,
@@ -15,6 +17,7 @@ import invoiceApi from "../../invoices/api/invoiceApi.js";
 import { MAX_JOB_DURATION_MS } from "../constants.js";
 import checklistApi from "./checklistApi.js";
 import jobApi from "./jobApi.js";
+import { updateJobRow } from "./jobRows.js";
 
 const START_AT = toTestInstant("13:30");
 
@@ -25,7 +28,7 @@ beforeEach(async () => {
 
 const getJob = (id) => jobApi.getJob(services, id);
 
-describe("createJob", () => {
+describe("creating a job", () => {
   test("copies the template's checklist", async () => {
     const job = await getJob(await createTestJob(services, { templateId: "pressure-washing" }));
 
@@ -58,7 +61,7 @@ describe("createJob", () => {
     const overrides = { clientId: await createTestClient(services), templateId: "house-cleaning" };
     const createJob = () => createTestJob(services, overrides);
     const jobIds = await Promise.all(Array.from({ length: 10 }, createJob));
-    await jobApi.deleteJob(services, jobIds[0]);
+    await deleteTestJob(services, jobIds[0]);
     const expectedTables = await readAllTables(services);
 
     await expect(createJob()).rejects.toMatchObject({ details: { reason: "jobs" } });
@@ -72,12 +75,14 @@ describe("createJob", () => {
   });
 });
 
-describe("updateJob", () => {
+describe("updating a job", () => {
   test("keeps the fields that the input omits, and the checklist", async () => {
     const jobId = await createTestJob(services, { templateId: "house-cleaning" });
     const { checklistItems } = await getJob(jobId);
 
-    await jobApi.updateJob(services, jobId, { title: "Café patio", status: "completed" });
+    await services.database.runTransaction((transaction) =>
+      updateJobRow(services, transaction, jobId, { title: "Café patio", status: "completed" }),
+    );
 
     expect(await getJob(jobId)).toMatchObject({
       title: "Café patio",
@@ -94,7 +99,7 @@ describe("updateJob", () => {
     await checklistApi.setItemDone(services, checkedItem.id, true);
     await checklistApi.createItems(services, jobId, [{ text: "Feed the cat" }]);
     const changeTemplate = async (templateId) => {
-      await jobApi.updateJob(services, jobId, { templateId });
+      await editTestBooking(services, { jobId }, { templateId });
       return (await getJob(jobId)).checklistItems.map((item) => item.text);
     };
     const keptTexts = [checkedItem.text, "Feed the cat"];
@@ -115,7 +120,7 @@ describe("updateJob", () => {
     await createDocument(services, { clientId, jobId });
     const input = { clientId: await createTestClient(services) };
 
-    await expect(jobApi.updateJob(services, jobId, input)).rejects.toMatchObject({
+    await expect(editTestBooking(services, { jobId }, input)).rejects.toMatchObject({
       field: "clientId",
       userMessage: `This job has ${documentName}, so its client can't be changed.`,
     });
@@ -127,7 +132,7 @@ describe("updateJob", () => {
     await invoiceApi.voidInvoice(services, invoiceId);
     const input = { clientId: await createTestClient(services) };
 
-    await jobApi.updateJob(services, jobId, input);
+    await editTestBooking(services, { jobId }, input);
 
     expect(await getJob(jobId)).toMatchObject(input);
   });
@@ -189,11 +194,11 @@ describe("status transitions", () => {
   });
 });
 
-test("deleteJob deletes the checklist and only unlinks the invoice", async () => {
+test("deleting a job deletes the checklist and only unlinks the invoice", async () => {
   const job = await getJob(await createTestJob(services, { templateId: "house-cleaning" }));
   await createIssuedTestInvoice(services, { clientId: job.clientId, jobId: job.id });
 
-  await jobApi.deleteJob(services, job.id);
+  await deleteTestJob(services, job.id);
 
   expect(await getJob(job.id)).toBeNull();
   expect(await readAllTables(services)).toMatchObject({

@@ -1,7 +1,11 @@
 import sharp from "sharp";
 import { createPhotoFile, writePickedFile } from "../../../../dev/testing/imageFixtures.js";
 import { decodeImage, getColorDistance } from "../../../../dev/testing/imagePixels.js";
-import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
+import {
+  createTestJob,
+  deleteTestJob,
+  toTestInstant,
+} from "../../../../dev/testing/jobFixtures.js";
 import {
   createTestServices,
   listMediaFiles,
@@ -9,7 +13,6 @@ import {
   setIsPro,
 } from "../../../../dev/testing/testServices.js";
 import { MAX_IMAGE_BYTES } from "../../../helpers/limits.js";
-import jobApi from "../../jobs/api/jobApi.js";
 import { flattenPhotos } from "../lib/groupPhotos.js";
 import photoApi from "./photoApi.js";
 
@@ -170,7 +173,7 @@ test("deleting a photo, a pair or the job deletes exactly their files", async ()
   expect(await listMediaFiles(services)).toHaveLength(6);
   await photoApi.deletePair(services, pairId);
   expect(await listMediaFiles(services)).toHaveLength(2);
-  await jobApi.deleteJob(services, jobId);
+  await deleteTestJob(services, jobId);
   expect(await listMediaFiles(services)).toEqual([]);
 });
 

@@ -1,6 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import createNodeServices from "../../../../dev/node/createNodeServices.js";
 import { writePickedFile } from "../../../../dev/testing/imageFixtures.js";
+import { deleteTestJob } from "../../../../dev/testing/jobFixtures.js";
 import {
   createTestRecurrence,
   editTestBooking,
@@ -15,7 +16,6 @@ import {
 } from "../../../../dev/testing/testServices.js";
 import { toInstant } from "../../../helpers/dates.js";
 import backupApi from "../../backup/api/backupApi.js";
-import jobApi from "../../jobs/api/jobApi.js";
 import planApi from "../../plan/api/planApi.js";
 
 // SQLite's busy handler waits on a native thread on a phone, but would block Node's only thread.
@@ -66,7 +66,7 @@ describe("after a restore", () => {
   const createRecurrenceBackup = async (services) => {
     await createTestRecurrence(services);
     const jobs = await listTestJobs(services);
-    await jobApi.deleteJob(services, jobs[1].id);
+    await deleteTestJob(services, jobs[1].id);
     await editTestBooking(services, { jobId: jobs[3].id }, { date: "2027-02-03" });
     return services.fileStore.readBytes((await backupApi.createBackup(services)).uri);
   };

@@ -1,6 +1,6 @@
 import createNodeServices from "../../../../dev/node/createNodeServices.js";
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
-import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
+import { createTestJob, deleteTestJob } from "../../../../dev/testing/jobFixtures.js";
 import {
   createTestRecurrence,
   generateJobsOn,
@@ -84,7 +84,7 @@ describe("generation", () => {
   test("a deleted job is not generated again, even after the clock moves back", async () => {
     const services = await createTestServices();
     await createTestRecurrence(services);
-    await jobApi.deleteJob(services, (await listTestJobs(services))[3].id);
+    await deleteTestJob(services, (await listTestJobs(services))[3].id);
     await generateJobsOn(services, "2026-12-20");
     await generateJobsOn(services, "2027-01-10");
     expect(await listJobDays(services)).toEqual(["01-12", "01-19", "01-26", "02-09"]);
@@ -115,7 +115,7 @@ describe("the free job quota", () => {
     await createTestRecurrence(services, { date: "2027-02-02" });
     await createTestRecurrence(services, { date: "2027-02-05" });
     for (let index = 0; index < 5; index++)
-      await jobApi.deleteJob(services, await createTestJob(services));
+      await deleteTestJob(services, await createTestJob(services));
     await generateJobsOn(services, "2027-01-25");
     return services;
   };

@@ -1,4 +1,8 @@
-import { createCompletedTestJob, createTestJob } from "../../../../dev/testing/jobFixtures.js";
+import {
+  createCompletedTestJob,
+  createTestJob,
+  deleteTestJob,
+} from "../../../../dev/testing/jobFixtures.js";
 import { TEST_SIGNATURE } from "../../../../dev/testing/signatureFixtures.js";
 import { createTestServices, listMediaFiles } from "../../../../dev/testing/testServices.js";
 import jobApi from "../../jobs/api/jobApi.js";
@@ -42,7 +46,7 @@ test("reopening the job keeps its sign-off", async () => {
 
 test.each([
   ["the sign-off", signOffApi.deleteSignOff],
-  ["the job", jobApi.deleteJob],
+  ["the job", deleteTestJob],
 ])("deleting %s deletes the signature file", async (_, deleteRecord) => {
   const jobId = await createSignedJob();
   const { signatureFile } = await signOffApi.getSignOff(services, jobId);

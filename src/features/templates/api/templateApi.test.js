@@ -1,4 +1,5 @@
 import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
+import { editTestBooking } from "../../../../dev/testing/recurrenceFixtures.js";
 import {
   createTestServices,
   readAllTables,
@@ -40,7 +41,7 @@ test("updating or deleting a template leaves existing jobs unchanged", async () 
   await templateApi.updateTemplate(services, templateId, changes);
   expect(await templateApi.getTemplate(services, templateId)).toMatchObject(changes);
   await templateApi.deleteTemplate(services, templateId);
-  await jobApi.updateJob(services, jobId, { templateId, title: "Saved again" });
+  await editTestBooking(services, { jobId }, { templateId, title: "Saved again" });
 
   expect(await templateApi.getTemplate(services, templateId)).toBeNull();
   expect(await readJobItems(jobId)).toMatchObject(INPUT.items);

@@ -1,8 +1,7 @@
-import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
+import { createTestJob, deleteTestJob } from "../../../../dev/testing/jobFixtures.js";
 import { TEST_DATE } from "../../../../dev/testing/testData.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import { createTestTrip, TEST_TRIP } from "../../../../dev/testing/tripFixtures.js";
-import jobApi from "../../jobs/api/jobApi.js";
 import profileApi from "../../profile/api/profileApi.js";
 import tripApi from "./tripApi.js";
 
@@ -82,6 +81,6 @@ test("deleting a job only unlinks its trips", async () => {
   const services = await createTestServices();
   const jobId = await createTestJob(services);
   const id = await createTestTrip(services, { jobId });
-  await jobApi.deleteJob(services, jobId);
+  await deleteTestJob(services, jobId);
   expect(await tripApi.getTrip(services, id)).toMatchObject({ ...TEST_TRIP, jobId: null });
 });
