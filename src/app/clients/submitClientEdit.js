@@ -2,7 +2,10 @@ import { showDialog } from "../../components/index.js";
 import { clientApi } from "../../features/clients/index.js";
 import { clientAddressApi } from "../../features/recurrence/index.js";
 
-/** Asks whether a new address applies to upcoming jobs, then saves. Resolves to false when cancelled. */
+/**
+ * Asks whether a new address applies to upcoming jobs, then saves.
+ * Resolves to false when cancelled.
+ */
 const submitClientEdit = async (services, client, values) => {
   const hasStaleBookings =
     values.address !== client.address &&

@@ -1,4 +1,4 @@
-// A job dated after lastGeneratedUntil, as after a shortened recurrence set is extended, excludes its date.
+// A job dated after lastGeneratedUntil, as when an end date is extended again, excludes its date.
 const SELECT_RECURRENCES_SQL = `
   SELECT *, (
     SELECT json_group_array(occurrenceDate) FROM jobs

@@ -44,7 +44,7 @@ export const readTarget = async ({ clock }, executor, { jobId, recurrenceId, occ
     : null;
 };
 
-/** The recurrence set of lib/recurrenceSetEdits.js, editable from `occurrence` on, or from now without one. */
+/** The set of lib/recurrenceSetEdits.js, editable from `occurrence` on, or from now without one. */
 export const readRecurrenceSet = async ({ clock }, executor, { recurrences, occurrence }) => {
   const now = clock.getNow();
   const fromDate = addDays(toLocalDate(now), -HISTORY_DAY_COUNT);
@@ -76,7 +76,7 @@ const writeRecurrences = async (transaction, previousRecurrences, recurrences) =
 };
 
 /**
- * Reads the recurrence set of `source` (a result of readTarget), and stores `applyEdit(recurrence set)`.
+ * Reads the recurrence set of `source` (a result of readTarget), and stores `applyEdit` of it.
  * Resolves to the count of upcoming jobs from the occurrence on that were protected from the edit.
  */
 export const updateRecurrenceSet = async (services, transaction, source, applyEdit) => {

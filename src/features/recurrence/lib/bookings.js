@@ -64,7 +64,7 @@ export const buildOccurrence = ({ id, jobTemplate }, date) => ({
   occurrenceDate: date,
 });
 
-/** The booking that shows `job`. `recurrence` is the latest of its recurrence set, if it has one. */
+/** The booking that shows `job`. `recurrence` is the latest of its set, if it repeats. */
 export const buildBooking = (job, recurrence) => ({
   ...pickFields(job, DETAIL_FIELDS),
   ...toLocalTimes(job),
@@ -83,8 +83,8 @@ export const buildJobChanges = (job, changes) => {
 };
 
 /**
- * What a recurrence edit applies to later occurrences: only the edited fields, so that each keeps its
- * own values of the others. A booking with no edit at all applies every field.
+ * What a recurrence edit applies to later occurrences: only the edited fields, so that each keeps
+ * its own values of the others. A booking with no edit at all applies every field.
  */
 export const selectTemplateChanges = (booking, previousBooking) => {
   const fields = [...DETAIL_FIELDS.map((field) => [field]), TIME_FIELDS]
