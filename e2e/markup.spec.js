@@ -57,7 +57,7 @@ for (const [name, size, orientation] of [
   ["landscape", { width: 2400, height: 1600 }, 8],
   ["portrait", { width: 1200, height: 1600 }, 6],
 ]) {
-  test(`the report PDF has the marks, and neither the blurred plate nor EXIF, of a ${name} photo`, async ({
+  test(`the report PDF has the annotations, and neither the blurred plate nor EXIF, of a ${name} photo`, async ({
     app,
   }) => {
     await openEditor(app, { ...size, orientation, hasGps: true });
@@ -107,7 +107,7 @@ test("a small photo is enlarged, so that its text is sharp", async ({ app }) => 
   expect(measureEdgeContrast(image, [0.4, 0.5], 0.6), "its letters").toBeGreaterThan(100);
 });
 
-test("a reopened mark can be moved or deleted, and Remove markup returns to the original", async ({
+test("a reopened annotation can be moved or deleted, and Remove markup returns to the original", async ({
   app,
 }) => {
   await openEditor(app);
@@ -169,7 +169,7 @@ test("a pinch draws nothing, and a zoomed brush blurs only the area under it", a
   );
 });
 
-test("a failed flattening saves nothing, keeps the marks, and a retry reaches the shared pair", async ({
+test("a failed flattening saves nothing, keeps the annotations, and a retry reaches the shared pair", async ({
   app,
   page,
 }) => {

@@ -29,7 +29,6 @@ const ClientForm = ({ client = {} }) => {
     <FormScreen
       form={form}
       title={client.id ? "Edit client" : "New client"}
-
       submitLabel="Save client"
     >
       <Card gap={12}>

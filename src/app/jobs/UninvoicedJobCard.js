@@ -77,7 +77,6 @@ const UninvoicedJobCard = ({ job }) => {
           variant="tinted"
           isCompact
           isPending={invoiceAction.isPending}
-
           style={styles.button}
         />
       </Row>

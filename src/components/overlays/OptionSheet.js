@@ -27,12 +27,10 @@ const OptionSheet = ({ options, value, onSelect, onClose, ...sheetProps }) => {
         {matches.map((option) => (
           <RadioRow
             key={String(option.value)}
-
             isSelected={option.value === value}
             icon={option.icon}
             title={option.label}
             subtitle={option.subtitle}
-
             onPress={() => {
               onClose();
               onSelect(option.value);

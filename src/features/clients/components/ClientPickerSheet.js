@@ -30,13 +30,11 @@ const ClientPickerSheet = ({ selectedClientId, onSelect, onRequestCreate, onClos
         {clients.slice(0, limit).map((client) => (
           <RadioRow
             key={client.id}
-
             aria-label={client.name}
             isSelected={client.id === selectedClientId}
             leading={<Avatar name={client.name} />}
             title={client.name}
             subtitle={formatClientSummary(client)}
-
             onPress={() => onSelect(client)}
           />
         ))}

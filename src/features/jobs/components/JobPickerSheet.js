@@ -2,9 +2,8 @@ import { useState } from "react";
 import { View } from "react-native";
 import {
   AppText,
-  Icon,
-  ListRow,
   QueryBoundary,
+  RadioRow,
   SearchField,
   Sheet,
   TextButton,
@@ -30,20 +29,15 @@ const JobPickerSheet = ({ selectedJobId, onSelect, onClose }) => {
     { keepsPreviousData: true },
   );
 
-  const renderOption = (job) => {
-    const isSelected = (job?.id ?? null) === selectedJobId;
-    return (
-      <ListRow
-        key={job?.id ?? "none"}
-        role="radio"
-        aria-checked={isSelected}
-        title={job?.title ?? "No job"}
-        subtitle={job ? joinDetails(formatRelativeDate(job.startAt, today), job.clientName) : null}
-        trailing={isSelected ? <Icon name="checkmark" color="primaryText" /> : null}
-        onPress={() => onSelect(job)}
-      />
-    );
-  };
+  const renderOption = (job) => (
+    <RadioRow
+      key={job?.id ?? "none"}
+      isSelected={(job?.id ?? null) === selectedJobId}
+      title={job?.title ?? "No job"}
+      subtitle={job ? joinDetails(formatRelativeDate(job.startAt, today), job.clientName) : null}
+      onPress={() => onSelect(job)}
+    />
+  );
 
   return (
     <Sheet
