@@ -38,7 +38,8 @@ const createDocumentSearch =
       ? { sql: "searchText NOT LIKE ?, length(searchText), searchText", params: [`%${numberTerm}`] }
       : { sql: "createdAt DESC", params: [] };
     // Digits mean the document's number, not every client with them in a phone or ZIP code.
-    const condition = buildTermCondition(splitTerms, (term) => !hasDigit(term));
+    // The number is tested first, because its prefix matches every row.
+    const condition = buildTermCondition([...splitTerms].reverse(), (term) => !hasDigit(term));
     return database.getAll(
       `SELECT ${columnsSql}, ${CLIENT_NAME_SQL} FROM ${table} WHERE rowid IN (
        SELECT rowid FROM ${table} WHERE ${condition.sql} ORDER BY ${order.sql} LIMIT ? OFFSET ?
