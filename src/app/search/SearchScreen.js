@@ -2,11 +2,13 @@ import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SCREEN_MARGIN } from "../../assets/theme/index.js";
 import { EmptyState, Screen, SearchField } from "../../components/index.js";
-import { SearchResults } from "../../features/search/index.js";
+import { SearchResults, useSearchCorpus } from "../../features/search/index.js";
 
 const SearchScreen = () => {
   const [typedQuery, setTypedQuery] = useState("");
   const query = useDeferredValue(typedQuery.trim());
+  // Starts loading before the first keystroke.
+  useSearchCorpus();
 
   return (
     <Screen title="Search">

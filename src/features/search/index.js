@@ -1,1 +1,2 @@
 export { default as SearchResults } from "./components/SearchResults.js";
+export { default as useSearchCorpus } from "./hooks/useSearchCorpus.js";

@@ -4,6 +4,7 @@ import {
   buildTermCondition,
   parseSearchTerms,
 } from "../../../helpers/searchText.js";
+import { SEARCH_TYPES, splitDocumentTerms } from "../lib/searchTerms.js";
 
 const CLIENT_NAME_SQL = "(SELECT name FROM clients WHERE clients.id = clientId) AS clientName";
 const NOON_MINUTE_OF_DAY = 12 * 60;
@@ -30,8 +31,7 @@ const searchJobs = ({ database, clock }, terms, { limit, offset }) => {
 const createDocumentSearch =
   (table, columnsSql) =>
   ({ database }, terms, page) => {
-    // "inv46" becomes "inv" and "46", which both occur in "inv0046".
-    const splitTerms = parseSearchTerms(terms.join(" ").replace(/\d+/g, " $& "));
+    const splitTerms = splitDocumentTerms(terms);
     const numberTerm = splitTerms.findLast(hasDigit);
     // For "46", INV-0046 comes before INV-0146 and INV-0460.
     const order = numberTerm
@@ -68,7 +68,13 @@ const SEARCHES_BY_TYPE = {
   estimates: createDocumentSearch("estimates", "id, number, status, totalCents, createdAt"),
 };
 
+const buildCorpusColumn = (type) =>
+  `(SELECT coalesce(group_concat(searchText, ' '), '') FROM ${type}) AS ${type}`;
+
 const searchApi = {
+  /** The `corpus` of listCandidateTypes. */
+  getCorpus: ({ database }) => database.getFirst(`SELECT ${SEARCH_TYPES.map(buildCorpusColumn)}`),
+
   /** `type` is "clients", "jobs", "invoices" or "estimates". An empty `query` matches nothing. */
   listMatches: async (services, { type, query, limit, offset = 0 }) => {
     const terms = parseSearchTerms(query);
@@ -76,9 +82,9 @@ const searchApi = {
   },
 
   /** Resolves to `[{ type, records }]` with the first `limit` records of each type that has any. */
-  listMatchGroups: async (services, { query, limit }) => {
+  listMatchGroups: async (services, { query, limit, types = SEARCH_TYPES }) => {
     const groups = await Promise.all(
-      Object.keys(SEARCHES_BY_TYPE).map(async (type) => ({
+      types.map(async (type) => ({
         type,
         records: await searchApi.listMatches(services, { type, query, limit }),
       })),

@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import { createTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
 import { createIssuedTestInvoice } from "../../../../dev/testing/invoiceFixtures.js";
@@ -5,6 +6,7 @@ import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixture
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import clientApi from "../../clients/api/clientApi.js";
 import profileApi from "../../profile/api/profileApi.js";
+import { listCandidateTypes } from "../lib/searchTerms.js";
 import searchApi from "./searchApi.js";
 
 let services;
@@ -36,8 +38,24 @@ test.each([
   ["% _ '", []],
   ["gutter", []],
 ])("finds %j", async (query, expectedTitles) => {
-  const groups = await searchApi.listMatchGroups(services, { query, limit: 10 });
+  const types = listCandidateTypes(await searchApi.getCorpus(services), query);
+  const groups = await searchApi.listMatchGroups(services, { query, types, limit: 10 });
   expect(groups.flatMap(({ records }) => records.map(getTitle))).toEqual(expectedTitles);
+});
+
+test("the corpus skips only types that have no match", async () => {
+  const corpus = await searchApi.getCorpus(services);
+  expect(listCandidateTypes(corpus, "inv-146")).toEqual(["invoices"]);
+
+  const unit = fc.constantFrom(" ", "zoë", "lofts", "wash", "inv", "est", "46", "1", "987", "x");
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit, maxLength: 3 }), async (query) => {
+      const types = listCandidateTypes(corpus, query);
+      expect(await searchApi.listMatchGroups(services, { query, types, limit: 10 })).toEqual(
+        await searchApi.listMatchGroups(services, { query, limit: 10 }),
+      );
+    }),
+  );
 });
 
 test("pages one type, with the client's name", async () => {

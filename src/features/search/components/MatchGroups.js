@@ -2,6 +2,8 @@ import { Fragment } from "react";
 import { QueryBoundary, ScreenScrollView, Section } from "../../../components/index.js";
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import searchApi from "../api/searchApi.js";
+import useSearchCorpus from "../hooks/useSearchCorpus.js";
+import { listCandidateTypes } from "../lib/searchTerms.js";
 import NoMatches from "./NoMatches.js";
 import RESULT_TYPES from "./resultTypes.js";
 
@@ -9,9 +11,10 @@ const MAX_CARD_COUNT = 3;
 
 /** The first few matches of each type. */
 const MatchGroups = ({ query, onSelectType }) => {
+  const types = listCandidateTypes(useSearchCorpus().data, query);
   const groupsQuery = useDatabaseQuery(
-    ["matchGroups", query],
-    (services) => searchApi.listMatchGroups(services, { query, limit: MAX_CARD_COUNT + 1 }),
+    ["matchGroups", query, types],
+    (services) => searchApi.listMatchGroups(services, { query, types, limit: MAX_CARD_COUNT + 1 }),
     { keepsPreviousData: true },
   );
 

@@ -1,0 +1,6 @@
+import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import searchApi from "../api/searchApi.js";
+
+const useSearchCorpus = () => useDatabaseQuery(["searchCorpus"], searchApi.getCorpus);
+
+export default useSearchCorpus;
