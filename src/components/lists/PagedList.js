@@ -9,6 +9,8 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 // Pixels of rows to mount beyond the viewport. Until the first scroll, about one row is enough.
 const INITIAL_DRAW_DISTANCE = 40;
 const SCROLLING_DRAW_DISTANCE = 250;
+// The default mounts two rows at a time, and measures the list again after each pair.
+const LIST_OVERRIDES = { initialDrawBatchSize: 10 };
 
 const getItemId = (item) => item.id;
 const Separator = () => <View style={styles.separator} />;
@@ -28,6 +30,7 @@ const PagedList = ({ query, header, emptyState, ...props }) => {
         </QueryBoundary>
       }
       drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      overrideProps={LIST_OVERRIDES}
       onScroll={() => setHasScrolled(true)}
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={0.5}
