@@ -33,12 +33,12 @@ const writeCacheEntries = (database, entries) =>
 const archiveMediaFiles = async (services, fileNames, addEntry, onFile) => {
   const { database, fileStore, mediaStore, crypto } = services;
   const unreadableFiles = [];
+  const newCacheEntries = [];
   let fileCount = 0;
 
   while (fileCount < fileNames.length) {
     const batch = fileNames.slice(fileCount, fileCount + BATCH_SIZE);
     const cacheEntries = await readCacheEntries(database, batch);
-    const newCacheEntries = [];
     for (const fileName of batch) {
       await onFile(++fileCount);
       const bytes = await fileStore.readBytes(mediaStore.getUri(fileName)).catch(() => null);
@@ -56,8 +56,11 @@ const archiveMediaFiles = async (services, fileNames, addEntry, onFile) => {
       );
       if (!isCached) newCacheEntries.push({ fileName, digest, header });
     }
-    if (newCacheEntries.length > 0) await writeCacheEntries(database, newCacheEntries);
+    // Each commit waits for a disk sync behind the archive's own writes, so there are few of them.
+    if (newCacheEntries.length >= BATCH_SIZE)
+      await writeCacheEntries(database, newCacheEntries.splice(0));
   }
+  await writeCacheEntries(database, newCacheEntries);
   return unreadableFiles;
 };
 
