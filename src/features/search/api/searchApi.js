@@ -30,7 +30,16 @@ const searchJobs = ({ database, clock }, terms, { limit, offset }) => {
 
 const createDocumentSearch =
   (table, columnsSql) =>
-  ({ database }, terms, page) => {
+  async ({ database }, terms, page, query) => {
+    // A complete number names one document, which the unique index finds without a scan.
+    const exactMatches = hasDigit(query)
+      ? await database.getAll(
+          `SELECT ${columnsSql}, ${CLIENT_NAME_SQL} FROM ${table} WHERE number IN (?, upper(?))`,
+          [query, query],
+        )
+      : [];
+    if (exactMatches.length > 0) return exactMatches.slice(page.offset, page.offset + page.limit);
+
     const splitTerms = splitDocumentTerms(terms);
     const numberTerm = splitTerms.findLast(hasDigit);
     // For "46", INV-0046 comes before INV-0146 and INV-0460.
@@ -78,7 +87,9 @@ const searchApi = {
   /** `type` is "clients", "jobs", "invoices" or "estimates". An empty `query` matches nothing. */
   listMatches: async (services, { type, query, limit, offset = 0 }) => {
     const terms = parseSearchTerms(query);
-    return terms.length > 0 ? SEARCHES_BY_TYPE[type](services, terms, { limit, offset }) : [];
+    return terms.length > 0
+      ? SEARCHES_BY_TYPE[type](services, terms, { limit, offset }, query)
+      : [];
   },
 
   /** Resolves to `[{ type, records }]` with the first `limit` records of each type that has any. */

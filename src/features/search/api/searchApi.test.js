@@ -58,6 +58,17 @@ test("the corpus skips only types that have no match", async () => {
   );
 });
 
+test("a complete number finds only its own invoice", async () => {
+  await profileApi.updateProfile(services, { nextInvoiceNo: 10_046 });
+  await createIssuedTestInvoice(services);
+  const matches = await searchApi.listMatches(services, {
+    type: "invoices",
+    query: "inv-0046",
+    limit: 10,
+  });
+  expect(matches.map(getTitle)).toEqual(["INV-0046"]);
+});
+
 test("pages one type, with the client's name", async () => {
   expect(
     await searchApi.listMatches(services, { type: "invoices", query: "46", limit: 1, offset: 1 }),
