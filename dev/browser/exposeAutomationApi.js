@@ -1,4 +1,5 @@
 import { openStorage } from "../../src/database/openStorage.js";
+import createActivityMonitor from "./createActivityMonitor.js";
 
 const apiModules = require.context("../../src/features", true, /\/api\/\w+Api\.js$/);
 const sampleDataModules = require.context("../sampleData", false, /Api\.js$/);
@@ -15,6 +16,7 @@ const findApi = (apiName) => {
 const exposeAutomationApi = (deviceServices, navigationRef) => {
   const getServices = () => openStorage(deviceServices);
   window.doneslip = {
+    activityMonitor: createActivityMonitor(deviceServices),
     deviceServices,
     navigationRef,
     getServices,

@@ -28,6 +28,14 @@ export default class AppDriver {
     return this.page.waitForFunction(() => window.doneslip?.navigationRef.isReady());
   }
 
+  /**
+   * Precedes each step. Playwright keeps the element that a locator first resolves to, which could
+   * otherwise be a control of the same name on the screen that the previous step is leaving.
+   */
+  waitUntilIdle() {
+    return this.page.evaluate(() => window.doneslip.activityMonitor.waitUntilIdle());
+  }
+
   getByRole(role, name) {
     return this.page.getByRole(role, { name, exact: true });
   }
@@ -44,8 +52,9 @@ export default class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
-  tap(name, role = "button") {
-    return this.getByRole(role, name).click();
+  async tap(name, role = "button") {
+    await this.waitUntilIdle();
+    await this.getByRole(role, name).click();
   }
 
   openTab(name) {
@@ -57,8 +66,9 @@ export default class AppDriver {
     await this.tap(name);
   }
 
-  fill(label, text) {
-    return this.getField(label).fill(text);
+  async fill(label, text) {
+    await this.waitUntilIdle();
+    await this.getField(label).fill(text);
   }
 
   /** Opens the picker field named `label`. */
@@ -110,8 +120,9 @@ export default class AppDriver {
     return directoryUri + fileName;
   }
 
-  pressBackButton() {
-    return this.page.keyboard.press("Escape");
+  async pressBackButton() {
+    await this.waitUntilIdle();
+    await this.page.keyboard.press("Escape");
   }
 
   /** Sets the clock to a local date-time such as "2027-02-01T09:00", and resumes the app. */
@@ -132,11 +143,13 @@ export default class AppDriver {
     await this.callApi("planApi.refreshEntitlement");
   }
 
-  callApi(...args) {
+  async callApi(...args) {
+    await this.waitUntilIdle();
     return this.page.evaluate((values) => window.doneslip.callApi(...values), args);
   }
 
-  callService(...args) {
+  async callService(...args) {
+    await this.waitUntilIdle();
     return this.page.evaluate((values) => window.doneslip.callService(...values), args);
   }
 
@@ -144,7 +157,8 @@ export default class AppDriver {
     return this.callService("database.getAll", sql, params);
   }
 
-  navigate(...args) {
-    return this.page.evaluate((values) => window.doneslip.navigationRef.navigate(...values), args);
+  async navigate(...args) {
+    await this.waitUntilIdle();
+    await this.page.evaluate((values) => window.doneslip.navigationRef.navigate(...values), args);
   }
 }
