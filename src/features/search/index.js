@@ -1,2 +1,1 @@
-export { default as SearchResults } from "./components/SearchResults.js";
-export { default as useSearchCorpus } from "./hooks/useSearchCorpus.js";
+export { default as SearchPanel } from "./components/SearchPanel.js";

@@ -6,7 +6,6 @@ import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixture
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import clientApi from "../../clients/api/clientApi.js";
 import profileApi from "../../profile/api/profileApi.js";
-import { listCandidateTypes } from "../lib/searchTerms.js";
 import searchApi from "./searchApi.js";
 
 let services;
@@ -38,24 +37,31 @@ test.each([
   ["% _ '", []],
   ["gutter", []],
 ])("finds %j", async (query, expectedTitles) => {
-  const types = listCandidateTypes(await searchApi.getCorpus(services), query);
-  const groups = await searchApi.listMatchGroups(services, { query, types, limit: 10 });
+  const groups = await searchApi.listMatchGroups(services, { query, limit: 10 });
   expect(groups.flatMap(({ records }) => records.map(getTitle))).toEqual(expectedTitles);
 });
 
-test("the corpus skips only types that have no match", async () => {
-  const corpus = await searchApi.getCorpus(services);
-  expect(listCandidateTypes(corpus, "inv-146")).toEqual(["invoices"]);
-
-  const unit = fc.constantFrom(" ", "zoë", "lofts", "wash", "inv", "est", "46", "1", "987", "x");
+test("each group is the first page of its type's matches", async () => {
+  const unit = fc.constantFrom(" ", "zoë", "lofts", "wash", "inv-0046", "est", "46", "1", "x");
   await fc.assert(
     fc.asyncProperty(fc.string({ unit, maxLength: 3 }), async (query) => {
-      const types = listCandidateTypes(corpus, query);
-      expect(await searchApi.listMatchGroups(services, { query, types, limit: 10 })).toEqual(
-        await searchApi.listMatchGroups(services, { query, limit: 10 }),
+      const expectedGroups = [];
+      for (const type of ["clients", "jobs", "invoices", "estimates"]) {
+        const records = await searchApi.listMatches(services, { type, query, limit: 10 });
+        if (records.length > 0) expectedGroups.push({ type, records: records.slice(0, 2) });
+      }
+      expect(await searchApi.listMatchGroups(services, { query, limit: 2 })).toEqual(
+        expectedGroups,
       );
     }),
   );
+});
+
+test("a record keeps its column types, and text that looks like JSON stays text", async () => {
+  const clientId = await createTestClient(services, { name: '["Annex"]', address: null });
+  expect(
+    await searchApi.listMatches(services, { type: "clients", query: "annex", limit: 10 }),
+  ).toMatchObject([{ id: clientId, name: '["Annex"]', address: null, isArchived: false }]);
 });
 
 test("a complete number finds only its own invoice", async () => {

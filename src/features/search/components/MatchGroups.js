@@ -1,34 +1,35 @@
-import { Fragment } from "react";
+import { Fragment, memo } from "react";
 import { QueryBoundary, ScreenScrollView, Section } from "../../../components/index.js";
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import searchApi from "../api/searchApi.js";
-import useSearchCorpus from "../hooks/useSearchCorpus.js";
-import { listCandidateTypes } from "../lib/searchTerms.js";
 import NoMatches from "./NoMatches.js";
 import RESULT_TYPES from "./resultTypes.js";
 
 const MAX_CARD_COUNT = 3;
 
+const MatchGroup = ({ type, records, onSelectType }) => {
+  const { label, renderCard } = RESULT_TYPES[type];
+  const action = { label: `See all ${label.toLowerCase()}`, onPress: () => onSelectType(type) };
+  return (
+    <Section title={label} action={records.length > MAX_CARD_COUNT ? action : null}>
+      {records.slice(0, MAX_CARD_COUNT).map((record) => (
+        <Fragment key={record.id}>{renderCard(record)}</Fragment>
+      ))}
+    </Section>
+  );
+};
+const MemoizedMatchGroup = memo(MatchGroup);
+
 /** The first few matches of each type. */
 const MatchGroups = ({ query, onSelectType }) => {
-  const types = listCandidateTypes(useSearchCorpus().data, query);
   const groupsQuery = useDatabaseQuery(
-    ["matchGroups", query, types],
-    (services) => searchApi.listMatchGroups(services, { query, types, limit: MAX_CARD_COUNT + 1 }),
+    ["matchGroups", query],
+    (services) => searchApi.listMatchGroups(services, { query, limit: MAX_CARD_COUNT + 1 }),
     { keepsPreviousData: true },
   );
-
-  const renderGroup = ({ type, records }) => {
-    const { label, renderCard } = RESULT_TYPES[type];
-    const action = { label: `See all ${label.toLowerCase()}`, onPress: () => onSelectType(type) };
-    return (
-      <Section key={type} title={label} action={records.length > MAX_CARD_COUNT ? action : null}>
-        {records.slice(0, MAX_CARD_COUNT).map((record) => (
-          <Fragment key={record.id}>{renderCard(record)}</Fragment>
-        ))}
-      </Section>
-    );
-  };
+  const renderGroup = (group) => (
+    <MemoizedMatchGroup key={group.type} {...group} onSelectType={onSelectType} />
+  );
 
   return (
     <ScreenScrollView keyboardDismissMode="on-drag">
