@@ -85,6 +85,26 @@ test("a client with invoices is archived instead, and can come back", async ({ a
   await expect(app.getButton("Add job")).toBeVisible();
 });
 
+test("a long list scrolls to its last page, and its header keeps the search text", async ({
+  app,
+}) => {
+  for (let unitNumber = 10; unitNumber < 80; unitNumber++)
+    await createAppClient(app, { name: `Unit ${unitNumber}` });
+  await app.navigate("Clients");
+  await app.fill("Search clients", "unit");
+  const scrollUntilVisible = (locator, deltaY) =>
+    expect(async () => {
+      await app.page.mouse.wheel(0, deltaY);
+      await expect(locator).toBeInViewport({ timeout: 200 });
+    }).toPass();
+
+  await app.getButton(/Unit 10/).hover();
+  await scrollUntilVisible(app.getButton(/Unit 79/), 3000);
+  await scrollUntilVisible(app.getField("Search clients"), -3000);
+  await expect(app.getField("Search clients")).toHaveValue("unit");
+  await expect(app.getButton(/Unit 10/)).toBeInViewport();
+});
+
 test("one search finds a job by its address and an invoice by its number", async ({ app }) => {
   await createAppJob(app, { clientId, address: "9 Shore Rd" });
   await createIssuedAppInvoice(app, { clientId });
