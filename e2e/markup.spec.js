@@ -202,3 +202,22 @@ test("a failed flattening saves nothing, keeps the annotations, and a retry reac
   expect(measureEdgeContrast(image, [0.6, plateY], 0.9), "the blurred plate").toBeLessThan(12);
   expect(measureEdgeContrast(image, [0.1, plateY], 0.4), "the other plate").toBeGreaterThan(100);
 });
+
+test("a report asks before it shares a pair with a blur in only one photo", async ({ app }) => {
+  await openEditor(app);
+  await drawWithTool(app, "Blur", [0.6, PLATE_Y], [0.9, PLATE_Y]);
+  await saveMarkup(app);
+  const [slot] = await app.queryRows("SELECT jobId, pairId FROM photos");
+  await addGeneratedPhoto(app, { ...slot, role: "after" });
+  await app.navigate("DocumentPreview", { type: "report", id: slot.jobId });
+
+  await app.tap("Share PDF");
+  await expect(app.getText("The After photo isn't blurred")).toBeVisible();
+  await app.tap("Go back");
+  await expect(app.getText("5 of 5 free PDFs left this month.")).toBeVisible();
+  expect(await app.callService("shareSheet.listSharedFiles")).toEqual([]);
+
+  await app.tap("Share PDF");
+  const { mimeType } = await app.captureSharedFile(() => app.tap("Share anyway"));
+  expect(mimeType).toBe("application/pdf");
+});

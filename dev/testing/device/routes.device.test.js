@@ -59,11 +59,11 @@ describe("with records", () => {
   });
 
   test.each([
-    [ROUTES.DOCUMENT_PREVIEW, "Share PDF", "application/pdf"],
-    [ROUTES.TAX_EXPORT, /Export 20/, "application/zip"],
-  ])("%s hands a file to the share sheet", async (routeName, controlName, expectedMimeType) => {
+    [ROUTES.DOCUMENT_PREVIEW, ["Share PDF", "Share anyway"], "application/pdf"],
+    [ROUTES.TAX_EXPORT, [/Export 20/], "application/zip"],
+  ])("%s hands a file to the share sheet", async (routeName, controlNames, expectedMimeType) => {
     await openRoute(routeName, ROUTE_CASES[routeName].getParams(ids));
-    await tapControl(controlName);
+    for (const controlName of controlNames) await tapControl(controlName);
     const [uri, { mimeType }] = nativeModules.ExpoSharing.shareAsync.mock.lastCall;
     expect(mimeType).toBe(expectedMimeType);
     expect(await services.fileStore.getFileSize(uri)).toBeGreaterThan(0);

@@ -22,7 +22,7 @@ const PhotoPairScreen = ({ navigation, route }) => {
   const pair = query.data?.pairs.find((candidate) => candidate.pairId === pairId);
 
   const sharePairAction = useAction(async (services) => {
-    if (await confirmUnevenBlur(pair)) await sharePairImage(services, pair);
+    if (await confirmUnevenBlur([pair])) await sharePairImage(services, pair);
   });
   const swapPairAction = useAction((services) => photoApi.swapPair(services, pairId));
   const deletePairAction = useAction(async (services) => {

@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { confirmAction, runWithProgress, showToast, useAction } from "../../../components/index.js";
 import { estimateApi } from "../../estimates/index.js";
+import { confirmUnevenBlur } from "../../markup/index.js";
+import { photoApi } from "../../photos/index.js";
 import { showUpgradeSheet } from "../../plan/index.js";
 import documentApi from "../api/documentApi.js";
 
@@ -19,8 +21,12 @@ const offerToMarkEstimateSent = async (services, id) => {
   showToast("Marked as sent");
 };
 
-/** Resolves to the PDF's URI, or to null when it needs Pro and the user declines. */
+const confirmPhotos = async (services, { type, id }) =>
+  type !== "report" || confirmUnevenBlur((await photoApi.listJobPhotos(services, id)).pairs);
+
+/** Resolves to the PDF's URI, or to null when the user declines a confirmation or the upgrade. */
 const createPdfWithProgress = async (services, request) => {
+  if (!(await confirmPhotos(services, request))) return null;
   const upgradeReason = await documentApi.getUpgradeReason(services, request.themeName);
   if (upgradeReason && !(await showUpgradeSheet(upgradeReason))) return null;
   return runWithProgress("Making your PDF", (options) =>
