@@ -8,6 +8,9 @@ export default `
     notes TEXT,
     sortName TEXT NOT NULL,
     searchText TEXT NOT NULL,
+    nameKey TEXT NOT NULL,
+    phoneKey TEXT,
+    emailKey TEXT,
     isArchived INTEGER NOT NULL DEFAULT 0,
     createdAt INTEGER NOT NULL
   ) STRICT;

@@ -1,5 +1,5 @@
 export default `
-  -- Changing the dates of a series ends its row and adds one, so a job's recurrenceId and
+  -- Changing the dates of a recurrence ends its row and adds one, so a job's recurrenceId and
   -- occurrenceDate never change.
   CREATE TABLE recurrences (
     id TEXT PRIMARY KEY,
@@ -14,7 +14,7 @@ export default `
     lastGeneratedUntil TEXT NOT NULL,
     -- Dates that generation omits: skipped, or covered by a job of an earlier row.
     excludedDatesJson TEXT NOT NULL DEFAULT '[]' CHECK (json_valid(excludedDatesJson)),
-    -- The latest row of the same series; NULL in that row itself.
+    -- The latest row of the same recurrence set; NULL in that row itself.
     successorId TEXT
   ) STRICT;
   CREATE INDEX recurrencesByClient ON recurrences (clientId);

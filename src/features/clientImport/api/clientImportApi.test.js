@@ -50,6 +50,20 @@ test("marks duplicates, and keeps namesakes with other details apart", async () 
   ]);
 });
 
+test("compares with a client's details as last edited", async () => {
+  const changes = { name: "Zoë's Café", phone: "555-010-0777", email: "Zoe@Example.com" };
+  await clientApi.updateClient(services, await createTestClient(services), changes);
+  const { entries } = await previewContent(
+    "Name,Phone,Email\nzoes cafe,,\nAna,+1 555 010 0777,\nBo,,ZOE@example.com\nMaple Court Rentals,5550100142,",
+  );
+  expect(entries.map(({ match }) => match?.type)).toEqual([
+    "saved",
+    "similar",
+    "similar",
+    undefined,
+  ]);
+});
+
 test("merges the rows of a client with two properties, and keeps an archived one archived", async () => {
   await importContent(
     "Name,Phone,Email,Street,Archived\nAna,5550100101,,1 Elm St,false\nAna,5550100101,ana@example.com,2 Oak Ave,false\nBo,,,,true",
@@ -92,9 +106,8 @@ test("submitting one preview twice adds its clients once", async () => {
 });
 
 test("an abort after the first batch adds no client", async () => {
-  const entries = Array.from({ length: 600 }, (_, index) => ({
-    client: { name: `Client ${index}` },
-  }));
+  const names = Array.from({ length: 600 }, (_, index) => `Client ${index}`);
+  const { entries } = await previewContent(["Name", ...names].join("\n"));
   const controller = new AbortController();
   const progress = { signal: controller.signal, onProgress: () => controller.abort() };
   await expect(clientImportApi.importClients(services, entries, progress)).rejects.toMatchObject({

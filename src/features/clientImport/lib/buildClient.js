@@ -1,7 +1,8 @@
 import { removeDuplicates } from "../../../helpers/arrays.js";
 import { buildSearchText } from "../../../helpers/searchText.js";
 import { clientSchema } from "../../clients/lib/clientSchema.js";
-import { extractContactDetails, getPhoneKey } from "./extractContactDetails.js";
+import { getPhoneKey } from "../../clients/lib/matchKeys.js";
+import { extractContactDetails } from "./extractContactDetails.js";
 import formatAddress from "./formatAddress.js";
 import { collapseWhitespace, containsWords } from "./words.js";
 

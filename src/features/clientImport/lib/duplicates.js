@@ -1,19 +1,10 @@
 import { MAX_NOTES_LENGTH } from "../../../helpers/limits.js";
-import { buildSearchText } from "../../../helpers/searchText.js";
+import { buildMatchKeys } from "../../clients/lib/matchKeys.js";
 import { formatExtraValue } from "./buildClient.js";
-import { getPhoneKey } from "./extractContactDetails.js";
 import { visitItems } from "./incrementalTasks.js";
 
 const DETAIL_FIELDS = ["phone", "email", "address"];
 const FIELD_MASKS = Array.from({ length: 2 ** DETAIL_FIELDS.length }, (_, mask) => mask);
-
-/** The client's fields in the form in which they are compared. */
-export const buildMatchKeys = ({ name, phone, email, address }) => ({
-  name: buildSearchText(name) || name,
-  phone: phone && getPhoneKey(phone),
-  email: email?.toLowerCase(),
-  address: buildSearchText(address),
-});
 
 /** One bit for each of DETAIL_FIELDS that has a value. */
 const getFieldMask = (keys) =>
@@ -59,6 +50,15 @@ export function* indexClients(clients) {
   return index;
 }
 
+/** The task that returns a copy of `entries` with the `keys` of each client. */
+export function* addMatchKeys(entries) {
+  const keyedEntries = [];
+  yield* visitItems(entries, (entry) =>
+    keyedEntries.push({ ...entry, keys: buildMatchKeys(entry.client) }),
+  );
+  return keyedEntries;
+}
+
 // Some apps export one row for each property of a client, so a repeated row can add an address.
 const mergeClients = (original, repeated) => {
   const client = { ...original.client };
@@ -74,7 +74,7 @@ const mergeClients = (original, repeated) => {
 };
 
 /**
- * The task that returns a copy of `entries` with `keys` and a `match`:
+ * The task that gives each of `entries`, the result of addMatchKeys, a `match`:
  * - null for a new client;
  * - `{ type: "saved" }` when `savedIndex` has it;
  * - `{ type: "repeated" }` when it is merged into an earlier entry;
@@ -96,13 +96,7 @@ export function* markDuplicates(entries, savedIndex) {
     return similarItem ? { type: "similar", name: similarItem.client.name } : null;
   };
 
-  const markedEntries = [];
-  yield* visitItems(entries, (entry) => {
-    const markedEntry = { ...entry, keys: buildMatchKeys(entry.client) };
-    markedEntry.match = findMatch(markedEntry);
-    markedEntries.push(markedEntry);
-  });
-  return markedEntries;
+  yield* visitItems(entries, (entry) => (entry.match = findMatch(entry)));
 }
 
 export const isImportable = ({ match }) => match === null || match.type === "similar";

@@ -1,8 +1,4 @@
-import {
-  extractDigits,
-  findPhoneNumbers,
-  isCompleteNumber,
-} from "../../contact/lib/phoneNumbers.js";
+import { findPhoneNumbers, isCompleteNumber } from "../../contact/lib/phoneNumbers.js";
 
 const MAX_CONTACT_TEXT_LENGTH = 1_000;
 const EMAIL_PATTERN = /[^\s@<>()[\],;:|/"]+@(?:[^\s@<>()[\],;:|/"'.?]+\.)+[^\s@<>()[\],;:|/"'.?]+/g;
@@ -13,9 +9,6 @@ const LABEL_PATTERN =
 const PUNCTUATION_PATTERN = /[\s\d()<>[\].,;:|/&+#"'\u2010-\u2015-]/g;
 const NOT_A_PHONE_PATTERN =
   /^(?:\d{4}[-/.]\d\d?[-/.]\d\d?|\d\d?[-/.]\d\d?[-/.]\d{4})(?:$|[T ])|^\d[.,]\d+E/i;
-
-/** Equal for one number with and without its country code or trunk prefix. */
-export const getPhoneKey = (phone) => extractDigits(phone).slice(-9);
 
 /**
  * Returns `{ phones, emails, hasOtherText }` for a cell that can hold several values, with labels.
