@@ -77,20 +77,33 @@ export const getUninvoicedSummary = ({ database }) =>
      FROM jobs WHERE ${UNINVOICED_SQL}`,
   );
 
+/**
+ * `{ sql, params }` from WHERE to OFFSET: a page of the jobs that match `query`, nearest to `instant`
+ * first. One index scan runs in each direction, and stops once it could fill the page.
+ */
+export const buildNearestJobsClauses = (instant, { clientId, query = "", limit, offset = 0 }) => {
+  const condition = buildTermCondition(parseSearchTerms(query));
+  const buildScanSql = (operator, direction) => `SELECT * FROM (
+    SELECT rowid FROM jobs
+    WHERE startAt ${operator} ? AND ${condition.sql} ${clientId ? "AND clientId = ?" : ""}
+    ORDER BY startAt ${direction}, rowid LIMIT ?)`;
+  const scanParams = [
+    instant,
+    ...condition.params,
+    ...(clientId ? [clientId] : []),
+    offset + limit,
+  ];
+  return {
+    sql: `WHERE jobs.rowid IN (${buildScanSql(">=", "ASC")} UNION ALL ${buildScanSql("<", "DESC")})
+      ORDER BY abs(startAt - ?), jobs.rowid LIMIT ? OFFSET ?`,
+    params: [...scanParams, ...scanParams, instant, limit, offset],
+  };
+};
+
 /** The jobs that start nearest to now, nearest first. `query` matches title, address and client. */
-export const listNearestJobs = ({ database, clock }, { clientId, query = "", limit }) => {
-  const now = clock.getNow();
-  const search = buildTermCondition(parseSearchTerms(query));
-  const selectSql = `SELECT rowid FROM jobs WHERE ${search.sql} ${clientId ? "AND clientId = ?" : ""}`;
-  const params = [...search.params, ...(clientId ? [clientId] : []), now, limit];
-  return database.getAll(
-    `${SELECT_JOBS_SQL} WHERE jobs.rowid IN (
-       SELECT * FROM (${selectSql} AND startAt <= ? ORDER BY startAt DESC LIMIT ?)
-       UNION ALL
-       SELECT * FROM (${selectSql} AND startAt > ? ORDER BY startAt LIMIT ?)
-     ) ORDER BY abs(startAt - ?) LIMIT ?`,
-    [...params, ...params, now, limit],
-  );
+export const listNearestJobs = ({ database, clock }, options) => {
+  const { sql, params } = buildNearestJobsClauses(clock.getNow(), options);
+  return database.getAll(`${SELECT_JOBS_SQL} ${sql}`, params);
 };
 
 export const countClientJobs = ({ database }, clientId) =>

@@ -4,6 +4,7 @@ import {
   buildTermCondition,
   parseSearchTerms,
 } from "../../../helpers/searchText.js";
+import { buildNearestJobsClauses } from "../../jobs/api/jobQueries.js";
 
 const NOON_MINUTE_OF_DAY = 12 * 60;
 const DOCUMENT_COLUMNS = ["id", "number", "status", "totalCents", "clientName"];
@@ -20,8 +21,8 @@ const buildJsonArraySql = (columns, rowsSql) => {
 };
 
 // Matches in the name, which ends at the first space of searchText, come first.
-const buildClientSearch = ({ terms, limit, offset }) => {
-  const condition = buildSearchCondition("searchText", terms.join(" "));
+const buildClientSearch = ({ query, terms, limit, offset }) => {
+  const condition = buildSearchCondition("searchText", query);
   return {
     sql: buildJsonArraySql(
       ["id", "name", "phone", "email", "address", "isArchived"],
@@ -34,23 +35,13 @@ const buildClientSearch = ({ terms, limit, offset }) => {
 };
 
 // Nearest to noon today first, which lists today's jobs first and keeps the order between pages.
-// One index scan runs in each direction from noon, and stops once it could fill the page.
-const buildJobSearch = ({ terms, today, limit, offset }) => {
-  const noonAt = toInstant(today, NOON_MINUTE_OF_DAY);
-  const condition = buildTermCondition(terms);
-  const buildScanSql = (operator, direction) => `SELECT * FROM (
-    SELECT rowid FROM jobs WHERE startAt ${operator} ? AND ${condition.sql}
-    ORDER BY startAt ${direction}, rowid LIMIT ?)`;
-  const scanParams = [noonAt, ...condition.params, offset + limit];
-  return {
-    sql: buildJsonArraySql(
-      ["id", "title", "address", "startAt", "status", "priceCents", "clientName"],
-      `SELECT * FROM jobs
-       WHERE rowid IN (${buildScanSql(">=", "ASC")} UNION ALL ${buildScanSql("<", "DESC")})
-       ORDER BY abs(startAt - ?), rowid LIMIT ? OFFSET ?`,
-    ),
-    params: [...scanParams, ...scanParams, noonAt, limit, offset],
-  };
+const buildJobSearch = (search) => {
+  const { sql, params } = buildNearestJobsClauses(
+    toInstant(search.today, NOON_MINUTE_OF_DAY),
+    search,
+  );
+  const columns = ["id", "title", "address", "startAt", "status", "priceCents", "clientName"];
+  return { sql: buildJsonArraySql(columns, `SELECT * FROM jobs ${sql}`), params };
 };
 
 const buildDocumentSearch = (table, columns, { query, terms, limit, offset }) => {
