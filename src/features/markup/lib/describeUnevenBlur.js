@@ -4,8 +4,8 @@ import { isBlur } from "./annotationGeometry.js";
 const hasBlur = ({ annotationsJson }) => (JSON.parse(annotationsJson) ?? []).some(isBlur);
 
 /**
- * `{ title, message }` that names each photo without a blur whose partner has one, or null. Both
- * photos of a pair usually show the same plate.
+ * `{ title, message }` that names the unblurred photo of each pair with a blur in only one photo, or
+ * null. Both photos of a pair usually show the same license plate.
  */
 const describeUnevenBlur = (pairs) => {
   const photoNames = pairs.flatMap(({ before, after }, index) => {

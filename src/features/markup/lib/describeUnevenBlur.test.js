@@ -1,8 +1,8 @@
 import describeUnevenBlur from "./describeUnevenBlur.js";
 
-const PLAIN = null;
-const BLURRED = JSON.stringify([{ type: "blur" }]);
-const CIRCLED = JSON.stringify([{ type: "circle" }]);
+const NO_ANNOTATIONS = null;
+const BLUR_JSON = JSON.stringify([{ type: "blur" }]);
+const CIRCLE_JSON = JSON.stringify([{ type: "circle" }]);
 
 const buildPair = (beforeJson, afterJson) => ({
   before: { role: "before", annotationsJson: beforeJson },
@@ -10,15 +10,19 @@ const buildPair = (beforeJson, afterJson) => ({
 });
 
 test("pairs that are blurred alike, or incomplete, need no confirmation", () => {
-  const incompletePair = { ...buildPair(BLURRED, PLAIN), after: null };
-  const pairs = [buildPair(BLURRED, BLURRED), buildPair(CIRCLED, PLAIN), incompletePair];
+  const incompletePair = { ...buildPair(BLUR_JSON, NO_ANNOTATIONS), after: null };
+  const pairs = [
+    buildPair(BLUR_JSON, BLUR_JSON),
+    buildPair(CIRCLE_JSON, NO_ANNOTATIONS),
+    incompletePair,
+  ];
   expect(describeUnevenBlur(pairs)).toBeNull();
 });
 
 test.each([
-  [[buildPair(BLURRED, CIRCLED)], "The After photo isn't blurred"],
+  [[buildPair(BLUR_JSON, CIRCLE_JSON)], "The After photo isn't blurred"],
   [
-    [buildPair(PLAIN, PLAIN), buildPair(PLAIN, BLURRED)],
+    [buildPair(NO_ANNOTATIONS, NO_ANNOTATIONS), buildPair(NO_ANNOTATIONS, BLUR_JSON)],
     "The Before photo of pair 2 isn't blurred",
   ],
 ])("names the one photo without a blur (%#)", (pairs, expectedTitle) => {
@@ -26,7 +30,12 @@ test.each([
 });
 
 test("lists several photos", () => {
-  expect(describeUnevenBlur([buildPair(BLURRED, PLAIN), buildPair(PLAIN, BLURRED)])).toEqual({
+  expect(
+    describeUnevenBlur([
+      buildPair(BLUR_JSON, NO_ANNOTATIONS),
+      buildPair(NO_ANNOTATIONS, BLUR_JSON),
+    ]),
+  ).toEqual({
     title: "2 photos aren't blurred",
     message: "What you blurred may still show in:\nAfter photo of pair 1\nBefore photo of pair 2",
   });
