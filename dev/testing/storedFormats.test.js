@@ -1,48 +1,80 @@
-import { cpSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
-import { pathToFileURL } from "node:url";
 import { SCHEMA_VERSION } from "../../src/database/migrateDatabase.js";
 import backupApi from "../../src/features/backup/api/backupApi.js";
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
+import { addDays } from "../../src/helpers/dates.js";
 import createNodeServices from "../node/createNodeServices.js";
+import { copyRecordedFormat, restoreRecordedBackup } from "./formatFixtures.js";
+import { toTestInstant } from "./jobFixtures.js";
 import {
-  createTestDirectory,
-  createTestServices,
-  openTestStorage,
-  readBusinessData,
-} from "./testServices.js";
+  listUpcomingEntries,
+  readVisibleFigures,
+  UPCOMING_DAY_COUNT,
+} from "./readVisibleFigures.js";
+import { generateJobsOn } from "./recurrenceFixtures.js";
+import { TEST_DATE } from "./testData.js";
+import { openTestStorage, readBusinessData, setIsPro } from "./testServices.js";
 
 const VERSIONS = Array.from({ length: SCHEMA_VERSION }, (value, index) => index + 1);
+
+const openRecordedDatabase = (directory) => openTestStorage(createNodeServices(directory));
 
 const readSchema = ({ database }) =>
   database.getAll("SELECT name, sql FROM sqlite_schema ORDER BY name");
 
-test.each(VERSIONS)("the database and the backup of version %i open whole", async (version) => {
-  const directory = createTestDirectory();
-  cpSync(path.join(__dirname, "formats", `v${version}`), directory, { recursive: true });
-  const updatedPhone = await openTestStorage(createNodeServices(directory));
-  const newPhone = await createTestServices({ profile: null });
-  const backupUri = pathToFileURL(path.join(directory, "backup.zip")).href;
-  await backupApi.restoreBackup(newPhone, await backupApi.openBackup(newPhone, backupUri));
+test.each(VERSIONS)(
+  "the database and the backup of version %i migrate without data loss",
+  async (version) => {
+    const directory = copyRecordedFormat(`v${version}`);
+    const migratedServices = await openRecordedDatabase(directory);
+    const restoredServices = await restoreRecordedBackup(directory);
 
-  const data = await readBusinessData(updatedPhone);
-  expect(await readBusinessData(newPhone)).toEqual(data);
-  expect(Object.keys(data.media)).toHaveLength(9);
-  expect(await backupApi.countRecords(updatedPhone)).toEqual({
-    clients: 1,
-    jobs: 5,
-    photos: 2,
-    estimates: 1,
-    invoices: 2,
-    payments: 1,
-    trips: 1,
-    expenses: 1,
+    const data = await readBusinessData(migratedServices);
+    expect(await readBusinessData(restoredServices)).toEqual(data);
+    expect(Object.keys(data.media)).toHaveLength(9);
+    expect(await backupApi.countRecords(migratedServices)).toEqual({
+      clients: 1,
+      jobs: 5,
+      photos: 2,
+      estimates: 1,
+      invoices: 2,
+      payments: 1,
+      trips: 1,
+      expenses: 1,
+    });
+    expect(await invoiceApi.getInvoice(migratedServices, data.invoices[0].id)).toMatchObject({
+      number: "INV-0001",
+      totalCents: 21_995,
+      balanceCents: 16_995,
+    });
+    // Differs when a released migration was edited instead of followed by a new one.
+    expect(await readSchema(migratedServices)).toEqual(await readSchema(restoredServices));
+  },
+);
+
+describe.each([
+  ["an upgrade", openRecordedDatabase],
+  ["a restore", restoreRecordedBackup],
+])("the random business of version 1, after %s", (name, openServices) => {
+  let services;
+  let expectedFigures;
+  beforeEach(async () => {
+    const directory = copyRecordedFormat("v1-random");
+    expectedFigures = JSON.parse(readFileSync(path.join(directory, "expected.json"))).figures;
+    services = await openServices(directory);
+    services.clock.setNow(toTestInstant("16:00"));
+    await setIsPro(services, true);
   });
-  expect(await invoiceApi.getInvoice(updatedPhone, data.invoices[0].id)).toMatchObject({
-    number: "INV-0001",
-    totalCents: 21_995,
-    balanceCents: 16_995,
+
+  test("shows every figure that version 1 showed", async () => {
+    expect(await readVisibleFigures(services)).toEqual(expectedFigures);
   });
-  // Differs when a released migration was edited instead of followed by a new one.
-  expect(await readSchema(updatedPhone)).toEqual(await readSchema(newPhone));
+
+  test("generates exactly the occurrences that version 1 planned", async () => {
+    for (let dayCount = 0; dayCount < UPCOMING_DAY_COUNT; dayCount += 20) {
+      await generateJobsOn(services, addDays(TEST_DATE, dayCount));
+    }
+    expect(await listUpcomingEntries(services)).toEqual(expectedFigures.upcomingEntries);
+  });
 });
