@@ -1,12 +1,52 @@
+import { readdirSync } from "node:fs";
 import expoConfig from "eslint-config-expo/flat.js";
 import jest from "eslint-plugin-jest";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 
 // A feature imports only the features before it, so the features form no cycle.
-const FEATURE_ORDER = `media plan profile contact signatures clients templates jobs photos markup
-  signOff recurrence schedule savedItems pricing invoices estimates ledger trips expenses documents
-  insights taxExport reminders calendarSync lock clientImport search backup`.split(/\s+/);
+const FEATURE_ORDER = [
+  "media",
+  "plan",
+  "profile",
+  "contact",
+  "signatures",
+  "clients",
+  "templates",
+  "jobs",
+  "photos",
+  "markup",
+  "signOff",
+  "savedItems",
+  "pricing",
+  "invoices",
+  "estimates",
+  "ledger",
+  "trips",
+  "expenses",
+  "jobBilling",
+  "recurrence",
+  "schedule",
+  "clientLifecycle",
+  "documents",
+  "insights",
+  "taxExport",
+  "reminders",
+  "calendarSync",
+  "lock",
+  "clientImport",
+  "search",
+  "backup",
+];
+
+const unlistedFeatures = readdirSync(new URL("src/features", import.meta.url), {
+  withFileTypes: true,
+})
+  .filter((entry) => entry.isDirectory() && !FEATURE_ORDER.includes(entry.name))
+  .map(({ name }) => name);
+if (unlistedFeatures.length > 0) {
+  throw new Error(`FEATURE_ORDER lacks these directories of src/features: ${unlistedFeatures}`);
+}
 
 const BASE_LAYERS = ["components", "database", "services", "helpers", "assets"];
 

@@ -1,4 +1,4 @@
-const STORAGE_SERVICE_NAMES = ["fileStore", "imageProcessor", "bundledAssets"];
+const STORAGE_SERVICE_NAMES = ["sqlite", "fileStore", "imageProcessor", "bundledAssets"];
 
 const waitForIdleFrame = () =>
   new Promise((resolve) => {
@@ -26,7 +26,10 @@ const createActivityMonitor = (deviceServices) => {
   };
 
   const { openConnection } = deviceServices.sqlite;
-  deviceServices.sqlite = { openConnection: (name) => openConnection(name).then(trackMethods) };
+  deviceServices.sqlite = {
+    ...deviceServices.sqlite,
+    openConnection: (name) => openConnection(name).then(trackMethods),
+  };
   STORAGE_SERVICE_NAMES.forEach((name) => trackMethods(deviceServices[name]));
 
   const isIdleSince = (instant) => state.pendingCount === 0 && state.activeAt < instant;

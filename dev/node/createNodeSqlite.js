@@ -1,3 +1,4 @@
+import { rm } from "node:fs/promises";
 import path from "node:path";
 import Database from "better-sqlite3";
 
@@ -17,6 +18,11 @@ const createNodeSqlite = (directory) => ({
       },
     };
   },
+  copyDatabase: async (sourceName, targetName) => {
+    const source = new Database(path.join(directory, sourceName));
+    await source.backup(path.join(directory, targetName)).finally(() => source.close());
+  },
+  deleteDatabase: (databaseName) => rm(path.join(directory, databaseName), { force: true }),
 });
 
 export default createNodeSqlite;

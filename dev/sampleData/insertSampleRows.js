@@ -1,3 +1,4 @@
+import { RATE_PERIODS_SQL } from "../../src/features/trips/api/tripValueSql.js";
 import { addDays, toInstant, toLocalDate } from "../../src/helpers/dates.js";
 import { buildSearchText } from "../../src/helpers/searchText.js";
 import { buildLine } from "./billingRecords.js";
@@ -33,7 +34,7 @@ const insertMissingRates = (transaction) =>
   transaction.run(
     `INSERT INTO mileageRates (effectiveDate, ratePerMile)
      SELECT DISTINCT substr(date, 1, 4) || '-01-01' AS firstDate, ? FROM trips
-     WHERE firstDate NOT IN (SELECT effectiveDate FROM mileageRatePeriods)`,
+     WHERE firstDate NOT IN (SELECT effectiveDate FROM ${RATE_PERIODS_SQL})`,
     [SAMPLE_RATE_PER_MILE],
   );
 

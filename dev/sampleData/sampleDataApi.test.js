@@ -2,6 +2,7 @@ import backupApi from "../../src/features/backup/api/backupApi.js";
 import { annotationsSchema } from "../../src/features/markup/lib/annotationSchema.js";
 import { readIsPro } from "../../src/features/plan/api/quotas.js";
 import { insertDueJobs } from "../../src/features/recurrence/api/generateJobs.js";
+import { VALUED_TRIPS_SQL } from "../../src/features/trips/api/tripValueSql.js";
 import { expectConsistentTables } from "../testing/moneyAssertions.js";
 import {
   createTestServices,
@@ -32,9 +33,9 @@ test.each(["demo", "month"])(
       nextInvoiceNo: Math.max(...tables.invoices.map(({ sequenceNo }) => sequenceNo)) + 1,
       nextEstimateNo: tables.estimates.length + 1,
     });
-    expect(await database.getAll("SELECT id FROM valuedTrips WHERE valueCents IS NULL")).toEqual(
-      [],
-    );
+    expect(
+      await database.getAll(`SELECT id FROM ${VALUED_TRIPS_SQL} WHERE valueCents IS NULL`),
+    ).toEqual([]);
     const { annotationsJson } = tables.photos.find(({ id }) => id === markedPhotoId);
     expect(annotationsSchema.safeParse(JSON.parse(annotationsJson)).error).toBeUndefined();
     expect(

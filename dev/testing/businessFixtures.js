@@ -1,4 +1,4 @@
-import estimateApi from "../../src/features/estimates/api/estimateApi.js";
+import estimateBillingApi from "../../src/features/jobBilling/api/estimateBillingApi.js";
 import markupApi from "../../src/features/markup/api/markupApi.js";
 import photoApi from "../../src/features/photos/api/photoApi.js";
 import planApi from "../../src/features/plan/api/planApi.js";
@@ -64,11 +64,23 @@ export const createTestBusiness = async (services) => {
 
   const invoiceId = await createIssuedTestInvoice(services, { clientId, jobId, taxPct: 9.975 });
   await recordTestPayment(services, invoiceId, 5_000);
-  const draftInvoiceId = await estimateApi.convertEstimate(
+  const draftInvoiceId = await estimateBillingApi.convertEstimate(
     services,
     await createSignedTestEstimate(services, { clientId }),
   );
   await createTestTrip(services, { jobId, miles: 12.3 });
   await createTestExpense(services, { jobId, receiptUri: await createSmallPhoto(services, 5) });
+  const createdAt = services.clock.getNow();
+  const rowsByTable = {
+    properties: { id: "unit", clientId, kind: "site", name: "Unit 1", searchText: "", createdAt },
+    timeOffPeriods: { id: "july", startDate: "2027-07-05", endDate: "2027-07-09", createdAt },
+    timeEntries: { id: "hour", jobId, startedAt: createdAt - 3_600_000, endedAt: createdAt },
+    jobProblems: { id: "crack", jobId, kind: "damage", createdAt },
+    odometerReadings: { year: 2027, startMiles: 41_200 },
+    mediaFiles: { fileName: "empty.jpg", byteCount: 0, crc32: 0, sha256: "" },
+  };
+  await services.database.runTransaction(async (transaction) => {
+    for (const [table, row] of Object.entries(rowsByTable)) await transaction.insertRow(table, row);
+  });
   return { clientId, jobId, photoId, invoiceId, draftInvoiceId };
 };

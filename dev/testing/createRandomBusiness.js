@@ -3,7 +3,8 @@ import clientApi from "../../src/features/clients/api/clientApi.js";
 import estimateApi from "../../src/features/estimates/api/estimateApi.js";
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
 import { requireInvoice } from "../../src/features/invoices/api/invoiceStore.js";
-import jobBillingApi from "../../src/features/invoices/api/jobBillingApi.js";
+import estimateBillingApi from "../../src/features/jobBilling/api/estimateBillingApi.js";
+import jobBillingApi from "../../src/features/jobBilling/api/jobBillingApi.js";
 import jobApi from "../../src/features/jobs/api/jobApi.js";
 import planApi from "../../src/features/plan/api/planApi.js";
 import profileApi from "../../src/features/profile/api/profileApi.js";
@@ -108,7 +109,11 @@ const WORK_ACTIONS = {
       });
       const paidDate = toLocalDate(services.clock.getNow());
       if (depositValue > 0) {
-        await estimateApi.recordDeposit(services, id, buildPaymentInput(12_000, { paidDate }));
+        await estimateBillingApi.recordDeposit(
+          services,
+          id,
+          buildPaymentInput(12_000, { paidDate }),
+        );
       }
     },
   ],
@@ -173,11 +178,15 @@ const createEdgeCases = async (context, clientIds) => {
     await invoiceApi.issueInvoice(services, invoiceId);
     await invoiceApi.voidInvoice(services, invoiceId);
   };
-  await issueAndVoid(await estimateApi.convertEstimate(services, await signEstimate(50_000)));
+  await issueAndVoid(
+    await estimateBillingApi.convertEstimate(services, await signEstimate(50_000)),
+  );
   const replacedId = await signEstimate(80_000);
-  await issueAndVoid(await estimateApi.convertEstimate(services, replacedId));
-  await estimateApi.replaceVoidInvoice(services, replacedId);
-  await estimateApi.convertEstimate(services, await signEstimate(35_000), { isExtras: true });
+  await issueAndVoid(await estimateBillingApi.convertEstimate(services, replacedId));
+  await estimateBillingApi.replaceVoidInvoice(services, replacedId);
+  await estimateBillingApi.convertEstimate(services, await signEstimate(35_000), {
+    isExtras: true,
+  });
   await estimateApi.declineEstimate(services, await signEstimate(9_000));
   await createIssuedTestInvoice(services, { clientId, jobId, isExtras: true });
   await createSignedTestEstimate(services, { clientId });

@@ -7,6 +7,7 @@ import markupApi from "../../src/features/markup/api/markupApi.js";
 import photoApi from "../../src/features/photos/api/photoApi.js";
 import createNodeServices from "../node/createNodeServices.js";
 import { BLUR_ANNOTATIONS, createSmallPhoto, createTestBusiness } from "./businessFixtures.js";
+import interceptMethods from "./interceptMethods.js";
 import { recordTestPayment } from "./invoiceFixtures.js";
 import { deleteTestJob, toTestInstant } from "./jobFixtures.js";
 import { createTestDirectory, readBusinessData } from "./testServices.js";
@@ -32,23 +33,6 @@ const ACTIONS = {
 const IS_FAULTY = {
   failure: (operationIndex, faultIndex) => operationIndex === faultIndex,
   kill: (operationIndex, faultIndex) => operationIndex >= faultIndex,
-};
-
-/** Wraps each method of `adapter`, and of the handles that its `open…` methods resolve to. */
-const interceptMethods = (adapter, beforeOperation) => {
-  const interceptMethod =
-    (name) =>
-    async (...args) => {
-      if (name !== "close") beforeOperation(name);
-      const result = await adapter[name](...args);
-      return name.startsWith("open") ? interceptMethods(result, beforeOperation) : result;
-    };
-  return Object.fromEntries(
-    Object.entries(adapter).map(([name, value]) => [
-      name,
-      typeof value === "function" ? interceptMethod(name) : value,
-    ]),
-  );
 };
 
 // With a fixed clock and sequential ids, every run of an action produces the same data.

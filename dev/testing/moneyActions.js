@@ -1,7 +1,7 @@
 import fc from "fast-check";
-import estimateApi from "../../src/features/estimates/api/estimateApi.js";
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
-import jobBillingApi from "../../src/features/invoices/api/jobBillingApi.js";
+import estimateBillingApi from "../../src/features/jobBilling/api/estimateBillingApi.js";
+import jobBillingApi from "../../src/features/jobBilling/api/jobBillingApi.js";
 import paymentApi from "../../src/features/invoices/api/paymentApi.js";
 import profileApi from "../../src/features/profile/api/profileApi.js";
 import { addDays } from "../../src/helpers/dates.js";
@@ -58,7 +58,7 @@ export const MONEY_ACTIONS = {
   billJob: defineAction(1, "jobs", (services, jobId) =>
     jobBillingApi.createInvoiceForJobs(services, [jobId]),
   ),
-  convert: defineAction(2, "estimates", estimateApi.convertEstimate),
+  convert: defineAction(2, "estimates", estimateBillingApi.convertEstimate),
   edit: defineAction(
     3,
     "invoices",
@@ -75,7 +75,7 @@ export const MONEY_ACTIONS = {
   void: defineAction(1, "invoices", invoiceApi.voidInvoice),
   writeOff: defineAction(3, "invoices", invoiceApi.writeOffBalance),
   undoWriteOff: defineAction(1, "invoices", invoiceApi.undoWriteOff),
-  delete: defineAction(1, "invoices", invoiceApi.deleteInvoice),
+  delete: defineAction(1, "invoices", jobBillingApi.deleteInvoice),
   pay: defineAction(8, "invoices", paymentApi.recordPayment, paymentArbitrary),
   refund: defineAction(5, "invoices", paymentApi.recordRefund, paymentArbitrary),
   editPayment: defineAction(3, "payments", paymentApi.updatePayment, paymentArbitrary),

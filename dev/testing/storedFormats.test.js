@@ -1,6 +1,5 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
-import { SCHEMA_VERSION } from "../../src/database/migrateDatabase.js";
 import backupApi from "../../src/features/backup/api/backupApi.js";
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
 import { addDays } from "../../src/helpers/dates.js";
@@ -16,14 +15,14 @@ import { generateJobsOn } from "./recurrenceFixtures.js";
 import { TEST_DATE } from "./testData.js";
 import { openTestStorage, readBusinessData, setIsPro } from "./testServices.js";
 
-const VERSIONS = Array.from({ length: SCHEMA_VERSION }, (value, index) => index + 1);
+const RELEASED_VERSIONS = [1];
 
 const openRecordedDatabase = (directory) => openTestStorage(createNodeServices(directory));
 
 const readSchema = ({ database }) =>
   database.getAll("SELECT name, sql FROM sqlite_schema ORDER BY name");
 
-test.each(VERSIONS)(
+test.each(RELEASED_VERSIONS)(
   "the database and the backup of version %i migrate without data loss",
   async (version) => {
     const directory = copyRecordedFormat(`v${version}`);
@@ -48,7 +47,6 @@ test.each(VERSIONS)(
       totalCents: 21_995,
       balanceCents: 16_995,
     });
-    // Differs when a released migration was edited instead of followed by a new one.
     expect(await readSchema(migratedServices)).toEqual(await readSchema(restoredServices));
   },
 );

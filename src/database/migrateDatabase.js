@@ -1,23 +1,34 @@
+import createProgressReporter from "../helpers/createProgressReporter.js";
 import { AppError } from "../helpers/errors.js";
+import { assertForeignKeys } from "./integrityChecks.js";
 import MIGRATIONS from "./migrations/index.js";
+import { dropSchemaObjects } from "./migrations/replaceSchema.js";
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-const getSchemaVersion = (executor) => executor.getValue("PRAGMA user_version");
+export const getSchemaVersion = (executor) => executor.getValue("PRAGMA user_version");
 
-const applyMigrations = async (transaction, migrations, fromVersion, toVersion) => {
-  for (const applyMigration of migrations.slice(fromVersion, toVersion))
-    await applyMigration(transaction);
-  await transaction.executeScript(`PRAGMA user_version = ${toVersion}`);
+const applyMigrations = async (transaction, migrations, fromVersion, progress = {}) => {
+  const pendingMigrations = migrations.slice(fromVersion);
+  for (const [index, applyMigration] of pendingMigrations.entries()) {
+    const range = [index, index + 1].map((bound) => bound / pendingMigrations.length);
+    await applyMigration(transaction, createProgressReporter(progress, ...range));
+  }
+  await transaction.executeScript(`PRAGMA user_version = ${migrations.length}`);
 };
 
-/** Applies every pending migration in one transaction, so a failure changes nothing. */
-export const migrateDatabase = async (database, migrations = MIGRATIONS) => {
+/**
+ * Applies every pending migration in one transaction, so a failure changes nothing. Unless the
+ * database is new, `upgrade` is called in that transaction: `onStart()` before the first write,
+ * `onProgress(fraction)`, and `onFinish(transaction)` after the last write.
+ */
+export const migrateDatabase = async (database, migrations = MIGRATIONS, upgrade = {}) => {
   if ((await getSchemaVersion(database)) === migrations.length) return;
 
-  await database.runTransaction(async (transaction) => {
+  await database.runSchemaTransaction(async (transaction) => {
     // Read again under the write lock: a background task has its own connection.
     const schemaVersion = await getSchemaVersion(transaction);
+    if (schemaVersion === migrations.length) return;
     if (schemaVersion > migrations.length) {
       throw new AppError(
         "NEWER_SCHEMA",
@@ -25,13 +36,17 @@ export const migrateDatabase = async (database, migrations = MIGRATIONS) => {
         { userMessage: "Your data was saved by a newer Doneslip. Update the app to open it." },
       );
     }
-    await applyMigrations(transaction, migrations, schemaVersion, migrations.length);
+    const { onStart, onProgress, onFinish } = schemaVersion > 0 ? upgrade : {};
+    await onStart?.();
+    await applyMigrations(transaction, migrations, schemaVersion, { onProgress });
+    await onFinish?.(transaction);
   });
 };
 
 /**
  * Discards every table, creates the schema as it was at `schemaVersion`, awaits `insertRows()`, and
  * applies the later migrations. Rows of an older version thus take the same path as an app update.
+ * `transaction` must come from runSchemaTransaction.
  */
 export const rebuildDatabase = async (
   transaction,
@@ -39,14 +54,14 @@ export const rebuildDatabase = async (
   insertRows,
   migrations = MIGRATIONS,
 ) => {
-  // Triggers go first, so that none fires; tables in reverse, so that most children precede parents.
-  const schemaObjects = await transaction.getAll(
-    `SELECT type, name FROM sqlite_schema WHERE type != 'index' AND name NOT LIKE 'sqlite%'
-     ORDER BY type = 'table', rowid DESC`,
-  );
-  const dropStatements = schemaObjects.map(({ type, name }) => `DROP ${type} "${name}";`);
-  await transaction.executeScript(`PRAGMA defer_foreign_keys = ON; ${dropStatements.join("")}`);
-  await applyMigrations(transaction, migrations, 0, schemaVersion);
+  if (await transaction.getValue("SELECT foreign_keys FROM pragma_foreign_keys")) {
+    throw new Error("foreign_keys (1) must be 0: call rebuildDatabase in runSchemaTransaction");
+  }
+  await dropSchemaObjects(transaction, ["view", "table"]);
+  await applyMigrations(transaction, migrations.slice(0, schemaVersion), 0);
   await insertRows();
-  await applyMigrations(transaction, migrations, schemaVersion, migrations.length);
+  if (schemaVersion === migrations.length) return;
+  // A join in a migration would silently drop a row that has no parent.
+  await assertForeignKeys(transaction);
+  await applyMigrations(transaction, migrations, schemaVersion);
 };

@@ -108,7 +108,7 @@ const openMediaStore = async ({ database, fileStore, crypto }) => {
       try {
         await fileStore.createDirectory(getDirectoryUri(newName));
         await writeFiles(getDirectoryUri(newName));
-        const result = await database.runTransaction(commitDirectory);
+        const result = await database.runSchemaTransaction(commitDirectory);
         directoryName = newName;
         return result;
       } finally {

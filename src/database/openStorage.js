@@ -1,6 +1,7 @@
+import createEmitter from "../helpers/createEmitter.js";
 import createDatabase from "./createDatabase.js";
-import { migrateDatabase } from "./migrateDatabase.js";
 import openMediaStore from "./openMediaStore.js";
+import { revertUpgrade, upgradeDatabase } from "./upgradeDatabase.js";
 
 export const DATABASE_NAME = "doneslip.db";
 
@@ -8,6 +9,7 @@ export const DATABASE_NAME = "doneslip.db";
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = 8388608;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
@@ -15,17 +17,22 @@ const CONNECTION_PRAGMAS = `
 `;
 
 const storagePromises = new WeakMap();
+const upgradeEmitter = createEmitter();
+
+/** `listener(fraction)` runs while openStorage upgrades a database of an older version. */
+export const subscribeToUpgradeProgress = upgradeEmitter.subscribe;
 
 const connectStorage = async (deviceServices) => {
   const connection = await deviceServices.sqlite.openConnection(DATABASE_NAME);
   try {
     await connection.executeScript(CONNECTION_PRAGMAS);
     const database = createDatabase(connection);
-    await migrateDatabase(database);
+    await upgradeDatabase({ ...deviceServices, database }, DATABASE_NAME, upgradeEmitter.emit);
     const mediaStore = await openMediaStore({ ...deviceServices, database });
     return { ...deviceServices, database, mediaStore };
   } catch (error) {
     await connection.close();
+    if (error.code === "UPGRADE_CORRUPT") await revertUpgrade(deviceServices, DATABASE_NAME);
     throw error;
   }
 };

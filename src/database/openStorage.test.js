@@ -47,7 +47,7 @@ test("rebuildDatabase takes rows of an older version through the later migration
   const migrations = [...MIGRATIONS, renameMonthKey];
   await migrateDatabase(database, migrations);
 
-  await database.runTransaction((transaction) =>
+  await database.runSchemaTransaction((transaction) =>
     rebuildDatabase(
       transaction,
       SCHEMA_VERSION,

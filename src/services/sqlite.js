@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { backupDatabaseAsync, deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 const MAX_CACHED_STATEMENT_COUNT = 200;
 
@@ -26,10 +26,17 @@ const createCachedReader = (connection) => {
   };
 };
 
+// Android shares a cached handle between wrappers and closes it when any one is released.
+const openDatabase = (databaseName) => openDatabaseAsync(databaseName, { useNewConnection: true });
+
+const runWithDatabase = async (databaseName, callback) => {
+  const connection = await openDatabase(databaseName);
+  return callback(connection).finally(() => connection.closeAsync());
+};
+
 const sqlite = {
   openConnection: async (databaseName) => {
-    // Android shares a cached handle between wrappers and closes it when any one is released.
-    const connection = await openDatabaseAsync(databaseName, { useNewConnection: true });
+    const connection = await openDatabase(databaseName);
     return {
       executeScript: (sql) => connection.execAsync(sql),
       getAll: createCachedReader(connection),
@@ -37,6 +44,20 @@ const sqlite = {
       close: () => connection.closeAsync(),
     };
   },
+
+  /** Replaces the target with the source's committed content, atomically. */
+  copyDatabase: (sourceName, targetName) =>
+    runWithDatabase(sourceName, (sourceDatabase) =>
+      runWithDatabase(targetName, (destDatabase) =>
+        backupDatabaseAsync({ sourceDatabase, destDatabase }),
+      ),
+    ),
+
+  /** Rejects while the database is open. A missing database is ignored. */
+  deleteDatabase: (databaseName) =>
+    deleteDatabaseAsync(databaseName).catch((error) => {
+      if (!/Database .* not found/.test(error.message)) throw error;
+    }),
 };
 
 export default sqlite;

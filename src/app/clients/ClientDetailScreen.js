@@ -12,12 +12,13 @@ import {
   showActionSheet,
 } from "../../components/index.js";
 import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
+import { useClientActions } from "../../features/clientLifecycle/index.js";
 import { clientApi, ClientContactCard, useClient } from "../../features/clients/index.js";
 import { EstimateCards } from "../../features/estimates/index.js";
-import { ClientBalanceCard, InvoiceCards } from "../../features/invoices/index.js";
+import { InvoiceCards } from "../../features/invoices/index.js";
+import { ClientBalanceCard } from "../../features/jobBilling/index.js";
 import { ClientJobsSection } from "../../features/jobs/index.js";
 import ROUTES from "../../navigators/routeNames.js";
-import useClientActions from "./useClientActions.js";
 
 const ClientDetail = ({ client }) => {
   const navigation = useNavigation();

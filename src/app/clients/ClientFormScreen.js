@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Card, FormScreen, QueryBoundary, useValidatedForm } from "../../components/index.js";
+import { submitClientEdit } from "../../features/clientLifecycle/index.js";
 import {
   buildClientFormValues,
   clientApi,
@@ -8,7 +9,6 @@ import {
   useClient,
 } from "../../features/clients/index.js";
 import ROUTES from "../../navigators/routeNames.js";
-import submitClientEdit from "./submitClientEdit.js";
 
 const ClientForm = ({ client = {} }) => {
   const navigation = useNavigation();

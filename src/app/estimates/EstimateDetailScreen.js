@@ -12,8 +12,8 @@ import {
   EstimateLinks,
   EstimateSummaryCard,
   useEstimate,
-  useEstimateActions,
 } from "../../features/estimates/index.js";
+import { useEstimateActions } from "../../features/jobBilling/index.js";
 import { LineItemsCard } from "../../features/pricing/index.js";
 import { SignatureCard } from "../../features/signatures/index.js";
 

@@ -19,8 +19,8 @@ import {
   InvoiceSummaryCard,
   isPricingLocked,
   PaymentsSection,
-  useInvoiceActions,
 } from "../../features/invoices/index.js";
+import { useInvoiceActions } from "../../features/jobBilling/index.js";
 import { LineItemsCard } from "../../features/pricing/index.js";
 import { MissingContactRow } from "../../features/profile/index.js";
 import { SendReminderRow } from "../../features/reminders/index.js";

@@ -4,11 +4,10 @@ import {
   buildNewInvoiceForm,
   getInvoiceValues,
   invoiceApi,
-  InvoiceForm,
   isPricingLocked,
-  jobBillingApi,
   PRICING_LOCKED_MESSAGE,
 } from "../../features/invoices/index.js";
+import { InvoiceForm, jobBillingApi } from "../../features/jobBilling/index.js";
 import { useProfile } from "../../features/profile/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 

@@ -1,6 +1,7 @@
 import { EmptyState, FloatingButton, PagedList, Screen } from "../../components/index.js";
 import { useClient } from "../../features/clients/index.js";
-import { ClientBalanceCard, InvoiceCard, useInvoices } from "../../features/invoices/index.js";
+import { InvoiceCard, useInvoices } from "../../features/invoices/index.js";
+import { ClientBalanceCard } from "../../features/jobBilling/index.js";
 import { joinDetails } from "../../helpers/text.js";
 import ROUTES from "../../navigators/routeNames.js";
 

@@ -18,7 +18,7 @@ import {
   jobBillingApi,
   listEstimatedJobIds,
   toggleJobIds,
-} from "../../features/invoices/index.js";
+} from "../../features/jobBilling/index.js";
 import { MAX_DOCUMENT_LINE_COUNT } from "../../helpers/limits.js";
 import { sumBy } from "../../helpers/numbers.js";
 import { formatCount } from "../../helpers/text.js";

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { Card, Divider, QueryBoundary, Screen, ScreenScrollView } from "../../components/index.js";
-import { LinkEstimateBanners } from "../../features/estimates/index.js";
+import { LinkEstimateBanners } from "../../features/jobBilling/index.js";
 import {
   ChecklistSection,
   JobClientDetails,

@@ -9,9 +9,9 @@ import {
   showToast,
   useAction,
 } from "../../components/index.js";
+import { useJobInvoiceAction } from "../../features/jobBilling/index.js";
 import { describeMissingItems, jobApi, listMissingItems } from "../../features/jobs/index.js";
 import ROUTES from "../../navigators/routeNames.js";
-import useJobInvoiceAction from "../invoices/useJobInvoiceAction.js";
 
 const MAX_NAMED_ITEM_COUNT = 2;
 

@@ -14,12 +14,12 @@ import {
   useAction,
   WrappingRow,
 } from "../../components/index.js";
+import { useJobInvoiceAction } from "../../features/jobBilling/index.js";
 import { jobApi } from "../../features/jobs/index.js";
 import { formatShortDate } from "../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
 import ROUTES from "../../navigators/routeNames.js";
 import { useToday } from "../../services/hooks/useClock.js";
-import useJobInvoiceAction from "../invoices/useJobInvoiceAction.js";
 
 const UninvoicedJobCard = ({ job }) => {
   const navigation = useNavigation();

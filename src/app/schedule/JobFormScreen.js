@@ -1,6 +1,6 @@
 import { QueryBoundary } from "../../components/index.js";
 import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
-import { linkEstimateJob } from "../../features/estimates/index.js";
+import { linkEstimateJob } from "../../features/jobBilling/index.js";
 import { bookingApi } from "../../features/recurrence/index.js";
 import { BookingForm, submitBookingEdit } from "../../features/schedule/index.js";
 import ROUTES from "../../navigators/routeNames.js";

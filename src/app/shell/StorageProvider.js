@@ -1,9 +1,10 @@
 import { useEffect, useState } from "react";
 import QueryProvider from "../../database/hooks/QueryProvider.js";
-import { openStorage } from "../../database/openStorage.js";
+import { openStorage, subscribeToUpgradeProgress } from "../../database/openStorage.js";
 import { deleteTemporaryFiles } from "../../features/media/index.js";
 import { ServicesContext } from "../../services/hooks/useServices.js";
 import StorageErrorScreen from "./StorageErrorScreen.js";
+import UpgradeScreen from "./UpgradeScreen.js";
 
 const cleanedServices = new WeakSet();
 
@@ -22,7 +23,9 @@ const openStorageAfterCleanup = async (deviceServices) => {
 const StorageProvider = ({ deviceServices, children }) => {
   const [{ services, error }, setResult] = useState({});
   const [attemptCount, setAttemptCount] = useState(0);
+  const [upgradeFraction, setUpgradeFraction] = useState(null);
 
+  useEffect(() => subscribeToUpgradeProgress(setUpgradeFraction), []);
   useEffect(() => {
     openStorageAfterCleanup(deviceServices).then(
       (openedServices) => setResult({ services: openedServices }),
@@ -30,10 +33,14 @@ const StorageProvider = ({ deviceServices, children }) => {
     );
   }, [attemptCount, deviceServices]);
 
-  if (error) {
-    return <StorageErrorScreen error={error} onRetry={() => setAttemptCount(attemptCount + 1)} />;
-  }
-  if (!services) return null;
+  const retryOpening = () => {
+    setResult({});
+    setAttemptCount(attemptCount + 1);
+  };
+
+  if (error) return <StorageErrorScreen error={error} onRetry={retryOpening} />;
+  if (!services)
+    return upgradeFraction === null ? null : <UpgradeScreen fraction={upgradeFraction} />;
   return (
     <ServicesContext value={services}>
       <QueryProvider>{children}</QueryProvider>

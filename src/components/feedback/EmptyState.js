@@ -5,7 +5,7 @@ import Button from "../primitives/Button.js";
 import Icon from "../primitives/Icon.js";
 
 /** `actions` holds Button props; the first is the primary action. */
-const EmptyState = ({ icon, title, message, actions = [] }) => {
+const EmptyState = ({ icon, title, message, actions = [], children }) => {
   const styles = useStyles();
   return (
     <View style={styles.container}>
@@ -19,6 +19,7 @@ const EmptyState = ({ icon, title, message, actions = [] }) => {
         {message}
       </AppText>
       <View style={styles.actions}>
+        {children}
         {actions.filter(Boolean).map((action, index) => (
           <Button key={action.label} variant={index === 0 ? "primary" : "secondary"} {...action} />
         ))}

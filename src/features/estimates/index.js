@@ -1,5 +1,4 @@
 export { default as estimateApi } from "./api/estimateApi.js";
-export { linkEstimateJob } from "./api/estimateRows.js";
 export { default as EstimateCard } from "./components/EstimateCard.js";
 export { default as EstimateCards } from "./components/EstimateCards.js";
 export { default as EstimateFooter } from "./components/EstimateFooter.js";
@@ -7,9 +6,7 @@ export { default as EstimateForm } from "./components/EstimateForm.js";
 export { default as EstimateLinks } from "./components/EstimateLinks.js";
 export { default as EstimateList } from "./components/EstimateList.js";
 export { default as EstimateSummaryCard } from "./components/EstimateSummaryCard.js";
-export { default as LinkEstimateBanners } from "./components/LinkEstimateBanners.js";
 export { default as useEstimate } from "./hooks/useEstimate.js";
-export { default as useEstimateActions } from "./hooks/useEstimateActions.js";
 export {
   buildDuplicateValues,
   buildEstimateJobValues,

@@ -1,13 +1,9 @@
 export { default as invoiceApi } from "./api/invoiceApi.js";
-export { default as jobBillingApi } from "./api/jobBillingApi.js";
-export { default as BillableJobRow } from "./components/BillableJobRow.js";
-export { default as ClientBalanceCard } from "./components/ClientBalanceCard.js";
 export { default as CreditBanner } from "./components/CreditBanner.js";
 export { default as HowToPaySection } from "./components/HowToPaySection.js";
 export { default as InvoiceCard } from "./components/InvoiceCard.js";
 export { default as InvoiceCards } from "./components/InvoiceCards.js";
 export { default as InvoiceFooter } from "./components/InvoiceFooter.js";
-export { default as InvoiceForm } from "./components/InvoiceForm.js";
 export { default as InvoiceLinks } from "./components/InvoiceLinks.js";
 export { default as InvoiceList } from "./components/InvoiceList.js";
 export { default as InvoiceSummaryCard } from "./components/InvoiceSummaryCard.js";
@@ -15,7 +11,6 @@ export { default as PaymentFields } from "./components/PaymentFields.js";
 export { default as PaymentsSection } from "./components/PaymentsSection.js";
 export { default as saveWithOverpaymentChoice } from "./components/saveWithOverpaymentChoice.js";
 export { INVOICE_STATUS_CONFIG } from "./constants.js";
-export { default as useInvoiceActions } from "./hooks/useInvoiceActions.js";
 export { default as useInvoices } from "./hooks/useInvoices.js";
 export { default as useInvoiceSummary } from "./hooks/useInvoiceSummary.js";
 export { default as buildNewInvoiceForm } from "./lib/buildNewInvoiceForm.js";
@@ -24,5 +19,4 @@ export {
   isPricingLocked,
   PRICING_LOCKED_MESSAGE,
 } from "./lib/invoiceEditRules.js";
-export { groupJobsByMonth, listEstimatedJobIds, toggleJobIds } from "./lib/jobSelection.js";
 export { paymentSchema } from "./lib/paymentSchema.js";

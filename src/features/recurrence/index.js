@@ -1,5 +1,4 @@
 export { default as bookingApi } from "./api/bookingApi.js";
-export { default as clientAddressApi } from "./api/clientAddressApi.js";
 export { default as recurrenceApi } from "./api/recurrenceApi.js";
 export { default as BlockedOccurrenceCard } from "./components/BlockedOccurrenceCard.js";
 export { default as BlockedOccurrencesBanner } from "./components/BlockedOccurrencesBanner.js";

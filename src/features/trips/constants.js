@@ -60,3 +60,16 @@ export const RECORDING_STATUS_CONFIG = {
     prompt: "Tap to finish it",
   },
 };
+
+/** Dollars per mile by effective date. A year that is listed must start with January 1. */
+export const IRS_MILEAGE_RATES = {
+  "2020-01-01": 0.575,
+  "2021-01-01": 0.56,
+  "2022-01-01": 0.585,
+  "2022-07-01": 0.625,
+  "2023-01-01": 0.655,
+  "2024-01-01": 0.67,
+  "2025-01-01": 0.7,
+  "2026-01-01": 0.725,
+  "2026-07-01": 0.76,
+};

@@ -69,9 +69,7 @@ const insertPages = async (transaction, { manifest, pageCount, readPage }, repor
   }
 };
 
-const verifyRecords = async (transaction) => {
-  const violation = await transaction.getFirst("SELECT * FROM pragma_foreign_key_check LIMIT 1");
-  requireValid(!violation, `A row of ${violation?.table} has no parent in ${violation?.parent}`);
+const verifyProfile = async (transaction) => {
   const profile = await readProfile(transaction);
   requireValid(
     profile && CURRENCIES[profile.currency] && getTaxRegion(profile),
@@ -129,7 +127,7 @@ const applyBackup = async (services, backup, progress) => {
     insertRows: (transaction) =>
       insertPages(transaction, backup, createProgressReporter(progress, 0.8, 1)),
     verifyRows: async (transaction) => {
-      await verifyRecords(transaction);
+      await verifyProfile(transaction);
       await verifyDates(transaction);
       await verifyMediaReferences(transaction, backup);
     },

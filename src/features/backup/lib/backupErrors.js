@@ -29,7 +29,6 @@ export const createBackupError = (code, message, cause) =>
 
 /** Rethrows `error`, with a user message when it describes the backup file. */
 export const rethrowAsBackupError = (error) => {
-  throw USER_MESSAGES[error.code]
-    ? createBackupError(error.code, error.message, error.cause)
-    : error;
+  const code = error.code === "FOREIGN_KEY_VIOLATION" ? "BACKUP_CORRUPT" : error.code;
+  throw USER_MESSAGES[code] ? createBackupError(code, error.message, error.cause) : error;
 };

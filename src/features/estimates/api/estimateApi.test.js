@@ -14,6 +14,7 @@ import {
   readAllTables,
 } from "../../../../dev/testing/testServices.js";
 import clientApi from "../../clients/api/clientApi.js";
+import estimateBillingApi from "../../jobBilling/api/estimateBillingApi.js";
 import profileApi from "../../profile/api/profileApi.js";
 import estimateApi from "./estimateApi.js";
 
@@ -120,7 +121,7 @@ test.each(["accepted", "declined", "converted"])(
   async (status) => {
     const id = await createSignedTestEstimate(services);
     if (status === "declined") await estimateApi.declineEstimate(services, id);
-    if (status === "converted") await estimateApi.convertEstimate(services, id);
+    if (status === "converted") await estimateBillingApi.convertEstimate(services, id);
     const expectedTables = await readAllTables(services);
 
     await expect(estimateApi.updateEstimate(services, id, { notes: "x" })).rejects.toMatchObject({
@@ -144,7 +145,7 @@ test.each([
 ])("a declined estimate reopens as %s", async (expectedStatus, createEstimate) => {
   const id = await createEstimate(services);
   await estimateApi.declineEstimate(services, id);
-  await expect(estimateApi.convertEstimate(services, id)).rejects.toMatchObject({
+  await expect(estimateBillingApi.convertEstimate(services, id)).rejects.toMatchObject({
     code: "INVALID_STATUS",
   });
   await estimateApi.reopenEstimate(services, id);

@@ -1,18 +1,12 @@
-import { AppError, requireRecord } from "../../../helpers/errors.js";
+import { requireRecord } from "../../../helpers/errors.js";
 import { buildSearchText } from "../../../helpers/searchText.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requireClient } from "../../clients/api/clientRows.js";
-import { insertInvoice, linkInvoiceJob } from "../../invoices/api/invoiceRows.js";
 import { requireJob } from "../../jobs/api/jobRows.js";
 import { computePortionCents, computeTotals } from "../../pricing/lib/computeTotals.js";
 import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js";
-import {
-  assertEstimateStatus,
-  assertSameClient,
-  canScheduleJob,
-  formatEstimateNumber,
-} from "../lib/estimateRules.js";
-import { estimateSchema, getInvoicedValues } from "../lib/estimateSchema.js";
+import { assertSameClient, formatEstimateNumber } from "../lib/estimateRules.js";
+import { estimateSchema } from "../lib/estimateSchema.js";
 
 /** The row with `lines`, `parties` (null until signed) and a summary of its invoice and job. */
 export const readEstimate = async (executor, id) => {
@@ -36,6 +30,12 @@ export const readEstimate = async (executor, id) => {
 
 export const requireEstimate = async (executor, id) =>
   requireRecord(await readEstimate(executor, id), "estimate", id);
+
+/** Runs `callback(transaction, estimate)` in a transaction. */
+export const runEstimateTransaction = ({ database }, id, callback) =>
+  database.runTransaction(async (transaction) =>
+    callback(transaction, await requireEstimate(transaction, id)),
+  );
 
 /** Validates `input`, and resolves to the editable columns and those derived from them. */
 export const parseEstimateColumns = async (executor, input) => {
@@ -67,29 +67,4 @@ export const insertEstimate = async ({ clock, crypto }, transaction, input) => {
   });
   await updateProfileRow(transaction, { nextEstimateNo: nextEstimateNo + 1 });
   return id;
-};
-
-/** Inserts the estimate's draft invoice, marks the estimate converted, and returns the invoice id. */
-export const insertEstimateInvoice = async (services, transaction, estimate, { isExtras } = {}) => {
-  const values = { ...getInvoicedValues(estimate), estimateId: estimate.id, isExtras };
-  const invoiceId = await insertInvoice(services, transaction, values);
-  // With a deposit, this update also moves the due date past the job, through a trigger.
-  await transaction.updateRow("estimates", estimate.id, { status: "converted" });
-  return invoiceId;
-};
-
-/** Links a signed estimate, and its invoice, to the job that was scheduled from it. */
-export const linkEstimateJob = async (transaction, estimateId, jobId) => {
-  const estimate = await requireEstimate(transaction, estimateId);
-  assertEstimateStatus(estimate, ["accepted", "converted"]);
-  if (!canScheduleJob(estimate)) {
-    throw new AppError("ESTIMATE_HAS_JOB", `Estimate already has jobId (${estimate.jobId})`, {
-      userMessage: "This estimate's job is already scheduled.",
-    });
-  }
-  assertSameClient(await requireJob(transaction, jobId), estimate.clientId);
-  if (estimate.invoiceId && estimate.invoiceStatus !== "void") {
-    await linkInvoiceJob(transaction, estimate.invoiceId, jobId);
-  }
-  await transaction.updateRow("estimates", estimateId, { jobId });
 };

@@ -10,7 +10,7 @@ import { createCompletedTestJob, deleteTestJob } from "../../../../dev/testing/j
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import { createTestTrip } from "../../../../dev/testing/tripFixtures.js";
 import { toInstant } from "../../../helpers/dates.js";
-import jobBillingApi from "../../invoices/api/jobBillingApi.js";
+import jobBillingApi from "../../jobBilling/api/jobBillingApi.js";
 import paymentApi from "../../invoices/api/paymentApi.js";
 import insightApi from "./insightApi.js";
 

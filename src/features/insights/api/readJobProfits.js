@@ -1,4 +1,5 @@
 import { sumBy } from "../../../helpers/numbers.js";
+import { VALUED_TRIPS_SQL } from "../../trips/api/tripValueSql.js";
 import computeJobShareCents from "../lib/computeJobShareCents.js";
 
 export const HAS_PAYMENT_SQL = `
@@ -26,9 +27,9 @@ export const readJobProfits = async (executor, { conditionSql, fromInstant, limi
        (SELECT name FROM clients WHERE clients.id = jobs.clientId) AS clientName,
        (${INVOICES_JSON_SQL}) AS invoicesJson,
        (SELECT coalesce(sum(amountCents), 0) FROM expenses WHERE jobId = jobs.id)
-         + (SELECT coalesce(sum(valueCents), 0) FROM valuedTrips WHERE jobId = jobs.id)
+         + (SELECT coalesce(sum(valueCents), 0) FROM ${VALUED_TRIPS_SQL} WHERE jobId = jobs.id)
          AS costCents,
-       EXISTS (SELECT 1 FROM valuedTrips WHERE jobId = jobs.id AND valueCents IS NULL)
+       EXISTS (SELECT 1 FROM ${VALUED_TRIPS_SQL} WHERE jobId = jobs.id AND valueCents IS NULL)
          AS hasUnratedTrip
      FROM jobs WHERE startAt >= ? AND (${conditionSql})
      ORDER BY startAt DESC, endAt DESC, rowid DESC LIMIT ? OFFSET ?`,

@@ -13,7 +13,6 @@ import {
   isInvoiceOpen,
 } from "../lib/invoiceStatus.js";
 import { sortPaymentsByDate } from "../lib/settleInvoice.js";
-import { refreshInvoicedFlags } from "./invoiceJobRows.js";
 import {
   readClientBalance,
   readInvoiceContext,
@@ -109,17 +108,6 @@ const invoiceApi = {
     database.runTransaction(async (transaction) => {
       const invoice = await requireInvoice(transaction, invoiceId);
       await writeInvoice(transaction, invoice, { ...invoice, balanceWriteOffCents: 0 });
-    }),
-
-  /** A trigger returns the draft's estimate to accepted. */
-  deleteInvoice: ({ database }, invoiceId) =>
-    database.runTransaction(async (transaction) => {
-      const invoice = await requireInvoice(transaction, invoiceId);
-      if (invoice.status !== "draft") {
-        throw createStatusError(invoice, "delete", "Only a draft can be deleted. Void it instead.");
-      }
-      await transaction.deleteRow("invoices", invoiceId);
-      await refreshInvoicedFlags(transaction, invoice);
     }),
 };
 

@@ -9,6 +9,7 @@ import {
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
 import { toInstant } from "../../../helpers/dates.js";
 import clientApi from "../../clients/api/clientApi.js";
+import jobBillingApi from "../../jobBilling/api/jobBillingApi.js";
 import profileApi from "../../profile/api/profileApi.js";
 import invoiceApi from "./invoiceApi.js";
 
@@ -200,8 +201,12 @@ describe("voidInvoice and deleteInvoice", () => {
       balanceCents: 0,
     });
     await expect(recordTestPayment(services, invoiceId, 1)).rejects.toThrow('status "void"');
-    for (const method of ["updateInvoice", "issueInvoice", "deleteInvoice"]) {
-      await expect(invoiceApi[method](services, invoiceId, {})).rejects.toThrow('status "void"');
+    for (const method of [
+      invoiceApi.updateInvoice,
+      invoiceApi.issueInvoice,
+      jobBillingApi.deleteInvoice,
+    ]) {
+      await expect(method(services, invoiceId, {})).rejects.toThrow('status "void"');
     }
   });
 
@@ -209,8 +214,8 @@ describe("voidInvoice and deleteInvoice", () => {
     const draftId = await createTestInvoice(services);
     const issuedId = await createIssuedTestInvoice(services);
     await expect(invoiceApi.voidInvoice(services, draftId)).rejects.toThrow("Cannot void");
-    await expect(invoiceApi.deleteInvoice(services, issuedId)).rejects.toThrow("Cannot delete");
-    await invoiceApi.deleteInvoice(services, draftId);
+    await expect(jobBillingApi.deleteInvoice(services, issuedId)).rejects.toThrow("Cannot delete");
+    await jobBillingApi.deleteInvoice(services, draftId);
     expect(await getInvoice(draftId)).toBeNull();
   });
 });

@@ -5,7 +5,8 @@ import { requireClient } from "../../clients/api/clientRows.js";
 import { readCurrentParties } from "../../pricing/api/parties.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import { invoiceSchema } from "../lib/invoiceSchema.js";
-import { assertNotVoid, getDraftDueDate } from "../lib/invoiceStatus.js";
+import { assertNotVoid, createStatusError, getDraftDueDate } from "../lib/invoiceStatus.js";
+import { refreshInvoicedFlags } from "./invoiceJobRows.js";
 import { allocateInvoiceNumber } from "./invoiceNumbers.js";
 import { requireInvoice, writeInvoice } from "./invoiceStore.js";
 
@@ -54,4 +55,15 @@ export const issueInvoiceRow = async ({ clock }, transaction, invoiceId) => {
 export const linkInvoiceJob = async (transaction, invoiceId, jobId) => {
   const invoice = await requireInvoice(transaction, invoiceId);
   await writeInvoice(transaction, invoice, { ...invoice, jobId });
+};
+
+/** Resolves to the deleted draft. */
+export const deleteDraftRow = async (transaction, invoiceId) => {
+  const invoice = await requireInvoice(transaction, invoiceId);
+  if (invoice.status !== "draft") {
+    throw createStatusError(invoice, "delete", "Only a draft can be deleted. Void it instead.");
+  }
+  await transaction.deleteRow("invoices", invoiceId);
+  await refreshInvoicedFlags(transaction, invoice);
+  return invoice;
 };

@@ -64,7 +64,7 @@ export const insertJob = async (services, transaction, values) => {
 
 /**
  * `values` holds any of jobSchema's fields and `recurrenceId`; the others keep their values.
- * A changed `templateId` replaces the untouched checklist items.
+ * A changed `templateId` replaces the untouched checklist items. Resolves to the previous row.
  */
 export const updateJobRow = async (services, transaction, id, values) => {
   const job = await requireJob(transaction, id);
@@ -82,4 +82,5 @@ export const updateJobRow = async (services, transaction, id, values) => {
       await readInitialItems(transaction, values),
     );
   }
+  return job;
 };

@@ -8,19 +8,19 @@ const getMonth = ({ date }) => getMonthKey(date);
 /**
  * The queries of a LedgerList over `table`, which needs an index that starts with
  * (date, createdAt). `columnsSql` selects a row and `totalsSql` the aggregates of a period, both
- * from `view`.
+ * from `sourceSql`.
  */
-const createLedgerQueries = ({ table, view = table, columnsSql, totalsSql }) => ({
+const createLedgerQueries = ({ table, sourceSql = table, columnsSql, totalsSql }) => ({
   /** Newest first. Each row has the `monthTotals` of its whole month, not only of this page. */
   listRows: async ({ database }, { year, limit, offset = 0 }) => {
     const rows = await database.getAll(
-      `SELECT ${columnsSql} FROM ${view} WHERE date BETWEEN ? AND ?
+      `SELECT ${columnsSql} FROM ${sourceSql} WHERE date BETWEEN ? AND ?
        ORDER BY date DESC, createdAt DESC LIMIT ? OFFSET ?`,
       [...getDateRange(year), limit, offset],
     );
     if (rows.length === 0) return rows;
     const totals = await database.getAll(
-      `SELECT substr(date, 1, 7) AS month, ${totalsSql} FROM ${view}
+      `SELECT substr(date, 1, 7) AS month, ${totalsSql} FROM ${sourceSql}
        WHERE date BETWEEN ? AND ? GROUP BY month`,
       [`${getMonth(rows.at(-1))}-01`, `${getMonth(rows[0])}-31`],
     );
@@ -30,9 +30,10 @@ const createLedgerQueries = ({ table, view = table, columnsSql, totalsSql }) => 
 
   /** The rows linked to a job, oldest first. */
   listJobRows: ({ database }, jobId) =>
-    database.getAll(`SELECT ${columnsSql} FROM ${view} WHERE jobId = ? ORDER BY date, createdAt`, [
-      jobId,
-    ]),
+    database.getAll(
+      `SELECT ${columnsSql} FROM ${sourceSql} WHERE jobId = ? ORDER BY date, createdAt`,
+      [jobId],
+    ),
 
   /** The totals of `year`, and `years`: each year that has a row, newest first. */
   getYearSummary: async ({ database }, year) => {
@@ -46,7 +47,7 @@ const createLedgerQueries = ({ table, view = table, columnsSql, totalsSql }) => 
        )
        SELECT ${totalsSql},
          (SELECT json_group_array(year) FROM years WHERE year IS NOT NULL) AS yearsJson
-       FROM ${view} WHERE date BETWEEN ? AND ?`,
+       FROM ${sourceSql} WHERE date BETWEEN ? AND ?`,
       getDateRange(year),
     );
     return { ...totals, year, years: JSON.parse(yearsJson).map(Number) };

@@ -1,5 +1,6 @@
 import { addDays, getMinDate, toLocalDate } from "../../../helpers/dates.js";
-import { insertJob, updateJobRow } from "../../jobs/api/jobRows.js";
+import { updateJobAndDueDates } from "../../jobBilling/api/depositDueDates.js";
+import { insertJob } from "../../jobs/api/jobRows.js";
 import { readTemplate } from "../../templates/api/templateRows.js";
 import {
   buildBooking,
@@ -53,7 +54,7 @@ export const insertBooking = async (services, transaction, booking, copyJobId) =
 export const updateOccurrence = async (services, transaction, occurrence, booking) => {
   const changes = buildJobChanges(occurrence, booking);
   if (occurrence.id) {
-    await updateJobRow(services, transaction, occurrence.id, changes);
+    await updateJobAndDueDates(services, transaction, occurrence.id, changes);
     return occurrence.id;
   }
   await excludeOccurrence(transaction, occurrence);

@@ -1,5 +1,4 @@
 import createNodeServices from "../../../../dev/node/createNodeServices.js";
-import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import { createTestJob, deleteTestJob } from "../../../../dev/testing/jobFixtures.js";
 import {
   createTestRecurrence,
@@ -15,7 +14,6 @@ import {
   setIsPro,
 } from "../../../../dev/testing/testServices.js";
 import { toInstant } from "../../../helpers/dates.js";
-import jobApi from "../../jobs/api/jobApi.js";
 import { RECURRENCE_TASK_INTERVAL_MINUTES, RECURRENCE_TASK_NAME } from "../constants.js";
 import defineRecurrenceTask from "./defineRecurrenceTask.js";
 import recurrenceApi from "./recurrenceApi.js";
@@ -151,44 +149,4 @@ describe("the free job quota", () => {
     ).rejects.toMatchObject({ code: "UPGRADE_REQUIRED" });
     expect(await readAllTables(services)).toEqual(tables);
   });
-});
-
-test("archiving a client ends only that client's recurrences and keeps its past jobs", async () => {
-  const services = await createTestServices({ isPro: true });
-  const { clientId } = await jobApi.getJob(
-    services,
-    await createTestRecurrence(services, { date: "2027-01-05" }),
-  );
-  await createTestRecurrence(services, { date: "2027-01-20", rule: "monthly" });
-  expect(await recurrenceApi.countUpcomingBookings(services, clientId)).toEqual({
-    recurrenceCount: 1,
-    oneOffJobCount: 0,
-  });
-
-  await recurrenceApi.archiveClientAndEndBookings(services, clientId);
-  expect((await recurrenceApi.countUpcomingBookings(services, clientId)).recurrenceCount).toBe(0);
-  await generateJobsOn(services, "2027-02-01");
-  expect(await listJobDays(services)).toEqual(["01-05", "01-20", "02-20"]);
-  expect((await readAllTables(services)).clients.map((row) => row.isArchived)).toEqual([
-    true,
-    false,
-  ]);
-});
-
-test("archiving a client cancels only that client's upcoming, unstarted one-off jobs", async () => {
-  const services = await createTestServices();
-  const clientId = await createTestClient(services);
-  const startAt = toInstant("2027-03-01");
-  await createTestJob(services, { clientId, startAt, title: "Upcoming" });
-  await createTestJob(services, { clientId, startAt: toInstant("2027-01-05"), title: "Past" });
-  await createTestJob(services, { startAt, title: "Other client" });
-  const startedJobId = await createTestJob(services, { clientId, startAt, title: "Started" });
-  await jobApi.startJob(services, startedJobId);
-  expect((await recurrenceApi.countUpcomingBookings(services, clientId)).oneOffJobCount).toBe(1);
-
-  await recurrenceApi.archiveClientAndEndBookings(services, clientId);
-  const { jobs } = await readAllTables(services);
-  expect(jobs.filter(({ status }) => status === "cancelled")).toMatchObject([
-    { title: "Upcoming" },
-  ]);
 });

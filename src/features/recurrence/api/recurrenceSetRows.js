@@ -1,5 +1,5 @@
 import { addDays, toInstant, toLocalDate } from "../../../helpers/dates.js";
-import { updateJobRow } from "../../jobs/api/jobRows.js";
+import { updateJobAndDueDates } from "../../jobBilling/api/depositDueDates.js";
 import { buildJobChanges, buildOccurrence } from "../lib/bookings.js";
 import { listPendingDates } from "../lib/occurrenceDates.js";
 import { encodeRecurrence, readLinkedRecurrences } from "./recurrenceRows.js";
@@ -88,7 +88,12 @@ export const updateRecurrenceSet = async (services, transaction, source, applyEd
     const editedJob = jobs.find(({ id }) => id === job.id);
     if (!editedJob) await transaction.deleteRow("jobs", job.id);
     else if (editedJob.changes) {
-      await updateJobRow(services, transaction, job.id, buildJobChanges(job, editedJob.changes));
+      await updateJobAndDueDates(
+        services,
+        transaction,
+        job.id,
+        buildJobChanges(job, editedJob.changes),
+      );
     }
   }
 

@@ -1,4 +1,5 @@
 import { getYearRange } from "../../../helpers/dates.js";
+import { RATE_PERIODS_SQL, VALUED_TRIPS_SQL } from "../../trips/api/tripValueSql.js";
 import { computeTaxSummary } from "../lib/computeTaxSummary.js";
 
 const DATE_COLUMNS = {
@@ -37,19 +38,19 @@ const EXPENSE_GROUPS_SQL = `
   FROM expenses WHERE date BETWEEN ? AND ? GROUP BY category`;
 
 // A year has a rate on every date or on none. With none, it is one period whose rate is NULL.
-const RATE_PERIODS_SQL = `
+const YEAR_PERIODS_SQL = `
   WITH bounds (firstYearDate, lastYearDate) AS (VALUES (?, ?)),
     periods AS MATERIALIZED (
       SELECT coalesce(effectiveDate, firstYearDate) AS fromDate,
         coalesce(lastDate, lastYearDate) AS toDate, ratePerMile, isPrefilled
       FROM bounds
-      LEFT JOIN mileageRatePeriods ON effectiveDate BETWEEN firstYearDate AND lastYearDate
+      LEFT JOIN ${RATE_PERIODS_SQL} ON effectiveDate BETWEEN firstYearDate AND lastYearDate
     )`;
 
-const TRIP_GROUPS_SQL = `${RATE_PERIODS_SQL}
+const TRIP_GROUPS_SQL = `${YEAR_PERIODS_SQL}
   SELECT periods.*, count(*) AS tripCount, round(sum(miles), 1) AS miles,
     coalesce(sum(valueCents), 0) AS valueCents
-  FROM periods CROSS JOIN valuedTrips ON date BETWEEN fromDate AND toDate
+  FROM periods CROSS JOIN ${VALUED_TRIPS_SQL} ON date BETWEEN fromDate AND toDate
   GROUP BY fromDate ORDER BY fromDate`;
 
 /** The result of computeTaxSummary, with `year` and `invoiceCount`. It reads only indexes. */
@@ -92,10 +93,10 @@ const RECORD_QUERIES = {
     SELECT date, vendor, category, amountCents, deductiblePct, deductibleCents, receiptFile,
       ${JOB_COLUMNS_SQL}
     FROM expenses ${JOB_JOINS_SQL} WHERE date BETWEEN ? AND ? ORDER BY date, expenses.createdAt`,
-  trips: `${RATE_PERIODS_SQL}
+  trips: `${YEAR_PERIODS_SQL}
     SELECT date, origin, destination, purpose, miles, ratePerMile, valueCents, source,
       ${JOB_COLUMNS_SQL}
-    FROM periods CROSS JOIN valuedTrips ON date BETWEEN fromDate AND toDate ${JOB_JOINS_SQL}
+    FROM periods CROSS JOIN ${VALUED_TRIPS_SQL} ON date BETWEEN fromDate AND toDate ${JOB_JOINS_SQL}
     ORDER BY date, valuedTrips.createdAt`,
 };
 

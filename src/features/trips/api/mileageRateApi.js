@@ -3,6 +3,7 @@ import { parseInput } from "../../../helpers/validation.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import { getTaxRegion } from "../../profile/lib/taxRegions.js";
 import { createYearRatesSchema } from "../lib/yearRatesSchema.js";
+import { RATE_PERIODS_SQL } from "./tripValueSql.js";
 
 const replaceYearRates = async (transaction, year, rows) => {
   const dateRange = getYearRange(year);
@@ -13,7 +14,7 @@ const replaceYearRates = async (transaction, year, rows) => {
 const mileageRateApi = {
   /** Resolves to `[{ effectiveDate, lastDate, ratePerMile, isPrefilled }]`, oldest first. */
   listRates: ({ database }) =>
-    database.getAll("SELECT * FROM mileageRatePeriods ORDER BY effectiveDate"),
+    database.getAll(`SELECT * FROM ${RATE_PERIODS_SQL} ORDER BY effectiveDate`),
 
   /** `input` is `{ year, ratePerMile, hasChange?, changeDate?, changedRatePerMile? }`. */
   setYearRates: ({ database }, input) =>

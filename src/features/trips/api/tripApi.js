@@ -7,10 +7,11 @@ import createLedgerQueries from "../../ledger/api/createLedgerQueries.js";
 import { buildJobTripValues, buildTripSuggestions } from "../lib/tripDefaults.js";
 import { tripSchema } from "../lib/tripSchema.js";
 import { insertTrip } from "./tripRows.js";
+import { VALUED_TRIPS_SQL } from "./tripValueSql.js";
 
 const ledgerQueries = createLedgerQueries({
   table: "trips",
-  view: "valuedTrips",
+  sourceSql: VALUED_TRIPS_SQL,
   columnsSql: "id, jobId, date, miles, valueCents, source, origin, destination, purpose",
   totalsSql: `count(*) AS tripCount, count(*) - count(valueCents) AS unratedCount,
     round(total(miles), 1) AS miles, coalesce(sum(valueCents), 0) AS valueCents`,
@@ -23,7 +24,8 @@ const tripApi = {
   listJobTrips: ledgerQueries.listJobRows,
   getYearSummary: ledgerQueries.getYearSummary,
 
-  getTrip: ({ database }, id) => database.getFirst("SELECT * FROM valuedTrips WHERE id = ?", [id]),
+  getTrip: ({ database }, id) =>
+    database.getFirst(`SELECT * FROM ${VALUED_TRIPS_SQL} WHERE id = ?`, [id]),
 
   /** The likely fields of a new trip. It starts where the day's last one ended, or at the business. */
   getTripDefaults: async ({ database }, { date, jobId }) => {

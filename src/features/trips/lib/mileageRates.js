@@ -14,7 +14,7 @@ export const findRateForDate = (rates, date) =>
   listYearRates(rates, getYear(date)).findLast(({ effectiveDate }) => effectiveDate <= date) ??
   null;
 
-/** The value of an unsaved trip. The valuedTrips view gives the same result for a saved one. */
+/** The value of an unsaved trip. VALUED_TRIPS_SQL gives the same result for a saved one. */
 export const computeTripValueCents = (miles, ratePerMile) =>
   roundCents(new Big(miles).times(ratePerMile).times(100));
 

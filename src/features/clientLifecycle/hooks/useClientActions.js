@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { confirmDeletion, showDialog, showToast, useAction } from "../../components/index.js";
-import { clientApi, describeClientDeletion } from "../../features/clients/index.js";
-import { recurrenceApi } from "../../features/recurrence/index.js";
-import { formatCount, joinWithAnd } from "../../helpers/text.js";
+import { confirmDeletion, showDialog, showToast, useAction } from "../../../components/index.js";
+import { clientApi, describeClientDeletion } from "../../clients/index.js";
+import { formatCount, joinWithAnd } from "../../../helpers/text.js";
+import clientArchiveApi from "../api/clientArchiveApi.js";
 
 const archiveClient = async (services, client) => {
-  const counts = await recurrenceApi.countUpcomingBookings(services, client.id);
+  const counts = await clientArchiveApi.countUpcomingBookings(services, client.id);
   const bookingTexts = [
     counts.recurrenceCount > 0 && formatCount(counts.recurrenceCount, "repeating job"),
     counts.oneOffJobCount > 0 && formatCount(counts.oneOffJobCount, "upcoming one-time job"),
@@ -22,7 +22,7 @@ const archiveClient = async (services, client) => {
           ],
         });
   if (choice === null) return;
-  if (choice === "end") await recurrenceApi.archiveClientAndEndBookings(services, client.id);
+  if (choice === "end") await clientArchiveApi.archiveClientAndEndBookings(services, client.id);
   else await clientApi.setClientArchived(services, client.id, true);
 };
 

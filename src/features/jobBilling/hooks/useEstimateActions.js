@@ -8,9 +8,10 @@ import {
   useAction,
 } from "../../../components/index.js";
 import ROUTES from "../../../navigators/routeNames.js";
-import estimateApi from "../api/estimateApi.js";
+import estimateApi from "../../estimates/api/estimateApi.js";
+import estimateBillingApi from "../api/estimateBillingApi.js";
 import DepositSheet from "../components/DepositSheet.js";
-import { isEstimateSigned } from "../lib/estimateRules.js";
+import { isEstimateSigned } from "../../estimates/lib/estimateRules.js";
 
 // Resolves to the API's billing options, or to null when the user declines a second invoice.
 const confirmBillingOptions = async ({ isJobInvoiced, jobTitle }) => {
@@ -38,7 +39,9 @@ const useEstimateActions = (estimate) => {
     const options = await confirmBillingOptions(estimate);
     if (!options) return;
     const insertDraft =
-      status === "converted" ? estimateApi.replaceVoidInvoice : estimateApi.convertEstimate;
+      status === "converted"
+        ? estimateBillingApi.replaceVoidInvoice
+        : estimateBillingApi.convertEstimate;
     const invoiceId = await insertDraft(services, estimateId, options);
     navigation.navigate(ROUTES.INVOICE_DETAIL, { invoiceId });
   };

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { AmountRow, Card } from "../../../components/index.js";
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import ROUTES from "../../../navigators/routeNames.js";
-import invoiceApi from "../api/invoiceApi.js";
-import BalanceRow from "./BalanceRow.js";
+import invoiceApi from "../../invoices/api/invoiceApi.js";
+import BalanceRow from "../../invoices/components/BalanceRow.js";
 import BillableJobsButton from "./BillableJobsButton.js";
 
 /** What a client owes or has in credit, and the way to bill their completed jobs together. */

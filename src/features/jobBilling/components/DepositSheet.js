@@ -7,9 +7,9 @@ import {
 } from "../../../components/index.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { PaymentFields, paymentSchema, saveWithOverpaymentChoice } from "../../invoices/index.js";
-import estimateApi from "../api/estimateApi.js";
+import estimateBillingApi from "../api/estimateBillingApi.js";
 
-/** `billingOptions` is the `options` argument of estimateApi.recordDeposit. */
+/** `billingOptions` is the `options` argument of estimateBillingApi.recordDeposit. */
 const DepositSheet = ({ estimate, billingOptions, onClose }) => {
   const { formatAmount } = useCurrency();
   const form = useValidatedForm({
@@ -22,7 +22,7 @@ const DepositSheet = ({ estimate, billingOptions, onClose }) => {
     },
     onSubmit: async (services, values) => {
       const isSaved = await saveWithOverpaymentChoice(values, (payment) =>
-        estimateApi.recordDeposit(services, estimate.id, payment, billingOptions),
+        estimateBillingApi.recordDeposit(services, estimate.id, payment, billingOptions),
       );
       if (!isSaved) return;
       showToast("Deposit recorded and invoice issued");

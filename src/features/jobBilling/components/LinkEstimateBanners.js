@@ -1,16 +1,16 @@
 import { memo } from "react";
 import { Banner, showToast, useAction, useCurrency } from "../../../components/index.js";
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
-import estimateApi from "../api/estimateApi.js";
+import estimateBillingApi from "../api/estimateBillingApi.js";
 
 /** Offers the client's signed estimates that have no job. Unlinked, both could be invoiced. */
 const LinkEstimateBanners = ({ jobId }) => {
   const { formatAmount } = useCurrency();
   const { data: estimates = [] } = useDatabaseQuery(["linkableEstimates", jobId], (services) =>
-    estimateApi.listLinkableEstimates(services, jobId),
+    estimateBillingApi.listLinkableEstimates(services, jobId),
   );
   const linkAction = useAction(async (services, { id, number }) => {
-    await estimateApi.linkJob(services, id, jobId);
+    await estimateBillingApi.linkJob(services, id, jobId);
     showToast(`${number} linked to this job`);
   });
 

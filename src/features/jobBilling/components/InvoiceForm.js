@@ -16,10 +16,10 @@ import {
   PricingSummary,
   useFormTotals,
 } from "../../pricing/index.js";
-import { isClientLocked, isPricingLocked } from "../lib/invoiceEditRules.js";
-import { invoiceSchema } from "../lib/invoiceSchema.js";
+import { isClientLocked, isPricingLocked } from "../../invoices/lib/invoiceEditRules.js";
+import { invoiceSchema } from "../../invoices/lib/invoiceSchema.js";
 import BillableJobsButton from "./BillableJobsButton.js";
-import DueDateField from "./DueDateField.js";
+import DueDateField from "../../invoices/components/DueDateField.js";
 
 const LockedLineItems = ({ control }) => <LineItemsCard document={useFormTotals(control)} />;
 

@@ -2,11 +2,13 @@ import { z } from "zod";
 import { AppError, requireRecord } from "../../../helpers/errors.js";
 import { MAX_DOCUMENT_LINE_COUNT } from "../../../helpers/limits.js";
 import { parseInput } from "../../../helpers/validation.js";
+import { requireEstimate } from "../../estimates/api/estimateRows.js";
 import { UNINVOICED_SQL } from "../../jobs/api/jobQueries.js";
 import { MAX_LINE_COUNT_MESSAGE } from "../../pricing/lib/pricingSchema.js";
-import { buildJobLine } from "../lib/jobLines.js";
-import { BILLING_INVOICE_SQL, requireJobs } from "./invoiceJobRows.js";
-import { insertInvoice } from "./invoiceRows.js";
+import { buildJobLine } from "../../invoices/lib/jobLines.js";
+import { BILLING_INVOICE_SQL, requireJobs } from "../../invoices/api/invoiceJobRows.js";
+import { deleteDraftRow, insertInvoice } from "../../invoices/api/invoiceRows.js";
+import { insertEstimateInvoice } from "./estimateBillingRows.js";
 
 const BILLABLE_JOBS_SQL = `FROM jobs WHERE clientId = ? AND ${UNINVOICED_SQL}`;
 
@@ -48,15 +50,28 @@ const jobBillingApi = {
   getJobBilling: ({ database }, jobId) => readJobBilling(database, jobId),
 
   /**
-   * Resolves to the id of the job's invoice, which is a new draft at the job's price if it had
-   * none, or to null when there is no price to bill.
+   * Resolves to the id of the job's invoice. If it had none, that is a new draft of its signed
+   * estimate, or else at its price. Resolves to null when there is no price to bill.
    */
   findOrCreateJobInvoice: (services, jobId) =>
     services.database.runTransaction(async (transaction) => {
       const job = requireRecord(await readJobBilling(transaction, jobId), "job", jobId);
-      if (job.invoiceId || !job.priceCents) return job.invoiceId;
+      if (job.invoiceId) return job.invoiceId;
+      const estimateId = job.acceptedEstimateId ?? job.voidedEstimateId;
+      if (estimateId) {
+        const estimate = await requireEstimate(transaction, estimateId);
+        return insertEstimateInvoice(services, transaction, estimate);
+      }
+      if (!job.priceCents) return null;
       const values = { clientId: job.clientId, jobId, lines: [buildJobLine(job)] };
       return insertInvoice(services, transaction, values);
+    }),
+
+  /** Deletes a draft, and returns its estimate to accepted. */
+  deleteInvoice: ({ database }, invoiceId) =>
+    database.runTransaction(async (transaction) => {
+      const { estimateId } = await deleteDraftRow(transaction, invoiceId);
+      if (estimateId) await transaction.updateRow("estimates", estimateId, { status: "accepted" });
     }),
 
   countBillableJobs: ({ database }, clientId) =>

@@ -1,4 +1,5 @@
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
+import { createSignedTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
 import { buildLine, createTestInvoice } from "../../../../dev/testing/invoiceFixtures.js";
 import {
   createCompletedTestJob,
@@ -7,7 +8,7 @@ import {
   toTestInstant,
 } from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
-import invoiceApi from "./invoiceApi.js";
+import invoiceApi from "../../invoices/api/invoiceApi.js";
 import jobBillingApi from "./jobBillingApi.js";
 
 let services;
@@ -66,7 +67,7 @@ describe("one job", () => {
     await createTestInvoice(services, { ...input, isExtras: true });
     expect(await findOrCreateInvoice(januaryJobId)).toBe(invoiceId);
     expect(await readJobShares()).toMatchObject([{ amountCents: 3000 }, { amountCents: 18_000 }]);
-    await invoiceApi.deleteInvoice(services, invoiceId);
+    await jobBillingApi.deleteInvoice(services, invoiceId);
     expect(await listBillableJobIds()).toContain(januaryJobId);
   });
 });
@@ -127,4 +128,19 @@ describe("many jobs", () => {
       { jobId: januaryJobId, amountCents: 36_000 },
     ]);
   });
+});
+
+test("findOrCreateJobInvoice bills the signed estimate, also after its invoice is voided", async () => {
+  const testServices = await createTestServices();
+  const ids = { clientId: await createTestClient(testServices) };
+  ids.jobId = await createCompletedTestJob(testServices, { ...ids, priceCents: 10_000 });
+  const estimateId = await createSignedTestEstimate(testServices, ids);
+  const expectedInvoice = { estimateId, status: "draft", totalCents: 40_000 };
+
+  const voidId = await jobBillingApi.findOrCreateJobInvoice(testServices, ids.jobId);
+  expect(await invoiceApi.getInvoice(testServices, voidId)).toMatchObject(expectedInvoice);
+  await invoiceApi.issueInvoice(testServices, voidId);
+  await invoiceApi.voidInvoice(testServices, voidId);
+  const invoiceId = await jobBillingApi.findOrCreateJobInvoice(testServices, ids.jobId);
+  expect(await invoiceApi.getInvoice(testServices, invoiceId)).toMatchObject(expectedInvoice);
 });

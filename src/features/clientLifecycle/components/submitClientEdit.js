@@ -1,6 +1,6 @@
-import { showDialog } from "../../components/index.js";
-import { clientApi } from "../../features/clients/index.js";
-import { clientAddressApi } from "../../features/recurrence/index.js";
+import { showDialog } from "../../../components/index.js";
+import { clientApi } from "../../clients/index.js";
+import clientAddressApi from "../api/clientAddressApi.js";
 
 /**
  * Asks whether a new address applies to upcoming jobs, then saves.

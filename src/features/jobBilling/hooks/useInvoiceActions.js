@@ -9,11 +9,12 @@ import {
   useCurrency,
 } from "../../../components/index.js";
 import ROUTES from "../../../navigators/routeNames.js";
-import invoiceApi from "../api/invoiceApi.js";
-import showPaymentSheet from "../components/showPaymentSheet.js";
-import { isPricingLocked } from "../lib/invoiceEditRules.js";
-import { assertVoidable, isInvoiceOpen } from "../lib/invoiceStatus.js";
-import { sumLineCentsByJob } from "../lib/jobLines.js";
+import invoiceApi from "../../invoices/api/invoiceApi.js";
+import showPaymentSheet from "../../invoices/components/showPaymentSheet.js";
+import { isPricingLocked } from "../../invoices/lib/invoiceEditRules.js";
+import { assertVoidable, isInvoiceOpen } from "../../invoices/lib/invoiceStatus.js";
+import { sumLineCentsByJob } from "../../invoices/lib/jobLines.js";
+import jobBillingApi from "../api/jobBillingApi.js";
 
 const describeFreedJobs = (invoice) => {
   const jobCount = invoice.isExtras ? 0 : sumLineCentsByJob(invoice).size;
@@ -78,7 +79,7 @@ const useInvoiceActions = (invoice) => {
       message: `This can't be undone.${describeFreedJobs(invoice)}${estimateNotice}`,
     });
     if (!isConfirmed) return;
-    await invoiceApi.deleteInvoice(services, invoiceId);
+    await jobBillingApi.deleteInvoice(services, invoiceId);
     showToast("Draft deleted");
     navigation.goBack();
   };

@@ -16,8 +16,10 @@ import { toInstant } from "../../../helpers/dates.js";
 import invoiceApi from "../../invoices/api/invoiceApi.js";
 import jobApi from "../../jobs/api/jobApi.js";
 import profileApi from "../../profile/api/profileApi.js";
-import estimateApi from "./estimateApi.js";
-import { linkEstimateJob } from "./estimateRows.js";
+import estimateApi from "../../estimates/api/estimateApi.js";
+import { linkEstimateJob } from "./estimateBillingRows.js";
+import estimateBillingApi from "./estimateBillingApi.js";
+import jobBillingApi from "./jobBillingApi.js";
 
 let services;
 let clientId;
@@ -56,7 +58,7 @@ describe("convertEstimate", () => {
     await fc.assert(
       fc.asyncProperty(inputArbitrary, async (input) => {
         const estimateId = await createSignedEstimate(input);
-        const invoiceId = await estimateApi.convertEstimate(services, estimateId);
+        const invoiceId = await estimateBillingApi.convertEstimate(services, estimateId);
         const { totalCents, status } = await getEstimate(estimateId);
         expect(status).toBe("converted");
         expect(await getInvoice(invoiceId)).toMatchObject({
@@ -66,7 +68,7 @@ describe("convertEstimate", () => {
           status: "draft",
         });
 
-        await invoiceApi.deleteInvoice(services, invoiceId);
+        await jobBillingApi.deleteInvoice(services, invoiceId);
         expect(await getEstimate(estimateId)).toMatchObject({
           status: "accepted",
           invoiceId: null,
@@ -79,7 +81,7 @@ describe("convertEstimate", () => {
   test("concurrent calls create one invoice", async () => {
     const id = await createSignedEstimate();
     const invoiceIds = await Promise.all(
-      [id, id].map(() => estimateApi.convertEstimate(services, id)),
+      [id, id].map(() => estimateBillingApi.convertEstimate(services, id)),
     );
     expect(invoiceIds[1]).toBe(invoiceIds[0]);
     expect(await invoiceApi.listInvoices(services)).toHaveLength(1);
@@ -87,7 +89,7 @@ describe("convertEstimate", () => {
 
   test("refuses an unsigned estimate", async () => {
     const id = await createTestEstimate(services);
-    await expect(estimateApi.convertEstimate(services, id)).rejects.toMatchObject({
+    await expect(estimateBillingApi.convertEstimate(services, id)).rejects.toMatchObject({
       code: "INVALID_STATUS",
     });
   });
@@ -96,22 +98,22 @@ describe("convertEstimate", () => {
     const jobId = await createJobOn("2027-01-10");
     await createTestInvoice(services, { clientId, jobId });
     const id = await createSignedEstimate({ jobId });
-    await expect(estimateApi.convertEstimate(services, id)).rejects.toMatchObject({
+    await expect(estimateBillingApi.convertEstimate(services, id)).rejects.toMatchObject({
       code: "JOB_ALREADY_INVOICED",
     });
-    const invoiceId = await estimateApi.convertEstimate(services, id, { isExtras: true });
+    const invoiceId = await estimateBillingApi.convertEstimate(services, id, { isExtras: true });
     expect(await getInvoice(invoiceId)).toMatchObject({ jobId, isExtras: true });
   });
 
   test("a void invoice leaves the estimate converted, and is replaced once", async () => {
     const id = await createSignedEstimate();
-    const voidId = await estimateApi.convertEstimate(services, id);
+    const voidId = await estimateBillingApi.convertEstimate(services, id);
     await invoiceApi.issueInvoice(services, voidId);
     await invoiceApi.voidInvoice(services, voidId);
-    expect(await estimateApi.convertEstimate(services, id)).toBe(voidId);
+    expect(await estimateBillingApi.convertEstimate(services, id)).toBe(voidId);
 
-    const invoiceId = await estimateApi.replaceVoidInvoice(services, id);
-    expect(await estimateApi.replaceVoidInvoice(services, id)).toBe(invoiceId);
+    const invoiceId = await estimateBillingApi.replaceVoidInvoice(services, id);
+    expect(await estimateBillingApi.replaceVoidInvoice(services, id)).toBe(invoiceId);
     expect(await getEstimate(id)).toMatchObject({
       status: "converted",
       invoiceId,
@@ -123,7 +125,7 @@ describe("convertEstimate", () => {
 
 describe("recordDeposit", () => {
   const recordDeposit = (id, payment) =>
-    estimateApi.recordDeposit(services, id, buildPaymentInput(10_000, payment));
+    estimateBillingApi.recordDeposit(services, id, buildPaymentInput(10_000, payment));
 
   test("converts, issues and pays once, even for concurrent calls", async () => {
     const id = await createSignedEstimate({ depositValue: 25 });
@@ -205,19 +207,19 @@ test("linkEstimateJob takes one job of the same client, and another only after a
 
 test("a job that was scheduled separately is offered its client's open signed estimates", async () => {
   const listLinkableIds = async (id) =>
-    (await estimateApi.listLinkableEstimates(services, id)).map((estimate) => estimate.id);
+    (await estimateBillingApi.listLinkableEstimates(services, id)).map((estimate) => estimate.id);
   const jobId = await createTestJob(services, { clientId });
   await createTestEstimate(services, { clientId });
   await createSignedTestEstimate(services);
   await estimateApi.declineEstimate(services, await createSignedEstimate());
   const paidId = await createSignedEstimate({ depositValue: 100 });
-  await estimateApi.recordDeposit(services, paidId, buildPaymentInput(40_000));
+  await estimateBillingApi.recordDeposit(services, paidId, buildPaymentInput(40_000));
   const id = await createSignedEstimate({ depositValue: 25 });
   expect(await listLinkableIds(jobId)).toEqual([id]);
-  const invoiceId = await estimateApi.recordDeposit(services, id, buildPaymentInput(10_000));
+  const invoiceId = await estimateBillingApi.recordDeposit(services, id, buildPaymentInput(10_000));
   expect(await listLinkableIds(jobId)).toEqual([id]);
 
-  await estimateApi.linkJob(services, id, jobId);
+  await estimateBillingApi.linkJob(services, id, jobId);
   expect(await getInvoice(invoiceId)).toMatchObject({ jobId });
   expect(await listLinkableIds(await createTestJob(services, { clientId }))).toEqual([]);
   await createSignedEstimate();

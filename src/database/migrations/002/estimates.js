@@ -1,0 +1,60 @@
+const tablesSql = `
+  CREATE TABLE savedLineItems (
+    id TEXT PRIMARY KEY,
+    description TEXT NOT NULL,
+    unit TEXT,
+    unitPriceCents REAL NOT NULL CHECK (unitPriceCents >= 0),
+    isTaxable INTEGER NOT NULL,
+    searchText TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE estimates (
+    id TEXT PRIMARY KEY,
+    clientId TEXT NOT NULL REFERENCES clients (id) ON DELETE CASCADE,
+    jobId TEXT REFERENCES jobs (id) ON DELETE SET NULL,
+    -- The estimate that this one supersedes once it is signed.
+    revisedEstimateId TEXT REFERENCES estimates (id) ON DELETE SET NULL,
+    isChangeOrder INTEGER NOT NULL DEFAULT 0,
+    status TEXT NOT NULL DEFAULT 'draft'
+      CHECK (status IN ('draft', 'sent', 'accepted', 'declined', 'converted')),
+    number TEXT NOT NULL UNIQUE,
+    discountType TEXT NOT NULL CHECK (discountType IN ('pct', 'amount')),
+    discountValue REAL NOT NULL CHECK (discountValue >= 0),
+    taxPct REAL NOT NULL CHECK (taxPct BETWEEN 0 AND 100),
+    isTaxIncluded INTEGER NOT NULL DEFAULT 0,
+    subtotalCents INTEGER NOT NULL,
+    discountCents INTEGER NOT NULL,
+    taxCents INTEGER NOT NULL,
+    totalCents INTEGER NOT NULL CHECK (totalCents = subtotalCents - discountCents + taxCents),
+    depositType TEXT NOT NULL DEFAULT 'pct' CHECK (depositType IN ('pct', 'amount')),
+    depositValue REAL NOT NULL DEFAULT 0 CHECK (depositValue >= 0),
+    depositCents INTEGER NOT NULL DEFAULT 0,
+    signerName TEXT,
+    signedAt INTEGER,
+    sentAt INTEGER,
+    validUntilDate TEXT,
+    createdAt INTEGER NOT NULL,
+    searchText TEXT NOT NULL,
+    notes TEXT,
+    terms TEXT,
+    linesJson TEXT NOT NULL CHECK (json_valid(linesJson)),
+    -- The business and the client as they were at signing.
+    partiesJson TEXT CHECK (partiesJson IS NULL OR json_valid(partiesJson)),
+    logoFile TEXT,
+    signatureFile TEXT
+  ) STRICT;
+`;
+
+const indexesSql = `
+  CREATE INDEX savedLineItemsBySearchText ON savedLineItems (searchText);
+
+  CREATE INDEX estimatesByClient ON estimates (clientId, createdAt);
+  CREATE INDEX estimatesByJob ON estimates (jobId, createdAt);
+  CREATE INDEX estimatesByStatus ON estimates (status, createdAt);
+  CREATE INDEX estimatesByCreation ON estimates (createdAt);
+  CREATE INDEX estimatesByRevised ON estimates (revisedEstimateId)
+    WHERE revisedEstimateId IS NOT NULL;
+  CREATE INDEX estimatesForSearch ON estimates (createdAt, clientId, searchText);
+`;
+
+export default { tablesSql, indexesSql };

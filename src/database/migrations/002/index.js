@@ -1,0 +1,37 @@
+import replaceSchema from "../replaceSchema.js";
+import checklists from "./checklists.js";
+import clients from "./clients.js";
+import estimates from "./estimates.js";
+import expenses from "./expenses.js";
+import invoices from "./invoices.js";
+import jobs from "./jobs.js";
+import media from "./media.js";
+import payments from "./payments.js";
+import profile from "./profile.js";
+import proof from "./proof.js";
+import properties from "./properties.js";
+import schedule from "./schedule.js";
+import timeEntries from "./timeEntries.js";
+import trips from "./trips.js";
+
+const SCHEMA_PARTS = [
+  profile,
+  clients,
+  properties,
+  schedule,
+  jobs,
+  checklists,
+  timeEntries,
+  estimates,
+  proof,
+  invoices,
+  payments,
+  trips,
+  expenses,
+  media,
+];
+
+const migrateToVersion2 = (transaction, reportProgress) =>
+  replaceSchema(transaction, SCHEMA_PARTS, reportProgress);
+
+export default migrateToVersion2;

@@ -1,0 +1,2 @@
+export { default as submitClientEdit } from "./components/submitClientEdit.js";
+export { default as useClientActions } from "./hooks/useClientActions.js";

@@ -1,0 +1,10 @@
+export { linkEstimateJob } from "./api/estimateBillingRows.js";
+export { default as jobBillingApi } from "./api/jobBillingApi.js";
+export { default as BillableJobRow } from "./components/BillableJobRow.js";
+export { default as ClientBalanceCard } from "./components/ClientBalanceCard.js";
+export { default as InvoiceForm } from "./components/InvoiceForm.js";
+export { default as LinkEstimateBanners } from "./components/LinkEstimateBanners.js";
+export { default as useEstimateActions } from "./hooks/useEstimateActions.js";
+export { default as useInvoiceActions } from "./hooks/useInvoiceActions.js";
+export { default as useJobInvoiceAction } from "./hooks/useJobInvoiceAction.js";
+export { groupJobsByMonth, listEstimatedJobIds, toggleJobIds } from "./lib/jobSelection.js";
