@@ -21,7 +21,7 @@ const FEATURE_ORDER = [
   "pricing",
   "invoices",
   "estimates",
-  "ledger",
+  "monthlyList",
   "trips",
   "expenses",
   "jobBilling",

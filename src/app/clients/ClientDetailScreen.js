@@ -11,9 +11,12 @@ import {
   Section,
   showActionSheet,
 } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import { useClientActions } from "../../features/clientLifecycle/index.js";
-import { clientApi, ClientContactCard, useClient } from "../../features/clients/index.js";
+import {
+  ClientContactCard,
+  useClient,
+  useClientRecordCounts,
+} from "../../features/clients/index.js";
 import { EstimateCards } from "../../features/estimates/index.js";
 import { InvoiceCards } from "../../features/invoices/index.js";
 import { ClientBalanceCard } from "../../features/jobBilling/index.js";
@@ -24,9 +27,7 @@ const ClientDetail = ({ client }) => {
   const navigation = useNavigation();
   const { id: clientId, isArchived } = client;
   const { archiveAction, unarchiveAction, deleteAction } = useClientActions(client);
-  const { data: counts } = useDatabaseQuery(["clientRecordCounts", clientId], (services) =>
-    clientApi.countClientRecords(services, clientId),
-  );
+  const { data: counts } = useClientRecordCounts(clientId);
 
   const createRouteAction = (label, routeName) => ({
     label,

@@ -8,8 +8,7 @@ import {
   ScreenScrollView,
   SearchField,
 } from "../../components/index.js";
-import { useDatabaseQuery, usePagedQuery } from "../../database/hooks/useDatabaseQuery.js";
-import { clientApi, ClientCard } from "../../features/clients/index.js";
+import { ClientCard, useClientCounts, useClients } from "../../features/clients/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 
 const renderClient = ({ item }) => <ClientCard client={item} />;
@@ -38,15 +37,9 @@ const describeEmptyList = (query, filter, counts) => {
 const ClientsScreen = ({ navigation }) => {
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState("active");
-  const clientsQuery = usePagedQuery(["clients", filter, query], (services, page) =>
-    clientApi.listClients(services, { ...page, query, isArchived: filter === "archived" }),
-  );
+  const clientsQuery = useClients(filter, query);
   // The result names its query, because the previous one stays while the next loads.
-  const { data: counts } = useDatabaseQuery(
-    ["clientCounts", query],
-    async (services) => ({ query, ...(await clientApi.countClients(services, query)) }),
-    { keepsPreviousData: true },
-  );
+  const { data: counts } = useClientCounts(query);
 
   const addAction = {
     label: "Add client",

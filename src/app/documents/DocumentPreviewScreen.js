@@ -1,12 +1,11 @@
 import { useState } from "react";
 import { AppText, Button, QueryBoundary, Screen } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import {
-  documentApi,
   DocumentPreview,
   isThemeAvailable,
   ThemePicker,
   THEMES,
+  useDocumentPreview,
   useShareDocumentAction,
 } from "../../features/documents/index.js";
 import { FREE_QUOTAS } from "../../features/plan/index.js";
@@ -47,9 +46,7 @@ const LoadedPreview = ({ type, id, preview }) => {
 
 const DocumentPreviewScreen = ({ route }) => {
   const { type, id } = route.params;
-  const query = useDatabaseQuery(["documentPreview", type, id], (services) =>
-    documentApi.getPreview(services, { type, id }),
-  );
+  const query = useDocumentPreview(type, id);
   return (
     <QueryBoundary query={query} screenTitle={SCREEN_TITLES[type]}>
       {(preview) => <LoadedPreview type={type} id={id} preview={preview} />}

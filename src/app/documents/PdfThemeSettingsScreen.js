@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { Button, QueryBoundary, Screen, showToast, useAction } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import {
   documentApi,
   DocumentPreview,
   isThemeAvailable,
   ThemePicker,
   THEMES,
+  useThemePreview,
 } from "../../features/documents/index.js";
 import { showUpgradeSheet } from "../../features/plan/index.js";
 
@@ -46,7 +46,7 @@ const LoadedSettings = ({ preview }) => {
 };
 
 const PdfThemeSettingsScreen = () => {
-  const query = useDatabaseQuery(["themePreview"], documentApi.getThemePreview);
+  const query = useThemePreview();
   return (
     <QueryBoundary query={query} screenTitle={SCREEN_TITLE}>
       {(preview) => <LoadedSettings preview={preview} />}

@@ -1,14 +1,9 @@
 import { QueryBoundary } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
-import { expenseApi, ExpenseForm } from "../../features/expenses/index.js";
+import { ExpenseForm, useExpense } from "../../features/expenses/index.js";
 
 const ExpenseFormScreen = ({ route }) => {
   const { expenseId, jobId, draft } = route.params ?? {};
-  const query = useDatabaseQuery(
-    ["expense", expenseId],
-    (services) => expenseApi.getExpense(services, expenseId),
-    { isEnabled: Boolean(expenseId) },
-  );
+  const query = useExpense(expenseId);
 
   if (!expenseId) return <ExpenseForm expense={{ jobId }} draft={draft} />;
   return (

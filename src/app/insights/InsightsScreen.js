@@ -7,17 +7,16 @@ import {
   Screen,
   ScreenScrollView,
 } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import {
-  insightApi,
   JobProfitsSection,
   RevenueCard,
   TopClientsSection,
+  useInsights,
 } from "../../features/insights/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 
 const InsightsScreen = ({ navigation }) => {
-  const query = useDatabaseQuery(["insights"], insightApi.getOverview);
+  const query = useInsights();
   const openTaxExport = () => navigation.navigate(ROUTES.TAX_EXPORT);
   const openInvoices = () => navigation.navigate(ROUTES.MONEY, { segment: "invoices" });
 

@@ -1,11 +1,14 @@
 import { AppText, EmptyState, PagedList, RowGroup, Screen } from "../../components/index.js";
-import { usePagedQuery } from "../../database/hooks/useDatabaseQuery.js";
-import { insightApi, JobProfitRow, NO_JOB_PROFITS_MESSAGE } from "../../features/insights/index.js";
+import {
+  JobProfitRow,
+  NO_JOB_PROFITS_MESSAGE,
+  useJobProfits,
+} from "../../features/insights/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 import { useToday } from "../../services/hooks/useClock.js";
 
 const JobProfitsScreen = ({ navigation }) => {
-  const query = usePagedQuery(["jobProfits"], insightApi.listJobProfits);
+  const query = useJobProfits();
   const today = useToday();
   const openUninvoicedJobs = () => navigation.navigate(ROUTES.JOB_LIST, { filter: "uninvoiced" });
 

@@ -6,21 +6,16 @@ import {
   Screen,
   ScreenScrollView,
 } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import {
   ArchiveContents,
-  taxExportApi,
   TaxYearTotals,
   useTaxExportAction,
+  useTaxSummary,
 } from "../../features/taxExport/index.js";
 
 const TaxExportScreen = () => {
   const [selectedYear, setSelectedYear] = useState(null);
-  const query = useDatabaseQuery(
-    ["taxSummary", selectedYear],
-    (services) => taxExportApi.getSummary(services, selectedYear),
-    { keepsPreviousData: true },
-  );
+  const query = useTaxSummary(selectedYear);
   const exportAction = useTaxExportAction();
   const exportButton = query.data && (
     <Button

@@ -9,16 +9,15 @@ import {
   ScreenScrollView,
   Section,
 } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import {
   CreditBanner,
   HowToPaySection,
-  invoiceApi,
   InvoiceFooter,
   InvoiceLinks,
   InvoiceSummaryCard,
   isPricingLocked,
   PaymentsSection,
+  useInvoiceDetail,
 } from "../../features/invoices/index.js";
 import { useInvoiceActions } from "../../features/jobBilling/index.js";
 import { LineItemsCard } from "../../features/pricing/index.js";
@@ -81,9 +80,7 @@ const InvoiceDetail = ({ invoice }) => {
 
 const InvoiceDetailScreen = ({ route }) => {
   const { invoiceId } = route.params;
-  const query = useDatabaseQuery(["invoiceDetail", invoiceId], (services) =>
-    invoiceApi.getInvoiceDetail(services, invoiceId),
-  );
+  const query = useInvoiceDetail(invoiceId);
   return (
     <QueryBoundary query={query} screenTitle="Invoice">
       {(invoice) => <InvoiceDetail invoice={invoice} />}

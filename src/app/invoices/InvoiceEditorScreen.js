@@ -1,13 +1,13 @@
 import { QueryBoundary } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import {
   buildNewInvoiceForm,
   getInvoiceValues,
   invoiceApi,
   isPricingLocked,
   PRICING_LOCKED_MESSAGE,
+  useInvoice,
 } from "../../features/invoices/index.js";
-import { InvoiceForm, jobBillingApi } from "../../features/jobBilling/index.js";
+import { InvoiceForm, useJobBilling } from "../../features/jobBilling/index.js";
 import { useProfile } from "../../features/profile/index.js";
 import ROUTES from "../../navigators/routeNames.js";
 
@@ -39,9 +39,7 @@ const NewInvoiceForm = ({ navigation, clientId, job }) => {
 };
 
 const JobInvoiceForm = ({ navigation, jobId }) => {
-  const query = useDatabaseQuery(["jobBilling", jobId], (services) =>
-    jobBillingApi.getJobBilling(services, jobId),
-  );
+  const query = useJobBilling(jobId);
   return (
     <QueryBoundary query={query} screenTitle="New invoice">
       {(job) => <NewInvoiceForm navigation={navigation} job={job} />}
@@ -50,9 +48,7 @@ const JobInvoiceForm = ({ navigation, jobId }) => {
 };
 
 const SavedInvoiceForm = ({ navigation, invoiceId }) => {
-  const query = useDatabaseQuery(["invoice", invoiceId], (services) =>
-    invoiceApi.getInvoice(services, invoiceId),
-  );
+  const query = useInvoice(invoiceId);
   return (
     <QueryBoundary query={query} screenTitle="Edit invoice">
       {(invoice) => (

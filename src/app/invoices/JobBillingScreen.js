@@ -11,13 +11,13 @@ import {
   Section,
   useAction,
 } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import {
   BillableJobRow,
   groupJobsByMonth,
   jobBillingApi,
   listEstimatedJobIds,
   toggleJobIds,
+  useBillableJobs,
 } from "../../features/jobBilling/index.js";
 import { MAX_DOCUMENT_LINE_COUNT } from "../../helpers/limits.js";
 import { sumBy } from "../../helpers/numbers.js";
@@ -102,9 +102,7 @@ const JobPicker = ({ navigation, jobs }) => {
 /** One invoice for many of a client's completed jobs. */
 const JobBillingScreen = ({ navigation, route }) => {
   const { clientId } = route.params;
-  const query = useDatabaseQuery(["billableJobs", clientId], (services) =>
-    jobBillingApi.listBillableJobs(services, clientId),
-  );
+  const query = useBillableJobs(clientId);
   return (
     <QueryBoundary query={query} screenTitle={TITLE}>
       {(jobs) =>

@@ -1,19 +1,14 @@
 import { memo } from "react";
 import { Section, useCurrency } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
-import { expenseApi, ExpenseCard } from "../../features/expenses/index.js";
-import { tripApi, TripCard } from "../../features/trips/index.js";
+import { ExpenseCard } from "../../features/expenses/index.js";
+import { useJobCosts } from "../../features/insights/index.js";
+import { TripCard } from "../../features/trips/index.js";
 import { sumBy } from "../../helpers/numbers.js";
 
 /** The expenses and trips that Insights subtracts from the job's revenue. */
 const JobCostsSection = ({ jobId }) => {
   const { formatAmount } = useCurrency();
-  const { data: [expenses, trips] = [[], []] } = useDatabaseQuery(["jobCosts", jobId], (services) =>
-    Promise.all([
-      expenseApi.listJobExpenses(services, jobId),
-      tripApi.listJobTrips(services, jobId),
-    ]),
-  );
+  const { data: [expenses, trips] = [[], []] } = useJobCosts(jobId);
   if (expenses.length + trips.length === 0) return null;
 
   const costCents =

@@ -7,9 +7,14 @@ import {
   Screen,
   useCurrency,
 } from "../../components/index.js";
-import { useDatabaseQuery, usePagedQuery } from "../../database/hooks/useDatabaseQuery.js";
 import { useClient } from "../../features/clients/index.js";
-import { jobApi, JobCard } from "../../features/jobs/index.js";
+import {
+  JobCard,
+  useClientJobs,
+  useUnfinishedJobs,
+  useUninvoicedJobs,
+  useUninvoicedSummary,
+} from "../../features/jobs/index.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
 import ROUTES from "../../navigators/routeNames.js";
 import { useToday } from "../../services/hooks/useClock.js";
@@ -22,9 +27,7 @@ const renderUninvoicedJob = ({ item }) => <UninvoicedJobCard job={item} />;
 const ClientJobList = ({ clientId }) => {
   const navigation = useNavigation();
   const { data: client } = useClient(clientId);
-  const query = usePagedQuery(["clientJobs", clientId], (services, page) =>
-    jobApi.listClientJobs(services, { clientId, ...page }),
-  );
+  const query = useClientJobs(clientId);
 
   return (
     <Screen title={joinDetails("Jobs", client?.name)}>
@@ -49,8 +52,8 @@ const ClientJobList = ({ clientId }) => {
 
 const UninvoicedJobList = () => {
   const { formatAmount } = useCurrency();
-  const query = usePagedQuery(["uninvoicedJobs"], jobApi.listUninvoicedJobs);
-  const { data: summary } = useDatabaseQuery(["uninvoicedSummary"], jobApi.getUninvoicedSummary);
+  const query = useUninvoicedJobs();
+  const { data: summary } = useUninvoicedSummary();
 
   const header = summary?.jobCount > 0 && (
     <HeroCard
@@ -80,9 +83,7 @@ const UninvoicedJobList = () => {
 
 const UnfinishedJobList = () => {
   const date = useToday();
-  const query = usePagedQuery(["unfinishedJobs", date], (services, page) =>
-    jobApi.listUnfinishedJobs(services, { date, ...page }),
-  );
+  const query = useUnfinishedJobs(date);
 
   return (
     <Screen title="Not completed">

@@ -1,21 +1,17 @@
 import { Card, FormScreen, Section } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import {
   BrandColorField,
   BusinessIdentityFields,
   businessSchema,
   ContactFields,
-  profileApi,
   RegionFields,
+  useIsCurrencyFixed,
 } from "../../features/profile/index.js";
 import useProfileForm from "./useProfileForm.js";
 
 const BusinessProfileScreen = () => {
   const form = useProfileForm(businessSchema, "Business profile saved");
-  const { data: isCurrencyFixed } = useDatabaseQuery(
-    ["isCurrencyFixed"],
-    profileApi.getIsCurrencyFixed,
-  );
+  const { data: isCurrencyFixed } = useIsCurrencyFixed();
 
   return (
     <FormScreen form={form} title="Business profile">

@@ -1,14 +1,12 @@
 import { QueryBoundary } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import { linkEstimateJob } from "../../features/jobBilling/index.js";
-import { bookingApi } from "../../features/recurrence/index.js";
-import { BookingForm, submitBookingEdit } from "../../features/schedule/index.js";
+import { bookingApi, useBooking } from "../../features/recurrence/index.js";
+import { BookingForm, submitBookingEdit, useNewBooking } from "../../features/schedule/index.js";
 import ROUTES from "../../navigators/routeNames.js";
-import loadNewBooking from "./loadNewBooking.js";
 
 const NewJobForm = ({ navigation, params }) => {
   const { copyJobId, estimateId } = params;
-  const query = useDatabaseQuery(["newBooking"], (services) => loadNewBooking(services, params));
+  const query = useNewBooking(params);
 
   const createJob = async (services, booking) => {
     const linkEstimate = (transaction, id) => linkEstimateJob(transaction, estimateId, id);
@@ -29,9 +27,7 @@ const NewJobForm = ({ navigation, params }) => {
 };
 
 const EditJobForm = ({ navigation, target }) => {
-  const query = useDatabaseQuery(["booking"], (services) =>
-    bookingApi.getBooking(services, target),
-  );
+  const query = useBooking(target);
 
   const updateJob = async (services, booking) => {
     const isSaved = await submitBookingEdit(services, { target, stored: query.data, booking });

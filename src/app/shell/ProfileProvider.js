@@ -1,10 +1,9 @@
 import { CurrencyProvider } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
-import { profileApi, ProfileContext } from "../../features/profile/index.js";
+import { ProfileContext, useStoredProfile } from "../../features/profile/index.js";
 import StorageErrorScreen from "./StorageErrorScreen.js";
 
 const ProfileProvider = ({ children }) => {
-  const { data: profile, error, refetch } = useDatabaseQuery(["profile"], profileApi.getProfile);
+  const { data: profile, error, refetch } = useStoredProfile();
 
   if (profile === undefined) {
     return error ? <StorageErrorScreen error={error} onRetry={refetch} /> : null;

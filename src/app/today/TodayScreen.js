@@ -6,10 +6,9 @@ import {
   ScreenScrollView,
   Section,
 } from "../../components/index.js";
-import { useDatabaseQuery } from "../../database/hooks/useDatabaseQuery.js";
 import { BackupPrompt } from "../../features/backup/index.js";
 import { useInvoiceSummary } from "../../features/invoices/index.js";
-import { jobApi, JobCard } from "../../features/jobs/index.js";
+import { JobCard, useDayOverview } from "../../features/jobs/index.js";
 import {
   BlockedOccurrenceCard,
   BlockedOccurrencesBanner,
@@ -28,9 +27,7 @@ import UnfinishedJobsSection from "./UnfinishedJobsSection.js";
 const TodayScreen = () => {
   const navigation = useNavigation();
   const today = useToday();
-  const query = useDatabaseQuery(["dayOverview", today], (services) =>
-    jobApi.getDayOverview(services, today),
-  );
+  const query = useDayOverview(today);
   const invoiceQuery = useInvoiceSummary();
   const blockedQuery = useBlockedOccurrences(today);
   const allBlockedOccurrences = blockedQuery.data ?? [];

@@ -5,5 +5,8 @@ export { default as ClientField } from "./components/ClientField.js";
 export { default as ClientFormFields } from "./components/ClientFormFields.js";
 export { default as ClientStatusRow } from "./components/ClientStatusRow.js";
 export { default as useClient } from "./hooks/useClient.js";
+export { default as useClientCounts } from "./hooks/useClientCounts.js";
+export { default as useClientRecordCounts } from "./hooks/useClientRecordCounts.js";
+export { default as useClients } from "./hooks/useClients.js";
 export { buildClientFormValues, clientSchema } from "./lib/clientSchema.js";
 export { default as describeClientDeletion } from "./lib/describeClientDeletion.js";

@@ -6,6 +6,7 @@ export { default as RecurrenceChecklistButton } from "./components/RecurrenceChe
 export { default as RecurrenceSummary } from "./components/RecurrenceSummary.js";
 export { PENDING_STATUS_CONFIG } from "./constants.js";
 export { default as useBlockedOccurrences } from "./hooks/useBlockedOccurrences.js";
+export { default as useBooking } from "./hooks/useBooking.js";
 export { default as useDeleteJobAction } from "./hooks/useDeleteJobAction.js";
 export { default as usePendingOccurrenceMenu } from "./hooks/usePendingOccurrenceMenu.js";
 export { default as useRecurrenceGeneration } from "./hooks/useRecurrenceGeneration.js";

@@ -4,6 +4,7 @@ export { default as PeriodPager } from "./components/grid/PeriodPager.js";
 export { default as TimeGrid } from "./components/grid/TimeGrid.js";
 export { default as WeekStrip } from "./components/grid/WeekStrip.js";
 export { VIEW_OPTIONS } from "./constants.js";
+export { default as useNewBooking } from "./hooks/useNewBooking.js";
 export { default as useWeekEntries } from "./hooks/useWeekEntries.js";
 export { buildCopiedBooking, buildNewBooking, DEFAULT_START_MINUTE } from "./lib/formDefaults.js";
 export { filterEntriesByDate } from "./lib/layoutDay.js";

@@ -11,6 +11,7 @@ export { default as TripCard } from "./components/TripCard.js";
 export { default as TripForm } from "./components/TripForm.js";
 export { default as TripList } from "./components/TripList.js";
 export { default as TripStartPrompt } from "./components/TripStartPrompt.js";
+export { default as useInitialTrip } from "./hooks/useInitialTrip.js";
 export { default as useMileageRates } from "./hooks/useMileageRates.js";
 export { useTripRecording } from "./hooks/useTripRecording.js";
 export { formatMiles } from "./lib/miles.js";

@@ -1,8 +1,8 @@
 import { showPermissionDialog, SwitchRow, useAction } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { useProfile } from "../../profile/index.js";
 import calendarSyncApi from "../api/calendarSyncApi.js";
 import { CALENDAR_TITLE } from "../constants.js";
+import useCalendarPermission from "../hooks/useCalendarPermission.js";
 
 const SUBTITLES = {
   off: "Show your jobs in your phone's calendar",
@@ -19,11 +19,7 @@ const PERMISSION_DIALOG = {
 
 const CalendarSyncRow = () => {
   const isEnabled = Boolean(useProfile()?.isCalendarSyncEnabled);
-  const { data: hasPermission } = useDatabaseQuery(
-    ["calendarPermission"],
-    ({ calendar }) => calendar.hasPermission(),
-    { isEnabled },
-  );
+  const { data: hasPermission } = useCalendarPermission(isEnabled);
   const enabledStatus = hasPermission === false ? "paused" : "on";
   const status = isEnabled ? enabledStatus : "off";
 

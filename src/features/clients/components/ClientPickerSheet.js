@@ -9,8 +9,7 @@ import {
   SearchField,
   Sheet,
 } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
-import clientApi from "../api/clientApi.js";
+import useClientOptions from "../hooks/useClientOptions.js";
 import formatClientSummary from "../lib/formatClientSummary.js";
 
 const PAGE_SIZE = 20;
@@ -18,11 +17,7 @@ const PAGE_SIZE = 20;
 const ClientPickerSheet = ({ selectedClientId, onSelect, onRequestCreate, onClose }) => {
   const [{ query, limit }, setFilter] = useState({ query: "", limit: PAGE_SIZE });
   // The row after `limit` only tells whether there are more.
-  const clientsQuery = useDatabaseQuery(
-    ["clientOptions", query, limit],
-    (services) => clientApi.listClients(services, { query, limit: limit + 1 }),
-    { keepsPreviousData: true },
-  );
+  const clientsQuery = useClientOptions(query, limit);
 
   const renderClients = (clients) => (
     <>

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { EmptyState, FilterChips, FloatingButton, PagedList } from "../../../components/index.js";
-import { useDatabaseQuery, usePagedQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import ROUTES from "../../../navigators/routeNames.js";
-import estimateApi from "../api/estimateApi.js";
 import { ESTIMATE_STATUS_CONFIG } from "../constants.js";
+import useEstimateCounts from "../hooks/useEstimateCounts.js";
+import useEstimates from "../hooks/useEstimates.js";
 import EstimateCard from "./EstimateCard.js";
 
 const ALL_FILTER = "all";
@@ -23,12 +23,8 @@ const EstimateList = ({ header, clientId }) => {
   const navigation = useNavigation();
   const [filter, setFilter] = useState(ALL_FILTER);
   const status = filter === ALL_FILTER ? undefined : filter;
-  const { data: counts = {} } = useDatabaseQuery(["estimateCounts", clientId], (services) =>
-    estimateApi.countEstimatesByStatus(services, { clientId }),
-  );
-  const estimatesQuery = usePagedQuery(["estimates", clientId, status], (services, page) =>
-    estimateApi.listEstimates(services, { ...page, clientId, status }),
-  );
+  const { data: counts = {} } = useEstimateCounts(clientId);
+  const estimatesQuery = useEstimates(clientId, status);
   const hasEstimates = Object.keys(counts).length > 0;
   const openEditor = () => navigation.navigate(ROUTES.ESTIMATE_EDITOR, { clientId });
 

@@ -3,7 +3,7 @@ import { requireRecord } from "../../../helpers/errors.js";
 import { foldText } from "../../../helpers/text.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requireJob } from "../../jobs/api/jobRows.js";
-import createLedgerQueries from "../../ledger/api/createLedgerQueries.js";
+import createMonthlyQueries from "../../monthlyList/api/createMonthlyQueries.js";
 import { importImage } from "../../media/api/importImage.js";
 import { computeDeduction } from "../lib/computeDeduction.js";
 import { expenseSchema } from "../lib/expenseSchema.js";
@@ -11,7 +11,7 @@ import { expenseSchema } from "../lib/expenseSchema.js";
 const RECENT_EXPENSE_COUNT = 50;
 const MAX_VENDOR_COUNT = 6;
 
-const ledgerQueries = createLedgerQueries({
+const monthlyQueries = createMonthlyQueries({
   table: "expenses",
   columnsSql: "*",
   totalsSql: `count(*) AS expenseCount, coalesce(sum(amountCents), 0) AS amountCents,
@@ -40,9 +40,9 @@ const saveExpense = async (services, input, writeRow) => {
 };
 
 const expenseApi = {
-  listExpenses: ledgerQueries.listRows,
-  listJobExpenses: ledgerQueries.listJobRows,
-  getYearSummary: ledgerQueries.getYearSummary,
+  listExpenses: monthlyQueries.listRows,
+  listJobExpenses: monthlyQueries.listJobRows,
+  getYearSummary: monthlyQueries.getYearSummary,
 
   getExpense: ({ database }, id) => database.getFirst("SELECT * FROM expenses WHERE id = ?", [id]),
 

@@ -14,7 +14,7 @@ import {
 } from "../../../components/index.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { JobField } from "../../jobs/index.js";
-import { useDeleteAction } from "../../ledger/index.js";
+import { useDeleteAction } from "../../monthlyList/index.js";
 import expenseApi from "../api/expenseApi.js";
 import { COMMON_CATEGORIES, EXPENSE_CATEGORIES } from "../constants.js";
 import { computeDeduction } from "../lib/computeDeduction.js";

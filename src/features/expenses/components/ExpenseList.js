@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { EmptyState, HeroCard, useCurrency } from "../../../components/index.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../navigators/routeNames.js";
-import { LedgerList } from "../../ledger/index.js";
+import { MonthlyList } from "../../monthlyList/index.js";
 import expenseApi from "../api/expenseApi.js";
 import ExpenseCard from "./ExpenseCard.js";
 
@@ -29,7 +29,7 @@ const ExpenseList = ({ header }) => {
   );
 
   return (
-    <LedgerList
+    <MonthlyList
       name="expenses"
       listRows={expenseApi.listExpenses}
       getYearSummary={expenseApi.getYearSummary}

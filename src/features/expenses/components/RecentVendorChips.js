@@ -1,12 +1,11 @@
 import { useWatch } from "react-hook-form";
 import { CARD_PADDING } from "../../../assets/theme/index.js";
 import { FilterChips } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
-import expenseApi from "../api/expenseApi.js";
+import useRecentVendors from "../hooks/useRecentVendors.js";
 
 /** A chip fills in a vendor, with the category and the percentage of its last expense. */
 const RecentVendorChips = ({ form: { control, setValue } }) => {
-  const { data: expenses = [] } = useDatabaseQuery(["recentVendors"], expenseApi.listRecentVendors);
+  const { data: expenses = [] } = useRecentVendors();
   const selectedVendor = useWatch({ control, name: "vendor" });
   if (expenses.length === 0) return null;
 

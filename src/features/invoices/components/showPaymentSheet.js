@@ -1,13 +1,10 @@
 import { openOverlay } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
-import invoiceApi from "../api/invoiceApi.js";
+import useInvoiceDetail from "../hooks/useInvoiceDetail.js";
 import PaymentSheet from "./PaymentSheet.js";
 
 // Just after an edit, the screen still holds the invoice with its previous balance.
 const CurrentPaymentSheet = ({ invoice, ...props }) => {
-  const { data, isPending } = useDatabaseQuery(["paymentInvoice", invoice.id], (services) =>
-    invoiceApi.getInvoiceDetail(services, invoice.id),
-  );
+  const { data, isPending } = useInvoiceDetail(invoice.id);
   return isPending ? null : <PaymentSheet invoice={data ?? invoice} {...props} />;
 };
 

@@ -1,13 +1,10 @@
 import { Button } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { formatCount } from "../../../helpers/text.js";
-import jobBillingApi from "../api/jobBillingApi.js";
+import useBillableJobCount from "../hooks/useBillableJobCount.js";
 
 /** Renders nothing unless the client has completed, uninvoiced jobs. */
 const BillableJobsButton = ({ clientId, onPress }) => {
-  const { data: jobCount } = useDatabaseQuery(["billableJobCount", clientId], (services) =>
-    jobBillingApi.countBillableJobs(services, clientId),
-  );
+  const { data: jobCount } = useBillableJobCount(clientId);
   if (!jobCount) return null;
 
   return (

@@ -1,17 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { AmountRow, Card } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import ROUTES from "../../../navigators/routeNames.js";
-import invoiceApi from "../../invoices/api/invoiceApi.js";
 import BalanceRow from "../../invoices/components/BalanceRow.js";
+import { useClientBalance } from "../../invoices/index.js";
 import BillableJobsButton from "./BillableJobsButton.js";
 
 /** What a client owes or has in credit, and the way to bill their completed jobs together. */
 const ClientBalanceCard = ({ clientId }) => {
   const navigation = useNavigation();
-  const { data } = useDatabaseQuery(["clientBalance", clientId], (services) =>
-    invoiceApi.getClientBalance(services, clientId),
-  );
+  const { data } = useClientBalance(clientId);
   if (!data) return null;
   const { balanceCents, owedCents, creditCents } = data;
 

@@ -1,14 +1,12 @@
 import { memo } from "react";
 import { Banner, showToast, useAction, useCurrency } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import estimateBillingApi from "../api/estimateBillingApi.js";
+import useLinkableEstimates from "../hooks/useLinkableEstimates.js";
 
 /** Offers the client's signed estimates that have no job. Unlinked, both could be invoiced. */
 const LinkEstimateBanners = ({ jobId }) => {
   const { formatAmount } = useCurrency();
-  const { data: estimates = [] } = useDatabaseQuery(["linkableEstimates", jobId], (services) =>
-    estimateBillingApi.listLinkableEstimates(services, jobId),
-  );
+  const { data: estimates = [] } = useLinkableEstimates(jobId);
   const linkAction = useAction(async (services, { id, number }) => {
     await estimateBillingApi.linkJob(services, id, jobId);
     showToast(`${number} linked to this job`);

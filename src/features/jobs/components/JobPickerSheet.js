@@ -8,11 +8,10 @@ import {
   Sheet,
   TextButton,
 } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { formatRelativeDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
-import jobApi from "../api/jobApi.js";
+import useJobOptions from "../hooks/useJobOptions.js";
 
 const PAGE_SIZE = 15;
 // As many as fit above the keyboard, because each keystroke renders them.
@@ -23,11 +22,7 @@ const createFilter = (query) => ({ query, limit: query ? FIRST_MATCH_COUNT : PAG
 const JobPickerSheet = ({ selectedJobId, onSelect, onClose }) => {
   const today = useToday();
   const [{ query, limit }, setFilter] = useState(createFilter(""));
-  const jobsQuery = useDatabaseQuery(
-    ["jobOptions", query, limit],
-    (services) => jobApi.listNearestJobs(services, { query, limit: limit + 1 }),
-    { keepsPreviousData: true },
-  );
+  const jobsQuery = useJobOptions(query, limit);
 
   const renderOption = (job) => (
     <RadioRow

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { TextButton } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import useDocuments from "../hooks/useDocuments.js";
 
 const MAX_CLIENT_CARD_COUNT = 3;
 
@@ -18,10 +18,7 @@ const DocumentCards = ({
 }) => {
   const navigation = useNavigation();
   const options = jobId ? { jobId } : { clientId, limit: MAX_CLIENT_CARD_COUNT + 1 };
-  const { data: documents = [] } = useDatabaseQuery(
-    ["documentCards", pluralName, options],
-    (services) => listDocuments(services, options),
-  );
+  const { data: documents = [] } = useDocuments({ pluralName, options, listDocuments });
   const hasMore = documents.length === options.limit;
 
   return (

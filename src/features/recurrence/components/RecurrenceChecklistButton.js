@@ -1,8 +1,7 @@
 import { Button, showToast, useAction } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { toLocalDate } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
-import { readTemplate } from "../../templates/api/templateRows.js";
+import { useTemplate } from "../../templates/index.js";
 import bookingApi from "../api/bookingApi.js";
 import useRecurrence from "../hooks/useRecurrence.js";
 import { describeEditResult } from "../lib/editMessages.js";
@@ -15,11 +14,7 @@ const RecurrenceChecklistButton = ({ job }) => {
   const today = useToday();
   const { data: recurrence } = useRecurrence(job.recurrenceId);
   const { templateId, checklistItems } = recurrence?.jobTemplate ?? {};
-  const templateQuery = useDatabaseQuery(
-    ["template", templateId],
-    ({ database }) => readTemplate(database, templateId),
-    { isEnabled: Boolean(recurrence) },
-  );
+  const templateQuery = useTemplate(templateId, { isEnabled: Boolean(recurrence) });
   const applyAction = useAction(async (services) => {
     const protectedJobCount = await bookingApi.applyChecklistToRecurrence(services, job.id);
     showToast(describeEditResult("Future visits updated", protectedJobCount));

@@ -1,10 +1,9 @@
 import { StyleSheet } from "react-native";
 import { AppText, Icon, Row } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { formatShortDate, toLocalDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
-import bookingApi from "../api/bookingApi.js";
+import useBooking from "../hooks/useBooking.js";
 import useRecurrence from "../hooks/useRecurrence.js";
 import { buildPattern } from "../lib/bookings.js";
 import { describePattern } from "../lib/describePattern.js";
@@ -29,9 +28,8 @@ const RecurrenceSummary = ({ job: { id: jobId, recurrenceId, startAt, status } }
   const { data: recurrence } = useRecurrence(recurrenceId);
   // A finished job offers "Book again", which would duplicate the next occurrence unless it is named.
   const isFinished = status === "completed" || status === "cancelled";
-  const { data: stored } = useDatabaseQuery(
-    ["booking", jobId],
-    (services) => bookingApi.getBooking(services, { jobId }),
+  const { data: stored } = useBooking(
+    { jobId },
     { isEnabled: Boolean(recurrenceId) && isFinished },
   );
   const nextDate =

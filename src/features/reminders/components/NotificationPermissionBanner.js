@@ -1,12 +1,10 @@
 import { Banner, useAction } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import reminderApi from "../api/reminderApi.js";
+import useNotificationPermission from "../hooks/useNotificationPermission.js";
 
 /** Renders nothing while notifications are allowed. */
 const NotificationPermissionBanner = () => {
-  const { data: status, refetch } = useDatabaseQuery(["notificationPermission"], (services) =>
-    services.notifications.getPermissionStatus(),
-  );
+  const { data: status, refetch } = useNotificationPermission();
   const allowAction = useAction(async (services) => {
     if (status === "denied") await services.linking.openSettings();
     else await reminderApi.requestPermission(services);

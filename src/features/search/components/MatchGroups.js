@@ -1,7 +1,6 @@
 import { Fragment, memo } from "react";
 import { QueryBoundary, ScreenScrollView, Section } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
-import searchApi from "../api/searchApi.js";
+import useMatchGroups from "../hooks/useMatchGroups.js";
 import NoMatches from "./NoMatches.js";
 import RESULT_TYPES from "./resultTypes.js";
 
@@ -22,11 +21,7 @@ const MemoizedMatchGroup = memo(MatchGroup);
 
 /** The first few matches of each type. */
 const MatchGroups = ({ query, onSelectType }) => {
-  const groupsQuery = useDatabaseQuery(
-    ["matchGroups", query],
-    (services) => searchApi.listMatchGroups(services, { query, limit: MAX_CARD_COUNT + 1 }),
-    { keepsPreviousData: true },
-  );
+  const groupsQuery = useMatchGroups(query, MAX_CARD_COUNT + 1);
   const renderGroup = (group) => (
     <MemoizedMatchGroup key={group.type} {...group} onSelectType={onSelectType} />
   );

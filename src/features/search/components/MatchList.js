@@ -1,13 +1,10 @@
 import { PagedList } from "../../../components/index.js";
-import { usePagedQuery } from "../../../database/hooks/useDatabaseQuery.js";
-import searchApi from "../api/searchApi.js";
+import useMatches from "../hooks/useMatches.js";
 import NoMatches from "./NoMatches.js";
 import RESULT_TYPES from "./resultTypes.js";
 
 const MatchList = ({ type, query }) => {
-  const matchesQuery = usePagedQuery(["matches", type, query], (services, page) =>
-    searchApi.listMatches(services, { type, query, ...page }),
-  );
+  const matchesQuery = useMatches(type, query);
   return (
     <PagedList
       query={matchesQuery}

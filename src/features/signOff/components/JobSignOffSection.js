@@ -7,18 +7,16 @@ import {
   Section,
   useAction,
 } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import ROUTES from "../../../navigators/routeNames.js";
 import { SignatureCard } from "../../signatures/index.js";
 import signOffApi from "../api/signOffApi.js";
+import useSignOff from "../hooks/useSignOff.js";
 
 const JobSignOffSection = ({ job }) => {
   const navigation = useNavigation();
   const isCompleted = job.status === "completed";
   // Loaded before completion, so that the section does not shift the checklist a moment later.
-  const { data: signOff } = useDatabaseQuery(["signOff", job.id], (services) =>
-    signOffApi.getSignOff(services, job.id),
-  );
+  const { data: signOff } = useSignOff(job.id);
   const openSignaturePad = () => navigation.navigate(ROUTES.JOB_SIGN_OFF, { jobId: job.id });
 
   const deleteAction = useAction(async (services) => {

@@ -1,16 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 import { AppText, Card, Divider } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { formatLongDateTime } from "../../../helpers/dates.js";
-import { readSignature } from "../api/signatureFiles.js";
+import useSignature from "../hooks/useSignature.js";
 import StrokePath from "./StrokePath.js";
 
 /** `record` is any row with `signatureFile`, `signerName` and `signedAt`. */
 const SignatureCard = ({ record: { signatureFile, signerName, signedAt } }) => {
-  const { data: signature, isError } = useDatabaseQuery(["signature", signatureFile], (services) =>
-    readSignature(services, signatureFile),
-  );
+  const { data: signature, isError } = useSignature(signatureFile);
 
   return (
     <Card>

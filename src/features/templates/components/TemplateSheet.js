@@ -15,8 +15,8 @@ import {
   useAction,
   WrappingRow,
 } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import templateApi from "../api/templateApi.js";
+import useTemplate from "../hooks/useTemplate.js";
 import { describeTemplate } from "../lib/templateText.js";
 import ShowMoreButton, { ITEMS_PER_PAGE } from "./ShowMoreButton.js";
 
@@ -24,9 +24,7 @@ import ShowMoreButton, { ITEMS_PER_PAGE } from "./ShowMoreButton.js";
 const TemplateSheet = ({ template, isPro, onOpenEditor, onClose }) => {
   const { id, name } = template;
   const [shownCount, setShownCount] = useState(ITEMS_PER_PAGE);
-  const query = useDatabaseQuery(["template", id], (services) =>
-    templateApi.getTemplate(services, id),
-  );
+  const query = useTemplate(id);
   const deleteAction = useAction(async (services) => {
     const isConfirmed = await confirmDeletion({
       title: `Delete “${name}”?`,

@@ -3,13 +3,13 @@ import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
 import jobApi from "../../jobs/api/jobApi.js";
 import { requireJob } from "../../jobs/api/jobRows.js";
-import createLedgerQueries from "../../ledger/api/createLedgerQueries.js";
+import createMonthlyQueries from "../../monthlyList/api/createMonthlyQueries.js";
 import { buildJobTripValues, buildTripSuggestions } from "../lib/tripDefaults.js";
 import { tripSchema } from "../lib/tripSchema.js";
 import { insertTrip } from "./tripRows.js";
 import { VALUED_TRIPS_SQL } from "./tripValueSql.js";
 
-const ledgerQueries = createLedgerQueries({
+const monthlyQueries = createMonthlyQueries({
   table: "trips",
   sourceSql: VALUED_TRIPS_SQL,
   columnsSql: "id, jobId, date, miles, valueCents, source, origin, destination, purpose",
@@ -20,9 +20,9 @@ const ledgerQueries = createLedgerQueries({
 const readBusinessAddress = (database) => database.getValue("SELECT address FROM businessProfile");
 
 const tripApi = {
-  listTrips: ledgerQueries.listRows,
-  listJobTrips: ledgerQueries.listJobRows,
-  getYearSummary: ledgerQueries.getYearSummary,
+  listTrips: monthlyQueries.listRows,
+  listJobTrips: monthlyQueries.listJobRows,
+  getYearSummary: monthlyQueries.getYearSummary,
 
   getTrip: ({ database }, id) =>
     database.getFirst(`SELECT * FROM ${VALUED_TRIPS_SQL} WHERE id = ?`, [id]),

@@ -1,15 +1,10 @@
 import { CARD_PADDING } from "../../../assets/theme/index.js";
 import { FilterChips } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
-import tripApi from "../api/tripApi.js";
+import useTripSuggestions from "../hooks/useTripSuggestions.js";
 
 /** The likely trips on `date`, hidden once another purpose is typed. `onSelect` gets their fields. */
 const PurposeChips = ({ date, purpose, jobId, onSelect }) => {
-  const { data: suggestions = [] } = useDatabaseQuery(
-    ["tripSuggestions", date],
-    (services) => tripApi.listSuggestions(services, date),
-    { keepsPreviousData: true },
-  );
+  const { data: suggestions = [] } = useTripSuggestions(date);
   const selectedIndex = suggestions.findIndex(
     ({ values }) => values.purpose === purpose && (values.jobId ?? jobId) === jobId,
   );

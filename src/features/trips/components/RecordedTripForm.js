@@ -1,9 +1,7 @@
 import { Button, confirmDiscard, QueryBoundary } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
-import { toLocalDate } from "../../../helpers/dates.js";
-import tripApi from "../api/tripApi.js";
 import tripRecordingApi from "../api/tripRecordingApi.js";
 import useResumeAction from "../hooks/useResumeAction.js";
+import useTripDefaults from "../hooks/useTripDefaults.js";
 import { formatMiles, roundMiles } from "../lib/miles.js";
 import TripForm from "./TripForm.js";
 
@@ -11,9 +9,7 @@ import TripForm from "./TripForm.js";
 const RecordedTripForm = ({ recording: { jobId, startedAt, miles, routePolyline } }) => {
   const roundedMiles = roundMiles(miles);
   const resumeAction = useResumeAction();
-  const query = useDatabaseQuery(["tripDefaults"], (services) =>
-    tripApi.getTripDefaults(services, { date: toLocalDate(startedAt), jobId }),
-  );
+  const query = useTripDefaults(startedAt, jobId);
 
   const resumeRecording = async (form) => {
     if (!form.isDirty || (await confirmDiscard())) await resumeAction.run();

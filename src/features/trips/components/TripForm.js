@@ -12,7 +12,7 @@ import {
 } from "../../../components/index.js";
 import { getYear } from "../../../helpers/dates.js";
 import { JobField } from "../../jobs/index.js";
-import { useDeleteAction } from "../../ledger/index.js";
+import { useDeleteAction } from "../../monthlyList/index.js";
 import useMileageRates from "../hooks/useMileageRates.js";
 import { findRateForDate } from "../lib/mileageRates.js";
 import { buildJobTripValues } from "../lib/tripDefaults.js";

@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { Button, EmptyState, HeroCard, Row, useCurrency } from "../../../components/index.js";
-import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../navigators/routeNames.js";
-import { LedgerList } from "../../ledger/index.js";
+import { MonthlyList } from "../../monthlyList/index.js";
 import tripApi from "../api/tripApi.js";
-import tripRecordingApi from "../api/tripRecordingApi.js";
+import useStoredRecording from "../hooks/useStoredRecording.js";
 import { formatMiles } from "../lib/miles.js";
 import MissingRateBanner from "./MissingRateBanner.js";
 import TripCard from "./TripCard.js";
@@ -17,7 +16,7 @@ const TripList = ({ header }) => {
   const navigation = useNavigation();
   const { formatAmount } = useCurrency();
   // Not useTripRecording, which would render the list again for each fix.
-  const { data: recording } = useDatabaseQuery(["tripRecording"], tripRecordingApi.getRecording);
+  const { data: recording } = useStoredRecording();
   const startAction = {
     label: "Start trip",
     icon: "car-outline",
@@ -56,7 +55,7 @@ const TripList = ({ header }) => {
   );
 
   return (
-    <LedgerList
+    <MonthlyList
       name="trips"
       listRows={tripApi.listTrips}
       getYearSummary={tripApi.getYearSummary}

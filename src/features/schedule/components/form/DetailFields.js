@@ -1,6 +1,5 @@
 import { useWatch } from "react-hook-form";
 import { AmountField, Card, TextField, useCurrency } from "../../../../components/index.js";
-import { useDatabaseQuery } from "../../../../database/hooks/useDatabaseQuery.js";
 import { foldText, joinDetails } from "../../../../helpers/text.js";
 import { ClientField } from "../../../clients/index.js";
 import {
@@ -9,7 +8,7 @@ import {
   toLocalTimes,
 } from "../../../recurrence/lib/jobTimes.js";
 import { TemplateField } from "../../../templates/index.js";
-import scheduleApi from "../../api/scheduleApi.js";
+import useJobSuggestions from "../../hooks/useJobSuggestions.js";
 import { DEFAULT_DURATION_MINUTES } from "../../lib/formDefaults.js";
 import SuggestionChips from "./SuggestionChips.js";
 
@@ -28,11 +27,7 @@ const DetailFields = ({ form, isClientFixed, isInvoiced }) => {
     control,
     name: ["clientId", "title", "address", "priceCents"],
   });
-  const { data: suggestions = NO_SUGGESTIONS } = useDatabaseQuery(
-    ["jobSuggestions", clientId],
-    (services) => scheduleApi.getSuggestions(services, clientId),
-    { keepsPreviousData: true },
-  );
+  const { data: suggestions = NO_SUGGESTIONS } = useJobSuggestions(clientId);
 
   const applyJob = (job) => {
     changeValues({ title: job.title, priceCents: job.priceCents ?? priceCents });

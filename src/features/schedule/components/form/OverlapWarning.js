@@ -1,18 +1,13 @@
 import { Banner } from "../../../../components/index.js";
-import { useDatabaseQuery } from "../../../../database/hooks/useDatabaseQuery.js";
 import { formatCount, joinDetails } from "../../../../helpers/text.js";
 import { formatJobTimeRange } from "../../../jobs/lib/jobText.js";
-import scheduleApi from "../../api/scheduleApi.js";
+import useOverlaps from "../../hooks/useOverlaps.js";
 
 const MAX_LISTED_COUNT = 3;
 
 /** `range` is `{ startAt, endAt }`. `isPaused` keeps a job that is being saved out of the list. */
 const OverlapWarning = ({ range, target, isPaused }) => {
-  const { data: entries = [] } = useDatabaseQuery(
-    ["overlaps", range],
-    (services) => scheduleApi.listOverlaps(services, range, target),
-    { isEnabled: !isPaused },
-  );
+  const { data: entries = [] } = useOverlaps({ range, target, isPaused });
 
   if (entries.length === 0) return null;
   return (

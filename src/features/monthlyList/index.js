@@ -1,2 +1,2 @@
-export { default as LedgerList } from "./components/LedgerList.js";
+export { default as MonthlyList } from "./components/MonthlyList.js";
 export { default as useDeleteAction } from "./hooks/useDeleteAction.js";

@@ -1,8 +1,9 @@
 import { memo, useState } from "react";
 import { FilterChips, FloatingButton, PagedList, Section } from "../../../components/index.js";
-import { useDatabaseQuery, usePagedQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import { formatMonth, getYear } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
+import useMonthlyRows from "../hooks/useMonthlyRows.js";
+import useYearSummary from "../hooks/useYearSummary.js";
 
 const YearChips = ({ years, ...props }) => {
   const options = years.map((year) => ({ value: year, label: String(year) }));
@@ -13,14 +14,14 @@ const YearChips = ({ years, ...props }) => {
 const MemoizedYearChips = memo(YearChips);
 
 // Its props are the columns, because a changed month total gives every item a new identity.
-const LedgerRow = ({ renderRow, ...columns }) => renderRow(columns);
-const MemoizedLedgerRow = memo(LedgerRow);
+const MonthlyRow = ({ renderRow, ...columns }) => renderRow(columns);
+const MemoizedMonthlyRow = memo(MonthlyRow);
 
 /**
  * Dated records by month, under one year's summary and a year filter. `listRows` and
- * `getYearSummary` come from createLedgerQueries. `action` holds the floating button's props.
+ * `getYearSummary` come from createMonthlyQueries. `action` holds the floating button's props.
  */
-const LedgerList = ({
+const MonthlyList = ({
   name,
   listRows,
   getYearSummary,
@@ -34,20 +35,14 @@ const LedgerList = ({
   const today = useToday();
   const [filterYear, setFilterYear] = useState(null);
   const summaryYear = filterYear ?? getYear(today);
-  const { data: summary } = useDatabaseQuery(
-    [name, "summary", summaryYear],
-    (services) => getYearSummary(services, summaryYear),
-    { keepsPreviousData: true },
-  );
-  const query = usePagedQuery([name, "rows", filterYear], (services, page) =>
-    listRows(services, { ...page, year: filterYear }),
-  );
+  const { data: summary } = useYearSummary({ name, summaryYear, getYearSummary });
+  const query = useMonthlyRows({ name, filterYear, listRows });
   const years = summary?.years ?? [];
   // The last record of the selected year was deleted or moved.
   if (filterYear && summary && !years.includes(filterYear)) setFilterYear(null);
 
   const renderItem = ({ item: { monthTotals, ...columns }, index }) => {
-    const row = <MemoizedLedgerRow renderRow={renderRow} {...columns} />;
+    const row = <MemoizedMonthlyRow renderRow={renderRow} {...columns} />;
     if (query.items[index - 1]?.monthTotals.month === monthTotals.month) return row;
     return (
       <Section title={formatMonth(columns.date)} detail={formatMonthTotals(monthTotals)}>
@@ -77,4 +72,4 @@ const LedgerList = ({
   );
 };
 
-export default LedgerList;
+export default MonthlyList;

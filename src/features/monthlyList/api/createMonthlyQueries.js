@@ -6,11 +6,11 @@ const getDateRange = (year) => (year ? getYearRange(year) : ALL_DATES);
 const getMonth = ({ date }) => getMonthKey(date);
 
 /**
- * The queries of a LedgerList over `table`, which needs an index that starts with
+ * The queries of a MonthlyList over `table`, which needs an index that starts with
  * (date, createdAt). `columnsSql` selects a row and `totalsSql` the aggregates of a period, both
  * from `sourceSql`.
  */
-const createLedgerQueries = ({ table, sourceSql = table, columnsSql, totalsSql }) => ({
+const createMonthlyQueries = ({ table, sourceSql = table, columnsSql, totalsSql }) => ({
   /** Newest first. Each row has the `monthTotals` of its whole month, not only of this page. */
   listRows: async ({ database }, { year, limit, offset = 0 }) => {
     const rows = await database.getAll(
@@ -54,4 +54,4 @@ const createLedgerQueries = ({ table, sourceSql = table, columnsSql, totalsSql }
   },
 });
 
-export default createLedgerQueries;
+export default createMonthlyQueries;

@@ -1,7 +1,9 @@
-import { clientApi } from "../../features/clients/index.js";
-import { buildEstimateJobValues, estimateApi } from "../../features/estimates/index.js";
-import { jobApi } from "../../features/jobs/index.js";
-import { buildCopiedBooking, buildNewBooking } from "../../features/schedule/index.js";
+import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import clientApi from "../../clients/api/clientApi.js";
+import estimateApi from "../../estimates/api/estimateApi.js";
+import { buildEstimateJobValues } from "../../estimates/lib/estimateFormValues.js";
+import jobApi from "../../jobs/api/jobApi.js";
+import { buildCopiedBooking, buildNewBooking } from "../lib/formDefaults.js";
 
 /** The form's initial values for the route's params, or null when their source was deleted. */
 const loadNewBooking = async (services, { clientId, startAt, copyJobId, estimateId }) => {
@@ -22,4 +24,7 @@ const loadNewBooking = async (services, { clientId, startAt, copyJobId, estimate
   return buildNewBooking({ now, startAt, client });
 };
 
-export default loadNewBooking;
+const useNewBooking = (params) =>
+  useDatabaseQuery(["newBooking"], (services) => loadNewBooking(services, params));
+
+export default useNewBooking;
