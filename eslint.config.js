@@ -48,15 +48,14 @@ if (unlistedFeatures.length > 0) {
   throw new Error(`FEATURE_ORDER lacks these directories of src/features: ${unlistedFeatures}`);
 }
 
-const BASE_LAYERS = ["components", "database", "services", "helpers", "assets"];
+const BASE_LAYERS = ["components", "database", "routes", "services", "helpers", "assets"];
 
 const IMPORT_ZONES = [
   {
     target: BASE_LAYERS.map((name) => `src/${name}`),
     from: ["src/features", "src/app", "src/navigators"],
   },
-  { target: "src/features", from: "src/app" },
-  { target: "src/features", from: "src/navigators", except: ["./routeNames.js"] },
+  { target: "src/features", from: ["src/app", "src/navigators"] },
   ...FEATURE_ORDER.map((feature, index) => ({
     target: `src/features/${feature}`,
     from: "src/features",
@@ -79,6 +78,15 @@ const HERMES_MISSING_PROPERTIES = [
 
 const UNAVAILABLE_GLOBALS = `Buffer crypto document fetch localStorage location navigator
   window`.split(/\s+/);
+
+const QUERY_IMPORT_RESTRICTION = {
+  regex: "/useDatabaseQuery",
+  message: "Put the query in a named hook, in its feature's hooks/.",
+};
+const NAVIGATION_IMPORT_RESTRICTION = {
+  regex: "^@react-navigation/|/routes/",
+  message: "A row or card takes onPress.",
+};
 
 const TEST_FILES = ["**/*.test.js", "dev/testing/**/*.js"];
 
@@ -140,6 +148,20 @@ export default defineConfig([
             },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ["src/app/**/*.js", "src/features/*/components/**/*.js"],
+    ignores: TEST_FILES,
+    rules: { "no-restricted-imports": ["error", { patterns: [QUERY_IMPORT_RESTRICTION] }] },
+  },
+  {
+    files: ["src/{app,features}/**/[A-Z]*{Card,Row}.js"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { patterns: [QUERY_IMPORT_RESTRICTION, NAVIGATION_IMPORT_RESTRICTION] },
       ],
     },
   },

@@ -3,7 +3,7 @@ import { createAppClient, TEST_CLIENT } from "../dev/testing/clientFixtures.js";
 import { createAppEstimate } from "../dev/testing/estimateFixtures.js";
 import { buildLine, createIssuedAppInvoice } from "../dev/testing/invoiceFixtures.js";
 import { createAppJob } from "../dev/testing/jobFixtures.js";
-import ROUTES from "../src/navigators/routeNames.js";
+import ROUTES from "../src/routes/routeNames.js";
 import { addGeneratedPhoto } from "./support/photoFixtures.js";
 import sharePdf from "./support/sharePdf.js";
 import { expect, test } from "./support/test.js";

@@ -1,4 +1,4 @@
-import ROUTES from "../../src/navigators/routeNames.js";
+import ROUTES from "../../src/routes/routeNames.js";
 import { expect, test } from "../support/test.js";
 import SCENARIOS from "./catalog.js";
 import listFindings from "./listFindings.js";

@@ -1,7 +1,7 @@
 import { getClientFilePath } from "../../dev/testing/clientFileFixtures.js";
 import { createAppJob } from "../../dev/testing/jobFixtures.js";
 import { buildBookingInput } from "../../dev/testing/recurrenceFixtures.js";
-import ROUTES from "../../src/navigators/routeNames.js";
+import ROUTES from "../../src/routes/routeNames.js";
 
 const chooseClientFile = (app) =>
   app.chooseFiles(getClientFilePath("jobber.csv"), () => app.tap("Choose file"));

@@ -8,7 +8,7 @@ import {
 import { createAppJob } from "../../dev/testing/jobFixtures.js";
 import { TEST_TRIP } from "../../dev/testing/tripFixtures.js";
 import { MAX_AMOUNT_CENTS } from "../../src/helpers/limits.js";
-import ROUTES from "../../src/navigators/routeNames.js";
+import ROUTES from "../../src/routes/routeNames.js";
 
 const NAME = "Featherstonehaugh-Montgomery Property Management Company LLC";
 const TITLE = "Whole building exterior soft wash, gutters and parking garage";

@@ -1,5 +1,5 @@
 import { drawSignature } from "../../dev/testing/signatureFixtures.js";
-import ROUTES from "../../src/navigators/routeNames.js";
+import ROUTES from "../../src/routes/routeNames.js";
 import launchWithDemoData from "./launchWithDemoData.js";
 
 // Late in a year that has a mileage rate, so that the year's totals are not almost empty.

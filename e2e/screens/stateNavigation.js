@@ -1,4 +1,4 @@
-import ROUTES from "../../src/navigators/routeNames.js";
+import ROUTES from "../../src/routes/routeNames.js";
 
 const TAB_ROUTES = [ROUTES.TODAY, ROUTES.SCHEDULE, ROUTES.MONEY, ROUTES.INSIGHTS, ROUTES.MORE];
 const IDLE_FRAME_COUNT = 4;

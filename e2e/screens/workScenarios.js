@@ -1,4 +1,4 @@
-import ROUTES from "../../src/navigators/routeNames.js";
+import ROUTES from "../../src/routes/routeNames.js";
 import { addGeneratedPhoto } from "../support/photoFixtures.js";
 import launchWithDemoData from "./launchWithDemoData.js";
 

@@ -7,8 +7,8 @@ import { useTheme } from "../assets/theme/index.js";
 import { OverlayProvider } from "../components/index.js";
 import { useProfile } from "../features/profile/index.js";
 import TabNavigator from "./bottomtabs/TabNavigator.js";
-import ROUTES from "./routeNames.js";
-import STACK_ROUTES from "./routes/index.js";
+import ROUTES from "../routes/routeNames.js";
+import STACK_ROUTES from "./stackRoutes.js";
 
 const Stack = createNativeStackNavigator();
 

@@ -16,7 +16,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import invoiceApi from "../../../src/features/invoices/api/invoiceApi.js";
 import photoApi from "../../../src/features/photos/api/photoApi.js";
 import planApi from "../../../src/features/plan/api/planApi.js";
-import ROUTES from "../../../src/navigators/routeNames.js";
+import ROUTES from "../../../src/routes/routeNames.js";
 import { createSmallPhoto } from "../businessFixtures.js";
 import { createSignedTestEstimate } from "../estimateFixtures.js";
 import { writePickedFile } from "../imageFixtures.js";

@@ -1,4 +1,4 @@
-import ROUTES from "../../../src/navigators/routeNames.js";
+import ROUTES from "../../../src/routes/routeNames.js";
 import { createTestBusiness } from "../businessFixtures.js";
 import { createTestEstimate } from "../estimateFixtures.js";
 import { createCompletedTestJob } from "../jobFixtures.js";

@@ -8,7 +8,7 @@ import {
 } from "./appDriver.js";
 import { screen } from "@testing-library/react-native";
 import backupApi from "../../../src/features/backup/api/backupApi.js";
-import ROUTES from "../../../src/navigators/routeNames.js";
+import ROUTES from "../../../src/routes/routeNames.js";
 import { readBusinessData } from "../testServices.js";
 import nativeModules from "./nativeModules.js";
 import { createRouteRecords, ROUTE_CASES } from "./routeCases.js";

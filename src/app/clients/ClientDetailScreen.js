@@ -21,9 +21,11 @@ import { EstimateCards } from "../../features/estimates/index.js";
 import { InvoiceCards } from "../../features/invoices/index.js";
 import { ClientBalanceCard } from "../../features/jobBilling/index.js";
 import { ClientJobsSection } from "../../features/jobs/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
+import useRecordNavigation from "../../routes/useRecordNavigation.js";
 
 const ClientDetail = ({ client }) => {
+  const { openJobBilling } = useRecordNavigation();
   const navigation = useNavigation();
   const { id: clientId, isArchived } = client;
   const { archiveAction, unarchiveAction, deleteAction } = useClientActions(client);
@@ -74,7 +76,7 @@ const ClientDetail = ({ client }) => {
           />
         ) : null}
         <ClientContactCard client={client} />
-        <ClientBalanceCard clientId={clientId} />
+        <ClientBalanceCard clientId={clientId} onBillJobs={openJobBilling} />
         {client.notes ? (
           <Section title="Notes">
             <Card>

@@ -8,7 +8,7 @@ import {
   clientSchema,
   useClient,
 } from "../../features/clients/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const ClientForm = ({ client = {} }) => {
   const navigation = useNavigation();

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import {
   EmptyState,
   FilterChips,
@@ -9,9 +9,8 @@ import {
   SearchField,
 } from "../../components/index.js";
 import { ClientCard, useClientCounts, useClients } from "../../features/clients/index.js";
-import ROUTES from "../../navigators/routeNames.js";
-
-const renderClient = ({ item }) => <ClientCard client={item} />;
+import ROUTES from "../../routes/routeNames.js";
+import useRecordNavigation from "../../routes/useRecordNavigation.js";
 
 const describeEmptyList = (query, filter, counts) => {
   if (query) {
@@ -35,6 +34,11 @@ const describeEmptyList = (query, filter, counts) => {
 };
 
 const ClientsScreen = ({ navigation }) => {
+  const { openClient } = useRecordNavigation();
+  const renderClient = useCallback(
+    ({ item }) => <ClientCard client={item} onPress={openClient} />,
+    [openClient],
+  );
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState("active");
   const clientsQuery = useClients(filter, query);

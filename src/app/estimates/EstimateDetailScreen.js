@@ -16,8 +16,10 @@ import {
 import { useEstimateActions } from "../../features/jobBilling/index.js";
 import { LineItemsCard } from "../../features/pricing/index.js";
 import { SignatureCard } from "../../features/signatures/index.js";
+import useRecordNavigation from "../../routes/useRecordNavigation.js";
 
 const EstimateDetail = ({ estimate }) => {
+  const { openClient } = useRecordNavigation();
   const actions = useEstimateActions(estimate);
 
   return (
@@ -36,7 +38,7 @@ const EstimateDetail = ({ estimate }) => {
             message={`${estimate.invoiceNumber} was voided. The signed estimate still stands, so you can invoice it again.`}
           />
         )}
-        <EstimateSummaryCard estimate={estimate} />
+        <EstimateSummaryCard estimate={estimate} onPressClient={openClient} />
         <EstimateLinks estimate={estimate} />
         <Section title="Line items">
           <LineItemsCard document={estimate} />

@@ -10,7 +10,7 @@ import {
 } from "../../features/estimates/index.js";
 import { useJob } from "../../features/jobs/index.js";
 import { useProfile } from "../../features/profile/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const NewEstimateForm = (formProps) => {
   const navigation = useNavigation();

@@ -13,7 +13,7 @@ import {
   TopClientsSection,
   useInsights,
 } from "../../features/insights/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const InsightsScreen = ({ navigation }) => {
   const query = useInsights();

@@ -4,10 +4,12 @@ import {
   NO_JOB_PROFITS_MESSAGE,
   useJobProfits,
 } from "../../features/insights/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
+import useRecordNavigation from "../../routes/useRecordNavigation.js";
 import { useToday } from "../../services/hooks/useClock.js";
 
 const JobProfitsScreen = ({ navigation }) => {
+  const { openJob } = useRecordNavigation();
   const query = useJobProfits();
   const today = useToday();
   const openUninvoicedJobs = () => navigation.navigate(ROUTES.JOB_LIST, { filter: "uninvoiced" });
@@ -25,7 +27,7 @@ const JobProfitsScreen = ({ navigation }) => {
         }
         renderItem={({ item }) => (
           <RowGroup>
-            <JobProfitRow job={item} today={today} />
+            <JobProfitRow job={item} today={today} onPress={openJob} />
           </RowGroup>
         )}
         emptyState={

@@ -23,9 +23,12 @@ import { useInvoiceActions } from "../../features/jobBilling/index.js";
 import { LineItemsCard } from "../../features/pricing/index.js";
 import { MissingContactRow } from "../../features/profile/index.js";
 import { SendReminderRow } from "../../features/reminders/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
+import useRecordNavigation from "../../routes/useRecordNavigation.js";
 
 const InvoiceDetail = ({ invoice }) => {
+  const navigation = useNavigation();
+  const { openClient } = useRecordNavigation();
   const navigation = useNavigation();
   const actions = useInvoiceActions(invoice);
   const isDraft = invoice.status === "draft";
@@ -49,14 +52,17 @@ const InvoiceDetail = ({ invoice }) => {
       footer={isVoid ? null : <InvoiceFooter invoice={invoice} {...actions} />}
     >
       <ScreenScrollView>
-        <InvoiceSummaryCard invoice={invoice} />
+        <InvoiceSummaryCard invoice={invoice} onPressClient={openClient} />
         {isDraft ? (
           <Banner message="A draft gets its number when you issue it or record a payment." />
         ) : null}
         <CreditBanner invoice={invoice} />
         {!isDraft && invoice.balanceCents > 0 && (
           <RowGroup>
-            <SendReminderRow invoice={invoice} />
+            <SendReminderRow
+              invoice={invoice}
+              onEditClient={(clientId) => navigation.navigate(ROUTES.CLIENT_FORM, { clientId })}
+            />
           </RowGroup>
         )}
         <PaymentsSection invoice={invoice} />
@@ -71,7 +77,9 @@ const InvoiceDetail = ({ invoice }) => {
           </Section>
         ) : null}
         {invoice.balanceCents > 0 && <HowToPaySection />}
-        {isDraft ? <MissingContactRow /> : null}
+        {isDraft ? (
+          <MissingContactRow onPress={() => navigation.navigate(ROUTES.BUSINESS_PROFILE)} />
+        ) : null}
         <InvoiceLinks invoice={invoice} />
       </ScreenScrollView>
     </Screen>

@@ -9,7 +9,7 @@ import {
 } from "../../features/invoices/index.js";
 import { InvoiceForm, useJobBilling } from "../../features/jobBilling/index.js";
 import { useProfile } from "../../features/profile/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const NewInvoiceForm = ({ navigation, clientId, job }) => {
   const { defaultTaxPct } = useProfile();

@@ -1,14 +1,19 @@
+import { useCallback } from "react";
 import { EmptyState, FloatingButton, PagedList, Screen } from "../../components/index.js";
 import { useClient } from "../../features/clients/index.js";
 import { InvoiceCard, useInvoices } from "../../features/invoices/index.js";
 import { ClientBalanceCard } from "../../features/jobBilling/index.js";
 import { joinDetails } from "../../helpers/text.js";
-import ROUTES from "../../navigators/routeNames.js";
-
-const renderInvoice = ({ item }) => <InvoiceCard invoice={item} hasClientName={false} />;
+import ROUTES from "../../routes/routeNames.js";
+import useRecordNavigation from "../../routes/useRecordNavigation.js";
 
 /** Every invoice of one client. */
 const InvoiceListScreen = ({ navigation, route }) => {
+  const { openInvoice, openJobBilling } = useRecordNavigation();
+  const renderInvoice = useCallback(
+    ({ item }) => <InvoiceCard invoice={item} hasClientName={false} onPress={openInvoice} />,
+    [openInvoice],
+  );
   const { clientId } = route.params;
   const { data: client } = useClient(clientId);
   return (
@@ -16,7 +21,7 @@ const InvoiceListScreen = ({ navigation, route }) => {
       <PagedList
         query={useInvoices({ clientId })}
         renderItem={renderInvoice}
-        header={<ClientBalanceCard clientId={clientId} />}
+        header={<ClientBalanceCard clientId={clientId} onBillJobs={openJobBilling} />}
         emptyState={
           <EmptyState
             icon="receipt-outline"

@@ -22,7 +22,7 @@ import {
 import { MAX_DOCUMENT_LINE_COUNT } from "../../helpers/limits.js";
 import { sumBy } from "../../helpers/numbers.js";
 import { formatCount } from "../../helpers/text.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 import { useToday } from "../../services/hooks/useClock.js";
 
 const TITLE = "Invoice visits";

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { Icon, IconBox, RecordCard, Section } from "../../components/index.js";
 import { EstimateCards } from "../../features/estimates/index.js";
 import { InvoiceCards } from "../../features/invoices/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const JobDocumentsSection = ({ jobId }) => {
   const navigation = useNavigation();

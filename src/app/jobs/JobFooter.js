@@ -11,7 +11,7 @@ import {
 } from "../../components/index.js";
 import { useJobInvoiceAction } from "../../features/jobBilling/index.js";
 import { describeMissingItems, jobApi, listMissingItems } from "../../features/jobs/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const MAX_NAMED_ITEM_COUNT = 2;
 

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
 import {
   EmptyState,
   FloatingButton,
@@ -16,15 +17,17 @@ import {
   useUninvoicedSummary,
 } from "../../features/jobs/index.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
+import useRecordNavigation from "../../routes/useRecordNavigation.js";
 import { useToday } from "../../services/hooks/useClock.js";
 import UninvoicedJobCard from "./UninvoicedJobCard.js";
 
-const renderClientJob = ({ item }) => <JobCard job={item} hasClientName={false} />;
-const renderUnfinishedJob = ({ item }) => <JobCard job={item} />;
-const renderUninvoicedJob = ({ item }) => <UninvoicedJobCard job={item} />;
-
 const ClientJobList = ({ clientId }) => {
+  const { openJob } = useRecordNavigation();
+  const renderClientJob = useCallback(
+    ({ item }) => <JobCard job={item} hasClientName={false} onPress={openJob} />,
+    [openJob],
+  );
   const navigation = useNavigation();
   const { data: client } = useClient(clientId);
   const query = useClientJobs(clientId);
@@ -51,6 +54,11 @@ const ClientJobList = ({ clientId }) => {
 };
 
 const UninvoicedJobList = () => {
+  const { openJob, openJobBilling } = useRecordNavigation();
+  const renderUninvoicedJob = useCallback(
+    ({ item }) => <UninvoicedJobCard job={item} onPress={openJob} onBillJobs={openJobBilling} />,
+    [openJob, openJobBilling],
+  );
   const { formatAmount } = useCurrency();
   const query = useUninvoicedJobs();
   const { data: summary } = useUninvoicedSummary();
@@ -82,6 +90,11 @@ const UninvoicedJobList = () => {
 };
 
 const UnfinishedJobList = () => {
+  const { openJob } = useRecordNavigation();
+  const renderUnfinishedJob = useCallback(
+    ({ item }) => <JobCard job={item} onPress={openJob} />,
+    [openJob],
+  );
   const date = useToday();
   const query = useUnfinishedJobs(date);
 

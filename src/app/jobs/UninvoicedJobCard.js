@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE } from "../../assets/theme/index.js";
@@ -18,11 +17,9 @@ import { useJobInvoiceAction } from "../../features/jobBilling/index.js";
 import { jobApi } from "../../features/jobs/index.js";
 import { formatShortDate } from "../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
-import ROUTES from "../../navigators/routeNames.js";
 import { useToday } from "../../services/hooks/useClock.js";
 
-const UninvoicedJobCard = ({ job }) => {
-  const navigation = useNavigation();
+const UninvoicedJobCard = ({ job, onPress, onBillJobs }) => {
   const today = useToday();
 
   const invoiceAction = useJobInvoiceAction(job);
@@ -30,7 +27,7 @@ const UninvoicedJobCard = ({ job }) => {
     job.clientJobCount > 1
       ? {
           label: `Invoice ${formatCount(job.clientJobCount, "visit")}`,
-          onPress: () => navigation.navigate(ROUTES.JOB_BILLING, { clientId: job.clientId }),
+          onPress: () => onBillJobs(job.clientId),
         }
       : { label: invoiceAction.label, onPress: invoiceAction.run };
 
@@ -47,10 +44,7 @@ const UninvoicedJobCard = ({ job }) => {
 
   return (
     <Card>
-      <Touchable
-        onPress={() => navigation.navigate(ROUTES.JOB_DETAIL, { jobId: job.id })}
-        style={styles.summary}
-      >
+      <Touchable onPress={() => onPress(job.id)} style={styles.summary}>
         <Avatar name={job.clientName} />
         <WrappingRow
           trailing={job.priceCents === null ? null : <RowAmount amountCents={job.priceCents} />}

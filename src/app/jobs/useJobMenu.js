@@ -3,7 +3,7 @@ import { confirmAction, showActionSheet, useAction } from "../../components/inde
 import { jobApi } from "../../features/jobs/index.js";
 import { useDeleteJobAction } from "../../features/recurrence/index.js";
 import { useOpenTemplateEditor } from "../../features/templates/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const getCancellationTexts = ({ recurrenceId }) =>
   recurrenceId

@@ -3,7 +3,7 @@ import { EstimateList } from "../../features/estimates/index.js";
 import { ExpenseList } from "../../features/expenses/index.js";
 import { InvoiceList } from "../../features/invoices/index.js";
 import { TripList } from "../../features/trips/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const SEGMENTS = [
   { value: "invoices", label: "Invoices" },

@@ -14,7 +14,7 @@ import {
   useRestoreAction,
 } from "../../features/backup/index.js";
 import { formatLongDate } from "../../helpers/dates.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const describeStatus = ({ lastBackupAt, hasChanges }) => {
   if (!lastBackupAt) return "This phone has the only copy of your records.";

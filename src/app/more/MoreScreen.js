@@ -14,7 +14,7 @@ import { CalendarSyncRow } from "../../features/calendarSync/index.js";
 import { AppLockRow } from "../../features/lock/index.js";
 import { useIsPro } from "../../features/plan/index.js";
 import { BusinessLogo, useLogoUri, useProfile } from "../../features/profile/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const PLAN_LABELS = { true: "Pro", false: "Free" };
 

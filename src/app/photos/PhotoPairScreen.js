@@ -14,9 +14,11 @@ import {
   sharePairImage,
   useJobPhotos,
 } from "../../features/photos/index.js";
+import useRecordNavigation from "../../routes/useRecordNavigation.js";
 
 /** `pairId` can be new: a pair exists only once it has a photo. */
 const PhotoPairScreen = ({ navigation, route }) => {
+  const { openPhoto } = useRecordNavigation();
   const { jobId, pairId } = route.params;
   const query = useJobPhotos(jobId);
   const pair = query.data?.pairs.find((candidate) => candidate.pairId === pairId);
@@ -49,7 +51,12 @@ const PhotoPairScreen = ({ navigation, route }) => {
         {() => (
           <ScreenScrollView>
             {PAIR_ROLES.map((role) => (
-              <PairSlotCard key={role} {...{ jobId, pairId, role }} photo={pair?.[role]} />
+              <PairSlotCard
+                key={role}
+                {...{ jobId, pairId, role }}
+                photo={pair?.[role]}
+                onPressPhoto={openPhoto}
+              />
             ))}
           </ScreenScrollView>
         )}

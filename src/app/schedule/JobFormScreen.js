@@ -2,7 +2,7 @@ import { QueryBoundary } from "../../components/index.js";
 import { linkEstimateJob } from "../../features/jobBilling/index.js";
 import { bookingApi, useBooking } from "../../features/recurrence/index.js";
 import { BookingForm, submitBookingEdit, useNewBooking } from "../../features/schedule/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const NewJobForm = ({ navigation, params }) => {
   const { copyJobId, estimateId } = params;

@@ -27,7 +27,7 @@ import {
   WeekStrip,
 } from "../../features/schedule/index.js";
 import { addDays, formatRelativeDate, toInstant } from "../../helpers/dates.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 import { useToday } from "../../services/hooks/useClock.js";
 
 const ScheduleScreen = ({ navigation }) => {

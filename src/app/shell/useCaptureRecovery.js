@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { recoverExpenseDraft } from "../../features/expenses/index.js";
 import { usePendingCaptureRecovery } from "../../features/media/index.js";
 import { recoverPhotoCapture } from "../../features/photos/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 /** Returns the user to the job or the expense that was open when Android destroyed the app. */
 const useCaptureRecovery = () => {

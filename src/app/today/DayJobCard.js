@@ -1,24 +1,17 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { AppText, Card, StatusPill, WrappingRow } from "../../components/index.js";
 import { formatJobDuration, JOB_STATUS_CONFIG } from "../../features/jobs/index.js";
 import { formatShortDate, formatTime, toLocalDate } from "../../helpers/dates.js";
-import ROUTES from "../../navigators/routeNames.js";
 
 const TIME_COLUMN_WIDTH = 68;
 const MAX_TIME_FONT_SCALE = 1.3;
 
-const DayJobCard = ({ job, date }) => {
-  const navigation = useNavigation();
+const DayJobCard = ({ job, date, onPress }) => {
   const minWidth = TIME_COLUMN_WIDTH * Math.min(PixelRatio.getFontScale(), MAX_TIME_FONT_SCALE);
   const startsOnDate = toLocalDate(job.startAt) === date;
   return (
-    <Card
-      gap={12}
-      onPress={() => navigation.navigate(ROUTES.JOB_DETAIL, { jobId: job.id })}
-      style={styles.card}
-    >
+    <Card gap={12} onPress={() => onPress(job.id)} style={styles.card}>
       <View style={{ minWidth }}>
         <AppText
           variant="bodyStrong"

@@ -3,10 +3,12 @@ import { Section, useCurrency } from "../../components/index.js";
 import { BlockedOccurrenceCard } from "../../features/recurrence/index.js";
 import { sumBy } from "../../helpers/numbers.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
+import useRecordNavigation from "../../routes/useRecordNavigation.js";
 import DayJobCard from "./DayJobCard.js";
 
 /** The day in start order. Its count and total leave out cancelled jobs and blocked occurrences. */
 const DayJobsSection = ({ date, jobs, blockedOccurrences }) => {
+  const { openJob } = useRecordNavigation();
   const { formatAmount } = useCurrency();
   const activeJobs = jobs.filter((job) => job.status !== "cancelled");
   const totalCents = sumBy(activeJobs, (job) => job.priceCents ?? 0);
@@ -26,7 +28,7 @@ const DayJobsSection = ({ date, jobs, blockedOccurrences }) => {
         blockedOccurrences.includes(entry) ? (
           <BlockedOccurrenceCard key={entry.id} occurrence={entry} />
         ) : (
-          <DayJobCard key={entry.id} job={entry} date={date} />
+          <DayJobCard key={entry.id} job={entry} date={date} onPress={openJob} />
         ),
       )}
     </Section>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Banner } from "../../components/index.js";
 import { formatCount } from "../../helpers/text.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 /** A draft takes its job off the list to invoice and is never overdue, so neither tile counts it. */
 const DraftInvoicesBanner = ({ draftCount }) => {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { CARD_GAP } from "../../assets/theme/index.js";
 import { AppText, Card, Icon, Row, useCurrency } from "../../components/index.js";
 import { formatNumber } from "../../helpers/numbers.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const Tile = ({ icon, iconColor, count, label, amountCents, onPress }) => {
   const { formatAmount } = useCurrency();

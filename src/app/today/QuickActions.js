@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { AppText, Card, IconBox, Touchable } from "../../components/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const QUICK_ACTIONS = [
   { label: "Start trip", icon: "car", routeName: ROUTES.TRIP_TRACKER },

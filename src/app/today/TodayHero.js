@@ -5,7 +5,7 @@ import { ContactButtons } from "../../features/contact/index.js";
 import { findFeaturedJob, jobApi } from "../../features/jobs/index.js";
 import { formatRelativeDate, formatTime } from "../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 import { useCurrentMinute, useToday } from "../../services/hooks/useClock.js";
 
 const FeaturedJobHero = ({ job, caption }) => {

@@ -15,7 +15,8 @@ import {
   buildDayAgenda,
   useBlockedOccurrences,
 } from "../../features/recurrence/index.js";
-import ROUTES from "../../navigators/routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
+import useRecordNavigation from "../../routes/useRecordNavigation.js";
 import { useToday } from "../../services/hooks/useClock.js";
 import DayJobsSection from "./DayJobsSection.js";
 import DraftInvoicesBanner from "./DraftInvoicesBanner.js";
@@ -25,6 +26,7 @@ import TodayHero from "./TodayHero.js";
 import UnfinishedJobsSection from "./UnfinishedJobsSection.js";
 
 const TodayScreen = () => {
+  const { openJob } = useRecordNavigation();
   const navigation = useNavigation();
   const today = useToday();
   const query = useDayOverview(today);
@@ -88,7 +90,7 @@ const TodayScreen = () => {
             {isNextBlocked ? (
               <BlockedOccurrenceCard occurrence={nextEntry} />
             ) : (
-              <JobCard job={nextEntry} />
+              <JobCard job={nextEntry} onPress={openJob} />
             )}
           </Section>
         ) : null}

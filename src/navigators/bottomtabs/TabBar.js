@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, RADII } from "../../assets/theme/index.js";
 import { useInvoiceSummary } from "../../features/invoices/index.js";
 import { ActiveTripBar } from "../../features/trips/index.js";
-import ROUTES from "../routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 import TabButton from "./TabButton.js";
 
 const PILL_SPRING = { duration: 280, dampingRatio: 0.8 };

@@ -1,4 +1,4 @@
-import ROUTES from "../routeNames.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const TABS = {
   [ROUTES.TODAY]: {

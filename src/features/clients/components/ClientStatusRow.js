@@ -1,16 +1,20 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE } from "../../../assets/theme/index.js";
 import { AppText, Avatar, StatusPill, Touchable } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
 
 /** The first row of a job, an estimate or an invoice. It opens the client. */
-const ClientStatusRow = ({ clientId, name, detail, detailColor = "textMuted", status }) => {
-  const navigation = useNavigation();
+const ClientStatusRow = ({
+  clientId,
+  name,
+  detail,
+  detailColor = "textMuted",
+  status,
+  onPress,
+}) => {
   return (
     <Touchable
       accessibilityHint="Opens the client"
-      onPress={() => navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId })}
+      onPress={() => onPress(clientId)}
       style={styles.row}
     >
       <Avatar name={name} />

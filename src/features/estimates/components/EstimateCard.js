@@ -1,15 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { Avatar, IconBox, RecordCard } from "../../../components/index.js";
 import { formatShortDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../navigators/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { ESTIMATE_STATUS_CONFIG } from "../constants.js";
 
 /** `estimate` is a row with `clientName`. `hasClientName` is false in one client's list. */
-const EstimateCard = ({ estimate, hasClientName = true }) => {
-  const navigation = useNavigation();
+const EstimateCard = ({ estimate, hasClientName = true, onPress }) => {
   const { id, number, clientName } = estimate;
   const dateText = formatShortDate(estimate.createdAt, useToday());
 
@@ -20,7 +17,7 @@ const EstimateCard = ({ estimate, hasClientName = true }) => {
       subtitle={joinDetails(hasClientName ? number : "Estimate", dateText)}
       amountCents={estimate.totalCents}
       status={ESTIMATE_STATUS_CONFIG[estimate.status]}
-      onPress={() => navigation.navigate(ROUTES.ESTIMATE_DETAIL, { estimateId: id })}
+      onPress={() => onPress(id)}
     />
   );
 };

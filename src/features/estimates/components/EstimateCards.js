@@ -1,4 +1,4 @@
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { DocumentCards } from "../../pricing/index.js";
 import estimateApi from "../api/estimateApi.js";
 import EstimateCard from "./EstimateCard.js";
@@ -11,7 +11,12 @@ const EstimateCards = ({ clientId, jobId }) => (
     listRouteName={ROUTES.ESTIMATE_LIST}
     listDocuments={estimateApi.listEstimates}
     renderCard={(estimate) => (
-      <EstimateCard key={estimate.id} estimate={estimate} hasClientName={false} />
+      <EstimateCard
+        key={estimate.id}
+        estimate={estimate}
+        hasClientName={false}
+        onPress={openEstimate}
+      />
     )}
   />
 );

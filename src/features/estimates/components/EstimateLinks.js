@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ListRow, RowGroup, useCurrency } from "../../../components/index.js";
 import { formatRelativeDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { INVOICE_STATUS_CONFIG } from "../../invoices/index.js";
 import { getSettlementStatus, isInvoiceOpen } from "../../invoices/lib/invoiceStatus.js";

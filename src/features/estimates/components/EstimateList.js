@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { EmptyState, FilterChips, FloatingButton, PagedList } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
+import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { ESTIMATE_STATUS_CONFIG } from "../constants.js";
 import useEstimateCounts from "../hooks/useEstimateCounts.js";
 import useEstimates from "../hooks/useEstimates.js";
@@ -20,6 +21,7 @@ const listFilterOptions = (counts) => [
 
 /** Every estimate, or those of `clientId`. `header` is rendered above the filters. */
 const EstimateList = ({ header, clientId }) => {
+  const { openEstimate } = useRecordNavigation();
   const navigation = useNavigation();
   const [filter, setFilter] = useState(ALL_FILTER);
   const status = filter === ALL_FILTER ? undefined : filter;
@@ -62,7 +64,9 @@ const EstimateList = ({ header, clientId }) => {
           </>
         }
         emptyState={emptyState}
-        renderItem={({ item }) => <EstimateCard estimate={item} hasClientName={!clientId} />}
+        renderItem={({ item }) => (
+          <EstimateCard estimate={item} hasClientName={!clientId} onPress={openEstimate} />
+        )}
       />
       {hasEstimates ? <FloatingButton label="New estimate" onPress={openEditor} /> : null}
     </>

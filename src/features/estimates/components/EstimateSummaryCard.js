@@ -5,7 +5,7 @@ import { ClientStatusRow } from "../../clients/index.js";
 import { formatPortionLabel } from "../../pricing/lib/totalRows.js";
 import { ESTIMATE_STATUS_CONFIG } from "../constants.js";
 
-const EstimateSummaryCard = ({ estimate }) => {
+const EstimateSummaryCard = ({ estimate, onPressClient }) => {
   const today = useToday();
   const { client, createdAt, signedAt, depositCents, depositType, depositValue } = estimate;
 
@@ -16,6 +16,7 @@ const EstimateSummaryCard = ({ estimate }) => {
         name={client.name}
         detail={`${signedAt ? "Signed" : "Created"} ${formatShortDate(signedAt ?? createdAt, today)}`}
         status={ESTIMATE_STATUS_CONFIG[estimate.status]}
+        onPress={onPressClient}
       />
       <Divider />
       <AmountRow label="Total" amountCents={estimate.totalCents} isEmphasized />

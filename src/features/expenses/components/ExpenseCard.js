@@ -1,9 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { AppText, Icon, IconBox, RecordCard, Row } from "../../../components/index.js";
 import { formatShortDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../navigators/routeNames.js";
 import { EXPENSE_CATEGORIES } from "../constants.js";
 
 const ReceiptBadge = () => (
@@ -15,8 +13,7 @@ const ReceiptBadge = () => (
   </Row>
 );
 
-const ExpenseCard = ({ expense }) => {
-  const navigation = useNavigation();
+const ExpenseCard = ({ expense, onPress }) => {
   const { label, icon } = EXPENSE_CATEGORIES[expense.category];
   return (
     <RecordCard
@@ -29,7 +26,7 @@ const ExpenseCard = ({ expense }) => {
       )}
       amountCents={expense.amountCents}
       trailing={expense.receiptFile ? <ReceiptBadge /> : null}
-      onPress={() => navigation.navigate(ROUTES.EXPENSE_FORM, { expenseId: expense.id })}
+      onPress={() => onPress(expense.id)}
     />
   );
 };

@@ -1,14 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
 import { EmptyState, HeroCard, useCurrency } from "../../../components/index.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
+import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { MonthlyList } from "../../monthlyList/index.js";
 import expenseApi from "../api/expenseApi.js";
 import ExpenseCard from "./ExpenseCard.js";
 
-const renderExpense = (expense) => <ExpenseCard expense={expense} />;
-
 const ExpenseList = ({ header }) => {
+  const { openExpense } = useRecordNavigation();
+  const renderExpense = useCallback(
+    (expense) => <ExpenseCard expense={expense} onPress={openExpense} />,
+    [openExpense],
+  );
   const navigation = useNavigation();
   const { formatAmount } = useCurrency();
   const addAction = {

@@ -1,10 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, Row, Touchable, useCurrency } from "../../../components/index.js";
 import { formatShortDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../navigators/routeNames.js";
 
 // A job that is not paid yet has only costs, which are not a loss.
 const getProfitColor = ({ hasPayment, profitCents }) => {
@@ -12,15 +10,11 @@ const getProfitColor = ({ hasPayment, profitCents }) => {
   return profitCents > 0 ? "successText" : "dangerText";
 };
 
-const JobProfitRow = ({ job, today }) => {
-  const navigation = useNavigation();
+const JobProfitRow = ({ job, today, onPress }) => {
   const { formatAmount } = useCurrency();
 
   return (
-    <Touchable
-      style={styles.row}
-      onPress={() => navigation.navigate(ROUTES.JOB_DETAIL, { jobId: job.id })}
-    >
+    <Touchable style={styles.row} onPress={() => onPress(job.id)}>
       <Row style={styles.header}>
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
           {job.title}

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { EmptyCard, RowGroup, Section } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
+import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { NO_JOB_PROFITS_MESSAGE } from "../constants.js";
 import JobProfitRow from "./JobProfitRow.js";
 
 const JobProfitsSection = ({ jobs }) => {
+  const { openJob } = useRecordNavigation();
   const navigation = useNavigation();
   const today = useToday();
 
@@ -17,7 +19,7 @@ const JobProfitsSection = ({ jobs }) => {
       {jobs.length > 0 ? (
         <RowGroup>
           {jobs.map((job) => (
-            <JobProfitRow key={job.id} job={job} today={today} />
+            <JobProfitRow key={job.id} job={job} today={today} onPress={openJob} />
           ))}
         </RowGroup>
       ) : (

@@ -10,7 +10,7 @@ import {
   Touchable,
   useCurrency,
 } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 
 /** `clients` is sorted by `revenueCents`, highest first. */
 const TopClientsSection = ({ clients }) => {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { SvgXml } from "react-native-svg";
 import { RADII } from "../../../assets/theme/index.js";
 import { AppText, Card, ListRow, RowGroup, Section } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { useProfile } from "../../profile/index.js";
 import { buildQrSvg } from "../lib/paymentQrCode.js";
 

@@ -1,16 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { Avatar, IconBox, RecordCard, useCurrency } from "../../../components/index.js";
 import { joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../navigators/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { INVOICE_STATUS_CONFIG } from "../constants.js";
 import { describeProgress } from "../lib/describeInvoice.js";
 import { getDisplayStatus } from "../lib/invoiceStatus.js";
 
 /** `invoice` is a row of invoiceListItems. `hasClientName` is false in one client's list. */
-const InvoiceCard = ({ invoice, hasClientName = true }) => {
-  const navigation = useNavigation();
+const InvoiceCard = ({ invoice, hasClientName = true, onPress }) => {
   const today = useToday();
   const progressText = describeProgress(invoice, today, useCurrency().formatAmount);
   return (
@@ -20,7 +17,7 @@ const InvoiceCard = ({ invoice, hasClientName = true }) => {
       subtitle={joinDetails(hasClientName && invoice.number, progressText)}
       amountCents={invoice.totalCents}
       status={INVOICE_STATUS_CONFIG[getDisplayStatus(invoice, today)]}
-      onPress={() => navigation.navigate(ROUTES.INVOICE_DETAIL, { invoiceId: invoice.id })}
+      onPress={() => onPress(invoice.id)}
     />
   );
 };

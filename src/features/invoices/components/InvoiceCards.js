@@ -1,4 +1,4 @@
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { DocumentCards } from "../../pricing/index.js";
 import invoiceApi from "../api/invoiceApi.js";
 import InvoiceCard from "./InvoiceCard.js";
@@ -11,7 +11,7 @@ const InvoiceCards = ({ clientId, jobId }) => (
     listRouteName={ROUTES.INVOICE_LIST}
     listDocuments={invoiceApi.listInvoices}
     renderCard={(invoice) => (
-      <InvoiceCard key={invoice.id} invoice={invoice} hasClientName={false} />
+      <InvoiceCard key={invoice.id} invoice={invoice} hasClientName={false} onPress={openInvoice} />
     )}
   />
 );

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { ListRow, RowGroup, Section } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 
 /** The job and estimate that the invoice belongs to. */
 const InvoiceLinks = ({ invoice }) => {

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
 import { EmptyState, FilterChips, FloatingButton, PagedList } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
+import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { INVOICE_FILTERS, INVOICE_STATUS_CONFIG } from "../constants.js";
 import useInvoices from "../hooks/useInvoices.js";
 import useInvoiceSummary from "../hooks/useInvoiceSummary.js";
 import InvoiceCard from "./InvoiceCard.js";
 import ReceivablesHero from "./ReceivablesHero.js";
-
-const renderInvoice = ({ item }) => <InvoiceCard invoice={item} />;
 
 const listFilterOptions = (summary) => [
   { value: "all", label: "All" },
@@ -31,6 +31,11 @@ const FilterEmptyState = ({ filter }) =>
 
 /** The Invoices segment of the Money tab. */
 const InvoiceList = ({ header, filter, onFilterChange }) => {
+  const { openInvoice } = useRecordNavigation();
+  const renderInvoice = useCallback(
+    ({ item }) => <InvoiceCard invoice={item} onPress={openInvoice} />,
+    [openInvoice],
+  );
   const navigation = useNavigation();
   const { data: summary } = useInvoiceSummary();
   const query = useInvoices({ filter });

@@ -5,7 +5,7 @@ import { INVOICE_STATUS_CONFIG } from "../constants.js";
 import { describeDates } from "../lib/describeInvoice.js";
 import BalanceRow from "./BalanceRow.js";
 
-const InvoiceSummaryCard = ({ invoice }) => {
+const InvoiceSummaryCard = ({ invoice, onPressClient }) => {
   const today = useToday();
   const { displayStatus, totalCents, paidCents, writeOffCents, balanceCents } = invoice;
   const unpaidCents = balanceCents + invoice.balanceWriteOffCents;
@@ -19,6 +19,7 @@ const InvoiceSummaryCard = ({ invoice }) => {
         detail={describeDates(invoice, today)}
         detailColor={displayStatus === "overdue" ? "dangerText" : "textMuted"}
         status={INVOICE_STATUS_CONFIG[displayStatus]}
+        onPress={onPressClient}
       />
       {paidCents > 0 ? (
         <ProgressBar

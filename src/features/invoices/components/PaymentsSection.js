@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ListRow, RowAmount, RowGroup, Section, useCurrency } from "../../../components/index.js";
 import { formatShortDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { PAYMENT_METHOD_LABELS } from "../constants.js";
 import usePaymentMenu from "../hooks/usePaymentMenu.js";

@@ -1,13 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { AmountRow, Card } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
 import BalanceRow from "../../invoices/components/BalanceRow.js";
 import { useClientBalance } from "../../invoices/index.js";
 import BillableJobsButton from "./BillableJobsButton.js";
 
 /** What a client owes or has in credit, and the way to bill their completed jobs together. */
-const ClientBalanceCard = ({ clientId }) => {
-  const navigation = useNavigation();
+const ClientBalanceCard = ({ clientId, onBillJobs }) => {
   const { data } = useClientBalance(clientId);
   if (!data) return null;
   const { balanceCents, owedCents, creditCents } = data;
@@ -21,10 +18,7 @@ const ClientBalanceCard = ({ clientId }) => {
         </>
       )}
       <BalanceRow balanceCents={balanceCents} />
-      <BillableJobsButton
-        clientId={clientId}
-        onPress={() => navigation.navigate(ROUTES.JOB_BILLING, { clientId })}
-      />
+      <BillableJobsButton clientId={clientId} onPress={() => onBillJobs(clientId)} />
     </Card>
   );
 };

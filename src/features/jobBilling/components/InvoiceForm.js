@@ -7,7 +7,7 @@ import {
   TextField,
   useValidatedForm,
 } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { ClientField } from "../../clients/index.js";
 import {
   LineItemsCard,

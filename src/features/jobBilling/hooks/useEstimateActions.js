@@ -7,7 +7,7 @@ import {
   showToast,
   useAction,
 } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import estimateApi from "../../estimates/api/estimateApi.js";
 import estimateBillingApi from "../api/estimateBillingApi.js";
 import DepositSheet from "../components/DepositSheet.js";

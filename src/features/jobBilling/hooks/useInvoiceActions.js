@@ -8,7 +8,7 @@ import {
   useAction,
   useCurrency,
 } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import invoiceApi from "../../invoices/api/invoiceApi.js";
 import showPaymentSheet from "../../invoices/components/showPaymentSheet.js";
 import { isPricingLocked } from "../../invoices/lib/invoiceEditRules.js";

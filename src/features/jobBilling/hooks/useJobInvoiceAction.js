@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAction } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import jobBillingApi from "../api/jobBillingApi.js";
 
 /** Opens the job's invoice, after drafting it if needed, or the editor when there is no price. */

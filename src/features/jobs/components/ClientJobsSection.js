@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { EmptyCard, QueryBoundary, Section, TextButton } from "../../../components/index.js";
 import { formatNumber } from "../../../helpers/numbers.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
+import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import useClientJobPreview from "../hooks/useClientJobPreview.js";
 import JobCard from "./JobCard.js";
 
 const ClientJobsSection = ({ clientId }) => {
+  const { openJob } = useRecordNavigation();
   const navigation = useNavigation();
   const query = useClientJobPreview(clientId);
 
@@ -14,7 +16,7 @@ const ClientJobsSection = ({ clientId }) => {
       {({ jobs, jobCount }) => (
         <Section title={jobCount > 0 ? `Jobs · ${formatNumber(jobCount)}` : "Jobs"}>
           {jobs.map((job) => (
-            <JobCard key={job.id} job={job} hasClientName={false} />
+            <JobCard key={job.id} job={job} hasClientName={false} onPress={openJob} />
           ))}
           {jobCount > jobs.length && (
             <TextButton

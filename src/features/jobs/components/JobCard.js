@@ -1,15 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { RecordCard } from "../../../components/index.js";
 import { formatShortDate, formatTime, toLocalDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../navigators/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { JOB_STATUS_CONFIG } from "../constants.js";
 
 /** A job in a list that spans days. `job` is a row with `clientName`. */
-const JobCard = ({ job, hasClientName = true }) => {
-  const navigation = useNavigation();
+const JobCard = ({ job, hasClientName = true, onPress }) => {
   const today = useToday();
   const date = formatShortDate(job.startAt, today);
   const isUpcoming = job.status === "scheduled" && toLocalDate(job.startAt) >= today;
@@ -23,7 +20,7 @@ const JobCard = ({ job, hasClientName = true }) => {
       }
       amountCents={job.priceCents}
       status={JOB_STATUS_CONFIG[job.status]}
-      onPress={() => navigation.navigate(ROUTES.JOB_DETAIL, { jobId: job.id })}
+      onPress={() => onPress(job.id)}
     />
   );
 };

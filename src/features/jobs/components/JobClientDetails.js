@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { AppText, Icon, Row, useCurrency } from "../../../components/index.js";
 import { formatRelativeDate, toLocalDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
+import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { ClientStatusRow } from "../../clients/index.js";
 import { ContactButtons } from "../../contact/index.js";
@@ -29,6 +30,7 @@ const DetailLine = ({ icon, text, color = "textMuted" }) =>
 
 /** Who, when and where, for the job's top card. `children` are further detail lines. */
 const JobClientDetails = ({ job, children }) => {
+  const { openClient } = useRecordNavigation();
   const today = useToday();
   const { formatAmount } = useCurrency();
   const { client } = job;
@@ -47,6 +49,7 @@ const JobClientDetails = ({ job, children }) => {
           job.priceCents !== null && formatAmount(job.priceCents),
         )}
         status={JOB_STATUS_CONFIG[job.status]}
+        onPress={openClient}
       />
       {toLocalDate(job.startAt) !== today && (
         <DetailLine icon="calendar-outline" text={formatRelativeDate(job.startAt, today)} />

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from "../../../assets/theme/index.js";
 import { AppText, Button, Icon, Row, useAction } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import jobApi from "../api/jobApi.js";
 import { describeJobStart } from "../lib/jobText.js";

@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { EmptyState, PagedList, useArrayPages } from "../../../components/index.js";
+import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { buildGridRows } from "../lib/groupPhotos.js";
 import PhotoGridRow from "./PhotoGridRow.js";
 
@@ -9,6 +10,7 @@ const getRowType = ({ pair }) => (pair ? "pair" : "extras");
 
 /** Every photo of a job, virtualized. `jobPhotos` is as from photoApi.listJobPhotos. */
 const JobPhotoList = ({ jobId, jobPhotos }) => {
+  const { openPair, openPhoto } = useRecordNavigation();
   const rows = useMemo(() => {
     const { pairRows, extraRows } = buildGridRows(jobPhotos);
     return [...pairRows, ...extraRows];
@@ -18,7 +20,9 @@ const JobPhotoList = ({ jobId, jobPhotos }) => {
     <PagedList
       query={useArrayPages(rows, PAGE_ROW_COUNT)}
       getItemType={getRowType}
-      renderItem={({ item: { id, ...row } }) => <PhotoGridRow jobId={jobId} {...row} />}
+      renderItem={({ item: { id, ...row } }) => (
+        <PhotoGridRow jobId={jobId} {...row} onPressPair={openPair} onPressPhoto={openPhoto} />
+      )}
       emptyState={
         <EmptyState icon="camera-outline" title="No photos yet" message="Start with the Befores." />
       }

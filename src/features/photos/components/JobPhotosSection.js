@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { AppText, Card, QueryBoundary, Section, TextButton } from "../../../components/index.js";
 import { joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
+import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { useServices } from "../../../services/hooks/useServices.js";
 import useJobPhotos from "../hooks/useJobPhotos.js";
 import { buildGridRows, flattenPhotos } from "../lib/groupPhotos.js";
@@ -14,6 +15,7 @@ const MAX_PAIR_ROW_COUNT = 4;
 const MAX_EXTRA_ROW_COUNT = 2;
 
 const JobPhotosSection = ({ jobId }) => {
+  const { openPair, openPhoto } = useRecordNavigation();
   const navigation = useNavigation();
   const { crypto } = useServices();
   const query = useJobPhotos(jobId);
@@ -35,7 +37,13 @@ const JobPhotosSection = ({ jobId }) => {
           </AppText>
         )}
         {rows.map(({ id, ...row }) => (
-          <PhotoGridRow key={id} jobId={jobId} {...row} />
+          <PhotoGridRow
+            key={id}
+            jobId={jobId}
+            {...row}
+            onPressPair={openPair}
+            onPressPhoto={openPhoto}
+          />
         ))}
         {rows.length < pairRows.length + extraRows.length && (
           <TextButton

@@ -1,9 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { createThemedStyles, RADII } from "../../../assets/theme/index.js";
 import { AppText, Button, Card, Row, Touchable, useAction } from "../../../components/index.js";
 import { formatShortDateTime } from "../../../helpers/dates.js";
 import { clampNumber } from "../../../helpers/numbers.js";
-import ROUTES from "../../../navigators/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { MediaImage } from "../../media/index.js";
 import { MISSING_PHOTO_MESSAGE, PHOTO_ROLE_LABELS } from "../constants.js";
@@ -12,9 +10,8 @@ import { capturePhotos } from "./capturePhotos.js";
 import PhotoToolbar from "./PhotoToolbar.js";
 
 /** The Before or the After slot of the pair editor. `photo` is absent for an empty slot. */
-const PairSlotCard = ({ jobId, pairId, role, photo }) => {
+const PairSlotCard = ({ jobId, pairId, role, photo, onPressPhoto }) => {
   const styles = useStyles();
-  const navigation = useNavigation();
   const today = useToday();
   const name = getPhotoName({ role });
   const captureAction = useAction((services, source) =>
@@ -33,10 +30,7 @@ const PairSlotCard = ({ jobId, pairId, role, photo }) => {
       </Row>
       {photo ? (
         <>
-          <Touchable
-            aria-label={`View ${name}`}
-            onPress={() => navigation.navigate(ROUTES.PHOTO_VIEWER, { jobId, photoId: photo.id })}
-          >
+          <Touchable aria-label={`View ${name}`} onPress={() => onPressPhoto(jobId, photo.id)}>
             <MediaImage
               fileName={photo.sharedFile}
               contentFit="contain"

@@ -1,21 +1,18 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAction } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
 import { chooseImageSource } from "../../media/index.js";
 import { EXTRAS_PER_ROW, PAIR_ROLES, PHOTO_ROLE_LABELS } from "../constants.js";
 import { capturePhotos } from "./capturePhotos.js";
 import PhotoTile from "./PhotoTile.js";
 
 /** One row of buildGridRows: a pair, or up to EXTRAS_PER_ROW extras. */
-const PhotoGridRow = ({ jobId, number, pair, extras }) => {
-  const navigation = useNavigation();
+const PhotoGridRow = ({ jobId, number, pair, extras, onPressPair, onPressPhoto }) => {
   const fillSlotAction = useAction(async (services, role) => {
     const source = await chooseImageSource(`Add the ${PHOTO_ROLE_LABELS[role]} photo`);
     if (source) await capturePhotos(services, { jobId, role, pairIds: [pair.pairId] }, source);
   });
-  const openPair = () => navigation.navigate(ROUTES.PHOTO_PAIR, { jobId, pairId: pair.pairId });
+  const openPair = () => onPressPair(jobId, pair.pairId);
 
   const renderSlot = (role) => (
     <PhotoTile
@@ -33,7 +30,7 @@ const PhotoGridRow = ({ jobId, number, pair, extras }) => {
         photo={photo}
         role="extra"
         number={number + index}
-        onPress={() => navigation.navigate(ROUTES.PHOTO_VIEWER, { jobId, photoId: photo.id })}
+        onPress={() => onPressPhoto(jobId, photo.id)}
       />
     ) : (
       <View key={index} style={styles.spacer} />

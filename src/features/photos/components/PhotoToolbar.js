@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { confirmDeletion, Row, useAction } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { chooseImageSource } from "../../media/index.js";
 import photoApi from "../api/photoApi.js";
 import { getPhotoName } from "../lib/photoLabels.js";

@@ -7,7 +7,7 @@ import {
   toLocalDate,
 } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { FREE_QUOTAS, showUpgradeSheet } from "../../plan/index.js";
 import bookingApi from "../api/bookingApi.js";
 import { GENERATION_DAY_COUNT } from "../constants.js";

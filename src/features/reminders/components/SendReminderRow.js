@@ -1,7 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
 import { confirmAction, ListRow, showActionSheet, useAction } from "../../../components/index.js";
 import { formatRelativeDate } from "../../../helpers/dates.js";
-import ROUTES from "../../../navigators/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { isInvoiceOpen } from "../../invoices/lib/invoiceStatus.js";
 import reminderApi from "../api/reminderApi.js";
@@ -24,8 +22,7 @@ const chooseChannel = (client, channels) =>
   });
 
 /** `invoice` is the result of invoiceApi.getInvoice. Renders nothing unless a balance is owed. */
-const SendReminderRow = ({ invoice }) => {
-  const navigation = useNavigation();
+const SendReminderRow = ({ invoice, onEditClient }) => {
   const today = useToday();
   const { client, lastReminderAt } = invoice;
 
@@ -35,7 +32,7 @@ const SendReminderRow = ({ invoice }) => {
       message: `Add a phone number or email for ${client.name} to send a reminder.`,
       confirmLabel: "Edit client",
     });
-    if (isConfirmed) navigation.navigate(ROUTES.CLIENT_FORM, { clientId: client.id });
+    if (isConfirmed) onEditClient(client.id);
   };
 
   const sendAction = useAction(async (services) => {

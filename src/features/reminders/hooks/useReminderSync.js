@@ -1,7 +1,7 @@
 import { NavigationContainerRefContext, StackActions } from "@react-navigation/native";
 import { useContext, useEffect } from "react";
 import useReconciliation from "../../../database/hooks/useReconciliation.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { useServices } from "../../../services/hooks/useServices.js";
 import reminderApi from "../api/reminderApi.js";
 

@@ -1,5 +1,6 @@
 import { Fragment, memo } from "react";
 import { QueryBoundary, ScreenScrollView, Section } from "../../../components/index.js";
+import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import useMatchGroups from "../hooks/useMatchGroups.js";
 import NoMatches from "./NoMatches.js";
 import RESULT_TYPES from "./resultTypes.js";
@@ -7,12 +8,13 @@ import RESULT_TYPES from "./resultTypes.js";
 const MAX_CARD_COUNT = 3;
 
 const MatchGroup = ({ type, records, onSelectType }) => {
+  const recordNavigation = useRecordNavigation();
   const { label, renderCard } = RESULT_TYPES[type];
   const action = { label: `See all ${label.toLowerCase()}`, onPress: () => onSelectType(type) };
   return (
     <Section title={label} action={records.length > MAX_CARD_COUNT ? action : null}>
       {records.slice(0, MAX_CARD_COUNT).map((record) => (
-        <Fragment key={record.id}>{renderCard(record)}</Fragment>
+        <Fragment key={record.id}>{renderCard(record, recordNavigation)}</Fragment>
       ))}
     </Section>
   );

@@ -3,11 +3,26 @@ import { EstimateCard } from "../../estimates/index.js";
 import { InvoiceCard } from "../../invoices/index.js";
 import { JobCard } from "../../jobs/index.js";
 
+/** The second argument of `renderCard` is the result of useRecordNavigation. */
 const RESULT_TYPES = {
-  clients: { label: "Clients", renderCard: (record) => <ClientCard client={record} /> },
-  jobs: { label: "Jobs", renderCard: (record) => <JobCard job={record} /> },
-  invoices: { label: "Invoices", renderCard: (record) => <InvoiceCard invoice={record} /> },
-  estimates: { label: "Estimates", renderCard: (record) => <EstimateCard estimate={record} /> },
+  clients: {
+    label: "Clients",
+    renderCard: (record, { openClient }) => <ClientCard client={record} onPress={openClient} />,
+  },
+  jobs: {
+    label: "Jobs",
+    renderCard: (record, { openJob }) => <JobCard job={record} onPress={openJob} />,
+  },
+  invoices: {
+    label: "Invoices",
+    renderCard: (record, { openInvoice }) => <InvoiceCard invoice={record} onPress={openInvoice} />,
+  },
+  estimates: {
+    label: "Estimates",
+    renderCard: (record, { openEstimate }) => (
+      <EstimateCard estimate={record} onPress={openEstimate} />
+    ),
+  },
 };
 
 export default RESULT_TYPES;

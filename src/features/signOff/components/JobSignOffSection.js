@@ -7,7 +7,7 @@ import {
   Section,
   useAction,
 } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { SignatureCard } from "../../signatures/index.js";
 import signOffApi from "../api/signOffApi.js";
 import useSignOff from "../hooks/useSignOff.js";

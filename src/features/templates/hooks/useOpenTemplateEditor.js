@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAction } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { ensurePro } from "../../plan/index.js";
 
 /** Returns `openEditor(routeParams)`. It offers Pro first, so nobody types what cannot be saved. */

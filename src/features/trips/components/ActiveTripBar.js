@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, useTheme } from "../../../assets/theme/index.js";
 import { AppText, Icon, Touchable } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { RECORDING_STATUS_CONFIG } from "../constants.js";
 import { useRecordingStatus, useTripRecording } from "../hooks/useTripRecording.js";
 import { formatRecordedMiles } from "../lib/miles.js";

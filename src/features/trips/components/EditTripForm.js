@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { Button, Row } from "../../../components/index.js";
 import { formatShortDate, formatTime } from "../../../helpers/dates.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import tripApi from "../api/tripApi.js";
 import { formatMiles } from "../lib/miles.js";

@@ -1,9 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { AppText, IconBox, RecordCard } from "../../../components/index.js";
 import { formatShortDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../navigators/routeNames.js";
 import { NO_RATE_STATUS } from "../constants.js";
 import { formatMiles } from "../lib/miles.js";
 
@@ -12,8 +10,7 @@ const formatEndpoints = ({ origin, destination }) => {
   return destination ? `To ${destination}` : origin && `From ${origin}`;
 };
 
-const TripCard = ({ trip }) => {
-  const navigation = useNavigation();
+const TripCard = ({ trip, onPress }) => {
   return (
     <RecordCard
       leading={<IconBox icon={trip.source === "gps" ? "navigate" : "car"} />}
@@ -26,7 +23,7 @@ const TripCard = ({ trip }) => {
           {formatMiles(trip.miles)}
         </AppText>
       }
-      onPress={() => navigation.navigate(ROUTES.TRIP_FORM, { tripId: trip.id })}
+      onPress={() => onPress(trip.id)}
     />
   );
 };

@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
 import { StyleSheet } from "react-native";
 import { Button, EmptyState, HeroCard, Row, useCurrency } from "../../../components/index.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
+import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { MonthlyList } from "../../monthlyList/index.js";
 import tripApi from "../api/tripApi.js";
 import useStoredRecording from "../hooks/useStoredRecording.js";
@@ -10,9 +12,9 @@ import { formatMiles } from "../lib/miles.js";
 import MissingRateBanner from "./MissingRateBanner.js";
 import TripCard from "./TripCard.js";
 
-const renderTrip = (trip) => <TripCard trip={trip} />;
-
 const TripList = ({ header }) => {
+  const { openTrip } = useRecordNavigation();
+  const renderTrip = useCallback((trip) => <TripCard trip={trip} onPress={openTrip} />, [openTrip]);
   const navigation = useNavigation();
   const { formatAmount } = useCurrency();
   // Not useTripRecording, which would render the list again for each fix.

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { EmptyState, Screen, ScreenScrollView, useAction } from "../../../components/index.js";
-import ROUTES from "../../../navigators/routeNames.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { RECORDING_STATUS_CONFIG } from "../constants.js";
 import { useLocationAccess } from "../hooks/useTripRecording.js";
 import { isAccessBlocked } from "../lib/recordingStatus.js";

@@ -1,5 +1,0 @@
-import ROUTES from "../routeNames.js";
-
-export default {
-  [ROUTES.SEARCH]: { getComponent: () => require("../../app/search/SearchScreen.js").default },
-};

@@ -1,0 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
+import ROUTES from "./routeNames.js";
+
+/** Functions that open a record by its id. Their identity is stable, for memoized rows. */
+const useRecordNavigation = () => {
+  const navigation = useNavigation();
+  return useMemo(
+    () => ({
+      openClient: (clientId) => navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId }),
+      openJob: (jobId) => navigation.navigate(ROUTES.JOB_DETAIL, { jobId }),
+      openInvoice: (invoiceId) => navigation.navigate(ROUTES.INVOICE_DETAIL, { invoiceId }),
+      openEstimate: (estimateId) => navigation.navigate(ROUTES.ESTIMATE_DETAIL, { estimateId }),
+      openExpense: (expenseId) => navigation.navigate(ROUTES.EXPENSE_FORM, { expenseId }),
+      openTrip: (tripId) => navigation.navigate(ROUTES.TRIP_FORM, { tripId }),
+      openJobBilling: (clientId) => navigation.navigate(ROUTES.JOB_BILLING, { clientId }),
+      openPair: (jobId, pairId) => navigation.navigate(ROUTES.PHOTO_PAIR, { jobId, pairId }),
+      openPhoto: (jobId, photoId) => navigation.navigate(ROUTES.PHOTO_VIEWER, { jobId, photoId }),
+    }),
+    [navigation],
+  );
+};
+
+export default useRecordNavigation;
