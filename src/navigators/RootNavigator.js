@@ -1,3 +1,4 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
@@ -6,9 +7,22 @@ import BackgroundEffects from "../app/shell/BackgroundEffects.js";
 import { useTheme } from "../assets/theme/index.js";
 import { OverlayProvider } from "../components/index.js";
 import { useProfile } from "../features/profile/index.js";
-import TabNavigator from "./bottomtabs/TabNavigator.js";
 import ROUTES from "../routes/routeNames.js";
+import TabBar from "./bottomtabs/TabBar.js";
+import TABS from "./bottomtabs/tabs.js";
 import STACK_ROUTES from "./stackRoutes.js";
+
+const Tab = createBottomTabNavigator();
+
+const renderTabBar = (props) => <TabBar {...props} />;
+
+const TabNavigator = () => (
+  <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    {Object.entries(TABS).map(([name, { getComponent }]) => (
+      <Tab.Screen key={name} name={name} getComponent={getComponent} />
+    ))}
+  </Tab.Navigator>
+);
 
 const Stack = createNativeStackNavigator();
 

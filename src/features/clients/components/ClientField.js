@@ -2,9 +2,18 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { PickerButton } from "../../../components/index.js";
 import useClient from "../hooks/useClient.js";
-import inferClientValues from "../lib/inferClientValues.js";
 import ClientPickerSheet from "./ClientPickerSheet.js";
 import NewClientSheet from "./NewClientSheet.js";
+
+/** The initial values of a client created from a search: `query` goes in the field that it fits. */
+const inferClientValues = (query) => {
+  const text = query.trim();
+  if (/^\S+@\S+$/.test(text)) return { email: text };
+  if (/^[\d\s().+-]{7,}$/.test(text)) return { phone: text };
+  // A search field does not capitalize, so an all-lowercase query says nothing about letter case.
+  if (text !== text.toLowerCase()) return { name: text };
+  return { name: text.replace(/(?:^|\s)\p{Ll}/gu, (initial) => initial.toUpperCase()) };
+};
 
 /** Its form value is a client id. `onSelect(client)` runs after it changes. */
 const ClientField = ({ control, name, isDisabled, onSelect }) => {

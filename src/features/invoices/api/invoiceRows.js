@@ -3,12 +3,23 @@ import { buildSearchText } from "../../../helpers/searchText.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requireClient } from "../../clients/api/clientRows.js";
 import { readCurrentParties } from "../../pricing/api/parties.js";
-import { readProfile } from "../../profile/api/profileRows.js";
+import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js";
+import formatInvoiceNumber from "../../profile/lib/formatInvoiceNumber.js";
 import { invoiceSchema } from "../lib/invoiceSchema.js";
 import { assertNotVoid, createStatusError, getDraftDueDate } from "../lib/invoiceStatus.js";
 import { refreshInvoicedFlags } from "./invoiceJobRows.js";
-import { allocateInvoiceNumber } from "./invoiceNumbers.js";
 import { requireInvoice, writeInvoice } from "./invoiceStore.js";
+
+/** Takes the next invoice number. Returns `{ number, numberPrefix, sequenceNo }`. */
+const allocateInvoiceNumber = async (transaction, profile) => {
+  // Another prefix can have produced the same string: "A1" with 1, and "A" with 11.
+  for (let sequenceNo = profile.nextInvoiceNo; ; sequenceNo += 1) {
+    const number = formatInvoiceNumber({ ...profile, nextInvoiceNo: sequenceNo });
+    if (await transaction.getValue("SELECT 1 FROM invoices WHERE number = ?", [number])) continue;
+    await updateProfileRow(transaction, { nextInvoiceNo: sequenceNo + 1 });
+    return { number, numberPrefix: profile.invoicePrefix, sequenceNo };
+  }
+};
 
 /** Inserts a draft and returns its id. `taxPct` defaults to the profile's rate. */
 export const insertInvoice = async ({ clock, crypto }, transaction, input) => {

@@ -1,7 +1,12 @@
-import { getMonthKey, toLocalDate } from "../../../helpers/dates.js";
+import { getMonthKey, MS_PER_DAY, toLocalDate } from "../../../helpers/dates.js";
 import { AppError } from "../../../helpers/errors.js";
-import { FREE_QUOTAS, UPGRADE_REASONS } from "../constants.js";
-import { isProEntitlement } from "../lib/entitlement.js";
+import { FREE_QUOTAS, GRACE_PERIOD_DAYS, UPGRADE_REASONS } from "../constants.js";
+
+/** A reachable store reports a lapsed subscription as inactive, which ends the grace period. */
+const isProEntitlement = ({ plan, isActive, expiresAt }, now) => {
+  if (!isActive || plan === "free") return false;
+  return plan === "lifetime" || now < expiresAt + GRACE_PERIOD_DAYS * MS_PER_DAY;
+};
 
 // `executor` is the database or a transaction. Checks that guard a write must use its transaction.
 

@@ -1,9 +1,28 @@
-import { EmptyState, FloatingButton, PagedList, SearchField } from "../../../components/index.js";
+import { memo } from "react";
+import {
+  EmptyState,
+  FloatingButton,
+  IconBox,
+  PagedList,
+  RecordCard,
+  SearchField,
+} from "../../../components/index.js";
 import { useIsPro } from "../../plan/index.js";
 import useSavedItemFormAction from "../hooks/useSavedItemFormAction.js";
 import useSavedItems from "../hooks/useSavedItems.js";
-import SavedItemCard from "./SavedItemCard.js";
+import { formatTaxability } from "../lib/formatTaxability.js";
 import SavedItemsUpgradeBanner from "./SavedItemsUpgradeBanner.js";
+
+const SavedItemCard = ({ item, onPress }) => (
+  <RecordCard
+    leading={<IconBox icon="bookmark" />}
+    title={item.description}
+    subtitle={formatTaxability(item)}
+    amountCents={item.unitPriceCents}
+    onPress={() => onPress(item)}
+  />
+);
+const MemoizedSavedItemCard = memo(SavedItemCard);
 
 const SavedItemList = () => {
   const isFree = useIsPro() === false;
@@ -45,7 +64,7 @@ const SavedItemList = () => {
         query={itemsQuery}
         header={hasBanner || isSearchable ? header : null}
         emptyState={emptyState}
-        renderItem={({ item }) => <SavedItemCard item={item} onPress={openForm} />}
+        renderItem={({ item }) => <MemoizedSavedItemCard item={item} onPress={openForm} />}
       />
       {hasItems ? <FloatingButton label="Add saved item" onPress={openForm} /> : null}
     </>

@@ -3,24 +3,37 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import {
+  AmountRow,
   Card,
   DateField,
   FormScreen,
   showToast,
   TextField,
+  useCurrency,
   useValidatedForm,
 } from "../../../components/index.js";
 import { getYear } from "../../../helpers/dates.js";
 import { JobField } from "../../jobs/index.js";
 import { useDeleteAction } from "../../monthlyList/index.js";
 import useMileageRates from "../hooks/useMileageRates.js";
-import { findRateForDate } from "../lib/mileageRates.js";
+import { computeTripValueCents, findRateForDate, formatRate } from "../lib/mileageRates.js";
 import { buildJobTripValues } from "../lib/tripDefaults.js";
 import { tripSchema } from "../lib/tripSchema.js";
 import MissingRateBanner from "./MissingRateBanner.js";
 import PurposeChips from "./PurposeChips.js";
 import RouteMap from "./RouteMap.js";
-import TripValueSummary from "./TripValueSummary.js";
+
+/** The live value of the miles in a trip form. */
+const TripValueSummary = ({ control, ratePerMile }) => {
+  const { symbol } = useCurrency();
+  const miles = tripSchema.shape.miles.safeParse(useWatch({ control, name: "miles" })).data ?? 0;
+  return (
+    <AmountRow
+      label={`Value at ${symbol}${formatRate(ratePerMile)} a mile`}
+      amountCents={computeTripValueCents(miles, ratePerMile)}
+    />
+  );
+};
 
 /**
  * The screen that edits the fields of `trip` and passes them to `saveTrip(services, values)`.
