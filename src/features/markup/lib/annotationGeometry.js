@@ -1,5 +1,9 @@
 import { clampNumber } from "../../../helpers/numbers.js";
-import { estimateTextWidth, LINE_HEIGHT_RATIO, wrapText } from "../../media/lib/textLayout.js";
+import {
+  estimateTextWidth,
+  LINE_HEIGHT_RATIO,
+  wrapText,
+} from "../../../helpers/textMeasurement.js";
 
 // Everything here is in pixels of `image`, which is `{ width, height }`.
 
@@ -68,8 +72,9 @@ export const computeTextLayout = (
   fontSize = getMetrics(image).fontSize,
 ) => {
   const padding = 0.6 * fontSize;
-  const lines = wrapText(text, fontSize, 0.94 * image.width - 2 * padding);
-  const width = Math.max(...lines.map((line) => estimateTextWidth(line, fontSize))) + 2 * padding;
+  const lines = wrapText(text, 0.94 * image.width - 2 * padding, { fontSize });
+  const width =
+    Math.max(...lines.map((line) => estimateTextWidth(line, { fontSize }))) + 2 * padding;
   const height = lines.length * fontSize * LINE_HEIGHT_RATIO + padding;
   if (width > image.width || height > image.height) {
     return computeTextLayout({ text, points: [center] }, image, fontSize * 0.8);

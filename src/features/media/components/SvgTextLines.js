@@ -1,6 +1,6 @@
 import { Text } from "react-native-svg";
 import { FONT_FAMILIES } from "../../../assets/theme/index.js";
-import { LINE_HEIGHT_RATIO } from "../lib/textLayout.js";
+import { LINE_HEIGHT_RATIO } from "../../../helpers/textMeasurement.js";
 
 // Half of Inter's cap height. The platforms disagree on alignmentBaseline.
 const BASELINE_OFFSET_RATIO = 0.36;

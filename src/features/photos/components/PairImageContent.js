@@ -1,8 +1,12 @@
 import { G, Image, Path, Rect } from "react-native-svg";
 import lightTheme from "../../../assets/theme/lightTheme.js";
 import { clampNumber } from "../../../helpers/numbers.js";
+import {
+  estimateTextWidth,
+  LINE_HEIGHT_RATIO,
+  wrapText,
+} from "../../../helpers/textMeasurement.js";
 import { SvgTextLines } from "../../media/index.js";
-import { estimateTextWidth, LINE_HEIGHT_RATIO, wrapText } from "../../media/lib/textLayout.js";
 import buildBrandPalette from "../../profile/lib/brandPalette.js";
 import { PAIR_ROLES, PHOTO_ROLE_LABELS } from "../constants.js";
 
@@ -18,7 +22,7 @@ const PHONE_FONT_SIZE = 36;
 
 const RoleBadge = ({ label, frame }) => {
   const { fontSize, height, padding } = BADGE;
-  const width = estimateTextWidth(label, fontSize) + 2 * padding;
+  const width = estimateTextWidth(label, { fontSize }) + 2 * padding;
   const [x, y] = [frame.x + MARGIN, frame.y + MARGIN];
   return (
     <>
@@ -36,7 +40,7 @@ const RoleBadge = ({ label, frame }) => {
 };
 
 const fitName = (name, maxWidth, maxHeight, fontSize = MAX_NAME_FONT_SIZE) => {
-  const lines = wrapText(name, fontSize, maxWidth);
+  const lines = wrapText(name, maxWidth, { fontSize });
   const height = lines.length * fontSize * LINE_HEIGHT_RATIO;
   return height <= maxHeight
     ? { lines, fontSize, height }

@@ -3,8 +3,8 @@ import { getInitials, joinDetails } from "../../../../helpers/text.js";
 import { joinLines } from "../content/formatting.js";
 import { LETTERHEAD_TEMPLATE } from "../templates.js";
 import createBlock from "./createBlock.js";
-import { FACT_GAP, FACT_VALUE_TEXT } from "./metrics.js";
-import { estimateTextHeight } from "./textMeasurement.js";
+import { BODY_TEXT, FACT_GAP, FACT_VALUE_TEXT } from "./metrics.js";
+import { estimateTextHeight } from "../../../../helpers/textMeasurement.js";
 
 // A longer business name is set at text size, or it would fill much of the first page.
 const MAX_DISPLAY_NAME_LENGTH = 70;
@@ -12,7 +12,8 @@ const MAX_DISPLAY_NAME_LENGTH = 70;
 const estimateFactsHeight = (facts, { contentWidth, theme }) => {
   const { inset, rowGap } = theme.facts;
   const estimateFactHeight = ({ value, detail }, width) =>
-    estimateTextHeight(value, width, FACT_VALUE_TEXT) + estimateTextHeight(detail, width);
+    estimateTextHeight(value, width, FACT_VALUE_TEXT) +
+    estimateTextHeight(detail, width, BODY_TEXT);
 
   if (theme.sideHeadingWidth > 0) {
     return sumBy(facts, (fact) => estimateFactHeight(fact, contentWidth) + rowGap);
@@ -40,7 +41,7 @@ const layOutLetterhead = (content, context) => {
   const textWidth = contentWidth - reservedWidth;
   const textHeight =
     estimateTextHeight(business.name, textWidth, nameText) +
-    sumBy(contactLines, (line) => estimateTextHeight(line, textWidth));
+    sumBy(contactLines, (line) => estimateTextHeight(line, textWidth, BODY_TEXT));
   const height =
     fixedHeight +
     (logoUri ? logoHeight : 0) +

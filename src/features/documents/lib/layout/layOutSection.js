@@ -11,7 +11,11 @@ import {
 import createBlock from "./createBlock.js";
 import * as metrics from "./metrics.js";
 import { createGalleryBlocks, createPairBlocks } from "./photoRows.js";
-import { estimateTextHeight, estimateTextWidth, wrapText } from "./textMeasurement.js";
+import {
+  estimateTextHeight,
+  estimateTextWidth,
+  wrapText,
+} from "../../../../helpers/textMeasurement.js";
 
 const { BODY_TEXT, COLUMN_GAP, PANEL_PADDING, QR_CODE_SIZE } = metrics;
 const RULE_WIDTH = 1;
@@ -29,12 +33,14 @@ const createLineBlocks = (allLines) =>
   );
 
 const createTextBlocks = ({ text }, { contentWidth }) =>
-  createLineBlocks(wrapText(text?.replace(/\n\s*\n/g, "\n\n"), contentWidth));
+  createLineBlocks(wrapText(text?.replace(/\n\s*\n/g, "\n\n"), contentWidth, BODY_TEXT));
 
 const createChecklistBlocks = (section, { contentWidth }) => {
   const textWidth = (contentWidth - COLUMN_GAP) / 2 - metrics.CHECKLIST_INDENT;
   return splitIntoChunks(section.items, 2).map((items) => {
-    const textHeight = Math.max(...items.map(({ text }) => estimateTextHeight(text, textWidth)));
+    const textHeight = Math.max(
+      ...items.map(({ text }) => estimateTextHeight(text, textWidth, BODY_TEXT)),
+    );
     const block = createBlock(CHECKLIST_ROW_TEMPLATE, { items }, textHeight);
     return { ...block, gap: metrics.CHECKLIST_ROW_GAP };
   });
@@ -75,12 +81,14 @@ const createTotalsBlocks = ({ rows, highlight, trailingRows = [] }) => {
 
 const createPaymentBlocks = ({ instructions, link }, { contentWidth }) => {
   const textWidth = contentWidth - 3 * PANEL_PADDING - (link ? QR_CODE_SIZE : 0);
-  const lines = wrapText(instructions, textWidth);
+  const lines = wrapText(instructions, textWidth, BODY_TEXT);
   // The QR code stays beside the last lines; only longer instructions can continue over pages.
   const finalLines = lines.splice(-PAYMENT_BLOCK_LINE_COUNT);
   if (finalLines.length === 0 && !link) return [];
 
-  const linkHeight = link ? BODY_TEXT.lineHeight + estimateTextHeight(link.label, textWidth) : 0;
+  const linkHeight = link
+    ? BODY_TEXT.lineHeight + estimateTextHeight(link.label, textWidth, BODY_TEXT)
+    : 0;
   const textHeight = finalLines.length * BODY_TEXT.lineHeight + linkHeight;
   const height = Math.max(textHeight, link ? QR_CODE_SIZE - 2 * PANEL_PADDING : 0);
   return [
@@ -94,7 +102,7 @@ const createSignatureBlocks = ({ file, signerName, detail }, { contentWidth, ima
     metrics.SIGNATURE_SIZE.height +
     metrics.CAPTION_GAP +
     estimateTextHeight(signerName, contentWidth, metrics.FACT_VALUE_TEXT) +
-    estimateTextHeight(detail, contentWidth);
+    estimateTextHeight(detail, contentWidth, BODY_TEXT);
   return [createBlock(SIGNATURE_TEMPLATE, { uri: imageUris[file], signerName, detail }, height)];
 };
 

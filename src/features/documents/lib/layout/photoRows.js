@@ -1,9 +1,9 @@
 import { clampNumber, sumBy } from "../../../../helpers/numbers.js";
 import { PHOTO_ROW_TEMPLATE } from "../templates.js";
 import createBlock from "./createBlock.js";
-import { CAPTION_GAP, COLUMN_GAP, PHOTO_LABEL_HEIGHT } from "./metrics.js";
+import { BODY_TEXT, CAPTION_GAP, COLUMN_GAP, PHOTO_LABEL_HEIGHT } from "./metrics.js";
 import { MIN_PHOTO_SCALE } from "./paginateSections.js";
-import { estimateTextHeight } from "./textMeasurement.js";
+import { estimateTextHeight } from "../../../../helpers/textMeasurement.js";
 
 // A photo beyond these proportions is letterboxed, which leaves its neighbor and its label room.
 const MIN_FRAME_RATIO = 0.75;
@@ -37,7 +37,9 @@ const createRowBlock = (photos, rowRatio, { contentWidth, theme, imageUris }) =>
     frameWidth: photoHeight * getFrameRatio(photo),
   }));
   const captionHeights = frames.map(({ caption, frameWidth }) =>
-    caption ? CAPTION_GAP + estimateTextHeight(caption, frameWidth * MIN_PHOTO_SCALE) : 0,
+    caption
+      ? CAPTION_GAP + estimateTextHeight(caption, frameWidth * MIN_PHOTO_SCALE, BODY_TEXT)
+      : 0,
   );
   const labelHeight = theme.hasOverlaidPhotoLabels ? 0 : PHOTO_LABEL_HEIGHT;
   const height = labelHeight + Math.max(...captionHeights);

@@ -1,7 +1,7 @@
-import { sumBy } from "../../../../helpers/numbers.js";
-import { BODY_TEXT } from "./metrics.js";
+import { sumBy } from "./numbers.js";
 
-// Advance widths in em, at or slightly above those of the themes' fonts. The first match applies.
+// Android prints without scripts, and react-native-svg neither wraps nor measures text.
+// Advance widths in em, at or slightly above those of the bundled fonts. The first match applies.
 const CHARACTER_WIDTHS = [
   [/[\p{Mn}\p{Cf}]/u, 0],
   [/[ ijl.,:;'’!|·]/, 0.3],
@@ -12,11 +12,14 @@ const CHARACTER_WIDTHS = [
   [/[a-z]/, 0.6],
   // Digits, punctuation, and the Latin, Greek, Cyrillic, Hebrew and Arabic scripts.
   [/[!-\u06ff\u1e00-\u1fff]/, 0.66],
-  [/[\u2e80-\ud7af\uff00-\uffef]/, 1.02],
+  [/[\u2e80-\ud7af\uff00-\uffef]/, 1],
   [/[\p{L}\p{M}\p{P}]/u, 1],
 ];
 const SYMBOL_WIDTH = 1.4;
 const BOLD_WIDTH_RATIO = 1.07;
+
+/** The line height of text that is drawn on an image, in em. */
+export const LINE_HEIGHT_RATIO = 1.25;
 
 const widthsByCharacter = new Map();
 
@@ -55,11 +58,11 @@ const getPixelsPerEm = ({ fontSize, isBold }) => fontSize * (isBold ? BOLD_WIDTH
 export const estimateTextWidth = (text, textStyle) =>
   measureWidth(text) * getPixelsPerEm(textStyle);
 
-/** Splits `text` into lines that fit `width` pixels. Android prints without scripts to measure. */
-export const wrapText = (text, width, textStyle = BODY_TEXT) => {
+/** Splits `text` into lines that fit `width` pixels. */
+export const wrapText = (text, width, textStyle) => {
   const maxWidth = width / getPixelsPerEm(textStyle);
   return text ? text.split("\n").flatMap((paragraph) => wrapParagraph(paragraph, maxWidth)) : [];
 };
 
-export const estimateTextHeight = (text, width, textStyle = BODY_TEXT) =>
+export const estimateTextHeight = (text, width, textStyle) =>
   wrapText(text, width, textStyle).length * textStyle.lineHeight;
