@@ -2,7 +2,6 @@ import createProgressReporter from "../../../helpers/createProgressReporter.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { buildClientRow } from "../../clients/api/clientRows.js";
 import { clientSchema } from "../../clients/lib/clientSchema.js";
-import { decodeClientFile } from "../lib/decodeClientFile.js";
 import { addMatchKeys, indexClients, markDuplicates } from "../lib/duplicates.js";
 import { validateByteCount } from "../lib/fileErrors.js";
 import { runTask } from "../lib/incrementalTasks.js";
@@ -29,7 +28,7 @@ const clientImportApi = {
   /** Resolves to the preview of the file: see previewTable. */
   previewFile: async (services, uri, progress = {}) => {
     validateByteCount(await services.fileStore.getFileSize(uri));
-    const text = decodeClientFile(await services.fileStore.readBytes(uri));
+    const text = new TextDecoder().decode(await services.fileStore.readBytes(uri));
     const table = await runTask(readClientTable(text), progress, [0, 0.25]);
     return clientImportApi.previewTable(services, table, progress);
   },

@@ -2,8 +2,7 @@ import { NAME_ROLES } from "../constants.js";
 import { buildClient } from "./buildClient.js";
 import createRowReader from "./csv/createRowReader.js";
 import readCsvTable from "./csv/readCsvTable.js";
-import { validateFileFormat } from "./decodeClientFile.js";
-import { createEncodingError, createFileError, validateByteCount } from "./fileErrors.js";
+import { createFileError, validateByteCount, validateFileFormat } from "./fileErrors.js";
 import { runTaskSync, visitItems } from "./incrementalTasks.js";
 import { isVCardText, readVCards } from "./vCard/readVCards.js";
 import { buildExcerpt } from "./words.js";
@@ -14,8 +13,8 @@ const INVISIBLE_CHARACTER_PATTERN =
 
 /** The task that returns the table `{ columns, rows }`; `columns` is null for a vCard file. */
 export function* readClientTable(fileText) {
-  // UTF-16 without a byte order mark is also valid UTF-8, with a NUL beside each letter.
-  if (fileText.includes("\0")) throw createEncodingError();
+  validateByteCount(fileText.length);
+  validateFileFormat(fileText);
   const text = fileText
     .replace(INVISIBLE_CHARACTER_PATTERN, "")
     .replace(/\r\r?\n|\r/g, "\n")
@@ -59,10 +58,6 @@ export function* convertRows({ columns, rows }) {
  * included, or throws INVALID_CLIENT_FILE.
  */
 export const parseClientFile = (text) => {
-  validateByteCount(text.length);
-  validateFileFormat(text);
-  // U+FFFD is what a lossy decoder leaves of bytes that were not UTF-8.
-  if (text.includes("\ufffd")) throw createEncodingError();
   const table = runTaskSync(readClientTable(text));
   if (!hasNameColumn(table)) {
     throw createFileError(
