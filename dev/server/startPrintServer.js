@@ -21,7 +21,8 @@ const startPrintServer = async (staticDirectory) => {
     if (request.method !== "POST" || pathname !== "/print")
       return serveStaticFile(request, response);
 
-    const { origin } = request.headers;
+    // A browser sends Origin with every POST. Another local client is identified by Host alone.
+    const { host, origin = `http://${host}` } = request.headers;
     if (!LOOPBACK_ORIGIN_PATTERN.test(origin)) return response.writeHead(403).end();
     response.setHeader("Access-Control-Allow-Origin", origin);
     try {
