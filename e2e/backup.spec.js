@@ -63,7 +63,7 @@ test("acceptance 11: back up, delete all data and restore returns every row and 
   expect(await readBusinessData(app)).toEqual(expectedData);
 });
 
-test("a truncated backup is refused, and a whole one replaces the data", async ({ app }) => {
+test("a truncated backup is rejected, and an intact one replaces the data", async ({ app }) => {
   await app.launch();
   await openBackupScreen(app);
   const { bytes } = await app.captureSharedFile(() => app.tap("Back up now"));

@@ -25,7 +25,9 @@ test("imports a CSV, and the same people in a vCard add nothing", async ({ app }
   await expect(app.getButton("Nothing to add")).toBeDisabled();
 });
 
-test("the preview corrects a column, unticks a row and explains a skipped one", async ({ app }) => {
+test("the preview corrects a column, deselects a row and explains a skipped one", async ({
+  app,
+}) => {
   await chooseFile(
     app,
     buildFile("Name;Cell;Spot\nAna;555-010-0101;Rose Cottage\nBo;555-010-0102;\n;555-010-0103;"),

@@ -96,7 +96,7 @@ test("an issued invoice prints the client as typed at issue, and the editor's to
   expect(pdf.text).toContain("pay.example/bright");
 });
 
-test("a shared estimate becomes sent only when the user says so", async ({ app }) => {
+test("a shared estimate becomes sent only on confirmation", async ({ app }) => {
   await app.launch();
   const estimateId = await createAppEstimate(app);
   const getStatus = async () => (await app.callApi("estimateApi.getEstimate", estimateId)).status;

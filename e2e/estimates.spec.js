@@ -47,7 +47,7 @@ test("acceptance 3: a $97.20 estimate is signed and converted into an invoice wi
   await expect(app.getButton(/EST-0001.*\$97\.20.*Converted/)).toBeVisible();
 });
 
-test("the signature pad needs a stroke and a name, and leads nowhere else", async ({
+test("the signature pad needs a stroke and a name, and has no other navigation", async ({
   app,
   page,
 }) => {
@@ -151,7 +151,7 @@ test("an invoiced job's estimate is billed as extras by choice, and again after 
   await expect(app.getText("Draft invoice")).toBeVisible();
 });
 
-test("a doorstep quote keeps its line order and tax rate, and links to a job added later", async ({
+test("an estimate with no job keeps its line order and tax rate, and links to a job added later", async ({
   app,
 }) => {
   await app.launch();

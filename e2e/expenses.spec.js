@@ -41,7 +41,7 @@ test("an expense keeps its job and receipt until the receipt is removed", async 
   await expect.poll(() => listMediaFiles(app)).toEqual([]);
 });
 
-test("a file that is not an image is refused at the receipt, and the form keeps its values", async ({
+test("a file that is not an image is rejected at the receipt, and the form keeps its values", async ({
   app,
 }) => {
   await app.launch();

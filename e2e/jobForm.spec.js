@@ -10,7 +10,7 @@ const saveJob = async (app, title) => {
   await expect(app.getByRole("heading", title)).toBeVisible();
 };
 
-test("an end before the start is refused until the job ends on a later day", async ({ app }) => {
+test("an end before the start is rejected until the job ends on a later day", async ({ app }) => {
   await app.launch();
   await createAppJob(app, { startAt: toTestInstant("23:00") });
   await app.openTab("Schedule");

@@ -20,7 +20,7 @@ const unlockApp = async (app) => {
   await app.tap("Unlock");
 };
 
-test("the lock covers an open sheet after 60 s, and the typed text survives it", async ({
+test("the lock covers an open sheet after 60 s, and the typed text persists", async ({
   app,
   page,
 }) => {

@@ -30,7 +30,9 @@ const getCornerColor = ({ data }) => {
   return CHANNEL_NAMES[pixel.indexOf(Math.max(...pixel))];
 };
 
-test("an empty phone reaches a proven, invoiced and paid job by taps alone", async ({ app }) => {
+test("a new installation reaches a proven, invoiced and paid job by taps alone", async ({
+  app,
+}) => {
   await test.step("onboarding", async () => {
     await app.launch({ profile: null });
     await app.fill("Business name", BUSINESS_NAME);

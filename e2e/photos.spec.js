@@ -23,20 +23,20 @@ const openNewJob = async (app) => {
 };
 
 /** Answers the camera with each of `files` in turn, and then closes it. */
-const answerCameraRun = (page, files) => {
-  const answerCamera = (chooser) => {
+const stubCameraResults = (page, files) => {
+  const handleFileChooser = (chooser) => {
     if (files.length > 0) return chooser.setFiles(files.shift());
-    page.off("filechooser", answerCamera);
+    page.off("filechooser", handleFileChooser);
     return chooser.element().dispatchEvent("cancel");
   };
-  page.on("filechooser", answerCamera);
+  page.on("filechooser", handleFileChooser);
 };
 
-test("shoots all the Befores from one tap, matches the Afters later, and corrects a match", async ({
+test("captures all the Befores from one tap, matches the Afters later, and corrects a match", async ({
   app,
   page,
 }) => {
-  answerCameraRun(page, await createUploads(401, 402, 403, 404));
+  stubCameraResults(page, await createUploads(401, 402, 403, 404));
   const jobId = await openNewJob(app);
   await app.tap("Take Befores");
   await expect(app.getText("4 photos added")).toBeVisible();
@@ -107,7 +107,7 @@ test("builds a pair, captions, replaces, swaps and shares it, then deletes it", 
   await expect(app.getText(/^Shoot all your Befores/)).toBeVisible();
 });
 
-test("a denied camera and damaged files are explained, and only good photos are kept", async ({
+test("a denied camera and damaged files are explained, and only valid photos are kept", async ({
   app,
 }) => {
   await openNewJob(app);

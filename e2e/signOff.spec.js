@@ -2,7 +2,7 @@ import { createAppJob } from "../dev/testing/jobFixtures.js";
 import { drawSignature } from "../dev/testing/signatureFixtures.js";
 import { expect, test } from "./support/test.js";
 
-test("a client signs off a completed job, and the signature survives reopening it", async ({
+test("a client signs off a completed job, and the signature persists when it is reopened", async ({
   app,
 }) => {
   await app.launch();

@@ -7,7 +7,9 @@ const openTripList = async (app) => {
   await app.tap("Trips", "tab");
 };
 
-test("acceptance 9: a 12-mile trip at this year's rate of 0.70 is worth 8.40", async ({ app }) => {
+test("acceptance 9: a 12-mile trip at this year's rate of 0.70 has the value 8.40", async ({
+  app,
+}) => {
   await app.launch();
   await app.openTab("More");
   await app.tap("Mileage rates");
@@ -59,7 +61,9 @@ test("a trip gets its missing rate, a return trip and a repeat", async ({ app })
   await expect(app.getText("24.0 mi · $12.00")).toBeVisible();
 });
 
-test("a drive to a job survives a killed app and is saved with its route", async ({ app }) => {
+test("a drive to a job persists across a killed app and is saved with its route", async ({
+  app,
+}) => {
   await app.launch();
   const jobId = await createAppJob(app);
   await app.navigate("TripTracker", { jobId });

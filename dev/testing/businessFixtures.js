@@ -22,7 +22,7 @@ export const BLUR_ANNOTATIONS = [{ type: "blur", points: [[10, 10]] }];
 export const createSmallPhoto = (services, seed) =>
   createPhotoFile(services, { width: 48, height: 32, seed });
 
-/** Takes a phone with no profile to Pro, with a row in every backed-up table. Resolves to ids. */
+/** Takes services with no profile to Pro, with a row in every backed-up table. Resolves to ids. */
 export const createTestBusiness = async (services) => {
   await profileApi.createProfile(services, {
     ...TEST_PROFILE,

@@ -47,7 +47,7 @@ const launchApp = (directory, idPrefix, beforeOperation = () => {}) => {
   return openStorage(deviceServices);
 };
 
-const createInitialPhone = async () => {
+const createInitialState = async () => {
   const directory = createTestDirectory();
   const services = await launchApp(directory, "initial");
   const ids = await createTestBusiness(services);
@@ -59,9 +59,9 @@ const createInitialPhone = async () => {
   return { directory, context, data };
 };
 
-const runAndRestart = async (phone, runAction, isFaulty) => {
+const runAndRestart = async (initialState, runAction, isFaulty) => {
   const directory = createTestDirectory();
-  cpSync(phone.directory, directory, { recursive: true });
+  cpSync(initialState.directory, directory, { recursive: true });
   let operationCount = null;
   const services = await launchApp(directory, "action", (name) => {
     if (operationCount !== null && isFaulty(operationCount++))
@@ -69,7 +69,7 @@ const runAndRestart = async (phone, runAction, isFaulty) => {
   });
 
   operationCount = 0;
-  const [{ status }] = await Promise.allSettled([runAction(services, phone.context)]);
+  const [{ status }] = await Promise.allSettled([runAction(services, initialState.context)]);
   await services.mediaStore.deleteUnreferencedFiles().catch(() => {});
   await services.database.close();
 
@@ -84,18 +84,18 @@ const runAndRestart = async (phone, runAction, isFaulty) => {
 };
 
 describe.each(Object.keys(IS_FAULTY))("a %s at each database and file operation", (mode) => {
-  test.each(Object.keys(ACTIONS))("leaves %s wholly done or wholly undone", async (actionName) => {
-    const phone = await createInitialPhone();
-    const completedRun = await runAndRestart(phone, ACTIONS[actionName], () => false);
+  test.each(Object.keys(ACTIONS))("%s is atomic", async (actionName) => {
+    const initialState = await createInitialState();
+    const completedRun = await runAndRestart(initialState, ACTIONS[actionName], () => false);
     expect(completedRun.status).toBe("fulfilled");
-    expect(completedRun.data).not.toEqual(phone.data);
+    expect(completedRun.data).not.toEqual(initialState.data);
 
     for (let faultIndex = 0; faultIndex < completedRun.operationCount; faultIndex++) {
-      const run = await runAndRestart(phone, ACTIONS[actionName], (index) =>
+      const run = await runAndRestart(initialState, ACTIONS[actionName], (index) =>
         IS_FAULTY[mode](index, faultIndex),
       );
       // The reported outcome is also true: a rejected action changed nothing.
-      const expectedData = run.status === "fulfilled" ? completedRun.data : phone.data;
+      const expectedData = run.status === "fulfilled" ? completedRun.data : initialState.data;
       expect({ faultIndex, ...run.data }).toEqual({ faultIndex, ...expectedData });
       expect(run.referencedFiles.sort()).toEqual(Object.keys(run.data.media));
       expect(run.directories).toHaveLength(1);

@@ -42,7 +42,7 @@ export const createTestServices = async ({ profile = {}, isPro = false } = {}) =
   return services;
 };
 
-/** Every row by table name, to assert that a refused action changed nothing. */
+/** Every row by table name, to assert that a rejected action changed nothing. */
 export const readAllTables = async ({ database }) => {
   const tables = await database.getAll(
     `SELECT name FROM sqlite_schema

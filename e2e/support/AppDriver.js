@@ -8,7 +8,7 @@ export default class AppDriver {
     this.url = url;
   }
 
-  /** Opens an empty phone at `time`, a local date-time. `profile: null` stops at onboarding. */
+  /** Opens a new installation at `time`, a local date-time. `profile: null` stops at onboarding. */
   async launch({ profile = {}, isPro = false, time = `${TEST_DATE}T09:00` } = {}) {
     await this.page.goto(this.url);
     await this.waitUntilReady();

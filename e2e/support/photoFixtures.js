@@ -8,7 +8,7 @@ export const createPhotoUpload = async (imageOptions) => ({
   buffer: await createPhotoBytes(imageOptions),
 });
 
-/** Writes a generated image to the cache, where it survives a reload. Resolves to its URI. */
+/** Writes a generated image to the cache, where it persists across a reload. Resolves to its URI. */
 export const writeGeneratedPhoto = async (app, imageOptions) =>
   app.writeCacheFile(`${randomUUID()}.jpg`, await createPhotoBytes(imageOptions));
 

@@ -36,7 +36,7 @@ test("a failed migration undoes the ones before it", async () => {
   expect(await services.database.getValue("PRAGMA user_version")).toBe(SCHEMA_VERSION);
 });
 
-test("a database from a newer version is refused", async () => {
+test("a database from a newer version is rejected", async () => {
   const { database } = await createTestServices();
   await migrateDatabase(database, [...MIGRATIONS, renameMonthKey]);
   await expect(migrateDatabase(database)).rejects.toMatchObject({ code: "NEWER_SCHEMA" });

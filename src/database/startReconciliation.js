@@ -4,7 +4,7 @@ const START_DELAY_MS = 250;
 /**
  * Runs `reconcile(services)` at launch, on resume, and after each commit that wrote one of
  * `tables` (any table when omitted). Runs never overlap. A failure is logged, and the next run
- * makes up for it. Returns the function that stops it.
+ * retries. Returns the function that stops it.
  */
 const startReconciliation = (services, reconcile, tables) => {
   let lastRun = Promise.resolve();

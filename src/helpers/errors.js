@@ -1,5 +1,5 @@
 /**
- * An expected refusal. `message` is for programmers, `userMessage` is shown on screen, and
+ * An expected rejection. `message` is for programmers, `userMessage` is shown on screen, and
  * `field` names the form field that displays it.
  */
 export class AppError extends Error {

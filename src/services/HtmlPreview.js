@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { WebView } from "react-native-webview";
 
 // The library opens a URL outside this list in the phone's browser, so the list admits every URL
-// and isInlineDocument refuses it.
+// and isInlineDocument rejects it.
 const ORIGIN_WHITELIST = ["*"];
 
 const isInlineDocument = ({ url }) => url === "about:blank";

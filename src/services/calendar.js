@@ -17,7 +17,7 @@ const EVENT_NOT_FOUND_CODES = { ios: "ERR_EVENT_NOT_FOUND", android: "E_EVENT_NO
 const listCalendars = () => Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
 
 // iOS hides the local source while iCloud calendars are on, and the default source can be an
-// account, such as Google, that refuses new calendars.
+// account, such as Google, that rejects new calendars.
 const getIosCalendarDetails = async () => {
   const sources = (await listCalendars()).map(({ source }) => source);
   const source =

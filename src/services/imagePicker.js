@@ -11,7 +11,7 @@ const toAssets = (result) =>
 
 let pendingDismissal = null;
 
-// iOS returns the result while its picker is still closing. If UIKit refuses to present the next
+// iOS returns the result while its picker is still closing. If UIKit fails to present the next
 // picker during that animation, its promise never settles.
 const presentPicker = async (launchPicker, options) => {
   await pendingDismissal;

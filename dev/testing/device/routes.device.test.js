@@ -61,7 +61,7 @@ describe("with records", () => {
   test.each([
     [ROUTES.DOCUMENT_PREVIEW, ["Share PDF", "Share anyway"], "application/pdf"],
     [ROUTES.TAX_EXPORT, [/Export 20/], "application/zip"],
-  ])("%s hands a file to the share sheet", async (routeName, controlNames, expectedMimeType) => {
+  ])("%s passes a file to the share sheet", async (routeName, controlNames, expectedMimeType) => {
     await openRoute(routeName, ROUTE_CASES[routeName].getParams(ids));
     for (const controlName of controlNames) await tapControl(controlName);
     const [uri, { mimeType }] = nativeModules.ExpoSharing.shareAsync.mock.lastCall;
@@ -69,7 +69,7 @@ describe("with records", () => {
     expect(await services.fileStore.getFileSize(uri)).toBeGreaterThan(0);
   });
 
-  test("a shared backup restores every row and file on an empty phone", async () => {
+  test("a shared backup restores every row and file on a new installation", async () => {
     const expectedData = await readBusinessData(services);
     await openRoute(ROUTES.BACKUP);
     await tapControl("Back up now");

@@ -40,7 +40,7 @@ const JobFooter = ({ job }) => {
     }
     // Until the job starts, the screen's primary button is Start job.
     const enabledVariant = job.status === "scheduled" ? "tinted" : "primary";
-    // It only looks disabled: a tap reaches the API, whose refusal names the missing items.
+    // It only looks disabled: a tap reaches the API, whose rejection names the missing items.
     return {
       label: "Complete",
       variant: isGated ? "disabled" : enabledVariant,

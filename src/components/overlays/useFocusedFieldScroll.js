@@ -1,6 +1,6 @@
 import { useCallback, useRef } from "react";
 
-// Room for the field's error text.
+// Space for the field's error text.
 const FIELD_CLEARANCE = 28;
 
 /**

@@ -25,10 +25,10 @@ import backupApi from "./backupApi.js";
 
 const DEFLATE64_METHOD = 9;
 
-const createEmptyPhone = () => createTestServices({ profile: null });
+const createEmptyServices = () => createTestServices({ profile: null });
 
-const createBusinessPhone = async () => {
-  const services = await createEmptyPhone();
+const createBusinessServices = async () => {
+  const services = await createEmptyServices();
   await createTestBusiness(services);
   return services;
 };
@@ -68,7 +68,7 @@ const editCell = (bytes, table, column, value) =>
   });
 
 test("every table and column is either backed up or deliberately left out", async () => {
-  const services = await createBusinessPhone();
+  const services = await createBusinessServices();
   const { pages } = JSON.parse((await readZipFile(await createBackupBytes(services)))["data.json"]);
   const expectedColumns = Object.entries(await readAllTables(services))
     .filter(([table]) => !EXCLUDED_TABLES[table])
@@ -107,9 +107,9 @@ test.each([
         (name) => `${name.startsWith("._") ? "__MACOSX/" : ""}Sauvegarde été/${name}`,
       ),
   ],
-])("a backup %s restores on another phone", async (label, transformBytes) => {
-  const source = await createBusinessPhone();
-  const target = await createEmptyPhone();
+])("a backup %s restores on another installation", async (label, transformBytes) => {
+  const source = await createBusinessServices();
+  const target = await createEmptyServices();
   await restoreBytes(target, await transformBytes(await createBackupBytes(source)));
 
   expect(await readBusinessData(target)).toEqual(await readBusinessData(source));
@@ -134,7 +134,7 @@ test("decimals and text keep their exact values across page boundaries", async (
   }));
   await source.database.runTransaction((transaction) => transaction.insertRows("trips", rows));
 
-  const target = await createEmptyPhone();
+  const target = await createEmptyServices();
   await restoreBytes(target, await createBackupBytes(source));
   expect((await readBusinessData(target)).trips).toMatchObject(rows);
 });
@@ -202,9 +202,9 @@ test.each([
     (bytes) => editData(bytes, (data) => (data.rowCounts.entitlement = 0)),
   ],
 ])(
-  "refusal %#, %s, names its cause and changes nothing",
+  "rejection %#, %s, names its cause and changes nothing",
   async (code, expectedCause, transformBytes) => {
-    const services = await createBusinessPhone();
+    const services = await createBusinessServices();
     const bytes = await transformBytes(await createBackupBytes(services));
     await createTestJob(services);
     const expectedData = await readBusinessData(services);
@@ -236,7 +236,7 @@ test("a full disk during a restore is not reported as a damaged backup", async (
 });
 
 test("none of 1,000 corruptions restores changed data", async () => {
-  const services = await createBusinessPhone();
+  const services = await createBusinessServices();
   const storedBytes = await createBackupBytes(services);
   const archives = [storedBytes, await editFiles(storedBytes, () => {})];
   const expectedData = await readBusinessData(services);
@@ -271,7 +271,7 @@ test("none of 1,000 corruptions restores changed data", async () => {
 });
 
 test("restore keeps the plan, the higher usage and numbers, and turns calendar sync off", async () => {
-  const services = await createBusinessPhone();
+  const services = await createBusinessServices();
   await calendarSyncApi.enableSync(services);
   await calendarSyncApi.syncCalendar(services);
   const { calendarId } = await profileApi.getProfile(services);
@@ -293,7 +293,7 @@ test("restore keeps the plan, the higher usage and numbers, and turns calendar s
 });
 
 test("deleting all data keeps the plan and its usage, and restore rebuilds the reminders", async () => {
-  const services = await createBusinessPhone();
+  const services = await createBusinessServices();
   services.permissions.setStatus("notifications", "granted");
   const expectedStatus = await planApi.getPlanStatus(services);
   await restoreBytes(services, await createBackupBytes(services));
@@ -309,13 +309,13 @@ test("deleting all data keeps the plan and its usage, and restore rebuilds the r
 });
 
 test("a missing media file is reported and listed, and blocks nothing", async () => {
-  const source = await createBusinessPhone();
+  const source = await createBusinessServices();
   const [fileName] = await listMediaFiles(source);
   await source.fileStore.deleteFile(source.mediaStore.getUri(fileName));
 
   const { uri, missingFileCount } = await backupApi.createBackup(source);
   const bytes = await source.fileStore.readBytes(uri);
-  const target = await createEmptyPhone();
+  const target = await createEmptyServices();
   await restoreBytes(target, bytes);
 
   expect(missingFileCount).toBe(1);
@@ -324,11 +324,11 @@ test("a missing media file is reported and listed, and blocks nothing", async ()
 });
 
 test("an unreadable media file is reported like a missing one", async () => {
-  const source = await createBusinessPhone();
+  const source = await createBusinessServices();
   jest.spyOn(source.fileStore, "readBytes").mockRejectedValueOnce(new Error("EIO"));
 
   const { uri, missingFileCount } = await backupApi.createBackup(source);
-  const target = await createEmptyPhone();
+  const target = await createEmptyServices();
   await restoreBytes(target, await source.fileStore.readBytes(uri));
 
   expect(missingFileCount).toBe(1);
@@ -336,7 +336,7 @@ test("an unreadable media file is reported like a missing one", async () => {
 });
 
 test("a file damaged since the last backup does not go out under its cached CRC", async () => {
-  const services = await createBusinessPhone();
+  const services = await createBusinessServices();
   await backupApi.createBackup(services);
   const [fileName] = await listMediaFiles(services);
   const damagedBytes = (
@@ -349,7 +349,7 @@ test("a file damaged since the last backup does not go out under its cached CRC"
 });
 
 test("backup and restore say how much space they need, and stop on Cancel", async () => {
-  const services = await createBusinessPhone();
+  const services = await createBusinessServices();
   const bytes = await createBackupBytes(services);
   await createTestJob(services);
   const expectedData = await readBusinessData(services);
@@ -392,7 +392,7 @@ test("a backup is due after 30 days, and only with changes", async () => {
 
 test("a status that loads while a restore is finishing does not ask for a backup", async () => {
   const source = await createTestServices();
-  const target = await createEmptyPhone();
+  const target = await createEmptyServices();
   for (const { clock } of [source, target]) clock.setNow(clock.getNow() + 40 * MS_PER_DAY);
   const { setItem } = target.keyValueStore;
   let statusPromise;

@@ -115,14 +115,14 @@ test.each([
         transaction.run("DELETE FROM calendarEvents"),
       ),
   ],
-])("overlapping runs leave exactly one event after %s", async (_, disturbCalendar) => {
-  await disturbCalendar(await enableSync());
+])("overlapping runs leave exactly one event after %s", async (_, injectCalendarFault) => {
+  await injectCalendarFault(await enableSync());
   await Promise.all([syncCalendar(), syncCalendar()]);
   expect(listTitles("events")).toEqual([JOB_EVENT_TITLE]);
   expect(listTitles("calendars")).toEqual(["Personal", CALENDAR_TITLE]);
 });
 
-test("pauses without permission and catches up when it returns", async () => {
+test("pauses without permission and resumes when it is granted", async () => {
   await enableSync();
   services.permissions.setStatus("calendar", "denied");
   await deleteTestJob(services, jobId);

@@ -31,13 +31,13 @@ test.each([
   ["UTF-16", Buffer.from("\ufeffName\nAna", "utf16le"), /isn't UTF-8/],
   ["UTF-16 without a byte order mark", Buffer.from("Name\nAna", "utf16le"), /isn't UTF-8/],
   ["a file over the size limit", Buffer.alloc(20_000_001, "a"), /20 MB/],
-])("refuses %s and says what to do", async (_, bytes, pattern) => {
+])("rejects %s and names the fix", async (_, bytes, pattern) => {
   await expect(previewContent(bytes)).rejects.toMatchObject({
     userMessage: expect.stringMatching(pattern),
   });
 });
 
-test("marks duplicates, and keeps namesakes with other details apart", async () => {
+test("marks duplicates, and keeps clients of the same name with other details apart", async () => {
   await createTestClient(services);
   const { entries } = await previewContent(
     "Name,Phone\nMAPLE COURT RENTALS,+1 555 010 0142\nMaple Court Rentals,\nMaple Court Rentals,555-010-0999\nPat at Maple,5550100142",

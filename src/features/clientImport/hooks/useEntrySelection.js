@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from "react";
 import { isImportable } from "../lib/duplicates.js";
 
-/** Which entries are selected. Choices are kept by row number, so they survive a column change. */
+/** Which entries are selected. Choices are kept by row number, so they persist across a column change. */
 const useEntrySelection = (entries) => {
   const [choices, setChoices] = useState(() => new Map());
 

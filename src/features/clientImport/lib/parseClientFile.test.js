@@ -160,7 +160,7 @@ test("lists each skipped row with its spreadsheet row number and reason", () => 
   );
 });
 
-test("accepts 20,000 rows across batches, and refuses one more", () => {
+test("accepts 20,000 rows across batches, and rejects one more", () => {
   const text = `Name,Notes\n${Array.from({ length: 20_000 }, (_, index) => `Client ${index},"a\nb"\n`).join("")}`;
   const names = parseClients(text).map(({ name }) => name);
   expect([new Set(names).size, names.length]).toEqual([20_000, 20_000]);
@@ -174,7 +174,7 @@ test.each([
   [`Name,Phone\nAna,${PHONE}\n"Bo,${PHONE}\nCy,${PHONE}`, /^Row 3 has a quotation mark/],
   ["Name\nZo\ufffd", /CSV UTF-8/],
   ["%PDF-1.7", /isn't a CSV or vCard/],
-])("refuses %j with its cause", (text, pattern) => {
+])("rejects %j with its cause", (text, pattern) => {
   expect(() => parseClientFile(text)).toThrow(
     expect.objectContaining({ userMessage: expect.stringMatching(pattern) }),
   );

@@ -42,7 +42,7 @@ test.each([
   ["name", "x".repeat(201)],
   ["email", "ana.example.com"],
   ["phone", "call me"],
-])("refuses an invalid %s", async (field, value) => {
+])("rejects an invalid %s", async (field, value) => {
   await expect(createTestClient(services, { [field]: value })).rejects.toMatchObject({ field });
 });
 

@@ -54,7 +54,7 @@ const documentApi = {
     return buildPreview(services, { content, photos: [] });
   },
 
-  /** Resolves to the reason why the plan refuses a PDF in `themeName`, or to null. */
+  /** Resolves to the reason why the plan rejects a PDF in `themeName`, or to null. */
   getUpgradeReason: async (services, themeName) => {
     const { database } = services;
     if ((await readRemainingMonthlyQuota(services, database, "pdfs")) === 0) return "pdfs";

@@ -26,7 +26,7 @@ const mockPendingPrinter = (onPrint) =>
     return new Promise(() => {});
   });
 
-test("refuses the sixth PDF of a month before printing, and still previews it", async () => {
+test("rejects the sixth PDF of a month before printing, and still previews it", async () => {
   for (let index = 0; index < 5; index++) await createPdf();
   const printToFile = jest.spyOn(services.pdfPrinter, "printToFile");
 

@@ -71,7 +71,7 @@ test("refunds and write-offs add up to the balance, and a full refund is no rece
   expect((await printInvoice(id)).text).toContain("Invoice INV-0001 Refunded");
 });
 
-test("an invoice with a written-off balance says so, and is no receipt", async () => {
+test("an invoice with a written-off balance prints the write-off, and is no receipt", async () => {
   const id = await createIssuedTestInvoice(services);
   await recordTestPayment(services, id, 5_000);
   await invoiceApi.writeOffBalance(services, id);

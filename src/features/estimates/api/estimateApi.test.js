@@ -56,11 +56,11 @@ test.each([
   [{ depositValue: "abc" }, "depositValue"],
   [{ depositType: "amount", depositValue: 40_001 }, "depositValue"],
   [{ discountValue: "abc", depositValue: 10 }, "discountValue"],
-])("refuses %j at the field %s", async (input, field) => {
+])("rejects %j at the field %s", async (input, field) => {
   await expect(createTestEstimate(services, input)).rejects.toMatchObject({ field });
 });
 
-test("refuses the job of another client", async () => {
+test("rejects the job of another client", async () => {
   const jobId = await createTestJob(services);
   await expect(createTestEstimate(services, { jobId })).rejects.toMatchObject({
     code: "CLIENT_MISMATCH",
@@ -93,7 +93,7 @@ test.each([
   ["too many points", { strokes: Array(501).fill(TEST_SIGNATURE.strokes[0]) }, "strokes"],
   ["text as a coordinate", { strokes: [[{ x: '"/>', y: 5 }]] }, "strokes.0.0.x"],
   ["a blank name", { signerName: "  " }, "signerName"],
-])("refuses a signature with %s", async (_, changes, field) => {
+])("rejects a signature with %s", async (_, changes, field) => {
   const id = await createTestEstimate(services);
   await expect(
     estimateApi.signEstimate(services, id, { ...TEST_SIGNATURE, ...changes }),

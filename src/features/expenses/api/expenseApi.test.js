@@ -30,7 +30,7 @@ test.each([
   [{ category: "constructor" }, "Pick a category."],
   [{ vendor: "x".repeat(201) }, "The limit is 200 characters."],
   [{ jobId: "missing" }, "This job no longer exists."],
-])("refuses invalid input %# and stores no receipt", async (overrides, userMessage) => {
+])("rejects invalid input %# and stores no receipt", async (overrides, userMessage) => {
   const services = await createTestServices();
   const receiptUri = await createPhotoFile(services, { width: 40, height: 60 });
   await expect(createTestExpense(services, { ...overrides, receiptUri })).rejects.toMatchObject({
@@ -74,7 +74,7 @@ test("the media directory holds exactly the current receipt after each change", 
   expect(await listMediaFiles(services)).toEqual([]);
 });
 
-test("a damaged replacement is refused at its field and changes nothing", async () => {
+test("a damaged replacement is rejected at its field and changes nothing", async () => {
   const services = await createTestServices();
   const id = await createTestExpense(services, { receiptUri: await createPhotoFile(services) });
   const expense = await expenseApi.getExpense(services, id);

@@ -1,6 +1,6 @@
 import { createTemporaryUri } from "../../media/api/temporaryFiles.js";
 
-/** Resolves to the expense form's values after a receipt picker that outlived the app. */
+/** Resolves to the expense form's values after a receipt picker whose process was killed. */
 const recoverExpenseDraft = async (services, { target: { expenseDraft }, assets }) => {
   const { fileStore } = services;
   const pickedUri = assets[0]?.uri ?? expenseDraft.receiptUri;

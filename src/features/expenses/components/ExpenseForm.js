@@ -76,7 +76,7 @@ const ExpenseForm = ({ expense, draft }) => {
     toastMessage: "Expense deleted",
   });
 
-  // A percentage that the user chose survives a change of category.
+  // A percentage that the user chose persists across a change of category.
   const applyDefaultPct = (nextCategory, previousCategory) => {
     if (Number(form.getValues("deductiblePct")) !== getDefaultPct(previousCategory)) return;
     form.setValue("deductiblePct", getDefaultPct(nextCategory));

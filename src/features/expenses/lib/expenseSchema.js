@@ -13,7 +13,7 @@ export const expenseSchema = z.object({
   date: dateSchema,
   category: z.enum(Object.keys(EXPENSE_CATEGORIES), "Pick a category."),
   vendor: createOptionalTextSchema(),
-  /** Null stands for the category's default. */
+  /** Null selects the category's default. */
   deductiblePct: createDecimalSchema({
     maxValue: 100,
     maxDecimals: 0,

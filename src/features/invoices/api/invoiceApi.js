@@ -60,7 +60,7 @@ const invoiceApi = {
 
   getClientBalance: ({ database }, clientId) => readClientBalance(database, clientId),
 
-  /** A job that is already billed is refused unless `input.isExtras` is true. */
+  /** A job that is already billed is rejected unless `input.isExtras` is true. */
   createInvoice: (services, input) =>
     services.database.runTransaction((transaction) =>
       insertInvoice(services, transaction, { ...input, estimateId: null }),

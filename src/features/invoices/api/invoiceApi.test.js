@@ -60,7 +60,7 @@ describe("createInvoice", () => {
     [{ discountValue: "-5" }, "discountValue", "negative"],
     [{ taxPct: 8.12345 }, "taxPct", "4 decimal places"],
     [{ dueDate: "2027-02-30" }, "dueDate", "Pick a date."],
-  ])("refuses invalid input %#", async (input, field, expectedMessage) => {
+  ])("rejects invalid input %#", async (input, field, expectedMessage) => {
     await expect(createTestInvoice(services, input)).rejects.toMatchObject({
       field,
       userMessage: expect.stringContaining(expectedMessage),
@@ -71,7 +71,7 @@ describe("createInvoice", () => {
   test.each([
     ["pct", 150],
     ["amount", 50_000],
-  ])("caps a %s discount at the subtotal", async (discountType, discountValue) => {
+  ])("limits a %s discount at the subtotal", async (discountType, discountValue) => {
     const invoiceId = await createTestInvoice(services, { discountType, discountValue });
     expect(await getInvoice(invoiceId)).toMatchObject({ totalCents: 0, displayStatus: "draft" });
     await invoiceApi.issueInvoice(services, invoiceId);

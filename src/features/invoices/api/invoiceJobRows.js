@@ -38,7 +38,7 @@ const assertJobBillable = (job, invoice) => {
   }
 };
 
-/** Refuses a job that `invoice` adds if it is missing, another client's, or already billed. */
+/** Rejects a job that `invoice` adds if it is missing, another client's, or already billed. */
 export const assertAddedJobsBillable = async (transaction, previousInvoice, invoice) => {
   const previousJobIds = new Set(listJobIds(previousInvoice));
   const addedJobIds = listJobIds(invoice).filter((jobId) => !previousJobIds.has(jobId));

@@ -40,7 +40,7 @@ describe("payments", () => {
     await expectInvoice({ status: "issued", balanceCents: 10_800 });
   });
 
-  test("a payment issues a draft, and a refused one leaves it a draft", async () => {
+  test("a payment issues a draft, and a rejected one leaves it a draft", async () => {
     const draftId = await createTestInvoice(services);
     const expectedTables = await readAllTables(services);
     await expect(recordTestPayment(services, draftId, 22_000)).rejects.toMatchObject({

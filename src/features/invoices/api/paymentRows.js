@@ -11,7 +11,7 @@ export const buildPayment = ({ clock, crypto }, invoice, values) => ({
   clientId: invoice.clientId,
   addedTipCents: 0,
   writeOffCents: 0,
-  // createdAt is the order of entry, which must survive a clock that was set back.
+  // createdAt is the order of entry, which must persist across a clock that was set back.
   createdAt: Math.max(clock.getNow(), (invoice.payments.at(-1)?.createdAt ?? 0) + 1),
   ...values,
 });

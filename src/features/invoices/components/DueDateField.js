@@ -5,7 +5,7 @@ import { formatCount } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { useProfile } from "../../profile/index.js";
 
-/** The `dueDate` field. On a draft, null stands for the default terms. */
+/** The `dueDate` field. On a draft, null selects the default terms. */
 const DueDateField = ({ form, isDraft }) => {
   const { defaultDueDays } = useProfile();
   const today = useToday();

@@ -2,7 +2,7 @@ import { countDaysBetween, formatShortDate } from "../../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
 import { getDisplayStatus } from "./invoiceStatus.js";
 
-const formatLateness = ({ dueDate }, today) =>
+const formatOverdueDays = ({ dueDate }, today) =>
   `${formatCount(countDaysBetween(dueDate, today), "day")} late`;
 
 const formatDueDate = ({ dueDate }, today) =>
@@ -14,7 +14,8 @@ export const describeProgress = (invoice, today, formatAmount) => {
   const { balanceCents, paidCents, writeOffCents, totalCents } = invoice;
   const balanceText = balanceCents < totalCents && `${formatAmount(balanceCents)} left`;
   if (displayStatus === "draft") return "Not issued yet";
-  if (displayStatus === "overdue") return joinDetails(formatLateness(invoice, today), balanceText);
+  if (displayStatus === "overdue")
+    return joinDetails(formatOverdueDays(invoice, today), balanceText);
   if (balanceCents > 0) return balanceText || `Due ${formatDueDate(invoice, today)}`;
   if (balanceCents < 0) return `${formatAmount(-balanceCents)} credit`;
   if (displayStatus === "written_off") return `${formatAmount(paidCents)} paid`;
@@ -27,7 +28,7 @@ export const describeDates = (invoice, today) => {
   const dueText = `Due ${formatDueDate(invoice, today)}`;
   if (invoice.status === "draft") return dueText;
   if (invoice.displayStatus === "overdue")
-    return joinDetails(dueText, formatLateness(invoice, today));
+    return joinDetails(dueText, formatOverdueDays(invoice, today));
   const issueText = `Issued ${formatShortDate(invoice.issueDate, today)}`;
   return joinDetails(issueText, invoice.balanceCents > 0 && dueText);
 };

@@ -17,7 +17,7 @@ const mergePayment = (invoice, payment) =>
     ? invoice.payments.map((other) => (other.id === payment.id ? payment : other))
     : [...invoice.payments, payment];
 
-// Refuses a history in which, on some date, more was refunded than had been paid.
+// Rejects a history in which, on some date, more was refunded than had been paid.
 const applyChanges = (invoice, changes, field) => {
   assertNotVoid(invoice);
   let netCents = 0;

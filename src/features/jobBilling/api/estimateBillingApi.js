@@ -24,7 +24,7 @@ const readLinkableEstimates = (executor, jobId) =>
   );
 
 // Where a method takes `options`, it is `{ isExtras }`: without it, a job that another invoice
-// already bills is refused.
+// already bills is rejected.
 const estimateBillingApi = {
   listLinkableEstimates: ({ database }, jobId) => readLinkableEstimates(database, jobId),
 

@@ -87,7 +87,7 @@ describe("convertEstimate", () => {
     expect(await invoiceApi.listInvoices(services)).toHaveLength(1);
   });
 
-  test("refuses an unsigned estimate", async () => {
+  test("rejects an unsigned estimate", async () => {
     const id = await createTestEstimate(services);
     await expect(estimateBillingApi.convertEstimate(services, id)).rejects.toMatchObject({
       code: "INVALID_STATUS",

@@ -91,12 +91,15 @@ describe("many jobs", () => {
     expect(lines[1].description).toBe("Driveway wash, 9 Elm St (Jan 6, 2027)");
   });
 
-  test("refuses an unfinished job and another client's job", async () => {
-    const billWith = (jobId) => jobBillingApi.createInvoiceForJobs(services, [januaryJobId, jobId]);
-    await expect(billWith(await createTestJob(services, { clientId }))).rejects.toThrow(
+  test("rejects an unfinished job and another client's job", async () => {
+    const createInvoiceWithJob = (jobId) =>
+      jobBillingApi.createInvoiceForJobs(services, [januaryJobId, jobId]);
+    await expect(createInvoiceWithJob(await createTestJob(services, { clientId }))).rejects.toThrow(
       "scheduled",
     );
-    await expect(billWith(await createCompletedTestJob(services))).rejects.toThrow("has clientId");
+    await expect(createInvoiceWithJob(await createCompletedTestJob(services))).rejects.toThrow(
+      "has clientId",
+    );
     expect(await listBillableJobIds()).toHaveLength(2);
   });
 

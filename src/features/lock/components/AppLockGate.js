@@ -6,7 +6,7 @@ import useAppLock from "../hooks/useAppLock.js";
 
 /**
  * Covers `children` while the app is locked or in the task switcher. They are mounted at the first
- * unlock and stay mounted, so a half-filled form survives the lock.
+ * unlock and stay mounted, so a half-filled form persists across the lock.
  */
 const AppLockGate = ({ children }) => {
   const { backButton } = useServices();

@@ -36,7 +36,7 @@ const useAppLock = () => {
     return appState.subscribe(applyAppState);
   }, [appState, clock, isLockEnabled]);
 
-  // A task can launch the app in the background, where the system refuses to show its prompt.
+  // A task can launch the app in the background, where the system does not show its prompt.
   const shouldPrompt = state.isLocked && state.isActive && state.isPromptPending;
   useEffect(() => {
     if (shouldPrompt) requestUnlock();

@@ -1,6 +1,6 @@
 import { importImage } from "../../media/api/importImage.js";
 
-// At most 256 colors of the whole photo survive, too few to read even a close-up license plate.
+// At most 256 colors of the whole photo remain, too few to read even a close-up license plate.
 // An SVG blur filter is no substitute: Android caps its radius at 25 device pixels.
 const BLUR_TEXTURE_ENCODING = { maxLongSide: 16, format: "png", quality: 1 };
 

@@ -44,7 +44,7 @@ const markupApi = {
     );
   },
 
-  /** Goes back to the original. It is refused when the flattened copy is the only file left. */
+  /** Goes back to the original. It is rejected when the flattened copy is the only file left. */
   removeMarkup: (services, photoId) =>
     runWithTemporaryFiles(services, async (trackUri) => {
       const { database, mediaStore } = services;

@@ -63,7 +63,7 @@ test.each([
   expect(await listMediaFiles(services)).toHaveLength(2);
 });
 
-test("a refused save keeps the previous markup", async () => {
+test("a rejected save keeps the previous markup", async () => {
   await saveMarkup();
   const previousState = [await getMarkup(), await listMediaFiles(services)];
 

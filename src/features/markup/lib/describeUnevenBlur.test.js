@@ -9,7 +9,7 @@ const buildPair = (beforeJson, afterJson) => ({
   after: { role: "after", annotationsJson: afterJson },
 });
 
-test("pairs that are blurred alike, or incomplete, need no confirmation", () => {
+test("pairs that are both blurred, or incomplete, need no confirmation", () => {
   const incompletePair = { ...buildPair(BLUR_JSON, NO_ANNOTATIONS), after: null };
   const pairs = [
     buildPair(BLUR_JSON, BLUR_JSON),

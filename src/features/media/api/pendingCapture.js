@@ -14,7 +14,7 @@ export const runWithPendingTarget = async ({ keyValueStore }, target, pickAssets
 };
 
 /**
- * Resolves to `{ target, assets }` of a picker that outlived the app, or to null. `assets` is empty
+ * Resolves to `{ target, assets }` of a picker whose process was killed, or to null. `assets` is empty
  * when the user cancelled it.
  */
 export const takePendingCapture = async ({ keyValueStore, imagePicker }) => {

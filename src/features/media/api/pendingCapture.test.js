@@ -3,7 +3,7 @@ import { runWithPendingTarget, takePendingCapture } from "./pendingCapture.js";
 
 let services;
 
-describe("a picker that outlives the app", () => {
+describe("a picker whose process is killed", () => {
   const assets = [{ uri: "file:///cache/ImagePicker/a.jpg", exif: null }];
   const target = { jobId: "job", role: "after", pairIds: ["pair"] };
 
@@ -29,7 +29,7 @@ describe("a picker that outlives the app", () => {
     expect(await takePendingCapture(services)).toEqual({ target, assets: [] });
   });
 
-  test("never lands on the job of an earlier picker that failed", async () => {
+  test("is never attached to the job of an earlier picker that failed", async () => {
     await expect(
       runWithPendingTarget(services, target, () => Promise.reject(new Error("No camera"))),
     ).rejects.toThrow("No camera");

@@ -7,7 +7,7 @@ import { useServices } from "../../../services/hooks/useServices.js";
 
 /**
  * Shows the stored `fileName`, or the cache file at `uri`. Without `label` it is decorative.
- * A missing or damaged file shows a placeholder, with `missingMessage` where there is room for it.
+ * A missing or damaged file shows a placeholder, with `missingMessage` where it fits.
  * `isFullResolution` keeps the pixels that zooming needs.
  */
 const MediaImage = ({

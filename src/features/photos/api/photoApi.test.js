@@ -36,7 +36,7 @@ const readStoredState = async () => ({
   cacheFiles: await services.fileStore.listDirectory(services.fileStore.cacheDirectoryUri),
 });
 
-const expectRefusal = async (action, expectedError) => {
+const expectRejection = async (action, expectedError) => {
   const previousState = await readStoredState();
   await expect(action()).rejects.toMatchObject(expectedError);
   expect(await readStoredState()).toEqual(previousState);
@@ -89,34 +89,34 @@ test("takes takenAt from EXIF, and otherwise from the clock", async () => {
   expect(photoWithoutExif.takenAt).toBeGreaterThanOrEqual(toTestInstant("09:00"));
 });
 
-test("refuses a filled slot, another job's pair, a deleted job and a long caption", async () => {
+test("rejects a filled slot, another job's pair, a deleted job and a long caption", async () => {
   const { pairId } = await addPhoto({ role: "before" });
   const otherJobId = await createTestJob(services);
-  await expectRefusal(() => addPhoto({ role: "before", pairId }), { code: "SLOT_UNAVAILABLE" });
-  await expectRefusal(() => addPhoto({ role: "after", pairId, jobId: otherJobId }), {
+  await expectRejection(() => addPhoto({ role: "before", pairId }), { code: "SLOT_UNAVAILABLE" });
+  await expectRejection(() => addPhoto({ role: "after", pairId, jobId: otherJobId }), {
     code: "SLOT_UNAVAILABLE",
   });
-  await expectRefusal(() => addPhoto({ jobId: "deleted" }), { code: "NOT_FOUND" });
-  await expectRefusal(() => addPhoto({ caption: "x".repeat(201) }), {
+  await expectRejection(() => addPhoto({ jobId: "deleted" }), { code: "NOT_FOUND" });
+  await expectRejection(() => addPhoto({ caption: "x".repeat(201) }), {
     field: "caption",
     userMessage: "The limit is 200 characters.",
   });
 });
 
-test("refuses a file that is not an image, is truncated or is too large", async () => {
+test("rejects a file that is not an image, is truncated or is too large", async () => {
   const truncatedBytes = (await services.fileStore.readBytes(uri)).slice(0, 200);
   for (const bytes of [Buffer.from("name,phone"), Buffer.alloc(0), truncatedBytes]) {
     uri = await writePickedFile(services, bytes);
-    await expectRefusal(addPhoto, { code: "INVALID_IMAGE" });
+    await expectRejection(addPhoto, { code: "INVALID_IMAGE" });
   }
   jest.spyOn(services.fileStore, "getFileSize").mockResolvedValue(MAX_IMAGE_BYTES + 1);
-  await expectRefusal(addPhoto, { userMessage: expect.stringContaining("50 MB") });
+  await expectRejection(addPhoto, { userMessage: expect.stringContaining("50 MB") });
 });
 
 test("reports a full disk instead of a damaged file", async () => {
   jest.spyOn(services.imageProcessor, "encodeImage").mockRejectedValue(new Error("Write failed"));
   jest.spyOn(services.fileStore, "getFreeBytes").mockResolvedValue(0);
-  await expectRefusal(addPhoto, { code: "LOW_SPACE" });
+  await expectRejection(addPhoto, { code: "LOW_SPACE" });
 });
 
 test("a failed write of the thumbnail leaves no row and no file", async () => {
@@ -125,13 +125,13 @@ test("a failed write of the thumbnail leaves no row and no file", async () => {
     .spyOn(services.fileStore, "copyFile")
     .mockImplementationOnce(copyFile)
     .mockRejectedValueOnce(new Error("ENOSPC"));
-  await expectRefusal(addPhoto, { message: "ENOSPC" });
+  await expectRejection(addPhoto, { message: "ENOSPC" });
 });
 
-test("the free plan refuses a 31st photo, even a concurrent one, but allows replacing", async () => {
+test("the free plan rejects a 31st photo, even a concurrent one, but allows replacing", async () => {
   const results = await Promise.allSettled(Array.from({ length: 31 }, () => addPhoto()));
   expect(results.filter(({ status }) => status === "fulfilled")).toHaveLength(30);
-  await expectRefusal(addPhoto, { code: "UPGRADE_REQUIRED", details: { reason: "photos" } });
+  await expectRejection(addPhoto, { code: "UPGRADE_REQUIRED", details: { reason: "photos" } });
 
   await photoApi.replacePhoto(services, (await listJobPhotos()).extras[0].id, { uri });
   await setIsPro(services, true);
@@ -207,9 +207,9 @@ describe("movePhoto", () => {
     expect([...pairNames, ...extras.map(getCaption)].join(" ")).toBe(expected);
   });
 
-  test.each(["before", "after"])("refuses the %s slot of another job's pair", async (role) => {
+  test.each(["before", "after"])("rejects the %s slot of another job's pair", async (role) => {
     const { pairId } = await addPhoto({ role: "before", jobId: await createTestJob(services) });
-    await expectRefusal(() => photoApi.movePhoto(services, photos.A1.id, { role, pairId }), {
+    await expectRejection(() => photoApi.movePhoto(services, photos.A1.id, { role, pairId }), {
       code: "SLOT_UNAVAILABLE",
     });
   });

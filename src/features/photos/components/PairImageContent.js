@@ -13,7 +13,7 @@ import { PAIR_ROLES, PHOTO_ROLE_LABELS } from "../constants.js";
 // The image leaves the app, so it never follows the phone's dark mode.
 const { colors } = lightTheme;
 const MARGIN = 32;
-const HOLE_INSET = 2;
+const CUTOUT_INSET = 2;
 const BADGE = { fontSize: 40, height: 72, padding: 28 };
 const LOGO_PADDING = 10;
 const MAX_LOGO_ASPECT_RATIO = 3;
@@ -106,8 +106,8 @@ const buildRectangleData = ({ x = 0, y = 0, width, height }, inset) =>
 
 // It has a hole under each photo, so that rasterizeSvg detects one that was not drawn.
 const Background = ({ layout }) => {
-  const holes = PAIR_ROLES.map((role) => buildRectangleData(layout[role], HOLE_INSET));
-  const pathData = [buildRectangleData(layout, 0), ...holes].join(" ");
+  const cutouts = PAIR_ROLES.map((role) => buildRectangleData(layout[role], CUTOUT_INSET));
+  const pathData = [buildRectangleData(layout, 0), ...cutouts].join(" ");
   return <Path d={pathData} fillRule="evenodd" fill={colors.surface} />;
 };
 

@@ -35,7 +35,7 @@ export const captureUntilCancelled = async (services, target) => {
   return photoCount;
 };
 
-/** Saves the photos of a picker that outlived the app. */
+/** Saves the photos of a picker whose process was killed. */
 export const recoverPhotoCapture = async (services, { target, assets }) => {
   await importWithProgress(services, target, assets);
   showToast("Your last photo was saved to its job.");

@@ -6,7 +6,7 @@ import showUpgradeSheet from "../components/showUpgradeSheet.js";
 
 const NO_TABLES = [];
 
-/** Keeps the cached entitlement current, and opens the upgrade sheet for a refused action. */
+/** Keeps the cached entitlement current, and opens the upgrade sheet for a rejected action. */
 const usePlanSync = () => {
   useReconciliation(planApi.refreshEntitlement, NO_TABLES);
   useEffect(

@@ -56,7 +56,7 @@ const DISCOUNT_SCHEMAS = {
 };
 
 const PRICING_FIELDS = {
-  // The length is checked first, so an oversized list is refused without parsing each line.
+  // The length is checked first, so an oversized list is rejected without parsing each line.
   lines: z
     .array(z.unknown(), "Add at least one line.")
     .min(1, "Add at least one line.")

@@ -52,7 +52,7 @@ test.each([
   ["paymentLink", "https://paypal.com@pay.example"],
   ["paymentLink", "ana@example.com"],
   ["paymentLink", 'pay.example/"onclick="x'],
-])("refuses %s = %j", async (field, value) => {
+])("rejects %s = %j", async (field, value) => {
   await expect(applyChanges(await createTestServices(), { [field]: value })).rejects.toMatchObject({
     code: "INVALID_INPUT",
     field,
@@ -122,7 +122,7 @@ test("the next number must be above the highest used with the same prefix", asyn
   );
 });
 
-test("refuses another prefix that spells a used number", async () => {
+test("rejects another prefix that produces a used number", async () => {
   const services = await createTestServices();
   await createIssuedTestInvoice(services);
   await expect(

@@ -12,7 +12,7 @@ const LogoField = ({ control }) => {
 
   const pickAction = useAction(async (services) => {
     const file = await services.documentPicker.pickDocument({ type: "image/*" });
-    // Imported now, so that an unreadable file is refused before the form is saved.
+    // Imported now, so that an unreadable file is rejected before the form is saved.
     if (file) field.onChange(await importLogo(services, file.uri));
   });
 

@@ -74,7 +74,7 @@ const bookingApi = {
       return jobId;
     }),
 
-  /** Resolves to the count of upcoming jobs that a recurrence edit left alone. */
+  /** Resolves to the count of upcoming jobs that a recurrence edit left unchanged. */
   updateBooking: (services, target, input, scope = "single") =>
     services.database.runTransaction(async (transaction) => {
       const booking = parseInput(bookingSchema, input);
@@ -103,7 +103,7 @@ const bookingApi = {
       return copyChecklistToRecurrence(services, transaction, source);
     }),
 
-  /** Always deletes the target itself. Resolves to the count of later jobs that it left alone. */
+  /** Always deletes the target itself. Resolves to the count of later jobs that it left unchanged. */
   deleteBooking: (services, target, scope = "single") =>
     services.database.runTransaction(async (transaction) => {
       const source = await readTarget(services, transaction, target);

@@ -27,7 +27,7 @@ test.each([
   [{ date: "2027-02-30" }, "date", "Pick a date."],
   [{ date: "9999-12-31" }, "date", "Pick a date in the years 2000 to 2099."],
   [{ title: " " }, "title", "Enter a title."],
-])("refuses %j at its field", async (overrides, field, userMessage) => {
+])("rejects %j at its field", async (overrides, field, userMessage) => {
   await expect(createTestRecurrence(services, overrides)).rejects.toMatchObject({
     field,
     userMessage,

@@ -76,7 +76,7 @@ describe("after a restore", () => {
     await backupApi.restoreBackup(services, await backupApi.openBackup(services, uri));
   };
 
-  test("a new phone continues the recurrence from today, without the dates in between", async () => {
+  test("a new installation continues the recurrence from today, without the dates in between", async () => {
     const bytes = await createRecurrenceBackup(await createTestServices());
     const services = await createTestServices({ profile: null });
     const onCommit = jest.fn();
@@ -92,7 +92,7 @@ describe("after a restore", () => {
     );
   });
 
-  test("the same phone generates again only the jobs that the backup lacks", async () => {
+  test("the same installation generates again only the jobs that the backup lacks", async () => {
     const services = await createTestServices();
     const bytes = await createRecurrenceBackup(services);
     await generateJobsOn(services, "2027-01-18");

@@ -141,7 +141,7 @@ describe("the free job quota", () => {
     expect(usageCounters.map((row) => row.jobsCreated)).toEqual([10, createdCount]);
   });
 
-  test("a new recurrence at the quota is refused and leaves no row", async () => {
+  test("a new recurrence at the quota is rejected and leaves no row", async () => {
     const services = await createBlockedRecurrence();
     const tables = await readAllTables(services);
     await expect(

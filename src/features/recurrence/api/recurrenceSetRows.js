@@ -4,10 +4,10 @@ import { buildJobChanges, buildOccurrence } from "../lib/bookings.js";
 import { listPendingDates } from "../lib/occurrenceDates.js";
 import { encodeRecurrence, readLinkedRecurrences } from "./recurrenceRows.js";
 
-// Half of the longest period: an older occurrence cannot stand for a date from today on.
+// Half of the longest period: an older occurrence cannot represent a date from today on.
 const HISTORY_DAY_COUNT = 183;
 
-// A recurrence set edit leaves a protected job alone. The first parameter is the current instant.
+// A recurrence set edit does not change a protected job. The first parameter is the current instant.
 const SELECT_JOBS_SQL = `
   SELECT *, (
     startAt < ? OR status != 'scheduled' OR startedAt IS NOT NULL OR notes IS NOT NULL

@@ -36,9 +36,9 @@ beforeEach(async () => {
   jobs = await listTestJobs(services);
 });
 
-const editOne = (index, changes) =>
+const editOccurrence = (index, changes) =>
   editTestBooking(services, { jobId: jobs[index].id }, changes, "single");
-const editFrom = (index, changes) =>
+const editFutureOccurrences = (index, changes) =>
   editTestBooking(services, { jobId: jobs[index].id }, changes, "future");
 const deleteFrom = (index, scope) =>
   bookingApi.deleteBooking(services, { jobId: jobs[index].id }, scope);
@@ -51,7 +51,7 @@ const getPendingTarget = (occurrenceDate) => ({
 
 describe("details", () => {
   test("change in place from the chosen job on, and in jobs generated later", async () => {
-    await editFrom(2, { startMinute: 10 * 60, priceCents: "155" });
+    await editFutureOccurrences(2, { startMinute: 10 * 60, priceCents: "155" });
     expect(await listColumn("id")).toEqual(jobs.map(({ id }) => id));
     expect(await readUsage()).toBe(4);
     await generateJobsOn(services, "2027-01-10");
@@ -65,8 +65,8 @@ describe("details", () => {
   });
 
   test("that were not edited keep each job's own value, and a moved job keeps its time", async () => {
-    await editOne(2, { priceCents: 20_000, date: "2027-01-28" });
-    await editFrom(0, { title: "Deep clean", startMinute: 8 * 60 });
+    await editOccurrence(2, { priceCents: 20_000, date: "2027-01-28" });
+    await editFutureOccurrences(0, { title: "Deep clean", startMinute: 8 * 60 });
     expect((await listTestJobs(services))[2]).toMatchObject({
       title: "Deep clean",
       priceCents: 20_000,
@@ -76,8 +76,8 @@ describe("details", () => {
   });
 
   test("all apply when the form is saved without an edit", async () => {
-    await editOne(2, { priceCents: 20_000 });
-    await editFrom(2, {});
+    await editOccurrence(2, { priceCents: 20_000 });
+    await editFutureOccurrences(2, {});
     expect(await listColumn("priceCents")).toEqual([14_000, 14_000, 20_000, 20_000]);
   });
 });
@@ -111,10 +111,10 @@ describe.each([
       estimateApi.createEstimate(services, { clientId, jobId: id, lines: LINES }),
   ],
 ])("a job that %s", (_, protectJob) => {
-  test("survives a recurrence edit and its end, and its week gets no second job", async () => {
+  test("persists across a recurrence edit and its end, and its week gets no second job", async () => {
     await protectJob(jobs[1]);
     const expectedJob = await jobApi.getJob(services, jobs[1].id);
-    await editFrom(0, { date: "2027-01-13", title: "Deep clean" });
+    await editFutureOccurrences(0, { date: "2027-01-13", title: "Deep clean" });
     expect((await listJobDays(services)).slice(1, 4)).toEqual(["01-19", "01-27", "02-03"]);
     await deleteFrom(0, "future");
     expect(await listJobDays(services)).toEqual(["01-19"]);
@@ -130,7 +130,7 @@ describe("dates", () => {
   ])(
     "moving January 19 to %s keeps ids and occurrenceDate, and uses no quota",
     async (date, expectedDays) => {
-      await editFrom(1, { date });
+      await editFutureOccurrences(1, { date });
       expect(await listJobDays(services)).toEqual(expectedDays);
       for (const { id, occurrenceDate } of jobs) {
         expect(await jobApi.getJob(services, id)).toMatchObject({ occurrenceDate });
@@ -139,20 +139,20 @@ describe("dates", () => {
     },
   );
 
-  test("a sparser rule deletes the surplus, and a denser one counts only the added jobs", async () => {
-    await editFrom(0, { rule: "nweekly", interval: 2 });
+  test("a sparser rule deletes the excess jobs, and a denser one counts only the added jobs", async () => {
+    await editFutureOccurrences(0, { rule: "nweekly", interval: 2 });
     expect(await listColumn("id")).toEqual([jobs[0].id, jobs[2].id]);
-    await editFrom(0, { rule: "weekly" });
+    await editFutureOccurrences(0, { rule: "weekly" });
     expect(await listJobDays(services)).toEqual(["01-12", "01-19", "01-26", "02-02"]);
     expect(await readUsage()).toBe(6);
   });
 
   test("a skipped or moved job is not generated again on a new weekday, or on the old one", async () => {
     await deleteFrom(1, "single");
-    await editOne(2, { date: "2027-01-30" });
-    await editFrom(0, { date: "2027-01-14" });
+    await editOccurrence(2, { date: "2027-01-30" });
+    await editFutureOccurrences(0, { date: "2027-01-14" });
     expect(await listJobDays(services)).toEqual(["01-14", "01-30", "02-04"]);
-    await editFrom(0, { date: "2027-01-12" });
+    await editFutureOccurrences(0, { date: "2027-01-12" });
     expect(await listJobDays(services)).toEqual(["01-12", "01-30", "02-02"]);
     expect((await bookingApi.getBooking(services, { jobId: jobs[0].id })).nextDates).toEqual([
       "2027-01-30",
@@ -164,12 +164,12 @@ describe("dates", () => {
 
   test("a skipped week stays skipped when the recurrence moves to the other end of the week", async () => {
     await deleteFrom(1, "single");
-    await editFrom(0, { date: "2027-01-17" });
+    await editFutureOccurrences(0, { date: "2027-01-17" });
     expect(await listJobDays(services)).toEqual(["01-17", "01-31", "02-07"]);
   });
 
   test("ending at the first job of a new weekday returns the recurrence to its earlier one", async () => {
-    await editFrom(2, { date: "2027-01-27" });
+    await editFutureOccurrences(2, { date: "2027-01-27" });
     await deleteFrom(2, "future");
     await recurrenceApi.generateJobs(services);
     expect(await listJobDays(services)).toEqual(["01-12", "01-19"]);
@@ -179,8 +179,8 @@ describe("dates", () => {
   });
 
   test("a job from before a change of weekday still edits and ends the whole recurrence", async () => {
-    await editFrom(2, { date: "2027-01-27" });
-    await editFrom(0, { priceCents: 100 });
+    await editFutureOccurrences(2, { date: "2027-01-27" });
+    await editFutureOccurrences(0, { priceCents: 100 });
     await generateJobsOn(services, "2027-01-11");
     expect(await listJobDays(services)).toEqual(["01-12", "01-19", "01-27", "02-03", "02-10"]);
     expect(new Set(await listColumn("priceCents"))).toEqual(new Set([100]));
@@ -191,14 +191,14 @@ describe("dates", () => {
 
   test("removing an end date restores the jobs that it deleted, but not a skipped one", async () => {
     await deleteFrom(2, "single");
-    await editFrom(0, { endDate: "2027-01-15" });
+    await editFutureOccurrences(0, { endDate: "2027-01-15" });
     expect(await listJobDays(services)).toEqual(["01-12"]);
-    await editFrom(0, { endDate: null });
+    await editFutureOccurrences(0, { endDate: null });
     expect(await listJobDays(services)).toEqual(["01-12", "01-19", "02-02"]);
   });
 
   test("removing the rule makes the job a one-off and ends the recurrence", async () => {
-    await editFrom(1, { rule: null, title: "Final clean" });
+    await editFutureOccurrences(1, { rule: null, title: "Final clean" });
     await generateJobsOn(services, "2027-02-01");
     expect(await listTestJobs(services)).toMatchObject([
       { id: jobs[0].id },
@@ -245,7 +245,7 @@ describe("an occurrence without a job", () => {
 
 test("a price set for a later date keeps that date when the weekday changes", async () => {
   await editTestBooking(services, getPendingTarget("2027-02-23"), { priceCents: 100 }, "future");
-  await editFrom(0, { date: "2027-01-13" });
+  await editFutureOccurrences(0, { date: "2027-01-13" });
   await generateJobsOn(services, "2027-01-25");
   expect((await listTestJobs(services)).slice(4)).toMatchObject([
     { start: "02-10 09:00", priceCents: 14_000 },

@@ -18,7 +18,7 @@ const assignDates = ({
   maxDistance,
   maxReuseDate,
 }) => {
-  const findCounterpart = (oldDate) => {
+  const findMatchingDate = (oldDate) => {
     const getDistance = (date) => Math.abs(countDaysBetween(oldDate, date) - offsetDayCount);
     return dates
       .filter((date) => getDistance(date) <= maxDistance)
@@ -27,7 +27,7 @@ const assignDates = ({
   const consumedDates = new Set([
     ...reservedDates,
     ...fixedDates,
-    ...fixedDates.map(findCounterpart).filter(Boolean),
+    ...fixedDates.map(findMatchingDate).filter(Boolean),
   ]);
   const datesByJobId = new Map();
 
@@ -40,7 +40,7 @@ const assignDates = ({
     }
   };
 
-  assignRemainingJobs(findCounterpart);
+  assignRemainingJobs(findMatchingDate);
   assignRemainingJobs(() => dates.find((date) => date <= maxReuseDate && !consumedDates.has(date)));
   return { datesByJobId, consumedDates: [...consumedDates].sort() };
 };

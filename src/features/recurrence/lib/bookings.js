@@ -9,7 +9,7 @@ const pickFields = (values, fields) =>
 const hasChangedField = (values, previousValues, fields) =>
   fields.some((field) => values[field] !== previousValues[field]);
 
-/** `monthDay` counts only where the date is ambiguous: February 28 can stand for the 31st. */
+/** `monthDay` counts only where the date is ambiguous: February 28 can represent the 31st. */
 export const buildPattern = ({ rule, interval, date, monthDay, endDate }) => {
   const resolvedMonthDay = Math.max(getMonthDay(date), isLastDayOfMonth(date) ? monthDay : 0);
   return {

@@ -11,7 +11,7 @@ export const describeJobDeletion = ({ title, checklistItems, photoCount, notes }
   return `“${title}” is deleted for good${contents}. Any invoices, estimates, trips and expenses stay.`;
 };
 
-/** Adds to `message` how many jobs a recurrence edit left alone. */
+/** Adds to `message` how many jobs a recurrence edit left unchanged. */
 export const describeEditResult = (message, protectedJobCount) =>
   protectedJobCount === 0
     ? message

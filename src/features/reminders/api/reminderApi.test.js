@@ -45,7 +45,7 @@ describe("reminder days", () => {
     expect((await profileApi.getProfile(services)).reminderDays).toEqual([1, 7, 14, 30]);
   });
 
-  test.each(["", "0", "-3", "1.5", "abc", 366])("refuse %j", async (day) => {
+  test.each(["", "0", "-3", "1.5", "abc", 366])("reject %j", async (day) => {
     await expect(addDay(day)).rejects.toMatchObject({ field: "day" });
   });
 

@@ -53,13 +53,13 @@ test.each([
   [{ description: "x".repeat(201) }, "description"],
   [{ unitPriceCents: "-5" }, "unitPriceCents"],
   [{ unitPriceCents: 1_000_000_000 }, "unitPriceCents"],
-])("refuses invalid input at its field (%#)", async (changes, field) => {
+])("rejects invalid input at its field (%#)", async (changes, field) => {
   await expect(
     savedItemApi.createSavedItem(services, { ...ITEM, ...changes }),
   ).rejects.toMatchObject({ field });
 });
 
-test("after Pro ends, items stay listed and every other method is refused", async () => {
+test("after Pro ends, items stay listed and every other method is rejected", async () => {
   const id = await savedItemApi.createSavedItem(services, ITEM);
   await setIsPro(services, false);
   const expectedTables = await readAllTables(services);

@@ -39,7 +39,7 @@ export const describeNextDates = (dates, today) =>
     ? "No more visits after this one."
     : `Next: ${joinDetails(...dates.map((date) => formatShortDate(date, today)))}`;
 
-/** The days that `date` can stand for. The first is selected unless `monthDay` is a later one. */
+/** The days that `date` can represent. The first is selected unless `monthDay` is a later one. */
 export const listMonthDayOptions = (date, monthDay) => {
   const day = getMonthDay(date);
   const laterDays = isLastDayOfMonth(date) ? [29, 30, 31].filter((value) => value > day) : [];

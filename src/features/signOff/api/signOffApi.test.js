@@ -20,7 +20,7 @@ const createSignedJob = async () => {
   return jobId;
 };
 
-test("refuses a job that is not completed, and leaves no file", async () => {
+test("rejects a job that is not completed, and leaves no file", async () => {
   const jobId = await createTestJob(services);
   await expect(signOffApi.signOffJob(services, jobId, TEST_SIGNATURE)).rejects.toMatchObject({
     code: "JOB_NOT_COMPLETED",

@@ -212,7 +212,7 @@ describe("tax years", () => {
     expect(years).toEqual([2028, 2027, 2026, 2023, 2022, 2020]);
   });
 
-  test.each([undefined, "last", 2026.5, 10_000])("the year %p is refused", async (year) => {
+  test.each([undefined, "last", 2026.5, 10_000])("the year %p is rejected", async (year) => {
     await expect(
       taxExportApi.createArchive(await createTestServices(), year),
     ).rejects.toMatchObject({

@@ -114,7 +114,7 @@ test("progress rises to 1, and cancelling at any step leaves no file", async () 
   }
 });
 
-test("it refuses before writing when the phone is low on space", async () => {
+test("it rejects before writing when the phone is low on space", async () => {
   await createExpenseWithReceipt(1);
   jest.spyOn(services.fileStore, "getFreeBytes").mockResolvedValue(20_000_000);
 

@@ -34,7 +34,7 @@ test.each([
   },
 );
 
-test("6,000 and 6,500 miles in the halves of 2026 are worth 9,290.00", async () => {
+test("6,000 and 6,500 miles in the halves of 2026 have the value 9,290.00", async () => {
   const services = await createTestServices();
   for (const miles of [2000, 2000, 2000])
     await createTestTrip(services, { date: "2026-06-30", miles });
@@ -111,7 +111,7 @@ test.each([
   [{ hasChange: true, changeDate: "2027-07-01" }, "changedRatePerMile", "Enter the rate"],
   [{ hasChange: true, changeDate: "2028-07-01", changedRatePerMile: 1 }, "changeDate", "same year"],
   [{ hasChange: true, changeDate: "2027-01-01", changedRatePerMile: 1 }, "changeDate", "January 1"],
-])("refuses %j", async (overrides, field, message) => {
+])("rejects %j", async (overrides, field, message) => {
   const services = await createTestServices();
   const input = { year: 2027, ratePerMile: 0.7, ...overrides };
   await expect(mileageRateApi.setYearRates(services, input)).rejects.toMatchObject({

@@ -12,7 +12,7 @@ test.each([
   [{ purpose: " " }, "Say what the trip was for."],
   [{ date: "2027-02-30" }, "Pick a date."],
   [{ jobId: "missing" }, "This job no longer exists."],
-])("refuses a trip with %j", async (overrides, userMessage) => {
+])("rejects a trip with %j", async (overrides, userMessage) => {
   const services = await createTestServices();
   await expect(createTestTrip(services, overrides)).rejects.toMatchObject({ userMessage });
   expect(await tripApi.listTrips(services, { limit: 1 })).toEqual([]);
@@ -33,7 +33,7 @@ test("an edit revalues the trip, and a deleted trip cannot be edited", async () 
   });
 });
 
-test("a page carries the totals of whole months, and the summary lists the years", async () => {
+test("a page has the totals of whole months, and the summary lists the years", async () => {
   const services = await createTestServices();
   for (const date of ["2024-03-01", "2026-12-01", "2026-12-15", "2026-12-31", "2027-01-01"]) {
     await createTestTrip(services, { date, miles: 0.1 });

@@ -75,7 +75,7 @@ test("the live counter equals computeRouteMiles, and rejected fixes stay off the
   expect(new Set(latitudes)).toEqual(new Set(["38.6"]));
 });
 
-test("a second start and a refused save both keep the recording", async () => {
+test("a second start and a rejected save both keep the recording", async () => {
   const services = await startTrip();
   await services.location.driveMiles(1);
   await tripRecordingApi.startRecording(services);
@@ -85,7 +85,7 @@ test("a second start and a refused save both keep the recording", async () => {
   expect(await getMiles(services)).toBeCloseTo(1, 1);
 });
 
-test("a killed app keeps its miles, and resuming bridges the gap", async () => {
+test("a killed app keeps its miles, and resuming adds the distance of the gap", async () => {
   const killedServices = await startTrip();
   await killedServices.location.driveMiles(2);
   const services = await launchApp(killedServices);

@@ -39,7 +39,7 @@ const defineAddressRule = (role, source) => ({
   pattern: compilePattern(`${OWNER}*(${SITE})?(?:${ADDRESS}(\\d*))??(?:${source})`),
 });
 
-// The first rule that matches wins. Among columns with one role, the lowest rank is preferred.
+// The first rule that matches applies. Among columns with one role, the lowest rank is preferred.
 const RULES = [
   { role: "contactName", pattern: compilePattern("(?:primary|main)?contact(?:person)?(?:name)?") },
   defineNameRule(

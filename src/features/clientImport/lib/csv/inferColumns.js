@@ -140,11 +140,11 @@ const inferColumns = (headers, rows) => {
   completeSplitName(columns);
   const hasNames = Boolean(findColumn(columns, NAME_ROLES));
   return columns.map((column) => {
-    const isRemark =
+    const isNotesColumn =
       hasNames && !column.header && column.role === "ignored" && isMostly(column, isText);
     return {
       header: column.header,
-      role: isRemark ? "notes" : column.role,
+      role: isNotesColumn ? "notes" : column.role,
       example: column.samples[0],
     };
   });

@@ -28,13 +28,13 @@ const evaluateDelimiter = (sample, delimiter) => {
   const isSplit = headerIndex !== -1 || columnCount > 1;
   const alignedRowCount = isSplit ? rows.filter((cells) => cells.length === columnCount).length : 0;
   const contactRowCount = rows.filter(hasContactCell).length;
-  const strayQuoteCount = rows.filter((cells) => cells.some((cell) => cell[0] === '"')).length;
+  const unparsedQuoteCount = rows.filter((cells) => cells.some((cell) => cell[0] === '"')).length;
   // One recognized header needs no delimiter; each further one outweighs the rest.
   const score =
     Math.max(roleCount - 1, 0) * 4 * SAMPLE_ROW_COUNT +
     contactRowCount +
     alignedRowCount -
-    2 * strayQuoteCount;
+    2 * unparsedQuoteCount;
   return { delimiter, headerIndex, headers, isHeaderKnown: roleCount > 0, columnCount, score };
 };
 

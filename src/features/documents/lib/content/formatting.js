@@ -6,7 +6,7 @@ const splitLines = (text) => (text ?? "").split(/,?\s*\n\s*/).filter(Boolean);
 
 export const joinLines = (text) => splitLines(text).join(", ");
 
-/** `widthRatio` gives the name more room than the dates and amounts beside it. */
+/** `widthRatio` gives the name more width than the dates and amounts beside it. */
 export const buildClientFact = (label, { name, address }) => {
   const lines = splitLines(address);
   const detail = lines.join(lines.length > MAX_ADDRESS_LINE_COUNT ? ", " : "\n");

@@ -5,7 +5,7 @@ import { BODY_TEXT, CAPTION_GAP, COLUMN_GAP, PHOTO_LABEL_HEIGHT } from "./metric
 import { MIN_PHOTO_SCALE } from "./paginateSections.js";
 import { estimateTextHeight } from "../../../../helpers/textMeasurement.js";
 
-// A photo beyond these proportions is letterboxed, which leaves its neighbor and its label room.
+// A photo beyond these proportions is letterboxed, which leaves its neighbor and its label space.
 const MIN_FRAME_RATIO = 0.75;
 const MAX_FRAME_RATIO = 1.8;
 // A row holds two landscape photos, one of each orientation, or three portrait photos.
@@ -20,9 +20,9 @@ const groupIntoRows = (photos) => {
   const rows = [];
   for (const photo of photos) {
     const row = rows.at(-1);
-    const hasRoom =
+    const hasCapacity =
       row && (row.length === 1 || sumBy([...row, photo], getFrameRatio) <= MAX_ROW_RATIO);
-    if (hasRoom) row.push(photo);
+    if (hasCapacity) row.push(photo);
     else rows.push([photo]);
   }
   return rows;

@@ -16,6 +16,6 @@ export const THEMES = { classic, modern, bold, minimal };
 
 export const isThemeAvailable = (themeName, isPro) => isPro || themeName === FREE_THEME_NAME;
 
-/** The stored default survives a lapse of Pro, and applies again after a renewal. */
+/** The stored default persists across a lapse of Pro, and applies again after a renewal. */
 export const resolveDefaultTheme = ({ defaultTheme }, isPro) =>
   isThemeAvailable(defaultTheme, isPro) ? defaultTheme : FREE_THEME_NAME;

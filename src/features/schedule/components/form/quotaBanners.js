@@ -9,7 +9,7 @@ const useRemainingJobCount = () => {
   return !status || status.isPro ? null : Math.max(0, FREE_QUOTAS.jobs - status.usage.jobs);
 };
 
-/** Shown above a new job's fields, so that the refusal does not come after they are filled in. */
+/** Shown above a new job's fields, so that the rejection does not come after they are filled in. */
 export const ExhaustedQuotaBanner = () =>
   useRemainingJobCount() === 0 && (
     <Banner

@@ -43,7 +43,7 @@ test("additions and removals reach later and generated jobs, which keep their ow
   expect(await listTexts()).toEqual(["", "", "Oven", "", ""]);
 });
 
-test("an edited template skips a protected job and survives a change of weekday", async () => {
+test("an edited template skips a protected job and persists across a change of weekday", async () => {
   await checklistApi.applyTemplate(services, jobIds[0], "house-cleaning");
   await checklistApi.createItems(services, jobIds[0], [{ text: "Cat" }]);
   await jobApi.startJob(services, jobIds[0]);
