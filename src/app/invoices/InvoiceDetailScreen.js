@@ -27,7 +27,6 @@ import ROUTES from "../../routes/routeNames.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
 
 const InvoiceDetail = ({ invoice }) => {
-  const navigation = useNavigation();
   const { openClient } = useRecordNavigation();
   const navigation = useNavigation();
   const actions = useInvoiceActions(invoice);
