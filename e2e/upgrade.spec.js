@@ -9,6 +9,16 @@ const readRecordedFile = (fileName) =>
     readFileSync(new URL(`../dev/testing/formats/v1-random/${fileName}.gz`, import.meta.url)),
   );
 
+// Playwright passes a Uint8Array to the page, but not a Buffer.
+const readRows = (database, table) =>
+  database
+    .prepare(`SELECT * FROM ${table}`)
+    .raw()
+    .all()
+    .map((values) =>
+      values.map((value) => (Buffer.isBuffer(value) ? Uint8Array.from(value) : value)),
+    );
+
 /** The schema objects of the recorded database. Tables come first, each with its rows. */
 const readRecordedObjects = (databasePath) => {
   writeFileSync(databasePath, readRecordedFile("doneslip.db"));
@@ -19,7 +29,7 @@ const readRecordedObjects = (databasePath) => {
     .map(({ type, name, sql }) => ({
       name,
       sql,
-      rows: type === "table" ? database.prepare(`SELECT * FROM ${name}`).all() : [],
+      rows: type === "table" ? readRows(database, name) : [],
     }));
   database.close();
   return objects;
@@ -41,7 +51,7 @@ const installVersion1 = async (objects) => {
   await connection.executeScript("BEGIN");
   for (const { name, sql, rows } of objects) {
     await connection.executeScript(sql);
-    for (const values of rows.map(Object.values)) {
+    for (const values of rows) {
       await connection.run(`INSERT INTO ${name} VALUES (${values.map(() => "?")})`, values);
     }
   }

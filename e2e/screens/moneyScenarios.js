@@ -3,7 +3,7 @@ import ROUTES from "../../src/routes/routeNames.js";
 import launchWithDemoData from "./launchWithDemoData.js";
 
 // Late in a year that has a mileage rate, so that the year's totals are not almost empty.
-const LEDGER_DATE = "2026-10-15";
+const LATE_YEAR_DATE = "2026-10-15";
 
 const buildInvoiceState = (invoiceId, ...steps) => [ROUTES.INVOICE_DETAIL, { invoiceId }, ...steps];
 
@@ -58,7 +58,7 @@ const estimates = {
 };
 
 const ledger = {
-  arrange: (app) => launchWithDemoData(app, LEDGER_DATE),
+  arrange: (app) => launchWithDemoData(app, LATE_YEAR_DATE),
   listStates: ({ expenseId, tripId }) => ({
     expenses: [ROUTES.MONEY, { segment: "expenses" }],
     "expense-form": [ROUTES.EXPENSE_FORM, { expenseId }],

@@ -6,6 +6,7 @@ export default class AppDriver {
   constructor(page, url) {
     this.page = page;
     this.url = url;
+    this.fillCount = 0;
   }
 
   /** Opens a new installation at `time`, a local date-time. `profile: null` stops at onboarding. */
@@ -57,6 +58,18 @@ export default class AppDriver {
     await this.getByRole(role, name).click();
   }
 
+  /** Resolves to the count of taps and filled fields during `runSteps()`, however they are sent. */
+  async countTaps(runSteps) {
+    const counter = await this.page.evaluateHandle(() => {
+      const state = { tapCount: 0 };
+      window.addEventListener("pointerdown", () => state.tapCount++, { capture: true });
+      return state;
+    });
+    const previousFillCount = this.fillCount;
+    await runSteps();
+    return (await counter.jsonValue()).tapCount + this.fillCount - previousFillCount;
+  }
+
   openTab(name) {
     return this.tap(new RegExp(`^${name}`), "tab");
   }
@@ -69,6 +82,7 @@ export default class AppDriver {
   async fill(label, text) {
     await this.waitUntilIdle();
     await this.getField(label).fill(text);
+    this.fillCount++;
   }
 
   /** Opens the picker field named `label`. */
@@ -85,6 +99,7 @@ export default class AppDriver {
   async pickDateTime(label, value) {
     await this.openPicker(label);
     await this.page.locator("main input:is([type=date], [type=time])").fill(value);
+    this.fillCount++;
     await this.tap("Done");
   }
 

@@ -1,4 +1,5 @@
 import ROUTES from "../../../routes/routeNames.js";
+import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { DocumentCards } from "../../pricing/index.js";
 import estimateApi from "../api/estimateApi.js";
 import EstimateCard from "./EstimateCard.js";

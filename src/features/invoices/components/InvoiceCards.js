@@ -1,4 +1,5 @@
 import ROUTES from "../../../routes/routeNames.js";
+import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { DocumentCards } from "../../pricing/index.js";
 import invoiceApi from "../api/invoiceApi.js";
 import InvoiceCard from "./InvoiceCard.js";
