@@ -143,7 +143,7 @@ test("the tiles open overdue invoices and the work to invoice or dismiss", async
   await app.tap("Back");
 
   await expect(app.getText("1 draft invoice not issued yet")).toBeVisible();
-  await app.tap("Review draft invoices");
+  await app.tap("1 draft invoice not issued yet");
   await expect(app.getByRole("radio", /^Draft/)).toBeChecked();
   await app.openTab("Today");
   await app.tap("1 overdue $200.00");

@@ -18,8 +18,8 @@ import {
 import ROUTES from "../../routes/routeNames.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
 import { useToday } from "../../services/hooks/useClock.js";
+import AttentionSection from "./AttentionSection.js";
 import DayJobsSection from "./DayJobsSection.js";
-import DraftInvoicesBanner from "./DraftInvoicesBanner.js";
 import MoneyTiles from "./MoneyTiles.js";
 import QuickActions from "./QuickActions.js";
 import TodayHero from "./TodayHero.js";
@@ -76,7 +76,7 @@ const TodayScreen = () => {
           isHiddenWhenZero={isEmpty}
         />
         {isEmpty ? null : <QuickActions />}
-        <DraftInvoicesBanner draftCount={invoiceQuery.data?.draftCount} />
+        <AttentionSection />
         <BackupPrompt />
         <BlockedOccurrencesBanner occurrences={allBlockedOccurrences} />
         <UnfinishedJobsSection jobs={unfinishedJobs} jobCount={unfinishedJobCount} />

@@ -12,6 +12,7 @@ export { default as PaymentsSection } from "./components/PaymentsSection.js";
 export { default as saveWithOverpaymentChoice } from "./components/saveWithOverpaymentChoice.js";
 export { INVOICE_STATUS_CONFIG } from "./constants.js";
 export { default as useClientBalance } from "./hooks/useClientBalance.js";
+export { default as useDraftInvoiceItems } from "./hooks/useDraftInvoiceItems.js";
 export { default as useInvoice } from "./hooks/useInvoice.js";
 export { default as useInvoiceDetail } from "./hooks/useInvoiceDetail.js";
 export { default as useInvoices } from "./hooks/useInvoices.js";

@@ -1,0 +1,15 @@
+import { useDraftInvoiceItems } from "../../features/invoices/index.js";
+
+/** What needs the user, most urgent first. An item is a `key` and the props of a ListRow. */
+const useAttentionItems = () => [
+  // Risk of data loss
+
+  // The schedule
+
+  // Money
+  ...useDraftInvoiceItems(),
+
+  // New work
+];
+
+export default useAttentionItems;
