@@ -5,6 +5,13 @@ import captureSvg from "./captureSvg.js";
 // expo-image-manipulator's web build resamples in JavaScript. The browser's own codecs are the
 // closer match for the phone's.
 const browserImageProcessor = {
+  readImageSize: async (uri) => {
+    const image = Object.assign(new Image(), { src: URL.createObjectURL(await readBlob(uri)) });
+    await new Promise((resolve, reject) => {
+      Object.assign(image, { onload: resolve, onerror: reject });
+    }).finally(() => URL.revokeObjectURL(image.src));
+    return { width: image.naturalWidth, height: image.naturalHeight };
+  },
   encodeImage: async (uri, { maxLongSide, format, quality }) => {
     const bitmap = await createImageBitmap(await readBlob(uri));
     const { width, height } = fitToLongSide(bitmap, maxLongSide);

@@ -3,6 +3,8 @@ import { fileURLToPath } from "node:url";
 import sharp from "sharp";
 
 const createNodeImageProcessor = ({ cacheDirectoryUri }) => ({
+  readImageSize: async (uri) =>
+    (await sharp(fileURLToPath(uri), { limitInputPixels: false }).metadata()).autoOrient,
   encodeImage: async (sourceUri, { maxLongSide, format, quality }) => {
     const uri = `${cacheDirectoryUri}${randomUUID()}.${format === "jpeg" ? "jpg" : format}`;
     const { width, height } = await sharp(fileURLToPath(sourceUri))

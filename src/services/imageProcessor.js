@@ -1,8 +1,12 @@
 import { ImageManipulator } from "expo-image-manipulator";
+import { Image } from "react-native";
 import { fitToLongSide } from "../helpers/imageSize.js";
 import fileStore from "./fileStore.js";
 
 const imageProcessor = {
+  /** Resolves to the upright `{ width, height }`. Both phones read it without decoding pixels. */
+  readImageSize: (uri) => Image.getSize(uri),
+
   /**
    * Writes an upright copy without metadata to the cache, never enlarged.
    * `format` is "jpeg" or "png". Resolves to `{ uri, width, height }`.
@@ -17,7 +21,12 @@ const imageProcessor = {
     };
     try {
       let image = await renderImage();
-      if (Math.max(image.width, image.height) > maxLongSide) {
+      const longSide = Math.max(image.width, image.height);
+      if (longSide > maxLongSide) {
+        // Android resizes in one bilinear step, which aliases below half the size.
+        for (let side = longSide / 2; side > maxLongSide; side /= 2) {
+          context.resize(fitToLongSide(image, side));
+        }
         context.resize(fitToLongSide(image, maxLongSide));
         image = await renderImage();
       }

@@ -1,12 +1,11 @@
 import { useEffect } from "react";
 import { DarkAppearance, QueryBoundary } from "../../components/index.js";
-import { flattenPhotos, PhotoViewer, useJobPhotos } from "../../features/photos/index.js";
+import { PhotoViewer, usePhotos } from "../../features/photos/index.js";
 
 const PhotoViewerScreen = ({ navigation, route }) => {
-  const { jobId, photoId } = route.params;
-  const query = useJobPhotos(jobId);
-  const photos = query.data && flattenPhotos(query.data);
-  const isEmpty = photos?.length === 0;
+  const { photoId, isReadOnly, ...owner } = route.params;
+  const query = usePhotos(owner);
+  const isEmpty = query.data?.length === 0;
 
   useEffect(() => {
     if (isEmpty) navigation.goBack();
@@ -15,7 +14,11 @@ const PhotoViewerScreen = ({ navigation, route }) => {
   return (
     <DarkAppearance>
       <QueryBoundary query={query} screenTitle="Photo">
-        {() => (isEmpty ? null : <PhotoViewer photos={photos} initialPhotoId={photoId} />)}
+        {(photos) =>
+          isEmpty ? null : (
+            <PhotoViewer photos={photos} initialPhotoId={photoId} isReadOnly={isReadOnly} />
+          )
+        }
       </QueryBoundary>
     </DarkAppearance>
   );

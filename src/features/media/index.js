@@ -1,4 +1,4 @@
-export { importImage } from "./api/importImage.js";
+export { importImage, RECEIPT_ENCODING } from "./api/importImage.js";
 export {
   createTemporaryUri,
   deleteTemporaryFiles,

@@ -1,6 +1,7 @@
 export { default as photoApi } from "./api/photoApi.js";
 export { default as CaptureButtons } from "./components/CaptureButtons.js";
 export { recoverPhotoCapture } from "./components/capturePhotos.js";
+export { default as EstimatePhotosSection } from "./components/EstimatePhotosSection.js";
 export { default as JobPhotoList } from "./components/JobPhotoList.js";
 export { default as JobPhotosSection } from "./components/JobPhotosSection.js";
 export { default as PairSlotCard } from "./components/PairSlotCard.js";
@@ -8,6 +9,8 @@ export { default as PhotoViewer } from "./components/PhotoViewer.js";
 export { default as sharePairImage } from "./components/sharePairImage.js";
 export { default as ToolButton } from "./components/ToolButton.js";
 export { PAIR_ROLES } from "./constants.js";
+export { default as useAddEstimatePhotosAction } from "./hooks/useAddEstimatePhotosAction.js";
 export { default as useJobPhotos } from "./hooks/useJobPhotos.js";
+export { default as usePhotos } from "./hooks/usePhotos.js";
 export { flattenPhotos } from "./lib/groupPhotos.js";
 export { getPhotoName } from "./lib/photoLabels.js";

@@ -32,6 +32,7 @@ const services = {
   mediaStore: { getUri: (fileName) => `file:///media/${fileName}` },
   imageProcessor: {
     ...imageProcessor,
+    readImageSize: async () => ({ width: 2048, height: 1536 }),
     encodeImage: async () => ({ uri: "file:///cache/texture.png" }),
   },
   fileStore: {

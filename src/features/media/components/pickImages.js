@@ -25,12 +25,13 @@ const openPicker = async (services, source, selectionLimit) => {
 
 /**
  * Resolves to `[{ uri, exif }]`; empty when the user cancels or denies the camera. If the app is
- * destroyed meanwhile, usePendingCaptureRecovery receives the images with `target`.
+ * destroyed meanwhile, usePendingCaptureRecovery receives the images with `target`. `encoding` is
+ * the one that the caller passes to importImage.
  */
-export const pickImages = async (services, { source, target, selectionLimit = 1 }) => {
+export const pickImages = async (services, { source, target, selectionLimit = 1, encoding }) => {
   const assets = await runWithPendingTarget(services, target, () =>
     openPicker(services, source, selectionLimit),
   );
-  for (const asset of assets) asset.uri = await removeTransparency(services, asset.uri);
+  for (const asset of assets) asset.uri = await removeTransparency(services, asset.uri, encoding);
   return assets;
 };

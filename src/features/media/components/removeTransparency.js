@@ -8,10 +8,10 @@ import rasterizeSvg from "./rasterizeSvg.js";
 
 const ALPHA_FORMAT_PATTERN = /\.(png|webp|gif)$/i;
 
-const drawOnWhite = (services, sourceUri, { signal }) =>
+const drawOnWhite = (services, sourceUri, { encoding, signal }) =>
   runWithTemporaryFiles(services, async (trackUri) => {
-    const encoding = { ...ORIGINAL_ENCODING, format: "png" };
-    const { uri, ...size } = await importImage(services, trackUri(sourceUri), encoding);
+    const pngEncoding = { ...encoding, format: "png" };
+    const { uri, ...size } = await importImage(services, trackUri(sourceUri), pngEncoding);
     return rasterizeSvg(services, {
       ...size,
       imageUris: { source: trackUri(uri) },
@@ -29,13 +29,13 @@ const drawOnWhite = (services, sourceUri, { signal }) =>
  * Resolves to `uri`, or to a copy on white that replaces its file. Android's JPEG encoder turns
  * transparency black, which would erase the black text of a receipt.
  */
-const removeTransparency = async (services, uri) => {
+const removeTransparency = async (services, uri, encoding = ORIGINAL_ENCODING) => {
   // The import that follows reports a damaged or oversized file.
   const isTransparent =
     ALPHA_FORMAT_PATTERN.test(uri) && (await hasTransparentArea(services, uri).catch(() => false));
   if (!isTransparent) return uri;
-  return runWithProgress("Preparing the picture", (progress) =>
-    drawOnWhite(services, uri, progress),
+  return runWithProgress("Preparing the picture", ({ signal }) =>
+    drawOnWhite(services, uri, { encoding, signal }),
   );
 };
 

@@ -1,16 +1,17 @@
 import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { OPPOSITE_ROLES } from "../constants.js";
-import { groupPhotos } from "../lib/groupPhotos.js";
+import { flattenPhotos, groupPhotos } from "../lib/groupPhotos.js";
 import { captionSchema, photoSchema, slotSchema } from "../lib/photoSchema.js";
 import resolveTakenAt from "../lib/resolveTakenAt.js";
 import { storePhotoFiles } from "./photoFiles.js";
 import {
   movePhotoRow,
-  readPhoto,
+  readOwnerPhotos,
   readSortIndex,
+  requireEditableOwner,
+  requireEditablePhoto,
   requirePhotoQuota,
-  SELECT_PHOTOS_SQL,
   updatePhotoRow,
 } from "./photoRows.js";
 
@@ -20,12 +21,15 @@ const resolvePairId = ({ crypto }, { role, pairId }) =>
 const photoApi = {
   /** Resolves to `{ pairs: [{ pairId, before, after }], extras }`. An empty slot is null. */
   listJobPhotos: async ({ database }, jobId) =>
-    groupPhotos(
-      await database.getAll(`${SELECT_PHOTOS_SQL} WHERE jobId = ? ORDER BY sortIndex`, [jobId]),
-    ),
+    groupPhotos(await readOwnerPhotos(database, { jobId })),
+
+  /** Resolves to the photos of `{ jobId }` or `{ estimateId }`, in viewing order. */
+  listPhotos: async ({ database }, owner) =>
+    flattenPhotos(groupPhotos(await readOwnerPhotos(database, owner))),
 
   /**
-   * `input` is `{ jobId, role, pairId?, caption?, uri, exif?, signal? }`.
+   * `input` is `{ jobId, role, pairId?, caption?, uri, exif?, signal? }`. An estimate takes
+   * `estimateId` in place of `jobId`, and only the role "extra".
    * A Before or an After starts a new pair unless `pairId` names an existing one. The file at `uri`
    * stays the caller's. Resolves to `{ id, pairId }`.
    */
@@ -36,7 +40,8 @@ const photoApi = {
     const pairId = resolvePairId(services, values);
     const row = { ...values, id, pairId, takenAt: resolveTakenAt(input.exif, clock.getNow()) };
     await storePhotoFiles(services, input, async (transaction, { imageFile, ...imageColumns }) => {
-      await requirePhotoQuota(services, transaction, row.jobId);
+      await requireEditableOwner(transaction, row);
+      await requirePhotoQuota(services, transaction, row);
       const sortIndex = await readSortIndex(transaction, row);
       await transaction.insertRow("photos", {
         ...row,
@@ -72,7 +77,7 @@ const photoApi = {
   movePhoto: (services, id, input) =>
     services.database.runTransaction(async (transaction) => {
       const slot = parseInput(slotSchema, input);
-      const photo = requireRecord(await readPhoto(transaction, id), "photo", id);
+      const photo = await requireEditablePhoto(transaction, id);
       await movePhotoRow(transaction, photo, { ...slot, pairId: resolvePairId(services, slot) });
     }),
 
@@ -88,7 +93,10 @@ const photoApi = {
     }),
 
   deletePhoto: ({ database }, id) =>
-    database.runTransaction((transaction) => transaction.deleteRow("photos", id)),
+    database.runTransaction(async (transaction) => {
+      await requireEditablePhoto(transaction, id);
+      await transaction.deleteRow("photos", id);
+    }),
 
   deletePair: ({ database }, pairId) =>
     database.runTransaction((transaction) =>

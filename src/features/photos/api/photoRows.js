@@ -5,22 +5,61 @@ import { createUpgradeError, readRemainingPhotoQuota } from "../../plan/api/quot
 export const SELECT_PHOTOS_SQL =
   "SELECT *, COALESCE(markedFile, originalFile) AS sharedFile FROM photos";
 
+// A photo's "owner" is `{ jobId }` or `{ estimateId }`.
+const OWNER_SQL = "(jobId = ? OR estimateId = ?)";
+
+export const readOwnerPhotos = (executor, { jobId, estimateId }) =>
+  executor.getAll(`${SELECT_PHOTOS_SQL} WHERE ${OWNER_SQL} ORDER BY sortIndex`, [
+    jobId,
+    estimateId,
+  ]);
+
 export const readPhoto = (executor, id) =>
   executor.getFirst(`${SELECT_PHOTOS_SQL} WHERE id = ?`, [id]);
 
-export const updatePhotoRow = async (transaction, id, changes) => {
-  requireRecord(await transaction.updateRow("photos", id, changes), "photo", id);
+/** Throws for a missing owner, and for an estimate whose photos the client has signed for. */
+export const requireEditableOwner = async (executor, { jobId, estimateId }) => {
+  if (!estimateId) {
+    requireRecord(
+      await executor.getValue("SELECT id FROM jobs WHERE id = ?", [jobId]),
+      "job",
+      jobId,
+    );
+    return;
+  }
+  const estimate = await executor.getFirst("SELECT signedAt FROM estimates WHERE id = ?", [
+    estimateId,
+  ]);
+  if (requireRecord(estimate, "estimate", estimateId).signedAt === null) return;
+  throw new AppError("READ_ONLY", `estimateId (${estimateId}) is signed`, {
+    userMessage: "This estimate is signed, so its photos can't be changed.",
+  });
 };
 
-/** Resolves to how many more photos the job can hold (Infinity on Pro), or throws at zero. */
-export const requirePhotoQuota = async (services, executor, jobId) => {
-  const remainingCount = await readRemainingPhotoQuota(services, executor, jobId);
+export const requireEditablePhoto = async (executor, id) => {
+  const photo = requireRecord(await readPhoto(executor, id), "photo", id);
+  await requireEditableOwner(executor, photo);
+  return photo;
+};
+
+export const updatePhotoRow = async (transaction, id, changes) => {
+  await requireEditablePhoto(transaction, id);
+  await transaction.updateRow("photos", id, changes);
+};
+
+/** Resolves to how many more photos the owner can hold (Infinity on Pro), or throws at zero. */
+export const requirePhotoQuota = async (services, executor, { jobId, estimateId }) => {
+  const photoCount = await executor.getValue(`SELECT COUNT(*) FROM photos WHERE ${OWNER_SQL}`, [
+    jobId,
+    estimateId,
+  ]);
+  const remainingCount = await readRemainingPhotoQuota(services, executor, photoCount);
   if (remainingCount === 0) throw createUpgradeError("photos");
   return remainingCount;
 };
 
 /** The other photo's index when `pairId` names an existing pair, and otherwise the next index. */
-export const readSortIndex = async (transaction, { jobId, pairId, role }) => {
+export const readSortIndex = async (transaction, { jobId, estimateId, pairId, role }) => {
   const pairedPhotos = await transaction.getAll(
     "SELECT jobId, role, sortIndex FROM photos WHERE pairId = ?",
     [pairId],
@@ -35,12 +74,29 @@ export const readSortIndex = async (transaction, { jobId, pairId, role }) => {
     );
   }
   if (pairedPhotos.length > 0) return pairedPhotos[0].sortIndex;
-  const job = await transaction.getFirst(
-    `SELECT (SELECT MAX(sortIndex) + 1 FROM photos WHERE jobId = jobs.id) AS nextSortIndex
-     FROM jobs WHERE id = ?`,
-    [jobId],
+  return transaction.getValue(
+    `SELECT COALESCE(MAX(sortIndex) + 1, 0) FROM photos WHERE ${OWNER_SQL}`,
+    [jobId, estimateId],
   );
-  return requireRecord(job, "job", jobId).nextSortIndex ?? 0;
+};
+
+/**
+ * Gives `owner` each photo of an estimate that it lacks, as a row that names the same files. On a
+ * job they are Befores. The photo quota does not apply.
+ */
+export const copyEstimatePhotos = async ({ crypto }, transaction, sourceEstimateId, owner) => {
+  const { jobId = null, estimateId = null } = owner;
+  const ownedFiles = (await readOwnerPhotos(transaction, owner)).map((photo) => photo.originalFile);
+  const sourcePhotos = await readOwnerPhotos(transaction, { estimateId: sourceEstimateId });
+  for (const { sharedFile, ...photo } of sourcePhotos) {
+    if (ownedFiles.includes(photo.originalFile)) continue;
+    const slot = jobId && { role: "before", pairId: crypto.createId() };
+    const row = { ...photo, ...slot, id: crypto.createId(), jobId, estimateId };
+    await transaction.insertRow("photos", {
+      ...row,
+      sortIndex: await readSortIndex(transaction, row),
+    });
+  }
 };
 
 /** Moves `photo` to the slot `{ pairId, role }`. A photo in that slot takes the vacated one. */

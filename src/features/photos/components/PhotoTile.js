@@ -3,17 +3,21 @@ import { createThemedStyles, RADII } from "../../../assets/theme/index.js";
 import { AppText, Icon, Touchable } from "../../../components/index.js";
 import { MediaImage } from "../../media/index.js";
 import { MISSING_PHOTO_MESSAGE, PHOTO_ROLE_LABELS } from "../constants.js";
+import { describePhoto } from "../lib/photoLabels.js";
 
 /** A thumbnail in the grid, or an empty slot of `role` when `photo` is null. */
 const PhotoTile = ({ photo, role, number, onPress }) => {
   const styles = useStyles();
   const roleLabel = PHOTO_ROLE_LABELS[role];
-  const name = `${roleLabel} photo ${number}`;
   const isExtra = role === "extra";
 
   if (!photo) {
     return (
-      <Touchable aria-label={`Add ${name}`} onPress={onPress} style={styles.tile}>
+      <Touchable
+        aria-label={`Add ${roleLabel} photo ${number}`}
+        onPress={onPress}
+        style={styles.tile}
+      >
         <View style={[styles.frame, styles.emptyFrame]}>
           <Icon name="camera-outline" size={24} color="primaryText" />
           <AppText variant="label" color="primaryText">{`Add ${roleLabel}`}</AppText>
@@ -22,11 +26,7 @@ const PhotoTile = ({ photo, role, number, onPress }) => {
     );
   }
   return (
-    <Touchable
-      aria-label={[name, photo.markedFile && "marked up", photo.caption].filter(Boolean).join(", ")}
-      onPress={onPress}
-      style={styles.tile}
-    >
+    <Touchable aria-label={describePhoto(photo, number)} onPress={onPress} style={styles.tile}>
       <View style={[styles.frame, isExtra && styles.squareFrame]}>
         <MediaImage
           fileName={photo.thumbnailFile}

@@ -21,8 +21,8 @@ const PhotoToolbar = ({ photo }) => {
     const source = await chooseImageSource(
       `Replace the ${name}${photo.markedFile ? " and its markup" : ""}`,
     );
-    if (source)
-      await capturePhotos(services, { jobId: photo.jobId, replacedPhotoId: photo.id }, source);
+    const { id, jobId, estimateId } = photo;
+    if (source) await capturePhotos(services, { jobId, estimateId, replacedPhotoId: id }, source);
   });
 
   const deletePhotoAction = useAction(async (services) => {
@@ -41,14 +41,18 @@ const PhotoToolbar = ({ photo }) => {
       icon: "chatbox-ellipses-outline",
       onPress: () => setIsEditingCaption(true),
     },
-    { label: "Move", icon: "swap-horizontal-outline", onPress: () => setIsMoving(true) },
+    photo.jobId && {
+      label: "Move",
+      icon: "swap-horizontal-outline",
+      onPress: () => setIsMoving(true),
+    },
     { label: "Replace", icon: "camera-reverse-outline", onPress: replacePhotoAction.run },
     { label: "Delete", icon: "trash-outline", onPress: deletePhotoAction.run },
   ];
 
   return (
     <Row gap={0}>
-      {tools.map((tool) => (
+      {tools.filter(Boolean).map((tool) => (
         <ToolButton key={tool.label} aria-label={`${tool.label} ${name}`} {...tool} />
       ))}
       {isEditingCaption ? (

@@ -18,18 +18,16 @@ const toPagerImage = (photo) => ({
 });
 
 /** A whole screen over a non-empty list of `photos`. */
-const PhotoViewer = ({ photos, initialPhotoId }) => {
+const PhotoViewer = ({ photos, initialPhotoId, isReadOnly }) => {
   const styles = useStyles();
   const today = useToday();
-  const [requestedIndex, setIndex] = useState(() =>
-    Math.max(
-      0,
-      photos.findIndex(({ id }) => id === initialPhotoId),
-    ),
-  );
-  // Deleting the last photo of the list shows the one before it.
-  const index = Math.min(requestedIndex, photos.length - 1);
+  const [selection, setSelection] = useState({ id: initialPhotoId, index: 0 });
+  // The selection follows a moved photo. A deleted one gives way to the photo now at its index.
+  const foundIndex = photos.findIndex(({ id }) => id === selection.id);
+  const index = foundIndex < 0 ? Math.min(selection.index, photos.length - 1) : foundIndex;
   const photo = photos[index];
+  const setIndex = (nextIndex) => setSelection({ id: photos[nextIndex].id, index: nextIndex });
+  if (selection.id !== photo.id || selection.index !== index) setIndex(index);
 
   const footer = (
     <>
@@ -60,7 +58,7 @@ const PhotoViewer = ({ photos, initialPhotoId }) => {
           onPress={() => setIndex(index + 1)}
         />
       </Row>
-      <PhotoToolbar photo={photo} />
+      {isReadOnly ? null : <PhotoToolbar photo={photo} />}
     </>
   );
 

@@ -1,6 +1,6 @@
 import { runWithProgress, showDialog, showToast } from "../../../components/index.js";
 import { formatByteCount } from "../../../helpers/bytes.js";
-import { MAX_IMAGE_BYTES } from "../../../helpers/limits.js";
+import { MAX_IMAGE_BYTES, MAX_IMAGE_MEGAPIXELS } from "../../../helpers/limits.js";
 import { formatCount } from "../../../helpers/text.js";
 import { pickImages } from "../../media/index.js";
 import { importAssets, readSelectionLimit } from "../api/photoImport.js";
@@ -15,7 +15,7 @@ const importWithProgress = async (services, target, assets) => {
   if (skippedCount === 0) return;
   await showDialog({
     title: `${formatCount(savedCount, "photo")} added, ${skippedCount} skipped`,
-    message: `${formatCount(skippedCount, "file is", "files are")} damaged, not an image, or over ${formatByteCount(MAX_IMAGE_BYTES)}.`,
+    message: `${formatCount(skippedCount, "file is", "files are")} damaged, not an image, or over ${formatByteCount(MAX_IMAGE_BYTES)} or ${MAX_IMAGE_MEGAPIXELS} megapixels.`,
     cancelLabel: "OK",
   });
 };
@@ -38,5 +38,5 @@ export const captureUntilCancelled = async (services, target) => {
 /** Saves the photos of a picker whose process was killed. */
 export const recoverPhotoCapture = async (services, { target, assets }) => {
   await importWithProgress(services, target, assets);
-  showToast("Your last photo was saved to its job.");
+  showToast("Your last photo was saved.");
 };

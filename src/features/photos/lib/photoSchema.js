@@ -9,4 +9,8 @@ export const slotSchema = z.object({
   pairId: optionalIdSchema,
 });
 
-export const photoSchema = captionSchema.extend({ jobId: z.string(), ...slotSchema.shape });
+export const photoSchema = captionSchema.extend({
+  jobId: optionalIdSchema,
+  estimateId: optionalIdSchema,
+  ...slotSchema.shape,
+});

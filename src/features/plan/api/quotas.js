@@ -46,12 +46,8 @@ export const readRemainingMonthlyQuota = async (services, executor, quota) =>
   readRemainingCount(services, executor, quota, await readMonthlyUsage(services, executor, quota));
 
 /** Infinity on Pro. */
-export const readRemainingPhotoQuota = async (services, executor, jobId) => {
-  const photoCount = await executor.getValue("SELECT COUNT(*) FROM photos WHERE jobId = ?", [
-    jobId,
-  ]);
-  return readRemainingCount(services, executor, "photos", photoCount);
-};
+export const readRemainingPhotoQuota = (services, executor, photoCount) =>
+  readRemainingCount(services, executor, "photos", photoCount);
 
 /** Adds `count` to this month's usage, or throws UPGRADE_REQUIRED. */
 export const consumeMonthlyQuota = async (services, transaction, quota, count = 1) => {
