@@ -153,7 +153,6 @@ test("an occurrence's checklist and a client's new address carry on to the next 
   await app.tap("Edit client");
   await app.fill("Address", "9 New Road");
   await app.tap("Save client");
-  await app.tap("Change upcoming visits");
   await app.tap(/Jan 14.*9 New Road/);
   await expect(app.getText("Checklist · 0 of 3")).toBeVisible();
   await app.chooseMenuAction("Skip this visit");

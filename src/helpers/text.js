@@ -24,6 +24,9 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
 export const joinWithAnd = (parts) =>
   [parts.slice(0, -1).join(", "), parts.at(-1)].filter(Boolean).join(" and ");
 
+/** Joins the lines of an address with commas. Null stays null. */
+export const toSingleLine = (text) => text?.replace(/,?\s*\n\s*/g, ", ") ?? null;
+
 export const getInitials = (name) =>
   name
     .split(/\s+/)

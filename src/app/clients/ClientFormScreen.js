@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { Card, FormScreen, QueryBoundary, useValidatedForm } from "../../components/index.js";
-import { submitClientEdit } from "../../features/clientLifecycle/index.js";
 import {
   buildClientFormValues,
   clientApi,
@@ -17,7 +16,8 @@ const ClientForm = ({ client = {} }) => {
     defaultValues: buildClientFormValues(client),
     onSubmit: async (services, values) => {
       if (client.id) {
-        if (await submitClientEdit(services, client, values)) navigation.goBack();
+        await clientApi.updateClient(services, client.id, values);
+        navigation.goBack();
       } else {
         const clientId = await clientApi.createClient(services, values);
         navigation.replace(ROUTES.CLIENT_DETAIL, { clientId });

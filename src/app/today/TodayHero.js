@@ -11,7 +11,7 @@ import { useCurrentMinute, useToday } from "../../services/hooks/useClock.js";
 const FeaturedJobHero = ({ job, caption }) => {
   const navigation = useNavigation();
   const isStarted = job.status === "in_progress";
-  const address = job.address ?? job.clientAddress;
+  const { address } = job;
   const openAction = useAction(async (services) => {
     if (!isStarted) await jobApi.startJob(services, job.id);
     navigation.navigate(ROUTES.JOB_DETAIL, { jobId: job.id });

@@ -18,4 +18,4 @@ export { default as useUninvoicedJobs } from "./hooks/useUninvoicedJobs.js";
 export { default as useUninvoicedSummary } from "./hooks/useUninvoicedSummary.js";
 export { describeMissingItems, listMissingItems } from "./lib/completionGate.js";
 export { findFeaturedJob } from "./lib/featuredJob.js";
-export { formatJobDuration } from "./lib/jobText.js";
+export { formatJobDuration, formatJobTitle } from "./lib/jobText.js";

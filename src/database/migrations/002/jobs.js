@@ -4,6 +4,7 @@ const tablesSql = `
     clientId TEXT NOT NULL REFERENCES clients (id) ON DELETE CASCADE,
     propertyId TEXT REFERENCES properties (id) ON DELETE SET NULL,
     title TEXT NOT NULL,
+    -- NULL follows the property's or the client's address. Starting the job stores that address.
     address TEXT,
     startAt INTEGER NOT NULL,
     -- At most 30 days, so that a range query can bound startAt on both sides.
@@ -46,4 +47,13 @@ const indexesSql = `
   CREATE INDEX jobsForSearch ON jobs (startAt, clientId, searchText);
 `;
 
-export default { tablesSql, indexesSql };
+const convertRows = (transaction) =>
+  transaction.executeScript(`
+    UPDATE jobs SET address = NULL
+    WHERE status IN ('scheduled', 'cancelled') AND startedAt IS NULL
+      AND address = (SELECT address FROM clients WHERE id = clientId);
+    UPDATE jobs SET address = (SELECT address FROM clients WHERE id = clientId)
+    WHERE address IS NULL AND (status IN ('in_progress', 'completed') OR startedAt IS NOT NULL);
+  `);
+
+export default { tablesSql, convertRows, indexesSql };

@@ -8,7 +8,11 @@ const tablesSql = `
     plate TEXT,
     accessNotes TEXT,
     -- The usual title, price, checklist and times of its jobs.
-    jobDefaultsJson TEXT NOT NULL DEFAULT '{}' CHECK (json_valid(jobDefaultsJson)),
+    defaultTitle TEXT,
+    defaultPriceCents INTEGER CHECK (defaultPriceCents >= 0),
+    defaultTemplateId TEXT,
+    defaultStartMinute INTEGER CHECK (defaultStartMinute BETWEEN 0 AND 1439),
+    defaultEndMinute INTEGER CHECK (defaultEndMinute BETWEEN defaultStartMinute + 1 AND 1439),
     rebookInterval INTEGER CHECK (rebookInterval >= 1),
     rebookUnit TEXT CHECK (rebookUnit IN ('week', 'month')),
     rebookSnoozeDate TEXT,

@@ -43,7 +43,7 @@ const indexesSql = `
     WHERE pendingChangeCount > 0;
 
   CREATE TRIGGER calendarEvents_jobUpdate
-    AFTER UPDATE OF clientId, title, address, startAt, endAt, status ON jobs
+    AFTER UPDATE OF clientId, propertyId, title, address, startAt, endAt, status ON jobs
     BEGIN
       UPDATE calendarEvents SET pendingChangeCount = pendingChangeCount + 1 WHERE jobId = OLD.id;
     END;

@@ -1,11 +1,12 @@
 import { MS_PER_DAY } from "../../../helpers/dates.js";
+import { JOB_LOCATION_SQL } from "../../jobs/api/jobLocation.js";
 import { SYNC_FUTURE_DAY_COUNT, SYNC_PAST_DAY_COUNT } from "../constants.js";
 import { areEventsEqual, buildJobEvent, isJobEvent } from "../lib/jobEvents.js";
 
 // The job's columns are NULL for a deleted job, and the link's for a job without an event.
 const ENTRIES_SQL = `
   SELECT targets.jobId, eventId, pendingChangeCount, title, startAt, endAt,
-    COALESCE(jobs.address, clients.address) AS address, clients.name AS clientName,
+    ${JOB_LOCATION_SQL}, clients.name AS clientName,
     status != 'cancelled' AS isEventExpected
   FROM (
     SELECT id AS jobId FROM jobs WHERE startAt BETWEEN ? AND ?

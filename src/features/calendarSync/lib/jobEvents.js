@@ -7,8 +7,8 @@ const COMPARED_FIELDS = ["title", "location", "startAt", "endAt"];
 const truncateToSecond = (instant) => instant - (instant % 1000);
 
 /** A calendar can be shared or uploaded, so the event has no notes, phone number or price. */
-export const buildJobEvent = ({ title, clientName, address, startAt, endAt }) => ({
-  title: joinDetails(title, clientName),
+export const buildJobEvent = ({ title, propertyName, clientName, address, startAt, endAt }) => ({
+  title: joinDetails(title, propertyName, clientName),
   location: address ?? "",
   notes: EVENT_NOTES,
   startAt: truncateToSecond(startAt),

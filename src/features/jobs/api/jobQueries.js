@@ -2,14 +2,15 @@ import { getDayBounds } from "../../../helpers/dates.js";
 import { buildTermCondition, parseSearchTerms } from "../../../helpers/searchText.js";
 import { MAX_JOB_DURATION_MS } from "../constants.js";
 import { readChecklistItems } from "./checklistRows.js";
+import { JOB_LOCATION_SQL } from "./jobLocation.js";
 
 const UNFINISHED_PREVIEW_COUNT = 2;
 
 // CROSS JOIN keeps jobs as the outer loop, so its indexes give the order.
 const SELECT_JOBS_SQL = `
-  SELECT jobs.id, clientId, title, jobs.address, startAt, endAt, status, priceCents, templateId,
+  SELECT jobs.id, clientId, propertyId, title, startAt, endAt, status, priceCents, templateId,
     recurrenceId, occurrenceDate, startedAt, isInvoiced, clients.name AS clientName,
-    clients.phone AS clientPhone, clients.address AS clientAddress
+    clients.phone AS clientPhone, ${JOB_LOCATION_SQL}
   FROM jobs CROSS JOIN clients ON clients.id = jobs.clientId`;
 
 // Its first term is the condition of the partial index openJobs. The parameters bound a day.
@@ -19,10 +20,13 @@ const UNFINISHED_SQL = `status IN ('scheduled', 'in_progress')
 // The condition of the partial indexes uninvoicedJobs and uninvoicedJobsByClient.
 export const UNINVOICED_SQL = "status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0";
 
-/** The row plus `client`, `checklistItems`, `photoCount` and `completePairCount`, or null. */
+/**
+ * The row with its resolved `address`, plus `client`, `property` (or null), `propertyName`,
+ * `checklistItems`, `photoCount` and `completePairCount`. Null for a deleted job.
+ */
 export const getJob = async ({ database }, id) => {
   // Queued together, so no transaction runs between them.
-  const [job, client, checklistItems] = await Promise.all([
+  const [job, location, client, property, checklistItems] = await Promise.all([
     database.getFirst(
       `SELECT jobs.*, photoCount, completePairCount FROM jobs, (
          SELECT COUNT(*) AS photoCount, COUNT(pairId) - COUNT(DISTINCT pairId) AS completePairCount
@@ -30,12 +34,17 @@ export const getJob = async ({ database }, id) => {
        ) WHERE id = ?`,
       [id, id],
     ),
+    database.getFirst(`SELECT ${JOB_LOCATION_SQL} FROM jobs WHERE id = ?`, [id]),
     database.getFirst("SELECT * FROM clients WHERE id = (SELECT clientId FROM jobs WHERE id = ?)", [
       id,
     ]),
+    database.getFirst(
+      "SELECT * FROM properties WHERE id = (SELECT propertyId FROM jobs WHERE id = ?)",
+      [id],
+    ),
     readChecklistItems(database, id),
   ]);
-  return job && { ...job, client, checklistItems };
+  return job && { ...job, ...location, client, property, checklistItems };
 };
 
 /** Jobs of any status that overlap the half-open range, in start order. */

@@ -1,21 +1,32 @@
 import { AppError, requireRecord } from "../../../helpers/errors.js";
 import { buildSearchText } from "../../../helpers/searchText.js";
 import { parseInput } from "../../../helpers/validation.js";
-import { requireClient } from "../../clients/api/clientRows.js";
 import { consumeMonthlyQuota } from "../../plan/api/quotas.js";
 import { readTemplate } from "../../templates/api/templateRows.js";
 import { jobSchema } from "../lib/jobSchema.js";
 import { appendChecklistItems, replaceTemplateItems } from "./checklistRows.js";
+import { readCustomAddress, readDefaultAddress } from "./jobLocation.js";
 
 export const requireJob = async (executor, id) =>
   requireRecord(await executor.getFirst("SELECT * FROM jobs WHERE id = ?", [id]), "job", id);
 
-const parseJobColumns = (values) => {
+export const hasJobStarted = ({ status, startedAt }) =>
+  Boolean(startedAt) || status === "in_progress" || status === "completed";
+
+/** The `address` and `searchText` to store for `job`, which replaces `previousJob`. */
+export const readAddressColumns = async (executor, job, previousJob) => {
+  const address =
+    (await readCustomAddress(executor, job, previousJob)) ??
+    (hasJobStarted(job) ? await readDefaultAddress(executor, job) : null);
+  return { address, searchText: buildSearchText(job.title, address) };
+};
+
+const parseJobColumns = async (executor, values, previousJob) => {
   const columns = parseInput(jobSchema, values);
   return {
     ...columns,
     recurrenceId: values.recurrenceId,
-    searchText: buildSearchText(columns.title, columns.address),
+    ...(await readAddressColumns(executor, { ...previousJob, ...columns }, previousJob)),
   };
 };
 
@@ -47,8 +58,7 @@ const requireNoClientDocuments = async (executor, job) => {
  * template's.
  */
 export const insertJob = async (services, transaction, values) => {
-  const columns = parseJobColumns(values);
-  await requireClient(transaction, columns.clientId);
+  const columns = await parseJobColumns(transaction, values);
   await consumeMonthlyQuota(services, transaction, "jobs");
   const jobId = services.crypto.createId();
   await transaction.insertRow("jobs", {
@@ -68,11 +78,8 @@ export const insertJob = async (services, transaction, values) => {
  */
 export const updateJobRow = async (services, transaction, id, values) => {
   const job = await requireJob(transaction, id);
-  const columns = parseJobColumns({ ...job, ...values });
-  if (columns.clientId !== job.clientId) {
-    await requireClient(transaction, columns.clientId);
-    await requireNoClientDocuments(transaction, job);
-  }
+  const columns = await parseJobColumns(transaction, { ...job, ...values }, job);
+  if (columns.clientId !== job.clientId) await requireNoClientDocuments(transaction, job);
   await transaction.updateRow("jobs", id, columns);
   if (columns.templateId !== job.templateId) {
     await replaceTemplateItems(

@@ -2,7 +2,7 @@ import { AppError } from "../../../helpers/errors.js";
 import { JOB_STATUS_CONFIG } from "../constants.js";
 import { describeMissingItems, listMissingItems } from "../lib/completionGate.js";
 import { readChecklistItems } from "./checklistRows.js";
-import { requireJob } from "./jobRows.js";
+import { readAddressColumns, requireJob } from "./jobRows.js";
 
 const MAX_NAMED_ITEM_COUNT = 5;
 
@@ -27,7 +27,8 @@ const requireNoMissingItems = async (executor, jobId) => {
 /** `transitionName` is a key of TRANSITIONS. Repeating a transition changes nothing. */
 export const applyJobTransition = async ({ clock }, transaction, id, transitionName) => {
   const { from, to, setColumn, clearedColumn } = TRANSITIONS[transitionName];
-  const { status } = await requireJob(transaction, id);
+  const job = await requireJob(transaction, id);
+  const { status } = job;
   if (status === to) return;
   if (!from.includes(status)) {
     throw new AppError("INVALID_STATUS", `Cannot ${transitionName} a job with status ${status}`, {
@@ -36,9 +37,11 @@ export const applyJobTransition = async ({ clock }, transaction, id, transitionN
   }
   if (to === "completed") await requireNoMissingItems(transaction, id);
 
-  await transaction.updateRow("jobs", id, {
+  const changes = {
     status: to,
     ...(setColumn && { [setColumn]: clock.getNow() }),
     ...(clearedColumn && { [clearedColumn]: null }),
-  });
+  };
+  const addressColumns = await readAddressColumns(transaction, { ...job, ...changes });
+  await transaction.updateRow("jobs", id, { ...changes, ...addressColumns });
 };

@@ -10,6 +10,7 @@ import { MAX_JOB_DURATION_DAYS, MAX_JOB_DURATION_MS } from "../constants.js";
 
 export const JOB_FIELDS = {
   clientId: createRequiredTextSchema("Pick a client."),
+  propertyId: optionalIdSchema,
   title: createRequiredTextSchema("Enter a title."),
   address: addressSchema,
   startAt: z.int("Pick a start time."),

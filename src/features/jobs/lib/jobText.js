@@ -5,6 +5,10 @@ import {
   MS_PER_MINUTE,
   toLocalDate,
 } from "../../../helpers/dates.js";
+import { joinDetails } from "../../../helpers/text.js";
+
+/** "Turnover · Unit 1", or only the title of a job without a property. */
+export const formatJobTitle = ({ title, propertyName }) => joinDetails(title, propertyName);
 
 /** "45 min", "2 h", "1 h 30" or "2 d 4 h" */
 export const formatJobDuration = ({ startAt, endAt }) => {

@@ -1,7 +1,7 @@
 import { addDays, getMaxDate, toLocalDate } from "../../../helpers/dates.js";
 import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
-import { requireClient } from "../../clients/api/clientRows.js";
+import { readCustomAddress } from "../../jobs/api/jobLocation.js";
 import { PREVIEW_DATE_COUNT } from "../constants.js";
 import { buildBooking } from "../lib/bookings.js";
 import { bookingSchema } from "../lib/bookingSchema.js";
@@ -67,7 +67,7 @@ const bookingApi = {
   createBooking: (services, input, { copyJobId, onInsert } = {}) =>
     services.database.runTransaction(async (transaction) => {
       const booking = parseInput(bookingSchema, input);
-      await requireClient(transaction, booking.clientId);
+      booking.address = await readCustomAddress(transaction, booking);
       const jobId = await insertBooking(services, transaction, booking, copyJobId);
       await onInsert?.(transaction, jobId);
       if (booking.rule) await insertDueJobs(services, transaction);
@@ -80,7 +80,7 @@ const bookingApi = {
       const booking = parseInput(bookingSchema, input);
       const source = await readTarget(services, transaction, target);
       const { occurrence } = requireRecord(source, "job", target.jobId ?? target.recurrenceId);
-      await requireClient(transaction, booking.clientId);
+      booking.address = await readCustomAddress(transaction, booking, occurrence);
 
       let protectedJobCount = 0;
       if (occurrence.recurrenceId && scope === "future") {

@@ -1,0 +1,2 @@
+export { default as propertyApi } from "./api/propertyApi.js";
+export { PROPERTY_KINDS } from "./constants.js";

@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { MINUTES_PER_DAY } from "../../../helpers/dates.js";
+import {
+  addressSchema,
+  createAmountSchema,
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  notesSchema,
+  optionalIdSchema,
+} from "../../../helpers/validation.js";
+import { PROPERTY_KINDS } from "../constants.js";
+
+export const minuteOfDaySchema = z
+  .int("Pick a time.")
+  .min(0)
+  .max(MINUTES_PER_DAY - 1);
+
+const hasValidEnd = ({ defaultStartMinute, defaultEndMinute }) =>
+  defaultEndMinute === null || defaultEndMinute > (defaultStartMinute ?? Infinity);
+
+/** The `default` fields are the usual values of the property's jobs. */
+export const propertySchema = z
+  .object({
+    kind: z.enum(Object.keys(PROPERTY_KINDS)).default("site"),
+    name: createRequiredTextSchema("Enter a name."),
+    address: addressSchema,
+    plate: createOptionalTextSchema(),
+    accessNotes: notesSchema,
+    defaultTitle: createOptionalTextSchema(),
+    defaultPriceCents: createAmountSchema({ emptyValue: null }),
+    defaultTemplateId: optionalIdSchema,
+    defaultStartMinute: minuteOfDaySchema.nullable().default(null),
+    defaultEndMinute: minuteOfDaySchema.nullable().default(null),
+  })
+  .refine(hasValidEnd, { path: ["defaultEndMinute"], message: "The end must be after the start." })
+  .transform((values) => ({ ...values, [values.kind === "site" ? "plate" : "address"]: null }));
