@@ -1,4 +1,11 @@
-import { Card, FieldRow, FormScreen, Section, TextField } from "../../components/index.js";
+import {
+  Card,
+  FieldRow,
+  FormScreen,
+  Section,
+  SwitchField,
+  TextField,
+} from "../../components/index.js";
 import {
   getTaxRegion,
   invoiceSettingsSchema,
@@ -32,6 +39,7 @@ const InvoiceSettingsScreen = () => {
               suffix="days"
             />
           </FieldRow>
+          <SwitchField control={control} name="isTaxIncludedByDefault" label="Prices include tax" />
         </Card>
       </Section>
       <Section title="Numbering">
@@ -55,6 +63,18 @@ const InvoiceSettingsScreen = () => {
             type="url"
             placeholder="venmo.com/u/your-name"
             hint="Printed on unpaid invoices, with a QR code to scan."
+          />
+        </Card>
+      </Section>
+      <Section title="Terms">
+        <Card>
+          <TextField
+            control={control}
+            name="defaultTerms"
+            label="Your usual terms"
+            type="multiline"
+            placeholder="Warranty, cancellations, what the client prepares…"
+            hint="Printed on estimates and invoices, and shown before a client signs."
           />
         </Card>
       </Section>

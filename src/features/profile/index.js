@@ -10,5 +10,10 @@ export { default as useIsCurrencyFixed } from "./hooks/useIsCurrencyFixed.js";
 export { default as useLogoUri } from "./hooks/useLogoUri.js";
 export { ProfileContext, useProfile } from "./hooks/useProfile.js";
 export { default as useStoredProfile } from "./hooks/useStoredProfile.js";
+export {
+  getDecimalSeparator,
+  getLicenseLabel,
+  getTaxNumberLabel,
+} from "./lib/documentConventions.js";
 export { businessSchema, invoiceSettingsSchema, onboardingSchema } from "./lib/profileSchema.js";
 export { getTaxRegion, inferCountryCode } from "./lib/taxRegions.js";

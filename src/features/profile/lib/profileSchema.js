@@ -21,15 +21,18 @@ const LINK_PATTERN =
   /^(?:https?:\/\/)?((?:[a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+(?::\d{1,5})?)([/?#][^\s"<>\\`\p{C}]*)?$/iu;
 
 /** Returns the https URL for a typed link such as "venmo.com/u/ana", or null when there is none. */
-const normalizePaymentLink = (text) => {
+const normalizeLink = (text) => {
   if (CASHTAG_PATTERN.test(text)) return `https://cash.app/${text}`;
   const match = LINK_PATTERN.exec(text);
   return match && `https://${match[1].toLowerCase()}${match[2] ?? ""}`;
 };
 // A longer link makes a QR code too dense to scan from paper.
-const MAX_PAYMENT_LINK_LENGTH = 500;
+const MAX_LINK_LENGTH = 500;
 
 const createIntegerSchema = (options) => createDecimalSchema({ maxDecimals: 0, ...options });
+
+export const createDueDaysSchema = ({ emptyValue } = {}) =>
+  createIntegerSchema({ maxValue: 365, unitPattern: /days?\s*$/i, emptyValue });
 
 const brandColorSchema = z
   .string()
@@ -40,15 +43,13 @@ const brandColorSchema = z
     return `#${digits.length === 3 ? digits.replace(/./g, "$&$&") : digits}`;
   });
 
-const linkTextSchema = createOptionalTextSchema(MAX_PAYMENT_LINK_LENGTH);
-const paymentLinkSchema = linkTextSchema
-  .refine(
-    (text) => text === null || normalizePaymentLink(text) !== null,
-    "Enter a web link like venmo.com/u/your-name. A handle or an email goes in the instructions.",
-  )
-  .transform((text) => text && normalizePaymentLink(text))
-  // The added scheme counts toward the limit.
-  .pipe(linkTextSchema);
+const linkTextSchema = createOptionalTextSchema(MAX_LINK_LENGTH);
+const createLinkSchema = (invalidMessage) =>
+  linkTextSchema
+    .refine((text) => text === null || normalizeLink(text) !== null, invalidMessage)
+    .transform((text) => text && normalizeLink(text))
+    // The added scheme counts toward the limit.
+    .pipe(linkTextSchema);
 
 export const onboardingSchema = z.object({
   name: createRequiredTextSchema("Enter your business name."),
@@ -63,6 +64,9 @@ export const businessSchema = onboardingSchema.extend({
   phone: phoneSchema,
   email: emailSchema,
   address: addressSchema,
+  licenseNumber: createOptionalTextSchema(),
+  taxNumber: createOptionalTextSchema(),
+  reviewLink: createLinkSchema("Enter a web link like g.page/r/your-business/review."),
   brandColor: brandColorSchema,
 });
 
@@ -78,9 +82,13 @@ export const numberingSchema = z.object({
 
 export const invoiceSettingsSchema = numberingSchema.extend({
   defaultTaxPct: percentageSchema,
-  defaultDueDays: createIntegerSchema({ maxValue: 365, unitPattern: /days?\s*$/i }),
+  isTaxIncludedByDefault: z.boolean(),
+  defaultDueDays: createDueDaysSchema(),
+  defaultTerms: notesSchema,
   paymentInstructions: notesSchema,
-  paymentLink: paymentLinkSchema,
+  paymentLink: createLinkSchema(
+    "Enter a web link like venmo.com/u/your-name. A handle or an email goes in the instructions.",
+  ),
 });
 
 const PROFILE_FIELDS = { ...businessSchema.shape, ...invoiceSettingsSchema.shape };
