@@ -1,14 +1,15 @@
 import { readZipFile } from "../dev/node/readZipFile.js";
 import { createPhotoBytes } from "../dev/testing/imageFixtures.js";
 import { createAppJob } from "../dev/testing/jobFixtures.js";
-import { BACKUP_TABLES } from "../src/features/backup/constants.js";
+import { listBackupTables } from "../src/features/backup/api/tablePages.js";
 import { expect, test } from "./support/test.js";
 
 const RECORDED_BACKUP_PATH = "dev/testing/formats/v1/backup.zip";
 
 const readBusinessData = async (app) => {
   const data = { media: {} };
-  for (const table of BACKUP_TABLES) data[table] = await app.queryRows(`SELECT * FROM ${table}`);
+  for (const table of await listBackupTables({ getAll: (sql) => app.queryRows(sql) }))
+    data[table] = await app.queryRows(`SELECT * FROM ${table}`);
   for (const { fileName } of await app.queryRows("SELECT fileName FROM referencedMediaFiles")) {
     data.media[`media/${fileName}`] = await app.readFile(
       await app.callService("mediaStore.getUri", fileName),

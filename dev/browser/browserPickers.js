@@ -18,6 +18,7 @@ const chooseFiles = async (inputAttributes) => {
     [...input.files].map(async (file) => ({
       uri: await writeCacheFile(file, file.name.split(".").pop()),
       name: file.name,
+      size: file.size,
     })),
   );
 };

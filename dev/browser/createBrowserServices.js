@@ -2,6 +2,7 @@ import { TextInput } from "react-native";
 import createStore from "../../src/helpers/createStore.js";
 import crypto from "../../src/services/crypto.js";
 import sqlite from "../../src/services/sqlite.js";
+import { createFakeExternalStorage } from "../fakes/createFakeExternalStorage.js";
 import createFakeServices from "../fakes/createFakeServices.js";
 import createFakeShareSheet from "../fakes/createFakeShareSheet.js";
 import browserBundledAssets from "./browserBundledAssets.js";
@@ -25,6 +26,7 @@ const createBrowserServices = () => {
     bundledAssets: browserBundledAssets,
     crypto,
     documentPicker: browserDocumentPicker,
+    externalStorage: createFakeExternalStorage(fakes, browserFileStore),
     fileStore: browserFileStore,
     imagePicker: createBrowserImagePicker(fakes),
     imageProcessor: browserImageProcessor,

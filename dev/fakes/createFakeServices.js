@@ -24,12 +24,13 @@ const createFakeServices = (deviceState) => {
   };
   return {
     ...device,
-    platform: "android",
+    platform: deviceState.getState().platform ?? "android",
     authenticator: createFakeAuthenticator(device),
     backButton: createFakeBackButton(),
     backgroundTasks: createFakeBackgroundTasks(device),
     billing: createFakeBilling(device),
     calendar: createFakeCalendar(device),
+    keepAwake: { keepScreenOn: () => () => {} },
     keyValueStore: createFakeKeyValueStore(deviceState),
     linking: createFakeLinking(deviceState),
     location: createFakeLocation(device),

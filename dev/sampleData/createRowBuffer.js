@@ -1,10 +1,9 @@
-import { BACKUP_TABLES } from "../../src/features/backup/constants.js";
-
 /** Collects rows by table for bulk insertion. The rows of one table must have the same columns. */
 const createRowBuffer = () => {
-  const rowsByTable = new Map(BACKUP_TABLES.map((table) => [table, []]));
+  const rowsByTable = new Map();
   return {
     addRow: (table, row) => {
+      if (!rowsByTable.has(table)) rowsByTable.set(table, []);
       rowsByTable.get(table).push(row);
       return row;
     },

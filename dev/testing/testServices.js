@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { openStorage } from "../../src/database/openStorage.js";
-import { BACKUP_TABLES } from "../../src/features/backup/constants.js";
+import { listBackupTables } from "../../src/features/backup/api/tablePages.js";
 import planApi from "../../src/features/plan/api/planApi.js";
 import profileApi from "../../src/features/profile/api/profileApi.js";
 import { toInstant } from "../../src/helpers/dates.js";
@@ -66,8 +66,6 @@ export const readBusinessData = async (services) => {
   for (const fileName of await listMediaFiles(services)) {
     media[fileName] = await services.fileStore.readBase64(services.mediaStore.getUri(fileName));
   }
-  return {
-    ...Object.fromEntries(BACKUP_TABLES.map((table) => [table, rowsByTable[table]])),
-    media,
-  };
+  const tables = await listBackupTables(services.database);
+  return { ...Object.fromEntries(tables.map((table) => [table, rowsByTable[table]])), media };
 };

@@ -23,6 +23,7 @@ export { default as SelectField } from "./forms/SelectField.js";
 export { default as SwitchField } from "./forms/SwitchField.js";
 export { default as TextField } from "./forms/TextField.js";
 export { default as TimeField } from "./forms/TimeField.js";
+export { runFieldTask } from "./forms/fieldTasks.js";
 export { pickDate } from "./forms/pickDateTime.js";
 export { default as useDiscardGuard } from "./forms/useDiscardGuard.js";
 export { default as useValidatedForm } from "./forms/useValidatedForm.js";

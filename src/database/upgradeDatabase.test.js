@@ -11,7 +11,6 @@ import {
   readAllTables,
   readBusinessData,
 } from "../../dev/testing/testServices.js";
-import { BACKUP_TABLES } from "../features/backup/constants.js";
 import createDatabase from "./createDatabase.js";
 import {
   getSchemaVersion,
@@ -61,10 +60,10 @@ describe("a migration that rebuilds jobs and clients", () => {
   };
   const migrations = [...MIGRATIONS, rebuildParentTables];
 
-  const restoreRows = (database, data) =>
+  const restoreRows = (database, { media, ...data }) =>
     database.runSchemaTransaction((transaction) => {
       const insertRows = async () => {
-        for (const table of BACKUP_TABLES) await transaction.insertRows(table, data[table]);
+        for (const table of Object.keys(data)) await transaction.insertRows(table, data[table]);
       };
       return rebuildDatabase(transaction, SCHEMA_VERSION, insertRows, migrations);
     });

@@ -6,12 +6,12 @@ jest.mock("expo-document-picker/build/ExpoDocumentPicker", () => ({ getDocumentA
 const mockNativeResult = (result) =>
   nativeModule.getDocumentAsync.mockReset().mockResolvedValue(result);
 
-test("asks for one cached file of any type", async () => {
-  const file = { uri: "file:///cache/1.csv", name: "clients.csv" };
-  const getDocumentAsync = mockNativeResult({ canceled: false, assets: [{ ...file, size: 9 }] });
+test("asks for one file of any type, without a copy", async () => {
+  const file = { uri: "content://downloads/document/1", name: "clients.csv", size: 9 };
+  const getDocumentAsync = mockNativeResult({ canceled: false, assets: [file] });
   expect(await documentPicker.pickDocument()).toEqual(file);
   expect(getDocumentAsync.mock.calls).toMatchObject([
-    [{ type: ["*/*"], copyToCacheDirectory: true, multiple: false }],
+    [{ type: ["*/*"], copyToCacheDirectory: false, multiple: false }],
   ]);
 });
 

@@ -1,12 +1,17 @@
 import { getDocumentAsync } from "expo-document-picker";
 
 const documentPicker = {
-  /** Resolves to `{ uri, name }`, or to null when the user cancels. */
+  /**
+   * Resolves to `{ uri, name, size }`, or to null when the user cancels. `size` is null when the
+   * provider does not know it. `uri` is the user's own file, so it is never deleted. Copy it before
+   * fileStore.openReader: Android's garbage collector can close the handle of a content:// URI.
+   */
   pickDocument: async ({ type = "*/*" } = {}) => {
-    // expo-file-system does not retain the descriptor of a content:// URI, so Android's garbage
-    // collector could close the original file during a long read.
-    const { assets } = await getDocumentAsync({ type, copyToCacheDirectory: true });
-    return assets ? { uri: assets[0].uri, name: assets[0].name } : null;
+    // The library's own copy would run on Android's main thread.
+    const { assets } = await getDocumentAsync({ type, copyToCacheDirectory: false });
+    if (!assets) return null;
+    const [{ uri, name, size = null }] = assets;
+    return { uri, name, size };
   },
 };
 

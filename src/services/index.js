@@ -10,10 +10,12 @@ import clock from "./clock.js";
 import crypto from "./crypto.js";
 import DateTimePicker from "./DateTimePicker.js";
 import documentPicker from "./documentPicker.js";
+import externalStorage from "./externalStorage.js";
 import fileStore from "./fileStore.js";
 import HtmlPreview from "./HtmlPreview.js";
 import imagePicker from "./imagePicker.js";
 import imageProcessor from "./imageProcessor.js";
+import keepAwake from "./keepAwake.js";
 import keyValueStore from "./keyValueStore.js";
 import linking from "./linking.js";
 import location from "./location.js";
@@ -38,10 +40,12 @@ const deviceServices = {
   crypto,
   DateTimePicker,
   documentPicker,
+  externalStorage,
   fileStore,
   HtmlPreview,
   imagePicker,
   imageProcessor,
+  keepAwake,
   keyValueStore,
   linking,
   location,

@@ -37,6 +37,7 @@ const nativeModules = {
     digest: (algorithm, output, bytes) => output.set(createHash(algorithm).update(bytes).digest()),
   },
   ExpoImageManipulator: { manipulate: createImageContext },
+  ExpoKeepAwake: { activate: mockResult(), deactivate: mockResult() },
   ExpoLocalAuthentication: {
     // SecurityLevel.SECRET: a passcode without biometrics.
     getEnrolledLevelAsync: mockResult(1),

@@ -29,9 +29,6 @@ const ClientImportScreen = () => {
         message: error.userMessage,
         cancelLabel: "OK",
       });
-    } finally {
-      // The picker's cache copy can hold the whole address book.
-      await services.fileStore.deleteFile(pickedFile.uri);
     }
   });
 

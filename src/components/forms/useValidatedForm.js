@@ -3,6 +3,7 @@ import { useRef } from "react";
 import { useForm } from "react-hook-form";
 import showToast, { hideToast } from "../feedback/showToast.js";
 import useAction from "../feedback/useAction.js";
+import { waitForFieldTask } from "./fieldTasks.js";
 
 /**
  * react-hook-form with a zod `schema`. `submit()` validates, then awaits
@@ -29,9 +30,10 @@ const useValidatedForm = ({ schema, defaultValues, onSubmit }) => {
   // An invalid picker cannot take focus, and may be scrolled out of view.
   const announceErrors = () => showToast("Not saved yet. Check the fields marked in red.", "error");
 
-  const { run, isPending } = useAction((services) =>
-    form.handleSubmit((values) => submitValues(services, values), announceErrors)(),
-  );
+  const { run, isPending } = useAction(async (services) => {
+    await waitForFieldTask(form.control);
+    await form.handleSubmit((values) => submitValues(services, values), announceErrors)();
+  });
 
   return {
     ...form,

@@ -1,4 +1,4 @@
-const listTables = async (executor) => {
+export const listTables = async (executor) => {
   const rows = await executor.getAll(
     "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
   );

@@ -3,34 +3,7 @@ export const DATA_ENTRY_NAME = "data.json";
 export const MEDIA_ENTRY_PREFIX = "media/";
 export const BACKUP_PROMPT_DAYS = 30;
 
-/** Every stored column of these tables is backed up. Parents precede their children. */
-export const BACKUP_TABLES = [
-  "businessProfile",
-  "usageCounters",
-  "clients",
-  "properties",
-  "checklistTemplates",
-  "savedLineItems",
-  "mileageRates",
-  "recurrences",
-  "timeOffPeriods",
-  "jobs",
-  "timeEntries",
-  "jobProblems",
-  "estimates",
-  "checklistItems",
-  "photos",
-  "jobSignOffs",
-  "invoices",
-  "invoiceJobs",
-  "payments",
-  "trips",
-  "odometerReadings",
-  "expenses",
-  "mediaFiles",
-];
-
-/** The tables that a backup leaves out, each with its reason. */
+/** The tables that a backup leaves out, each with its reason. It holds all of every other. */
 export const EXCLUDED_TABLES = {
   entitlement: "The store account holds the purchase.",
   calendarEvents: "On another phone, these ids could match unrelated events.",

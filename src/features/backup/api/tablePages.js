@@ -1,8 +1,13 @@
 // SQLite itself converts rows to and from JSON, which avoids passing each value through the
 // JavaScript interpreter and the native bridge.
 import { quoteIdentifier } from "../../../database/createExecutor.js";
+import { listTables } from "../../../database/migrations/replaceSchema.js";
+import { EXCLUDED_TABLES } from "../constants.js";
 
 const PAGE_ROW_COUNT = 1000;
+
+export const listBackupTables = async (executor) =>
+  (await listTables(executor)).filter((table) => !EXCLUDED_TABLES[table]);
 
 export const countRows = (executor, tables) =>
   executor.getFirst(

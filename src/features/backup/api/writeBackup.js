@@ -5,11 +5,16 @@ import requireFreeSpace from "../../../helpers/requireFreeSpace.js";
 import writeZipArchive from "../../../helpers/zip/writeZipArchive.js";
 import { createTemporaryUri } from "../../media/api/temporaryFiles.js";
 import { readProfile } from "../../profile/api/profileRows.js";
-import { BACKUP_TABLES, DATA_ENTRY_NAME } from "../constants.js";
+import { DATA_ENTRY_NAME } from "../constants.js";
 import { createBackupError } from "../lib/backupErrors.js";
 import { encodeDataFooter, encodeDataHeader, encodeDataPage } from "../lib/dataFile.js";
 import archiveMediaFiles from "./archiveMediaFiles.js";
-import { countRows, listReferencedMediaFiles, readTablePages } from "./tablePages.js";
+import {
+  countRows,
+  listBackupTables,
+  listReferencedMediaFiles,
+  readTablePages,
+} from "./tablePages.js";
 
 // Two ZIP headers and a cache row for each file.
 const ENTRY_OVERHEAD_BYTES = 400;
@@ -27,7 +32,7 @@ const inspectMediaFiles = async ({ fileStore, mediaStore }, fileNames, reportPro
 
 const writeRecords = async ({ clock }, transaction, writeText, reportProgress) => {
   const { name, invoicePrefix, nextInvoiceNo, numberPadding } = await readProfile(transaction);
-  const rowCounts = await countRows(transaction, BACKUP_TABLES);
+  const rowCounts = await countRows(transaction, await listBackupTables(transaction));
   await writeText(
     encodeDataHeader({
       schemaVersion: SCHEMA_VERSION,
@@ -42,7 +47,7 @@ const writeRecords = async ({ clock }, transaction, writeText, reportProgress) =
 
   const totalRowCount = Object.values(rowCounts).reduce((sum, count) => sum + count);
   let writtenRowCount = 0;
-  for (const table of BACKUP_TABLES) {
+  for (const table of Object.keys(rowCounts)) {
     await readTablePages(transaction, table, async (page) => {
       await writeText(encodeDataPage(page, writtenRowCount === 0));
       writtenRowCount += page.rowCount;

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useServices } from "../../../services/hooks/useServices.js";
 import backupApi from "../api/backupApi.js";
-import { BACKUP_TABLES } from "../constants.js";
+import { EXCLUDED_TABLES } from "../constants.js";
 
 /** Records when backed-up data last changed, for the prompt on Today. */
 const useChangeTracking = () => {
@@ -9,7 +9,7 @@ const useChangeTracking = () => {
   useEffect(
     () =>
       services.database.subscribeToCommits((changedTables) => {
-        if (!BACKUP_TABLES.some((table) => changedTables.has(table))) return;
+        if ([...changedTables].every((table) => EXCLUDED_TABLES[table])) return;
         backupApi.markDataChanged(services).catch(console.error);
       }),
     [services],

@@ -7,6 +7,7 @@ import {
 } from "../../../components/index.js";
 import { formatLongDateTime } from "../../../helpers/dates.js";
 import { throwIfAborted } from "../../../helpers/errors.js";
+import { createTemporaryUri } from "../../media/api/temporaryFiles.js";
 import { useProfile } from "../../profile/index.js";
 import formatInvoiceNumber from "../../profile/lib/formatInvoiceNumber.js";
 import backupApi from "../api/backupApi.js";
@@ -53,8 +54,10 @@ const useRestoreAction = (onRestored) => {
   return useAction(async (services) => {
     const file = await services.documentPicker.pickDocument();
     if (!file) return;
+    const uri = await createTemporaryUri(services, "backup.zip");
     try {
-      await restoreFile(services, file.uri);
+      await services.fileStore.copyFile(file.uri, uri);
+      await restoreFile(services, uri);
     } catch (error) {
       if (!error.userMessage) throw error;
       await showDialog({
@@ -63,8 +66,7 @@ const useRestoreAction = (onRestored) => {
         cancelLabel: "OK",
       });
     } finally {
-      // The picker's copy in the cache, not the user's own file.
-      await services.fileStore.deleteFile(file.uri).catch(console.error);
+      await services.fileStore.deleteFile(uri).catch(console.error);
     }
   });
 };

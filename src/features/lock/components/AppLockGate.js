@@ -1,17 +1,27 @@
-import { useEffect } from "react";
+import { useEffect, useLayoutEffect, useMemo, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { FullScreenMessage } from "../../../components/index.js";
-import { useServices } from "../../../services/hooks/useServices.js";
+import createStore from "../../../helpers/createStore.js";
+import { AppCoveredContext } from "../../../services/hooks/useIsAppCovered.js";
+import { ServicesContext, useServices } from "../../../services/hooks/useServices.js";
 import useAppLock from "../hooks/useAppLock.js";
+import guardServices from "../lib/guardServices.js";
 
 /**
  * Covers `children` while the app is locked or in the task switcher. They are mounted at the first
  * unlock and stay mounted, so a half-filled form persists across the lock.
  */
 const AppLockGate = ({ children }) => {
-  const { backButton } = useServices();
+  const services = useServices();
+  const { backButton } = services;
   const { isLocked, hasUnlocked, isCovered, requestUnlock } = useAppLock();
+  const [coverStore] = useState(() => createStore({ isCovered }));
+  const guardedServices = useMemo(
+    () => guardServices(services, coverStore),
+    [coverStore, services],
+  );
 
+  useLayoutEffect(() => coverStore.updateState({ isCovered }), [coverStore, isCovered]);
   useEffect(() => {
     if (!isLocked) return undefined;
     // Neither the keyboard nor the back button may reach the covered screen.
@@ -26,7 +36,9 @@ const AppLockGate = ({ children }) => {
         collapsable={false}
         style={[styles.content, isCovered && styles.coveredContent]}
       >
-        {hasUnlocked ? children : null}
+        <ServicesContext value={guardedServices}>
+          <AppCoveredContext value={isCovered}>{hasUnlocked ? children : null}</AppCoveredContext>
+        </ServicesContext>
       </View>
       {isCovered ? (
         <View role="dialog" aria-label="Doneslip is locked" style={StyleSheet.absoluteFill}>

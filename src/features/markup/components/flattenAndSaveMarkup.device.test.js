@@ -29,6 +29,7 @@ let nextId = 0;
 const services = {
   backButton: { subscribe: () => () => {} },
   crypto: { createId: () => `id${nextId++}` },
+  keepAwake: { keepScreenOn: () => () => {} },
   mediaStore: { getUri: (fileName) => `file:///media/${fileName}` },
   imageProcessor: {
     ...imageProcessor,
