@@ -86,13 +86,20 @@ export const computeTextLayout = (
 
 export const isBlur = ({ type }) => type === "blur";
 
-/** Translates an annotation by `[dx, dy]`, stopping where one of its points meets an edge. */
+/** Translates an annotation by `[dx, dy]`, stopping where it meets an edge. */
 export const moveAnnotation = (annotation, [dx, dy], image) => {
-  const { x, y, width, height } = computeBounds(annotation.points);
+  // A label's point can lie nearer to an edge than the center of the box that is drawn for it.
+  const isText = annotation.type === "text";
+  const { x, y, width, height } = isText
+    ? computeTextLayout(annotation, image).box
+    : computeBounds(annotation.points);
+  const points = isText
+    ? [[Math.round(x + width / 2), Math.round(y + height / 2)]]
+    : annotation.points;
   const offsetX = clampNumber(dx, -x, image.width - x - width);
   const offsetY = clampNumber(dy, -y, image.height - y - height);
   return {
     ...annotation,
-    points: annotation.points.map((point) => [point[0] + offsetX, point[1] + offsetY]),
+    points: points.map((point) => [point[0] + offsetX, point[1] + offsetY]),
   };
 };

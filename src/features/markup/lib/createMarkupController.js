@@ -81,15 +81,20 @@ const createMarkupController = (image, initialAnnotations) => {
   // Any other drag draws, so an arrow can start on a circle and blur strokes can overlap.
   const findDraggedIndex = (point, zoom) => {
     const { annotations, selectedIndex, tool } = store.getState();
+    // The brush only paints: a blur that is dragged by accident uncovers what it hid.
+    if (tool === "blur") return NO_SELECTION;
     if (getSelection() && isInSelectionBounds(getSelection(), point, image)) return selectedIndex;
-    return tool === "text" ? findAnnotationIndex(annotations, point, image, zoom) : NO_SELECTION;
+    const index = findAnnotationIndex(annotations, point, image, zoom);
+    return tool === "text" && index !== NO_SELECTION && !isBlur(annotations[index])
+      ? index
+      : NO_SELECTION;
   };
 
   const handleTap = ({ path: [point], zoom }) => {
     const { annotations, tool, color } = store.getState();
     const selectedIndex = findAnnotationIndex(annotations, point, image, zoom);
-    if (selectedIndex !== NO_SELECTION || getSelection()) store.updateState({ selectedIndex });
-    else if (tool === "blur") addAnnotation({ type: tool, zoom, points: [point] });
+    if (tool === "blur") addAnnotation({ type: tool, zoom, points: [point] });
+    else if (selectedIndex !== NO_SELECTION || getSelection()) store.updateState({ selectedIndex });
     else if (tool === "text") {
       store.updateState({ editedText: { type: tool, color, points: [point], text: "" } });
     }

@@ -176,3 +176,22 @@ test.each([
   editor.endGesture();
   expect(editor.store.getState()).toMatchObject({ annotations: [ARROW], isMoving: false });
 });
+
+test("a tap just past a blur's edge and the next stroke both add blur", () => {
+  const blur = { type: "blur", points: parsePoints("400,400 500,400") };
+  const editor = createEditor([blur]);
+  editor.selectTool("blur");
+  editor.touchPoints("542,400");
+  editor.touchPoints("540,400 700,400");
+  expect(editor.getAnnotations()).toMatchObject([blur, { type: "blur" }, { type: "blur" }]);
+});
+
+test("a label at the edge follows a drag from its first pixel", () => {
+  const editor = createEditor([
+    { type: "text", color: "red", text: "Cracked tile here", points: [[0, 0]] },
+  ]);
+  editor.selectTool("text");
+  editor.touchPoints("50,30 110,55");
+  const { box } = computeTextLayout(editor.getAnnotations()[0], IMAGE);
+  expect([box.x, box.y].map(Math.round)).toEqual([60, 25]);
+});
