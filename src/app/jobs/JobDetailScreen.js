@@ -22,7 +22,7 @@ import useJobMenu from "./useJobMenu.js";
 const MemoizedPhotosSection = memo(JobPhotosSection);
 
 const JobDetail = ({ storedJob }) => {
-  const { items, setItemDone } = useOptimisticChecklist(storedJob.checklistItems);
+  const { items, setItemDone } = useOptimisticChecklist(storedJob);
   const job = { ...storedJob, checklistItems: items };
   const openMenu = useJobMenu(job);
 
@@ -43,7 +43,7 @@ const JobDetail = ({ storedJob }) => {
         </Card>
         <LinkEstimateBanners jobId={job.id} />
         <JobSignOffSection job={storedJob} />
-        <ChecklistSection jobId={job.id} items={items} onSetDone={setItemDone}>
+        <ChecklistSection job={job} onSetDone={setItemDone}>
           {job.recurrenceId ? <RecurrenceChecklistButton job={storedJob} /> : null}
         </ChecklistSection>
         <MemoizedPhotosSection jobId={job.id} />

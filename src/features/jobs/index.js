@@ -1,6 +1,7 @@
 export { default as jobApi } from "./api/jobApi.js";
 export { default as ChecklistSection } from "./components/ChecklistSection.js";
 export { default as ClientJobsSection } from "./components/ClientJobsSection.js";
+export { confirmReopening, confirmTemplateChange } from "./components/confirmReopening.js";
 export { default as JobCard } from "./components/JobCard.js";
 export { default as JobClientDetails } from "./components/JobClientDetails.js";
 export { default as JobField } from "./components/JobField.js";

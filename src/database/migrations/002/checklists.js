@@ -4,7 +4,8 @@ const tablesSql = `
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
     itemsJson TEXT NOT NULL CHECK (json_valid(itemsJson)),
-    createdAt INTEGER NOT NULL
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER
   ) STRICT;
 
   CREATE TABLE checklistItems (

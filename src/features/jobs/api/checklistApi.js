@@ -3,6 +3,7 @@ import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { readTemplate } from "../../templates/api/templateRows.js";
 import { checklistItemSchema } from "../../templates/lib/templateSchema.js";
+import { isOpenItem, skipSchema } from "../lib/checklistRules.js";
 import {
   appendChecklistItems,
   readChecklistItems,
@@ -22,9 +23,22 @@ const requireItemJob = async (executor, itemId) => {
 
 const parseCustomItem = (input) => ({ ...parseInput(checklistItemSchema, input), isCustom: true });
 
+/** Progress starts a scheduled job whose day has come. Resolves to `{ isReopened }`. */
+const writeItemState = (services, id, state) =>
+  services.database.runTransaction(async (transaction) => {
+    const job = await requireItemJob(transaction, id);
+    await transaction.updateRow("checklistItems", id, state);
+    if (isOpenItem(state)) return { isReopened: await reopenJobIfGated(transaction, job.id) };
+    const isDue = toLocalDate(job.startAt) <= toLocalDate(services.clock.getNow());
+    if (isDue && job.status === "scheduled") {
+      await applyJobTransition(services, transaction, job.id, "start");
+    }
+    return { isReopened: false };
+  });
+
 /** A write that leaves a required item unchecked reopens a completed job. */
 const checklistApi = {
-  /** Appends `inputs`, `[{ text, isRequired? }]`, and resolves to their ids. */
+  /** Appends `inputs`, `[{ text, heading?, isRequired? }]`, and resolves to their ids. */
   createItems: (services, jobId, inputs) =>
     services.database.runTransaction(async (transaction) => {
       const items = inputs.map(parseCustomItem);
@@ -55,23 +69,19 @@ const checklistApi = {
       await reopenJobIfGated(transaction, job.id);
     }),
 
-  /** Checking an item starts a scheduled job whose day has come. Resolves to `{ isReopened }`. */
-  setItemDone: (services, id, isDone) =>
-    services.database.runTransaction(async (transaction) => {
-      const job = await requireItemJob(transaction, id);
-      await transaction.updateRow("checklistItems", id, { isDone });
-      const isDue = toLocalDate(job.startAt) <= toLocalDate(services.clock.getNow());
-      if (isDone && isDue && job.status === "scheduled") {
-        await applyJobTransition(services, transaction, job.id, "start");
-      }
-      return { isReopened: !isDone && (await reopenJobIfGated(transaction, job.id)) };
-    }),
+  /** Either value undoes skipItem. */
+  setItemDone: (services, id, isDone) => writeItemState(services, id, { isDone, skipReason: null }),
+
+  /** Marks the item "Couldn't do". `input` is `{ skipReason }`. */
+  skipItem: async (services, id, input) =>
+    writeItemState(services, id, { ...parseInput(skipSchema, input), isDone: false }),
 
   /** Required items are left for the user to confirm one by one. */
   checkOptionalItems: ({ database }, jobId) =>
     database.runTransaction(async (transaction) => {
       await transaction.run(
-        "UPDATE checklistItems SET isDone = 1 WHERE jobId = ? AND NOT isRequired",
+        `UPDATE checklistItems SET isDone = 1
+         WHERE jobId = ? AND NOT isRequired AND skipReason IS NULL`,
         [jobId],
       );
     }),

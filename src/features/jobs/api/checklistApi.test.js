@@ -4,8 +4,14 @@ import {
   toTestInstant,
 } from "../../../../dev/testing/jobFixtures.js";
 import { editTestBooking } from "../../../../dev/testing/recurrenceFixtures.js";
-import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
+import {
+  createTestServices,
+  readAllTables,
+  setIsPro,
+} from "../../../../dev/testing/testServices.js";
+import templateApi from "../../templates/api/templateApi.js";
 import checklistApi from "./checklistApi.js";
+import { readRebookedItems } from "./checklistRows.js";
 import jobApi from "./jobApi.js";
 
 const TEMPLATE = { templateId: "handyman-visit" };
@@ -99,4 +105,60 @@ test("the 301st item is rejected, from the user or from a template", async () =>
   );
   await expect(editTestBooking(services, { jobId }, TEMPLATE)).rejects.toMatchObject(expectedError);
   expect(await readAllTables(services)).toEqual(expectedTables);
+});
+
+describe("an item that could not be done", () => {
+  const REASON = { skipReason: "Gate locked" };
+  let jobId, itemIds;
+  beforeEach(async () => {
+    jobId = await createTestJob(services);
+    itemIds = await checklistApi.createItems(services, jobId, [
+      { text: "Side path", isRequired: true },
+      { text: "Shed" },
+      { text: "Drive" },
+    ]);
+    await checklistApi.skipItem(services, itemIds[0], REASON);
+    await checklistApi.skipItem(services, itemIds[1], REASON);
+  });
+
+  test("needs a reason", async () => {
+    await expect(
+      checklistApi.skipItem(services, itemIds[2], { skipReason: " " }),
+    ).rejects.toMatchObject({ field: "skipReason" });
+  });
+
+  test("is never checked with the rest, and survives a change of template", async () => {
+    await checklistApi.checkOptionalItems(services, jobId);
+    await checklistApi.applyTemplate(services, jobId, "car-detailing");
+
+    expect((await getJob(jobId)).checklistItems.slice(0, 3)).toMatchObject([
+      { isDone: false, ...REASON },
+      { isDone: false, ...REASON },
+      { isDone: true },
+    ]);
+  });
+
+  test("does not block completion until it is undone", async () => {
+    await jobApi.completeJob(services, jobId);
+    await checklistApi.setItemDone(services, itemIds[0], false);
+
+    await expect(jobApi.completeJob(services, jobId)).rejects.toMatchObject({
+      userMessage: "Still to do: Side path",
+    });
+  });
+});
+
+test("a repeat of a job has its edited template and its own items", async () => {
+  await setIsPro(services, true);
+  const template = { name: "Home", items: [{ text: "Mop", heading: "Kitchen" }, { text: "Dust" }] };
+  const templateId = await templateApi.createTemplate(services, template);
+  const jobId = await createTestJob(services, { templateId });
+  await checklistApi.createItems(services, jobId, [{ text: "Feed the cat" }]);
+  template.items[1] = { text: "Mop", heading: "Bath" };
+  await templateApi.updateTemplate(services, templateId, template);
+
+  expect(await readRebookedItems(services.database, await getJob(jobId))).toMatchObject([
+    ...template.items,
+    { text: "Feed the cat", isCustom: true },
+  ]);
 });

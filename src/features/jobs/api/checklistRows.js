@@ -1,15 +1,25 @@
 import { AppError } from "../../../helpers/errors.js";
 import { MAX_CHECKLIST_ITEM_COUNT } from "../../../helpers/limits.js";
+import { readTemplate } from "../../templates/api/templateRows.js";
 import { CHECKLIST_LIMIT_MESSAGE } from "../../templates/lib/templateSchema.js";
+import { buildRebookedItems, planTemplateChange, toReusableItem } from "../lib/checklistRules.js";
+import { listMissingItems } from "../lib/completionGate.js";
 
 export const readChecklistItems = (executor, jobId) =>
   executor.getAll(
-    `SELECT id, text, isRequired, isDone, isCustom, sortIndex FROM checklistItems
+    `SELECT id, text, heading, isRequired, isDone, skipReason, isCustom, sortIndex FROM checklistItems
      WHERE jobId = ? ORDER BY sortIndex`,
     [jobId],
   );
 
-/** Inserts `items`, `[{ text, isRequired }]`, after the job's `existingItems`. Returns the ids. */
+/** The checklist that "Book again" gives a copy of `job`, a row of jobs. */
+export const readRebookedItems = async (executor, job) =>
+  buildRebookedItems(
+    { ...job, checklistItems: await readChecklistItems(executor, job.id) },
+    await readTemplate(executor, job.templateId),
+  );
+
+/** Inserts `items`, unchecked, after the job's `existingItems`. Returns the ids. */
 export const appendChecklistItems = async (
   { crypto },
   transaction,
@@ -24,38 +34,40 @@ export const appendChecklistItems = async (
     );
   }
   const firstSortIndex = (existingItems.at(-1)?.sortIndex ?? -1) + 1;
-  const rows = items.map(({ text, isRequired = false, isCustom = false }, index) => ({
+  const rows = items.map((item, index) => ({
     id: crypto.createId(),
     jobId,
-    text,
-    isRequired,
-    isCustom,
+    ...toReusableItem(item),
     sortIndex: firstSortIndex + index,
   }));
   await transaction.insertRows("checklistItems", rows);
   return rows.map((row) => row.id);
 };
 
-/** A completed job never has an unchecked required item. Resolves to true if it was reopened. */
+/** A completed job never has a missing item. Resolves to true if it was reopened. */
 export const reopenJobIfGated = async (transaction, jobId) => {
+  if (listMissingItems(await readChecklistItems(transaction, jobId)).length === 0) return false;
   const changeCount = await transaction.run(
     `UPDATE jobs SET status = 'in_progress', completedAt = NULL
-     WHERE id = ? AND status = 'completed'
-       AND EXISTS (SELECT 1 FROM checklistItems WHERE jobId = jobs.id AND isRequired AND NOT isDone)`,
+     WHERE id = ? AND status = 'completed'`,
     [jobId],
   );
   return changeCount > 0;
 };
 
-/** Replaces the untouched items of the previous template. Checked and custom items stay. */
 export const replaceTemplateItems = async (services, transaction, jobId, templateItems) => {
-  await transaction.run(
-    "DELETE FROM checklistItems WHERE jobId = ? AND NOT isDone AND NOT isCustom",
-    [jobId],
+  const { keptItems, addedItems } = planTemplateChange(
+    await readChecklistItems(transaction, jobId),
+    templateItems,
   );
-  const existingItems = await readChecklistItems(transaction, jobId);
-  const existingTexts = new Set(existingItems.map((item) => item.text));
-  const items = templateItems.filter((item) => !existingTexts.has(item.text));
-  await appendChecklistItems(services, transaction, { jobId, items, existingItems });
+  await transaction.run(
+    "DELETE FROM checklistItems WHERE jobId = ? AND id NOT IN (SELECT value FROM json_each(?))",
+    [jobId, JSON.stringify(keptItems.map(({ id }) => id))],
+  );
+  await appendChecklistItems(services, transaction, {
+    jobId,
+    items: addedItems,
+    existingItems: keptItems,
+  });
   await reopenJobIfGated(transaction, jobId);
 };

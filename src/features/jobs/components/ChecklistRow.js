@@ -12,67 +12,65 @@ import {
   WrappingRow,
 } from "../../../components/index.js";
 
-const ChecklistRow = ({ item, isEditing, onSetDone, onEdit, onRemove }) => {
-  const { id, text, isRequired, isDone } = item;
-  const label = (
-    <WrappingRow
-      trailing={
-        isRequired ? <StatusPill label="Must do" tone={isDone ? "neutral" : "warning"} /> : null
-      }
-      style={styles.text}
-    >
-      <AppText color={isDone ? "textMuted" : "text"}>{text}</AppText>
-    </WrappingRow>
-  );
+const describeSkip = ({ skipReason }) => skipReason && `Couldn't do: ${skipReason}`;
 
-  if (isEditing) {
-    return (
-      <Row gap={0}>
-        <IconButton
-          icon="remove-circle"
-          label={`Remove ${text}`}
-          size={26}
-          color="dangerText"
-          onPress={() => onRemove(item)}
-          style={styles.removeButton}
-        />
-        <Touchable
-          aria-label={`Edit ${text}`}
-          onPress={() => onEdit(item)}
-          style={[styles.row, styles.text]}
-        >
-          {label}
-          <Icon name="create-outline" size={18} color="textMuted" />
-        </Touchable>
-      </Row>
-    );
-  }
+/** An item's state and text, without any control. */
+export const ChecklistItem = ({ item, trailing }) => (
+  <Row gap={9} style={styles.item}>
+    {item.skipReason ? (
+      <Icon name="remove-circle" size={26} color="warningText" />
+    ) : (
+      <CheckboxIcon isChecked={item.isDone} />
+    )}
+    <WrappingRow minTextWidth={110} trailing={trailing} style={styles.fill}>
+      <AppText color={item.isDone ? "textMuted" : "text"}>{item.text}</AppText>
+      {item.skipReason ? (
+        <AppText variant="secondary" color="textMuted">
+          {describeSkip(item)}
+        </AppText>
+      ) : null}
+    </WrappingRow>
+  </Row>
+);
+
+const ChecklistRow = ({ item, onSetDone, onOpenMenu }) => {
+  const { text, isDone, skipReason } = item;
+  const isRequired = item.isRequired && !skipReason;
+
   return (
-    <Touchable
-      role="checkbox"
-      aria-label={text}
-      aria-checked={isDone}
-      accessibilityHint={isRequired ? "Must do" : undefined}
-      onPress={() => onSetDone(id, !isDone)}
-      style={styles.row}
-    >
-      <CheckboxIcon isChecked={isDone} />
-      {label}
-    </Touchable>
+    <Row gap={0}>
+      <Touchable
+        role="checkbox"
+        aria-label={text}
+        aria-checked={isDone}
+        accessibilityHint={isRequired ? "Must do" : (describeSkip(item) ?? undefined)}
+        // A stray tap must not erase a typed reason.
+        onPress={() => (skipReason ? onOpenMenu(item) : onSetDone(item, !isDone))}
+        style={styles.fill}
+      >
+        <ChecklistItem
+          item={item}
+          trailing={
+            isRequired ? <StatusPill label="Must do" tone={isDone ? "neutral" : "warning"} /> : null
+          }
+        />
+      </Touchable>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`Options for ${text}`}
+        size={20}
+        color="textMuted"
+        onPress={() => onOpenMenu(item)}
+        style={styles.menuButton}
+      />
+    </Row>
   );
 };
 
 export default memo(ChecklistRow);
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 9,
-    paddingVertical: 6,
-  },
-  text: { flex: 1 },
-  // Centers its icon where the checkbox was.
-  removeButton: { marginLeft: -9 },
+  item: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 4 },
+  fill: { flex: 1 },
+  menuButton: { marginRight: -10 },
 });

@@ -3,84 +3,130 @@ import { StyleSheet } from "react-native";
 import {
   Card,
   confirmAction,
-  Divider,
-  Row,
   Section,
+  showActionSheet,
   TextButton,
   useAction,
 } from "../../../components/index.js";
-import { AddItemsSheet, EditItemSheet } from "../../templates/index.js";
+import {
+  AddItemsSheet,
+  ChecklistGroups,
+  EditItemSheet,
+  listHeadings,
+} from "../../templates/index.js";
 import checklistApi from "../api/checklistApi.js";
+import { isOpenItem } from "../lib/checklistRules.js";
 import { listMissingItems } from "../lib/completionGate.js";
 import ChecklistRow from "./ChecklistRow.js";
+import { confirmChecklistChange } from "./confirmReopening.js";
 import EmptyChecklistCard from "./EmptyChecklistCard.js";
+import SkipItemSheet from "./SkipItemSheet.js";
 
 // A longer list would slow the screen's first render and bury the sections below it.
 const COLLAPSED_ITEM_COUNT = 30;
 
-const ChecklistCard = ({ jobId, items, onSetDone }) => {
-  const [isExpanded, setIsExpanded] = useState(items.length <= COLLAPSED_ITEM_COUNT);
-  const [isEditing, setIsEditing] = useState(false);
-  const [editedItem, setEditedItem] = useState(null);
-  const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
-
-  const isPartlyDone = items.some((item) => item.isDone) && items.some((item) => !item.isDone);
-  const checkRestAction = useAction((services) => checklistApi.checkOptionalItems(services, jobId));
-  const removeAction = useAction(async (services, item) => {
-    const isConfirmed = await confirmAction({
-      title: "Remove this item?",
-      message: item.text,
-      confirmLabel: "Remove",
-      isDestructive: true,
-    });
-    if (isConfirmed) await checklistApi.deleteItem(services, item.id);
+const confirmAndRemoveItem = async (services, item) => {
+  const isConfirmed = await confirmAction({
+    title: "Remove this item?",
+    message: item.text,
+    confirmLabel: "Remove",
+    isDestructive: true,
   });
+  if (isConfirmed) await checklistApi.deleteItem(services, item.id);
+};
+
+const ChecklistCard = ({ job, onSetDone }) => {
+  const items = job.checklistItems;
+  const [isExpanded, setIsExpanded] = useState(items.length <= COLLAPSED_ITEM_COUNT);
+  const [editedItem, setEditedItem] = useState(null);
+  const [skippedItem, setSkippedItem] = useState(null);
+
+  const isPartlyDone = items.some(isOpenItem) && !items.every(isOpenItem);
+  const checkRestAction = useAction((services) =>
+    checklistApi.checkOptionalItems(services, job.id),
+  );
+  const menuAction = useAction((services, item) =>
+    showActionSheet({
+      title: item.text,
+      actions: [
+        {
+          label: item.skipReason ? "Change reason" : "Couldn't do",
+          icon: "remove-circle",
+          onPress: () => setSkippedItem(item),
+        },
+        item.skipReason && {
+          label: "Mark as done",
+          icon: "checkmark-circle",
+          onPress: () => onSetDone(item, true),
+        },
+        item.skipReason && {
+          label: "Undo Couldn't do",
+          icon: "arrow-undo",
+          onPress: () => onSetDone(item, false),
+        },
+        { label: "Edit item", icon: "create", onPress: () => setEditedItem(item) },
+        {
+          label: "Remove item",
+          icon: "trash",
+          isDestructive: true,
+          onPress: () => confirmAndRemoveItem(services, item),
+        },
+      ],
+    }),
+  );
+  const saveEditedItem = async (services, values) => {
+    await confirmChecklistChange(job, [{ ...editedItem, ...values }]);
+    await checklistApi.updateItem(services, editedItem.id, values);
+  };
 
   return (
     <Card gap={0} style={styles.card}>
-      {visibleItems.map((item) => (
-        <ChecklistRow
-          key={item.id}
-          item={item}
-          isEditing={isEditing}
-          onSetDone={onSetDone}
-          onEdit={setEditedItem}
-          onRemove={removeAction.run}
-        />
-      ))}
-      <Divider />
-      <Row style={styles.actions}>
-        {visibleItems.length < items.length && (
-          <TextButton
-            label={`Show all ${items.length}`}
-            icon="chevron-down"
-            onPress={() => setIsExpanded(true)}
+      <ChecklistGroups
+        items={items}
+        maxCount={isExpanded ? Infinity : COLLAPSED_ITEM_COUNT}
+        renderItem={(item) => (
+          <ChecklistRow
+            key={item.id}
+            item={item}
+            onSetDone={onSetDone}
+            onOpenMenu={menuAction.run}
           />
         )}
-        {isPartlyDone && !isEditing && listMissingItems(items).length === 0 ? (
-          <TextButton label="Check the rest" icon="checkmark-done" onPress={checkRestAction.run} />
-        ) : null}
+      />
+      {!isExpanded && items.length > COLLAPSED_ITEM_COUNT && (
         <TextButton
-          label={isEditing ? "Done editing" : "Edit items"}
-          color={isEditing ? "primaryText" : "textMuted"}
-          onPress={() => setIsEditing(!isEditing)}
+          label={`Show all ${items.length}`}
+          icon="chevron-down"
+          onPress={() => setIsExpanded(true)}
         />
-      </Row>
+      )}
+      {isPartlyDone && listMissingItems(items).length === 0 ? (
+        <TextButton label="Check the rest" icon="checkmark-done" onPress={checkRestAction.run} />
+      ) : null}
       {editedItem ? (
         <EditItemSheet
           item={editedItem}
-          onSave={(services, values) => checklistApi.updateItem(services, editedItem.id, values)}
+          headings={listHeadings(items)}
+          onSave={saveEditedItem}
           onClose={() => setEditedItem(null)}
         />
+      ) : null}
+      {skippedItem ? (
+        <SkipItemSheet item={skippedItem} onClose={() => setSkippedItem(null)} />
       ) : null}
     </Card>
   );
 };
 
-/** `items` and `onSetDone` come from useOptimisticChecklist. `children` follow the list. */
-const ChecklistSection = ({ jobId, items, onSetDone, children }) => {
+/** The job's items and `onSetDone` come from useOptimisticChecklist. `children` follow the list. */
+const ChecklistSection = ({ job, onSetDone, children }) => {
+  const items = job.checklistItems;
   const [isAdding, setIsAdding] = useState(false);
   const doneCount = items.filter((item) => item.isDone).length;
+  const saveNewItems = async (services, newItems) => {
+    await confirmChecklistChange(job, newItems);
+    await checklistApi.createItems(services, job.id, newItems);
+  };
 
   return (
     <Section
@@ -88,15 +134,15 @@ const ChecklistSection = ({ jobId, items, onSetDone, children }) => {
       action={{ label: "Add item", onPress: () => setIsAdding(true) }}
     >
       {items.length > 0 ? (
-        <ChecklistCard jobId={jobId} items={items} onSetDone={onSetDone} />
+        <ChecklistCard job={job} onSetDone={onSetDone} />
       ) : (
-        <EmptyChecklistCard jobId={jobId} />
+        <EmptyChecklistCard jobId={job.id} />
       )}
       {children}
       {isAdding ? (
         <AddItemsSheet
-          existingItemCount={items.length}
-          onSave={(services, newItems) => checklistApi.createItems(services, jobId, newItems)}
+          existingItems={items}
+          onSave={saveNewItems}
           onClose={() => setIsAdding(false)}
         />
       ) : null}
@@ -106,7 +152,4 @@ const ChecklistSection = ({ jobId, items, onSetDone, children }) => {
 
 export default ChecklistSection;
 
-const styles = StyleSheet.create({
-  card: { paddingTop: 6, paddingBottom: 0 },
-  actions: { flexWrap: "wrap", justifyContent: "space-around" },
-});
+const styles = StyleSheet.create({ card: { paddingVertical: 4 } });

@@ -2,13 +2,15 @@ import { useState } from "react";
 import { ListRow, OptionSheet, RowGroup, useAction } from "../../../components/index.js";
 import { buildTemplateOption, useTemplates } from "../../templates/index.js";
 import checklistApi from "../api/checklistApi.js";
+import { confirmTemplateChange } from "./confirmReopening.js";
 
 const EmptyChecklistCard = ({ jobId }) => {
   const templates = useTemplates().data ?? [];
   const [isOpen, setIsOpen] = useState(false);
-  const applyAction = useAction((services, templateId) =>
-    checklistApi.applyTemplate(services, jobId, templateId),
-  );
+  const applyAction = useAction(async (services, templateId) => {
+    await confirmTemplateChange(services, jobId, templateId);
+    await checklistApi.applyTemplate(services, jobId, templateId);
+  });
 
   return (
     <>

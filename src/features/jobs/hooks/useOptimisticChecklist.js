@@ -2,12 +2,13 @@ import { useCallback, useMemo, useState } from "react";
 import { showError, showToast } from "../../../components/index.js";
 import { useServices } from "../../../services/hooks/useServices.js";
 import checklistApi from "../api/checklistApi.js";
+import { confirmChecklistChange } from "../components/confirmReopening.js";
 
 /**
- * `storedItems` with each tap applied at once. Every tap queues its own write: useAction would
+ * The job's items with each tap applied at once. Every tap queues its own write: useAction would
  * drop those made while an earlier one is pending.
  */
-const useOptimisticChecklist = (storedItems) => {
+const useOptimisticChecklist = ({ checklistItems: storedItems, completedAt }) => {
   const services = useServices();
   const [entries, setEntries] = useState([]);
   const [previousItems, setPreviousItems] = useState(storedItems);
@@ -19,10 +20,11 @@ const useOptimisticChecklist = (storedItems) => {
   }
 
   const setItemDone = useCallback(
-    async (id, isDone) => {
+    async ({ id, isRequired }, isDone) => {
       const change = { id, isDone };
-      setEntries((all) => [...all.filter((entry) => entry.id !== id), change]);
       try {
+        await confirmChecklistChange({ completedAt }, [{ isRequired, isDone }]);
+        setEntries((all) => [...all.filter((entry) => entry.id !== id), change]);
         const { isReopened } = await checklistApi.setItemDone(services, id, isDone);
         setEntries((all) =>
           all.map((entry) => (entry === change ? { ...change, isCommitted: true } : entry)),
@@ -33,14 +35,14 @@ const useOptimisticChecklist = (storedItems) => {
         showError(error);
       }
     },
-    [services],
+    [completedAt, services],
   );
 
   const items = useMemo(
     () =>
       storedItems.map((item) => {
         const entry = entries.find(({ id }) => id === item.id);
-        return entry ? { ...item, isDone: entry.isDone } : item;
+        return entry ? { ...item, isDone: entry.isDone, skipReason: null } : item;
       }),
     [entries, storedItems],
   );

@@ -1,6 +1,8 @@
+import { isOpenItem } from "./checklistRules.js";
+
 /** The items that block completion. */
 export const listMissingItems = (checklistItems) =>
-  checklistItems.filter((item) => item.isRequired && !item.isDone);
+  checklistItems.filter((item) => item.isRequired && isOpenItem(item));
 
 /** "Still to do: Mop; Lock up; and 3 more". Item texts often hold commas of their own. */
 export const describeMissingItems = (missingItems, maxNamedCount) => {

@@ -56,7 +56,10 @@ const templateApi = {
   updateTemplate: (services, id, input) =>
     services.database.runTransaction(async (transaction) => {
       await requireWritableTemplate(services, transaction, id);
-      await transaction.updateRow("checklistTemplates", id, parseTemplateColumns(input));
+      await transaction.updateRow("checklistTemplates", id, {
+        ...parseTemplateColumns(input),
+        updatedAt: services.clock.getNow(),
+      });
     }),
 
   deleteTemplate: (services, id) =>

@@ -1,12 +1,17 @@
 import { FormSheet, TextField, useValidatedForm } from "../../../components/index.js";
-import { checklistItemSchema } from "../lib/templateSchema.js";
+import { checklistItemSchema, headingRowSchema } from "../lib/templateSchema.js";
+import HeadingField from "./HeadingField.js";
 import RequiredField from "./RequiredField.js";
 
-/** Calls `onSave(services, { text, isRequired })`. */
-const EditItemSheet = ({ item, onSave, onClose }) => {
+/**
+ * Edits an item, or a heading row of the template editor, and calls `onSave(services, values)`.
+ * With `headings`, the item can be put under another heading.
+ */
+const EditItemSheet = ({ item, headings, onSave, onClose }) => {
+  const noun = item.isHeading ? "heading" : "item";
   const form = useValidatedForm({
-    schema: checklistItemSchema,
-    defaultValues: { text: item.text, isRequired: item.isRequired },
+    schema: item.isHeading ? headingRowSchema : checklistItemSchema,
+    defaultValues: { text: item.text, heading: item.heading ?? "", isRequired: item.isRequired },
     onSubmit: async (services, values) => {
       await onSave(services, values);
       onClose();
@@ -16,19 +21,20 @@ const EditItemSheet = ({ item, onSave, onClose }) => {
   return (
     <FormSheet
       form={form}
-      title="Edit item"
+      title={`Edit ${noun}`}
       icon="create"
-      submitLabel="Save item"
+      submitLabel={`Save ${noun}`}
       onClose={onClose}
     >
       <TextField
         control={form.control}
         name="text"
-        label="What needs doing"
+        label={item.isHeading ? "Heading" : "What needs doing"}
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-      <RequiredField control={form.control} />
+      {headings ? <HeadingField form={form} headings={headings} /> : null}
+      {item.isHeading ? null : <RequiredField control={form.control} />}
     </FormSheet>
   );
 };

@@ -8,7 +8,8 @@ import {
 } from "../../../components/index.js";
 import templateApi from "../api/templateApi.js";
 import useAutoScroll from "../hooks/useAutoScroll.js";
-import { templateSchema } from "../lib/templateSchema.js";
+import { toEditorRows } from "../lib/headings.js";
+import { templateFormSchema } from "../lib/templateSchema.js";
 import TemplateItemsField from "./TemplateItemsField.js";
 
 /** Updates `template`, or creates it when it has no `id`. */
@@ -16,10 +17,10 @@ const TemplateForm = ({ template: { id, name, items } }) => {
   const navigation = useNavigation();
   const autoScroll = useAutoScroll();
   const form = useValidatedForm({
-    schema: templateSchema,
+    schema: templateFormSchema,
     defaultValues: {
       name,
-      items: items.map(({ text, isRequired }, index) => ({ key: String(index), text, isRequired })),
+      items: toEditorRows(items.map((item, index) => ({ ...item, key: String(index) }))),
     },
     onSubmit: async (services, values) => {
       if (id) await templateApi.updateTemplate(services, id, values);

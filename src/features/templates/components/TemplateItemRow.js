@@ -35,6 +35,7 @@ const TemplateItemRow = ({
   itemKey,
   text,
   isRequired,
+  isHeading,
   isFirst,
   isLast,
   editor,
@@ -77,16 +78,18 @@ const TemplateItemRow = ({
         onPress={openMenu}
         style={styles.text}
       >
-        <AppText>{text}</AppText>
+        <AppText variant={isHeading ? "bodyStrong" : "body"}>{text}</AppText>
       </Touchable>
-      <Chip
-        role="checkbox"
-        aria-label={`Must do: ${text}`}
-        aria-checked={isRequired}
-        label={isRequired ? "Must do" : "Optional"}
-        isSelected={isRequired}
-        onPress={() => editor.updateItem(itemKey, { isRequired: !isRequired })}
-      />
+      {isHeading ? null : (
+        <Chip
+          role="checkbox"
+          aria-label={`Must do: ${text}`}
+          aria-checked={isRequired}
+          label={isRequired ? "Must do" : "Optional"}
+          isSelected={isRequired}
+          onPress={() => editor.updateItem(itemKey, { isRequired: !isRequired })}
+        />
+      )}
     </Row>
   );
 };

@@ -7,6 +7,7 @@ import { joinDetails } from "../../../helpers/text.js";
 import useRowDrag from "../hooks/useRowDrag.js";
 import useTemplateItems from "../hooks/useTemplateItems.js";
 import { getRowShift } from "../lib/dragOrder.js";
+import { fromEditorRows } from "../lib/headings.js";
 import AddItemsSheet from "./AddItemsSheet.js";
 import EditItemSheet from "./EditItemSheet.js";
 import ShowMoreButton, { ITEMS_PER_PAGE } from "./ShowMoreButton.js";
@@ -35,6 +36,8 @@ const TemplateItemsField = ({ form, autoScroll }) => {
   const [editedKey, setEditedKey] = useState(null);
   const [shownCount, setShownCount] = useState(ITEMS_PER_PAGE);
 
+  const checklistItems = fromEditorRows(items);
+
   const appendItems = (services, newItems) => {
     editor.appendItems(newItems);
     setShownCount(Infinity);
@@ -45,6 +48,7 @@ const TemplateItemsField = ({ form, autoScroll }) => {
       itemKey={items[index].key}
       text={items[index].text}
       isRequired={items[index].isRequired}
+      isHeading={items[index].isHeading}
       isFirst={index === 0}
       isLast={index === items.length - 1}
       editor={editor}
@@ -54,7 +58,7 @@ const TemplateItemsField = ({ form, autoScroll }) => {
   );
 
   return (
-    <Section title={joinDetails("Items", items.length)}>
+    <Section title={joinDetails("Items", checklistItems.length)}>
       <Field
         hint={
           items.length > 1 ? "Drag a handle to reorder. Tap an item to edit or remove it." : null
@@ -102,7 +106,7 @@ const TemplateItemsField = ({ form, autoScroll }) => {
       </Field>
       {isAdding ? (
         <AddItemsSheet
-          existingItemCount={items.length}
+          existingItems={checklistItems}
           onSave={appendItems}
           onClose={() => setIsAdding(false)}
         />

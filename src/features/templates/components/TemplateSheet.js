@@ -18,6 +18,7 @@ import {
 import templateApi from "../api/templateApi.js";
 import useTemplate from "../hooks/useTemplate.js";
 import { describeTemplate } from "../lib/templateText.js";
+import ChecklistGroups from "./ChecklistGroups.js";
 import ShowMoreButton, { ITEMS_PER_PAGE } from "./ShowMoreButton.js";
 
 /** A template's items and actions. `template` is an entry of listTemplates. */
@@ -61,18 +62,22 @@ const TemplateSheet = ({ template, isPro, onOpenEditor, onClose }) => {
     >
       <QueryBoundary query={query} isInline>
         {({ items }) => (
-          <View role="list">
-            {items.slice(0, shownCount).map(({ text, isRequired }, index) => (
-              <Row key={index} role="listitem" style={styles.item}>
-                <Icon name="checkmark" size={18} color="textMuted" />
-                <WrappingRow
-                  trailing={isRequired ? <StatusPill label="Must do" tone="warning" /> : null}
-                  style={styles.text}
-                >
-                  <AppText>{text}</AppText>
-                </WrappingRow>
-              </Row>
-            ))}
+          <View>
+            <ChecklistGroups
+              items={items}
+              maxCount={shownCount}
+              renderItem={({ text, isRequired }, index) => (
+                <Row key={index} style={styles.item}>
+                  <Icon name="checkmark" size={18} color="textMuted" />
+                  <WrappingRow
+                    trailing={isRequired ? <StatusPill label="Must do" tone="warning" /> : null}
+                    style={styles.text}
+                  >
+                    <AppText>{text}</AppText>
+                  </WrappingRow>
+                </Row>
+              )}
+            />
           </View>
         )}
       </QueryBoundary>

@@ -2,9 +2,10 @@ import { useMemo } from "react";
 import { useController } from "react-hook-form";
 import { moveItem } from "../../../helpers/arrays.js";
 import { useServices } from "../../../services/hooks/useServices.js";
+import { fromEditorRows, toEditorRows } from "../lib/headings.js";
 
 /**
- * The form's `items`, `[{ key, text, isRequired }]`, and an `editor` with a stable identity.
+ * The form's `items`, as from toEditorRows, and an `editor` with a stable identity.
  * useFieldArray would remount a row on each update.
  */
 const useTemplateItems = ({ control, getValues, setValue }) => {
@@ -17,10 +18,12 @@ const useTemplateItems = ({ control, getValues, setValue }) => {
     return {
       getKeys: () => getValues("items").map((item) => item.key),
       appendItems: (newItems) =>
-        updateItems((items) => [
-          ...items,
-          ...newItems.map((item) => ({ ...item, key: crypto.createId() })),
-        ]),
+        updateItems((rows) =>
+          toEditorRows([
+            ...fromEditorRows(rows),
+            ...newItems.map((item) => ({ ...item, key: crypto.createId() })),
+          ]),
+        ),
       updateItem: (key, changes) =>
         updateItems((items) =>
           items.map((item) => (item.key === key ? { ...item, ...changes } : item)),

@@ -1,14 +1,18 @@
 import { z } from "zod";
 import { MAX_CHECKLIST_ITEM_COUNT, MAX_NAME_LENGTH } from "../../../helpers/limits.js";
-import { createRequiredTextSchema } from "../../../helpers/validation.js";
+import { createOptionalTextSchema, createRequiredTextSchema } from "../../../helpers/validation.js";
+import { fromEditorRows } from "./headings.js";
 
 const ITEM_TEXT_MESSAGE = "Enter what needs doing.";
 export const CHECKLIST_LIMIT_MESSAGE = `The limit is ${MAX_CHECKLIST_ITEM_COUNT} checklist items.`;
 
 export const checklistItemSchema = z.object({
   text: createRequiredTextSchema(ITEM_TEXT_MESSAGE),
+  heading: createOptionalTextSchema(),
   isRequired: z.boolean().default(false),
 });
+
+export const headingRowSchema = z.object({ text: createRequiredTextSchema("Enter a heading.") });
 
 export const templateSchema = z.object({
   name: createRequiredTextSchema("Enter a name."),
@@ -18,33 +22,53 @@ export const templateSchema = z.object({
     .max(MAX_CHECKLIST_ITEM_COUNT, CHECKLIST_LIMIT_MESSAGE),
 });
 
+/** Its `items` are the rows of toEditorRows. */
+export const templateFormSchema = templateSchema.extend({
+  items: z.preprocess(fromEditorRows, templateSchema.shape.items),
+});
+
 // A bullet or a number that a pasted list carries: "- ", "• ", "[ ] ", "12. ".
 const LIST_MARKER_PATTERN = /^\s*(?:(?:[-*•◦☐]|\[[ x]?\]|\d{1,3}[.)])\s+)+/;
 
-const splitItemTexts = (text) =>
-  text
-    .split(/[\r\n]+/)
-    .map((line) => line.replace(LIST_MARKER_PATTERN, "").trim())
-    .filter(Boolean);
+const HEADING_PATTERN = /^(.*\S)\s*:$/;
 
-/** Parses `{ text, isRequired }` into one item for each line of `text`. */
+const parseLines = (text) =>
+  fromEditorRows(
+    text
+      .split(/[\r\n]+/)
+      .map((line) => line.replace(LIST_MARKER_PATTERN, "").trim())
+      .filter(Boolean)
+      .map((line, index, lines) => {
+        // A line with no item under it stays an item, so no typed text is dropped.
+        const hasItem = index + 1 < lines.length && !HEADING_PATTERN.test(lines[index + 1]);
+        const heading = hasItem && HEADING_PATTERN.exec(line)?.[1];
+        return heading ? { text: heading, isHeading: true } : { text: line };
+      }),
+  );
+
+/**
+ * Parses `{ text, heading?, isRequired }` into one item for each line of `text`. A line that ends
+ * with a colon is the heading of the lines after it.
+ */
 export const createItemLinesSchema = (existingItemCount) =>
-  z
-    .object({
+  checklistItemSchema
+    .extend({
       text: z
         .string()
-        .transform(splitItemTexts)
-        .refine((texts) => texts.length > 0, ITEM_TEXT_MESSAGE)
+        .transform(parseLines)
+        .refine((lines) => lines.length > 0, ITEM_TEXT_MESSAGE)
         .refine(
-          (texts) => existingItemCount + texts.length <= MAX_CHECKLIST_ITEM_COUNT,
+          (lines) => existingItemCount + lines.length <= MAX_CHECKLIST_ITEM_COUNT,
           CHECKLIST_LIMIT_MESSAGE,
         )
         .refine(
-          (texts) => texts.every((text) => text.length <= MAX_NAME_LENGTH),
+          (lines) =>
+            lines.every(
+              ({ text, heading }) => Math.max(text.length, heading?.length ?? 0) <= MAX_NAME_LENGTH,
+            ),
           `The limit is ${MAX_NAME_LENGTH} characters on a line.`,
         ),
-      isRequired: z.boolean(),
     })
-    .transform(({ text: texts, isRequired }) => ({
-      items: texts.map((text) => ({ text, isRequired })),
+    .transform(({ text: lines, heading, isRequired }) => ({
+      items: lines.map((line) => ({ ...line, heading: line.heading ?? heading, isRequired })),
     }));

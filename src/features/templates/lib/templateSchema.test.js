@@ -1,6 +1,7 @@
 import { parseInput } from "../../../helpers/validation.js";
 import BUILT_IN_TEMPLATES from "./builtInTemplates.js";
-import { createItemLinesSchema, templateSchema } from "./templateSchema.js";
+import { toEditorRows } from "./headings.js";
+import { createItemLinesSchema, templateFormSchema, templateSchema } from "./templateSchema.js";
 
 const parseLines = (text, existingItemCount = 0) =>
   parseInput(createItemLinesSchema(existingItemCount), { text, isRequired: false }).items;
@@ -27,4 +28,28 @@ test.each([
 
 test.each(BUILT_IN_TEMPLATES)("$name can be duplicated unchanged", ({ name, items }) => {
   expect(parseInput(templateSchema, { name, items })).toEqual({ name, items });
+});
+
+test("a line that ends with a colon is the heading of the items under it", () => {
+  expect(parseLines("Air out\nKitchen:\n- Mop\nBath :\n- Mop\nAsk about:")).toMatchObject([
+    { text: "Air out", heading: null },
+    { text: "Mop", heading: "Kitchen" },
+    { text: "Mop", heading: "Bath" },
+    { text: "Ask about:", heading: "Bath" },
+  ]);
+});
+
+test("the editor gathers the items of a heading, and keeps the rest out of the last one", () => {
+  const items = toEditorRows([
+    { text: "Sink", heading: "Kitchen" },
+    { text: "Tub", heading: "Bath" },
+    { text: "Lock up" },
+    { text: "Oven", heading: "kitchen" },
+  ]);
+  expect(parseInput(templateFormSchema, { name: "Home", items }).items).toMatchObject([
+    { text: "Sink", heading: "Kitchen" },
+    { text: "Oven", heading: "Kitchen" },
+    { text: "Tub", heading: "Bath" },
+    { text: "Lock up", heading: "Other" },
+  ]);
 });
