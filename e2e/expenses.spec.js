@@ -22,7 +22,7 @@ test("an expense keeps its job and receipt until the receipt is removed", async 
   await expect(app.getField("Deductible")).toHaveValue("50");
   await expect(app.getText("$12.26")).toBeVisible();
   await app.selectOption("Job", /Driveway wash/);
-  await app.tap("Add receipt photo");
+  await app.tap("Add photo or PDF");
   await app.chooseFiles(await createPhotoUpload(), () => app.tap("Take photo"));
   await expect(app.getButton("View receipt")).toBeVisible();
   await app.tap("Save expense");
@@ -35,7 +35,7 @@ test("an expense keeps its job and receipt until the receipt is removed", async 
   await app.tap("View receipt");
   await expect(app.getByRole("img", "Receipt photo")).toBeVisible();
   await app.tap("Close");
-  await app.tap("Remove photo");
+  await app.tap("Remove receipt");
   await app.tap("Save expense");
   await expect(app.getButton(/^Elm Street Cafe/)).not.toContainText("Receipt");
   await expect.poll(() => listMediaFiles(app)).toEqual([]);
@@ -48,14 +48,15 @@ test("a file that is not an image is rejected at the receipt, and the form keeps
   await openExpenseList(app);
   await app.tap("Add expense");
   await app.fill("Amount", "10");
-  await app.tap("Add receipt photo");
+  await app.tap("Add photo or PDF");
   const textFile = { name: "receipt.jpg", mimeType: "image/jpeg", buffer: Buffer.from("text") };
   await app.chooseFiles(textFile, () => app.tap("Choose from library"));
   await expect(app.getButton("View receipt")).toBeVisible();
   await app.tap("Save expense");
   await expect(app.page.getByRole("alert")).toContainText("isn't an image");
 
-  await app.tap("Replace photo");
+  await app.tap("Remove receipt");
+  await app.tap("Add photo or PDF");
   await app.chooseFiles(await createPhotoUpload(), () => app.tap("Choose from library"));
   await expect(app.page.getByRole("alert")).toBeHidden();
   await app.tap("Save expense");
@@ -79,7 +80,7 @@ test("a form that Android destroyed behind the camera returns with its values an
   await app.fill("Amount", "38.20");
   await expect(page.getByRole("radio")).toHaveText(["Elm Cafe"]);
   await app.tap("Elm Cafe", "radio");
-  await app.tap("Add receipt photo");
+  await app.tap("Add photo or PDF");
   await Promise.all([page.waitForEvent("filechooser"), app.tap("Take photo")]);
   const uri = await writeGeneratedPhoto(app);
   await app.callService("deviceState.updateState", { pendingPickerAssets: [{ uri, exif: null }] });

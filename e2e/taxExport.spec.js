@@ -19,14 +19,14 @@ const captureArchive = async (app, buttonName) => {
 
 const createExpenseWithReceipt = async (app, overrides) => {
   const bytes = await createPhotoBytes({ width: 300, height: 400, seed: 1 });
-  const receiptUri = await app.writeCacheFile("receipt.jpg", bytes);
+  const uri = await app.writeCacheFile("receipt.jpg", bytes);
   const id = await app.callApi("expenseApi.createExpense", {
     ...TEST_EXPENSE,
-    receiptUri,
+    receipts: [{ uri }],
     ...overrides,
   });
-  const { receiptFile } = await app.callApi("expenseApi.getExpense", id);
-  return app.callService("mediaStore.getUri", receiptFile);
+  const { receipts } = await app.callApi("expenseApi.getExpense", id);
+  return app.callService("mediaStore.getUri", receipts[0].fileName);
 };
 
 test("acceptance 10: the 2024 ZIP holds summary.pdf and four CSVs with a row per record", async ({
@@ -130,10 +130,10 @@ test("a missing receipt is reported before the ZIP is shared", async ({ app }) =
   await openTaxExport(app);
 
   await app.tap("Export 2027");
-  await app.getText("1 receipt photo couldn't be found").waitFor();
+  await app.getText("1 receipt file couldn't be found").waitFor();
   const { expenses } = await captureArchive(app, "Continue");
 
-  expect(expenses).toMatchObject([{ Amount: "42.50", Note: "The receipt photo is missing." }]);
+  expect(expenses).toMatchObject([{ Amount: "42.50", Note: "A receipt file is missing." }]);
 });
 
 test("Cancel stops an export and shares nothing", async ({ app, page }) => {

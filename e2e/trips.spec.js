@@ -114,7 +114,7 @@ test("one tap describes the drive to the day's job, and another the drive back",
     await app.queryRows("SELECT origin, destination, jobId FROM trips ORDER BY createdAt"),
   ).toEqual([
     { origin: "12 Palm Ln", destination: "418 Maple Ct", jobId },
-    { origin: "418 Maple Ct", destination: "12 Palm Ln", jobId: null },
+    { origin: "418 Maple Ct", destination: "12 Palm Ln", jobId },
   ]);
 });
 

@@ -134,7 +134,10 @@ export const addTrip = ({ addRow, createId, date, random, now }, job) => {
   });
 };
 
-export const addExpense = ({ addRow, createId, date, random, startAt }, values) => {
+export const addExpense = (
+  { addRow, createId, date, random, startAt },
+  { receiptFile, ...values },
+) => {
   const [category, vendor, minCents, maxCents] = random.pickItem(EXPENSE_TYPES);
   const expense = {
     category,
@@ -142,10 +145,13 @@ export const addExpense = ({ addRow, createId, date, random, startAt }, values) 
     amountCents: random.getInteger(minCents, maxCents),
     ...values,
   };
+  const id = createId();
+  if (receiptFile) addRow("expenseReceipts", { expenseId: id, sortIndex: 0, receiptFile });
   return addRow("expenses", {
-    id: createId(),
+    id,
     date,
-    receiptFile: null,
+    recurrenceId: null,
+    searchText: buildSearchText(expense.vendor),
     ...expense,
     jobId: ["supplies", "parking"].includes(expense.category) ? expense.jobId : null,
     ...computeDeduction(expense),

@@ -69,7 +69,11 @@ export const createTestBusiness = async (services) => {
     await createSignedTestEstimate(services, { clientId }),
   );
   await createTestTrip(services, { jobId, miles: 12.3 });
-  await createTestExpense(services, { jobId, receiptUri: await createSmallPhoto(services, 5) });
+  await createTestExpense(services, {
+    jobId,
+    isMonthly: true,
+    receipts: [{ uri: await createSmallPhoto(services, 5) }],
+  });
   const createdAt = services.clock.getNow();
   const rowsByTable = {
     properties: { id: "unit", clientId, kind: "site", name: "Unit 1", searchText: "", createdAt },

@@ -1,21 +1,16 @@
 import { memo } from "react";
 import { Section, useCurrency } from "../../components/index.js";
-import { ExpenseCard } from "../../features/expenses/index.js";
-import { useJobCosts } from "../../features/insights/index.js";
+import { ExpenseCard, useJobCosts } from "../../features/expenses/index.js";
 import { TripCard } from "../../features/trips/index.js";
-import { sumBy } from "../../helpers/numbers.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
 
 /** The expenses and trips that Insights subtracts from the job's revenue. */
 const JobCostsSection = ({ jobId }) => {
   const { openExpense, openTrip } = useRecordNavigation();
   const { formatAmount } = useCurrency();
-  const { data: [expenses, trips] = [[], []] } = useJobCosts(jobId);
+  const { expenses = [], trips = [], costCents } = useJobCosts(jobId).data ?? {};
   if (expenses.length + trips.length === 0) return null;
 
-  const costCents =
-    sumBy(expenses, (expense) => expense.amountCents) +
-    sumBy(trips, (trip) => trip.valueCents ?? 0);
   return (
     <Section title="Costs" detail={formatAmount(costCents)}>
       {expenses.map((expense) => (

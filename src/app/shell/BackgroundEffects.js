@@ -1,6 +1,7 @@
 import useReconciliation from "../../database/hooks/useReconciliation.js";
 import { useChangeTracking } from "../../features/backup/index.js";
 import { useCalendarSync } from "../../features/calendarSync/index.js";
+import { useExpenseGeneration } from "../../features/expenses/index.js";
 import { usePlanSync } from "../../features/plan/index.js";
 import { useRecurrenceGeneration } from "../../features/recurrence/index.js";
 import { useReminderSync } from "../../features/reminders/index.js";
@@ -15,6 +16,7 @@ const BackgroundEffects = () => {
   usePlanSync();
   useCaptureRecovery();
   useRecurrenceGeneration();
+  useExpenseGeneration();
   useCalendarSync();
   useReminderSync();
   return null;

@@ -17,8 +17,7 @@ const MileageRatesScreen = () => (
       {(rates) => (
         <ScreenScrollView>
           <AppText variant="secondary" color="textMuted">
-            A trip is worth its miles times the rate per mile on its date. Each year needs its own
-            rate.
+            A trip is worth its distance times the rate on its date. Each year needs its own rate.
           </AppText>
           <MileageRateRows rates={rates} />
           <Button

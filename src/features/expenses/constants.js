@@ -27,5 +27,7 @@ export const EXPENSE_CATEGORIES = {
   other: defineCategory("Tools and other", "hammer", "Part V"),
 };
 
+export const MAX_RECEIPT_COUNT = 12;
+
 /** The picker lists these first, and a new expense starts with the first. */
 export const COMMON_CATEGORIES = ["supplies", "fuel", "other", "parking", "meals"];

@@ -3,4 +3,4 @@ export { default as recoverExpenseDraft } from "./api/recoverExpenseDraft.js";
 export { default as ExpenseCard } from "./components/ExpenseCard.js";
 export { default as ExpenseForm } from "./components/ExpenseForm.js";
 export { default as ExpenseList } from "./components/ExpenseList.js";
-export { default as useExpense } from "./hooks/useExpense.js";
+export { useExpense, useExpenseGeneration, useJobCosts } from "./hooks/useExpenses.js";

@@ -5,5 +5,4 @@ export { default as RevenueCard } from "./components/RevenueCard.js";
 export { default as TopClientsSection } from "./components/TopClientsSection.js";
 export { NO_JOB_PROFITS_MESSAGE } from "./constants.js";
 export { default as useInsights } from "./hooks/useInsights.js";
-export { default as useJobCosts } from "./hooks/useJobCosts.js";
 export { default as useJobProfits } from "./hooks/useJobProfits.js";

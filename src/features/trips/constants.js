@@ -4,6 +4,28 @@ export const RECORDING_NOTIFICATION = {
   body: "Open Doneslip and tap Stop when you arrive.",
 };
 
+export const DISTANCE_UNITS = {
+  mile: {
+    label: "Miles",
+    name: "mile",
+    pluralName: "miles",
+    symbol: "mi",
+    suffixPattern: /mi(les?)?\s*$/i,
+    unitsPerMile: 1,
+  },
+  kilometer: {
+    label: "Kilometres",
+    name: "kilometre",
+    pluralName: "kilometres",
+    symbol: "km",
+    suffixPattern: /km\s*$/i,
+    unitsPerMile: 1.609344,
+  },
+};
+
+/** Every other tax region uses kilometres. */
+export const MILE_COUNTRY_CODES = ["US", "GB"];
+
 export const NO_RATE_STATUS = { label: "No rate", tone: "warning" };
 
 export const COMMON_PURPOSES = ["Drive to a job", "Pick up supplies", "Give an estimate"];
@@ -16,33 +38,33 @@ export const RECORDING_STATUS_CONFIG = {
     label: "Finding GPS",
     tone: "info",
     icon: "locate",
-    message: "Miles start counting as soon as your phone knows where it is.",
+    message: "Counting starts as soon as your phone knows where it is.",
   },
   weak: {
     label: "Weak GPS signal",
     tone: "warning",
     icon: "warning",
-    message: "Miles aren't counting right now. You can correct them when you stop.",
+    message: "Nothing is counted right now. You can correct the distance when you stop.",
   },
   approximate: {
     label: "Approximate location",
     tone: "warning",
     icon: "warning",
-    message: "Miles can't be measured. Turn on Precise Location for Doneslip.",
+    message: "The distance can't be measured. Turn on Precise Location for Doneslip.",
     needsSettings: true,
   },
   denied: {
     label: "Location is off for Doneslip",
     tone: "danger",
     icon: "location-outline",
-    message: "To measure your miles, allow location while using the app.",
+    message: "To measure your drives, allow location while using the app.",
     needsSettings: true,
   },
   disabled: {
     label: "Location is off on this phone",
     tone: "danger",
     icon: "location-outline",
-    message: "To measure your miles, turn on Location in your phone's settings.",
+    message: "To measure your drives, turn on Location in your phone's settings.",
     needsSettings: true,
   },
   interrupted: {
@@ -50,8 +72,16 @@ export const RECORDING_STATUS_CONFIG = {
     tone: "warning",
     icon: "pause-circle",
     message:
-      "Doneslip was closed, and your miles so far are safe. If you resume, the part it missed counts as a straight line.",
+      "Doneslip was closed, and the distance so far is safe. If you resume, the part it missed counts as a straight line.",
     prompt: "Tap to resume or finish it",
+  },
+  expired: {
+    label: "Trip interrupted",
+    tone: "warning",
+    icon: "pause-circle",
+    message:
+      "Doneslip was closed too long ago to go on with this trip. The distance so far is safe.",
+    prompt: "Tap to finish it",
   },
   stopped: {
     label: "Trip not saved yet",

@@ -8,7 +8,7 @@ const MEDIA_COLUMNS = [
   ["estimates", "logoFile"],
   ["estimates", "signatureFile"],
   ["jobSignOffs", "signatureFile"],
-  ["expenses", "receiptFile"],
+  ["expenseReceipts", "receiptFile"],
 ];
 
 const buildColumnSql = ([table, column]) => `

@@ -26,6 +26,12 @@ const tablesSql = `
     jobId TEXT REFERENCES jobs (id) ON DELETE SET NULL,
     startedAt INTEGER NOT NULL,
     stoppedAt INTEGER,
+    -- When it last went on after Stop.
+    resumedAt INTEGER,
+    -- The start of the first long interval without a usable fix.
+    gapStartAt INTEGER,
+    -- The unsaved fields of its form.
+    draftJson TEXT NOT NULL DEFAULT '{}' CHECK (json_valid(draftJson)),
     -- When the last fix arrived, usable or not.
     lastFixAt INTEGER,
     odometerJson TEXT NOT NULL CHECK (json_valid(odometerJson)),

@@ -1,50 +1,78 @@
 import { removeDuplicates } from "../../../helpers/arrays.js";
-import { requireRecord } from "../../../helpers/errors.js";
 import { foldText } from "../../../helpers/text.js";
 import { parseInput } from "../../../helpers/validation.js";
-import { requireJob } from "../../jobs/api/jobRows.js";
 import createMonthlyQueries from "../../monthlyList/api/createMonthlyQueries.js";
-import { importImage } from "../../media/api/importImage.js";
-import { computeDeduction } from "../lib/computeDeduction.js";
+import tripApi from "../../trips/api/tripApi.js";
 import { expenseSchema } from "../lib/expenseSchema.js";
+import { insertDueExpenses, updateExpenseRecurrence } from "./expenseRecurrenceRows.js";
+import { insertExpense, requireExpense, updateExpenseRow } from "./expenseRows.js";
+import {
+  IS_COVERED_SQL,
+  JOB_COST_CENTS_SQL,
+  RECEIPT_COUNT_SQL,
+  RECEIPT_FILES_JSON_SQL,
+} from "./expenseSql.js";
+import { replaceReceiptRows, storeReceipts } from "./receiptFiles.js";
 
 const RECENT_EXPENSE_COUNT = 50;
 const MAX_VENDOR_COUNT = 6;
 
 const monthlyQueries = createMonthlyQueries({
   table: "expenses",
-  columnsSql: "*",
-  totalsSql: `count(*) AS expenseCount, coalesce(sum(amountCents), 0) AS amountCents,
-    count(receiptFile) AS receiptCount`,
+  columnsSql: `*, ${IS_COVERED_SQL} AS isCovered, ${RECEIPT_COUNT_SQL} AS receiptCount`,
+  totalsSql: `count(*) AS expenseCount, total(${RECEIPT_COUNT_SQL} > 0) AS receiptCount,
+    total(amountCents) FILTER (WHERE NOT ${IS_COVERED_SQL}) AS amountCents,
+    total(amountCents) FILTER (WHERE ${IS_COVERED_SQL}) AS coveredCents`,
 });
 
-const importReceipt = (services, receiptUri) =>
-  importImage(services, receiptUri).catch((error) => {
-    throw Object.assign(error, { field: "receiptUri" });
-  });
-
-/** Validates `input`, stores its receipt, and commits `writeRow(transaction, columns)`. */
-const saveExpense = async (services, input, writeRow) => {
-  const { receiptUri, isReceiptRemoved, ...values } = parseInput(expenseSchema, input);
-  const imageUris = receiptUri ? [(await importReceipt(services, receiptUri)).uri] : [];
-  await services.mediaStore.storeFiles(imageUris, ([receiptFile = null]) =>
+/** Updates the expense `storedId`, or creates one when it is null. Resolves to the id. */
+const saveExpense = async (services, storedId, input) => {
+  const { receipts, isMonthly, shouldBackfill, ...values } = parseInput(expenseSchema, input);
+  return storeReceipts(services, receipts ?? [], (fileNames) =>
     services.database.runTransaction(async (transaction) => {
-      if (values.jobId) await requireJob(transaction, values.jobId);
-      await writeRow(transaction, {
-        ...values,
-        ...computeDeduction(values),
-        ...((receiptFile || isReceiptRemoved) && { receiptFile }),
-      });
+      const previousRow = storedId && (await requireExpense(transaction, storedId));
+      if (storedId) await updateExpenseRow(transaction, storedId, values);
+      const id = storedId ?? (await insertExpense(services, transaction, values));
+      if (receipts) await replaceReceiptRows(transaction, id, fileNames);
+      const expense = { id, date: values.date, isMonthly, shouldBackfill };
+      await updateExpenseRecurrence(services, transaction, expense, previousRow);
+      return id;
     }),
   );
 };
 
 const expenseApi = {
   listExpenses: monthlyQueries.listRows,
-  listJobExpenses: monthlyQueries.listJobRows,
   getYearSummary: monthlyQueries.getYearSummary,
 
-  getExpense: ({ database }, id) => database.getFirst("SELECT * FROM expenses WHERE id = ?", [id]),
+  /** The row with its `receipts`, `[{ fileName }]`, and its recurrence's `nextDate`; or null. */
+  getExpense: async ({ database }, id) => {
+    const row = await database.getFirst(
+      `SELECT *, ${RECEIPT_FILES_JSON_SQL} AS receiptFilesJson,
+         (SELECT nextDate FROM expenseRecurrences WHERE id = recurrenceId) AS nextDate
+       FROM expenses WHERE id = ?`,
+      [id],
+    );
+    if (!row) return null;
+    const { receiptFilesJson, ...expense } = row;
+    return { ...expense, receipts: JSON.parse(receiptFilesJson).map((fileName) => ({ fileName })) };
+  },
+
+  getIsCovered: ({ database }, { category, date }) =>
+    database.getValue(
+      `SELECT ${IS_COVERED_SQL} AS isCovered FROM (SELECT ? AS category, ? AS date) AS expenses`,
+      [category, date],
+    ),
+
+  /** The job's `expenses` and `trips`, and the `costCents` that come off its profit. */
+  getJobCosts: async (services, jobId) => {
+    const [expenses, trips, costCents] = await Promise.all([
+      monthlyQueries.listJobRows(services, jobId),
+      tripApi.listJobTrips(services, jobId),
+      services.database.getValue(`SELECT ${JOB_COST_CENTS_SQL} FROM jobs WHERE id = ?`, [jobId]),
+    ]);
+    return { expenses, trips, costCents };
+  },
 
   /** Resolves to `{ vendor, category, deductiblePct }` of each recent vendor's last expense. */
   listRecentVendors: async ({ database }) => {
@@ -57,18 +85,12 @@ const expenseApi = {
     return lastExpenses.slice(0, MAX_VENDOR_COUNT);
   },
 
-  createExpense: async (services, input) => {
-    const id = services.crypto.createId();
-    await saveExpense(services, input, (transaction, columns) =>
-      transaction.insertRow("expenses", { id, ...columns, createdAt: services.clock.getNow() }),
-    );
-    return id;
-  },
+  createExpense: (services, input) => saveExpense(services, null, input),
+  updateExpense: saveExpense,
 
-  updateExpense: (services, id, input) =>
-    saveExpense(services, input, async (transaction, columns) =>
-      requireRecord(await transaction.updateRow("expenses", id, columns), "expense", id),
-    ),
+  /** Adds the monthly expenses that have come due. */
+  generateExpenses: (services) =>
+    services.database.runTransaction((transaction) => insertDueExpenses(services, transaction)),
 
   deleteExpense: async ({ database }, id) => {
     await database.runTransaction((transaction) => transaction.deleteRow("expenses", id));

@@ -1,8 +1,13 @@
 import sharp from "sharp";
 import { createTestExpense, TEST_EXPENSE } from "../../../../dev/testing/expenseFixtures.js";
 import { createPhotoFile, writePickedFile } from "../../../../dev/testing/imageFixtures.js";
+import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices, listMediaFiles } from "../../../../dev/testing/testServices.js";
+import { createTestTrip } from "../../../../dev/testing/tripFixtures.js";
+import insightApi from "../../insights/api/insightApi.js";
+import mileageRateApi from "../../trips/api/mileageRateApi.js";
 import expenseApi from "./expenseApi.js";
+import { importReceiptPdf } from "./receiptFiles.js";
 
 test.each([
   [{ amountCents: "42.50" }, 100, 4_250],
@@ -32,19 +37,21 @@ test.each([
   [{ jobId: "missing" }, "This job no longer exists."],
 ])("rejects invalid input %# and stores no receipt", async (overrides, userMessage) => {
   const services = await createTestServices();
-  const receiptUri = await createPhotoFile(services, { width: 40, height: 60 });
-  await expect(createTestExpense(services, { ...overrides, receiptUri })).rejects.toMatchObject({
+  const receipts = [{ uri: await createPhotoFile(services, { width: 40, height: 60 }) }];
+  await expect(createTestExpense(services, { ...overrides, receipts })).rejects.toMatchObject({
     userMessage,
   });
   expect(await expenseApi.listExpenses(services, { limit: 1 })).toEqual([]);
   expect(await listMediaFiles(services)).toEqual([]);
 });
 
-test("stores a receipt upright and without EXIF data", async () => {
+test.each([
+  { width: 300, height: 400 },
+  { width: 1080, height: 12_000 },
+])("stores a receipt of %j upright, at its size and without EXIF data", async (size) => {
   const services = await createTestServices();
-  const size = { width: 300, height: 400 };
-  const receiptUri = await createPhotoFile(services, { ...size, orientation: 6, hasGps: true });
-  await createTestExpense(services, { receiptUri });
+  const uri = await createPhotoFile(services, { ...size, orientation: 6, hasGps: true });
+  await createTestExpense(services, { receipts: [{ uri }] });
 
   const [receiptFile] = await listMediaFiles(services);
   const bytes = await services.fileStore.readBytes(services.mediaStore.getUri(receiptFile));
@@ -52,23 +59,28 @@ test("stores a receipt upright and without EXIF data", async () => {
   expect({ width, height, exif }).toEqual(size);
 });
 
-test("the media directory holds exactly the current receipt after each change", async () => {
+test("the media directory holds exactly the current receipts after each change", async () => {
   const services = await createTestServices();
   const id = await createTestExpense(services);
-  const updateReceipt = async (changes) => {
+  const updateReceipts = async (changes) => {
     await expenseApi.updateExpense(services, id, { ...TEST_EXPENSE, ...changes });
-    const { receiptFile } = await expenseApi.getExpense(services, id);
-    expect(await listMediaFiles(services)).toEqual(receiptFile ? [receiptFile] : []);
-    return receiptFile;
+    const { receipts } = await expenseApi.getExpense(services, id);
+    expect(await listMediaFiles(services)).toEqual(receipts.map(({ fileName }) => fileName).sort());
+    return receipts;
   };
-  const replaceReceipt = async (changes) =>
-    updateReceipt({ receiptUri: await createPhotoFile(services), ...changes });
+  const pickPhoto = async () => ({
+    uri: await createPhotoFile(services, { width: 40, height: 60 }),
+  });
 
-  const firstFile = await replaceReceipt();
-  expect(await updateReceipt({ vendor: "Another vendor" })).toBe(firstFile);
-  expect(await replaceReceipt()).not.toBe(firstFile);
-  expect(await updateReceipt({ isReceiptRemoved: true })).toBeNull();
-  expect(await replaceReceipt({ isReceiptRemoved: true })).not.toBeNull();
+  const [first, second] = await updateReceipts({
+    receipts: [await pickPhoto(), await pickPhoto()],
+  });
+  expect(await updateReceipts({ vendor: "Another vendor" })).toEqual([first, second]);
+  const [third, kept] = await updateReceipts({ receipts: [await pickPhoto(), second] });
+  expect(third).not.toEqual(first);
+  expect(kept).toEqual(second);
+  expect(await updateReceipts({ receipts: [] })).toEqual([]);
+  expect(await updateReceipts({ receipts: [await pickPhoto()] })).toHaveLength(1);
 
   await expenseApi.deleteExpense(services, id);
   expect(await listMediaFiles(services)).toEqual([]);
@@ -76,15 +88,57 @@ test("the media directory holds exactly the current receipt after each change", 
 
 test("a damaged replacement is rejected at its field and changes nothing", async () => {
   const services = await createTestServices();
-  const id = await createTestExpense(services, { receiptUri: await createPhotoFile(services) });
+  const id = await createTestExpense(services, {
+    receipts: [{ uri: await createPhotoFile(services) }],
+  });
   const expense = await expenseApi.getExpense(services, id);
-  const receiptUri = await writePickedFile(services, Uint8Array.of(1, 2, 3));
+  const receipts = [{ uri: await writePickedFile(services, Uint8Array.of(1, 2, 3)) }];
 
   await expect(
-    expenseApi.updateExpense(services, id, { ...TEST_EXPENSE, amountCents: 1, receiptUri }),
-  ).rejects.toMatchObject({ code: "INVALID_IMAGE", field: "receiptUri" });
+    expenseApi.updateExpense(services, id, { ...TEST_EXPENSE, amountCents: 1, receipts }),
+  ).rejects.toMatchObject({ code: "INVALID_IMAGE", field: "receipts" });
   expect(await expenseApi.getExpense(services, id)).toEqual(expense);
-  expect(await listMediaFiles(services)).toEqual([expense.receiptFile]);
+  expect(await listMediaFiles(services)).toEqual([expense.receipts[0].fileName]);
+});
+
+test("a picked PDF is copied and never deleted, and another file is rejected", async () => {
+  const services = await createTestServices();
+  const pickedUri = await writePickedFile(services, Buffer.from("%PDF-1.7"));
+  await createTestExpense(services, {
+    receipts: [{ uri: await importReceiptPdf(services, pickedUri) }],
+  });
+  expect(await listMediaFiles(services)).toEqual([expect.stringMatching(/\.pdf$/)]);
+  expect(await services.fileStore.getFileSize(pickedUri)).toBe(8);
+
+  for (const text of ["", "<html>"]) {
+    await expect(
+      importReceiptPdf(services, await writePickedFile(services, Buffer.from(text))),
+    ).rejects.toMatchObject({ userMessage: "That file is damaged or isn't a PDF." });
+  }
+});
+
+test("fuel is added to no total once its year has a mileage deduction", async () => {
+  const services = await createTestServices();
+  const jobId = await createTestJob(services);
+  const fuel = { ...TEST_EXPENSE, category: "fuel", amountCents: 6_000 };
+  await createTestExpense(services, { ...fuel, jobId });
+  await createTestExpense(services, { ...fuel, date: "2026-05-01" });
+  await createTestExpense(services, { jobId, category: "parking", amountCents: 500 });
+  await createTestTrip(services, { jobId, miles: 12 });
+  expect((await expenseApi.getJobCosts(services, jobId)).costCents).toBe(6_500);
+  expect(await expenseApi.getIsCovered(services, fuel)).toBe(false);
+
+  await mileageRateApi.setYearRates(services, { year: 2027, ratePerMile: 0.7 });
+
+  expect(await expenseApi.getIsCovered(services, fuel)).toBe(true);
+  expect((await expenseApi.getJobCosts(services, jobId)).costCents).toBe(1_340);
+  expect(await insightApi.listJobProfits(services, { limit: 1 })).toMatchObject([
+    { profitCents: -1_340 },
+  ]);
+  expect(await expenseApi.getYearSummary(services, null)).toMatchObject({
+    amountCents: 6_500,
+    coveredCents: 6_000,
+  });
 });
 
 test("sums expenses by month and by year", async () => {

@@ -21,11 +21,14 @@ const ExpenseCard = ({ expense, onPress }) => {
       title={expense.vendor ?? label}
       subtitle={joinDetails(
         formatShortDate(expense.date, expense.date),
-        expense.vendor && label,
-        expense.deductiblePct < 100 && `${expense.deductiblePct}%\u00a0deductible`,
+        expense.vendor && !expense.isCovered && label,
+        expense.recurrenceId && "Monthly",
+        expense.isCovered
+          ? "Covered by mileage"
+          : expense.deductiblePct < 100 && `${expense.deductiblePct}%\u00a0deductible`,
       )}
       amountCents={expense.amountCents}
-      trailing={expense.receiptFile ? <ReceiptBadge /> : null}
+      trailing={expense.receiptCount > 0 ? <ReceiptBadge /> : null}
       onPress={() => onPress(expense.id)}
     />
   );

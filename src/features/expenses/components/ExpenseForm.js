@@ -7,18 +7,24 @@ import {
   Card,
   DateField,
   FormScreen,
+  showDialog,
   showToast,
+  SwitchField,
   TextField,
   useCurrency,
   useValidatedForm,
 } from "../../../components/index.js";
+import { formatShortDate } from "../../../helpers/dates.js";
+import { formatCount } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { JobField } from "../../jobs/index.js";
-import { useDeleteAction } from "../../monthlyList/index.js";
+import { confirmRecordDate, useDeleteAction } from "../../monthlyList/index.js";
 import expenseApi from "../api/expenseApi.js";
 import { COMMON_CATEGORIES, EXPENSE_CATEGORIES } from "../constants.js";
+import { useIsCovered } from "../hooks/useExpenses.js";
 import { computeDeduction } from "../lib/computeDeduction.js";
 import { expenseSchema } from "../lib/expenseSchema.js";
+import { advanceMonthlyDates, buildMonthlyRecurrence } from "../lib/monthlyDates.js";
 import CategoryField from "./CategoryField.js";
 import ReceiptField from "./ReceiptField.js";
 import RecentVendorChips from "./RecentVendorChips.js";
@@ -32,9 +38,27 @@ const deductionSchema = expenseSchema.pick({
 const getDefaultPct = (category) => EXPENSE_CATEGORIES[category].defaultDeductiblePct;
 
 const DeductionSummary = ({ control }) => {
-  const { data } = deductionSchema.safeParse(useWatch({ control }));
+  const values = useWatch({ control });
+  const { data } = deductionSchema.safeParse(values);
+  if (useIsCovered(values.category, values.date)) {
+    return <AmountRow label="Not deductible beside mileage" amountCents={0} />;
+  }
   const amountCents = data ? computeDeduction(data).deductibleCents : 0;
   return <AmountRow label="Deductible amount" amountCents={amountCents} />;
+};
+
+/** Resolves to whether a recurrence from `date` adds the months up to `today`; null to cancel. */
+const chooseBackfill = async (date, today) => {
+  const { dueDates } = advanceMonthlyDates(buildMonthlyRecurrence(date), today);
+  if (dueDates.length === 0) return false;
+  return showDialog({
+    title: "Add the months since then?",
+    message: `It would have repeated from ${formatShortDate(dueDates[0], today)} on. Leave them out if you already entered them.`,
+    choices: [
+      { value: true, label: `Add ${formatCount(dueDates.length, "more expense")}` },
+      { value: false, label: "Only from now on", variant: "secondary" },
+    ],
+  });
 };
 
 /** The screen that edits `expense`, or creates it when it has no `id`. `draft` holds unsaved values. */
@@ -42,7 +66,13 @@ const ExpenseForm = ({ expense, draft }) => {
   const navigation = useNavigation();
   const today = useToday();
   const { formatAmount } = useCurrency();
-  const { id, amountCents = "", category = COMMON_CATEGORIES[0], receiptFile } = expense;
+  const {
+    id,
+    amountCents = "",
+    category = COMMON_CATEGORIES[0],
+    receipts = [],
+    nextDate,
+  } = expense;
   const form = useValidatedForm({
     schema: expenseSchema,
     defaultValues: {
@@ -52,12 +82,16 @@ const ExpenseForm = ({ expense, draft }) => {
       vendor: expense.vendor ?? "",
       deductiblePct: expense.deductiblePct ?? getDefaultPct(category),
       jobId: expense.jobId ?? null,
-      receiptUri: null,
-      isReceiptRemoved: false,
+      receipts,
+      isMonthly: Boolean(nextDate),
     },
     onSubmit: async (services, values) => {
-      if (id) await expenseApi.updateExpense(services, id, values);
-      else await expenseApi.createExpense(services, values);
+      if (!(await confirmRecordDate(services, values.date, expense.date))) return;
+      const shouldBackfill =
+        values.isMonthly && !nextDate && (await chooseBackfill(values.date, today));
+      if (shouldBackfill === null) return;
+      if (id) await expenseApi.updateExpense(services, id, { ...values, shouldBackfill });
+      else await expenseApi.createExpense(services, { ...values, shouldBackfill });
       showToast("Expense saved");
       navigation.goBack();
     },
@@ -71,7 +105,7 @@ const ExpenseForm = ({ expense, draft }) => {
 
   const deleteAction = useDeleteAction(form, {
     title: "Delete this expense?",
-    message: `The ${formatAmount(amountCents)} expense${receiptFile ? " and its receipt photo" : ""} will be removed.`,
+    message: `The ${formatAmount(amountCents)} expense${receipts.length > 0 ? " and its receipt" : ""} will be removed.${nextDate ? " The other months stay." : ""}`,
     deleteRecord: (services) => expenseApi.deleteExpense(services, id),
     toastMessage: "Expense deleted",
   });
@@ -109,10 +143,22 @@ const ExpenseForm = ({ expense, draft }) => {
         />
         {id ? null : <RecentVendorChips form={form} />}
         <CategoryField control={control} name="category" onSelect={applyDefaultPct} />
-        <ReceiptField form={form} expense={expense} />
+        <ReceiptField form={form} expenseId={id} />
       </Card>
       <Card gap={12}>
         <DateField control={control} name="date" label="Date" />
+        {expense.paymentId ? null : (
+          <SwitchField
+            control={control}
+            name="isMonthly"
+            label="Repeat every month"
+            hint={
+              nextDate
+                ? `Next on ${formatShortDate(nextDate, today)}, as a copy of the latest`
+                : null
+            }
+          />
+        )}
         <JobField control={control} name="jobId" />
         <TextField
           control={control}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
-import { EmptyState, HeroCard, useCurrency } from "../../../components/index.js";
+import { AppText, EmptyState, HeroCard, useCurrency } from "../../../components/index.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../routes/routeNames.js";
 import useRecordNavigation from "../../../routes/useRecordNavigation.js";
@@ -22,15 +22,21 @@ const ExpenseList = ({ header }) => {
     onPress: () => navigation.navigate(ROUTES.EXPENSE_FORM),
   };
 
-  const renderSummary = ({ year, amountCents, expenseCount, receiptCount }) => (
+  const renderSummary = ({ year, amountCents, coveredCents, expenseCount, receiptCount }) => (
     <HeroCard
-      label={`Spent in ${year}`}
+      label={`Spent in ${year ?? "all years"}`}
       figure={formatAmount(amountCents)}
       detail={joinDetails(
         formatCount(expenseCount, "expense"),
         formatCount(receiptCount, "receipt"),
       )}
-    />
+    >
+      {coveredCents > 0 && (
+        <AppText variant="secondary" color="onPrimary">
+          {`Not added: ${formatAmount(coveredCents)} of fuel and upkeep, which your mileage covers`}
+        </AppText>
+      )}
+    </HeroCard>
   );
 
   return (

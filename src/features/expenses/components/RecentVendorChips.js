@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { CARD_PADDING } from "../../../assets/theme/index.js";
 import { FilterChips } from "../../../components/index.js";
-import useRecentVendors from "../hooks/useRecentVendors.js";
+import { useRecentVendors } from "../hooks/useExpenses.js";
 
 /** A chip fills in a vendor, with the category and the percentage of its last expense. */
 const RecentVendorChips = ({ form: { control, setValue } }) => {

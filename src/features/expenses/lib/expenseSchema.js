@@ -6,7 +6,7 @@ import {
   dateSchema,
   optionalIdSchema,
 } from "../../../helpers/validation.js";
-import { EXPENSE_CATEGORIES } from "../constants.js";
+import { EXPENSE_CATEGORIES, MAX_RECEIPT_COUNT } from "../constants.js";
 
 export const expenseSchema = z.object({
   amountCents: createAmountSchema({ isZeroAllowed: false }),
@@ -21,7 +21,15 @@ export const expenseSchema = z.object({
     unitPattern: /%\s*$/,
   }),
   jobId: optionalIdSchema,
-  /** A picked image that becomes the receipt. Without it, the stored one stays unless removed. */
-  receiptUri: z.string().nullish(),
-  isReceiptRemoved: z.boolean().optional(),
+  /** Stored files and picked ones, in order. Without it, the stored receipts stay. */
+  receipts: z
+    .array(z.union([z.object({ fileName: z.string() }), z.object({ uri: z.string() })]))
+    .max(MAX_RECEIPT_COUNT, `The limit is ${MAX_RECEIPT_COUNT} photos and PDFs.`)
+    .optional(),
+  /** Without it, the expense keeps its recurrence. */
+  isMonthly: z.boolean().optional(),
+  /** Whether a new recurrence also adds the months between `date` and today. */
+  shouldBackfill: z.boolean().optional(),
 });
+
+export const isPdfReceipt = ({ uri, fileName }) => (uri ?? fileName).endsWith(".pdf");

@@ -1,4 +1,5 @@
 import { sumBy } from "../../../helpers/numbers.js";
+import { JOB_COST_CENTS_SQL } from "../../expenses/api/expenseSql.js";
 import { VALUED_TRIPS_SQL } from "../../trips/api/tripValueSql.js";
 import computeJobShareCents from "../lib/computeJobShareCents.js";
 
@@ -26,9 +27,7 @@ export const readJobProfits = async (executor, { conditionSql, fromInstant, limi
     `SELECT id, title, startAt, ${HAS_PAYMENT_SQL} AS hasPayment,
        (SELECT name FROM clients WHERE clients.id = jobs.clientId) AS clientName,
        (${INVOICES_JSON_SQL}) AS invoicesJson,
-       (SELECT coalesce(sum(amountCents), 0) FROM expenses WHERE jobId = jobs.id)
-         + (SELECT coalesce(sum(valueCents), 0) FROM ${VALUED_TRIPS_SQL} WHERE jobId = jobs.id)
-         AS costCents,
+       ${JOB_COST_CENTS_SQL} AS costCents,
        EXISTS (SELECT 1 FROM ${VALUED_TRIPS_SQL} WHERE jobId = jobs.id AND valueCents IS NULL)
          AS hasUnratedTrip
      FROM jobs WHERE startAt >= ? AND (${conditionSql})

@@ -18,6 +18,7 @@ const MediaImage = ({
   isFullResolution,
   missingMessage,
   style,
+  onLoad,
 }) => {
   const styles = useStyles();
   const { mediaStore } = useServices();
@@ -53,6 +54,7 @@ const MediaImage = ({
       accessible={Boolean(label)}
       accessibilityLabel={label ?? ""}
       draggable={false}
+      onLoad={onLoad}
       onError={() => setFailedUri(sourceUri)}
       style={style}
     />

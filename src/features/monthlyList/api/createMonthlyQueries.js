@@ -35,7 +35,7 @@ const createMonthlyQueries = ({ table, sourceSql = table, columnsSql, totalsSql 
       [jobId],
     ),
 
-  /** The totals of `year`, and `years`: each year that has a row, newest first. */
+  /** The totals of `year`, or of all years when it is null, and the `years` with a row, newest first. */
   getYearSummary: async ({ database }, year) => {
     // One index seek for each year, where SELECT DISTINCT would scan the index.
     const { yearsJson, ...totals } = await database.getFirst(

@@ -5,11 +5,15 @@ import { useToday } from "../../../services/hooks/useClock.js";
 import useMonthlyRows from "../hooks/useMonthlyRows.js";
 import useYearSummary from "../hooks/useYearSummary.js";
 
+// "recent" lists every year under this year's totals. Only "all" sums every row.
+const RANGE_OPTIONS = [
+  { value: "recent", label: "Recent" },
+  { value: "all", label: "All" },
+];
+
 const YearChips = ({ years, ...props }) => {
   const options = years.map((year) => ({ value: year, label: String(year) }));
-  return (
-    <FilterChips label="Year" options={[{ value: null, label: "All" }, ...options]} {...props} />
-  );
+  return <FilterChips label="Year" options={[...RANGE_OPTIONS, ...options]} {...props} />;
 };
 const MemoizedYearChips = memo(YearChips);
 
@@ -18,7 +22,7 @@ const MonthlyRow = ({ renderRow, ...columns }) => renderRow(columns);
 const MemoizedMonthlyRow = memo(MonthlyRow);
 
 /**
- * Dated records by month, under one year's summary and a year filter. `listRows` and
+ * Dated records by month, under a summary and a year filter. `listRows` and
  * `getYearSummary` come from createMonthlyQueries. `action` holds the floating button's props.
  */
 const MonthlyList = ({
@@ -32,14 +36,15 @@ const MonthlyList = ({
   renderRow,
   formatMonthTotals,
 }) => {
-  const today = useToday();
-  const [filterYear, setFilterYear] = useState(null);
-  const summaryYear = filterYear ?? getYear(today);
+  const currentYear = getYear(useToday());
+  const [filter, setFilter] = useState("recent");
+  const filterYear = Number.isInteger(filter) ? filter : null;
+  const summaryYear = filter === "recent" ? currentYear : filterYear;
   const { data: summary } = useYearSummary({ name, summaryYear, getYearSummary });
   const query = useMonthlyRows({ name, filterYear, listRows });
   const years = summary?.years ?? [];
   // The last record of the selected year was deleted or moved.
-  if (filterYear && summary && !years.includes(filterYear)) setFilterYear(null);
+  if (filterYear && summary && !years.includes(filterYear)) setFilter("recent");
 
   const renderItem = ({ item: { monthTotals, ...columns }, index }) => {
     const row = <MemoizedMonthlyRow renderRow={renderRow} {...columns} />;
@@ -59,8 +64,8 @@ const MonthlyList = ({
           <>
             {header}
             {years.length > 0 ? renderSummary(summary) : null}
-            {years.some((year) => year !== summary.year) || filterYear ? (
-              <MemoizedYearChips years={years} value={filterYear} onChange={setFilterYear} />
+            {years.some((year) => year !== currentYear) || filter !== "recent" ? (
+              <MemoizedYearChips years={years} value={filter} onChange={setFilter} />
             ) : null}
           </>
         }

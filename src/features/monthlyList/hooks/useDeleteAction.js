@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { confirmAction, showToast, useAction } from "../../../components/index.js";
 
-/** Confirms, runs `options.deleteRecord(services)` and leaves the screen of `form`. */
+/** Confirms, runs `options.deleteRecord(services)` and then `options.onDone`, which defaults to going back. */
 const useDeleteAction = (form, options) => {
   const navigation = useNavigation();
   return useAction(async (services) => {
@@ -11,7 +11,7 @@ const useDeleteAction = (form, options) => {
     form.reset(form.getValues());
     await deleteRecord(services);
     showToast(toastMessage);
-    navigation.goBack();
+    await (options.onDone ?? navigation.goBack)();
   });
 };
 

@@ -1,5 +1,10 @@
 import { getYearRange } from "../../../helpers/dates.js";
-import { RATE_PERIODS_SQL, VALUED_TRIPS_SQL } from "../../trips/api/tripValueSql.js";
+import { RECEIPT_COUNT_SQL, RECEIPT_FILES_JSON_SQL } from "../../expenses/api/expenseSql.js";
+import {
+  RATE_PERIODS_SQL,
+  TOTAL_MILES_SQL,
+  VALUED_TRIPS_SQL,
+} from "../../trips/api/tripValueSql.js";
 import { computeTaxSummary } from "../lib/computeTaxSummary.js";
 
 const DATE_COLUMNS = {
@@ -33,7 +38,7 @@ const PAYMENT_GROUPS_SQL = `
   FROM payments WHERE paidDate BETWEEN ? AND ? GROUP BY quarter, method`;
 
 const EXPENSE_GROUPS_SQL = `
-  SELECT category, count(*) AS expenseCount, count(receiptFile) AS receiptCount,
+  SELECT category, count(*) AS expenseCount, sum(${RECEIPT_COUNT_SQL}) AS receiptCount,
     sum(amountCents) AS amountCents, sum(deductibleCents) AS deductibleCents
   FROM expenses WHERE date BETWEEN ? AND ? GROUP BY category`;
 
@@ -48,7 +53,7 @@ const YEAR_PERIODS_SQL = `
     )`;
 
 const TRIP_GROUPS_SQL = `${YEAR_PERIODS_SQL}
-  SELECT periods.*, count(*) AS tripCount, round(sum(miles), 1) AS miles,
+  SELECT periods.*, count(*) AS tripCount, ${TOTAL_MILES_SQL} AS miles,
     coalesce(sum(valueCents), 0) AS valueCents
   FROM periods CROSS JOIN ${VALUED_TRIPS_SQL} ON date BETWEEN fromDate AND toDate
   GROUP BY fromDate ORDER BY fromDate`;
@@ -90,8 +95,8 @@ const RECORD_QUERIES = {
     FROM payments JOIN invoices ON invoices.id = invoiceId
     WHERE paidDate BETWEEN ? AND ? ORDER BY paidDate, payments.createdAt`,
   expenses: `
-    SELECT date, vendor, category, amountCents, deductiblePct, deductibleCents, receiptFile,
-      ${JOB_COLUMNS_SQL}
+    SELECT date, vendor, category, amountCents, deductiblePct, deductibleCents,
+      ${RECEIPT_FILES_JSON_SQL} AS receiptFilesJson, ${JOB_COLUMNS_SQL}
     FROM expenses ${JOB_JOINS_SQL} WHERE date BETWEEN ? AND ? ORDER BY date, expenses.createdAt`,
   trips: `${YEAR_PERIODS_SQL}
     SELECT date, origin, destination, purpose, miles, ratePerMile, valueCents, source,

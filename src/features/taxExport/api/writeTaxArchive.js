@@ -8,6 +8,7 @@ import { EXPENSE_CATEGORIES } from "../../expenses/constants.js";
 import { createTemporaryUri, runWithTemporaryFiles } from "../../media/api/temporaryFiles.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import { getTaxRegion } from "../../profile/lib/taxRegions.js";
+import { getDistanceUnit } from "../../trips/lib/miles.js";
 import { CSV_COLUMN_BUILDERS } from "../lib/csv/csvColumns.js";
 import { encodeCsv } from "../lib/csv/encodeCsv.js";
 import buildSummaryContent from "../lib/summary/buildSummaryContent.js";
@@ -16,20 +17,24 @@ import { readTaxRecords, readTaxSummary } from "./taxYearQueries.js";
 // The fraction of the progress bar at which each phase starts.
 const PHASE_STARTS = { csv: 0.1, pdf: 0.2, receipts: 0.35 };
 
-// The sequence number precedes the vendor, so truncation and case folding keep the name unique.
-const buildReceiptEntryName = ({ date, vendor, category, receiptFile }, index) => {
-  const sequenceNo = String(index + 1).padStart(3, "0");
-  const stem = `${date} ${sequenceNo} ${vendor ?? EXPENSE_CATEGORIES[category].label}`;
-  return `receipts/${buildFileName(stem, receiptFile.split(".").pop())}`;
-};
-
-/** Adds `receiptEntryName` and `receiptByteCount`, or `isReceiptMissing`, to one with a receipt. */
-const inspectReceipt = async ({ fileStore, mediaStore }, expense, index) => {
-  if (!expense.receiptFile) return expense;
-  const receiptByteCount = await fileStore.getFileSize(mediaStore.getUri(expense.receiptFile));
-  return receiptByteCount
-    ? { ...expense, receiptByteCount, receiptEntryName: buildReceiptEntryName(expense, index) }
-    : { ...expense, isReceiptMissing: true };
+/**
+ * Adds `receipts`, the `{ fileName, entryName, byteCount }` of each file that is present, and
+ * `missingReceiptCount`.
+ */
+const inspectReceipts = async ({ fileStore, mediaStore }, expense, expenseIndex) => {
+  const { date, vendor, category } = expense;
+  const fileNames = JSON.parse(expense.receiptFilesJson);
+  const receipts = [];
+  for (const [fileIndex, fileName] of fileNames.entries()) {
+    const byteCount = await fileStore.getFileSize(mediaStore.getUri(fileName));
+    // The numbers precede the vendor, so truncation and case folding keep the name unique.
+    const sequenceNo =
+      String(expenseIndex + 1).padStart(3, "0") + (fileNames.length > 1 ? `-${fileIndex + 1}` : "");
+    const stem = `${date} ${sequenceNo} ${vendor ?? EXPENSE_CATEGORIES[category].label}`;
+    const entryName = `receipts/${buildFileName(stem, fileName.split(".").pop())}`;
+    if (byteCount) receipts.push({ fileName, entryName, byteCount });
+  }
+  return { ...expense, receipts, missingReceiptCount: fileNames.length - receipts.length };
 };
 
 const readTaxYear = async (services, year, reportProgress) => {
@@ -44,15 +49,16 @@ const readTaxYear = async (services, year, reportProgress) => {
   const expenses = [];
   for (const [index, expense] of records.expenses.entries()) {
     await reportProgress((PHASE_STARTS.csv * index) / summary.expenseCount, "Checking receipts");
-    expenses.push(await inspectReceipt(services, expense, index));
+    expenses.push(await inspectReceipts(services, expense, index));
   }
   return {
     businessName: profile.name,
     currency: profile.currency,
     region: getTaxRegion(profile),
+    unit: getDistanceUnit(profile),
     summary,
     records: { ...records, expenses },
-    missingReceiptCount: expenses.filter(({ isReceiptMissing }) => isReceiptMissing).length,
+    missingReceiptCount: sumBy(expenses, (expense) => expense.missingReceiptCount),
   };
 };
 
@@ -79,9 +85,9 @@ const writeTaxArchive = async (services, year, progress) => {
   const reportProgress = createProgressReporter(progress);
 
   const taxYear = await readTaxYear(services, year, reportProgress);
-  const receipts = taxYear.records.expenses.filter(({ receiptEntryName }) => receiptEntryName);
+  const receipts = taxYear.records.expenses.flatMap((expense) => expense.receipts);
   // The documents fit in the margin that requireFreeSpace adds.
-  const receiptByteCount = sumBy(receipts, (receipt) => receipt.receiptByteCount);
+  const receiptByteCount = sumBy(receipts, (receipt) => receipt.byteCount);
   await requireFreeSpace(services, receiptByteCount, "This export");
   const documents = await buildDocuments(services, taxYear, { signal, reportProgress });
 
@@ -89,12 +95,12 @@ const writeTaxArchive = async (services, year, progress) => {
   const uri = await createTemporaryUri(services, fileName);
   await writeZipArchive(services, uri, async (addEntry) => {
     for (const { name, bytes } of documents) await addEntry(name, bytes);
-    for (const [index, { receiptEntryName, receiptFile }] of receipts.entries()) {
+    for (const [index, { entryName, fileName }] of receipts.entries()) {
       await reportProgress(
         PHASE_STARTS.receipts + ((1 - PHASE_STARTS.receipts) * index) / receipts.length,
         `Adding receipt ${formatNumber(index + 1)} of ${formatNumber(receipts.length)}`,
       );
-      await addEntry(receiptEntryName, await fileStore.readBytes(mediaStore.getUri(receiptFile)));
+      await addEntry(entryName, await fileStore.readBytes(mediaStore.getUri(fileName)));
     }
     await reportProgress(1, "Finishing");
   });

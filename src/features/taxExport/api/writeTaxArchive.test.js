@@ -3,10 +3,12 @@ import { fileURLToPath } from "node:url";
 import { createSmallPhoto } from "../../../../dev/testing/businessFixtures.js";
 import { printTestDocument } from "../../../../dev/testing/documentFixtures.js";
 import { createTestExpense } from "../../../../dev/testing/expenseFixtures.js";
+import { writePickedFile } from "../../../../dev/testing/imageFixtures.js";
 import { createIssuedTestInvoice } from "../../../../dev/testing/invoiceFixtures.js";
 import { exportTestYear, readTaxArchive } from "../../../../dev/testing/taxExportFixtures.js";
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
 import expenseApi from "../../expenses/api/expenseApi.js";
+import { importReceiptPdf } from "../../expenses/api/receiptFiles.js";
 import taxExportApi from "./taxExportApi.js";
 
 let services;
@@ -17,13 +19,15 @@ beforeEach(async () => {
 
 /** The expense's amount is `seed` dollars. */
 const createExpenseWithReceipt = async (seed, overrides) => {
-  const receiptUri = await createSmallPhoto(services, seed);
+  const receipts = [{ uri: await createSmallPhoto(services, seed) }];
   const id = await createTestExpense(services, {
     amountCents: seed * 100,
-    receiptUri,
+    receipts,
     ...overrides,
   });
-  const uri = services.mediaStore.getUri((await expenseApi.getExpense(services, id)).receiptFile);
+  const uri = services.mediaStore.getUri(
+    (await expenseApi.getExpense(services, id)).receipts[0].fileName,
+  );
   return { id, uri, bytes: Buffer.from(await services.fileStore.readBytes(uri)) };
 };
 
@@ -62,6 +66,26 @@ test("expenses.csv names each receipt, uniquely also on a case-insensitive disk"
   }
 });
 
+test("every photo and PDF of an expense is exported, in order", async () => {
+  const pdfBytes = Buffer.from("%PDF-1.7 policy");
+  const receipts = [
+    { uri: await createSmallPhoto(services, 1) },
+    { uri: await importReceiptPdf(services, await writePickedFile(services, pdfBytes)) },
+  ];
+  await createTestExpense(services, { receipts });
+
+  const { files, expenses, summaryText } = await exportTestYear(services, 2027);
+
+  const names = expenses[0]["Receipt file"].split(" | ");
+  expect(names).toEqual([
+    "receipts/2027-01-07 001-1 Harbor Hardware.jpg",
+    "receipts/2027-01-07 001-2 Harbor Hardware.pdf",
+  ]);
+  expect(Object.keys(files).slice(5)).toEqual(names);
+  expect(files[names[1]]).toEqual(pdfBytes);
+  expect(summaryText).toContain("1 expense, with 2 files in the receipts folder");
+});
+
 test("a missing receipt is reported, and its expense still counts", async () => {
   await services.fileStore.deleteFile((await createExpenseWithReceipt(1)).uri);
   await createExpenseWithReceipt(2);
@@ -72,9 +96,9 @@ test("a missing receipt is reported, and its expense still counts", async () => 
   );
 
   expect(missingReceiptCount).toBe(1);
-  expect(expenses[0]).toMatchObject({ "Receipt file": "", Note: "The receipt photo is missing." });
+  expect(expenses[0]).toMatchObject({ "Receipt file": "", Note: "A receipt file is missing." });
   expect(Object.keys(files).slice(5)).toEqual([expenses[1]["Receipt file"]]);
-  expect(summaryText).toContain("1 receipt photo could not be found");
+  expect(summaryText).toContain("1 receipt file could not be found");
   expect(summaryText).toContain("Supplies Line 22 $3.00 $3.00");
 });
 

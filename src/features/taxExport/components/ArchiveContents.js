@@ -23,7 +23,7 @@ const ArchiveContents = ({ summary }) => {
         <ListRow
           icon="receipt"
           title="Receipts"
-          subtitle={formatCount(summary.receiptCount, "photo")}
+          subtitle={formatCount(summary.receiptCount, "file")}
         />
       </RowGroup>
     </Section>

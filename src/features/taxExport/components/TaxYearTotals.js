@@ -8,13 +8,14 @@ import {
   useCurrency,
 } from "../../../components/index.js";
 import { getTaxRegion, useProfile } from "../../profile/index.js";
-import { formatMiles, MissingRateBanner } from "../../trips/index.js";
+import { formatDistance, MissingRateBanner, useDistanceUnit } from "../../trips/index.js";
 
 const Footnote = (props) => <AppText variant="secondary" color="textMuted" {...props} />;
 
 const TaxYearTotals = ({ summary }) => {
   const { year, income, expenses, coveredExpenses, mileage, deductionCents, profitCents } = summary;
   const { formatAmount } = useCurrency();
+  const unit = useDistanceUnit();
   const { taxLabel } = getTaxRegion(useProfile());
 
   return (
@@ -41,7 +42,7 @@ const TaxYearTotals = ({ summary }) => {
         <Card gap={8}>
           <AmountRow label="Expenses" amountCents={expenses.deductibleCents} />
           <AmountRow
-            label={`Mileage, ${formatMiles(mileage.miles)}`}
+            label={`Mileage, ${formatDistance(mileage.miles, unit)}`}
             amountCents={mileage.valueCents}
           />
           <Divider />

@@ -1,13 +1,13 @@
 import { runWithProgress, showDialog, useAction } from "../../../components/index.js";
 import { formatCount } from "../../../helpers/text.js";
-import { formatMiles, showMileageRateSheet } from "../../trips/index.js";
+import { showMileageRateSheet } from "../../trips/index.js";
 import taxExportApi from "../api/taxExportApi.js";
 
 /** Resolves to true to export now. After entering a rate, the user reviews the new totals first. */
 const confirmMissingRate = async ({ year, mileage }) => {
   const choice = await showDialog({
     title: `No mileage rate for ${year}`,
-    message: `Without it, the export lists your ${formatMiles(mileage.miles)} with no deduction.`,
+    message: `Without it, the export lists your ${formatCount(mileage.tripCount, "trip")} with no deduction.`,
     choices: [
       { value: "enterRate", label: "Enter rate" },
       { value: "export", label: "Export without it", variant: "secondary" },
@@ -27,7 +27,7 @@ const useTaxExportAction = () =>
     );
     if (missingReceiptCount > 0) {
       await showDialog({
-        title: `${formatCount(missingReceiptCount, "receipt photo")} couldn't be found`,
+        title: `${formatCount(missingReceiptCount, "receipt file")} couldn't be found`,
         message: "Every expense still counts, and expenses.csv marks what's missing.",
         cancelLabel: "Continue",
       });

@@ -1,7 +1,6 @@
 import { sumBy } from "../../../helpers/numbers.js";
 import { EXPENSE_CATEGORIES } from "../../expenses/constants.js";
 import { PAYMENT_METHOD_LABELS } from "../../invoices/constants.js";
-import { roundMiles } from "../../trips/lib/miles.js";
 
 const PAYMENT_FIELDS = ["paymentCount", "receivedCents", "refundCents", "taxCents", "tipCents"];
 const EXPENSE_FIELDS = ["expenseCount", "receiptCount", "amountCents", "deductibleCents"];
@@ -31,8 +30,7 @@ const summarizeIncome = (paymentGroups) => ({
 });
 
 const summarizeMileage = (periods) => ({
-  ...sumFields(periods, ["tripCount", "valueCents"]),
-  miles: roundMiles(sumBy(periods, ({ miles }) => miles)),
+  ...sumFields(periods, ["tripCount", "miles", "valueCents"]),
   isRateMissing: periods.some(({ ratePerMile }) => ratePerMile === null),
   periods,
 });

@@ -1,7 +1,6 @@
 import { getYearRange } from "../../../helpers/dates.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { readProfile } from "../../profile/api/profileRows.js";
-import { getTaxRegion } from "../../profile/lib/taxRegions.js";
 import { createYearRatesSchema } from "../lib/yearRatesSchema.js";
 import { RATE_PERIODS_SQL } from "./tripValueSql.js";
 
@@ -19,7 +18,7 @@ const mileageRateApi = {
   /** `input` is `{ year, ratePerMile, hasChange?, changeDate?, changedRatePerMile? }`. */
   setYearRates: ({ database }, input) =>
     database.runTransaction(async (transaction) => {
-      const schema = createYearRatesSchema(getTaxRegion(await readProfile(transaction)));
+      const schema = createYearRatesSchema(await readProfile(transaction));
       const values = parseInput(schema, input);
       const rows = [{ effectiveDate: `${values.year}-01-01`, ratePerMile: values.ratePerMile }];
       if (values.hasChange) {

@@ -1,8 +1,11 @@
+import Big from "big.js";
 import fc from "fast-check";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import { createTestTrip } from "../../../../dev/testing/tripFixtures.js";
+import { roundCents } from "../../../helpers/money.js";
 import { updateProfileRow } from "../../profile/api/profileRows.js";
 import { TAX_REGIONS } from "../../profile/lib/taxRegions.js";
+import { DISTANCE_UNITS } from "../constants.js";
 import { computeTripValueCents, findRateForDate, formatRate } from "../lib/mileageRates.js";
 import mileageRateApi from "./mileageRateApi.js";
 import tripApi from "./tripApi.js";
@@ -27,7 +30,7 @@ test.each([
   async (date, miles, rateText, valueCents) => {
     const services = await createTestServices();
     const rate = findRateForDate(await mileageRateApi.listRates(services), date);
-    expect(rate && formatRate(rate.ratePerMile)).toBe(rateText);
+    expect(rate && formatRate(rate.ratePerMile, DISTANCE_UNITS.mile)).toBe(rateText);
     expect(await getValueCents(services, await createTestTrip(services, { date, miles }))).toBe(
       valueCents,
     );
@@ -46,25 +49,31 @@ test("6,000 and 6,500 miles in the halves of 2026 have the value 9,290.00", asyn
   });
 });
 
-test("the stored value equals the form's preview for any miles and rate", async () => {
-  const services = await createTestServices();
-  const property = fc.asyncProperty(
-    fc.integer({ min: 1, max: 20_000 }).map((tenths) => tenths / 10),
-    fc.nat(100_000).map((units) => units / 10_000),
-    async (miles, ratePerMile) => {
-      await mileageRateApi.setYearRates(services, { year: 2027, ratePerMile });
-      const tripId = await createTestTrip(services, { miles });
-      expect(await getValueCents(services, tripId)).toBe(computeTripValueCents(miles, ratePerMile));
-    },
-  );
-  await fc.assert(property, {
-    numRuns: 60,
-    examples: [
-      [1, 1.005],
-      [0.2, 0.725],
-    ],
-  });
-});
+test.each(["US", "DE"])(
+  "in %s, the stored value and the preview are the exact product of what was typed",
+  async (countryCode) => {
+    const services = await createTestServices({ profile: { countryCode } });
+    const property = fc.asyncProperty(
+      fc.integer({ min: 1, max: 20_000 }).map((tenths) => tenths / 10),
+      fc.nat(100_000).map((units) => units / 10_000),
+      async (distance, rate) => {
+        await mileageRateApi.setYearRates(services, { year: 2027, ratePerMile: rate.toFixed(4) });
+        const tripId = await createTestTrip(services, { miles: String(distance) });
+        const { miles, valueCents } = await tripApi.getTrip(services, tripId);
+        const { ratePerMile } = (await mileageRateApi.listRates(services)).at(-1);
+        expect(valueCents).toBe(roundCents(new Big(distance).times(rate).times(100)));
+        expect(computeTripValueCents(miles, ratePerMile)).toBe(valueCents);
+      },
+    );
+    await fc.assert(property, {
+      numRuns: 60,
+      examples: [
+        [1, 1.005],
+        [0.2, 0.725],
+      ],
+    });
+  },
+);
 
 test("editing a year revalues only its trips, and removing the edit restores the IRS rates", async () => {
   const services = await createTestServices();
@@ -85,6 +94,19 @@ test("editing a year revalues only its trips, and removing the edit restores the
 
   await mileageRateApi.deleteYearRates(services, 2026);
   expect(await listValues()).toEqual([700, 725, 725, 760, null]);
+});
+
+test("a trip and a rate stored in miles keep their value when saved again in kilometres", async () => {
+  const services = await createTestServices({ profile: { countryCode: "CA" } });
+  const rates = { year: 2027, ratePerMile: 1.1587 };
+  await mileageRateApi.setYearRates(services, rates);
+  const id = await createTestTrip(services, { miles: 1_999.9 });
+  await tripApi.updateTrip(services, id, await tripApi.getTrip(services, id));
+  expect(await getValueCents(services, id)).toBe(231_728);
+  expect(formatRate(rates.ratePerMile, DISTANCE_UNITS.kilometer)).toBe("0.72");
+  await expect(createTestTrip(services, { miles: "3218.8 km" })).rejects.toMatchObject({
+    userMessage: "The limit is 3,218.7.",
+  });
 });
 
 test("IRS rates follow the region, and the user's own rates stay", async () => {

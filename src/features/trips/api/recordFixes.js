@@ -1,5 +1,6 @@
 import { MS_PER_MINUTE } from "../../../helpers/dates.js";
 import { advanceOdometer, getCommittedFix } from "../lib/odometer.js";
+import { findGapStart, getLastActivityAt, getSegmentStartAt } from "../lib/recordingStatus.js";
 import { extendRoutePolyline } from "../lib/routeGeometry.js";
 import { getRecordingSession, readRecordingRow } from "./recordingSession.js";
 
@@ -9,14 +10,17 @@ const MAX_RESTART_GAP_MS = 2 * MS_PER_MINUTE;
 
 const applyFixes = (row, fixes) => {
   let odometer = JSON.parse(row.odometerJson);
+  let { gapStartAt } = row;
   const routeFixes = [];
   // The first fix can be a cached one, from before the trip.
-  for (const fix of fixes.filter(({ timestampMs }) => timestampMs >= row.startedAt)) {
+  for (const fix of fixes.filter(({ timestampMs }) => timestampMs >= getSegmentStartAt(row))) {
     const previousFix = getCommittedFix(odometer);
+    gapStartAt ??= findGapStart(row, odometer.lastFix?.timestampMs, fix.timestampMs);
     odometer = advanceOdometer(odometer, fix);
     if (getCommittedFix(odometer) !== previousFix) routeFixes.push(getCommittedFix(odometer));
   }
   return {
+    gapStartAt,
     odometerJson: JSON.stringify(odometer),
     routePolyline: extendRoutePolyline(row.routePolyline, routeFixes),
   };
@@ -24,7 +28,7 @@ const applyFixes = (row, fixes) => {
 
 const acceptsFixes = (row, session, now) =>
   row?.stoppedAt === null &&
-  (session.isActive || now - (row.lastFixAt ?? row.startedAt) <= MAX_RESTART_GAP_MS);
+  (session.isActive || now - getLastActivityAt(row) <= MAX_RESTART_GAP_MS);
 
 /** Saves `fixes` to the recording, or stops location updates when nothing is being recorded. */
 const recordFixes = (services, fixes) =>

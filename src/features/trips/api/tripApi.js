@@ -1,23 +1,25 @@
 import { getDayBounds } from "../../../helpers/dates.js";
 import { requireRecord } from "../../../helpers/errors.js";
-import { parseInput } from "../../../helpers/validation.js";
+import { toSingleLine } from "../../../helpers/text.js";
 import jobApi from "../../jobs/api/jobApi.js";
+import { JOB_ADDRESS_SQL } from "../../jobs/api/jobLocation.js";
 import { requireJob } from "../../jobs/api/jobRows.js";
 import createMonthlyQueries from "../../monthlyList/api/createMonthlyQueries.js";
 import { buildJobTripValues, buildTripSuggestions } from "../lib/tripDefaults.js";
-import { tripSchema } from "../lib/tripSchema.js";
-import { insertTrip } from "./tripRows.js";
-import { VALUED_TRIPS_SQL } from "./tripValueSql.js";
+import { insertTrip, parseTripInput } from "./tripRows.js";
+import { TOTAL_MILES_SQL, VALUED_TRIPS_SQL } from "./tripValueSql.js";
 
 const monthlyQueries = createMonthlyQueries({
   table: "trips",
   sourceSql: VALUED_TRIPS_SQL,
   columnsSql: "id, jobId, date, miles, valueCents, source, origin, destination, purpose",
   totalsSql: `count(*) AS tripCount, count(*) - count(valueCents) AS unratedCount,
-    round(total(miles), 1) AS miles, coalesce(sum(valueCents), 0) AS valueCents`,
+    max(date) FILTER (WHERE valueCents IS NULL) AS unratedDate,
+    ${TOTAL_MILES_SQL} AS miles, coalesce(sum(valueCents), 0) AS valueCents`,
 });
 
-const readBusinessAddress = (database) => database.getValue("SELECT address FROM businessProfile");
+const readBusinessAddress = async (database) =>
+  toSingleLine(await database.getValue("SELECT address FROM businessProfile"));
 
 const tripApi = {
   listTrips: monthlyQueries.listRows,
@@ -35,7 +37,7 @@ const tripApi = {
     );
     const origin = lastTrip ? lastTrip.destination : await readBusinessAddress(database);
     const job = await database.getFirst(
-      `SELECT title, jobs.address, name AS clientName, clients.address AS clientAddress
+      `SELECT title, ${JOB_ADDRESS_SQL} AS address, name AS clientName
        FROM jobs JOIN clients ON clients.id = clientId WHERE jobs.id = ?`,
       [jobId],
     );
@@ -59,14 +61,14 @@ const tripApi = {
     ),
 
   createTrip: async (services, input) => {
-    const values = parseInput(tripSchema, input);
+    const values = await parseTripInput(services.database, input);
     return services.database.runTransaction((transaction) =>
       insertTrip(services, transaction, { ...values, source: "manual" }),
     );
   },
 
   updateTrip: async ({ database }, id, input) => {
-    const values = parseInput(tripSchema, input);
+    const values = await parseTripInput(database, input);
     await database.runTransaction(async (transaction) => {
       if (values.jobId) await requireJob(transaction, values.jobId);
       requireRecord(await transaction.updateRow("trips", id, values), "trip", id);

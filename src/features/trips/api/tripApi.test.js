@@ -51,6 +51,7 @@ test("a page has the totals of whole months, and the summary lists the years", a
     miles: 0,
     years: [2027, 2026, 2024],
   });
+  expect(await tripApi.getYearSummary(services, null)).toMatchObject({ tripCount: 5, miles: 0.5 });
 });
 
 test("a new trip is prefilled from its job and from the day's last trip", async () => {

@@ -2,9 +2,10 @@ import polyline from "@mapbox/polyline";
 import { simulateDrive } from "../../../../dev/fakes/simulateDrive.js";
 import createFakeLocation from "../../../../dev/fakes/createFakeLocation.js";
 import { addNoise, NOISE_MODELS } from "../../../../dev/testing/gpsFixtures.js";
+import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices, openTestStorage } from "../../../../dev/testing/testServices.js";
 import { TEST_TRIP } from "../../../../dev/testing/tripFixtures.js";
-import { MS_PER_DAY } from "../../../helpers/dates.js";
+import { MS_PER_DAY, MS_PER_HOUR } from "../../../helpers/dates.js";
 import backupApi from "../../backup/api/backupApi.js";
 import { RECORDING_NOTIFICATION } from "../constants.js";
 import { computeRouteMiles } from "../lib/odometer.js";
@@ -100,7 +101,8 @@ test("a killed app keeps its miles, and resuming adds the distance of the gap", 
 
 test.each([
   [0, "recording", 2.5],
-  [MS_PER_DAY, "interrupted", 2],
+  [MS_PER_HOUR, "interrupted", 2],
+  [MS_PER_DAY, "expired", 2],
 ])(
   "a task that the system restarts after %d ms leaves the trip %s",
   async (gapMs, status, miles) => {
@@ -125,6 +127,82 @@ test("an interrupted trip ends at its last fix", async () => {
   await tripRecordingApi.stopRecording(services);
   const { stoppedAt, lastFixAt } = await tripRecordingApi.getRecording(services);
   expect(stoppedAt).toBe(lastFixAt);
+});
+
+test.each([
+  ["another job, at once", 0, true],
+  ["no job, two days later", 2 * MS_PER_DAY, false],
+])(
+  "Start trip for %s stops an interrupted trip instead of joining it",
+  async (_, delayMs, hasJob) => {
+    const killedServices = await launchApp(await createTestServices());
+    const jobId = await createTestJob(killedServices);
+    await tripRecordingApi.startRecording(killedServices, { jobId });
+    await killedServices.location.driveMiles(2);
+    const services = await launchApp(killedServices);
+    services.clock.setNow(services.clock.getNow() + delayMs);
+
+    await tripRecordingApi.startRecording(
+      services,
+      hasJob ? { jobId: await createTestJob(services) } : {},
+    );
+
+    expect(await getStatus(services)).toBe("stopped");
+    expect(await tripRecordingApi.getRecording(services)).toMatchObject({ jobId });
+  },
+);
+
+test.each([
+  [4, 5],
+  ["4.5", 5.5],
+])(
+  "Keep recording skips the distance covered while stopped, and goes on from %p",
+  async (miles, expectedMiles) => {
+    const stoppedServices = await startTrip();
+    await stoppedServices.location.driveMiles(4);
+    await tripRecordingApi.stopRecording(stoppedServices);
+    await tripRecordingApi.saveDraft(stoppedServices, { miles, purpose: "Dump run" });
+    const services = await launchApp(stoppedServices);
+    await services.location.driveMiles(10);
+    await tripRecordingApi.resumeRecording(services);
+    await services.location.driveMiles(1);
+    await tripRecordingApi.stopRecording(services);
+
+    const recording = await tripRecordingApi.getRecording(services);
+    expect(recording.miles).toBeCloseTo(expectedMiles, 1);
+    expect([recording.draft, recording.gapStartAt]).toEqual([{ purpose: "Dump run" }, null]);
+  },
+);
+
+test.each([0, 1])(
+  "a stretch without location, %d miles before arrival, needs a review",
+  async (lastMiles) => {
+    const services = await startTrip();
+    await services.location.driveMiles(1);
+    const { lastUsableFixAt } = await tripRecordingApi.getRecording(services);
+    services.location.setSignal("disabled");
+    await services.location.driveMiles(15);
+    services.location.setSignal("good");
+    if (lastMiles) await services.location.driveMiles(lastMiles);
+
+    expect(
+      await tripRecordingApi.finishRecordingAtJob(services, await createTestJob(services)),
+    ).toBeNull();
+    expect((await tripRecordingApi.getRecording(services)).gapStartAt).toBe(lastUsableFixAt);
+  },
+);
+
+test("arrival at a job saves a fully measured drive as that job's trip", async () => {
+  const services = await startTrip();
+  const jobId = await createTestJob(services);
+  await services.location.driveMiles(2);
+  expect(await tripRecordingApi.getIsStartOffered(services, jobId)).toBe(false);
+  const id = await tripRecordingApi.finishRecordingAtJob(services, jobId);
+  expect(await tripApi.getTrip(services, id)).toMatchObject({
+    jobId,
+    miles: 2,
+    destination: "418 Maple Ct",
+  });
 });
 
 test("reports a missing, weak, approximate or lost signal", async () => {

@@ -1,4 +1,4 @@
-import { IRS_MILEAGE_RATES } from "../constants.js";
+import { DISTANCE_UNITS, IRS_MILEAGE_RATES, MILE_COUNTRY_CODES } from "../constants.js";
 
 const IRS_RATE_ROWS_SQL = Object.entries(IRS_MILEAGE_RATES).map(
   ([effectiveDate, ratePerMile]) => `('${effectiveDate}', ${ratePerMile})`,
@@ -27,13 +27,32 @@ export const RATE_PERIODS_SQL = `(
   WINDOW yearRates AS (PARTITION BY substr(effectiveDate, 1, 4) ORDER BY effectiveDate)
 ) AS ratePeriods`;
 
+// A distance has 1 decimal and a rate in the same unit 4, so their product is an integer count of
+// 0.00001, and integer arithmetic rounds it half-up exactly.
+const VALUE_CENTS_SQL = "(CAST(round(miles * ratePerMile * 100000) AS INTEGER) + 500) / 1000";
+
 /**
  * A subquery of the trips with `valueCents`, which is NULL when the date has no rate. It is not
- * stored, so a new rate rewrites no trip. Miles have 1 decimal and rates 4, so integer arithmetic
- * rounds half-up exactly.
+ * stored, so a new rate rewrites no trip.
  */
 export const VALUED_TRIPS_SQL = `(
-  SELECT trips.*,
-    (CAST(round(miles * 10) * round(ratePerMile * 10000) AS INTEGER) + 500) / 1000 AS valueCents
+  SELECT trips.*, ${VALUE_CENTS_SQL} AS valueCents
   FROM trips LEFT JOIN ${RATE_PERIODS_SQL} ON date BETWEEN effectiveDate AND lastDate
 ) AS valuedTrips`;
+
+/** A subquery of the years that have a mileage deduction, as text. */
+export const MILEAGE_YEARS_SQL = `(
+  SELECT substr(effectiveDate, 1, 4) FROM ${RATE_PERIODS_SQL}
+  WHERE EXISTS (
+    SELECT 1 FROM trips WHERE trips.date BETWEEN effectiveDate AND lastDate AND ${VALUE_CENTS_SQL} > 0
+  ))`;
+
+const UNITS_PER_MILE_SQL = `(
+  SELECT iif(
+    countryCode IN (${MILE_COUNTRY_CODES.map((countryCode) => `'${countryCode}'`)}),
+    1, ${DISTANCE_UNITS.kilometer.unitsPerMile}
+  ) FROM businessProfile)`;
+
+/** An aggregate, in miles, of the trips' distances as the region's unit shows each of them. */
+export const TOTAL_MILES_SQL = `
+  total(round(miles * ${UNITS_PER_MILE_SQL} * 10)) / 10 / ${UNITS_PER_MILE_SQL}`;

@@ -4,17 +4,19 @@ import { MIN_TOUCH_SIZE, SCREEN_MARGIN, useTheme } from "../../../assets/theme/i
 import { AppText, Icon, Touchable } from "../../../components/index.js";
 import ROUTES from "../../../routes/routeNames.js";
 import { RECORDING_STATUS_CONFIG } from "../constants.js";
+import useDistanceUnit from "../hooks/useDistanceUnit.js";
 import { useRecordingStatus, useTripRecording } from "../hooks/useTripRecording.js";
-import { formatRecordedMiles } from "../lib/miles.js";
+import { formatRecordedDistance } from "../lib/miles.js";
 
 const RecordingBar = ({ recording }) => {
   const navigation = useNavigation();
+  const unit = useDistanceUnit();
   const { label, tone, icon, prompt } = RECORDING_STATUS_CONFIG[useRecordingStatus(recording)];
   const { background: backgroundColor, text: color } = useTheme().tones[tone];
 
   return (
     <Touchable
-      onPress={() => navigation.navigate(ROUTES.TRIP_TRACKER)}
+      onPress={() => navigation.navigate(ROUTES.TRIP_TRACKER, { shouldStart: false })}
       style={[styles.bar, { backgroundColor }]}
     >
       <Icon name={icon} size={18} tone={tone} />
@@ -29,7 +31,7 @@ const RecordingBar = ({ recording }) => {
         ) : null}
       </View>
       <AppText variant="bodyStrong" isTabular maxFontSizeMultiplier={1.4} style={{ color }}>
-        {formatRecordedMiles(recording)}
+        {formatRecordedDistance(recording, unit)}
       </AppText>
       <Icon name="chevron-forward" size={18} tone={tone} />
     </Touchable>

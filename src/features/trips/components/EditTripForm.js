@@ -5,30 +5,27 @@ import { formatShortDate, formatTime } from "../../../helpers/dates.js";
 import ROUTES from "../../../routes/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import tripApi from "../api/tripApi.js";
-import { formatMiles } from "../lib/miles.js";
+import useDistanceUnit from "../hooks/useDistanceUnit.js";
+import { formatDistance } from "../lib/miles.js";
 import { buildRepeatedTrip, buildReturnTrip } from "../lib/tripDefaults.js";
 import TripForm from "./TripForm.js";
 
-const DraftButton = ({ draft, ...props }) => {
-  const navigation = useNavigation();
-  return (
-    <Button
-      variant="secondary"
-      isCompact
-      onPress={() => navigation.replace(ROUTES.TRIP_FORM, { draft })}
-      style={styles.button}
-      {...props}
-    />
-  );
-};
+const DRAFT_ACTIONS = [
+  { label: "Repeat", icon: "repeat", buildDraft: buildRepeatedTrip },
+  { label: "Add return trip", icon: "return-down-back", buildDraft: buildReturnTrip },
+];
 
 const EditTripForm = ({ trip }) => {
+  const navigation = useNavigation();
   const today = useToday();
+  const unit = useDistanceUnit();
+  const openDraft = (draft) => navigation.replace(ROUTES.TRIP_FORM, { draft });
+
   return (
     <TripForm
       title="Edit trip"
       trip={trip}
-      milesHint={
+      distanceHint={
         trip.source === "gps"
           ? `Recorded by GPS, ${formatTime(trip.startedAt)} to ${formatTime(trip.endedAt)}`
           : null
@@ -37,18 +34,22 @@ const EditTripForm = ({ trip }) => {
       deletion={{
         label: "Delete trip",
         title: "Delete this trip?",
-        message: `${formatMiles(trip.miles)} on ${formatShortDate(trip.date, today)} will come off your mileage log.`,
+        message: `${formatDistance(trip.miles, unit)} on ${formatShortDate(trip.date, today)} will come off your mileage log.`,
         deleteRecord: (services) => tripApi.deleteTrip(services, trip.id),
         toastMessage: "Trip deleted",
       }}
-      renderActions={() => (
+      renderActions={(saveAndContinue) => (
         <Row gap={8} style={styles.actions}>
-          <DraftButton label="Repeat" icon="repeat" draft={buildRepeatedTrip(trip, today)} />
-          <DraftButton
-            label="Add return trip"
-            icon="return-down-back"
-            draft={buildReturnTrip(trip)}
-          />
+          {DRAFT_ACTIONS.map(({ buildDraft, ...props }) => (
+            <Button
+              key={props.label}
+              variant="secondary"
+              isCompact
+              onPress={() => saveAndContinue((values) => openDraft(buildDraft(values, today)))}
+              style={styles.button}
+              {...props}
+            />
+          ))}
         </Row>
       )}
     />

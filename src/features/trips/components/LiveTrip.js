@@ -14,14 +14,16 @@ import { formatStartTime } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import tripRecordingApi from "../api/tripRecordingApi.js";
 import { RECORDING_STATUS_CONFIG } from "../constants.js";
+import useDistanceUnit from "../hooks/useDistanceUnit.js";
 import useResumeAction from "../hooks/useResumeAction.js";
 import { useRecordingStatus } from "../hooks/useTripRecording.js";
-import { formatRecordedMiles } from "../lib/miles.js";
+import { formatRecordedDistance } from "../lib/miles.js";
 import RouteMap from "./RouteMap.js";
 
 /** The tracker's screen for a recording that has not been stopped. */
 const LiveTrip = ({ recording }) => {
   const today = useToday();
+  const unit = useDistanceUnit();
   const status = useRecordingStatus(recording);
   const { label, tone, icon, message, needsSettings } = RECORDING_STATUS_CONFIG[status];
   const resumeAction = useResumeAction();
@@ -41,7 +43,7 @@ const LiveTrip = ({ recording }) => {
         secondary={{ label: "Finish trip", ...stopProps }}
       />
     ) : (
-      <Button label="Stop" icon="stop" {...stopProps} />
+      <Button label={status === "expired" ? "Finish trip" : "Stop"} icon="stop" {...stopProps} />
     );
 
   return (
@@ -50,7 +52,7 @@ const LiveTrip = ({ recording }) => {
         <Card gap={4} style={styles.counter}>
           <StatusPill label={label} tone={tone} />
           <AppText variant="figure" isTabular maxFontSizeMultiplier={1} style={styles.miles}>
-            {formatRecordedMiles(recording)}
+            {formatRecordedDistance(recording, unit)}
           </AppText>
           <AppText variant="secondary" color="textMuted" isCentered>
             {formatStartTime(recording.startedAt, today)}

@@ -3,13 +3,15 @@ import { AppText, ListRow, RowGroup, StatusPill, useCurrency } from "../../../co
 import { formatShortDate, getYear } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { NO_RATE_STATUS } from "../constants.js";
+import useDistanceUnit from "../hooks/useDistanceUnit.js";
 import { formatRate, listYearRates } from "../lib/mileageRates.js";
 import { showMileageRateSheet } from "./MileageRateSheet.js";
 
 const YearRow = ({ year, yearRates }) => {
   const { symbol } = useCurrency();
+  const unit = useDistanceUnit();
   const [firstRate, changedRate] = yearRates;
-  const formatPrice = ({ ratePerMile }) => symbol + formatRate(ratePerMile);
+  const formatPrice = ({ ratePerMile }) => symbol + formatRate(ratePerMile, unit);
 
   return (
     <ListRow

@@ -12,25 +12,59 @@ import {
   useCurrency,
   useValidatedForm,
 } from "../../../components/index.js";
+import { joinWithAnd } from "../../../helpers/text.js";
 import { getTaxRegion, useProfile } from "../../profile/index.js";
 import mileageRateApi from "../api/mileageRateApi.js";
-import { formatRate } from "../lib/mileageRates.js";
+import useDistanceUnit from "../hooks/useDistanceUnit.js";
+import { formatRate, isRateUnusual, listYearRates } from "../lib/mileageRates.js";
 import { createYearRatesSchema } from "../lib/yearRatesSchema.js";
 
-const RateField = (props) => (
-  <TextField
-    type="decimal"
-    placeholder="0.00"
-    prefix={useCurrency().symbol}
-    formatValue={formatRate}
-    {...props}
-  />
-);
+const RateField = (props) => {
+  const unit = useDistanceUnit();
+  return (
+    <TextField
+      type="decimal"
+      placeholder="0.00"
+      prefix={useCurrency().symbol}
+      formatValue={(ratePerMile) => formatRate(ratePerMile, unit)}
+      {...props}
+    />
+  );
+};
 
 const MileageRateSheet = ({ year, yearRates: [firstRate, changedRate] = [], onClose }) => {
-  const region = getTaxRegion(useProfile());
+  const profile = useProfile();
+  const region = getTaxRegion(profile);
+  const unit = useDistanceUnit();
+  const { symbol } = useCurrency();
+  const formatPrice = (ratePerMile) => symbol + formatRate(ratePerMile, unit);
+
+  const confirmRates = async (values, rates) => {
+    const unusualRate = [values.ratePerMile, values.changedRatePerMile].find((ratePerMile) =>
+      isRateUnusual(ratePerMile, { rates, currency: profile.currency }),
+    );
+    // The sheet of a chosen year shows the rates that it replaces.
+    const replacedRates = year ? [] : listYearRates(rates, values.year);
+    const questions = [
+      unusualRate && {
+        title: `${formatPrice(unusualRate)} a ${unit.name}?`,
+        message: "That's far from a usual rate. Check the decimal point.",
+        confirmLabel: "Use this rate",
+      },
+      replacedRates.length > 0 && {
+        title: `Replace the rate for ${values.year}?`,
+        message: `That year already has ${joinWithAnd(replacedRates.map((rate) => formatPrice(rate.ratePerMile)))} a ${unit.name}. All its trips get the new rate.`,
+        confirmLabel: "Replace",
+      },
+    ];
+    for (const question of questions.filter(Boolean)) {
+      if (!(await confirmAction(question))) return false;
+    }
+    return true;
+  };
+
   const form = useValidatedForm({
-    schema: createYearRatesSchema(region),
+    schema: createYearRatesSchema(profile),
     defaultValues: {
       year: year ?? "",
       ratePerMile: firstRate?.ratePerMile ?? "",
@@ -39,6 +73,7 @@ const MileageRateSheet = ({ year, yearRates: [firstRate, changedRate] = [], onCl
       changedRatePerMile: changedRate?.ratePerMile ?? "",
     },
     onSubmit: async (services, values) => {
+      if (!(await confirmRates(values, await mileageRateApi.listRates(services)))) return;
       await mileageRateApi.setYearRates(services, values);
       showToast(`Rate for ${values.year} saved`);
       onClose();
@@ -74,7 +109,7 @@ const MileageRateSheet = ({ year, yearRates: [firstRate, changedRate] = [], onCl
       <RateField
         control={control}
         name="ratePerMile"
-        label="Rate per mile"
+        label={`Rate per ${unit.name}`}
         hint={
           region.usesIrsRules ? "The IRS posts it each year on irs.gov. 70 cents is 0.70." : null
         }
@@ -83,7 +118,11 @@ const MileageRateSheet = ({ year, yearRates: [firstRate, changedRate] = [], onCl
       {hasChange ? (
         <>
           <DateField control={control} name="changeDate" label="Changed on" />
-          <RateField control={control} name="changedRatePerMile" label="New rate per mile" />
+          <RateField
+            control={control}
+            name="changedRatePerMile"
+            label={`New rate per ${unit.name}`}
+          />
         </>
       ) : null}
       {firstRate && !firstRate.isPrefilled ? (

@@ -3,7 +3,8 @@ import { AppText, IconBox, RecordCard } from "../../../components/index.js";
 import { formatShortDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { NO_RATE_STATUS } from "../constants.js";
-import { formatMiles } from "../lib/miles.js";
+import useDistanceUnit from "../hooks/useDistanceUnit.js";
+import { formatDistance } from "../lib/miles.js";
 
 const formatEndpoints = ({ origin, destination }) => {
   if (origin && destination) return `${origin} to ${destination}`;
@@ -11,6 +12,7 @@ const formatEndpoints = ({ origin, destination }) => {
 };
 
 const TripCard = ({ trip, onPress }) => {
+  const unit = useDistanceUnit();
   return (
     <RecordCard
       leading={<IconBox icon={trip.source === "gps" ? "navigate" : "car"} />}
@@ -20,7 +22,7 @@ const TripCard = ({ trip, onPress }) => {
       status={trip.valueCents === null ? NO_RATE_STATUS : null}
       trailing={
         <AppText variant="secondary" color="textMuted" isTabular>
-          {formatMiles(trip.miles)}
+          {formatDistance(trip.miles, unit)}
         </AppText>
       }
       onPress={() => onPress(trip.id)}

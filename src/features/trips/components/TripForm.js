@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import {
@@ -8,28 +8,34 @@ import {
   DateField,
   FormScreen,
   showToast,
-  TextField,
+  useAction,
   useCurrency,
   useValidatedForm,
 } from "../../../components/index.js";
 import { getYear } from "../../../helpers/dates.js";
-import { JobField } from "../../jobs/index.js";
-import { useDeleteAction } from "../../monthlyList/index.js";
+import { toSingleLine } from "../../../helpers/text.js";
+import { confirmRecordDate, useDeleteAction } from "../../monthlyList/index.js";
+import tripApi from "../api/tripApi.js";
+import useDistanceUnit from "../hooks/useDistanceUnit.js";
 import useMileageRates from "../hooks/useMileageRates.js";
 import { computeTripValueCents, findRateForDate, formatRate } from "../lib/mileageRates.js";
-import { buildJobTripValues } from "../lib/tripDefaults.js";
-import { tripSchema } from "../lib/tripSchema.js";
+import { applyDateChange } from "../lib/tripDefaults.js";
+import { getTripSchema } from "../lib/tripSchema.js";
+import DistanceField from "./DistanceField.js";
 import MissingRateBanner from "./MissingRateBanner.js";
-import PurposeChips from "./PurposeChips.js";
 import RouteMap from "./RouteMap.js";
+import TripRouteFields from "./TripRouteFields.js";
 
-/** The live value of the miles in a trip form. */
+/** The live value of the distance in a trip form. */
 const TripValueSummary = ({ control, ratePerMile }) => {
   const { symbol } = useCurrency();
-  const miles = tripSchema.shape.miles.safeParse(useWatch({ control, name: "miles" })).data ?? 0;
+  const unit = useDistanceUnit();
+  const { data: miles = 0 } = getTripSchema(unit).shape.miles.safeParse(
+    useWatch({ control, name: "miles" }),
+  );
   return (
     <AmountRow
-      label={`Value at ${symbol}${formatRate(ratePerMile)} a mile`}
+      label={`Value at ${symbol}${formatRate(ratePerMile, unit)} a ${unit.name}`}
       amountCents={computeTripValueCents(miles, ratePerMile)}
     />
   );
@@ -37,54 +43,80 @@ const TripValueSummary = ({ control, ratePerMile }) => {
 
 /**
  * The screen that edits the fields of `trip` and passes them to `saveTrip(services, values)`.
- * `deletion` holds the options of useDeleteAction and the `label` of its header button.
- * `renderActions(form)` returns the buttons above the fields.
+ * - `deletion` holds the options of useDeleteAction and the `label` of its header button.
+ * - `renderActions(saveAndContinue)` returns the content above the fields. Its argument saves the
+ *   form, then calls the given function with the values instead of `onDone`.
+ * - `onDraftChange(values)` stores each edit, so leaving the screen does not ask.
+ * - `onDone` follows a save or a deletion. It defaults to going back.
  */
-const TripForm = ({ title, trip, milesHint, saveTrip, deletion, renderActions }) => {
-  const navigation = useNavigation();
+const TripForm = ({
+  title,
+  trip,
+  distanceHint,
+  saveTrip,
+  deletion,
+  renderActions,
+  onDraftChange,
+  ...props
+}) => {
+  const { goBack } = useNavigation();
+  const { onDone = goBack } = props;
   const { data: rates } = useMileageRates();
+  const continuationRef = useRef(null);
   const form = useValidatedForm({
-    schema: tripSchema,
+    schema: getTripSchema(useDistanceUnit()),
     defaultValues: {
       miles: trip.miles || "",
       date: trip.date,
-      origin: trip.origin ?? "",
-      destination: trip.destination ?? "",
+      origin: toSingleLine(trip.origin) ?? "",
+      destination: toSingleLine(trip.destination) ?? "",
       purpose: trip.purpose ?? "",
       jobId: trip.jobId ?? null,
     },
     onSubmit: async (services, values) => {
+      if (!(await confirmRecordDate(services, values.date, trip.id && trip.date))) return;
       await saveTrip(services, values);
       showToast("Trip saved");
-      navigation.goBack();
+      await (continuationRef.current ? continuationRef.current(values) : onDone());
     },
   });
-  const { control } = form;
-  const deleteAction = useDeleteAction(form, deletion);
-  const [date, purpose, jobId] = useWatch({ control, name: ["date", "purpose", "jobId"] });
-  const [filledValues, setFilledValues] = useState(trip.jobId && !trip.id ? trip : {});
+  const { control, subscribe } = form;
+  const deleteAction = useDeleteAction(form, { ...deletion, onDone });
+  const date = useWatch({ control, name: "date" });
   const rate = rates && findRateForDate(rates, date);
 
-  const setField = (name, value) =>
-    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  useEffect(
+    () =>
+      subscribe({ formState: { values: true }, callback: ({ values }) => onDraftChange?.(values) }),
+    [onDraftChange, subscribe],
+  );
 
-  // A field follows the chosen job or chip until the user types in it.
-  const fillUntypedFields = (values) => {
-    for (const name of ["jobId", "purpose", "destination"]) {
-      const value = form.getValues(name);
-      if (!value || value === filledValues[name]) setField(name, values[name] ?? null);
+  const setFields = (values) => {
+    for (const [name, value] of Object.entries(values)) {
+      form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
     }
-    setFilledValues(values);
   };
-  const selectJob = (job) => job && fillUntypedFields(buildJobTripValues(job));
-  const selectSuggestion = (values) => {
-    fillUntypedFields(values);
-    for (const [name, value] of Object.entries(values)) setField(name, value);
-  };
+
+  const followDateAction = useAction(async (services, nextDate, previousDate) => {
+    const values = form.getValues();
+    const defaults = await tripApi.getTripDefaults(services, { ...values, date: nextDate });
+    const previousDefaults = await tripApi.getTripDefaults(services, {
+      ...values,
+      date: previousDate,
+    });
+    setFields(applyDateChange(values, defaults, previousDefaults));
+  });
+
+  const { run: saveAndContinue } = useAction(async (_, continuation) => {
+    if (!form.isDirty) return continuation(trip);
+    continuationRef.current = continuation;
+    await form.submit();
+    continuationRef.current = null;
+  });
 
   return (
     <FormScreen
-      form={form}
+      form={onDraftChange ? { ...form, isDirty: false } : form}
       title={title}
       actions={[
         deletion && { icon: "trash-outline", label: deletion.label, onPress: deleteAction.run },
@@ -95,40 +127,25 @@ const TripForm = ({ title, trip, milesHint, saveTrip, deletion, renderActions })
       {trip.routePolyline ? (
         <RouteMap routePolyline={trip.routePolyline} style={styles.map} />
       ) : null}
-      {renderActions?.(form)}
+      {renderActions?.(saveAndContinue)}
       <Card gap={12}>
-        <TextField
+        <DistanceField
           control={control}
           name="miles"
-          label="Miles"
-          type="decimal"
           variant="title"
           placeholder="0.0"
-          suffix="mi"
-          hint={milesHint}
+          hint={distanceHint}
         />
-        <DateField control={control} name="date" label="Date" />
+        <DateField
+          control={control}
+          name="date"
+          label="Date"
+          // A trip that already has a distance has real endpoints, not defaults.
+          onSelect={(nextDate) => trip.miles === undefined && followDateAction.run(nextDate, date)}
+        />
       </Card>
       {rate === null ? <MissingRateBanner year={getYear(date)} /> : null}
-      <Card gap={12}>
-        <JobField control={control} name="jobId" onSelect={selectJob} />
-        <TextField control={control} name="purpose" label="Purpose" placeholder="What it was for" />
-        <PurposeChips {...{ date, purpose, jobId }} onSelect={selectSuggestion} />
-        <TextField
-          control={control}
-          name="origin"
-          label="From"
-          type="name"
-          placeholder="Where you started"
-        />
-        <TextField
-          control={control}
-          name="destination"
-          label="To"
-          type="name"
-          placeholder="Where you went"
-        />
-      </Card>
+      <TripRouteFields form={form} setFields={setFields} />
     </FormScreen>
   );
 };

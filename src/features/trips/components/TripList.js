@@ -2,13 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 import { StyleSheet } from "react-native";
 import { Button, EmptyState, HeroCard, Row, useCurrency } from "../../../components/index.js";
+import { getYear } from "../../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../routes/routeNames.js";
 import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { MonthlyList } from "../../monthlyList/index.js";
 import tripApi from "../api/tripApi.js";
+import useDistanceUnit from "../hooks/useDistanceUnit.js";
 import useStoredRecording from "../hooks/useStoredRecording.js";
-import { formatMiles } from "../lib/miles.js";
+import { formatDistance } from "../lib/miles.js";
 import MissingRateBanner from "./MissingRateBanner.js";
 import TripCard from "./TripCard.js";
 
@@ -17,6 +19,7 @@ const TripList = ({ header }) => {
   const renderTrip = useCallback((trip) => <TripCard trip={trip} onPress={openTrip} />, [openTrip]);
   const navigation = useNavigation();
   const { formatAmount } = useCurrency();
+  const unit = useDistanceUnit();
   // Not useTripRecording, which would render the list again for each fix.
   const { data: recording } = useStoredRecording();
   const startAction = {
@@ -28,15 +31,14 @@ const TripList = ({ header }) => {
     label: "Add trip by hand",
     onPress: () => navigation.navigate(ROUTES.TRIP_FORM),
   };
-  // A year has a rate on every date or on none.
   const formatValue = ({ unratedCount, valueCents }, suffix = "") =>
-    unratedCount === 0 && formatAmount(valueCents) + suffix;
+    (unratedCount === 0 || valueCents > 0) && formatAmount(valueCents) + suffix;
 
   const renderSummary = (summary) => (
     <>
       <HeroCard
-        label={`Driven in ${summary.year}`}
-        figure={formatMiles(summary.miles)}
+        label={`Driven in ${summary.year ?? "all years"}`}
+        figure={formatDistance(summary.miles, unit)}
         detail={joinDetails(
           formatValue(summary, " deduction"),
           formatCount(summary.tripCount, "trip"),
@@ -52,7 +54,7 @@ const TripList = ({ header }) => {
           />
         </Row>
       </HeroCard>
-      {summary.unratedCount > 0 ? <MissingRateBanner year={summary.year} /> : null}
+      {summary.unratedDate ? <MissingRateBanner year={getYear(summary.unratedDate)} /> : null}
     </>
   );
 
@@ -65,7 +67,9 @@ const TripList = ({ header }) => {
       action={recording ? null : startAction}
       renderSummary={renderSummary}
       renderRow={renderTrip}
-      formatMonthTotals={(totals) => joinDetails(formatMiles(totals.miles), formatValue(totals))}
+      formatMonthTotals={(totals) =>
+        joinDetails(formatDistance(totals.miles, unit), formatValue(totals))
+      }
       emptyState={
         <EmptyState
           icon="car-outline"

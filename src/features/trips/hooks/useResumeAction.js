@@ -7,7 +7,7 @@ const useResumeAction = () =>
     await showPermissionDialog(services, {
       title: "Location is off",
       message:
-        "Turn it on in Settings to keep recording, or finish the trip and correct its miles.",
+        "Turn it on in Settings to keep recording, or finish the trip and correct its distance.",
     });
   });
 

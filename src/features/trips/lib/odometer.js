@@ -38,6 +38,12 @@ export const INITIAL_ODOMETER = {
   outlierFixes: [],
 };
 
+/** An odometer that shows `closedMeters` and counts on from its next fix, wherever that is. */
+export const createOdometer = (closedMeters) => ({
+  ...INITIAL_ODOMETER,
+  committedPath: { ...EMPTY_PATH, closedMeters },
+});
+
 // iOS reports an invalid fix with a negative accuracy.
 const isUsableFix = ({ latitude, longitude, timestampMs, accuracyMeters }) =>
   [latitude, longitude, timestampMs].every(Number.isFinite) &&
@@ -92,8 +98,7 @@ const applyOutliers = (odometer, outlierFixes) => {
   const requiredCount = Math.min(CONFIRMATION_FIX_COUNT, odometer.fixCount + 1);
   if (outlierFixes.length < requiredCount) return { ...odometer, outlierFixes };
   const closedMeters = isConfirmed(odometer) ? getTotalMeters(odometer) : 0;
-  const committedPath = { ...EMPTY_PATH, closedMeters };
-  return outlierFixes.reduce(applyPlausibleFix, { ...INITIAL_ODOMETER, committedPath });
+  return outlierFixes.reduce(applyPlausibleFix, createOdometer(closedMeters));
 };
 
 /** Returns the odometer after `fix`. */

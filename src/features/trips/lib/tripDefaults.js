@@ -1,14 +1,62 @@
 import { formatTime } from "../../../helpers/dates.js";
 import { MAX_NAME_LENGTH } from "../../../helpers/limits.js";
+import { toSingleLine } from "../../../helpers/text.js";
 import { COMMON_PURPOSES, RETURN_PURPOSE } from "../constants.js";
 
 /** The fields that a drive to `job` implies. */
-export const buildJobTripValues = ({ id, title, address, clientName, clientAddress }) => {
+export const buildJobTripValues = ({ id, title, address, clientName }) => {
   const purpose = `${title} for ${clientName}`;
   return {
     jobId: id,
-    destination: address ?? clientAddress ?? clientName,
+    destination: toSingleLine(address) ?? clientName,
     purpose: purpose.length <= MAX_NAME_LENGTH ? purpose : title,
+  };
+};
+
+/**
+ * The fields of `trip` after its job changes. Text that the previous job implied follows, and typed
+ * text stays. Both other arguments are results of buildJobTripValues.
+ */
+export const applyJobChange = (trip, jobValues, previousJobValues = {}) => {
+  const isImplied = (name) => !trip[name] || trip[name] === previousJobValues[name];
+  const isFromJob =
+    Boolean(trip.origin) &&
+    trip.origin === previousJobValues.destination &&
+    trip.destination !== previousJobValues.destination;
+  return {
+    ...(isImplied("purpose") && { purpose: jobValues.purpose }),
+    ...(isFromJob &&
+      trip.destination !== jobValues.destination && { origin: jobValues.destination }),
+    ...(!isFromJob && isImplied("destination") && { destination: jobValues.destination }),
+  };
+};
+
+/** The fields of a new `trip` after its date changes, from the defaults of both dates. */
+export const applyDateChange = (trip, defaults, previousDefaults) => {
+  if (trip.purpose === RETURN_PURPOSE) return {};
+  const defaultFields = ["origin", "destination"].filter(
+    (name) => (trip[name] || null) === (previousDefaults[name] ?? null),
+  );
+  return Object.fromEntries(defaultFields.map((name) => [name, defaults[name] ?? null]));
+};
+
+/**
+ * The fields of `trip` after one of `suggestions` is chosen. It keeps its job, whose result of
+ * buildJobTripValues is `jobValues`, unless the suggestion names another.
+ */
+export const applySuggestion = (trip, { values }, { suggestions, jobValues }) => {
+  const isImplied = (text) =>
+    !text ||
+    text === jobValues?.destination ||
+    suggestions.some((suggestion) => suggestion.values.destination === text);
+  const isFromJob = values.purpose === RETURN_PURPOSE && jobValues && isImplied(trip.origin);
+  // The drive back became the drive there.
+  const isReversed = values.jobId && values.destination === trip.origin;
+  return {
+    ...(isImplied(trip.destination) && { destination: null }),
+    ...(isFromJob && { origin: jobValues.destination }),
+    ...(isReversed && { origin: trip.destination }),
+    ...values,
   };
 };
 

@@ -2,26 +2,35 @@ import { z } from "zod";
 import { getYear } from "../../../helpers/dates.js";
 import { MAX_RATE_DECIMALS } from "../../../helpers/limits.js";
 import { createDecimalSchema, dateSchema } from "../../../helpers/validation.js";
+import { getTaxRegion } from "../../profile/lib/taxRegions.js";
+import { convertRate } from "./mileageRates.js";
+import { createConvertedSchema, getDistanceUnit } from "./miles.js";
 
-const MAX_RATE_PER_MILE = 1_000;
+const MAX_RATE = 1_000;
 // The IRS publishes its rate in cents, and 70 typed for 0.70 would multiply the deduction by 100.
 const MAX_IRS_RATE_PER_MILE = 10;
 const YEAR_MESSAGE = "Enter a year, like 2019.";
 
-const createRateSchema = (usesIrsRules) =>
-  createDecimalSchema({
-    maxValue: MAX_RATE_PER_MILE,
-    maxDecimals: MAX_RATE_DECIMALS,
-    unitPattern: /^\s*[$£€]/,
-    requiredMessage: "Enter the rate for one mile.",
-  }).refine(
+const createRateSchema = ({ usesIrsRules }, unit) =>
+  createConvertedSchema(
+    createDecimalSchema({
+      maxValue: MAX_RATE,
+      maxDecimals: MAX_RATE_DECIMALS,
+      unitPattern: /^\s*[$£€]/,
+      requiredMessage: `Enter the rate for one ${unit.name}.`,
+    }),
+    {
+      toStoredValue: (rate) => rate * unit.unitsPerMile,
+      toUnitValue: (ratePerMile) => convertRate(ratePerMile, unit),
+    },
+  ).refine(
     (ratePerMile) => !usesIrsRules || ratePerMile <= MAX_IRS_RATE_PER_MILE,
     "Enter dollars, not cents: 70 cents is 0.70.",
   );
 
 /** One year's rate. With `hasChange`, `changedRatePerMile` applies from `changeDate`. */
-export const createYearRatesSchema = ({ usesIrsRules }) => {
-  const rateSchema = createRateSchema(usesIrsRules);
+export const createYearRatesSchema = (profile) => {
+  const rateSchema = createRateSchema(getTaxRegion(profile), getDistanceUnit(profile));
   const baseSchema = z.object({
     year: z.coerce
       .number(YEAR_MESSAGE)

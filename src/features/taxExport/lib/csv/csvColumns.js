@@ -7,6 +7,7 @@ import { INVOICE_STATUS_CONFIG, PAYMENT_METHOD_LABELS } from "../../../invoices/
 import { getSettlementStatus, isFullyRefunded } from "../../../invoices/lib/invoiceStatus.js";
 import { computeLineCents } from "../../../pricing/lib/computeTotals.js";
 import { formatRate } from "../../../trips/lib/mileageRates.js";
+import { convertMiles } from "../../../trips/lib/miles.js";
 import { isCoveredByMileage } from "../computeTaxSummary.js";
 import { escapeText } from "./encodeCsv.js";
 
@@ -71,31 +72,31 @@ const buildExpenseColumns = ({ region, summary }) => {
     "Deductible amount": (expense) =>
       formatPlainAmount(isCovered(expense) ? 0 : expense.deductibleCents),
     ...JOB_COLUMNS,
-    "Receipt file": ({ receiptEntryName }) => receiptEntryName,
+    "Receipt file": ({ receipts }) => receipts.map(({ entryName }) => entryName).join(" | "),
     Note: (expense) =>
       [
         isCovered(expense) && "Not deducted: the mileage rate covers it.",
-        expense.isReceiptMissing && "The receipt photo is missing.",
+        expense.missingReceiptCount > 0 && "A receipt file is missing.",
       ]
         .filter(Boolean)
         .join(" "),
   };
 };
 
-const buildTripColumns = () => ({
+const buildTripColumns = ({ unit }) => ({
   Date: ({ date }) => date,
   From: ({ origin }) => escapeText(joinLines(origin)),
   To: ({ destination }) => escapeText(joinLines(destination)),
   Purpose: createTextColumn("purpose"),
-  Miles: ({ miles }) => miles.toFixed(1),
-  "Rate per mile": ({ ratePerMile }) =>
-    ratePerMile === null ? "No rate" : formatRate(ratePerMile),
+  [unit.label]: ({ miles }) => convertMiles(miles, unit).toFixed(1),
+  [`Rate per ${unit.name}`]: ({ ratePerMile }) =>
+    ratePerMile === null ? "No rate" : formatRate(ratePerMile, unit),
   Deduction: ({ valueCents }) => (valueCents === null ? "" : formatPlainAmount(valueCents)),
   Source: ({ source }) => (source === "gps" ? "GPS" : "Manual"),
   ...JOB_COLUMNS,
 });
 
-/** By table, `buildColumns({ region, summary })`, which returns the `columns` of encodeCsv. */
+/** By table, `buildColumns({ region, unit, summary })`, which returns the `columns` of encodeCsv. */
 export const CSV_COLUMN_BUILDERS = {
   invoices: buildInvoiceColumns,
   payments: buildPaymentColumns,

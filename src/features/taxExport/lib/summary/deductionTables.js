@@ -2,7 +2,7 @@ import { CURRENCIES } from "../../../../helpers/currencies.js";
 import { formatShortDate } from "../../../../helpers/dates.js";
 import { formatNumber, sumBy } from "../../../../helpers/numbers.js";
 import { formatRate } from "../../../trips/lib/mileageRates.js";
-import { formatMiles } from "../../../trips/lib/miles.js";
+import { formatDistance } from "../../../trips/lib/miles.js";
 import { formatLine, LINE_COLUMN } from "./buildTable.js";
 
 const VEHICLE_LINE = "9";
@@ -63,23 +63,29 @@ export const defineCoveredExpenseTable = ({ summary: { coveredExpenses } }) => (
   ]),
 });
 
-export const defineMileageTable = ({ currency, summary: { mileage } }) => {
+export const defineMileageTable = ({ currency, unit, summary: { mileage } }) => {
   const buildRow = (label, rateText, { tripCount, miles, valueCents }) => [
     label,
     formatNumber(tripCount),
-    formatMiles(miles),
+    formatDistance(miles, unit),
     rateText,
     mileage.isRateMissing ? "No rate" : valueCents,
   ];
   const buildPeriodRow = ({ fromDate, toDate, ratePerMile, ...totals }) =>
     buildRow(
       `${formatShortDate(fromDate, fromDate)} – ${formatShortDate(toDate, fromDate)}`,
-      ratePerMile === null ? "" : CURRENCIES[currency].symbol + formatRate(ratePerMile),
+      ratePerMile === null ? "" : CURRENCIES[currency].symbol + formatRate(ratePerMile, unit),
       totals,
     );
   return {
     heading: "Business mileage",
-    columns: { "Rate period": null, Trips: 56, Distance: 100, "Per mile": 90, Deduction: 110 },
+    columns: {
+      "Rate period": null,
+      Trips: 56,
+      Distance: 100,
+      [`Per ${unit.name}`]: 110,
+      Deduction: 110,
+    },
     rows: mileage.periods.map(buildPeriodRow),
     totalRow: buildRow("Mileage deduction", "", mileage),
   };

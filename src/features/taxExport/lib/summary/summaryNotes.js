@@ -1,18 +1,22 @@
 import { formatMoney } from "../../../../helpers/money.js";
 import { sumBy } from "../../../../helpers/numbers.js";
 import { formatCount } from "../../../../helpers/text.js";
-import { formatMiles } from "../../../trips/lib/miles.js";
+import { formatDistance } from "../../../trips/lib/miles.js";
 
 // Each function returns paragraphs, of which the falsy ones do not apply.
 
-export const listWarnings = ({ summary: { year, mileage, expenses }, missingReceiptCount }) => [
+export const listWarnings = ({
+  summary: { year, mileage, expenses },
+  unit,
+  missingReceiptCount,
+}) => [
   mileage.isRateMissing &&
-    `No mileage rate was entered for ${year}, so ${formatMiles(mileage.miles)} of business driving is not deducted.`,
+    `No mileage rate was entered for ${year}, so ${formatDistance(mileage.miles, unit)} of business driving is not deducted.`,
   mileage.isRateMissing &&
     expenses.categories.some(({ isCoveredByMileageRate }) => isCoveredByMileageRate) &&
     "Fuel and vehicle upkeep is deducted instead. Remove it if a mileage rate is applied.",
   missingReceiptCount > 0 &&
-    `${formatCount(missingReceiptCount, "receipt photo")} could not be found. See the Note column of expenses.csv.`,
+    `${formatCount(missingReceiptCount, "receipt file")} could not be found. See the Note column of expenses.csv.`,
 ];
 
 export const listFileNotes = ({ records, summary, currency, missingReceiptCount }) => {
@@ -22,13 +26,13 @@ export const listFileNotes = ({ records, summary, currency, missingReceiptCount 
   const voidText = voidCount > 0 ? `, plus ${voidCount} marked Void` : "";
   const refundCount = records.payments.filter(({ amountCents }) => amountCents < 0).length;
   const refundText = refundCount > 0 ? ` and ${formatCount(refundCount, "refund")} (negative)` : "";
-  const photoCount = summary.receiptCount - missingReceiptCount;
-  const photoText =
-    photoCount > 0 ? `, with ${formatCount(photoCount, "photo")} in the receipts folder` : "";
+  const fileCount = summary.receiptCount - missingReceiptCount;
+  const fileText =
+    fileCount > 0 ? `, with ${formatCount(fileCount, "file")} in the receipts folder` : "";
   return [
     `invoices.csv: ${formatCount(billedInvoices.length, "invoice")} issued for ${formatMoney(billedCents, currency)}${voidText}. Drafts are left out.`,
     `payments.csv: ${formatCount(records.payments.length - refundCount, "payment")}${refundText}.`,
-    `expenses.csv: ${formatCount(records.expenses.length, "expense")}${photoText}.`,
+    `expenses.csv: ${formatCount(records.expenses.length, "expense")}${fileText}.`,
     `trips.csv: the mileage log of ${formatCount(records.trips.length, "trip")}.`,
   ];
 };
@@ -37,7 +41,7 @@ export const listMethodNotes = ({ region, summary: { year, mileage } }) => [
   `Income counts on the day it was received, so it can differ from the invoices issued in ${year}. Invoice statuses and balances are as of the day this summary was prepared.`,
   `${region.taxLabel} is each payment's share of the tax on its invoice, less the share in refunds. Gross receipts already leave out that tax and the refunds, so ${region.usesIrsRules ? "neither goes on line 2 or line 23" : "neither is deducted again"}.`,
   mileage.valueCents > 0 &&
-    "The mileage deduction is the sum of the trips, each rounded to the cent, so it can differ slightly from miles × rate. The rate covers fuel and vehicle upkeep, but not parking and tolls.",
+    "The mileage deduction is the sum of the trips, each rounded to the cent, so it can differ slightly from distance × rate. The rate covers fuel and vehicle upkeep, but not parking and tolls.",
   region.usesIrsRules &&
     mileage.valueCents > 0 &&
     (mileage.periods[0].isPrefilled
