@@ -25,6 +25,7 @@ const FEATURE_ORDER = [
   "estimates",
   "monthlyList",
   "trips",
+  "missingTrips",
   "expenses",
   "jobBilling",
   "recurrence",

@@ -7,6 +7,7 @@ import createRandom from "./createRandom.js";
 import createRowBuffer from "./createRowBuffer.js";
 import { addFeaturedClients, addFeaturedRecords, addWeeklyRecurrence } from "./featuredRecords.js";
 import { LOGO_FILE } from "./images/sampleMedia.js";
+import applyMileageSamples from "./mileageRecords.js";
 import { addRoutineRecords } from "./routineRecords.js";
 
 const FUTURE_DAY_COUNT = 14;
@@ -82,6 +83,7 @@ const insertSampleRows = async ({ clock, crypto }, transaction, { dataSet, seed,
   }
   await flushRows(transaction);
   await insertMissingRates(transaction);
+  await applyMileageSamples({ clock, crypto }, transaction);
   return { ids, counters: context.counters };
 };
 

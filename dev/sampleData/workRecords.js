@@ -5,6 +5,7 @@ import { computeDeduction } from "../../src/features/expenses/lib/computeDeducti
 import { MS_PER_DAY, MS_PER_MINUTE, toInstant } from "../../src/helpers/dates.js";
 import { buildSearchText } from "../../src/helpers/searchText.js";
 import {
+  BUSINESS,
   CHECKLIST_ITEMS,
   EXPENSE_TYPES,
   FIRST_NAMES,
@@ -127,7 +128,7 @@ export const addTrip = ({ addRow, createId, date, random, now }, job) => {
     startedAt: endedAt - Math.round(miles * 2 + 3) * MS_PER_MINUTE,
     endedAt,
     createdAt: Math.min(now, endedAt),
-    origin: "Shop",
+    origin: BUSINESS.address,
     destination: job?.address ?? "ProWash Supply",
     purpose: job?.title ?? "Supply run",
     routePolyline: buildRoutePolyline(random, miles),

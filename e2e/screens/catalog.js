@@ -1,5 +1,6 @@
 import emptyScenarios from "./emptyScenarios.js";
 import longTextScenarios from "./longTextScenarios.js";
+import mileageScenarios from "./mileageScenarios.js";
 import moneyScenarios from "./moneyScenarios.js";
 import workScenarios from "./workScenarios.js";
 
@@ -8,6 +9,12 @@ import workScenarios from "./workScenarios.js";
  * record ids. Its `listStates(ids)` returns `{ [stateName]: [route, params, ...steps] }`, where a
  * step is the name of a button to tap or a function of the AppDriver.
  */
-const SCENARIOS = { ...emptyScenarios, ...workScenarios, ...moneyScenarios, ...longTextScenarios };
+const SCENARIOS = {
+  ...emptyScenarios,
+  ...workScenarios,
+  ...moneyScenarios,
+  ...mileageScenarios,
+  ...longTextScenarios,
+};
 
 export default SCENARIOS;

@@ -114,6 +114,9 @@ const STACK_ROUTES = {
     getComponent: () => require("../app/trips/TripTrackerScreen.js").default,
   },
   [ROUTES.TRIP_FORM]: { getComponent: () => require("../app/trips/TripFormScreen.js").default },
+  [ROUTES.MISSING_TRIPS]: {
+    getComponent: () => require("../app/trips/MissingTripsScreen.js").default,
+  },
   [ROUTES.MILEAGE_RATES]: {
     getComponent: () => require("../app/trips/MileageRatesScreen.js").default,
   },

@@ -37,6 +37,7 @@ const ROUTES = {
   REMINDER_SETTINGS: "ReminderSettings",
   TRIP_TRACKER: "TripTracker",
   TRIP_FORM: "TripForm",
+  MISSING_TRIPS: "MissingTrips",
   MILEAGE_RATES: "MileageRates",
   EXPENSE_FORM: "ExpenseForm",
   JOB_PROFITS: "JobProfits",

@@ -2,6 +2,7 @@ import { Screen, SegmentedControl } from "../../components/index.js";
 import { EstimateList } from "../../features/estimates/index.js";
 import { ExpenseList } from "../../features/expenses/index.js";
 import { InvoiceList } from "../../features/invoices/index.js";
+import { MissingTripsNotice } from "../../features/missingTrips/index.js";
 import { TripList } from "../../features/trips/index.js";
 import ROUTES from "../../routes/routeNames.js";
 
@@ -44,7 +45,7 @@ const MoneyScreen = ({ navigation, route }) => {
       )}
       {segment === "estimates" && <EstimateList header={header} />}
       {segment === "expenses" && <ExpenseList header={header} />}
-      {segment === "trips" && <TripList header={header} />}
+      {segment === "trips" && <TripList header={header} notice={<MissingTripsNotice />} />}
     </Screen>
   );
 };

@@ -28,8 +28,11 @@ export const MILE_COUNTRY_CODES = ["US", "GB"];
 
 export const NO_RATE_STATUS = { label: "No rate", tone: "warning" };
 
-export const COMMON_PURPOSES = ["Drive to a job", "Pick up supplies", "Give an estimate"];
+const ERRAND_PURPOSES = ["Pick up supplies", "Give an estimate"];
+export const COMMON_PURPOSES = ["Drive to a job", ...ERRAND_PURPOSES];
 export const RETURN_PURPOSE = "Drive back from a job";
+/** A trip with one of these can belong to a job without being the drive to it. */
+export const INDIRECT_PURPOSES = [RETURN_PURPOSE, ...ERRAND_PURPOSES];
 
 /** `needsSettings` marks a status that the user can fix only in the phone's settings. */
 export const RECORDING_STATUS_CONFIG = {

@@ -49,7 +49,12 @@ const tablesSql = `
 const indexesSql = `
   -- It covers the sums, which then read no row with a route.
   CREATE INDEX tripsByDate ON trips (date, createdAt, miles);
-  CREATE INDEX tripsByJob ON trips (jobId);
+  CREATE INDEX tripsByJob ON trips (jobId, purpose);
+  CREATE INDEX tripsByEndpoints ON trips (
+    lower(replace(replace(replace(replace(origin, ' ', ''), ',', ''), '.', ''), char(10), '')),
+    lower(replace(replace(replace(replace(destination, ' ', ''), ',', ''), '.', ''), char(10), '')),
+    date
+  );
   CREATE INDEX tripRecordingByJob ON tripRecording (jobId);
 `;
 

@@ -23,13 +23,15 @@ const MemoizedMonthlyRow = memo(MonthlyRow);
 
 /**
  * Dated records by month, under a summary and a year filter. `listRows` and
- * `getYearSummary` come from createMonthlyQueries. `action` holds the floating button's props.
+ * `getYearSummary` come from createMonthlyQueries. `action` holds the floating button's props,
+ * and `notice` is an element under the summary.
  */
 const MonthlyList = ({
   name,
   listRows,
   getYearSummary,
   header,
+  notice,
   emptyState,
   action,
   renderSummary,
@@ -64,6 +66,7 @@ const MonthlyList = ({
           <>
             {header}
             {years.length > 0 ? renderSummary(summary) : null}
+            {summary ? notice : null}
             {years.some((year) => year !== currentYear) || filter !== "recent" ? (
               <MemoizedYearChips years={years} value={filter} onChange={setFilter} />
             ) : null}

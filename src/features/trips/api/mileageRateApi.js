@@ -10,10 +10,12 @@ const replaceYearRates = async (transaction, year, rows) => {
   await transaction.insertRows("mileageRates", rows);
 };
 
+/** Resolves to `[{ effectiveDate, lastDate, ratePerMile, isPrefilled }]`, oldest first. */
+export const readRates = (executor) =>
+  executor.getAll(`SELECT * FROM ${RATE_PERIODS_SQL} ORDER BY effectiveDate`);
+
 const mileageRateApi = {
-  /** Resolves to `[{ effectiveDate, lastDate, ratePerMile, isPrefilled }]`, oldest first. */
-  listRates: ({ database }) =>
-    database.getAll(`SELECT * FROM ${RATE_PERIODS_SQL} ORDER BY effectiveDate`),
+  listRates: ({ database }) => readRates(database),
 
   /** `input` is `{ year, ratePerMile, hasChange?, changeDate?, changedRatePerMile? }`. */
   setYearRates: ({ database }, input) =>
