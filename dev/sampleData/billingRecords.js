@@ -2,6 +2,8 @@
 import { formatEstimateNumber } from "../../src/features/estimates/lib/estimateRules.js";
 import { buildInvoiceRow } from "../../src/features/invoices/api/invoiceStore.js";
 import { sumLineCentsByJob } from "../../src/features/invoices/lib/jobLines.js";
+import { EMPTY_ALLOCATION, sumCents } from "../../src/features/invoices/lib/account/ledger.js";
+import splitAllocations from "../../src/features/invoices/lib/account/splitAllocations.js";
 import { settleInvoice } from "../../src/features/invoices/lib/settleInvoice.js";
 import { computeTotals } from "../../src/features/pricing/lib/computeTotals.js";
 import formatInvoiceNumber from "../../src/features/profile/lib/formatInvoiceNumber.js";
@@ -59,14 +61,24 @@ const buildPayments = ({ createId, date, daysAgo, now, random }, invoice, paidFr
       invoiceId: invoice.id,
       clientId: invoice.clientId,
       amountCents: getPaidCents(index) - getPaidCents(index - 1),
-      addedTipCents: 0,
-      writeOffCents: 0,
+      creditCents: 0,
       method: random.pickItem(PAYMENT_METHODS),
       paidDate: addDays(date, delayDays),
       createdAt: Math.min(now, invoice.createdAt + delayDays * MS_PER_DAY),
     };
   });
 };
+
+const buildAllocation = ({ id, clientId, invoiceId, amountCents, paidDate }, sequenceNo) => ({
+  ...EMPTY_ALLOCATION,
+  paymentId: id,
+  clientId,
+  invoiceId,
+  kind: "payment",
+  date: paidDate,
+  sequenceNo,
+  amountCents,
+});
 
 const buildIssueColumns = ({ counters, date }, { client, job, status }) => {
   const isIssued = status !== "draft";
@@ -103,8 +115,11 @@ export const addInvoice = (day, { client, job, lines, status, paidFractions = []
     createdAt: job.endAt,
   };
   const payments = buildPayments(day, unpaidInvoice, paidFractions);
-  const invoice = settleInvoice({ ...unpaidInvoice, payments });
-  for (const payment of invoice.payments) day.addRow("payments", payment);
+  const invoice = settleInvoice({ ...unpaidInvoice, paidCents: sumCents(payments) });
+  for (const payment of payments) day.addRow("payments", payment);
+  for (const row of splitAllocations(invoice, payments.map(buildAllocation), 0)) {
+    day.addRow("paymentAllocations", row);
+  }
   for (const [jobId, amountCents] of sumLineCentsByJob(invoice)) {
     day.addRow("invoiceJobs", { invoiceId: invoice.id, jobId, amountCents });
   }

@@ -1,3 +1,4 @@
+import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
 import estimateBillingApi from "../../src/features/jobBilling/api/estimateBillingApi.js";
 import markupApi from "../../src/features/markup/api/markupApi.js";
 import photoApi from "../../src/features/photos/api/photoApi.js";
@@ -64,6 +65,7 @@ export const createTestBusiness = async (services) => {
 
   const invoiceId = await createIssuedTestInvoice(services, { clientId, jobId, taxPct: 9.975 });
   await recordTestPayment(services, invoiceId, 5_000);
+  await invoiceApi.writeOffBalance(services, invoiceId);
   const draftInvoiceId = await estimateBillingApi.convertEstimate(
     services,
     await createSignedTestEstimate(services, { clientId }),
@@ -80,6 +82,7 @@ export const createTestBusiness = async (services) => {
     timeOffPeriods: { id: "july", startDate: "2027-07-05", endDate: "2027-07-09", createdAt },
     timeEntries: { id: "hour", jobId, startedAt: createdAt - 3_600_000, endedAt: createdAt },
     jobProblems: { id: "crack", jobId, kind: "damage", createdAt },
+    taxExports: { year: 2026, exportedAt: createdAt, figuresJson: "{}" },
     odometerReadings: { year: 2027, startMiles: 41_200 },
     mediaFiles: { fileName: "empty.jpg", byteCount: 0, crc32: 0, sha256: "" },
   };

@@ -2,7 +2,6 @@ import fc from "fast-check";
 import clientApi from "../../src/features/clients/api/clientApi.js";
 import estimateApi from "../../src/features/estimates/api/estimateApi.js";
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
-import { requireInvoice } from "../../src/features/invoices/api/invoiceStore.js";
 import estimateBillingApi from "../../src/features/jobBilling/api/estimateBillingApi.js";
 import jobBillingApi from "../../src/features/jobBilling/api/jobBillingApi.js";
 import jobApi from "../../src/features/jobs/api/jobApi.js";
@@ -144,8 +143,8 @@ const WORK_ACTIONS = {
     async (context) => {
       const { services } = context;
       const id = await pickRecentId(context, "invoices WHERE paidCents > 0");
-      const { paidCents } = await requireInvoice(services.database, id);
-      await recordTestRefund(services, id, paidCents, {
+      const { paidCents, creditCents } = await invoiceApi.getInvoice(services, id);
+      await recordTestRefund(services, id, paidCents + creditCents, {
         paidDate: toLocalDate(services.clock.getNow()),
       });
       await invoiceApi.voidInvoice(services, id);

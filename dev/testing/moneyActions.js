@@ -81,7 +81,14 @@ export const MONEY_ACTIONS = {
   editPayment: defineAction(3, "payments", paymentApi.updatePayment, paymentArbitrary),
   deletePayment: defineAction(1, "payments", paymentApi.deletePayment),
   applyCredit: defineAction(4, "invoices", paymentApi.applyCredit),
-  returnCredit: defineAction(2, "payments", paymentApi.returnCredit),
+  payClient: defineAction(4, "clients", paymentApi.recordClientPayment, paymentArbitrary),
+  markReturned: defineAction(
+    2,
+    "payments",
+    paymentApi.markReturned,
+    fc.constant({ returnedDate: TEST_DATE }),
+  ),
+  undoReturn: defineAction(1, "payments", paymentApi.undoReturn),
   renumber: defineAction(
     2,
     "businessProfile",

@@ -27,7 +27,6 @@ const CONSERVED_VALUE_SELECTORS = {
   writeOff: listPayments,
   undoWriteOff: listPayments,
   applyCredit: sumIncomeByDateAndMethod,
-  returnCredit: sumIncomeByDateAndMethod,
 };
 
 const expectValidTransition = (actionName, previousTables, tables) => {
@@ -78,6 +77,6 @@ test("random sequences of money actions keep every invariant", async () => {
     }
   });
 
-  await fc.assert(property, { numRuns: 40 });
+  await fc.assert(property, { numRuns: 40, endOnFailure: true });
   expect(acceptedActionNames).toEqual(new Set(Object.keys(MONEY_ACTIONS)));
 });

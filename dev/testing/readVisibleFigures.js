@@ -26,10 +26,11 @@ const mapById = async (records, readFigures) =>
 const readInvoiceFigures = async (services, id) => {
   const invoice = await invoiceApi.getInvoice(services, id);
   return {
-    ...pickFields(invoice, "number status issueDate dueDate paidCents writeOffCents"),
+    ...pickFields(invoice, "number status issueDate dueDate writeOffCents"),
     ...pickFields(invoice, "subtotalCents discountCents taxCents tipCents totalCents"),
-    owedCents: Math.max(0, invoice.balanceCents),
-    creditCents: Math.max(0, -invoice.balanceCents),
+    paidCents: invoice.paidCents + invoice.creditCents,
+    owedCents: invoice.balanceCents,
+    creditCents: invoice.creditCents,
   };
 };
 

@@ -18,6 +18,15 @@ export const PAYMENT_METHOD_LABELS = {
   other: "Other",
 };
 
+/** By paymentAllocations.kind. */
+export const PAYMENT_EVENTS = {
+  payment: { label: "Payment", icon: "cash", tone: "success" },
+  refund: { label: "Refund", icon: "arrow-undo", tone: "warning" },
+  return: { label: "Returned payment", icon: "close-circle", tone: "danger" },
+  credit: { label: "Credit used", icon: "wallet", tone: "info" },
+  void: { label: "Moved to credit", icon: "swap-horizontal", tone: "info" },
+};
+
 /** By display status, in chip order. `countKey` names a count of invoiceApi.getSummary. */
 export const INVOICE_FILTERS = {
   overdue: { countKey: "overdueCount", emptyMessage: "Nobody is past their due date." },

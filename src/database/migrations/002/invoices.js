@@ -33,17 +33,20 @@ const tablesSql = `
     tipCents INTEGER NOT NULL CHECK (tipCents >= 0),
     totalCents INTEGER NOT NULL
       CHECK (totalCents = subtotalCents - discountCents + taxCents + tipCents),
-    -- Payments less refunds.
-    paidCents INTEGER NOT NULL DEFAULT 0 CHECK (paidCents >= 0),
+    -- The sum of its allocations. Negative when a payment is returned after a refund from it.
+    paidCents INTEGER NOT NULL DEFAULT 0,
     -- The write-offs of its refunds, plus balanceWriteOffCents.
     writeOffCents INTEGER NOT NULL DEFAULT 0 CHECK (writeOffCents >= 0),
     -- The unpaid amount that the user wrote off.
     balanceWriteOffCents INTEGER NOT NULL DEFAULT 0
       CHECK (balanceWriteOffCents BETWEEN 0 AND writeOffCents),
-    -- Negative for a credit; 0 when void.
+    -- 0 when void. An overpayment is payments.creditCents.
     balanceCents INTEGER NOT NULL,
     issuedAt INTEGER,
     issueDate TEXT,
+    -- The issue date chosen for a draft. NULL follows the day on which it is issued.
+    draftIssueDate TEXT,
+    voidDate TEXT,
     dueDate TEXT NOT NULL,
     -- False while a draft follows the default terms, which count from its issue date.
     hasCustomDueDate INTEGER NOT NULL DEFAULT 0,
@@ -95,6 +98,8 @@ const indexesSql = `
     SELECT id, clientId, status, number, totalCents, paidCents, writeOffCents, balanceCents,
       balanceWriteOffCents, issueDate, dueDate, issuedAt, createdAt,
       (SELECT name FROM clients WHERE clients.id = clientId) AS clientName,
+      (SELECT coalesce(sum(creditCents), 0) FROM payments
+       WHERE invoiceId = invoices.id AND creditCents > 0 AND balanceCents = 0) AS creditCents,
       ${SORT_GROUP_SQL} AS sortGroup, ${OPEN_DUE_DATE_SQL} AS openDueDate
     FROM invoices;
 

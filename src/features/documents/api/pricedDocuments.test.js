@@ -63,7 +63,7 @@ test("refunds and write-offs add up to the balance, and a full refund is no rece
   await recordTestPayment(services, id, 8_000);
   await recordTestRefund(services, id, 3_000);
   expect((await printInvoice(id)).text).toContain(
-    "Total $200.00 Payments −$80.00 Refunds $30.00 Written off −$30.00 Balance due $120.00",
+    "Total $200.00 Payments −$80.00 Refunds $30.00 Refunded, not owed −$30.00 Balance due $120.00",
   );
 
   await recordTestPayment(services, id, 12_000);

@@ -16,8 +16,8 @@ const listMonthKeys = (instant) =>
 const readMonths = (executor, monthKeys) =>
   executor.getAll(
     `SELECT value AS monthKey,
-       (SELECT coalesce(sum(amountCents - taxCents), 0) FROM payments
-        WHERE paidDate BETWEEN value || '-01' AND value || '-31') AS revenueCents
+       (SELECT coalesce(sum(revenueCents), 0) FROM incomeEvents
+        WHERE date BETWEEN value || '-01' AND value || '-31') AS revenueCents
      FROM json_each(?)`,
     [JSON.stringify(monthKeys)],
   );
@@ -25,9 +25,9 @@ const readMonths = (executor, monthKeys) =>
 const readTopClients = (executor, fromDate, toDate) =>
   executor.getAll(
     `SELECT id, name, revenueCents
-     FROM (SELECT clientId, sum(amountCents - taxCents) AS revenueCents FROM payments
-           WHERE paidDate BETWEEN ? AND ? GROUP BY clientId HAVING revenueCents > 0
-           ORDER BY revenueCents DESC, clientId LIMIT ${TOP_CLIENT_COUNT})
+     FROM (SELECT clientId, sum(revenueCents) AS revenueCents FROM incomeEvents
+           WHERE date BETWEEN ? AND ? GROUP BY +clientId HAVING sum(revenueCents) > 0
+           ORDER BY 2 DESC, clientId LIMIT ${TOP_CLIENT_COUNT})
      CROSS JOIN clients ON id = clientId ORDER BY revenueCents DESC, sortName`,
     [fromDate, toDate],
   );

@@ -4,14 +4,14 @@ import { VALUED_TRIPS_SQL } from "../../trips/api/tripValueSql.js";
 import computeJobShareCents from "../lib/computeJobShareCents.js";
 
 export const HAS_PAYMENT_SQL = `
-  EXISTS (SELECT 1 FROM invoiceJobs JOIN payments USING (invoiceId) WHERE jobId = jobs.id)`;
+  EXISTS (SELECT 1 FROM invoiceJobs JOIN incomeEvents USING (invoiceId) WHERE jobId = jobs.id)`;
 export const HAS_COST_SQL = `
   (EXISTS (SELECT 1 FROM expenses WHERE jobId = jobs.id)
     OR EXISTS (SELECT 1 FROM trips WHERE jobId = jobs.id))`;
 
 const INVOICES_JSON_SQL = `
   SELECT json_group_array(json_object(
-    'revenueCents', (SELECT coalesce(sum(amountCents - taxCents), 0) FROM payments
+    'revenueCents', (SELECT coalesce(sum(revenueCents), 0) FROM incomeEvents
                      WHERE invoiceId = link.invoiceId),
     'lineCentsByJobId', json((SELECT json_group_object(coalesce(jobId, 'deleted' || rowid), amountCents)
                               FROM invoiceJobs

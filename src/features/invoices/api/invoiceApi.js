@@ -5,22 +5,19 @@ import { readCurrentParties } from "../../pricing/api/parties.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import { applyInvoiceEdit, getInvoiceValues } from "../lib/invoiceEditRules.js";
 import { invoiceSchema } from "../lib/invoiceSchema.js";
+import { assertVoidable, getDisplayStatus, getDraftDueDate } from "../lib/invoiceStatus.js";
+import { assertNotFuture } from "../lib/paymentSchema.js";
+import { readClientBalance } from "./balanceQueries.js";
+import { readInvoiceContext, readInvoicePage, readInvoiceSummary } from "./invoiceQueries.js";
 import {
-  assertVoidable,
-  createStatusError,
-  getDisplayStatus,
-  getDraftDueDate,
-  isInvoiceOpen,
-} from "../lib/invoiceStatus.js";
-import { sortPaymentsByDate } from "../lib/settleInvoice.js";
-import {
-  readClientBalance,
-  readInvoiceContext,
-  readInvoicePage,
-  readInvoiceSummary,
-} from "./invoiceQueries.js";
-import { insertInvoice, issueInvoiceRow } from "./invoiceRows.js";
+  insertInvoice,
+  issueInvoiceRow,
+  voidInvoiceRow,
+  writeInvoiceChanges,
+  writeOffInvoiceRow,
+} from "./invoiceRows.js";
 import { readInvoice, requireInvoice, writeInvoice } from "./invoiceStore.js";
+import { applyClientCredit } from "./paymentRows.js";
 
 // What issuing the draft on `today` would store.
 const readDraftPreview = async (executor, draft, today) => ({
@@ -29,7 +26,7 @@ const readDraftPreview = async (executor, draft, today) => ({
 });
 
 const invoiceApi = {
-  /** `payments` is in date order, `parties` is what the document prints, and `client` is current. */
+  /** `creditCents` is its overpayment, `parties` is what the document prints, and `client` is current. */
   getInvoice: async ({ database, clock }, invoiceId) => {
     const invoice = await readInvoice(database, invoiceId);
     if (!invoice) return null;
@@ -37,7 +34,10 @@ const invoiceApi = {
     return {
       ...invoice,
       ...(invoice.status === "draft" && (await readDraftPreview(database, invoice, today))),
-      payments: sortPaymentsByDate(invoice.payments),
+      creditCents: await database.getValue(
+        "SELECT creditCents FROM invoiceListItems WHERE id = ?",
+        [invoiceId],
+      ),
       client: await requireClient(database, invoice.clientId),
       displayStatus: getDisplayStatus(invoice, today),
     };
@@ -67,16 +67,30 @@ const invoiceApi = {
     ),
 
   /** Omitted fields keep their values. A null `dueDate` returns a draft to the default terms. */
-  updateInvoice: ({ database }, invoiceId, input) =>
-    database.runTransaction(async (transaction) => {
+  updateInvoice: (services, invoiceId, input) =>
+    services.database.runTransaction(async (transaction) => {
       const invoice = await requireInvoice(transaction, invoiceId);
       const values = parseInput(invoiceSchema, { ...getInvoiceValues(invoice), ...input });
+      if (values.issueDate !== invoice.issueDate) {
+        assertNotFuture(values, "issueDate", toLocalDate(services.clock.getNow()));
+      }
       const nextInvoice = applyInvoiceEdit(invoice, values);
       if (nextInvoice.clientId !== invoice.clientId) {
         const { client } = (await readCurrentParties(transaction, nextInvoice.clientId)).parties;
         nextInvoice.parties = invoice.parties && { ...invoice.parties, client };
       }
-      await writeInvoice(transaction, invoice, nextInvoice);
+      if (invoice.status === "draft") {
+        await writeInvoice(transaction, invoice, nextInvoice);
+        return;
+      }
+      await writeInvoiceChanges(services, transaction, invoice, nextInvoice);
+      // The invoice's own overpayment covers a raised tip.
+      const maxCents = nextInvoice.tipCents - invoice.tipCents;
+      if (maxCents <= 0) return;
+      await applyClientCredit(services, transaction, invoiceId, {
+        sourceInvoiceId: invoiceId,
+        maxCents,
+      });
     }),
 
   /** Resolves to the invoice's number. A second call changes nothing. */
@@ -85,29 +99,23 @@ const invoiceApi = {
       async (transaction) => (await issueInvoiceRow(services, transaction, invoiceId)).number,
     ),
 
-  voidInvoice: ({ database }, invoiceId) =>
-    database.runTransaction(async (transaction) => {
-      const invoice = await requireInvoice(transaction, invoiceId);
-      assertVoidable(invoice);
-      await writeInvoice(transaction, invoice, { ...invoice, status: "void" });
+  voidInvoice: (services, invoiceId) =>
+    services.database.runTransaction(async (transaction) => {
+      assertVoidable(await requireInvoice(transaction, invoiceId));
+      await voidInvoiceRow(services, transaction, invoiceId);
     }),
 
-  /** Closes an open invoice without a payment, so revenue does not change. */
-  writeOffBalance: ({ database }, invoiceId) =>
-    database.runTransaction(async (transaction) => {
-      const invoice = await requireInvoice(transaction, invoiceId);
-      if (!isInvoiceOpen(invoice)) {
-        throw createStatusError(invoice, "write off", "Nothing is owed on this invoice.");
-      }
-      const balanceWriteOffCents = invoice.balanceWriteOffCents + invoice.balanceCents;
-      await writeInvoice(transaction, invoice, { ...invoice, balanceWriteOffCents });
-    }),
+  writeOffBalance: (services, invoiceId) =>
+    services.database.runTransaction((transaction) =>
+      writeOffInvoiceRow(services, transaction, invoiceId),
+    ),
 
-  /** Reverses writeOffBalance. The write-offs of refunds stay. */
-  undoWriteOff: ({ database }, invoiceId) =>
-    database.runTransaction(async (transaction) => {
+  /** Reverses writeOffBalance today. The write-offs of refunds stay. */
+  undoWriteOff: (services, invoiceId) =>
+    services.database.runTransaction(async (transaction) => {
       const invoice = await requireInvoice(transaction, invoiceId);
-      await writeInvoice(transaction, invoice, { ...invoice, balanceWriteOffCents: 0 });
+      if (invoice.balanceWriteOffCents === 0) return;
+      await writeInvoiceChanges(services, transaction, invoice, { balanceWriteOffCents: 0 });
     }),
 };
 

@@ -5,9 +5,6 @@ import { getDisplayStatus } from "../lib/invoiceStatus.js";
 /** The condition of the partial index openInvoices. */
 export const OPEN_INVOICE_SQL = "status IN ('issued', 'partly_paid')";
 
-/** The condition of the partial index invoiceBalancesByClient. */
-export const HAS_BALANCE_SQL = "balanceCents != 0 AND status != 'draft'";
-
 // Each filter names its sortGroup, so it reads one range of the list-order index.
 const buildFilterCondition = (filter, today) =>
   ({
@@ -43,13 +40,15 @@ export const readInvoicePage = async (executor, today, options) => {
 export const readInvoiceSummary = async (executor, today) => {
   const month = getMonthKey(today);
   const { statusCountsJson, ...sums } = await executor.getFirst(
-    `SELECT coalesce(sum(balanceCents), 0) AS owedCents,
+    `SELECT coalesce(sum(balanceCents), 0)
+         - (SELECT coalesce(sum(min(creditCents, 0)), 0) FROM payments WHERE creditCents != 0)
+         AS owedCents,
        coalesce(sum(balanceCents) FILTER (WHERE isOverdue), 0) AS overdueCents,
        count(*) FILTER (WHERE isOverdue) AS overdueCount,
        count(*) FILTER (WHERE NOT isOverdue AND status = 'issued') AS issuedCount,
        count(*) FILTER (WHERE NOT isOverdue AND status = 'partly_paid') AS partlyPaidCount,
        (SELECT json_group_object(status, invoiceCount) FROM invoiceStatusCounts) AS statusCountsJson,
-       (SELECT coalesce(sum(amountCents), 0) FROM payments WHERE paidDate BETWEEN ? AND ?)
+       (SELECT coalesce(sum(amountCents), 0) FROM incomeEvents WHERE date BETWEEN ? AND ?)
          AS receivedCents
      FROM (SELECT status, balanceCents, dueDate < ? AS isOverdue FROM invoices
            WHERE ${OPEN_INVOICE_SQL})`,
@@ -65,34 +64,19 @@ export const readInvoiceSummary = async (executor, today) => {
   };
 };
 
-export const readClientBalance = (executor, clientId) =>
-  executor.getFirst(
-    `SELECT coalesce(sum(balanceCents), 0) AS balanceCents,
-       coalesce(sum(max(balanceCents, 0)), 0) AS owedCents,
-       coalesce(sum(max(-balanceCents, 0)), 0) AS creditCents
-     FROM invoices WHERE clientId = ? AND ${HAS_BALANCE_SQL}`,
-    [clientId],
-  );
+/** An SQL expression over a client's id: the method of their last paid invoice, or the last used. */
+export const SUGGESTED_METHOD_SQL = `coalesce(
+  (SELECT (SELECT method FROM paymentAllocations AS allocation CROSS JOIN payments ON id = paymentId
+           WHERE allocation.invoiceId = invoiceListItems.id AND kind != 'refund')
+   FROM invoiceListItems WHERE clientId = ? AND sortGroup = 2 ORDER BY openDueDate, issuedAt DESC),
+  (SELECT method FROM payments WHERE id = (SELECT paymentId FROM incomeEvents ORDER BY date DESC)),
+  'cash')`;
 
 /** The records that the invoice screen links to, and the client's last payment method. */
-export const readInvoiceContext = async (executor, { id, clientId, jobId, estimateId }) => {
-  const { creditTransfersJson, ...context } = await executor.getFirst(
+export const readInvoiceContext = (executor, { clientId, jobId, estimateId }) =>
+  executor.getFirst(
     `SELECT (SELECT title FROM jobs WHERE id = ?) AS jobTitle,
        (SELECT number FROM estimates WHERE id = ?) AS estimateNumber,
-       coalesce(
-         (SELECT (SELECT method FROM payments WHERE invoiceId = invoiceListItems.id)
-          FROM invoiceListItems WHERE clientId = ? AND sortGroup = 2
-          ORDER BY openDueDate, issuedAt DESC),
-         (SELECT method FROM payments ORDER BY paidDate DESC),
-         'cash') AS suggestedMethod,
-       (SELECT json_group_array(json_object(
-          'paymentId', payments.id, 'amountCents', amountCents, 'invoiceId', invoiceId,
-          'number', (SELECT number FROM invoices WHERE invoices.id = invoiceId),
-          'sourceNumber', (SELECT number FROM invoices WHERE invoices.id = sourceInvoiceId)))
-        FROM payments
-        WHERE sourceInvoiceId = ? OR (invoiceId = ? AND sourceInvoiceId IS NOT NULL))
-         AS creditTransfersJson`,
-    [jobId, estimateId, clientId, id, id],
+       ${SUGGESTED_METHOD_SQL} AS suggestedMethod`,
+    [jobId, estimateId, clientId],
   );
-  return { ...context, creditTransfers: JSON.parse(creditTransfersJson) };
-};

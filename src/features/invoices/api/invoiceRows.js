@@ -1,12 +1,21 @@
-import { toLocalDate } from "../../../helpers/dates.js";
+import { getMaxDate, getMinDate, toLocalDate } from "../../../helpers/dates.js";
 import { buildSearchText } from "../../../helpers/searchText.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requireClient } from "../../clients/api/clientRows.js";
 import { readCurrentParties } from "../../pricing/api/parties.js";
 import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js";
 import formatInvoiceNumber from "../../profile/lib/formatInvoiceNumber.js";
+import { findById, upsertRecord } from "../lib/account/ledger.js";
 import { invoiceSchema } from "../lib/invoiceSchema.js";
-import { assertNotVoid, createStatusError, getDraftDueDate } from "../lib/invoiceStatus.js";
+import {
+  assertNotVoid,
+  createStatusError,
+  getDraftDueDate,
+  isInvoiceOpen,
+} from "../lib/invoiceStatus.js";
+import { assertNotFuture } from "../lib/paymentSchema.js";
+import { settleInvoice } from "../lib/settleInvoice.js";
+import { readAccount, writeAccount } from "./accountStore.js";
 import { refreshInvoicedFlags } from "./invoiceJobRows.js";
 import { requireInvoice, writeInvoice } from "./invoiceStore.js";
 
@@ -24,25 +33,27 @@ const allocateInvoiceNumber = async (transaction, profile) => {
 /** Inserts a draft and returns its id. `taxPct` defaults to the profile's rate. */
 export const insertInvoice = async ({ clock, crypto }, transaction, input) => {
   const { defaultTaxPct, defaultDueDays } = await readProfile(transaction);
-  const values = parseInput(invoiceSchema, { taxPct: defaultTaxPct, ...input });
+  const { issueDate, ...values } = parseInput(invoiceSchema, { taxPct: defaultTaxPct, ...input });
+  const today = toLocalDate(clock.getNow());
+  assertNotFuture({ issueDate }, "issueDate", today);
   await requireClient(transaction, values.clientId);
   const draft = {
     ...values,
     id: crypto.createId(),
     estimateId: input.estimateId,
     status: "draft",
+    draftIssueDate: issueDate,
     hasCustomDueDate: values.dueDate !== null,
     createdAt: clock.getNow(),
     parties: null,
-    payments: [],
   };
-  const dueDate = getDraftDueDate(draft, toLocalDate(draft.createdAt), defaultDueDays);
+  const dueDate = getDraftDueDate(draft, today, defaultDueDays);
   await writeInvoice(transaction, null, { ...draft, dueDate });
   return draft.id;
 };
 
-/** Issues the invoice unless it already has a number, and returns it. */
-export const issueInvoiceRow = async ({ clock }, transaction, invoiceId) => {
+/** Issues the invoice, no later than `maxIssueDate`, unless it already has a number. Returns it. */
+export const issueInvoiceRow = async ({ clock }, transaction, invoiceId, maxIssueDate) => {
   const invoice = await requireInvoice(transaction, invoiceId);
   assertNotVoid(invoice);
   if (invoice.status !== "draft") return invoice;
@@ -50,7 +61,7 @@ export const issueInvoiceRow = async ({ clock }, transaction, invoiceId) => {
   const profile = await readProfile(transaction);
   const numbering = await allocateInvoiceNumber(transaction, profile);
   const issuedAt = clock.getNow();
-  const issueDate = toLocalDate(issuedAt);
+  const issueDate = getMinDate(toLocalDate(issuedAt), invoice.draftIssueDate, maxIssueDate);
   return writeInvoice(transaction, invoice, {
     ...invoice,
     ...numbering,
@@ -58,9 +69,49 @@ export const issueInvoiceRow = async ({ clock }, transaction, invoiceId) => {
     status: "issued",
     issuedAt,
     issueDate,
+    draftIssueDate: null,
     dueDate: getDraftDueDate(invoice, issueDate, profile.defaultDueDays),
     searchText: buildSearchText(numbering.number),
   });
+};
+
+/** Writes `changes` to an issued invoice, and settles its allocations and write-off today. */
+export const writeInvoiceChanges = async (
+  { clock },
+  transaction,
+  { id, clientId, issueDate },
+  changes,
+) => {
+  const account = await readAccount(transaction, { clientId, invoiceIds: [id] });
+  const invoice = settleInvoice({ ...findById(account.invoices, id), ...changes });
+  const nextAccount = upsertRecord(account, "invoices", invoice);
+  await writeAccount(
+    transaction,
+    account,
+    nextAccount,
+    getMaxDate(toLocalDate(clock.getNow()), issueDate),
+  );
+};
+
+/** Voids an issued invoice today. What was paid on it returns, with its tax, to the client's credit. */
+export const voidInvoiceRow = async (services, transaction, invoiceId) => {
+  const invoice = await requireInvoice(transaction, invoiceId);
+  if (invoice.status === "void") return;
+  if (invoice.status === "draft") {
+    throw createStatusError(invoice, "void", "A draft has no number to void. Delete it instead.");
+  }
+  const voidDate = getMaxDate(toLocalDate(services.clock.getNow()), invoice.issueDate);
+  await writeInvoiceChanges(services, transaction, invoice, { status: "void", voidDate });
+};
+
+/** Closes an open invoice today without a payment, so revenue does not change. */
+export const writeOffInvoiceRow = async (services, transaction, invoiceId) => {
+  const invoice = await requireInvoice(transaction, invoiceId);
+  if (!isInvoiceOpen(invoice)) {
+    throw createStatusError(invoice, "write off", "Nothing is owed on this invoice.");
+  }
+  const balanceWriteOffCents = invoice.balanceWriteOffCents + invoice.balanceCents;
+  await writeInvoiceChanges(services, transaction, invoice, { balanceWriteOffCents });
 };
 
 export const linkInvoiceJob = async (transaction, invoiceId, jobId) => {

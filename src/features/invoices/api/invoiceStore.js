@@ -1,17 +1,41 @@
 import { requireRecord } from "../../../helpers/errors.js";
+import { compareAllocations } from "../lib/account/ledger.js";
 import { settleInvoice } from "../lib/settleInvoice.js";
 import { assertAddedJobsBillable, writeInvoiceJobs } from "./invoiceJobRows.js";
 
-/** The row with `lines`, `parties` (null for a draft) and `payments` in order of entry, or null. */
-export const readInvoice = async (executor, invoiceId) => {
-  const row = await executor.getFirst("SELECT * FROM invoices WHERE id = ?", [invoiceId]);
+// The second term adds the payments and refunds that changed only the invoice's credit.
+const PAYMENT_EVENTS_SQL = `
+  SELECT event.*, method, paidDate, note, payments.amountCents AS paymentCents,
+    iif(payments.invoiceId = ?, creditCents + (
+      SELECT coalesce(sum(funding.amountCents), 0)
+      FROM paymentAllocations AS funding CROSS JOIN payments AS refund ON refund.id = refundId
+      WHERE funding.paymentId = payments.id AND funding.kind = 'credit'
+        AND refund.invoiceId = payments.invoiceId), 0) AS overpaidCents
+  FROM (SELECT paymentId, kind, date, sequenceNo, amountCents, taxCents, tipCents
+        FROM paymentAllocations WHERE invoiceId = ?
+        UNION ALL SELECT id, iif(amountCents > 0, 'payment', 'refund'), paidDate, createdAt + rowid, 0, 0, 0
+        FROM payments WHERE invoiceId = ?
+          AND id NOT IN (SELECT paymentId FROM paymentAllocations WHERE invoiceId = ?)) AS event
+  CROSS JOIN payments ON id = paymentId`;
+
+/** The row with `lines` and `parties`, which is null for a draft. */
+export const parseInvoiceRow = ({ linesJson, partiesJson, ...columns }) => ({
+  ...columns,
+  lines: JSON.parse(linesJson),
+  parties: JSON.parse(partiesJson),
+});
+
+/**
+ * The parsed row, or null. `payments` holds its dated events, oldest first: `amountCents` is this
+ * invoice's part of the `paymentCents` that were received, and `overpaidCents` the further part that
+ * it shows as credit or has refunded.
+ */
+export const readInvoice = async (executor, id) => {
+  const row = await executor.getFirst("SELECT * FROM invoices WHERE id = ?", [id]);
   if (!row) return null;
-  const { linesJson, partiesJson, ...columns } = row;
-  const payments = await executor.getAll(
-    "SELECT * FROM payments WHERE invoiceId = ? ORDER BY createdAt, rowid",
-    [invoiceId],
-  );
-  return { ...columns, lines: JSON.parse(linesJson), parties: JSON.parse(partiesJson), payments };
+  const params = [row.status === "void" ? null : id, id, id, id];
+  const payments = await executor.getAll(PAYMENT_EVENTS_SQL, params);
+  return { ...parseInvoiceRow(row), payments: payments.sort(compareAllocations) };
 };
 
 export const requireInvoice = async (executor, invoiceId) =>
@@ -26,7 +50,8 @@ export const buildInvoiceRow = (invoice) => {
   };
 };
 
-const writeRow = async (transaction, table, previousRow, row) => {
+/** Inserts `row`, or updates the columns that differ from `previousRow`. */
+export const writeRow = async (transaction, table, previousRow, row) => {
   if (!previousRow) {
     await transaction.insertRow(table, row);
     return;
@@ -35,27 +60,16 @@ const writeRow = async (transaction, table, previousRow, row) => {
   if (changes.length > 0) await transaction.updateRow(table, row.id, Object.fromEntries(changes));
 };
 
-const writePayments = async (transaction, previousPayments, payments) => {
-  const remainingPaymentsById = new Map(previousPayments.map((payment) => [payment.id, payment]));
-  for (const payment of payments) {
-    await writeRow(transaction, "payments", remainingPaymentsById.get(payment.id), payment);
-    remainingPaymentsById.delete(payment.id);
-  }
-  for (const paymentId of remainingPaymentsById.keys()) {
-    await transaction.deleteRow("payments", paymentId);
-  }
-};
-
 /**
- * The only writer of an invoice's totals, status, payments and job links. It settles `nextInvoice`,
- * writes what differs from `previousInvoice` (null for a new one), and returns the settled invoice.
+ * The only writer of an invoice's totals, status and job links. It settles `nextInvoice`, writes what
+ * differs from `previousInvoice` (null for a new one), and returns the settled invoice. A change to
+ * what an issued invoice owes goes through writeInvoiceChanges.
  */
 export const writeInvoice = async (transaction, previousInvoice, nextInvoice) => {
   const invoice = settleInvoice(nextInvoice);
   const previousRow = previousInvoice && buildInvoiceRow(previousInvoice);
   await assertAddedJobsBillable(transaction, previousInvoice, invoice);
   await writeRow(transaction, "invoices", previousRow, buildInvoiceRow(invoice));
-  await writePayments(transaction, previousInvoice?.payments ?? [], invoice.payments);
   await writeInvoiceJobs(transaction, previousInvoice, invoice);
   return invoice;
 };

@@ -1,28 +1,59 @@
-import { AppError } from "../../../helpers/errors.js";
+import { toLocalDate } from "../../../helpers/dates.js";
+import { AppError, requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
+import { findById } from "../lib/account/ledger.js";
 import {
+  editPayment,
   removePayment,
-  restoreCredit,
-  upsertPayment,
-  upsertRefund,
-  withdrawCredit,
-} from "../lib/paymentRules.js";
-import { paymentSchema } from "../lib/paymentSchema.js";
-import { HAS_BALANCE_SQL } from "./invoiceQueries.js";
-import { issueInvoiceRow } from "./invoiceRows.js";
-import { requireInvoice, writeInvoice } from "./invoiceStore.js";
-import { buildPayment, insertPayment, requirePayment } from "./paymentRows.js";
+  returnPayment,
+  undoCreditUse,
+  undoReturn,
+} from "../lib/account/paymentRules.js";
+import { assertRefundsFunded, upsertRefund } from "../lib/account/refundRules.js";
+import { assertNotVoid } from "../lib/invoiceStatus.js";
+import { assertNotFuture, paymentSchema, returnSchema } from "../lib/paymentSchema.js";
+import { readAccount, writeAccount } from "./accountStore.js";
+import { requireInvoice } from "./invoiceStore.js";
+import {
+  applyClientCredit,
+  buildPayment,
+  insertClientPayment,
+  insertPayment,
+} from "./paymentRows.js";
+import writePaymentFee, { readFee } from "./writePaymentFee.js";
 
-const moveCredit = async (services, transaction, sourceInvoiceId, target) => {
-  const source = await requireInvoice(transaction, sourceInvoiceId);
-  const { nextInvoice, movedPayments } = withdrawCredit(source, target.balanceCents);
-  await writeInvoice(transaction, source, nextInvoice);
-  const nextTarget = movedPayments.reduce(
-    (invoice, values) =>
-      upsertPayment(invoice, buildPayment(services, invoice, { ...values, sourceInvoiceId })),
-    target,
-  );
-  return writeInvoice(transaction, target, nextTarget);
+/** Calls `callback({ transaction, account, payment, today, saveAccount })` in a transaction. */
+const runPaymentTransaction = ({ database, clock }, paymentId, callback) =>
+  database.runTransaction(async (transaction) => {
+    const row = await transaction.getFirst("SELECT * FROM payments WHERE id = ?", [paymentId]);
+    const payment = requireRecord(row, "payment", paymentId);
+    const { clientId, invoiceId } = payment;
+    const account = await readAccount(transaction, {
+      clientId,
+      paymentId,
+      invoiceIds: [invoiceId],
+    });
+    const today = toLocalDate(clock.getNow());
+    const saveAccount = (nextAccount) => writeAccount(transaction, account, nextAccount, today);
+    await callback({ transaction, account, payment, today, saveAccount });
+  });
+
+const assertNotReturned = ({ id, returnedDate }) => {
+  if (!returnedDate) return;
+  throw new AppError("PAYMENT_RETURNED", `Payment "${id}" has returnedDate ${returnedDate}`, {
+    userMessage: "This payment is marked as returned. Undo that first.",
+  });
+};
+
+// `owner` is `{ clientId, invoiceId? }`.
+const insertRefund = async (services, transaction, owner, input) => {
+  const values = parseInput(paymentSchema, input);
+  const refund = buildPayment(services, { ...values, ...owner, amountCents: -values.amountCents });
+  const account = await readAccount(transaction, { ...owner, invoiceIds: [refund.invoiceId] });
+  const nextAccount = upsertRefund(account, refund, values.isTipRefund);
+  const settledAccount = await writeAccount(transaction, account, nextAccount, refund.paidDate);
+  assertRefundsFunded(account, settledAccount, "paidDate");
+  return refund.id;
 };
 
 const paymentApi = {
@@ -31,75 +62,101 @@ const paymentApi = {
       insertPayment(services, transaction, invoiceId, input),
     ),
 
+  recordClientPayment: (services, clientId, input) =>
+    services.database.runTransaction((transaction) =>
+      insertClientPayment(services, transaction, clientId, input),
+    ),
+
   /** `input.amountCents` is positive; the stored payment is negative. Resolves to its id. */
   recordRefund: (services, invoiceId, input) =>
     services.database.runTransaction(async (transaction) => {
-      const { overpayment, amountCents, ...values } = parseInput(paymentSchema, input);
-      const invoice = await requireInvoice(transaction, invoiceId);
-      const refund = buildPayment(services, invoice, { ...values, amountCents: -amountCents });
-      await writeInvoice(transaction, invoice, upsertRefund(invoice, refund));
-      return refund.id;
+      const { clientId } = await requireInvoice(transaction, invoiceId);
+      return insertRefund(services, transaction, { clientId, invoiceId }, input);
     }),
+
+  /** recordRefund for a client's credit, whichever invoice shows it. */
+  refundCredit: (services, clientId, input) =>
+    services.database.runTransaction((transaction) =>
+      insertRefund(services, transaction, { clientId }, input),
+    ),
 
   /** Edits a payment or a refund. Omitted fields keep their values. */
-  updatePayment: ({ database }, paymentId, input) =>
-    database.runTransaction(async (transaction) => {
-      const { payment, invoice } = await requirePayment(transaction, paymentId);
-      const { overpayment, ...values } = parseInput(paymentSchema, {
+  updatePayment: (services, paymentId, input) =>
+    runPaymentTransaction(services, paymentId, async (context) => {
+      const { transaction, account, payment, today, saveAccount } = context;
+      const { amountCents, method, paidDate, note, feeCents, ...options } = parseInput(
+        paymentSchema,
+        {
+          ...payment,
+          amountCents: Math.abs(payment.amountCents),
+          feeCents: (await readFee(transaction, paymentId))?.amountCents,
+          ...input,
+        },
+      );
+      const isRefund = payment.amountCents < 0;
+      const isRedated = paidDate !== payment.paidDate;
+      const nextPayment = {
         ...payment,
-        amountCents: Math.abs(payment.amountCents),
-        ...input,
-      });
-      const nextInvoice =
-        payment.amountCents > 0
-          ? upsertPayment(invoice, { ...payment, ...values }, overpayment)
-          : upsertRefund(invoice, { ...payment, ...values, amountCents: -values.amountCents });
-      await writeInvoice(transaction, invoice, nextInvoice);
+        method,
+        paidDate,
+        note,
+        amountCents: isRefund ? -amountCents : amountCents,
+      };
+      assertNotReturned(payment);
+      if (isRedated) assertNotFuture(nextPayment, "paidDate", today);
+      const settledAccount = await saveAccount(
+        isRefund
+          ? upsertRefund(account, nextPayment, options.isTipRefund)
+          : editPayment(account, nextPayment, options),
+      );
+      assertRefundsFunded(account, settledAccount, isRedated ? "paidDate" : "amountCents");
+      if (!isRefund)
+        await writePaymentFee(services, transaction, nextPayment, { feeCents, isRedated });
     }),
 
-  deletePayment: ({ database }, paymentId) =>
-    database.runTransaction(async (transaction) => {
-      const { payment, invoice } = await requirePayment(transaction, paymentId);
-      await writeInvoice(transaction, invoice, removePayment(invoice, payment));
+  /** Deletes a payment or a refund, with its allocations and its fee. */
+  deletePayment: (services, paymentId) =>
+    runPaymentTransaction(services, paymentId, async ({ account, payment, saveAccount }) =>
+      assertRefundsFunded(account, await saveAccount(removePayment(account, payment))),
+    ),
+
+  /** Reverses a payment on `input.returnedDate`. Its refunds and its fee stay. */
+  markReturned: (services, paymentId, input) =>
+    runPaymentTransaction(services, paymentId, ({ account, payment, today, saveAccount }) => {
+      const values = parseInput(returnSchema, input);
+      requireRecord(payment.amountCents > 0, "payment", paymentId);
+      assertNotReturned(payment);
+      assertNotFuture(values, "returnedDate", today);
+      return saveAccount(returnPayment(account, payment, values.returnedDate));
     }),
 
-  /**
-   * Moves the client's credit, oldest first, onto an invoice, up to its balance. A draft is issued
-   * first. `sourceInvoiceId` limits it to that invoice's credit. Resolves to the cents moved.
-   */
+  undoReturn: (services, paymentId) =>
+    runPaymentTransaction(services, paymentId, ({ account, payment, saveAccount }) =>
+      saveAccount(undoReturn(account, payment)),
+    ),
+
+  /** applyClientCredit, which must use some credit. */
   applyCredit: (services, invoiceId, sourceInvoiceId) =>
     services.database.runTransaction(async (transaction) => {
-      const invoice = await issueInvoiceRow(services, transaction, invoiceId);
-      const sources = await transaction.getAll(
-        `SELECT id FROM invoices WHERE clientId = ? AND ${HAS_BALANCE_SQL} AND balanceCents < 0
-           AND id = coalesce(?, id)
-         ORDER BY issuedAt`,
-        [invoice.clientId, sourceInvoiceId],
+      const cents = await applyClientCredit(services, transaction, invoiceId, { sourceInvoiceId });
+      if (cents > 0) return cents;
+      const { balanceCents } = await requireInvoice(transaction, invoiceId);
+      throw new AppError(
+        "NO_CREDIT_TO_APPLY",
+        `balanceCents is ${balanceCents}; no credit applies`,
+        {
+          userMessage:
+            balanceCents > 0 ? "This client has no credit." : "Nothing is owed on this invoice.",
+        },
       );
-      let target = invoice;
-      for (const { id } of sources) {
-        if (target.balanceCents > 0) target = await moveCredit(services, transaction, id, target);
-      }
-      if (target !== invoice) return target.paidCents - invoice.paidCents;
-
-      const message = `balanceCents is ${invoice.balanceCents} and ${sources.length} invoices hold credit`;
-      throw new AppError("NO_CREDIT_TO_APPLY", message, {
-        userMessage:
-          invoice.balanceCents > 0
-            ? "This client has no credit."
-            : "Nothing is owed on this invoice.",
-      });
     }),
 
-  /** Undoes applyCredit for one payment, which becomes credit on its source invoice again. */
-  returnCredit: (services, paymentId) =>
-    services.database.runTransaction(async (transaction) => {
-      const { payment, invoice } = await requirePayment(transaction, paymentId);
-      const { amountCents, method, paidDate, note } = payment;
-      const source = await requireInvoice(transaction, payment.sourceInvoiceId);
-      const movedPayment = buildPayment(services, source, { amountCents, method, paidDate, note });
-      await writeInvoice(transaction, invoice, removePayment(invoice, payment));
-      await writeInvoice(transaction, source, restoreCredit(source, movedPayment));
+  /** Deletes the uses of a payment's credit on one invoice, so that it is credit again. */
+  undoCreditUse: (services, paymentId, invoiceId) =>
+    runPaymentTransaction(services, paymentId, async ({ account, payment, saveAccount }) => {
+      assertNotReturned(payment);
+      assertNotVoid(requireRecord(findById(account.invoices, invoiceId), "invoice", invoiceId));
+      assertRefundsFunded(account, await saveAccount(undoCreditUse(account, payment, invoiceId)));
     }),
 };
 

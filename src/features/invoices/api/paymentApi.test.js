@@ -57,7 +57,7 @@ describe("payments", () => {
     await recordPayment(7400, { paidDate: "2027-01-04", overpayment: "tip" });
     await expectInvoice({ status: "paid", tipCents: 2000, totalCents: 12_800, balanceCents: 0 });
     const revenueRows = await services.database.getAll(
-      "SELECT paidDate, amountCents - taxCents AS revenueCents, tipCents FROM payments ORDER BY 1",
+      "SELECT date AS paidDate, revenueCents, tipCents FROM incomeEvents ORDER BY 1",
     );
     expect(revenueRows).toEqual([
       { paidDate: "2026-12-30", revenueCents: 5000, tipCents: 0 },
@@ -66,8 +66,8 @@ describe("payments", () => {
   });
 
   test("tax is allocated in date order, whatever the order of entry", async () => {
-    await recordPayment(10_800);
-    await recordPayment(2700, { paidDate: "2026-12-01", overpayment: "credit" });
+    await recordPayment(8100);
+    await recordPayment(2700, { paidDate: "2026-12-01" });
     await expectInvoice({ payments: [{ taxCents: 200 }, { taxCents: 600 }] });
   });
 
@@ -81,7 +81,7 @@ describe("payments", () => {
     });
     await expectInvoice({ tipCents: 1000, balanceCents: 0 });
     await invoiceApi.updateInvoice(services, invoiceId, { tipCents: 400 });
-    await expectInvoice({ tipCents: 400, balanceCents: -600 });
+    await expectInvoice({ tipCents: 400, creditCents: 600 });
     await paymentApi.deletePayment(services, paymentId);
     await expectInvoice({ tipCents: 0, balanceCents: 10_800 });
   });
@@ -91,16 +91,16 @@ describe("refunds", () => {
   test("return credit first and write off the rest", async () => {
     await recordPayment(12_800, { paidDate: "2026-12-30", overpayment: "credit" });
     await recordRefund(1500);
-    await expectInvoice({ writeOffCents: 0, balanceCents: -500 });
+    await expectInvoice({ writeOffCents: 0, creditCents: 500 });
     const refundId = await recordRefund(3200);
     await expectInvoice({
       status: "paid",
       writeOffCents: 2700,
       balanceCents: 0,
-      payments: [{ taxCents: 800 }, { taxCents: 0 }, { amountCents: -3200, taxCents: -200 }],
+      payments: [{ taxCents: 800 }, { paymentCents: -3200, taxCents: -200 }, { taxCents: 0 }],
     });
     await paymentApi.updatePayment(services, refundId, { amountCents: 300 });
-    await expectInvoice({ writeOffCents: 0, balanceCents: -200 });
+    await expectInvoice({ writeOffCents: 0, creditCents: 200 });
   });
 
   test("leave the balance of a partly paid invoice unchanged", async () => {
@@ -133,11 +133,17 @@ describe("refunds", () => {
     await expectInvoice({ status: "issued", writeOffCents: 0, balanceCents: 10_800 });
   });
 
-  test("removing a refunded tip leaves no credit", async () => {
+  test("take the tip first when they are for the tip, which then cannot be removed", async () => {
     await recordPayment(12_800, { overpayment: "tip" });
-    await recordRefund(2000);
-    await invoiceApi.updateInvoice(services, invoiceId, { tipCents: 0 });
-    await expectInvoice({ writeOffCents: 0, balanceCents: 0 });
+    await recordRefund(2000, { isTipRefund: true });
+    await expectInvoice({
+      creditCents: 0,
+      balanceCents: 0,
+      payments: [{ tipCents: 2000 }, { tipCents: -2000, taxCents: 0 }],
+    });
+    await expect(
+      invoiceApi.updateInvoice(services, invoiceId, { tipCents: 0 }),
+    ).rejects.toMatchObject({ field: "tipCents" });
   });
 });
 
@@ -146,19 +152,19 @@ describe("credit", () => {
 
   beforeEach(() => recordPayment(15_800, { ...CHECK, overpayment: "credit" }));
 
-  test("moves with its date and method, and can be moved back", async () => {
+  test("is used on its own date, and its use can be undone", async () => {
     const targetId = await createTestInvoice(services, { clientId });
     expect(await paymentApi.applyCredit(services, targetId)).toBe(5000);
     await expectInvoice({ balanceCents: 0, payments: [{ ...CHECK, amountCents: 10_800 }] });
     const target = await invoiceApi.getInvoice(services, targetId);
     expect(target).toMatchObject({
       status: "partly_paid",
-      payments: [{ ...CHECK, amountCents: 5000, sourceInvoiceId: invoiceId }],
+      payments: [{ ...CHECK, kind: "credit", date: "2027-01-07", amountCents: 5000 }],
     });
     expect((await invoiceApi.getSummary(services)).receivedCents).toBe(0);
 
-    await paymentApi.returnCredit(services, target.payments[0].id);
-    await expectInvoice({ payments: [{ amountCents: 15_800 }] });
+    await paymentApi.undoCreditUse(services, target.payments[0].paymentId, targetId);
+    await expectInvoice({ creditCents: 5000, payments: [{ paymentCents: 15_800 }] });
     expect(await invoiceApi.getClientBalance(services, clientId)).toEqual({
       owedCents: 20_000,
       creditCents: 5000,
@@ -173,7 +179,7 @@ describe("credit", () => {
     await paymentApi.applyCredit(services, targetId);
     const payments = [{ amountCents: 5000 }, { amountCents: 1000 }];
     await expectInvoice({ status: "paid", payments }, targetId);
-    await expectInvoice({ balanceCents: -2000 }, secondId);
+    await expectInvoice({ creditCents: 2000 }, secondId);
     await expect(paymentApi.applyCredit(services, targetId)).rejects.toThrow("balanceCents is 0");
   });
 
@@ -182,7 +188,7 @@ describe("credit", () => {
     await recordTestPayment(services, sourceId, 23_000, { overpayment: "credit" });
     const targetId = await createTestInvoice(services, { clientId });
     expect(await paymentApi.applyCredit(services, targetId, sourceId)).toBe(3000);
-    await expectInvoice({ balanceCents: -5000 });
+    await expectInvoice({ creditCents: 5000 });
   });
 
   test("never goes to another client", async () => {

@@ -1,36 +1,59 @@
-import { requireRecord } from "../../../helpers/errors.js";
+import { toLocalDate } from "../../../helpers/dates.js";
 import { parseInput } from "../../../helpers/validation.js";
-import { upsertPayment } from "../lib/paymentRules.js";
-import { paymentSchema } from "../lib/paymentSchema.js";
+import { requireClient } from "../../clients/api/clientRows.js";
+import { allocatePayment, listOpenParts } from "../lib/account/allocatePayment.js";
+import { findById } from "../lib/account/ledger.js";
+import { applyCredit } from "../lib/account/paymentRules.js";
+import { assertNotFuture, paymentSchema } from "../lib/paymentSchema.js";
+import { readAccount, writeAccount } from "./accountStore.js";
 import { issueInvoiceRow } from "./invoiceRows.js";
-import { requireInvoice, writeInvoice } from "./invoiceStore.js";
+import writePaymentFee from "./writePaymentFee.js";
 
-export const buildPayment = ({ clock, crypto }, invoice, values) => ({
-  id: crypto.createId(),
-  invoiceId: invoice.id,
-  clientId: invoice.clientId,
-  addedTipCents: 0,
-  writeOffCents: 0,
-  // createdAt is the order of entry, which must persist across a clock that was set back.
-  createdAt: Math.max(clock.getNow(), (invoice.payments.at(-1)?.createdAt ?? 0) + 1),
-  ...values,
-});
-
-/** Returns `{ payment, invoice }`. */
-export const requirePayment = async (executor, paymentId) => {
-  const row = await executor.getFirst("SELECT * FROM payments WHERE id = ?", [paymentId]);
-  const payment = requireRecord(row, "payment", paymentId);
-  return { payment, invoice: await requireInvoice(executor, payment.invoiceId) };
+/** The row of a new payment or refund, from parsed `values`. A future date is rejected. */
+export const buildPayment = ({ clock, crypto }, values) => {
+  const { clientId, invoiceId = null, amountCents, method, paidDate, note } = values;
+  const createdAt = clock.getNow();
+  assertNotFuture(values, "paidDate", toLocalDate(createdAt));
+  const id = crypto.createId();
+  return { id, clientId, invoiceId, amountCents, method, paidDate, note, createdAt };
 };
 
 /**
- * Records a payment and returns its id. A draft is issued first. An amount above the balance
+ * Records a client's payment, as paymentSchema accepts it, and returns its id. It pays
+ * `input.allocations`, else `input.invoiceId`, else every open invoice, oldest first. A remainder
  * throws OVERPAYMENT unless `input.overpayment` is "credit" or "tip".
  */
-export const insertPayment = async (services, transaction, invoiceId, input) => {
-  const { overpayment, ...values } = parseInput(paymentSchema, input);
-  const invoice = await issueInvoiceRow(services, transaction, invoiceId);
-  const payment = buildPayment(services, invoice, values);
-  await writeInvoice(transaction, invoice, upsertPayment(invoice, payment, overpayment));
+export const insertClientPayment = async (services, transaction, clientId, input) => {
+  const { invoiceId } = input;
+  const values = parseInput(paymentSchema, input);
+  const payment = buildPayment(services, { ...values, clientId, invoiceId });
+  await requireClient(transaction, clientId);
+  const chosenParts = values.allocations ?? (invoiceId && [{ invoiceId }]);
+  const invoiceIds = chosenParts?.map((part) => part.invoiceId);
+  const account = await readAccount(transaction, { clientId, invoiceIds });
+  const parts = chosenParts ?? listOpenParts(account);
+  const nextAccount = allocatePayment(account, payment, { ...values, parts });
+  await writeAccount(transaction, account, nextAccount, payment.paidDate);
+  if (values.feeCents > 0) await writePaymentFee(services, transaction, payment, values);
   return payment.id;
+};
+
+/** insertClientPayment for one invoice. A draft is issued first, no later than the payment. */
+export const insertPayment = async (services, transaction, invoiceId, input) => {
+  const { paidDate } = parseInput(paymentSchema, input);
+  const { clientId } = await issueInvoiceRow(services, transaction, invoiceId, paidDate);
+  return insertClientPayment(services, transaction, clientId, { ...input, invoiceId });
+};
+
+/**
+ * Pays an invoice today from its client's credit, oldest first, and returns the cents used, which
+ * can be 0. A draft is issued first. `limits` is `{ sourceInvoiceId?, maxCents? }`.
+ */
+export const applyClientCredit = async (services, transaction, invoiceId, limits) => {
+  const { clientId, paidCents } = await issueInvoiceRow(services, transaction, invoiceId);
+  const date = toLocalDate(services.clock.getNow());
+  const account = await readAccount(transaction, { clientId, invoiceIds: [invoiceId] });
+  const nextAccount = applyCredit(account, { ...limits, invoiceId, date });
+  const { invoices } = await writeAccount(transaction, account, nextAccount, date);
+  return findById(invoices, invoiceId).paidCents - paidCents;
 };

@@ -50,7 +50,7 @@ test("a later payment reduces the write-off before any of it is an overpayment",
   await recordTestPayment(services, invoiceId, 10_000);
   await expectInvoice({ displayStatus: "written_off", writeOffCents: 5000, balanceCents: 0 });
   await recordTestPayment(services, invoiceId, 6000, { overpayment: "credit" });
-  await expectInvoice({ displayStatus: "paid", writeOffCents: 0, balanceCents: -1000 });
+  await expectInvoice({ displayStatus: "paid", writeOffCents: 0, creditCents: 1000 });
 });
 
 test("undoing a write-off keeps the write-off of a refund", async () => {

@@ -8,15 +8,13 @@ import {
 } from "../../../components/index.js";
 import invoiceApi from "../api/invoiceApi.js";
 import paymentApi from "../api/paymentApi.js";
-import { getCreditCents } from "../lib/invoiceStatus.js";
 
 const MAX_TARGET_COUNT = 50;
 
 /** Offers the client's credit on an unpaid invoice, or this invoice's credit to another. */
 const CreditBanner = ({ invoice }) => {
   const { formatAmount } = useCurrency();
-  const { clientId, clientCreditCents } = invoice;
-  const creditCents = getCreditCents(invoice);
+  const { clientId, creditCents, clientCreditCents } = invoice;
 
   const applyAction = useAction(async (services, invoiceId, sourceInvoiceId) => {
     const appliedCents = await paymentApi.applyCredit(services, invoiceId, sourceInvoiceId);

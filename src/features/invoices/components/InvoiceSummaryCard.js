@@ -7,9 +7,10 @@ import BalanceRow from "./BalanceRow.js";
 
 const InvoiceSummaryCard = ({ invoice, onPressClient }) => {
   const today = useToday();
-  const { displayStatus, totalCents, paidCents, writeOffCents, balanceCents } = invoice;
-  const unpaidCents = balanceCents + invoice.balanceWriteOffCents;
-  const writeOffLabel = invoice.balanceWriteOffCents > 0 ? "Written off" : "Refunded, not owed";
+  const { displayStatus, totalCents, paidCents, creditCents, balanceCents, balanceWriteOffCents } =
+    invoice;
+  const unpaidCents = balanceCents + balanceWriteOffCents;
+  const refundedCents = invoice.writeOffCents - balanceWriteOffCents;
 
   return (
     <Card gap={8}>
@@ -30,9 +31,12 @@ const InvoiceSummaryCard = ({ invoice, onPressClient }) => {
         <Divider />
       )}
       <AmountRow label="Total" amountCents={totalCents} />
-      <AmountRow label="Paid" amountCents={paidCents} />
-      {writeOffCents > 0 && <AmountRow label={writeOffLabel} amountCents={writeOffCents} />}
-      <BalanceRow balanceCents={balanceCents} />
+      <AmountRow label="Paid" amountCents={paidCents + creditCents} />
+      {refundedCents > 0 && <AmountRow label="Refunded, not owed" amountCents={refundedCents} />}
+      {balanceWriteOffCents > 0 && (
+        <AmountRow label="Written off" amountCents={balanceWriteOffCents} />
+      )}
+      <BalanceRow balanceCents={balanceCents - creditCents} />
     </Card>
   );
 };

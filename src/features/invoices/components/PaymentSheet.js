@@ -2,7 +2,6 @@ import { FormSheet, showToast, useCurrency, useValidatedForm } from "../../../co
 import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import paymentApi from "../api/paymentApi.js";
-import { getCreditCents } from "../lib/invoiceStatus.js";
 import { paymentSchema } from "../lib/paymentSchema.js";
 import PaymentFields from "./PaymentFields.js";
 import saveWithOverpaymentChoice from "./saveWithOverpaymentChoice.js";
@@ -25,7 +24,7 @@ const getRefundConfig = (invoice, formatAmount) => ({
   subtitle: `Paid ${formatAmount(invoice.paidCents)}`,
   amountHint:
     "A refund never adds to what the client owes. If a check bounced, delete its payment instead.",
-  defaultAmountCents: getCreditCents(invoice) || invoice.paidCents,
+  defaultAmountCents: invoice.creditCents || invoice.paidCents,
   successMessage: "Refund saved",
   createRecord: paymentApi.recordRefund,
 });
@@ -44,7 +43,8 @@ const PaymentSheet = ({ invoice, payment, isRefund = payment?.amountCents < 0, o
       note: payment?.note ?? "",
     },
     onSubmit: async (services, values) => {
-      const isSaved = await saveWithOverpaymentChoice(values, (input) =>
+      const { feeCents, ...editedValues } = values;
+      const isSaved = await saveWithOverpaymentChoice(editedValues, (input) =>
         payment
           ? paymentApi.updatePayment(services, payment.id, input)
           : config.createRecord(services, invoice.id, input),

@@ -1,56 +1,42 @@
-import { useNavigation } from "@react-navigation/native";
 import { ListRow, RowAmount, RowGroup, Section, useCurrency } from "../../../components/index.js";
 import { formatShortDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
-import ROUTES from "../../../routes/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
-import { PAYMENT_METHOD_LABELS } from "../constants.js";
+import { PAYMENT_EVENTS } from "../constants.js";
 import usePaymentMenu from "../hooks/usePaymentMenu.js";
+import {
+  describeSourcePayment,
+  formatEventTitle,
+  getEventCents,
+} from "../lib/describePaymentEvent.js";
 
-/** The invoice's payments and refunds, and the credit that moved from it to other invoices. */
+/** The invoice's payments, refunds, returned payments and uses of credit. */
 const PaymentsSection = ({ invoice }) => {
-  const navigation = useNavigation();
   const today = useToday();
   const { formatAmount } = useCurrency();
   const paymentMenu = usePaymentMenu(invoice);
-  const { payments, creditTransfers } = invoice;
-  const outgoingTransfers = creditTransfers.filter(({ invoiceId }) => invoiceId !== invoice.id);
-  const isEditable = invoice.status !== "void";
-  if (payments.length + outgoingTransfers.length === 0) return null;
-
-  const renderPayment = (payment) => {
-    const isRefund = payment.amountCents < 0;
-    const transfer = creditTransfers.find(({ paymentId }) => paymentId === payment.id);
-    return (
-      <ListRow
-        key={payment.id}
-        icon={isRefund ? "arrow-undo" : "cash"}
-        tone={isRefund ? "warning" : "success"}
-        title={joinDetails(isRefund && "Refund", PAYMENT_METHOD_LABELS[payment.method])}
-        subtitle={joinDetails(
-          formatShortDate(payment.paidDate, today),
-          payment.tipCents > 0 && `${formatAmount(payment.tipCents)} tip`,
-          transfer && `credit from ${transfer.sourceNumber}`,
-          payment.note,
-        )}
-        value={<RowAmount amountCents={payment.amountCents} />}
-        {...(isEditable && { onPress: () => paymentMenu.run(payment) })}
-      />
-    );
-  };
+  const formatDate = (date) => formatShortDate(date, today);
+  if (invoice.payments.length === 0) return null;
 
   return (
     <Section title="Payments">
       <RowGroup>
-        {payments.map(renderPayment)}
-        {outgoingTransfers.map(({ paymentId, invoiceId, number, amountCents }) => (
+        {invoice.payments.map((event) => (
           <ListRow
-            key={paymentId}
-            icon="swap-horizontal"
-            tone="info"
-            title={`${formatAmount(amountCents)} credit`}
-            subtitle={`Moved to ${number}`}
-            onPress={() => navigation.push(ROUTES.INVOICE_DETAIL, { invoiceId })}
+            key={`${event.paymentId} ${event.sequenceNo}`}
+            icon={PAYMENT_EVENTS[event.kind].icon}
+            tone={PAYMENT_EVENTS[event.kind].tone}
+            title={formatEventTitle(event)}
+            subtitle={joinDetails(
+              formatDate(event.date),
+              event.tipCents > 0 && `${formatAmount(event.tipCents)} tip`,
+              describeSourcePayment(event, formatAmount, formatDate),
+              event.note,
+            )}
+            value={<RowAmount amountCents={getEventCents(event)} />}
+            onPress={() =>
+              paymentMenu.run({ ...event, id: event.paymentId, amountCents: event.paymentCents })
+            }
           />
         ))}
       </RowGroup>

@@ -15,32 +15,13 @@ import { PAYMENT_METHOD_LABELS } from "../constants.js";
 const usePaymentMenu = (invoice) => {
   const { formatAmount } = useCurrency();
 
-  const describeDeletion = (payment) => {
-    const transfer = invoice.creditTransfers.find(({ invoiceId }) => invoiceId !== invoice.id);
-    return [
-      "It comes off this invoice and out of your income totals.",
-      payment.addedTipCents > 0 && `Its ${formatAmount(payment.addedTipCents)} tip goes with it.`,
-      transfer &&
-        payment.amountCents > 0 &&
-        `Credit already applied to ${transfer.number} stays there: if this payment bounced, delete that part too.`,
-    ]
-      .filter(Boolean)
-      .join(" ");
-  };
-
   return useAction((services, payment) => {
     const noun = payment.amountCents < 0 ? "refund" : "payment";
     const title = `${formatAmount(Math.abs(payment.amountCents))} ${noun}`;
-    const transfer = invoice.creditTransfers.find(({ paymentId }) => paymentId === payment.id);
-
-    const returnCredit = async () => {
-      await paymentApi.returnCredit(services, payment.id);
-      showToast(`Moved back to ${transfer.sourceNumber}`);
-    };
     const deletePayment = async () => {
       const isConfirmed = await confirmDeletion({
         title: `Delete this ${title}?`,
-        message: describeDeletion(payment),
+        message: "It comes off this invoice and out of your income totals.",
       });
       if (!isConfirmed) return;
       await paymentApi.deletePayment(services, payment.id);
@@ -58,11 +39,6 @@ const usePaymentMenu = (invoice) => {
           label: `Edit ${noun}`,
           icon: "create",
           onPress: () => showPaymentSheet({ invoice, payment }),
-        },
-        transfer && {
-          label: `Move back to ${transfer.sourceNumber}`,
-          icon: "swap-horizontal",
-          onPress: returnCredit,
         },
         {
           label: `Delete ${noun}`,

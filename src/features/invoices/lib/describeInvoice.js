@@ -17,7 +17,7 @@ export const describeProgress = (invoice, today, formatAmount) => {
   if (displayStatus === "overdue")
     return joinDetails(formatOverdueDays(invoice, today), balanceText);
   if (balanceCents > 0) return balanceText || `Due ${formatDueDate(invoice, today)}`;
-  if (balanceCents < 0) return `${formatAmount(-balanceCents)} credit`;
+  if (invoice.creditCents > 0) return `${formatAmount(invoice.creditCents)} credit`;
   if (displayStatus === "written_off") return `${formatAmount(paidCents)} paid`;
   if (writeOffCents > 0) return paidCents > 0 ? "Partly refunded" : "Refunded";
   return formatShortDate(invoice.issueDate, today);

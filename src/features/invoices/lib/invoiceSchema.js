@@ -14,6 +14,8 @@ export const invoiceSchema = createPricedDocumentSchema({
   jobId: optionalIdSchema,
   isExtras: z.boolean().default(false),
   tipCents: optionalAmountSchema,
+  // Null follows the day on which the draft is issued.
+  issueDate: dateSchema.nullable().default(null),
   // Null follows the default terms.
   dueDate: dateSchema.nullable().default(null),
 });

@@ -1,4 +1,4 @@
-import { addDays } from "../../../helpers/dates.js";
+import { addDays, getMinDate } from "../../../helpers/dates.js";
 import { AppError } from "../../../helpers/errors.js";
 
 export const isInvoiceOpen = ({ status }) => status === "issued" || status === "partly_paid";
@@ -10,15 +10,15 @@ export const getSettlementStatus = ({ status, balanceWriteOffCents }) =>
 export const getDisplayStatus = (invoice, today) =>
   isInvoiceOpen(invoice) && today > invoice.dueDate ? "overdue" : getSettlementStatus(invoice);
 
-export const getCreditCents = ({ balanceCents }) => Math.max(0, -balanceCents);
-
 /** A refund is written off, so the stored status of such an invoice remains "paid". */
 export const isFullyRefunded = (invoice) =>
   getSettlementStatus(invoice) === "paid" && invoice.paidCents === 0 && invoice.writeOffCents > 0;
 
 /** The due date that a draft has if it is issued on `today`. */
 export const getDraftDueDate = (draft, today, defaultDueDays) =>
-  draft.hasCustomDueDate ? draft.dueDate : addDays(today, defaultDueDays);
+  draft.hasCustomDueDate
+    ? draft.dueDate
+    : addDays(getMinDate(today, draft.draftIssueDate), defaultDueDays);
 
 export const createStatusError = ({ id, status }, actionName, userMessage) =>
   new AppError("INVALID_STATUS", `Cannot ${actionName} invoice "${id}" with status "${status}"`, {
@@ -31,13 +31,13 @@ export const assertNotVoid = (invoice) => {
 };
 
 export const assertVoidable = (invoice) => {
-  if (invoice.status === "draft") {
-    throw createStatusError(invoice, "void", "A draft has no number to void. Delete it instead.");
-  }
-  if (invoice.paidCents !== 0) {
-    const writeOffHint = isInvoiceOpen(invoice) ? " To keep them, write off the balance." : "";
-    throw new AppError("INVOICE_HAS_PAYMENTS", `paidCents (${invoice.paidCents}) must be 0`, {
-      userMessage: `Refund or delete this invoice's payments before you void it.${writeOffHint}`,
-    });
-  }
+  const { paidCents } = invoice;
+  if (paidCents === 0) return;
+  const writeOffHint = isInvoiceOpen(invoice) ? " To keep them, write off the balance." : "";
+  throw new AppError("INVOICE_HAS_PAYMENTS", `paidCents (${paidCents}) must be 0`, {
+    userMessage:
+      paidCents > 0
+        ? `Refund or delete this invoice's payments before you void it.${writeOffHint}`
+        : "You refunded part of a payment that was returned, so this can be written off but not voided.",
+  });
 };

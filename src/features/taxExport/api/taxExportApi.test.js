@@ -21,6 +21,7 @@ describe("income", () => {
     const services = await createTestServices();
     services.clock.setNow(toInstant("2026-12-29"));
     const id = await createIssuedTestInvoice(services, { lines: [buildLine(10_000)], taxPct: 8 });
+    services.clock.setNow(toInstant("2027-01-04"));
     await recordTestPayment(services, id, 5_400, { paidDate: "2026-12-30" });
     await recordTestPayment(services, id, 7_400, { paidDate: "2027-01-04", overpayment: "tip" });
 
@@ -58,6 +59,7 @@ describe("income", () => {
     const services = await createTestServices();
     const id = await createIssuedTestInvoice(services, { lines: [buildLine(10_000)], taxPct: 8 });
     await recordTestPayment(services, id, 10_800, { method: "zelle" });
+    services.clock.setNow(toInstant("2027-04-01"));
     await recordTestRefund(services, id, 10_800, { paidDate: "2027-04-01" });
 
     const { invoices, payments, summaryText } = await exportTestYear(services, 2027);
@@ -69,7 +71,7 @@ describe("income", () => {
     expect(summaryText).toContain("Cash 1 $0.00 −$108.00 −$108.00 Zelle 1 $108.00 $0.00 $108.00");
   });
 
-  test("applied credit names the invoice that it came from", async () => {
+  test("a use of credit is a row that names the payment it came from", async () => {
     const services = await createTestServices();
     const clientId = await createTestClient(services);
     const sourceId = await createIssuedTestInvoice(services, { clientId });
@@ -77,7 +79,12 @@ describe("income", () => {
     await paymentApi.applyCredit(services, await createIssuedTestInvoice(services, { clientId }));
 
     expect((await exportTestYear(services, 2027)).payments).toContainEqual(
-      expect.objectContaining({ Amount: "50.00", Note: "Overpayment moved from INV-0001." }),
+      expect.objectContaining({
+        Type: "Credit used",
+        Amount: "0.00",
+        "Applied to invoices": "50.00",
+        Note: "Payment of 250.00 on 2027-01-07.",
+      }),
     );
   });
 

@@ -6,10 +6,11 @@ import {
   VALUED_TRIPS_SQL,
 } from "../../trips/api/tripValueSql.js";
 import { computeTaxSummary } from "../lib/computeTaxSummary.js";
+import { PAYMENT_GROUPS_SQL, PAYMENT_RECORDS_SQL } from "./incomeQueries.js";
 
 const DATE_COLUMNS = {
   invoices: "issueDate",
-  payments: "paidDate",
+  incomeEvents: "date",
   expenses: "date",
   trips: "date",
 };
@@ -30,12 +31,6 @@ export const readRecordedYears = async (executor) => {
   );
   return rows.map(({ year }) => Number(year));
 };
-
-const PAYMENT_GROUPS_SQL = `
-  SELECT (CAST(substr(paidDate, 6, 2) AS INTEGER) + 2) / 3 AS quarter, method,
-    count(*) AS paymentCount, sum(max(amountCents, 0)) AS receivedCents,
-    sum(min(amountCents, 0)) AS refundCents, sum(taxCents) AS taxCents, sum(tipCents) AS tipCents
-  FROM payments WHERE paidDate BETWEEN ? AND ? GROUP BY quarter, method`;
 
 const EXPENSE_GROUPS_SQL = `
   SELECT category, count(*) AS expenseCount, sum(${RECEIPT_COUNT_SQL}) AS receiptCount,
@@ -86,14 +81,9 @@ const RECORD_QUERIES = {
   invoices: `
     SELECT number, issueDate, dueDate, ${INVOICE_CLIENT_SQL}, status, subtotalCents, discountCents,
       taxPct, taxCents, tipCents, totalCents, paidCents, writeOffCents, balanceWriteOffCents,
-      balanceCents, linesJson
+      balanceCents, isTaxIncluded, linesJson
     FROM invoices WHERE issueDate BETWEEN ? AND ? ORDER BY issueDate, issuedAt, sequenceNo`,
-  payments: `
-    SELECT paidDate, number, ${INVOICE_CLIENT_SQL}, method, amountCents, payments.taxCents,
-      payments.tipCents, note,
-      (SELECT number FROM invoices WHERE id = sourceInvoiceId) AS sourceNumber
-    FROM payments JOIN invoices ON invoices.id = invoiceId
-    WHERE paidDate BETWEEN ? AND ? ORDER BY paidDate, payments.createdAt`,
+  payments: PAYMENT_RECORDS_SQL,
   expenses: `
     SELECT date, vendor, category, amountCents, deductiblePct, deductibleCents,
       ${RECEIPT_FILES_JSON_SQL} AS receiptFilesJson, ${JOB_COLUMNS_SQL}

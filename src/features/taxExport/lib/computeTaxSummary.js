@@ -2,17 +2,25 @@ import { sumBy } from "../../../helpers/numbers.js";
 import { EXPENSE_CATEGORIES } from "../../expenses/constants.js";
 import { PAYMENT_METHOD_LABELS } from "../../invoices/constants.js";
 
-const PAYMENT_FIELDS = ["paymentCount", "receivedCents", "refundCents", "taxCents", "tipCents"];
+const PAYMENT_FIELDS = [
+  "paymentCount",
+  "receivedCents",
+  "refundCents",
+  "returnedCents",
+  "taxCents",
+  "tipCents",
+  "taxableCents",
+];
 const EXPENSE_FIELDS = ["expenseCount", "receiptCount", "amountCents", "deductibleCents"];
 const QUARTER_NUMBERS = [1, 2, 3, 4];
 
 const sumFields = (rows, fields) =>
   Object.fromEntries(fields.map((field) => [field, sumBy(rows, (row) => row[field])]));
 
-// refundCents is 0 or negative, and taxCents and tipCents are net of refunds.
+// refundCents and returnedCents are 0 or negative, and taxCents and tipCents are net of them.
 const sumIncome = (paymentGroups) => {
   const totals = sumFields(paymentGroups, PAYMENT_FIELDS);
-  const netCents = totals.receivedCents + totals.refundCents;
+  const netCents = totals.receivedCents + totals.refundCents + totals.returnedCents;
   return { ...totals, netCents, grossReceiptsCents: netCents - totals.taxCents };
 };
 

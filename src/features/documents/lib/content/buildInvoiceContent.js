@@ -1,12 +1,12 @@
 import { formatLongDate } from "../../../../helpers/dates.js";
 import { sumBy } from "../../../../helpers/numbers.js";
 import { joinDetails } from "../../../../helpers/text.js";
-import { PAYMENT_METHOD_LABELS } from "../../../invoices/constants.js";
 import {
-  getCreditCents,
-  getSettlementStatus,
-  isFullyRefunded,
-} from "../../../invoices/lib/invoiceStatus.js";
+  describeSourcePayment,
+  formatEventTitle,
+  getEventCents,
+} from "../../../invoices/lib/describePaymentEvent.js";
+import { getSettlementStatus, isFullyRefunded } from "../../../invoices/lib/invoiceStatus.js";
 import { buildQrSvg } from "../../../invoices/lib/paymentQrCode.js";
 import { buildClientFact } from "./formatting.js";
 import {
@@ -37,8 +37,8 @@ const buildFacts = (invoice) => {
     { label: "Issued", value: issueDate ? formatLongDate(issueDate) : "Not yet" },
     ...(finalPayment
       ? [
-          { label: "Paid", value: formatLongDate(finalPayment.paidDate) },
-          buildAmountFact(invoice, "Amount paid", invoice.paidCents),
+          { label: "Paid", value: formatLongDate(finalPayment.date) },
+          buildAmountFact(invoice, "Amount paid", invoice.paidCents + invoice.creditCents),
         ]
       : [
           { label: "Due", value: formatLongDate(dueDate) },
@@ -48,22 +48,26 @@ const buildFacts = (invoice) => {
 };
 
 const buildTotalsSection = (invoice) => {
-  const refundedCents = sumBy(invoice.payments, ({ amountCents }) => Math.max(0, -amountCents));
+  const refundedCents = sumBy(invoice.payments, ({ kind, amountCents }) =>
+    kind === "refund" ? -amountCents : 0,
+  );
+  const { paidCents, creditCents, writeOffCents, balanceWriteOffCents } = invoice;
   const listRowsIfNonzero = (label, cents) =>
     cents === 0 ? [] : [buildAmountRow(invoice, label, cents)];
   const settlementRows =
     invoice.status === "void"
       ? listRowsIfNonzero("Voided", -invoice.totalCents)
       : [
-          ...listRowsIfNonzero("Payments", -invoice.paidCents - refundedCents),
+          ...listRowsIfNonzero("Payments", -paidCents - creditCents - refundedCents),
           ...listRowsIfNonzero("Refunds", refundedCents),
-          ...listRowsIfNonzero("Written off", -invoice.writeOffCents),
+          ...listRowsIfNonzero("Refunded, not owed", balanceWriteOffCents - writeOffCents),
+          ...listRowsIfNonzero("Written off", -balanceWriteOffCents),
         ];
   return {
     type: "totals",
     rows: [...buildTotalRows(invoice), ...settlementRows],
     highlight: buildAmountRow(invoice, "Balance due", Math.max(0, invoice.balanceCents)),
-    trailingRows: listRowsIfNonzero("Credit on your account", getCreditCents(invoice)),
+    trailingRows: listRowsIfNonzero("Credit on your account", creditCents),
   };
 };
 
@@ -73,11 +77,14 @@ const buildPaymentsSection = (invoice) => ({
   heading: "Payments",
   isKeptTogether: true,
   columns: [{ label: "Method" }, { label: "Date", width: 160 }, AMOUNT_COLUMN],
-  rows: invoice.payments.map(({ amountCents, method, paidDate }) => ({
+  rows: invoice.payments.map((event) => ({
     cells: [
-      joinDetails(amountCents < 0 && "Refund", PAYMENT_METHOD_LABELS[method]),
-      formatLongDate(paidDate),
-      formatAmount(invoice, amountCents),
+      joinDetails(
+        formatEventTitle(event),
+        describeSourcePayment(event, (cents) => formatAmount(invoice, cents), formatLongDate),
+      ),
+      formatLongDate(event.date),
+      formatAmount(invoice, getEventCents(event)),
     ],
   })),
 });

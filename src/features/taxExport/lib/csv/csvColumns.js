@@ -1,63 +1,13 @@
-import Big from "big.js";
-import { formatPlainAmount, roundCents } from "../../../../helpers/money.js";
-import { sumBy } from "../../../../helpers/numbers.js";
+import { formatPlainAmount } from "../../../../helpers/money.js";
 import { joinLines } from "../../../documents/lib/content/formatting.js";
 import { EXPENSE_CATEGORIES } from "../../../expenses/constants.js";
-import { INVOICE_STATUS_CONFIG, PAYMENT_METHOD_LABELS } from "../../../invoices/constants.js";
-import { getSettlementStatus, isFullyRefunded } from "../../../invoices/lib/invoiceStatus.js";
-import { computeLineCents } from "../../../pricing/lib/computeTotals.js";
 import { formatRate } from "../../../trips/lib/mileageRates.js";
 import { convertMiles } from "../../../trips/lib/miles.js";
 import { isCoveredByMileage } from "../computeTaxSummary.js";
-import { escapeText } from "./encodeCsv.js";
-
-const createTextColumn = (field) => (record) => escapeText(record[field]);
-const createAmountColumn = (field) => (record) => formatPlainAmount(record[field]);
+import { createAmountColumn, createTextColumn, escapeText } from "./encodeCsv.js";
+import { buildInvoiceColumns, buildPaymentColumns } from "./incomeColumns.js";
 
 const JOB_COLUMNS = { Job: createTextColumn("jobTitle"), Client: createTextColumn("clientName") };
-
-const formatInvoiceStatus = (invoice) =>
-  isFullyRefunded(invoice) ? "Refunded" : INVOICE_STATUS_CONFIG[getSettlementStatus(invoice)].label;
-
-/** The taxable lines less their share of the discount; 0 on an invoice with no tax rate. */
-const computeTaxableCents = ({ linesJson, subtotalCents, discountCents, taxPct }) => {
-  if (taxPct === 0 || subtotalCents === 0) return 0;
-  const taxableLines = JSON.parse(linesJson).filter(({ taxable }) => taxable);
-  const lineCents = new Big(sumBy(taxableLines, computeLineCents));
-  return roundCents(lineCents.times(subtotalCents - discountCents).div(subtotalCents));
-};
-
-const buildInvoiceColumns = ({ region }) => ({
-  Invoice: createTextColumn("number"),
-  "Issue date": ({ issueDate }) => issueDate,
-  "Due date": ({ dueDate }) => dueDate,
-  Client: createTextColumn("clientName"),
-  Status: formatInvoiceStatus,
-  Subtotal: createAmountColumn("subtotalCents"),
-  Discount: createAmountColumn("discountCents"),
-  "Taxable amount": (invoice) => formatPlainAmount(computeTaxableCents(invoice)),
-  [`${region.taxLabel} %`]: ({ taxPct }) => taxPct,
-  [region.taxLabel]: createAmountColumn("taxCents"),
-  Tip: createAmountColumn("tipCents"),
-  Total: createAmountColumn("totalCents"),
-  "Paid to date": createAmountColumn("paidCents"),
-  "Written off": createAmountColumn("writeOffCents"),
-  Balance: createAmountColumn("balanceCents"),
-});
-
-const buildPaymentColumns = ({ region }) => ({
-  Date: ({ paidDate }) => paidDate,
-  Type: ({ amountCents }) => (amountCents < 0 ? "Refund" : "Payment"),
-  Invoice: createTextColumn("number"),
-  Client: createTextColumn("clientName"),
-  Method: ({ method }) => PAYMENT_METHOD_LABELS[method],
-  Amount: createAmountColumn("amountCents"),
-  [region.taxLabel]: createAmountColumn("taxCents"),
-  "Gross receipts": ({ amountCents, taxCents }) => formatPlainAmount(amountCents - taxCents),
-  "Tip included": createAmountColumn("tipCents"),
-  Note: ({ sourceNumber, note }) =>
-    escapeText(sourceNumber ? `Overpayment moved from ${sourceNumber}. ${note ?? ""}` : note),
-});
 
 const buildExpenseColumns = ({ region, summary }) => {
   const isCovered = ({ category }) => isCoveredByMileage(category, summary.mileage);

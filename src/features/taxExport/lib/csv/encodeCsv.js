@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { formatPlainAmount } from "../../../../helpers/money.js";
 
 // Without it, Excel reads the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = "\ufeff";
@@ -21,3 +22,6 @@ export const encodeCsv = (columns, records) => {
   const rows = records.map((record) => headers.map((header) => columns[header](record)));
   return new TextEncoder().encode(`${BYTE_ORDER_MARK}${Papa.unparse([headers, ...rows])}\r\n`);
 };
+
+export const createTextColumn = (field) => (record) => escapeText(record[field]);
+export const createAmountColumn = (field) => (record) => formatPlainAmount(record[field]);

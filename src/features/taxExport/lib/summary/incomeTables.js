@@ -1,4 +1,5 @@
 import { formatNumber } from "../../../../helpers/numbers.js";
+import { formatCount, joinWithAnd } from "../../../../helpers/text.js";
 import { formatLine, LINE_COLUMN } from "./buildTable.js";
 
 const QUARTER_LABELS = ["Q1: Jan – Mar", "Q2: Apr – Jun", "Q3: Jul – Sep", "Q4: Oct – Dec"];
@@ -9,6 +10,7 @@ export const defineIncomeTable = ({ region, summary: { income } }) => ({
   rows: [
     ["Payments received", "", income.receivedCents],
     ["Refunds given", "", income.refundCents],
+    ...(income.returnedCents ? [["Payments returned", "", income.returnedCents]] : []),
     [`${region.taxLabel} collected`, "", -income.taxCents],
   ],
   totalRow: ["Gross receipts", formatLine("1"), income.grossReceiptsCents],
@@ -31,17 +33,35 @@ export const defineQuarterTable = ({ region, summary: { income } }) => {
 };
 
 export const defineMethodTable = ({ summary: { income } }) => {
-  const buildRow = ({ label, paymentCount, receivedCents, refundCents, netCents }) => [
+  const buildRow = ({
     label,
-    formatNumber(paymentCount),
+    paymentCount,
     receivedCents,
     refundCents,
+    returnedCents,
     netCents,
-  ];
+  }) => [label, formatNumber(paymentCount), receivedCents + returnedCents, refundCents, netCents];
   return {
-    heading: "Payments by method",
+    heading: `Payments by method${income.returnedCents ? ", less returned payments" : ""}`,
     columns: { Method: null, Entries: 60, Received: 120, Refunded: 120, "Net received": 110 },
     rows: income.methods.map(buildRow),
     totalRow: buildRow({ ...income, label: "All methods" }),
   };
 };
+
+const ROW_NOUNS = {
+  payment: ["payment"],
+  refund: ["refund (negative)", "refunds (negative)"],
+  return: ["returned payment (negative)", "returned payments (negative)"],
+  credit: ["use of credit", "uses of credit"],
+  void: ["move to credit", "moves to credit"],
+};
+
+/** The rows of payments.csv by type: "3 payments and 1 refund (negative)". */
+export const describePaymentRows = (rows) =>
+  joinWithAnd(
+    Object.entries(ROW_NOUNS).flatMap(([kind, nouns]) => {
+      const rowCount = rows.filter((row) => row.kind === kind).length;
+      return rowCount > 0 || kind === "payment" ? formatCount(rowCount, ...nouns) : [];
+    }),
+  );

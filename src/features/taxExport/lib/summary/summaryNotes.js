@@ -2,6 +2,7 @@ import { formatMoney } from "../../../../helpers/money.js";
 import { sumBy } from "../../../../helpers/numbers.js";
 import { formatCount } from "../../../../helpers/text.js";
 import { formatDistance } from "../../../trips/lib/miles.js";
+import { describePaymentRows } from "./incomeTables.js";
 
 // Each function returns paragraphs, of which the falsy ones do not apply.
 
@@ -24,14 +25,12 @@ export const listFileNotes = ({ records, summary, currency, missingReceiptCount 
   const billedCents = sumBy(billedInvoices, ({ totalCents }) => totalCents);
   const voidCount = records.invoices.length - billedInvoices.length;
   const voidText = voidCount > 0 ? `, plus ${voidCount} marked Void` : "";
-  const refundCount = records.payments.filter(({ amountCents }) => amountCents < 0).length;
-  const refundText = refundCount > 0 ? ` and ${formatCount(refundCount, "refund")} (negative)` : "";
   const fileCount = summary.receiptCount - missingReceiptCount;
   const fileText =
     fileCount > 0 ? `, with ${formatCount(fileCount, "file")} in the receipts folder` : "";
   return [
     `invoices.csv: ${formatCount(billedInvoices.length, "invoice")} issued for ${formatMoney(billedCents, currency)}${voidText}. Drafts are left out.`,
-    `payments.csv: ${formatCount(records.payments.length - refundCount, "payment")}${refundText}.`,
+    `payments.csv: ${describePaymentRows(records.payments)}.`,
     `expenses.csv: ${formatCount(records.expenses.length, "expense")}${fileText}.`,
     `trips.csv: the mileage log of ${formatCount(records.trips.length, "trip")}.`,
   ];

@@ -1,0 +1,130 @@
+import { getMaxDate } from "../../../../helpers/dates.js";
+import { AppError } from "../../../../helpers/errors.js";
+import { MAX_AMOUNT_CENTS } from "../../../../helpers/limits.js";
+import { formatMoney } from "../../../../helpers/money.js";
+import { sumBy } from "../../../../helpers/numbers.js";
+import { MAX_TOTAL_MESSAGE } from "../../../pricing/lib/pricingSchema.js";
+import { isInvoiceOpen } from "../invoiceStatus.js";
+import {
+  addAllocation,
+  computeCreditCents,
+  computePayableCents,
+  coverDebts,
+  findById,
+  sumCents,
+  upsertRecord,
+} from "./ledger.js";
+import spreadAmount from "./spreadAmount.js";
+
+/** A part for each open invoice of the account that `parts` lacks, oldest first. */
+export const listOpenParts = (account, parts = []) =>
+  account.invoices
+    .filter(
+      (invoice) => isInvoiceOpen(invoice) && !parts.some((part) => part.invoiceId === invoice.id),
+    )
+    .map(({ id, balanceCents }) => ({ invoiceId: id, maxCents: balanceCents }));
+
+const createPartError = (index, amountCents, maxCents, userMessage) =>
+  new AppError("INVALID_ALLOCATION", `amountCents (${amountCents}) exceeds ${maxCents}`, {
+    userMessage,
+    field: `allocations.${index}.amountCents`,
+  });
+
+// Adds `invoice` and `maxCents` to each part, and rejects a chosen amount that is too large.
+const resolveParts = (account, parts, availableCents) => {
+  let remainingCents = availableCents;
+  return parts.map((part, index) => {
+    const invoice = findById(account.invoices, part.invoiceId);
+    const payableCents = invoice ? Math.max(0, computePayableCents(account, invoice)) : 0;
+    if (part.amountCents > payableCents) {
+      const userMessage = `Only ${formatMoney(payableCents, account.currency)} is owed.`;
+      throw createPartError(index, part.amountCents, payableCents, userMessage);
+    }
+    if (part.amountCents > remainingCents) {
+      const userMessage = `Only ${formatMoney(remainingCents, account.currency)} of the payment is left.`;
+      throw createPartError(index, part.amountCents, remainingCents, userMessage);
+    }
+    remainingCents -= part.amountCents ?? 0;
+    return {
+      ...part,
+      invoice,
+      payableCents,
+      maxCents: Math.min(payableCents, part.maxCents ?? Infinity),
+    };
+  });
+};
+
+const createOverpaymentError = (account, parts, excessCents, tipPart) => {
+  const paidParts = parts.filter((part) => part.amountCents > 0 || part === tipPart);
+  const otherParts = listOpenParts(account, parts);
+  const isFullyPaid = parts.every((part) => part.amountCents >= part.maxCents);
+  return new AppError("OVERPAYMENT", `amountCents exceeds its allocations by ${excessCents}`, {
+    userMessage: `That's ${formatMoney(excessCents, account.currency)} more than ${isFullyPaid ? "the balance" : "the parts you chose"}.`,
+    field: "amountCents",
+    details: {
+      excessCents,
+      isTipAllowed: Boolean(tipPart),
+      billCents: sumBy(paidParts, ({ invoice }) => invoice.totalCents - invoice.tipCents),
+      otherInvoiceCount: otherParts.length,
+    },
+  });
+};
+
+const assertTipWithinLimit = ({ totalCents }, tipCents) => {
+  if (totalCents + tipCents <= MAX_AMOUNT_CENTS) return;
+  const message = `totalCents (${totalCents}) plus tipCents (${tipCents}) exceeds ${MAX_AMOUNT_CENTS}`;
+  throw new AppError("INVALID_INPUT", message, {
+    userMessage: MAX_TOTAL_MESSAGE,
+    field: "amountCents",
+  });
+};
+
+/**
+ * Adds `payment`, which has no allocations, and allocates it to the client's debt and then to
+ * `parts`: `[{ invoiceId, amountCents?, maxCents?, creditDate?, sequenceNo? }]`. A part with a
+ * `creditDate` is a use of credit on that date. When more than `allowedCreditCents` is left,
+ * `overpayment` must be "credit" or "tip".
+ */
+export const allocatePayment = (previousAccount, payment, options) => {
+  const { parts: chosenParts, isSpread, overpayment, allowedCreditCents = 0 } = options;
+  const { id: paymentId, paidDate } = payment;
+  const account = coverDebts(
+    upsertRecord(previousAccount, "payments", payment),
+    [payment],
+    paidDate,
+  );
+  const availableCents = computeCreditCents(account, payment);
+  const allParts = [...chosenParts, ...(isSpread ? listOpenParts(account, chosenParts) : [])];
+  const parts = spreadAmount(availableCents, resolveParts(account, allParts, availableCents));
+
+  // The invoice that takes the tip or shows the credit.
+  const mainPart =
+    parts.find(
+      ({ invoiceId, invoice }) => invoiceId === payment.invoiceId && invoice.status !== "void",
+    ) ?? parts.findLast(({ amountCents }) => amountCents > 0);
+  const tipPart = mainPart?.amountCents === mainPart?.payableCents ? mainPart : undefined;
+  const excessCents = availableCents - sumCents(parts) - allowedCreditCents;
+  const tipCents = excessCents > 0 && overpayment !== "credit" ? excessCents : 0;
+  if (tipCents > 0) {
+    if (overpayment !== "tip" || !tipPart) {
+      throw createOverpaymentError(account, parts, excessCents, tipPart);
+    }
+    assertTipWithinLimit(tipPart.invoice, tipCents);
+  }
+
+  return parts.reduce(
+    (nextAccount, part) => {
+      const addedTipCents = part === tipPart ? tipCents : 0;
+      return addAllocation(nextAccount, {
+        paymentId,
+        invoiceId: part.invoiceId,
+        kind: part.creditDate ? "credit" : "payment",
+        date: getMaxDate(paidDate, part.creditDate),
+        sequenceNo: part.sequenceNo,
+        amountCents: part.amountCents + addedTipCents,
+        addedTipCents,
+      });
+    },
+    upsertRecord(account, "payments", { ...payment, invoiceId: mainPart?.invoiceId ?? null }),
+  );
+};

@@ -1,0 +1,27 @@
+// Both statements take the first and the last date of a year.
+
+/** Sums by quarter and method. `paymentCount` counts the events that moved money. */
+export const PAYMENT_GROUPS_SQL = `
+  SELECT (CAST(substr(date, 6, 2) AS INTEGER) + 2) / 3 AS quarter, method,
+    count(DISTINCT kind || paymentId) FILTER (WHERE kind NOT IN ('credit', 'void')) AS paymentCount,
+    sum(iif(kind = 'payment', event.amountCents, 0)) AS receivedCents,
+    sum(iif(kind = 'refund', event.amountCents, 0)) AS refundCents,
+    sum(iif(kind = 'return', event.amountCents, 0)) AS returnedCents,
+    sum(taxCents) AS taxCents, sum(tipCents) AS tipCents, sum(taxableCents) AS taxableCents
+  FROM incomeEvents AS event CROSS JOIN payments ON id = paymentId
+  WHERE date BETWEEN ? AND ? GROUP BY quarter, method`;
+
+/** The rows of payments.csv. The client's name is the one on the invoice, where there is one. */
+export const PAYMENT_RECORDS_SQL = `
+  SELECT date, kind, method, paidDate, note, payments.amountCents AS paymentCents,
+    coalesce(group_concat(paid.number, ', '), own.number) AS number,
+    coalesce(min(paid.partiesJson ->> '$.client.name'), own.partiesJson ->> '$.client.name',
+      (SELECT name FROM clients WHERE id = payments.clientId)) AS clientName,
+    sum(event.amountCents) AS amountCents, sum(iif(paid.id IS NULL, 0, event.amountCents)) AS allocatedCents,
+    sum(event.taxCents) AS taxCents, sum(event.tipCents) AS tipCents, sum(taxableCents) AS taxableCents
+  FROM incomeEvents AS event CROSS JOIN payments ON payments.id = paymentId
+    LEFT JOIN invoices AS paid ON paid.id = event.invoiceId
+    LEFT JOIN invoices AS own ON own.id = payments.invoiceId
+  WHERE date BETWEEN ? AND ? GROUP BY date, paymentId, kind
+  HAVING sum(event.amountCents) != 0 OR count(paid.id) > 0
+  ORDER BY date, payments.createdAt, payments.rowid, max(event.sequenceNo)`;
