@@ -39,6 +39,7 @@ const FEATURE_ORDER = [
   "reminders",
   "calendarSync",
   "lock",
+  "clientExport",
   "clientImport",
   "search",
   "backup",

@@ -1,4 +1,4 @@
-import { getClientFilePath } from "../dev/testing/clientFileFixtures.js";
+import { buildWorkbook, getClientFilePath } from "../dev/testing/clientFileFixtures.js";
 import { expect, test } from "./support/test.js";
 
 const buildFile = (content) => ({
@@ -47,9 +47,33 @@ test("the preview corrects a column, deselects a row and explains a skipped one"
   ]);
 });
 
-test("an Excel workbook gets the steps to save it as CSV", async ({ app }) => {
+test("a workbook's sheet can be chosen, and a column that is left out is kept in one tap", async ({
+  app,
+}) => {
+  const workbook = await buildWorkbook({
+    Homes: [
+      ["Name", "Phone"],
+      ["Ana", 5550100101],
+    ],
+    Offices: [
+      ["Name", "Phone", "Rate"],
+      ["Bo", 5550100102, 120],
+    ],
+  });
+  await chooseFile(app, buildFile(workbook));
+  await app.tap("Offices", "radio");
+  await app.tap("Keep Rate in the notes");
+  await expect(app.getText(/Rate: 120/)).toBeVisible();
+  await app.tap("Add 1 client");
+  await expect(app.getText("Added 1 client")).toBeVisible();
+  expect(await app.callApi("clientApi.listClients")).toMatchObject([
+    { name: "Bo", phone: "5550100102", notes: "Rate: 120" },
+  ]);
+});
+
+test("a damaged workbook gets a message that names the cause", async ({ app }) => {
   await chooseFile(app, buildFile("PK\x03\x04"));
-  await expect(app.getText(/Excel.*CSV UTF-8/)).toBeVisible();
+  await expect(app.getText(/workbook is damaged/)).toBeVisible();
   await app.tap("OK");
   await expect(app.getButton("Choose file")).toBeEnabled();
 });

@@ -54,7 +54,7 @@ export const addFeaturedClients = (day) =>
   Object.fromEntries(
     Object.entries(CLIENTS).map(([key, [name, contactName, street, notes]], index) => {
       const phone = `(555) 010-01${index + 5}0`;
-      const email = `office@${buildSearchText(name)}.example`;
+      const email = `office@${buildSearchText(name).replaceAll(" ", "")}.example`;
       const client = addClient(day, { name, phone, email, address: `${street}, Fairview`, notes });
       return [key, { ...client, contactName }];
     }),

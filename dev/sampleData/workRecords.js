@@ -29,7 +29,7 @@ export const addRandomClient = (day) => {
   return addClient(day, {
     name,
     phone: `(555) 01${getInteger(1, 9)}-${getInteger(1000, 9999)}`,
-    email: `${buildSearchText(name)}${getInteger(1, 99)}@example.com`,
+    email: `${buildSearchText(name).replaceAll(" ", "")}${getInteger(1, 99)}@example.com`,
     address: `${getInteger(10, 2999)} ${pickItem(STREETS)}, Fairview`,
     notes: getBoolean(0.3) ? `Gate code ${getInteger(1000, 9999)}` : null,
   });

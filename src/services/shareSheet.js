@@ -4,6 +4,7 @@ const UNIFORM_TYPE_IDENTIFIERS = {
   "application/pdf": "com.adobe.pdf",
   "application/zip": "public.zip-archive",
   "image/jpeg": "public.jpeg",
+  "text/csv": "public.comma-separated-values-text",
 };
 
 const shareSheet = {

@@ -8,9 +8,6 @@ const tablesSql = `
     notes TEXT,
     sortName TEXT NOT NULL,
     searchText TEXT NOT NULL,
-    nameKey TEXT NOT NULL,
-    phoneKey TEXT,
-    emailKey TEXT,
     isTaxExempt INTEGER NOT NULL DEFAULT 0,
     -- NULL follows businessProfile.defaultDueDays.
     dueDays INTEGER CHECK (dueDays >= 0),

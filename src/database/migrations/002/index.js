@@ -11,6 +11,7 @@ import profile from "./profile.js";
 import proof from "./proof.js";
 import properties from "./properties.js";
 import schedule from "./schedule.js";
+import searchText from "./searchText.js";
 import timeEntries from "./timeEntries.js";
 import trips from "./trips.js";
 
@@ -29,6 +30,7 @@ const SCHEMA_PARTS = [
   trips,
   expenses,
   media,
+  searchText,
 ];
 
 const migrateToVersion2 = (transaction, reportProgress) =>

@@ -7,6 +7,7 @@ import {
   useArrayPages,
 } from "../../../components/index.js";
 import { COLUMN_ROLE_LABELS } from "../constants.js";
+import listDataColumns from "../lib/table/listDataColumns.js";
 import { buildExcerpt } from "../lib/words.js";
 
 const ROLE_OPTIONS = Object.entries(COLUMN_ROLE_LABELS).map(([value, label]) => ({ value, label }));
@@ -14,17 +15,7 @@ const ROLE_OPTIONS = Object.entries(COLUMN_ROLE_LABELS).map(([value, label]) => 
 /** The columns that have values, each with a picker for its role. */
 const ColumnList = ({ columns, header, onChangeRole }) => {
   const [editedColumn, setEditedColumn] = useState(null);
-  const items = useMemo(
-    () =>
-      columns
-        .map((column, index) => ({
-          ...column,
-          index,
-          label: buildExcerpt(column.header) || `Column ${index + 1}`,
-        }))
-        .filter(({ example }) => example),
-    [columns],
-  );
+  const items = useMemo(() => listDataColumns(columns), [columns]);
 
   return (
     <>
@@ -50,7 +41,7 @@ const ColumnList = ({ columns, header, onChangeRole }) => {
           subtitle="What does this column hold?"
           options={ROLE_OPTIONS}
           value={editedColumn.role}
-          onSelect={(role) => onChangeRole(editedColumn.index, role)}
+          onSelect={(role) => onChangeRole([editedColumn], role)}
           onClose={() => setEditedColumn(null)}
         />
       ) : null}

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText, Card, CheckboxIcon, StatusPill } from "../../../components/index.js";
-import { joinDetails } from "../../../helpers/text.js";
+import { formatCount, joinDetails } from "../../../helpers/text.js";
 import { isImportable } from "../lib/duplicates.js";
 
 const getStatus = ({ match, isArchived }) => {
@@ -12,10 +12,14 @@ const getStatus = ({ match, isArchived }) => {
 };
 
 const EntryCard = ({ entry, isSelected, onChange }) => {
-  const { name, phone, email, address, notes } = entry.client;
+  const { name, phone, email, address, notes, properties } = entry.client;
   const status = getStatus(entry);
-  const matchText = entry.match?.name && `Same phone or email as ${entry.match.name}`;
-  const details = [joinDetails(phone, email), matchText, address, notes].filter(Boolean).join("\n");
+  const matchText = entry.match?.name && `Same ${entry.match.field} as ${entry.match.name}`;
+  const propertyText =
+    properties?.length > 0 && formatCount(properties.length, "property", "properties");
+  const details = [joinDetails(phone, email), matchText, joinDetails(address, propertyText), notes]
+    .filter(Boolean)
+    .join("\n");
 
   return (
     <Card

@@ -14,13 +14,12 @@ const SOURCES = [
   {
     icon: "briefcase",
     title: "Another invoicing app",
-    subtitle:
-      "Export your customers as CSV from Jobber, Housecall Pro, Square, QuickBooks or the like.",
+    subtitle: "Export your customers from Jobber, Housecall Pro, Square, QuickBooks or the like.",
   },
   {
     icon: "grid",
     title: "Your own spreadsheet",
-    subtitle: "Save it as CSV UTF-8. The columns can be in any order.",
+    subtitle: "An Excel workbook (.xlsx) or a CSV. The columns can be in any order.",
   },
 ];
 

@@ -4,9 +4,10 @@ import { formatNumber } from "../../../helpers/numbers.js";
 import { hasNameColumn } from "../lib/parseClientFile.js";
 import ColumnList from "./ColumnList.js";
 import EntryList from "./EntryList.js";
+import OmittedColumnsCard from "./OmittedColumnsCard.js";
 import SkippedRowList from "./SkippedRowList.js";
 
-/** `fileCard` is the element above the tabs. */
+/** `fileCard` is the element above the tabs. `onChangeRole(columns, role)` gets items of listDataColumns. */
 const ImportPreview = ({
   preview: { table, entries, skippedRows },
   selection,
@@ -31,6 +32,12 @@ const ImportPreview = ({
           message="Which column holds your clients' names? Set it to Name under Columns."
         />
       )}
+      {tab === "clients" && table.columns ? (
+        <OmittedColumnsCard
+          columns={table.columns}
+          onKeep={(columns) => onChangeRole(columns, "notes")}
+        />
+      ) : null}
     </>
   );
 
@@ -41,7 +48,7 @@ const ImportPreview = ({
   return (
     <SkippedRowList
       skippedRows={skippedRows}
-      rowLabel={table.columns ? "Row" : "Contact"}
+      rowLabel={table.format === "vCard" ? "Contact" : "Row"}
       header={header}
     />
   );

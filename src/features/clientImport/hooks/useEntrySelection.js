@@ -20,7 +20,13 @@ const useEntrySelection = (entries) => {
   );
   const selectedEntries = useMemo(() => entries.filter(getIsSelected), [entries, getIsSelected]);
 
-  return { selectedEntries, getIsSelected, setIsSelected, hasChoices: choices.size > 0 };
+  return {
+    selectedEntries,
+    getIsSelected,
+    setIsSelected,
+    hasChoices: choices.size > 0,
+    clearChoices: () => setChoices(new Map()),
+  };
 };
 
 export default useEntrySelection;

@@ -14,7 +14,7 @@ const NOT_A_PHONE_PATTERN =
  * Returns `{ phones, emails, hasOtherText }` for a cell that can hold several values, with labels.
  * `hasOtherText` means that it also says something else, such as "call after 5".
  */
-export const extractContactDetails = (text) => {
+export const extractContactDetails = (text, countryCode) => {
   if (text.length > MAX_CONTACT_TEXT_LENGTH || NOT_A_PHONE_PATTERN.test(text)) {
     return { phones: [], emails: [], hasOtherText: true };
   }
@@ -24,7 +24,7 @@ export const extractContactDetails = (text) => {
   const remainder = emails
     .reduce((rest, email) => rest.replace(email, ";"), text)
     .replace(FAX_PATTERN, ";");
-  const numbers = findPhoneNumbers(remainder);
+  const numbers = findPhoneNumbers(remainder, countryCode);
   const phones = numbers
     .filter(({ number }) => isCompleteNumber(number))
     .map(({ number, extension }) => (extension ? `${number} x${extension}` : number));

@@ -7,7 +7,7 @@ import {
 } from "../../../../dev/testing/clientFileFixtures.js";
 import { parseClientFile } from "./parseClientFile.js";
 
-const FILE_NAMES = readdirSync(CLIENT_FILE_DIRECTORY);
+const FILE_NAMES = readdirSync(CLIENT_FILE_DIRECTORY).filter((name) => name.includes("."));
 const PHONE = "555-010-0101";
 
 const readSample = (fileName) => readFileSync(getClientFilePath(fileName), "utf8");
@@ -76,6 +76,47 @@ test.each([
   ["spaces before quotes", `Phone, Name\n"${PHONE}", "Ana Ruiz"`],
 ])("reads a file with %s", (_, text) => {
   expect(parseClients(text)).toMatchObject([{ name: "Ana Ruiz", phone: PHONE, notes: null }]);
+});
+
+test.each([
+  ["spanish-plural-headings.csv", { name: "Lucia Ferrano", address: "Calle Olmo 4" }, 2],
+  [
+    "german-house-number.csv",
+    { name: "Lindner Bau GmbH", address: "Ahornweg 24a, Berlin, 10115" },
+    2,
+  ],
+  [
+    "no-headings-with-county.csv",
+    { name: "Ada Fenwick", address: "12 Elm St, Salem, MA 01970" },
+    3,
+  ],
+  ["each-row-quoted.csv", { name: "Ada Fenwick", address: "12 Elm St", phone: "978-555-0141" }, 2],
+])("reads %s", (fileName, expectedClient, clientCount) => {
+  const clients = parseClients(readSample(`irregular/${fileName}`));
+  expect(clients).toHaveLength(clientCount);
+  expect(clients[0]).toMatchObject(expectedClient);
+});
+
+test("skips section headings, and keeps clients that have only a name", () => {
+  const lines = ["Name,Phone", "EAST SIDE,", `Ana,${PHONE}`, "IKEA,", "Bi-weekly clients,", "Bo,"];
+  const { clients, skippedRows } = parseClientFile(
+    [...lines, "Oakland:,", "Cy Monday,"].join("\n"),
+  );
+  expect(clients.map(({ name }) => name)).toEqual(["Ana", "IKEA", "Bo", "Cy Monday"]);
+  expect(skippedRows.map(({ rowNumber }) => rowNumber)).toEqual([2, 5, 7]);
+});
+
+test("several addresses become properties, but a post office box and a respelling do not", () => {
+  const headers = "Name,Service address,Billing address";
+  const rows = [
+    "Ana,1 Elm St,2 Oak Ave",
+    "Bo,1 Elm St,PO Box 4",
+    'Cy,1 Elm St,"1 Elm Street, Lodi"',
+  ];
+  const [ana, bo, cy] = parseClients([headers, ...rows].join("\n"));
+  expect(ana.properties).toMatchObject([{ address: "1 Elm St" }, { address: "2 Oak Ave" }]);
+  expect([bo.properties, bo.notes]).toEqual([undefined, "Other address: PO Box 4"]);
+  expect([cy.properties, cy.address]).toEqual([undefined, "1 Elm Street, Lodi"]);
 });
 
 test("follows a second header that reorders and adds columns", () => {
@@ -172,7 +213,8 @@ test.each([
   ["Name,Phone\n", /no clients/],
   ["Date,Description,Amount\n2027-01-04,Coffee shop,4.50", /No column holds names/],
   [`Name,Phone\nAna,${PHONE}\n"Bo,${PHONE}\nCy,${PHONE}`, /^Row 3 has a quotation mark/],
-  ["Name\nZo\ufffd", /CSV UTF-8/],
+  ["Name\nZo\ufffd", /^Line 2 .*already damaged.*“Zo\ufffd”.*CSV UTF-8/],
+  [`Name${",".repeat(500)}Notes\nAna`, /500 columns/],
   ["%PDF-1.7", /isn't a CSV or vCard/],
 ])("rejects %j with its cause", (text, pattern) => {
   expect(() => parseClientFile(text)).toThrow(

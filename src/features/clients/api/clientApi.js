@@ -1,8 +1,9 @@
 import { AppError, requireRecord } from "../../../helpers/errors.js";
-import { buildSearchCondition } from "../../../helpers/searchText.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { clientSchema } from "../lib/clientSchema.js";
+import { findDuplicateClient } from "./clientMatches.js";
 import { buildClientRow, readClient, updateClientArchived, updateClientRow } from "./clientRows.js";
+import { buildClientCondition, buildRelevanceOrder } from "./clientSearch.js";
 
 const readRecordCounts = (executor, id) =>
   executor.getFirst(
@@ -19,19 +20,20 @@ const readRecordCounts = (executor, id) =>
 const clientApi = {
   getClient: ({ database }, id) => readClient(database, id),
 
-  /** In name order. `query` matches the name, phone, email and address. */
+  /** In name order, with the best matches of `query` first. An `isArchived` of null lists all. */
   listClients: ({ database }, { limit = -1, offset = 0, query = "", isArchived = false } = {}) => {
-    const condition = buildSearchCondition("searchText", query);
+    const condition = buildClientCondition(query);
+    const order = buildRelevanceOrder(query);
     return database.getAll(
-      `SELECT * FROM clients WHERE isArchived = ? AND ${condition.sql}
-       ORDER BY sortName, rowid LIMIT ? OFFSET ?`,
-      [isArchived, ...condition.params, limit, offset],
+      `SELECT * FROM clients WHERE isArchived BETWEEN ? AND ? AND ${condition.sql}
+       ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
+      [isArchived ?? 0, isArchived ?? 1, ...condition.params, ...order.params, limit, offset],
     );
   },
 
   /** Resolves to `{ activeCount, archivedCount }` of the clients that match `query`. */
   countClients: ({ database }, query = "") => {
-    const { sql, params } = buildSearchCondition("searchText", query);
+    const { sql, params } = buildClientCondition(query);
     return database.getFirst(
       `SELECT (SELECT COUNT(*) FROM clients WHERE isArchived = 0 AND ${sql}) AS activeCount,
               (SELECT COUNT(*) FROM clients WHERE isArchived = 1 AND ${sql}) AS archivedCount`,
@@ -47,6 +49,9 @@ const clientApi = {
       "SELECT COUNT(*) FROM jobs JOIN photos ON photos.jobId = jobs.id WHERE jobs.clientId = ?",
       [id],
     ),
+
+  /** Resolves to `{ client, isSame, field }` for a saved client that `values` duplicates, or null. */
+  findDuplicate: ({ database }, values) => findDuplicateClient(database, values),
 
   createClient: async (services, input) => {
     const row = buildClientRow(services, parseInput(clientSchema, input));

@@ -3,7 +3,7 @@ import { buildSearchText } from "../../../helpers/searchText.js";
 import { foldText } from "../../../helpers/text.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { clientSchema } from "../lib/clientSchema.js";
-import { buildMatchKeys } from "../lib/matchKeys.js";
+import { CONTACT_FIELDS, listFieldValues } from "../lib/extraValues.js";
 
 export const readClient = (executor, id) =>
   executor.getFirst("SELECT * FROM clients WHERE id = ?", [id]);
@@ -12,21 +12,18 @@ export const requireClient = async (executor, id) =>
   requireRecord(await readClient(executor, id), "client", id);
 
 /** The editable columns, and those derived from them. */
-export const buildClientColumns = ({ name, phone, email, address, notes }) => {
-  const keys = buildMatchKeys({ name, phone, email });
-  return {
-    name,
-    phone: phone ?? null,
-    email: email ?? null,
-    address: address ?? null,
-    notes: notes ?? null,
-    sortName: foldText(name),
-    searchText: buildSearchText(name, phone, email, address),
-    nameKey: keys.name,
-    phoneKey: keys.phone,
-    emailKey: keys.email,
-  };
-};
+export const buildClientColumns = (values) => ({
+  name: values.name,
+  phone: values.phone ?? null,
+  email: values.email ?? null,
+  address: values.address ?? null,
+  notes: values.notes ?? null,
+  sortName: foldText(values.name),
+  searchText: buildSearchText(
+    values.name,
+    ...CONTACT_FIELDS.flatMap((field) => listFieldValues(values, field)),
+  ),
+});
 
 /** A new row from `values` that clientSchema has validated. */
 export const buildClientRow = ({ crypto, clock }, values) => ({

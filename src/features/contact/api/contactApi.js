@@ -1,4 +1,5 @@
 import { AppError } from "../../../helpers/errors.js";
+import { readProfile } from "../../profile/api/profileRows.js";
 import {
   buildCallUrl,
   buildDirectionsUrl,
@@ -18,15 +19,21 @@ const openExternalApp = async ({ linking }, url, userMessage) => {
   }
 };
 
+const readCountryCode = async ({ database }) => (await readProfile(database)).countryCode;
+
 /** Each method hands over to another app, where the user still has to call or send. */
 const contactApi = {
-  openCall: (services, phone) =>
-    openExternalApp(services, buildCallUrl(phone), `No call was started. The number is ${phone}.`),
-
-  openTextMessage: (services, phone, body) =>
+  openCall: async (services, phone) =>
     openExternalApp(
       services,
-      buildTextMessageUrl(services.platform, phone, body),
+      buildCallUrl(phone, await readCountryCode(services)),
+      `No call was started. The number is ${phone}.`,
+    ),
+
+  openTextMessage: async (services, phone, body) =>
+    openExternalApp(
+      services,
+      buildTextMessageUrl(services.platform, phone, body, await readCountryCode(services)),
       `This phone has no app for texts. The number is ${phone}.`,
     ),
 

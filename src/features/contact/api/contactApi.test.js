@@ -1,8 +1,16 @@
+import { createTestServices } from "../../../../dev/testing/testServices.js";
+import profileApi from "../../profile/api/profileApi.js";
+import { buildCallUrl } from "../lib/contactUrls.js";
 import contactApi from "./contactApi.js";
+
+let services;
+beforeEach(async () => {
+  services = await createTestServices();
+});
 
 const captureUrl = async (platform, methodName, ...args) => {
   const openUrl = jest.fn();
-  await contactApi[methodName]({ platform, linking: { openUrl } }, ...args);
+  await contactApi[methodName]({ ...services, platform, linking: { openUrl } }, ...args);
   return openUrl.mock.calls[0][0];
 };
 
@@ -14,8 +22,38 @@ test.each([
   ["555-010-0142 ext. 12", "tel:5550100142,12"],
   ["Unit 4: 555-010-0142 / 555-010-0199", "tel:5550100142"],
   ["1-800-555-MAID", "tel:18005556243"],
-])("calls %j", async (phone, expectedUrl) => {
-  expect(await captureUrl("ios", "openCall", phone)).toBe(expectedUrl);
+  ["Apt 4 555-010-0142", "tel:5550100142"],
+  ["555 010 0142 555 010 0199", "tel:5550100142"],
+  ["555-0103 / 415-555-0104", "tel:5550103"],
+  ["555-0103/555-0104", "tel:5550103"],
+  ["555-0103 (ext 2) office", "tel:5550103,2"],
+  ["020 7946 0000", "tel:02079460000"],
+  ["+999 12 34 56 78", "tel:+99912345678"],
+  ["311", "tel:311"],
+])("calls %j", (phone, expectedUrl) => {
+  expect(buildCallUrl(phone, "US")).toBe(expectedUrl);
+});
+
+test.each([
+  ["US", "555-555-0155", "5555550155"],
+  ["US", "(555) 555-0155", "5555550155"],
+  ["US", "555 555 0155", "5555550155"],
+  ["US", "555-0155", "5550155"],
+  ["GB", "020 7946 0000", "02079460000"],
+  ["AU", "0491 570 156", "0491570156"],
+  ["DE", "030 5550141", "0305550141"],
+  ["FR", "06 39 98 12 34", "0639981234"],
+  ["ZZ", "+49 30 5550141", "+49305550141"],
+])("in %s, dials no digit of a remark after %j", (countryCode, number, expectedDigits) => {
+  const remarks = [" 9am-5pm", " - 2nd floor", ", 2nd floor", " 9-5pm", " 9 to 5", " 10:30 only"];
+  for (const remark of [...remarks, " (after 5)", " 9-17 Uhr", " 2. OG", " home"]) {
+    expect(buildCallUrl(number + remark, countryCode)).toBe(`tel:${expectedDigits}`);
+  }
+});
+
+test("restores the trunk prefix of the business's country", async () => {
+  await profileApi.updateProfile(services, { countryCode: "GB" });
+  expect(await captureUrl("ios", "openCall", "2079460000")).toBe("tel:02079460000");
 });
 
 test.each([

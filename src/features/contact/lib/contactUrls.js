@@ -1,4 +1,4 @@
-import { extractDigits, findPhoneNumbers } from "./phoneNumbers.js";
+import { extractDigits, findPhoneNumbers, getDialString } from "./phoneNumbers.js";
 
 const KEYPAD_DIGITS = "22233344455566677778889999";
 
@@ -12,23 +12,21 @@ const replaceKeypadLetters = (phone) => {
   return phone.replace(/[A-Z]/g, (letter) => KEYPAD_DIGITS[letter.charCodeAt(0) - 65]);
 };
 
-const parseDialTarget = (phone) => {
+const parseDialTarget = (phone, countryCode) => {
   const text = extractDigits(phone).length < 10 ? replaceKeypadLetters(phone) : phone;
-  const [{ number, extension }] = findPhoneNumbers(text);
-  if (!number.includes("+")) return { digits: extractDigits(number), extension };
-  // In "+44 (0)20…", the trunk prefix is not dialed after the country code.
-  return { digits: `+${extractDigits(number.replace("(0)", ""))}`, extension };
+  const [{ number, extension }] = findPhoneNumbers(text, countryCode);
+  return { dialString: getDialString(number, countryCode), extension };
 };
 
 /** Dials the first number in `phone`. A comma makes both dialers pause before the extension. */
-export const buildCallUrl = (phone) => {
-  const { digits, extension } = parseDialTarget(phone);
-  return `tel:${digits}${extension ? `,${extension}` : ""}`;
+export const buildCallUrl = (phone, countryCode) => {
+  const { dialString, extension } = parseDialTarget(phone, countryCode);
+  return `tel:${dialString}${extension ? `,${extension}` : ""}`;
 };
 
-export const buildTextMessageUrl = (platform, phone, body) => {
-  const separator = platform === "ios" ? "&" : "?";
-  return `sms:${parseDialTarget(phone).digits}${body ? `${separator}body=${encodeText(body)}` : ""}`;
+export const buildTextMessageUrl = (platform, phone, body, countryCode) => {
+  const query = body ? `${platform === "ios" ? "&" : "?"}body=${encodeText(body)}` : "";
+  return `sms:${parseDialTarget(phone, countryCode).dialString}${query}`;
 };
 
 export const buildEmailUrl = (email, { subject, body } = {}) => {

@@ -88,7 +88,7 @@ describe("updating a job", () => {
       title: "Café patio",
       status: "scheduled",
       priceCents: 22_500,
-      searchText: "cafepatio 418maplect",
+      searchText: "cafe patio 418 maple ct",
       checklistItems,
     });
   });

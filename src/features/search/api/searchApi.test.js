@@ -33,12 +33,46 @@ test.each([
   ["9 shore rd.", ["Patio wash"]],
   ["#46", ["INV-0046", "INV-0146", "INV-0460"]],
   ["inv-146", ["INV-0146"]],
+  ["+1 555 987 6543", ["Café Zoë", "Patio wash"]],
+  ["15559876543", ["Café Zoë", "Patio wash"]],
+  ["shore road", ["Patio wash"]],
+  ["invoice 146", ["INV-0146"]],
+  ["quote #1", ["EST-0001"]],
   ["est 1", ["EST-0001"]],
   ["% _ '", []],
   ["gutter", []],
 ])("finds %j", async (query, expectedTitles) => {
   const groups = await searchApi.listMatchGroups(services, { query, limit: 10 });
   expect(groups.flatMap(({ records }) => records.map(getTitle))).toEqual(expectedTitles);
+});
+
+const listTitles = async (type, query) =>
+  (await searchApi.listMatches(services, { type, query, limit: 10 })).map(getTitle);
+
+test.each([
+  [{ phone: "020 7946 0000" }, "+44 (0)20 7946 0000"],
+  [{ phone: "+44 20 7946 0000" }, "020 7946 0000"],
+  [{ address: "12 Elm St" }, "elm street"],
+  [{ address: "12 Elm St" }, "elm stre"],
+  [{ address: "3 North Mill Road" }, "n mill rd"],
+  [{ notes: "Gate 4421\nOther phone: 415-555-0199" }, "4155550199"],
+])("finds the client with %j by %j", async (values, query) => {
+  await clientApi.createClient(services, { name: "Ana", ...values });
+  expect(await listTitles("clients", query)).toEqual(["Ana"]);
+});
+
+test("a term matches inside one word, and at the start of a word first", async () => {
+  for (const name of ["Dan Nash", "Hanna Wolf", "Zoe Annable"])
+    await clientApi.createClient(services, { name });
+  await clientApi.createClient(services, { name: "Kim Lee", address: "4 Annadale Rd" });
+  expect(await listTitles("clients", "anna")).toEqual(["Zoe Annable", "Kim Lee", "Hanna Wolf"]);
+});
+
+test("digits in a client's name find its invoices, after the invoices with that number", async () => {
+  const clientId = await createTestClient(services, { name: "Century 14 Realty" });
+  await createIssuedTestInvoice(services, { clientId });
+  expect(await listTitles("invoices", "century 14")).toEqual(["INV-0461"]);
+  expect(await listTitles("invoices", "14")).toEqual(["INV-0146", "INV-0461"]);
 });
 
 test("each group is the first page of its type's matches", async () => {

@@ -1,13 +1,16 @@
 import { toInstant } from "../../../helpers/dates.js";
 import {
-  buildSearchCondition,
-  buildTermCondition,
-  parseSearchTerms,
+  buildAllTermsCondition,
+  buildRelatedCondition,
+  buildTextCondition,
+  isPrefixOf,
 } from "../../../helpers/searchText.js";
+import { buildClientCondition, buildRelevanceOrder } from "../../clients/api/clientSearch.js";
 import { buildNearestJobsClauses } from "../../jobs/api/jobQueries.js";
 
 const NOON_MINUTE_OF_DAY = 12 * 60;
 const DOCUMENT_COLUMNS = ["id", "number", "status", "totalCents", "clientName"];
+const DOCUMENT_NOUNS = { invoices: ["invoices"], estimates: ["estimates", "quotes"] };
 const COMPUTED_COLUMNS = {
   clientName: "(SELECT name FROM clients WHERE clients.id = clientId)",
   isArchived: "json(iif(isArchived, 'true', 'false'))",
@@ -20,17 +23,15 @@ const buildJsonArraySql = (columns, rowsSql) => {
   return `(SELECT json_group_array(json_object(${pairs})) FROM (${rowsSql}))`;
 };
 
-// Matches in the name, which ends at the first space of searchText, come first.
-const buildClientSearch = ({ query, terms, limit, offset }) => {
-  const condition = buildSearchCondition("searchText", query);
+const buildClientSearch = ({ query, limit, offset }) => {
+  const condition = buildClientCondition(query);
+  const order = buildRelevanceOrder(query);
   return {
     sql: buildJsonArraySql(
       ["id", "name", "phone", "email", "address", "isArchived"],
-      `SELECT * FROM clients WHERE ${condition.sql}
-       ORDER BY isArchived, instr(searchText, ?) > instr(searchText || ' ', ' '), sortName, rowid
-       LIMIT ? OFFSET ?`,
+      `SELECT * FROM clients WHERE ${condition.sql} ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
     ),
-    params: [...condition.params, terms[0], limit, offset],
+    params: [...condition.params, ...order.params, limit, offset],
   };
 };
 
@@ -45,16 +46,29 @@ const buildJobSearch = (search) => {
 };
 
 const buildDocumentSearch = (table, columns, { query, terms, limit, offset }) => {
-  // "inv46" becomes "inv" and "46", which both occur in "inv0046".
-  const splitTerms = parseSearchTerms(terms.join(" ").replace(/\d+/g, " $& "));
+  // "inv46" becomes "inv" and "46". The name of the document type matches every row.
+  const splitTerms = terms
+    .flatMap((term) => term.match(/\d+|\D+/g))
+    .filter((term) => !DOCUMENT_NOUNS[table].some((noun) => isPrefixOf(term, noun)));
   const numberTerm = splitTerms.findLast(hasDigit);
-  // For "46", INV-0046 comes before INV-0146 and INV-0460.
+  // For "46", INV-0046 comes before INV-0146 and INV-0460, and these before matches by client.
   const order = numberTerm
-    ? { sql: "searchText NOT LIKE ?, length(searchText), searchText", params: [`%${numberTerm}`] }
+    ? {
+        sql: "searchText NOT LIKE ?, iif(instr(searchText, ?), printf('%40s', searchText), '~'), createdAt DESC",
+        params: [`%${numberTerm}`, numberTerm],
+      }
     : { sql: "createdAt DESC", params: [] };
-  // Digits mean the document's number, not every client with them in a phone or ZIP code.
+  // Digits can be in a client's name, but do not mean every client with them in a phone or ZIP code.
   // The number is tested first, because its prefix matches every row.
-  const condition = buildTermCondition([...splitTerms].reverse(), (term) => !hasDigit(term));
+  const condition = buildAllTermsCondition(splitTerms.toReversed(), (term) => [
+    buildTextCondition("searchText", term),
+    buildRelatedCondition(
+      "clientId",
+      "SELECT id FROM clients",
+      term,
+      hasDigit(term) ? "sortName" : "searchText",
+    ),
+  ]);
   // A complete number names one document, which the unique index finds without a scan.
   const exactSql = `SELECT rowid FROM ${table} WHERE number IN (?, upper(?))`;
   const exactParams = [query, query];

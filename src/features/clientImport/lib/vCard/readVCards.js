@@ -72,7 +72,7 @@ const findSkipReason = (properties) => {
   return isGroup ? "It's a contact group, not a client." : undefined;
 };
 
-/** The task that returns `{ columns: null, rows }`. A row is `{ rowNumber, cells, record, reason? }`. */
+/** The task that returns the table. A row is `{ rowNumber, cells, record, reason? }`. */
 export function* readVCards(text) {
   const cardTexts = text.split(CARD_START_PATTERN).slice(1);
   validateRowCount(cardTexts.length);
@@ -83,5 +83,5 @@ export function* readVCards(text) {
     const cells = [record.fullName, record.contactTexts[0]?.text];
     rows.push({ rowNumber: index + 1, cells, record, reason: findSkipReason(properties) });
   });
-  return { columns: null, rows };
+  return { format: "vCard", columns: null, rows };
 }

@@ -79,8 +79,12 @@ const assignRolesByContent = (columns) => {
   }
   columns.forEach((column, index) => {
     const isAfterStreet = columns[index - 1]?.role === "street";
-    const isBeforeRegion = ["state", "postalCode"].includes(columns[index + 1]?.role);
-    if (isUnassigned(column) && isAfterStreet && isBeforeRegion && isMostly(column, isText))
+    // A county can stand between the city and the state.
+    const isBeforeRegion = columns
+      .slice(index + 1, index + 3)
+      .some(({ role }) => role === "state" || role === "postalCode");
+    const isCandidate = isUnassigned(column) && !findColumn(columns, ["city"]);
+    if (isCandidate && isAfterStreet && isBeforeRegion && isMostly(column, isText))
       column.role = "city";
   });
 };

@@ -1,14 +1,14 @@
 import Papa from "papaparse";
-import { createFileError, validateRowCount } from "../fileErrors.js";
+import { MAX_COLUMN_COUNT, MAX_NON_CLIENT_ROW_COUNT } from "../../constants.js";
+import { createFileError, validateColumnCount, validateRowCount } from "../fileErrors.js";
 import { hasContactCell } from "./cells.js";
 import findHeaderRow from "./findHeaderRow.js";
 
 // Papa reads a quote as syntax only right after the delimiter, so ", " is a delimiter of its own.
 const DELIMITERS = [",", ";", "\t", "|", ", ", "; ", " | ", ":", "~", "^"];
 const SAMPLE_LENGTH = 100_000;
-const SAMPLE_ROW_COUNT = 30;
+export const SAMPLE_ROW_COUNT = 30;
 const MIN_BATCH_ROW_COUNT = 500;
-const MAX_COLUMN_COUNT = 2_000;
 // A spreadsheet can save every empty row of its grid, and none has more rows than this.
 const MAX_GRID_ROW_COUNT = 2 ** 20;
 
@@ -23,7 +23,7 @@ const evaluateDelimiter = (sample, delimiter) => {
     skipEmptyLines: "greedy",
   });
   const rows = data.slice(0, SAMPLE_ROW_COUNT).map(trimCells);
-  const { index: headerIndex, headers, roleCount } = findHeaderRow(rows);
+  const { index: headerIndex, roleCount } = findHeaderRow(rows);
   const columnCount = (rows[headerIndex] ?? rows.find(hasContactCell) ?? rows[0])?.length;
   const isSplit = headerIndex !== -1 || columnCount > 1;
   const alignedRowCount = isSplit ? rows.filter((cells) => cells.length === columnCount).length : 0;
@@ -35,14 +35,14 @@ const evaluateDelimiter = (sample, delimiter) => {
     contactRowCount +
     alignedRowCount -
     2 * unparsedQuoteCount;
-  return { delimiter, headerIndex, headers, isHeaderKnown: roleCount > 0, columnCount, score };
+  return {
+    delimiter,
+    score,
+    isClientTable: columnCount > 1 && (roleCount > 1 || contactRowCount > 0),
+  };
 };
 
-/**
- * Returns `{ delimiter, headerIndex, headers, isHeaderKnown, columnCount }`. `headerIndex` counts
- * the rows that are not empty, and is -1 when there is no header.
- */
-export const detectCsvLayout = (text) => {
+const detectDelimiter = (text) => {
   const sample = text.slice(0, SAMPLE_LENGTH);
   // Tab is always tried: where it is absent, it reads the file as a single column.
   return DELIMITERS.filter((delimiter) => delimiter === "\t" || sample.includes(delimiter))
@@ -50,8 +50,8 @@ export const detectCsvLayout = (text) => {
     .reduce((best, candidate) => (candidate.score > best.score ? candidate : best));
 };
 
-/** The task that calls `visitRow(cells, rowNumber)` for each row that is not empty. */
-export function* visitCsvRows(text, delimiter, visitRow) {
+function* splitRows(text, delimiter) {
+  const rows = [];
   let rowCount = 0;
   for (let offset = 0; offset < text.length;) {
     yield offset / text.length;
@@ -72,11 +72,35 @@ export function* visitCsvRows(text, delimiter, visitRow) {
       );
     }
     for (const row of data) {
+      if (row.length > MAX_COLUMN_COUNT) validateColumnCount(row.findLastIndex(Boolean) + 1);
       const cells = trimCells(row);
       rowCount++;
-      if (cells.some(Boolean)) visitRow(cells, rowCount);
+      if (cells.some(Boolean)) rows.push({ rowNumber: rowCount, cells });
     }
-    validateRowCount(rowCount - MAX_GRID_ROW_COUNT);
+    validateRowCount(
+      Math.max(rows.length - MAX_NON_CLIENT_ROW_COUNT, rowCount - MAX_GRID_ROW_COUNT),
+    );
     offset = meta.truncated ? offset + meta.cursor : text.length;
   }
+  return rows;
+}
+
+/** The task that returns `[{ rowNumber, cells }]` for the rows that are not empty. */
+export function* readCsvRows(text) {
+  // Excel's "sep=;" line is not a row.
+  const csvText = text.replace(/^"?sep=.+\n/i, "");
+  return yield* splitRows(csvText, detectDelimiter(csvText).delimiter);
+}
+
+/**
+ * A spreadsheet that opens a CSV with the wrong separator puts each line in one cell. This task
+ * splits such `rows` again, and returns any others as they are.
+ */
+export function* splitSingleColumn(rows) {
+  if (rows.some(({ cells }) => cells.findLastIndex(Boolean) > 0)) return rows;
+  const lines = [];
+  for (const { rowNumber, cells } of rows) lines[rowNumber - 1] = cells[0];
+  const text = lines.join("\n");
+  const { delimiter, isClientTable } = detectDelimiter(text);
+  return isClientTable ? yield* splitRows(text, delimiter) : rows;
 }

@@ -6,6 +6,7 @@ import classifyHeader from "./classifyHeader.js";
 const NAME_PART_ROLES = [...NAME_ROLES, "middleName", "nameSuffix"];
 const CONTACT_ROLES = ["phone", "email"];
 const ADDRESS_ROLES = [
+  "propertyName",
   "street",
   "houseNumber",
   "unit",
@@ -18,6 +19,11 @@ const ADDRESS_ROLES = [
 const UNKNOWN_HEADER = { rank: 3, addressKey: "1", isUnlabeled: false };
 // Google Contacts puts values that share a label in one cell.
 const MULTIPLE_VALUE_SEPARATOR = ":::";
+const INACTIVE_STATUS_PATTERN =
+  /^(?:archived?|inactive|not.active|do not |former|past|cancell?ed|lost|closed|moved|dropped)(?! due)/i;
+const YES_PATTERN = /^(?:true|t|yes|y|x|1)$/i;
+const NO_PATTERN = /^(?:false|f|no|n|0)$/i;
+const PLAIN_STATUS_PATTERN = /^(?:(?:in|not.)?active|current|archived?)$/i;
 
 const sortByRank = (items) =>
   [...items].sort(
@@ -59,13 +65,25 @@ const readValues = (columns, cells, isName) =>
     .map((column) => ({ column, text: cleanCell(cells[column.index], isName) }))
     .filter(({ text }) => text);
 
+// German and Dutch addresses put the number after the street.
+const getAddressPart = ({ role, header }) =>
+  role === "houseNumber" && /haus|huis/i.test(header) ? "trailingHouseNumber" : role;
+
+// A "yes" means archived under "Archived", and the opposite under "Active" or "Status".
+const isArchivedStatus = ({ column, text }) =>
+  INACTIVE_STATUS_PATTERN.test(text) ||
+  (/(?<!in)active|status/i.test(column.header) ? NO_PATTERN : YES_PATTERN).test(text);
+
+const isStatusNote = ({ text }) =>
+  ![YES_PATTERN, NO_PATTERN, PLAIN_STATUS_PATTERN].some((pattern) => pattern.test(text));
+
 const readAddresses = (columns, cells) => {
   const addresses = [];
   for (const { column, text } of readValues(columns, cells)) {
     text.split(MULTIPLE_VALUE_SEPARATOR).forEach((value, index) => {
       addresses[index] ??= { streetLines: [] };
       if (column.role === "street") addresses[index].streetLines.push(value.trim());
-      else addresses[index][column.role] ??= value.trim();
+      else addresses[index][getAddressPart(column)] ??= value.trim();
     });
   }
   return addresses;
@@ -94,7 +112,7 @@ const mergeExtraCells = (columns, cells) => {
   return [...leadingCells, cells.slice(lastIndex).filter(Boolean).join(", ")];
 };
 
-/** Returns `readRow({ cells })`, which gives `{ record }` for buildClient, or `{ reason }`. */
+/** Returns `readRow({ cells })`, which gives `{ record }` for buildClientValues, or `{ reason }`. */
 const createRowReader = (tableColumns) => {
   const columns = tableColumns.map(({ header, role }, index) => ({
     ...(classifyHeader(header) ?? UNKNOWN_HEADER),
@@ -123,18 +141,19 @@ const createRowReader = (tableColumns) => {
     if (importedColumns.some(({ index }) => cells[index]?.length > MAX_NOTES_LENGTH)) {
       return { reason: TOO_LONG_REASON };
     }
+    const statuses = readValues(archivedColumns, cells);
     const record = {
       contactTexts: readValues(contactColumns, cells).map(({ column, text }) => ({
         label: COLUMN_ROLE_LABELS[column.role],
         text,
       })),
       addresses: addressGroups.flatMap((group) => readAddresses(group, cells)),
-      notes: readValues(noteColumns, cells).map(({ column, text }) =>
-        column.isUnlabeled || !column.header ? text : `${column.header}: ${text}`,
-      ),
-      isArchived: readValues(archivedColumns, cells).some(({ text }) =>
-        /^(?:true|t|yes|y|x|1|archived)$/i.test(text),
-      ),
+      notes: readValues(noteColumns, cells)
+        .concat(statuses.filter(isStatusNote))
+        .map(({ column, text }) =>
+          column.isUnlabeled || !column.header ? text : `${column.header}: ${text}`,
+        ),
+      isArchived: statuses.some(isArchivedStatus),
     };
     for (const { column, text } of readValues(nameColumns, cells, true)) {
       // A second name column, such as "Full Name" after "Customer", names the person to ask for.

@@ -1,7 +1,7 @@
 import { foldText } from "../../../../helpers/text.js";
 
 // A header is matched with its case, accents, spaces and punctuation removed, as a role's word
-// between qualifiers: "Billing Zip code", "billing_zip" and "BILLINGZIPCODE" are the same. A word
+// between qualifiers: "Billing Zip code", "billing_zip" and "BILLINGZIPCODES" are the same. A word
 // outside this vocabulary ("Manager's Name", "Email Status") leaves the header unmatched.
 
 const MAX_HEADER_LENGTH = 80;
@@ -22,7 +22,7 @@ const NOTES =
 const ACCESS =
   "(?:gate|door|alarm|access|entry|garage|lockbox|key)(?:codes?|info|location)?|pets?|parking";
 
-const compilePattern = (source) => new RegExp(`^(?:${source})$`);
+const compilePattern = (source) => new RegExp(`^(?:${source})s?$`);
 const defineNameRule = (role, source, rank = 0) => ({
   role,
   rank,
@@ -61,7 +61,7 @@ const RULES = [
   defineNameRule("nickname", "nickname|fileas"),
   defineNameRule(
     "company",
-    "(?:company|business|organi[sz]ation|org)\\d*(?:name)?|accountname|empresa|firma|societe|entreprise",
+    "(?:company|business|organi[sz]ation|org)\\d*(?:name)?|accountname|empresa|firma|firmenname|societe|entreprise",
   ),
   defineContactRule("phone", `${PHONE}|contact${NUMBER}`),
   defineContactRule("phone", `${SITE}?(?:${PHONE})?(?:${MOBILE})(?:${PHONE})?`, 1),
@@ -72,8 +72,9 @@ const RULES = [
   ),
   defineContactRule("email", "emails?|correo(?:electronico)?|courriel"),
   defineContactRule("email", `${SITE}emails?|email${SITE}|ccemail`, 1),
+  defineAddressRule("propertyName", "(?:property|listing|site)name"),
   defineAddressRule("poBox", "pobox"),
-  defineAddressRule("houseNumber", `(?:house|street)${NUMBER}`),
+  defineAddressRule("houseNumber", `(?:house|street|haus|huis)${NUMBER}`),
   defineAddressRule("unit", `(?:unit|apt|apartment|suite|ste|flat)+${NUMBER}?`),
   defineAddressRule("city", "(?:city|town|suburb|locality)+|ciudad|cidade|ville|stadt|ort"),
   defineAddressRule("state", "(?:(?:state|province|prov|region)(?:or)?)+(?:code)?|st|provincia"),
@@ -93,7 +94,12 @@ const RULES = [
     isUnlabeled: true,
   },
   { role: "notes", pattern: compilePattern(`\\w*(?:notes?|instructions)|${ACCESS}`) },
-  { role: "archived", pattern: compilePattern("(?:is)?(?:archived|inactive)|donotservice") },
+  {
+    role: "archived",
+    pattern: compilePattern(
+      `(?:is)?(?:archived|(?:in)?active)|(?:${OWNER}|active)?status|donotservice`,
+    ),
+  },
 ];
 
 const SITE_RANK_PATTERNS = [SERVICE_SITE, `${MAIN_SITE}|`, OTHER_SITE].map(compilePattern);

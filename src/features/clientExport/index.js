@@ -1,0 +1,1 @@
+export { default as useClientExportAction } from "./hooks/useClientExportAction.js";
