@@ -1,6 +1,7 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
+import { useLayoutEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -11,6 +12,7 @@ import FONT_ASSETS from "./assets/theme/fontAssets.js";
 import { ThemeProvider } from "./assets/theme/index.js";
 import { ErrorBoundary, ToastHost } from "./components/index.js";
 import { AppLockGate } from "./features/lock/index.js";
+import { applyDateConventions } from "./helpers/dates.js";
 import RootNavigator from "./navigators/RootNavigator.js";
 
 SplashScreen.preventAutoHideAsync();
@@ -18,6 +20,7 @@ SplashScreen.preventAutoHideAsync();
 /** `services` holds the device adapters: see src/services/index.js. */
 const App = ({ services, navigationRef }) => {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  useLayoutEffect(() => applyDateConventions(services.locale), [services]);
 
   return (
     <GestureHandlerRootView>

@@ -7,6 +7,7 @@ import createFakeCalendar from "./createFakeCalendar.js";
 import createFakeClock from "./createFakeClock.js";
 import createFakeKeyValueStore from "./createFakeKeyValueStore.js";
 import createFakeLinking from "./createFakeLinking.js";
+import createFakeLocale from "./createFakeLocale.js";
 import createFakeLocation from "./createFakeLocation.js";
 import createFakeNotifications from "./createFakeNotifications.js";
 import { createFakePermissions } from "./createFakePermissions.js";
@@ -33,6 +34,7 @@ const createFakeServices = (deviceState) => {
     keepAwake: { keepScreenOn: () => () => {} },
     keyValueStore: createFakeKeyValueStore(deviceState),
     linking: createFakeLinking(deviceState),
+    locale: createFakeLocale(deviceState),
     location: createFakeLocation(device),
     notifications: createFakeNotifications(device),
     taskSwitcher: { setIsContentHidden: async () => {} },

@@ -1,11 +1,11 @@
 // The records that every data set has: today's jobs, and a document in each status.
 import { encodeRecurrence } from "../../src/features/recurrence/api/recurrenceRows.js";
-import { buildJobTemplate, buildRecurrence } from "../../src/features/recurrence/lib/bookings.js";
+import { buildRecurrence } from "../../src/features/recurrence/lib/bookings.js";
 import { bookingSchema } from "../../src/features/recurrence/lib/bookingSchema.js";
 import { addDays } from "../../src/helpers/dates.js";
 import { buildSearchText } from "../../src/helpers/searchText.js";
 import { addEstimate, addInvoice, buildLine } from "./billingRecords.js";
-import { ADD_ON_LINES, JOB_TYPES } from "./catalog.js";
+import { ADD_ON_LINES, JOB_TYPES, TEMPLATE } from "./catalog.js";
 import { RECEIPT_EXPENSE } from "./images/artwork.js";
 import { RECEIPT_FILE } from "./images/sampleMedia.js";
 import { addClient, addExpense, addJob, addPhotoPair, addSignOff, addTrip } from "./workRecords.js";
@@ -66,16 +66,17 @@ export const addWeeklyRecurrence = ({ addRow, createId, date, daysAgo, templateI
   const booking = bookingSchema.parse({
     ...jobType,
     clientId: client.id,
-    address: client.address,
     templateId,
     date: addDays(date, daysAgo % 7),
     startMinute,
     endMinute: startMinute + jobType.durationMinutes,
     rule: "weekly",
   });
-  const recurrence = buildRecurrence(createId(), booking, buildJobTemplate(booking));
-  const lastGeneratedUntil = addDays(date, daysAgo);
-  return addRow("recurrences", encodeRecurrence({ ...recurrence, lastGeneratedUntil }));
+  const recurrence = buildRecurrence(createId(), { ...booking, checklistItems: TEMPLATE.items });
+  for (const [table, rows] of Object.entries(encodeRecurrence(recurrence))) {
+    rows.forEach((row) => addRow(table, row));
+  }
+  return recurrence;
 };
 
 const addStartedJobs = (day) => {

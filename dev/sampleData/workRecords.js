@@ -2,7 +2,7 @@
 import polyline from "@mapbox/polyline";
 import { buildClientColumns } from "../../src/features/clients/api/clientRows.js";
 import { computeDeduction } from "../../src/features/expenses/lib/computeDeduction.js";
-import { MS_PER_DAY, MS_PER_MINUTE, toInstant } from "../../src/helpers/dates.js";
+import { MS_PER_DAY, MS_PER_MINUTE, toInstant, toLocalDateTime } from "../../src/helpers/dates.js";
 import { buildSearchText } from "../../src/helpers/searchText.js";
 import {
   BUSINESS,
@@ -38,6 +38,7 @@ export const addRandomClient = (day) => {
 export const addJob = (day, { client, jobType, startMinute, status, ...options }) => {
   const { addRow, createId, date, random } = day;
   const isCompleted = status === "completed";
+  const hasStarted = isCompleted || status === "in_progress";
   const { itemCount = TEMPLATE.items.length, doneCount = isCompleted ? itemCount : 0 } = options;
   const startAt = toInstant(date, startMinute);
   const endAt = startAt + jobType.durationMinutes * MS_PER_MINUTE;
@@ -45,16 +46,18 @@ export const addJob = (day, { client, jobType, startMinute, status, ...options }
     id: createId(),
     clientId: client.id,
     title: jobType.title,
-    address: client.address,
+    startedAddress: hasStarted ? client.address : null,
     startAt,
     endAt,
+    localStartTime: toLocalDateTime(startAt),
+    localEndTime: toLocalDateTime(endAt),
     status,
     priceCents: jobType.priceCents,
     templateId: day.templateId,
     recurrenceId: options.recurrenceId,
     occurrenceDate: options.recurrenceId && date,
     notes: isCompleted ? random.pickItem(JOB_NOTES) : null,
-    startedAt: isCompleted || status === "in_progress" ? startAt : null,
+    startedAt: hasStarted ? startAt : null,
     completedAt: isCompleted ? endAt : null,
     isInvoiced: false,
     searchText: buildSearchText(jobType.title, client.address),
@@ -129,7 +132,7 @@ export const addTrip = ({ addRow, createId, date, random, now }, job) => {
     endedAt,
     createdAt: Math.min(now, endedAt),
     origin: BUSINESS.address,
-    destination: job?.address ?? "ProWash Supply",
+    destination: job?.startedAddress ?? "ProWash Supply",
     purpose: job?.title ?? "Supply run",
     routePolyline: buildRoutePolyline(random, miles),
   });

@@ -13,7 +13,7 @@ import { createTestExpense } from "./expenseFixtures.js";
 import { createPhotoFile } from "./imageFixtures.js";
 import { buildLine, createIssuedTestInvoice, recordTestPayment } from "./invoiceFixtures.js";
 import { createCompletedTestJob } from "./jobFixtures.js";
-import { createTestRecurrence } from "./recurrenceFixtures.js";
+import { createScheduleRecords } from "./scheduleFixtures.js";
 import { TEST_SIGNATURE } from "./signatureFixtures.js";
 import { TEST_PROFILE } from "./testData.js";
 import { createTestTrip } from "./tripFixtures.js";
@@ -61,7 +61,7 @@ export const createTestBusiness = async (services) => {
     flattenedUri: await createSmallPhoto(services, 4),
   });
   await signOffApi.signOffJob(services, jobId, TEST_SIGNATURE);
-  await createTestRecurrence(services, { clientId });
+  const scheduleIds = await createScheduleRecords(services, clientId);
 
   const invoiceId = await createIssuedTestInvoice(services, { clientId, jobId, taxPct: 9.975 });
   await recordTestPayment(services, invoiceId, 5_000);
@@ -78,8 +78,6 @@ export const createTestBusiness = async (services) => {
   });
   const createdAt = services.clock.getNow();
   const rowsByTable = {
-    properties: { id: "unit", clientId, kind: "site", name: "Unit 1", searchText: "", createdAt },
-    timeOffPeriods: { id: "july", startDate: "2027-07-05", endDate: "2027-07-09", createdAt },
     timeEntries: { id: "hour", jobId, startedAt: createdAt - 3_600_000, endedAt: createdAt },
     jobProblems: { id: "crack", jobId, kind: "damage", createdAt },
     taxExports: { year: 2026, exportedAt: createdAt, figuresJson: "{}" },
@@ -89,5 +87,5 @@ export const createTestBusiness = async (services) => {
   await services.database.runTransaction(async (transaction) => {
     for (const [table, row] of Object.entries(rowsByTable)) await transaction.insertRow(table, row);
   });
-  return { clientId, jobId, photoId, invoiceId, draftInvoiceId };
+  return { clientId, jobId, photoId, invoiceId, draftInvoiceId, ...scheduleIds };
 };

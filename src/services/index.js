@@ -18,6 +18,7 @@ import imageProcessor from "./imageProcessor.js";
 import keepAwake from "./keepAwake.js";
 import keyValueStore from "./keyValueStore.js";
 import linking from "./linking.js";
+import locale from "./locale.js";
 import location from "./location.js";
 import notifications from "./notifications.js";
 import pdfPrinter from "./pdfPrinter.js";
@@ -48,6 +49,7 @@ const deviceServices = {
   keepAwake,
   keyValueStore,
   linking,
+  locale,
   location,
   notifications,
   pdfPrinter,

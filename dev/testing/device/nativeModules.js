@@ -38,6 +38,10 @@ const nativeModules = {
   },
   ExpoImageManipulator: { manipulate: createImageContext },
   ExpoKeepAwake: { activate: mockResult(), deactivate: mockResult() },
+  ExpoLocalization: {
+    getLocales: () => [{ languageCode: "en", regionCode: "US" }],
+    getCalendars: () => [{ uses24hourClock: false, firstWeekday: 2 }],
+  },
   ExpoLocalAuthentication: {
     // SecurityLevel.SECRET: a passcode without biometrics.
     getEnrolledLevelAsync: mockResult(1),

@@ -1,7 +1,12 @@
 import { QueryBoundary } from "../../components/index.js";
 import { linkEstimateJob } from "../../features/jobBilling/index.js";
 import { bookingApi, useBooking } from "../../features/recurrence/index.js";
-import { BookingForm, submitBookingEdit, useNewBooking } from "../../features/schedule/index.js";
+import {
+  BookingForm,
+  listPrefilledFields,
+  submitBookingEdit,
+  useNewBooking,
+} from "../../features/schedule/index.js";
 import ROUTES from "../../routes/routeNames.js";
 
 const NewJobForm = ({ navigation, params }) => {
@@ -20,7 +25,12 @@ const NewJobForm = ({ navigation, params }) => {
   return (
     <QueryBoundary query={query} screenTitle="New job">
       {(booking) => (
-        <BookingForm booking={booking} isClientFixed={Boolean(estimateId)} onSubmit={createJob} />
+        <BookingForm
+          booking={booking}
+          prefilledFields={listPrefilledFields(params)}
+          isClientFixed={Boolean(estimateId)}
+          onSubmit={createJob}
+        />
       )}
     </QueryBoundary>
   );
@@ -49,11 +59,11 @@ const EditJobForm = ({ navigation, target }) => {
 };
 
 /**
- * Edits `{ jobId }` or the pending `{ recurrenceId, occurrenceDate }`. Otherwise it creates a job
- * from `{ clientId?, startAt?, copyJobId?, estimateId? }`.
+ * Edits a target of bookingApi, such as `{ jobId }`. Otherwise it creates a job
+ * from `{ clientId?, propertyId?, startAt?, copyJobId?, estimateId? }`.
  */
 const JobFormScreen = ({ navigation, route: { params = {} } }) =>
-  params.jobId || params.recurrenceId ? (
+  params.jobId || params.recurrenceId || params.stayId ? (
     <EditJobForm navigation={navigation} target={params} />
   ) : (
     <NewJobForm navigation={navigation} params={params} />

@@ -18,7 +18,6 @@ import {
 import {
   DEFAULT_START_MINUTE,
   filterEntriesByDate,
-  formatWeekRange,
   listWeekDates,
   PeriodPager,
   TimeGrid,
@@ -26,7 +25,7 @@ import {
   VIEW_OPTIONS,
   WeekStrip,
 } from "../../features/schedule/index.js";
-import { addDays, formatRelativeDate, toInstant } from "../../helpers/dates.js";
+import { addDays, formatDateRange, formatRelativeDate, toInstant } from "../../helpers/dates.js";
 import ROUTES from "../../routes/routeNames.js";
 import { useToday } from "../../services/hooks/useClock.js";
 
@@ -86,7 +85,11 @@ const ScheduleScreen = ({ navigation }) => {
         </Row>
         <PeriodPager
           view={view}
-          title={isDayView ? formatRelativeDate(date, today) : formatWeekRange(weekDates)}
+          title={
+            isDayView
+              ? formatRelativeDate(date, today)
+              : formatDateRange(weekDates[0], weekDates[6])
+          }
           entries={isLoaded ? visibleEntries : null}
           onPage={changePage}
         />

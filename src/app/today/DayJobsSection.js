@@ -1,6 +1,6 @@
-import dayjs from "dayjs";
 import { Section, useCurrency } from "../../components/index.js";
 import { BlockedOccurrenceCard } from "../../features/recurrence/index.js";
+import { formatWeekdayDate } from "../../helpers/dates.js";
 import { sumBy } from "../../helpers/numbers.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
@@ -19,7 +19,7 @@ const DayJobsSection = ({ date, jobs, blockedOccurrences }) => {
   return (
     <Section
       title={joinDetails(
-        dayjs(date).format("ddd, MMM D"),
+        formatWeekdayDate(date, date),
         activeJobs.length > 0 && formatCount(activeJobs.length, "job"),
       )}
       detail={totalCents > 0 ? formatAmount(totalCents) : null}

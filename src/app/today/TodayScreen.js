@@ -11,7 +11,6 @@ import { useInvoiceSummary } from "../../features/invoices/index.js";
 import { JobCard, useDayOverview } from "../../features/jobs/index.js";
 import {
   BlockedOccurrenceCard,
-  BlockedOccurrencesBanner,
   buildDayAgenda,
   useBlockedOccurrences,
 } from "../../features/recurrence/index.js";
@@ -78,7 +77,6 @@ const TodayScreen = () => {
         {isEmpty ? null : <QuickActions />}
         <AttentionSection />
         <BackupPrompt />
-        <BlockedOccurrencesBanner occurrences={allBlockedOccurrences} />
         <UnfinishedJobsSection jobs={unfinishedJobs} jobCount={unfinishedJobCount} />
         {isEmpty ? (
           emptyState

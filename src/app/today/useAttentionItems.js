@@ -1,10 +1,12 @@
 import { useDraftInvoiceItems } from "../../features/invoices/index.js";
+import { useBlockedOccurrenceItems } from "../../features/recurrence/index.js";
 
 /** What needs the user, most urgent first. An item is a `key` and the props of a ListRow. */
 const useAttentionItems = () => [
   // Risk of data loss
 
   // The schedule
+  ...useBlockedOccurrenceItems(),
 
   // Money
   ...useDraftInvoiceItems(),

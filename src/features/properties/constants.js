@@ -1,4 +1,4 @@
 export const PROPERTY_KINDS = {
-  site: { label: "Property", noun: "property", icon: "home" },
-  vehicle: { label: "Vehicle", noun: "vehicle", icon: "car" },
+  site: { label: "Property", pluralLabel: "Properties", noun: "property", icon: "home" },
+  vehicle: { label: "Vehicle", pluralLabel: "Vehicles", noun: "vehicle", icon: "car" },
 };

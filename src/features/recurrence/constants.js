@@ -1,6 +1,8 @@
 export const GENERATION_DAY_COUNT = 30;
 export const MAX_WEEK_INTERVAL = 52;
-export const PREVIEW_DATE_COUNT = 4;
+export const MAX_MONTH_INTERVAL = 24;
+/** How many next dates a preview computes, and so checks for overlaps. */
+export const PREVIEW_DATE_COUNT = 12;
 
 export const RECURRENCE_TASK_NAME = "generate-recurring-jobs";
 export const RECURRENCE_TASK_INTERVAL_MINUTES = 12 * 60;

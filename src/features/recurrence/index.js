@@ -1,10 +1,10 @@
 export { default as bookingApi } from "./api/bookingApi.js";
 export { default as recurrenceApi } from "./api/recurrenceApi.js";
 export { default as BlockedOccurrenceCard } from "./components/BlockedOccurrenceCard.js";
-export { default as BlockedOccurrencesBanner } from "./components/BlockedOccurrencesBanner.js";
 export { default as RecurrenceChecklistButton } from "./components/RecurrenceChecklistButton.js";
 export { default as RecurrenceSummary } from "./components/RecurrenceSummary.js";
 export { PENDING_STATUS_CONFIG } from "./constants.js";
+export { default as useBlockedOccurrenceItems } from "./hooks/useBlockedOccurrenceItems.js";
 export { default as useBlockedOccurrences } from "./hooks/useBlockedOccurrences.js";
 export { default as useBooking } from "./hooks/useBooking.js";
 export { default as useDeleteJobAction } from "./hooks/useDeleteJobAction.js";

@@ -6,6 +6,6 @@ export { default as WeekStrip } from "./components/grid/WeekStrip.js";
 export { VIEW_OPTIONS } from "./constants.js";
 export { default as useNewBooking } from "./hooks/useNewBooking.js";
 export { default as useWeekEntries } from "./hooks/useWeekEntries.js";
-export { buildCopiedBooking, buildNewBooking, DEFAULT_START_MINUTE } from "./lib/formDefaults.js";
+export { DEFAULT_START_MINUTE, listPrefilledFields } from "./lib/formDefaults.js";
 export { filterEntriesByDate } from "./lib/layoutDay.js";
-export { formatWeekRange, listWeekDates } from "./lib/weeks.js";
+export { listWeekDates } from "./lib/weeks.js";

@@ -1,14 +1,21 @@
+import { toLocalDateTime } from "../../../helpers/dates.js";
+
 const tablesSql = `
   CREATE TABLE jobs (
     id TEXT PRIMARY KEY,
     clientId TEXT NOT NULL REFERENCES clients (id) ON DELETE CASCADE,
     propertyId TEXT REFERENCES properties (id) ON DELETE SET NULL,
     title TEXT NOT NULL,
-    -- NULL follows the property's or the client's address. Starting the job stores that address.
+    -- NULL unless the user typed another than the default: the property's, else the client's.
     address TEXT,
+    -- The default address when the job started, which it keeps.
+    startedAddress TEXT,
     startAt INTEGER NOT NULL,
     -- At most 30 days, so that a range query can bound startAt on both sides.
     endAt INTEGER NOT NULL CHECK (endAt - startAt BETWEEN 1 AND 30 * 86400000),
+    -- The wall-clock times as booked, which a job keeps in any time zone until it starts.
+    localStartTime TEXT CHECK (localStartTime IS strftime('%Y-%m-%dT%H:%M', localStartTime)),
+    localEndTime TEXT CHECK (localEndTime IS strftime('%Y-%m-%dT%H:%M', localEndTime)),
     status TEXT NOT NULL DEFAULT 'scheduled'
       CHECK (status IN ('scheduled', 'in_progress', 'completed', 'cancelled')),
     priceCents INTEGER CHECK (priceCents >= 0),
@@ -18,7 +25,10 @@ const tablesSql = `
     cancellationFeeCents INTEGER CHECK (cancellationFeeCents > 0),
     templateId TEXT,
     recurrenceId TEXT REFERENCES recurrences (id) ON DELETE SET NULL,
+    -- The date of the recurrence that the job represents, wherever it was moved.
     occurrenceDate TEXT,
+    -- The time off that cancelled the job. Removing that time off restores it.
+    timeOffPeriodId TEXT REFERENCES timeOffPeriods (id) ON DELETE SET NULL,
     notes TEXT,
     startedAt INTEGER,
     completedAt INTEGER,
@@ -44,16 +54,27 @@ const indexesSql = `
   CREATE INDEX uninvoicedJobs ON jobs (startAt, priceCents)
     WHERE status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0;
   CREATE INDEX jobsByProperty ON jobs (propertyId, startAt) WHERE propertyId IS NOT NULL;
+  CREATE INDEX jobsByTimeOff ON jobs (timeOffPeriodId) WHERE timeOffPeriodId IS NOT NULL;
   CREATE INDEX jobsForSearch ON jobs (startAt, clientId, searchText);
 `;
 
-const convertRows = (transaction) =>
-  transaction.executeScript(`
-    UPDATE jobs SET address = NULL
-    WHERE status IN ('scheduled', 'cancelled') AND startedAt IS NULL
-      AND address = (SELECT address FROM clients WHERE id = clientId);
-    UPDATE jobs SET address = (SELECT address FROM clients WHERE id = clientId)
-    WHERE address IS NULL AND (status IN ('in_progress', 'completed') OR startedAt IS NOT NULL);
-  `);
+const UNSTARTED_SQL = "status IN ('scheduled', 'cancelled') AND startedAt IS NULL";
+
+const convertRows = async (transaction) => {
+  const jobs = await transaction.getAll(
+    `SELECT id, startAt, endAt FROM jobs WHERE ${UNSTARTED_SQL}`,
+  );
+  const localTimes = jobs.map((job) => [job.id, ...[job.startAt, job.endAt].map(toLocalDateTime)]);
+  await transaction.run(
+    `UPDATE jobs SET localStartTime = times.value ->> 1, localEndTime = times.value ->> 2
+     FROM json_each(?) AS times WHERE jobs.id = times.value ->> 0`,
+    [JSON.stringify(localTimes)],
+  );
+  await transaction.run(
+    `UPDATE jobs SET address = nullif(jobs.address, clients.address),
+       startedAddress = iif(${UNSTARTED_SQL}, NULL, clients.address)
+     FROM clients WHERE clients.id = clientId`,
+  );
+};
 
 export default { tablesSql, convertRows, indexesSql };

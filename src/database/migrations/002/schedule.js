@@ -1,21 +1,34 @@
+import convertRecurrenceChains from "./convertRecurrenceChains.js";
+
 const tablesSql = `
-  -- Changing the dates of a recurrence ends its row and adds one, so a job's recurrenceId and
-  -- occurrenceDate never change.
   CREATE TABLE recurrences (
     id TEXT PRIMARY KEY,
     clientId TEXT NOT NULL REFERENCES clients (id) ON DELETE CASCADE,
-    jobTemplateJson TEXT NOT NULL CHECK (json_valid(jobTemplateJson)),
-    rule TEXT NOT NULL CHECK (rule IN ('weekly', 'nweekly', 'monthly')),
-    interval INTEGER NOT NULL CHECK (interval >= 1),
-    weekday INTEGER CHECK (weekday BETWEEN 0 AND 6),
-    monthDay INTEGER CHECK (monthDay BETWEEN 1 AND 31),
-    startDate TEXT NOT NULL,
-    endDate TEXT,
-    lastGeneratedUntil TEXT NOT NULL,
-    -- Dates that generation omits: skipped, or covered by a job of an earlier row.
-    excludedDatesJson TEXT NOT NULL DEFAULT '[]' CHECK (json_valid(excludedDatesJson)),
-    -- The latest row of the same recurrence set; NULL in that row itself.
-    successorId TEXT
+    endDate TEXT CHECK (endDate IS date(endDate))
+  ) STRICT;
+
+  -- The first revision holds the pattern and every job field; a later one, only what it changes.
+  CREATE TABLE recurrenceRevisions (
+    recurrenceId TEXT NOT NULL REFERENCES recurrences (id) ON DELETE CASCADE,
+    effectiveDate TEXT NOT NULL CHECK (effectiveDate IS date(effectiveDate)),
+    changesJson TEXT NOT NULL CHECK (json_valid(changesJson)),
+    PRIMARY KEY (recurrenceId, effectiveDate)
+  ) STRICT;
+
+  -- Dates that have no job and must not get one.
+  CREATE TABLE recurrenceExceptions (
+    recurrenceId TEXT NOT NULL REFERENCES recurrences (id) ON DELETE CASCADE,
+    occurrenceDate TEXT NOT NULL CHECK (occurrenceDate IS date(occurrenceDate)),
+    PRIMARY KEY (recurrenceId, occurrenceDate)
+  ) STRICT;
+
+  CREATE TABLE timeOffPeriods (
+    id TEXT PRIMARY KEY,
+    startDate TEXT NOT NULL CHECK (startDate IS date(startDate)),
+    endDate TEXT NOT NULL CHECK (endDate IS date(endDate) AND endDate >= startDate),
+    -- The keys of the skipped occurrences whose clients have been told.
+    notifiedKeysJson TEXT NOT NULL DEFAULT '[]' CHECK (json_type(notifiedKeysJson) = 'array'),
+    createdAt INTEGER NOT NULL
   ) STRICT;
 
   -- No foreign key: the row outlives its job until the event is deleted.
@@ -25,19 +38,12 @@ const tablesSql = `
     -- Lets the sync find a changed or deleted job of any age without a scan.
     pendingChangeCount INTEGER NOT NULL DEFAULT 0
   ) STRICT;
-
-  CREATE TABLE timeOffPeriods (
-    id TEXT PRIMARY KEY,
-    startDate TEXT NOT NULL,
-    endDate TEXT NOT NULL CHECK (endDate >= startDate),
-    createdAt INTEGER NOT NULL
-  ) STRICT;
 `;
 
 const indexesSql = `
   CREATE INDEX recurrencesByClient ON recurrences (clientId);
   CREATE INDEX recurrencesByEndDate ON recurrences (endDate);
-  CREATE INDEX recurrencesBySuccessor ON recurrences (successorId);
+  CREATE INDEX timeOffPeriodsByEndDate ON timeOffPeriods (endDate);
 
   CREATE INDEX changedCalendarEvents ON calendarEvents (pendingChangeCount)
     WHERE pendingChangeCount > 0;
@@ -53,4 +59,9 @@ const indexesSql = `
     END;
 `;
 
-export default { tablesSql, indexesSql };
+export default {
+  tablesSql,
+  convertedTables: ["recurrences"],
+  convertRows: convertRecurrenceChains,
+  indexesSql,
+};

@@ -1,43 +1,27 @@
-import { toLocalDate } from "../../../helpers/dates.js";
 import { updateClientArchived } from "../../clients/api/clientRows.js";
-import { applyJobTransition } from "../../jobs/api/jobStatusRows.js";
-import { endRecurrenceBefore } from "../../recurrence/api/bookingRows.js";
-import { readLinkedRecurrences } from "../../recurrence/api/recurrenceRows.js";
-
-const readActiveRecurrenceIds = async ({ clock }, executor, clientId) => {
-  const rows = await executor.getAll(
-    `SELECT id FROM recurrences WHERE clientId = ? AND successorId IS NULL
-       AND (endDate IS NULL OR endDate >= max(startDate, ?))`,
-    [clientId, toLocalDate(clock.getNow())],
-  );
-  return rows.map(({ id }) => id);
-};
-
-const readUpcomingOneOffJobs = ({ clock }, executor, clientId) =>
-  executor.getAll(
-    `SELECT id FROM jobs
-     WHERE clientId = ? AND startAt >= ? AND status = 'scheduled' AND +recurrenceId IS NULL`,
-    [clientId, clock.getNow()],
-  );
+import {
+  readUpcomingBookings,
+  stopUpcomingBookings,
+} from "../../recurrence/api/upcomingBookings.js";
 
 const clientArchiveApi = {
-  countUpcomingBookings: async (services, clientId) => ({
-    recurrenceCount: (await readActiveRecurrenceIds(services, services.database, clientId)).length,
-    oneOffJobCount: (await readUpcomingOneOffJobs(services, services.database, clientId)).length,
-  }),
+  /** A job counts as one-off unless its recurrence is counted. */
+  countUpcomingBookings: async (services, clientId) => {
+    const { recurrences, jobs, feeds } = await readUpcomingBookings(services, services.database, {
+      clientId,
+    });
+    const isOneOff = (job) => !recurrences.some(({ id }) => id === job.recurrenceId);
+    return {
+      recurrenceCount: recurrences.length,
+      oneOffJobCount: jobs.filter(isOneOff).length,
+      feedCount: feeds.length,
+    };
+  },
 
-  /** Ends the client's active recurrences and cancels its upcoming one-off jobs. */
   archiveClientAndEndBookings: (services, clientId) =>
     services.database.runTransaction(async (transaction) => {
       await updateClientArchived(transaction, clientId, true);
-      const today = toLocalDate(services.clock.getNow());
-      for (const id of await readActiveRecurrenceIds(services, transaction, clientId)) {
-        const recurrences = await readLinkedRecurrences(transaction, id);
-        await endRecurrenceBefore(services, transaction, { recurrences }, today);
-      }
-      for (const { id } of await readUpcomingOneOffJobs(services, transaction, clientId)) {
-        await applyJobTransition(services, transaction, id, "cancel");
-      }
+      await stopUpcomingBookings(services, transaction, { clientId });
     }),
 };
 

@@ -4,6 +4,7 @@ import {
   createTestRecurrence,
   generateJobsOn,
   listJobDays,
+  listTestJobs,
 } from "../../../../dev/testing/recurrenceFixtures.js";
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
 import { toInstant } from "../../../helpers/dates.js";
@@ -20,6 +21,7 @@ test("archiving a client ends only that client's recurrences and keeps its past 
   expect(await clientArchiveApi.countUpcomingBookings(services, clientId)).toEqual({
     recurrenceCount: 1,
     oneOffJobCount: 0,
+    feedCount: 0,
   });
 
   await clientArchiveApi.archiveClientAndEndBookings(services, clientId);
@@ -50,4 +52,13 @@ test("archiving a client cancels only that client's upcoming, unstarted one-off 
   expect(jobs.filter(({ status }) => status === "cancelled")).toMatchObject([
     { title: "Upcoming" },
   ]);
+});
+
+test("archiving a client cancels an occurrence with notes instead of deleting it", async () => {
+  const services = await createTestServices();
+  await createTestRecurrence(services);
+  const { id, clientId } = (await listTestJobs(services))[2];
+  await jobApi.updateJobNotes(services, id, "Bring a ladder");
+  await clientArchiveApi.archiveClientAndEndBookings(services, clientId);
+  expect(await listTestJobs(services)).toMatchObject([{ id, status: "cancelled" }]);
 });

@@ -9,6 +9,7 @@ const archiveClient = async (services, client) => {
   const bookingTexts = [
     counts.recurrenceCount > 0 && formatCount(counts.recurrenceCount, "repeating job"),
     counts.oneOffJobCount > 0 && formatCount(counts.oneOffJobCount, "upcoming one-time job"),
+    counts.feedCount > 0 && formatCount(counts.feedCount, "followed calendar"),
   ].filter(Boolean);
   const choice =
     bookingTexts.length === 0

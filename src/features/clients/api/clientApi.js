@@ -10,8 +10,7 @@ const readRecordCounts = (executor, id) =>
     `SELECT
        (SELECT COUNT(*) FROM invoices WHERE clientId = clients.id) AS invoiceCount,
        (SELECT COUNT(*) FROM estimates WHERE clientId = clients.id) AS estimateCount,
-       (SELECT COUNT(*) FROM recurrences WHERE clientId = clients.id AND +successorId IS NULL)
-         AS recurrenceCount,
+       (SELECT COUNT(*) FROM recurrences WHERE clientId = clients.id) AS recurrenceCount,
        (SELECT COUNT(*) FROM jobs WHERE clientId = clients.id) AS jobCount
      FROM clients WHERE id = ?`,
     [id],

@@ -1,15 +1,14 @@
 import { requireRecord } from "../../../helpers/errors.js";
 import { toSingleLine } from "../../../helpers/text.js";
 
-// jobs.address is NULL until the job starts, unless the user typed another address than the
-// default one. These expressions need `jobs` in the FROM clause, and no join.
+// These expressions need `jobs` in the FROM clause, and no join.
 
 const buildPropertySql = (column) =>
   `(SELECT properties.${column} FROM properties WHERE properties.id = jobs.propertyId)`;
 
 export const JOB_PROPERTY_NAME_SQL = buildPropertySql("name");
 
-export const JOB_ADDRESS_SQL = `COALESCE(jobs.address, ${buildPropertySql("address")},
+export const JOB_ADDRESS_SQL = `COALESCE(jobs.address, jobs.startedAddress, ${buildPropertySql("address")},
   (SELECT clients.address FROM clients WHERE clients.id = jobs.clientId))`;
 
 /** The result columns `address` and `propertyName`. */

@@ -21,7 +21,8 @@ const UNFINISHED_SQL = `status IN ('scheduled', 'in_progress')
 export const UNINVOICED_SQL = "status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0";
 
 /**
- * The row with its resolved `address`, plus `client`, `property` (or null), `propertyName`,
+ * The row with its resolved `address`, plus the typed `customAddress`,
+ * `client`, `property` (or null), `propertyName`,
  * `checklistItems`, `photoCount` and `completePairCount`. Null for a deleted job.
  */
 export const getJob = async ({ database }, id) => {
@@ -34,7 +35,10 @@ export const getJob = async ({ database }, id) => {
        ) WHERE id = ?`,
       [id, id],
     ),
-    database.getFirst(`SELECT ${JOB_LOCATION_SQL} FROM jobs WHERE id = ?`, [id]),
+    database.getFirst(
+      `SELECT ${JOB_LOCATION_SQL}, jobs.address AS customAddress FROM jobs WHERE id = ?`,
+      [id],
+    ),
     database.getFirst("SELECT * FROM clients WHERE id = (SELECT clientId FROM jobs WHERE id = ?)", [
       id,
     ]),

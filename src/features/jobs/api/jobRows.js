@@ -1,5 +1,7 @@
+import { toLocalDateTime } from "../../../helpers/dates.js";
 import { AppError, requireRecord } from "../../../helpers/errors.js";
 import { buildSearchText } from "../../../helpers/searchText.js";
+import { toSingleLine } from "../../../helpers/text.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { consumeMonthlyQuota } from "../../plan/api/quotas.js";
 import { readTemplate } from "../../templates/api/templateRows.js";
@@ -13,24 +15,39 @@ export const requireJob = async (executor, id) =>
 export const hasJobStarted = ({ status, startedAt }) =>
   Boolean(startedAt) || status === "in_progress" || status === "completed";
 
-/** The `address` and `searchText` to store for `job`, which replaces `previousJob`. */
+/** The address columns and `searchText` of `job`, which replaces `previousJob`. */
 export const readAddressColumns = async (executor, job, previousJob) => {
-  const address =
-    (await readCustomAddress(executor, job, previousJob)) ??
-    (hasJobStarted(job) ? await readDefaultAddress(executor, job) : null);
-  return { address, searchText: buildSearchText(job.title, address) };
+  const customAddress = await readCustomAddress(executor, job, previousJob);
+  const hasSameDefault =
+    job.clientId === previousJob?.clientId && job.propertyId === previousJob.propertyId;
+  // A started job that is given today's default address takes it.
+  const keepsStartedAddress = hasSameDefault && job.address === customAddress;
+  const startedAddress = hasJobStarted(job)
+    ? (keepsStartedAddress && job.startedAddress) || (await readDefaultAddress(executor, job))
+    : null;
+  const address = customAddress === toSingleLine(startedAddress) ? null : customAddress;
+  return {
+    address,
+    startedAddress,
+    searchText: buildSearchText(job.title, address ?? startedAddress),
+  };
 };
 
 const parseJobColumns = async (executor, values, previousJob) => {
   const columns = parseInput(jobSchema, values);
+  const { startAt, endAt } = columns;
+  const hasNewTimes = startAt !== previousJob?.startAt || endAt !== previousJob.endAt;
   return {
     ...columns,
-    recurrenceId: values.recurrenceId,
+    ...(hasNewTimes && {
+      localStartTime: toLocalDateTime(startAt),
+      localEndTime: toLocalDateTime(endAt),
+    }),
     ...(await readAddressColumns(executor, { ...previousJob, ...columns }, previousJob)),
   };
 };
 
-// A deleted template gives no items rather than an error, so its recurrences keep generating.
+// A deleted template gives no items rather than an error, so that generation continues.
 const readInitialItems = async (executor, { checklistItems, templateId }) =>
   checklistItems ?? (await readTemplate(executor, templateId))?.items ?? [];
 
@@ -64,6 +81,7 @@ export const insertJob = async (services, transaction, values) => {
   await transaction.insertRow("jobs", {
     id: jobId,
     ...columns,
+    recurrenceId: values.recurrenceId,
     occurrenceDate: values.occurrenceDate,
     createdAt: services.clock.getNow(),
   });
@@ -73,15 +91,15 @@ export const insertJob = async (services, transaction, values) => {
 };
 
 /**
- * `values` holds any of jobSchema's fields and `recurrenceId`; the others keep their values.
- * A changed `templateId` replaces the untouched checklist items. Resolves to the previous row.
+ * `values` holds any of jobSchema's fields; the others keep their values. A changed `templateId`, or
+ * `values.checklistItems`, replaces the untouched checklist items. Resolves to the previous row.
  */
 export const updateJobRow = async (services, transaction, id, values) => {
   const job = await requireJob(transaction, id);
   const columns = await parseJobColumns(transaction, { ...job, ...values }, job);
   if (columns.clientId !== job.clientId) await requireNoClientDocuments(transaction, job);
   await transaction.updateRow("jobs", id, columns);
-  if (columns.templateId !== job.templateId) {
+  if (columns.templateId !== job.templateId || values.checklistItems) {
     await replaceTemplateItems(
       services,
       transaction,

@@ -39,9 +39,10 @@ export const applyJobTransition = async ({ clock }, transaction, id, transitionN
 
   const changes = {
     status: to,
+    timeOffPeriodId: null,
     ...(setColumn && { [setColumn]: clock.getNow() }),
     ...(clearedColumn && { [clearedColumn]: null }),
   };
-  const addressColumns = await readAddressColumns(transaction, { ...job, ...changes });
+  const addressColumns = await readAddressColumns(transaction, { ...job, ...changes }, job);
   await transaction.updateRow("jobs", id, { ...changes, ...addressColumns });
 };

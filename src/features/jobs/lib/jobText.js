@@ -29,7 +29,7 @@ export const formatJobTimeRange = ({ startAt, endAt }) => {
     return `${startTime} – ${formatShortDateTime(endAt, startAt)}`;
   }
   const [startDigits, startMeridiem] = startTime.split(" ");
-  return `${endTime.endsWith(startMeridiem) ? startDigits : startTime} – ${endTime}`;
+  return `${endTime.split(" ")[1] === startMeridiem ? startDigits : startTime} – ${endTime}`;
 };
 
 /** A job in progress has no `startedAt` when it was completed without a start, then reopened. */

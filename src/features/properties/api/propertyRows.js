@@ -11,7 +11,10 @@ export const requireProperty = async (executor, id) =>
 
 const parsePropertyColumns = (input) => {
   const values = parseInput(propertySchema, input);
-  return { ...values, searchText: buildSearchText(values.name, values.plate, values.address) };
+  return {
+    ...values,
+    searchText: buildSearchText(values.name, values.address, values.plate?.replaceAll(" ", "")),
+  };
 };
 
 /** Each of `inputs` has `clientId` and the fields of propertySchema. Resolves to the new ids. */

@@ -34,3 +34,18 @@ export const propertySchema = z
   })
   .refine(hasValidEnd, { path: ["defaultEndMinute"], message: "The end must be after the start." })
   .transform((values) => ({ ...values, [values.kind === "site" ? "plate" : "address"]: null }));
+
+const TEXT_FIELDS = ["name", "address", "plate", "accessNotes", "defaultTitle"];
+
+/** Text fields hold "" for null, so that typing and then erasing leaves a form unedited. */
+export const buildPropertyFormValues = (property) =>
+  Object.fromEntries(
+    Object.keys(propertySchema.in.shape).map((field) => [
+      field,
+      property[field] ?? (TEXT_FIELDS.includes(field) ? "" : null),
+    ]),
+  );
+
+/** The kind whose name suits all of `properties`. */
+export const getCommonKind = (properties) =>
+  properties.every(({ kind }) => kind === "vehicle") ? "vehicle" : "site";

@@ -1,63 +1,93 @@
-import { addDays, getMaxDate, toLocalDate } from "../../../helpers/dates.js";
+import { toLocalDate } from "../../../helpers/dates.js";
 import { requireRecord } from "../../../helpers/errors.js";
+import { toSingleLine } from "../../../helpers/text.js";
 import { parseInput } from "../../../helpers/validation.js";
-import { readCustomAddress } from "../../jobs/api/jobLocation.js";
-import { PREVIEW_DATE_COUNT } from "../constants.js";
-import { buildBooking } from "../lib/bookings.js";
-import { bookingSchema } from "../lib/bookingSchema.js";
-import { listNextDates } from "../lib/occurrenceDates.js";
-import { setEndDate } from "../lib/recurrenceSetEdits.js";
+import { readCustomAddress, readDefaultAddress } from "../../jobs/api/jobLocation.js";
+import { requireJob } from "../../jobs/api/jobRows.js";
+import { buildBooking, buildRecurrence, requireValidEndDate } from "../lib/bookings.js";
+import { bookingSchema, patternFieldsSchema } from "../lib/bookingSchema.js";
+import summarizeState from "../lib/summarizeState.js";
 import {
   endRecurrenceBefore,
   insertBooking,
-  startRecurrence,
-  updateFutureOccurrences,
+  planFutureEdit,
+  repeatJob,
   updateOccurrence,
 } from "./bookingRows.js";
-import copyChecklistToRecurrence from "./copyChecklistToRecurrence.js";
+import { copyChecklistToRecurrence } from "./copiedChecklists.js";
 import { insertDueJobs } from "./generateJobs.js";
-import { excludeOccurrence } from "./recurrenceRows.js";
-import { readRecurrenceSet, readTarget } from "./recurrenceSetRows.js";
+import { excludeOccurrence, readOccurrence } from "./occurrenceRows.js";
+import { readRecurrenceState, writeRecurrenceState } from "./recurrenceState.js";
+import { readTimeOffPeriods } from "./timeOffRows.js";
 
-/** The dates after the occurrence of `source`, as if the recurrence had no end date. */
-const readNextDates = async (services, source) => {
-  const { startAt } = source.occurrence;
-  const today = toLocalDate(services.clock.getNow());
-  const { recurrences, jobs } = setEndDate(
-    await readRecurrenceSet(services, services.database, source),
-    null,
-  );
-  const pendingDates = recurrences.flatMap(({ excludedDates, ...recurrence }) => {
-    const previousDate = getMaxDate(toLocalDate(startAt), recurrence.lastGeneratedUntil);
-    const fromDate = getMaxDate(today, addDays(previousDate, 1));
-    return listNextDates(recurrence, fromDate, PREVIEW_DATE_COUNT + excludedDates.length).filter(
-      (date) => !excludedDates.includes(date),
-    );
+const updateFutureOccurrences = async (services, transaction, occurrence, booking) => {
+  const hasStartedAddress = booking.address === toSingleLine(occurrence.startedAddress);
+  const address = hasStartedAddress
+    ? null
+    : await readCustomAddress(transaction, booking, occurrence);
+  const { state, editedState } = await planFutureEdit(services, transaction, occurrence, {
+    ...booking,
+    address,
   });
-  const jobDates = jobs
-    .filter((job) => job.startAt > startAt && job.date >= today && job.status !== "cancelled")
-    .map(({ date }) => date);
-  return [...jobDates, ...pendingDates].sort().slice(0, PREVIEW_DATE_COUNT);
+  const { endDate } = editedState.recurrence;
+  const hasNewDates = booking.date !== state.anchor.date || endDate !== state.recurrence.endDate;
+  if (booking.rule && hasNewDates) requireValidEndDate({ date: booking.date, endDate });
+  await writeRecurrenceState(services, transaction, state, editedState);
+  if (!booking.rule) {
+    const jobId = await updateOccurrence(services, transaction, occurrence, booking);
+    await excludeOccurrence(transaction, occurrence);
+    await transaction.updateRow("jobs", jobId, { recurrenceId: null, occurrenceDate: null });
+  }
+  return summarizeState(editedState, booking.date);
 };
 
 /**
- * The job form's API, for one-off and recurring jobs alike. `input` follows bookingSchema.
- * `target` is `{ jobId }`, or `{ recurrenceId, occurrenceDate }` for an occurrence without a job.
- * `scope` is "single" or "future".
+ * The job form's API, for one-off and recurring jobs alike. `input` follows bookingSchema, `target`
+ * is described in occurrenceRows.js, and `scope` is "single" or "future". A change to a recurrence
+ * resolves to the result of summarizeState, and one to a single job to null.
  */
 const bookingApi = {
-  /** Resolves to `{ booking, recurrence, nextDates, isProtected, isInvoiced }`, or to null. */
+  /** Resolves to `{ booking, recurrenceId, summary, isLocked, isInvoiced }`, or to null. */
   getBooking: async (services, target) => {
-    const source = await readTarget(services, services.database, target);
-    if (!source) return null;
-    const recurrence = source.recurrences.at(-1) ?? null;
+    const { database } = services;
+    const occurrence = await readOccurrence(database, target);
+    if (!occurrence) return null;
+    const state = occurrence.recurrenceId
+      ? await readRecurrenceState(services, database, occurrence)
+      : null;
+    const address =
+      occurrence.address ??
+      occurrence.startedAddress ??
+      (await readDefaultAddress(database, occurrence));
     return {
-      booking: buildBooking(source.occurrence, recurrence),
-      recurrence,
-      nextDates: recurrence ? await readNextDates(services, source) : [],
-      isProtected: Boolean(source.occurrence.isProtected),
-      isInvoiced: Boolean(source.occurrence.isInvoiced),
+      booking: {
+        ...buildBooking(occurrence, state?.recurrence),
+        address: toSingleLine(address),
+      },
+      recurrenceId: occurrence.recurrenceId,
+      summary: state && summarizeState(state),
+      isLocked: Boolean(state?.anchor.isLocked),
+      isInvoiced: Boolean(occurrence.isInvoiced),
     };
+  },
+
+  /**
+   * What saving the date and repeat fields of `input` for "future" would resolve to. Without
+   * `target`, or for a one-off job, it describes a new recurrence.
+   */
+  previewBooking: async (services, target, input) => {
+    const { database, clock } = services;
+    const fields = parseInput(patternFieldsSchema, input);
+    const occurrence = target && (await readOccurrence(database, target));
+    if (occurrence?.recurrenceId) {
+      const { editedState } = await planFutureEdit(services, database, occurrence, fields);
+      return summarizeState(editedState, fields.date);
+    }
+    if (!fields.rule) return null;
+    const today = toLocalDate(clock.getNow());
+    const timeOffPeriods = await readTimeOffPeriods(database, today);
+    const recurrence = buildRecurrence(null, fields);
+    return summarizeState({ recurrence, jobs: [], anchor: fields, timeOffPeriods, today });
   },
 
   /**
@@ -67,53 +97,47 @@ const bookingApi = {
   createBooking: (services, input, { copyJobId, onInsert } = {}) =>
     services.database.runTransaction(async (transaction) => {
       const booking = parseInput(bookingSchema, input);
-      booking.address = await readCustomAddress(transaction, booking);
       const jobId = await insertBooking(services, transaction, booking, copyJobId);
       await onInsert?.(transaction, jobId);
       if (booking.rule) await insertDueJobs(services, transaction);
       return jobId;
     }),
 
-  /** Resolves to the count of upcoming jobs that a recurrence edit left unchanged. */
   updateBooking: (services, target, input, scope = "single") =>
     services.database.runTransaction(async (transaction) => {
       const booking = parseInput(bookingSchema, input);
-      const source = await readTarget(services, transaction, target);
-      const { occurrence } = requireRecord(source, "job", target.jobId ?? target.recurrenceId);
-      booking.address = await readCustomAddress(transaction, booking, occurrence);
+      const occurrence = await readOccurrence(transaction, target);
+      requireRecord(occurrence, "job", target.jobId);
 
-      let protectedJobCount = 0;
+      let summary = null;
       if (occurrence.recurrenceId && scope === "future") {
-        protectedJobCount = await updateFutureOccurrences(services, transaction, source, booking);
+        summary = await updateFutureOccurrences(services, transaction, occurrence, booking);
       } else {
-        await updateOccurrence(services, transaction, occurrence, booking);
-      }
-      if (booking.rule && !occurrence.recurrenceId) {
-        await startRecurrence(services, transaction, occurrence.id, booking);
+        const jobId = await updateOccurrence(services, transaction, occurrence, booking);
+        if (booking.rule && !occurrence.recurrenceId)
+          await repeatJob(services, transaction, jobId, booking);
       }
       if (booking.rule) await insertDueJobs(services, transaction);
-      return protectedJobCount;
+      return summary;
     }),
 
-  /** Applies the job's checklist to its recurrence from it on. Resolves as updateBooking does. */
+  /** Applies the job's checklist to its recurrence from it on. */
   applyChecklistToRecurrence: (services, jobId) =>
     services.database.runTransaction(async (transaction) => {
-      const source = await readTarget(services, transaction, { jobId });
-      requireRecord(source?.recurrences[0], "job", jobId);
-      return copyChecklistToRecurrence(services, transaction, source);
+      const job = await requireJob(transaction, jobId);
+      requireRecord(job.recurrenceId, "series", job.recurrenceId);
+      return copyChecklistToRecurrence(services, transaction, job);
     }),
 
-  /** Always deletes the target itself. Resolves to the count of later jobs that it left unchanged. */
+  /** Always deletes the target itself. */
   deleteBooking: (services, target, scope = "single") =>
     services.database.runTransaction(async (transaction) => {
-      const source = await readTarget(services, transaction, target);
-      if (!source) return 0;
-      const { occurrence } = source;
+      const occurrence = await readOccurrence(transaction, target);
+      if (!occurrence) return null;
       if (occurrence.id) await transaction.deleteRow("jobs", occurrence.id);
-      else await excludeOccurrence(transaction, occurrence);
-
-      if (!occurrence.recurrenceId || scope !== "future") return 0;
-      return endRecurrenceBefore(services, transaction, source, toLocalDate(occurrence.startAt));
+      await excludeOccurrence(transaction, occurrence);
+      const isEnding = occurrence.recurrenceId && scope === "future";
+      return isEnding ? endRecurrenceBefore(services, transaction, occurrence) : null;
     }),
 };
 

@@ -1,82 +1,91 @@
-import { addDays, getMaxDate, getMinDate, toLocalDate } from "../../../helpers/dates.js";
-import { insertJob } from "../../jobs/api/jobRows.js";
+import { addDays, getMaxDate, toLocalDate } from "../../../helpers/dates.js";
+import { JOB_LOCATION_SQL } from "../../jobs/api/jobLocation.js";
 import { readRemainingMonthlyQuota } from "../../plan/api/quotas.js";
 import { GENERATION_DAY_COUNT } from "../constants.js";
 import { buildOccurrence } from "../lib/bookings.js";
-import { listPendingDates } from "../lib/occurrenceDates.js";
+import { getEntryKey } from "../lib/entries.js";
+import findTimeOffPeriodId from "../lib/findTimeOffPeriodId.js";
+import { listPendingDates } from "../lib/revisions.js";
+import { insertOccurrenceJob, readPendingTurnovers } from "./occurrenceRows.js";
 import { readActiveRecurrences } from "./recurrenceRows.js";
+import { readTimeOffPeriods } from "./timeOffRows.js";
 
 // The id breaks ties, so that the placeholders and the generation agree on the order.
 const compareOccurrences = (first, second) =>
   first.startAt - second.startAt || (first.id < second.id ? -1 : 1);
 
-const listOccurrences = (recurrences, getFromDate, toDate) =>
-  recurrences
-    .flatMap((recurrence) =>
-      listPendingDates(recurrence, getFromDate(recurrence), toDate).map((date) => ({
-        ...buildOccurrence(recurrence, date),
-        id: `${recurrence.id}/${date}`,
-      })),
-    )
+/**
+ * The pending occurrences that are due, and those from `fromDate` to `toDate`, in start order. Their
+ * `status` is "cancelled" in time off, "due" within the job quota, "blocked" past it, or "planned".
+ */
+const planGeneration = async (services, executor, { fromDate, toDate } = {}) => {
+  const today = toLocalDate(services.clock.getNow());
+  const lastDueDate = addDays(today, GENERATION_DAY_COUNT);
+  const [recurrences, turnovers, timeOffPeriods] = await Promise.all([
+    readActiveRecurrences(executor, today),
+    readPendingTurnovers(executor, today, getMaxDate(lastDueDate, toDate)),
+    readTimeOffPeriods(executor, today),
+  ]);
+  const listOccurrences = (recurrence) => {
+    const listDates = (...range) =>
+      listPendingDates(recurrence, recurrence.generatedDates, ...range);
+    const laterDates = toDate
+      ? listDates(getMaxDate(fromDate, addDays(lastDueDate, 1)), toDate)
+      : [];
+    return [...listDates(today, lastDueDate), ...laterDates].map((date) =>
+      buildOccurrence(recurrence, date),
+    );
+  };
+  const occurrences = [...recurrences.flatMap(listOccurrences), ...turnovers]
+    .map((occurrence) => ({
+      ...occurrence,
+      id: getEntryKey(occurrence),
+      timeOffPeriodId: findTimeOffPeriodId(timeOffPeriods, occurrence.occurrenceDate),
+    }))
     .sort(compareOccurrences);
 
-/** Splits the occurrences that are due into those within the job quota and those past it. */
-const planGeneration = async (services, executor) => {
-  const today = toLocalDate(services.clock.getNow());
-  const lastDate = addDays(today, GENERATION_DAY_COUNT);
-  const recurrences = await readActiveRecurrences(executor, today);
-  const dueOccurrences = listOccurrences(recurrences, () => today, lastDate);
-  const allowedCount =
-    dueOccurrences.length > 0 ? await readRemainingMonthlyQuota(services, executor, "jobs") : 0;
-  return {
-    today,
-    lastDate,
-    recurrences,
-    allowedOccurrences: dueOccurrences.slice(0, allowedCount),
-    blockedOccurrences: dueOccurrences.slice(allowedCount),
+  const isDue = (occurrence) =>
+    !occurrence.timeOffPeriodId && occurrence.occurrenceDate <= lastDueDate;
+  let remainingCount = occurrences.some(isDue)
+    ? await readRemainingMonthlyQuota(services, executor, "jobs")
+    : 0;
+  const getStatus = (occurrence) => {
+    if (isDue(occurrence)) return remainingCount-- > 0 ? "due" : "blocked";
+    return occurrence.timeOffPeriodId ? "cancelled" : "planned";
   };
+  return occurrences.map((occurrence) => ({ ...occurrence, status: getStatus(occurrence) }));
 };
 
 /**
- * The only code that generates jobs. They commit together with `lastGeneratedUntil`, under the
- * write lock, so a concurrent or killed run cannot duplicate one. Resolves to the count.
+ * The only code that generates jobs. It reads and writes under the write lock, so a concurrent or
+ * killed run cannot duplicate one. Resolves to the count.
  */
 export const insertDueJobs = async (services, transaction) => {
-  const { lastDate, recurrences, allowedOccurrences, blockedOccurrences } = await planGeneration(
-    services,
-    transaction,
-  );
-  for (const occurrence of allowedOccurrences) await insertJob(services, transaction, occurrence);
-
-  for (const { id, endDate } of recurrences) {
-    const isOwnOccurrence = ({ recurrenceId }) => recurrenceId === id;
-    if (!allowedOccurrences.some(isOwnOccurrence)) continue;
-    const blockedDate = blockedOccurrences.find(isOwnOccurrence)?.occurrenceDate;
-    const lastGeneratedUntil = blockedDate
-      ? addDays(blockedDate, -1)
-      : getMinDate(lastDate, endDate);
-    await transaction.updateRow("recurrences", id, { lastGeneratedUntil });
-  }
-  return allowedOccurrences.length;
+  const occurrences = await planGeneration(services, transaction);
+  const dueOccurrences = occurrences.filter(({ status }) => status === "due");
+  for (const occurrence of dueOccurrences)
+    await insertOccurrenceJob(services, transaction, occurrence);
+  return dueOccurrences.length;
 };
 
-/** Occurrences from today on that touch the date range and have no job yet, in start order. */
+/** Occurrences from today on that start in the date range and have no job yet, as list rows. */
 export const readPendingOccurrences = async (services, executor, fromDate, toDate) => {
-  const { today, recurrences, blockedOccurrences } = await planGeneration(services, executor);
-  const getFromDate = ({ jobTemplate }) =>
-    getMaxDate(today, addDays(fromDate, -jobTemplate.endDayOffset));
-  const occurrences = listOccurrences(recurrences, getFromDate, toDate);
+  const occurrences = (await planGeneration(services, executor, { fromDate, toDate })).filter(
+    ({ occurrenceDate }) => occurrenceDate >= fromDate && occurrenceDate <= toDate,
+  );
   if (occurrences.length === 0) return [];
 
-  const clients = await executor.getAll(
-    "SELECT id, name FROM clients WHERE id IN (SELECT value FROM json_each(?))",
-    [JSON.stringify(occurrences.map(({ clientId }) => clientId))],
+  const details = await executor.getAll(
+    `SELECT clients.name AS clientName, clients.phone AS clientPhone, ${JOB_LOCATION_SQL} FROM (
+       SELECT key, value ->> 0 AS clientId, value ->> 1 AS propertyId, value ->> 2 AS address,
+         NULL AS startedAddress
+       FROM json_each(?)
+     ) AS jobs LEFT JOIN clients ON clients.id = jobs.clientId ORDER BY key`,
+    [JSON.stringify(occurrences.map((item) => [item.clientId, item.propertyId, item.address]))],
   );
-  const clientNames = new Map(clients.map(({ id, name }) => [id, name]));
-  const blockedIds = new Set(blockedOccurrences.map(({ id }) => id));
-  return occurrences.map((occurrence) => ({
+  return occurrences.map((occurrence, index) => ({
     ...occurrence,
-    clientName: clientNames.get(occurrence.clientId),
-    status: blockedIds.has(occurrence.id) ? "blocked" : "planned",
+    ...details[index],
+    status: occurrence.status === "due" ? "planned" : occurrence.status,
   }));
 };

@@ -1,21 +1,33 @@
+import { readTemplate } from "../../templates/api/templateRows.js";
+import { resolveValues } from "../lib/revisions.js";
 import { insertDueJobs, readPendingOccurrences } from "./generateJobs.js";
-import { readLinkedRecurrences } from "./recurrenceRows.js";
+import { readRecurrence } from "./recurrenceRows.js";
+import restoreLocalTimes from "./restoreLocalTimes.js";
 
 const recurrenceApi = {
-  /** Resolves to the count of created jobs. With none to create, it writes nothing. */
+  /** Resolves to the count of created jobs. With nothing to change, it writes nothing. */
   generateJobs: (services) =>
-    services.database.runTransaction((transaction) => insertDueJobs(services, transaction)),
+    services.database.runTransaction(async (transaction) => {
+      await restoreLocalTimes(services, transaction);
+      return insertDueJobs(services, transaction);
+    }),
 
-  /** The latest recurrence of the recurrence set that includes `id`. */
-  getRecurrence: async ({ database }, id) =>
-    (await readLinkedRecurrences(database, id)).at(-1) ?? null,
+  /** The checklist of the recurrence on `date`, or null when it has no later occurrence. */
+  getChecklist: async ({ database }, id, date) => {
+    const recurrence = await readRecurrence(database, id, date);
+    if (!recurrence || (recurrence.endDate !== null && recurrence.endDate <= date)) return null;
+    const { checklistItems, templateId } = resolveValues(recurrence, date);
+    return checklistItems ?? (await readTemplate(database, templateId))?.items ?? [];
+  },
 
   /**
-   * Occurrences without a job, with both dates included. Their `status` is "blocked" past the job
-   * quota, and otherwise "planned".
+   * Occurrences without a job and outside time off, with both dates included. Their `status` is
+   * "blocked" past the job quota, and otherwise "planned".
    */
-  listPendingOccurrences: (services, fromDate, toDate) =>
-    readPendingOccurrences(services, services.database, fromDate, toDate),
+  listPendingOccurrences: async (services, fromDate, toDate) =>
+    (await readPendingOccurrences(services, services.database, fromDate, toDate)).filter(
+      ({ timeOffPeriodId }) => !timeOffPeriodId,
+    ),
 
   listBlockedOccurrences: async (services, fromDate, toDate) =>
     (await recurrenceApi.listPendingOccurrences(services, fromDate, toDate)).filter(

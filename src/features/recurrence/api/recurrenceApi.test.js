@@ -6,6 +6,7 @@ import {
   listJobDays,
   listTestJobs,
 } from "../../../../dev/testing/recurrenceFixtures.js";
+import { TEST_TIME_ZONE } from "../../../../dev/testing/testData.js";
 import {
   createTestDirectory,
   createTestServices,
@@ -14,6 +15,7 @@ import {
   setIsPro,
 } from "../../../../dev/testing/testServices.js";
 import { toInstant } from "../../../helpers/dates.js";
+import jobApi from "../../jobs/api/jobApi.js";
 import { RECURRENCE_TASK_INTERVAL_MINUTES, RECURRENCE_TASK_NAME } from "../constants.js";
 import defineRecurrenceTask from "./defineRecurrenceTask.js";
 import recurrenceApi from "./recurrenceApi.js";
@@ -51,14 +53,24 @@ describe("generation", () => {
     expect(instants).toEqual(["2027-03-09T16:00:00.000Z", "2027-03-16T15:00:00.000Z"]);
   });
 
-  test("after a change of time zone, later jobs use the new zone and no date repeats", async () => {
-    const services = await createTestServices();
-    await createTestRecurrence(services);
-    setTimeZone("Pacific/Kiritimati");
-    await generateJobsOn(services, "2027-01-10");
-    const starts = (await listTestJobs(services)).map(({ start }) => start);
-    expect(starts.slice(3)).toEqual(["02-03 07:00", "02-09 09:00"]);
-  });
+  test.each(["America/New_York", "Pacific/Kiritimati"])(
+    "jobs that have not started keep their clock time in %s and back home",
+    async (timeZone) => {
+      const services = await createTestServices();
+      await jobApi.startJob(services, await createTestRecurrence(services));
+      const [startedJob, skippedJob] = await listTestJobs(services);
+      await jobApi.cancelJob(services, skippedJob.id);
+      for (const nextTimeZone of [timeZone, TEST_TIME_ZONE]) {
+        setTimeZone(nextTimeZone);
+        await generateJobsOn(services, "2027-01-10");
+        const [firstJob, ...jobs] = await listTestJobs(services);
+        expect(firstJob.startAt).toBe(startedJob.startAt);
+        expect(jobs.map(({ start }) => start)).toEqual(
+          ["01-19", "01-26", "02-02", "02-09"].map((day) => `${day} 09:00`),
+        );
+      }
+    },
+  );
 
   test("overlapping runs create each job once", async () => {
     const services = await createTestServices();
@@ -118,12 +130,10 @@ describe("the free job quota", () => {
     return services;
   };
 
-  test("goes to the earliest dates of all recurrences, and lastGeneratedUntil stops before the rest", async () => {
+  test("goes to the earliest dates of all recurrences", async () => {
     const services = await createBlockedRecurrence();
     expect(await listJobDays(services)).toEqual(["02-02", "02-05", "02-09", "02-12", "02-16"]);
     expect(await listBlockedDays(services)).toEqual(["02-19", "02-23"]);
-    const { recurrences } = await readAllTables(services);
-    expect(recurrences.map((row) => row.lastGeneratedUntil)).toEqual(["2027-02-22", "2027-02-18"]);
   });
 
   test("an upgrade creates the blocked jobs", async () => {

@@ -1,53 +1,78 @@
-// A job dated after lastGeneratedUntil, as when an end date is extended again, excludes its date.
+const buildDatesSql = (table) => `(
+  SELECT json_group_array(occurrenceDate) FROM ${table}
+  WHERE recurrenceId = recurrences.id AND occurrenceDate >= ?)`;
+
 const SELECT_RECURRENCES_SQL = `
-  SELECT *, (
-    SELECT json_group_array(occurrenceDate) FROM jobs
-    WHERE recurrenceId = recurrences.id AND occurrenceDate > lastGeneratedUntil
-  ) AS generatedDatesJson
+  SELECT id, clientId, endDate,
+    (SELECT json_group_object(effectiveDate, json(changesJson)) FROM recurrenceRevisions
+     WHERE recurrenceId = recurrences.id) AS revisionsJson,
+    ${buildDatesSql("recurrenceExceptions")} AS exceptionDatesJson,
+    ${buildDatesSql("jobs")} AS generatedDatesJson
   FROM recurrences`;
 
-const decodeRecurrence = ({
-  clientId,
-  jobTemplateJson,
-  excludedDatesJson,
-  generatedDatesJson,
-  ...columns
-}) => ({
-  ...columns,
-  jobTemplate: { ...JSON.parse(jobTemplateJson), clientId },
-  excludedDates: [...JSON.parse(excludedDatesJson), ...JSON.parse(generatedDatesJson)],
+const decodeRecurrence = ({ revisionsJson, exceptionDatesJson, generatedDatesJson, ...row }) => {
+  const changesByDate = JSON.parse(revisionsJson);
+  return {
+    ...row,
+    revisions: Object.keys(changesByDate)
+      .sort()
+      .map((effectiveDate) => ({ effectiveDate, changes: changesByDate[effectiveDate] })),
+    exceptionDates: JSON.parse(exceptionDatesJson),
+    generatedDates: JSON.parse(generatedDatesJson),
+  };
+};
+
+// Both readers give recurrences as lib/revisions.js describes them. `exceptionDates`, and the
+// `generatedDates` that have a job, start at `fromDate`.
+
+export const readActiveRecurrences = async (executor, fromDate) => {
+  const rows = await executor.getAll(
+    `${SELECT_RECURRENCES_SQL} WHERE endDate IS NULL OR endDate >= ?`,
+    [fromDate, fromDate, fromDate],
+  );
+  return rows.map(decodeRecurrence);
+};
+
+export const readRecurrence = async (executor, id, fromDate) => {
+  const row = await executor.getFirst(`${SELECT_RECURRENCES_SQL} WHERE id = ?`, [
+    fromDate,
+    fromDate,
+    id,
+  ]);
+  return row && decodeRecurrence(row);
+};
+
+/** The rows that store `recurrence`, by table. */
+export const encodeRecurrence = ({ id, clientId, endDate, revisions, exceptionDates }) => ({
+  recurrences: [{ id, clientId, endDate }],
+  recurrenceRevisions: revisions.map(({ effectiveDate, changes }) => ({
+    recurrenceId: id,
+    effectiveDate,
+    changesJson: JSON.stringify(changes),
+  })),
+  recurrenceExceptions: [...new Set(exceptionDates)].map((occurrenceDate) => ({
+    recurrenceId: id,
+    occurrenceDate,
+  })),
 });
 
-/** The row of `recurrence`, as buildRecurrence or a reader of this file returns it. */
-export const encodeRecurrence = ({
-  jobTemplate: { clientId, ...jobTemplate },
-  excludedDates,
-  ...columns
-}) => ({
-  ...columns,
-  clientId,
-  jobTemplateJson: JSON.stringify(jobTemplate),
-  excludedDatesJson: JSON.stringify([...new Set(excludedDates)]),
-});
+const insertRowsByTable = async (transaction, rowsByTable) => {
+  for (const [table, rows] of Object.entries(rowsByTable))
+    await transaction.insertRows(table, rows);
+};
 
-const readRecurrences = async (executor, clauseSql, params) =>
-  (await executor.getAll(`${SELECT_RECURRENCES_SQL} ${clauseSql}`, params)).map(decodeRecurrence);
+export const insertRecurrence = (transaction, recurrence) =>
+  insertRowsByTable(transaction, encodeRecurrence(recurrence));
 
-export const readActiveRecurrences = (executor, date) =>
-  readRecurrences(executor, "WHERE endDate IS NULL OR endDate >= ?", [date]);
-
-/** Every recurrence of the recurrence set that includes `recurrenceId`, with the latest last. */
-export const readLinkedRecurrences = (executor, recurrenceId) =>
-  readRecurrences(
-    executor,
-    `WHERE id = (SELECT COALESCE(successorId, id) FROM recurrences WHERE id = ?)
-       OR successorId = (SELECT COALESCE(successorId, id) FROM recurrences WHERE id = ?)
-     ORDER BY successorId IS NULL, startDate`,
-    [recurrenceId, recurrenceId],
+/** `fromDate` is the one with which `recurrence` was read. */
+export const updateRecurrence = async (transaction, recurrence, fromDate) => {
+  const { id, endDate } = recurrence;
+  const { recurrences, ...rowsByTable } = encodeRecurrence(recurrence);
+  await transaction.updateRow("recurrences", id, { endDate });
+  await transaction.run("DELETE FROM recurrenceRevisions WHERE recurrenceId = ?", [id]);
+  await transaction.run(
+    "DELETE FROM recurrenceExceptions WHERE recurrenceId = ? AND occurrenceDate >= ?",
+    [id, fromDate],
   );
-
-export const excludeOccurrence = (transaction, { recurrenceId, occurrenceDate }) =>
-  transaction.run(
-    "UPDATE recurrences SET excludedDatesJson = json_insert(excludedDatesJson, '$[#]', ?) WHERE id = ?",
-    [occurrenceDate, recurrenceId],
-  );
+  await insertRowsByTable(transaction, rowsByTable);
+};

@@ -4,6 +4,7 @@ import { IconBox, RecordCard } from "../../../components/index.js";
 import { formatShortDate, formatTime } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
+import { formatJobTitle } from "../../jobs/index.js";
 import { PENDING_STATUS_CONFIG } from "../constants.js";
 import usePendingOccurrenceMenu from "../hooks/usePendingOccurrenceMenu.js";
 
@@ -13,7 +14,7 @@ const BlockedOccurrenceCard = ({ occurrence }) => {
   return (
     <RecordCard
       leading={<IconBox icon="lock-closed" tone="neutral" />}
-      title={occurrence.title}
+      title={formatJobTitle(occurrence)}
       subtitle={joinDetails(
         occurrence.occurrenceDate !== today && formatShortDate(occurrence.startAt, today),
         formatTime(occurrence.startAt),

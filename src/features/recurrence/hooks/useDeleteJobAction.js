@@ -3,7 +3,8 @@ import bookingApi from "../api/bookingApi.js";
 import { SCOPE_LABELS } from "../constants.js";
 import { describeEditResult, describeJobDeletion } from "../lib/editMessages.js";
 
-const RECURRENCE_NOTE = "Future visits that you've worked on are kept.";
+const RECURRENCE_NOTE =
+  "Future visits with notes, photos, costs or documents are cancelled, not deleted.";
 
 const chooseScope = (job) => {
   const message = describeJobDeletion(job);
@@ -27,10 +28,8 @@ const useDeleteJobAction = (job, { onDeleted }) =>
   useAction(async (services) => {
     const scope = await chooseScope(job);
     if (!scope) return;
-    const protectedJobCount = await bookingApi.deleteBooking(services, { jobId: job.id }, scope);
-    showToast(
-      describeEditResult(scope === "future" ? "Series ended" : "Job deleted", protectedJobCount),
-    );
+    const summary = await bookingApi.deleteBooking(services, { jobId: job.id }, scope);
+    showToast(describeEditResult(services, summary ? "Series ended" : "Job deleted", summary));
     onDeleted();
   });
 

@@ -8,26 +8,29 @@ import {
 } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../routes/routeNames.js";
+import { formatJobTitle } from "../../jobs/index.js";
 import { FREE_QUOTAS, showUpgradeSheet } from "../../plan/index.js";
 import bookingApi from "../api/bookingApi.js";
 import { GENERATION_DAY_COUNT } from "../constants.js";
 import { describeEditResult } from "../lib/editMessages.js";
+import { getEntryTarget } from "../lib/entries.js";
 
 /** `run(occurrence)` offers what can be done with an occurrence that has no job yet. */
 const usePendingOccurrenceMenu = () => {
   const navigation = useNavigation();
 
   return useAction((services, occurrence) => {
-    const { recurrenceId, occurrenceDate, title, clientName, startAt } = occurrence;
-    const target = { recurrenceId, occurrenceDate };
+    const { recurrenceId, occurrenceDate, clientName, startAt } = occurrence;
+    const title = formatJobTitle(occurrence);
+    const target = getEntryTarget(occurrence);
     const today = toLocalDate(services.clock.getNow());
     const dateText = formatShortDate(occurrenceDate, today);
     const isBlocked = occurrence.status === "blocked";
 
     const confirmAndDeleteBooking = async (scope, resultMessage, dialog) => {
       if (!(await confirmAction({ ...dialog, isDestructive: true }))) return;
-      const protectedJobCount = await bookingApi.deleteBooking(services, target, scope);
-      showToast(describeEditResult(resultMessage, protectedJobCount));
+      const summary = await bookingApi.deleteBooking(services, target, scope);
+      showToast(describeEditResult(services, resultMessage, summary));
     };
 
     return showActionSheet({
@@ -59,7 +62,7 @@ const usePendingOccurrenceMenu = () => {
               confirmLabel: "Skip visit",
             }),
         },
-        {
+        recurrenceId && {
           label: "End the series here",
           icon: "trash",
           isDestructive: true,

@@ -2,6 +2,25 @@ import { addDays, getMonthDay, getWeekday, isLastDayOfMonth } from "../../../hel
 import { AppError } from "../../../helpers/errors.js";
 import { DETAIL_FIELDS } from "./bookingSchema.js";
 import { TIME_FIELDS, toInstantRange, toLocalTimes } from "./jobTimes.js";
+import { LAST_WEEK_OF_MONTH } from "./occurrenceDates.js";
+import { resolveValues } from "./revisions.js";
+
+// The job fields of a revision. Those of one group change together.
+const FIELD_GROUPS = [
+  ...DETAIL_FIELDS.filter((field) => field !== "clientId").map((field) =>
+    field === "templateId" ? [field, "checklistItems"] : [field],
+  ),
+  TIME_FIELDS,
+];
+
+export const ONE_OFF_FIELDS = {
+  rule: null,
+  interval: 1,
+  extraWeekdays: [],
+  weekOfMonth: null,
+  monthDay: null,
+  endDate: null,
+};
 
 const pickFields = (values, fields) =>
   Object.fromEntries(fields.map((field) => [field, values[field]]));
@@ -9,27 +28,53 @@ const pickFields = (values, fields) =>
 const hasChangedField = (values, previousValues, fields) =>
   fields.some((field) => values[field] !== previousValues[field]);
 
-/** `monthDay` counts only where the date is ambiguous: February 28 can represent the 31st. */
-export const buildPattern = ({ rule, interval, date, monthDay, endDate }) => {
-  const resolvedMonthDay = Math.max(getMonthDay(date), isLastDayOfMonth(date) ? monthDay : 0);
-  return {
+/** The groups of job fields in which `values` differs from `previousValues`. */
+export const selectChanges = (values, previousValues) =>
+  pickFields(
+    values,
+    FIELD_GROUPS.filter((fields) => hasChangedField(values, previousValues, fields)).flat(),
+  );
+
+/** The values of `weekOfMonth` that describe `date`. A fourth weekday can also be the last. */
+export const listWeeksOfMonth = (date) => {
+  const weekOfMonth = Math.ceil(getMonthDay(date) / 7);
+  const isLast = getMonthDay(addDays(date, 7)) <= 7;
+  return [weekOfMonth <= 4 && weekOfMonth, isLast && LAST_WEEK_OF_MONTH].filter(Boolean);
+};
+
+/**
+ * The pattern whose first occurrence is the booking's `date`. `monthDay` and `weekOfMonth` count
+ * only where that date is ambiguous: February 28 can represent the 31st.
+ */
+export const buildPattern = ({ rule, interval, date, extraWeekdays, weekOfMonth, monthDay }) => {
+  const pattern = {
     rule,
     interval,
-    weekday: rule === "monthly" ? null : getWeekday(date),
-    monthDay: rule === "monthly" ? resolvedMonthDay : null,
+    weekdays: [],
+    weekOfMonth: null,
+    monthDay: null,
     startDate: date,
-    endDate,
+  };
+  if (rule !== "monthly") {
+    return { ...pattern, weekdays: [...new Set([getWeekday(date), ...extraWeekdays])].sort() };
+  }
+  if (!weekOfMonth) {
+    return {
+      ...pattern,
+      monthDay: Math.max(getMonthDay(date), isLastDayOfMonth(date) ? monthDay : 0),
+    };
+  }
+  const weeksOfMonth = listWeeksOfMonth(date);
+  return {
+    ...pattern,
+    weekdays: [getWeekday(date)],
+    weekOfMonth: weeksOfMonth.includes(weekOfMonth) ? weekOfMonth : weeksOfMonth[0],
   };
 };
 
 /** True when `booking` needs other dates than the recurrence has. The end date does not count. */
 export const hasPatternChanged = (booking, previousBooking) =>
-  hasChangedField(buildPattern(booking), buildPattern(previousBooking), [
-    "rule",
-    "interval",
-    "monthDay",
-    "startDate",
-  ]);
+  JSON.stringify(buildPattern(booking)) !== JSON.stringify(buildPattern(previousBooking));
 
 /** True for a change that cannot apply to a single occurrence. */
 export const hasRuleChanged = (booking, previousBooking) =>
@@ -44,35 +89,47 @@ export const requireValidEndDate = ({ date, endDate }) => {
   });
 };
 
-export const buildJobTemplate = (booking) =>
-  pickFields(booking, [...DETAIL_FIELDS, ...TIME_FIELDS]);
-
-/** A recurrence of which no date is generated yet. */
-export const buildRecurrence = (id, booking, jobTemplate) => ({
-  id,
-  jobTemplate,
-  ...buildPattern(booking),
-  lastGeneratedUntil: addDays(booking.date, -1),
-  excludedDates: [],
-});
+/** `booking` includes the `checklistItems` of the recurrence's jobs. */
+export const buildRecurrence = (id, booking) => {
+  const changes = { ...pickFields(booking, FIELD_GROUPS.flat()), pattern: buildPattern(booking) };
+  return {
+    id,
+    clientId: booking.clientId,
+    endDate: booking.endDate,
+    revisions: [{ effectiveDate: booking.date, changes }],
+    exceptionDates: [],
+  };
+};
 
 /** The values of insertJob for the occurrence of `recurrence` on `date`. */
-export const buildOccurrence = ({ id, jobTemplate }, date) => ({
-  ...jobTemplate,
-  ...toInstantRange({ ...jobTemplate, date }),
-  recurrenceId: id,
-  occurrenceDate: date,
-});
+export const buildOccurrence = (recurrence, date) => {
+  const { pattern, ...values } = resolveValues(recurrence, date);
+  return {
+    ...values,
+    ...toInstantRange({ ...values, date }),
+    clientId: recurrence.clientId,
+    recurrenceId: recurrence.id,
+    occurrenceDate: date,
+  };
+};
 
-/** The booking that shows `job`. `recurrence` is the latest of its set, if it repeats. */
-export const buildBooking = (job, recurrence) => ({
-  ...pickFields(job, DETAIL_FIELDS),
-  ...toLocalTimes(job),
-  rule: recurrence?.rule ?? null,
-  interval: recurrence?.interval ?? 1,
-  monthDay: recurrence?.monthDay ?? null,
-  endDate: recurrence?.endDate ?? null,
-});
+/** The booking that shows `job`. `recurrence` is the job's, if it repeats. */
+export const buildBooking = (job, recurrence) => {
+  const booking = { ...pickFields(job, DETAIL_FIELDS), ...toLocalTimes(job), ...ONE_OFF_FIELDS };
+  if (!recurrence) return booking;
+  const occurrenceDate = job.occurrenceDate ?? booking.date;
+  const { weekdays, startDate, ...patternFields } = resolveValues(
+    recurrence,
+    occurrenceDate,
+  ).pattern;
+  const ownIndex = Math.max(0, weekdays.indexOf(getWeekday(occurrenceDate)));
+  return {
+    ...booking,
+    ...patternFields,
+    extraWeekdays: weekdays.filter((_, index) => index !== ownIndex),
+    endDate: recurrence.endDate,
+  };
+};
 
 /** The values of updateJobRow. Unchanged local times keep their instants, which can be ambiguous. */
 export const buildJobChanges = (job, changes) => {
@@ -80,19 +137,4 @@ export const buildJobChanges = (job, changes) => {
   const booking = { ...previousBooking, ...changes };
   const hasNewTimes = hasChangedField(booking, previousBooking, ["date", ...TIME_FIELDS]);
   return { ...pickFields(booking, DETAIL_FIELDS), ...(hasNewTimes && toInstantRange(booking)) };
-};
-
-/**
- * What a recurrence edit applies to later occurrences: only the edited fields, so that each keeps
- * its own values of the others. A booking with no edit at all applies every field.
- */
-export const selectTemplateChanges = (booking, previousBooking) => {
-  const fields = [...DETAIL_FIELDS.map((field) => [field]), TIME_FIELDS]
-    .filter((fieldGroup) => hasChangedField(booking, previousBooking, fieldGroup))
-    .flat();
-  const isEdited =
-    fields.length > 0 ||
-    booking.date !== previousBooking.date ||
-    hasRuleChanged(booking, previousBooking);
-  return isEdited ? pickFields(booking, fields) : buildJobTemplate(booking);
 };

@@ -1,4 +1,9 @@
-import { formatCount, joinWithAnd } from "../../../helpers/text.js";
+import { formatShortDate } from "../../../helpers/dates.js";
+import { formatCount, joinDetails, joinWithAnd } from "../../../helpers/text.js";
+import { describePattern } from "./describePattern.js";
+
+const MAX_NAMED_DATE_COUNT = 5;
+const SHOWN_NEXT_DATE_COUNT = 4;
 
 /** Names what is deleted with `job`, a result of jobApi.getJob. */
 export const describeJobDeletion = ({ title, checklistItems, photoCount, notes }) => {
@@ -11,8 +16,43 @@ export const describeJobDeletion = ({ title, checklistItems, photoCount, notes }
   return `“${title}” is deleted for good${contents}. Any invoices, estimates, trips and expenses stay.`;
 };
 
-/** Adds to `message` how many jobs a recurrence edit left unchanged. */
-export const describeEditResult = (message, protectedJobCount) =>
-  protectedJobCount === 0
-    ? message
-    : `${message}. Left unchanged: ${formatCount(protectedJobCount, "visit")} that you've worked on or cancelled.`;
+const describeDates = (dates, today) => {
+  const otherCount = dates.length - MAX_NAMED_DATE_COUNT;
+  const texts = dates.slice(0, MAX_NAMED_DATE_COUNT).map((date) => formatShortDate(date, today));
+  return joinWithAnd(otherCount > 0 ? [...texts, `${otherCount} more`] : texts);
+};
+
+// `summary` is a result of summarizeState.
+
+/** For an occurrence on `date`. One from before a change of pattern names the date of that change. */
+export const describeRecurrence = ({ pattern, hasEarlierPattern, endDate }, date, today) =>
+  [
+    describePattern(pattern),
+    hasEarlierPattern &&
+      date < pattern.startDate &&
+      `from ${formatShortDate(pattern.startDate, today)}`,
+    endDate && `until ${formatShortDate(endDate, today)}`,
+  ]
+    .filter(Boolean)
+    .join(" ");
+
+export const describeNextDates = ({ nextDates }, today) =>
+  nextDates.length === 0
+    ? "No more visits after this one."
+    : `Next: ${joinDetails(...nextDates.slice(0, SHOWN_NEXT_DATE_COUNT).map((date) => formatShortDate(date, today)))}`;
+
+/** One sentence for each kind of job that the edit removes or does not reach. */
+export const listEditEffects = ({ deletedDates, cancelledDates, lockedJobCount }, today) =>
+  [
+    deletedDates.length > 0 && `Removed: ${describeDates(deletedDates, today)}.`,
+    cancelledDates.length > 0 &&
+      `Cancelled, to keep notes, photos, costs or documents: ${describeDates(cancelledDates, today)}.`,
+    lockedJobCount > 0 &&
+      `Left unchanged: ${formatCount(lockedJobCount, "started or invoiced visit")}.`,
+  ].filter(Boolean);
+
+/** Adds to `message` the jobs that remain after the edit. `summary` is null for a single job. */
+export const describeEditResult = ({ clock }, message, summary) => {
+  const effects = summary ? listEditEffects({ ...summary, deletedDates: [] }, clock.getNow()) : [];
+  return effects.length === 0 ? message : `${message}. ${effects.join(" ")}`;
+};

@@ -1,6 +1,6 @@
-import dayjs from "dayjs";
 import fc from "fast-check";
 import { TIME_ZONES } from "../../../../dev/testing/recurrenceFixtures.js";
+import { listPatternDates } from "../../../../dev/testing/scheduleModel.js";
 import { addDays } from "../../../helpers/dates.js";
 import { listNextDates, listOccurrenceDates } from "./occurrenceDates.js";
 
@@ -8,34 +8,17 @@ const dateArbitrary = fc.nat(800).map((dayCount) => addDays("2026-12-01", dayCou
 const patternArbitrary = fc.record({
   rule: fc.constantFrom("weekly", "nweekly", "monthly"),
   interval: fc.integer({ min: 1, max: 8 }),
-  weekday: fc.nat(6),
+  weekdays: fc.uniqueArray(fc.nat(6), { minLength: 1, maxLength: 3 }),
+  weekOfMonth: fc.constantFrom(null, null, null, 1, 2, 3, 4, -1),
   monthDay: fc.oneof(fc.integer({ min: 1, max: 31 }), fc.integer({ min: 28, max: 31 })),
   startDate: dateArbitrary,
   endDate: fc.option(dateArbitrary),
 });
 
-/** A reference implementation that tests each local day in turn. */
-const listExpectedDates = (
-  { rule, interval, weekday, monthDay, startDate, endDate },
-  fromDate,
-  toDate,
-) => {
-  const dates = [];
-  for (
-    let day = dayjs(startDate).hour(12);
-    day.format("YYYY-MM-DD") <= toDate;
-    day = day.add(1, "day")
-  ) {
-    const isMatch =
-      rule === "monthly"
-        ? day.date() === Math.min(monthDay, day.daysInMonth())
-        : day.day() === weekday;
-    if (isMatch) dates.push(day.format("YYYY-MM-DD"));
-  }
-  return dates
-    .filter((_, index) => rule !== "nweekly" || index % interval === 0)
-    .filter((date) => date >= fromDate && date <= (endDate ?? date));
-};
+const listExpectedDates = (pattern, fromDate, toDate) =>
+  listPatternDates(pattern, toDate).filter(
+    (date) => date >= fromDate && date <= (pattern.endDate ?? date),
+  );
 
 test("monthly from January 31 falls on each month's last day and returns to the 31st", () => {
   const pattern = { rule: "monthly", interval: 1, monthDay: 31, startDate: "2027-01-31" };
@@ -48,7 +31,7 @@ test("monthly from January 31 falls on each month's last day and returns to the 
 });
 
 test("every 2 weeks counts from the first weekday on or after startDate, whatever the range", () => {
-  const pattern = { rule: "nweekly", interval: 2, weekday: 0, startDate: "2027-01-07" };
+  const pattern = { rule: "nweekly", interval: 2, weekdays: [0], startDate: "2027-01-07" };
   expect(listOccurrenceDates(pattern, "2027-01-11", "2027-02-07")).toEqual([
     "2027-01-24",
     "2027-02-07",

@@ -1,8 +1,12 @@
 import { removeDuplicates } from "../../../helpers/arrays.js";
-import { toLocalDate } from "../../../helpers/dates.js";
-import { foldText } from "../../../helpers/text.js";
+import { addDays, getMinDate, toInstant, toLocalDate } from "../../../helpers/dates.js";
+import { foldText, toSingleLine } from "../../../helpers/text.js";
 import { listJobsBetween } from "../../jobs/api/jobQueries.js";
+import { MAX_JOB_DURATION_MS } from "../../jobs/constants.js";
 import recurrenceApi from "../../recurrence/api/recurrenceApi.js";
+import { readTimeOffPeriods } from "../../recurrence/api/timeOffRows.js";
+import { getEntryKey } from "../../recurrence/lib/entries.js";
+import findTimeOffPeriodId from "../../recurrence/lib/findTimeOffPeriodId.js";
 
 const RECENT_JOB_COUNT = 100;
 const MAX_SUGGESTION_COUNT = 20;
@@ -35,22 +39,47 @@ const scheduleApi = {
       listJobsBetween(services, rangeStart, rangeEnd),
       recurrenceApi.listPendingOccurrences(
         services,
-        toLocalDate(rangeStart),
+        toLocalDate(rangeStart - MAX_JOB_DURATION_MS),
         toLocalDate(rangeEnd - 1),
       ),
     ]);
-    return [...jobs, ...occurrences]
+    return [...jobs.map((job) => ({ ...job, jobId: job.id })), ...occurrences]
       .filter(({ startAt, endAt }) => startAt < rangeEnd && endAt > rangeStart)
       .sort((first, second) => first.startAt - second.startAt);
   },
 
-  /** `target` is the occurrence that is being edited, as for bookingApi. */
-  listOverlaps: async (services, { startAt, endAt }, target = {}) => {
-    const isTarget = ({ id, recurrenceId, occurrenceDate }) =>
-      id === target.jobId ||
-      (recurrenceId === target.recurrenceId && occurrenceDate === target.occurrenceDate);
-    const entries = await scheduleApi.listEntries(services, startAt, endAt);
-    return entries.filter((entry) => entry.status !== "cancelled" && !isTarget(entry));
+  /** Resolves to the `entries` and the `timeOffPeriods` between two dates, both included. */
+  getAgenda: async (services, fromDate, toDate) => {
+    const [entries, timeOffPeriods] = await Promise.all([
+      scheduleApi.listEntries(services, toInstant(fromDate), toInstant(addDays(toDate, 1))),
+      readTimeOffPeriods(services.database, fromDate),
+    ]);
+    return {
+      entries,
+      timeOffPeriods: timeOffPeriods.filter(({ startDate }) => startDate <= toDate),
+    };
+  },
+
+  /**
+   * The `entries` that `ranges`, `[{ startAt, endAt }]`, overlap, and the `timeOffPeriods` in which
+   * they start. It omits the entries that are being edited: `targets`, and all of `recurrenceId`.
+   */
+  listConflicts: async (services, ranges, { targets = [], recurrenceId } = {}) => {
+    const dates = ranges.map(({ startAt }) => toLocalDate(startAt));
+    const lastDate = toLocalDate(Math.max(...ranges.map(({ endAt }) => endAt)));
+    const agenda = await scheduleApi.getAgenda(services, getMinDate(...dates), lastDate);
+    const excludedKeys = targets.filter(Boolean).map(getEntryKey);
+    const isConflict = (entry) =>
+      entry.status !== "cancelled" &&
+      ranges.some(({ startAt, endAt }) => entry.startAt < endAt && entry.endAt > startAt) &&
+      !(recurrenceId && entry.recurrenceId === recurrenceId) &&
+      !excludedKeys.includes(entry.id);
+    return {
+      entries: agenda.entries.filter(isConflict),
+      timeOffPeriods: agenda.timeOffPeriods.filter((period) =>
+        dates.some((date) => findTimeOffPeriodId([period], date)),
+      ),
+    };
   },
 
   /**
@@ -66,7 +95,7 @@ const scheduleApi = {
       clientJobs.length > 0 ? clientJobs : removeClientDetails(await readRecentJobs(database));
     return {
       addresses: listDistinct(
-        [clientAddress, ...jobs.map(({ address }) => address)],
+        [clientAddress, ...jobs.map(({ address }) => address)].map(toSingleLine),
         (text) => text,
       ),
       jobs: listDistinct(jobs, ({ title, priceCents }) => `${title} ${priceCents}`),

@@ -10,6 +10,8 @@ const buildRange = (startTime, endTime, date) => ({
   endAt: toTestInstant(endTime, date),
 });
 
+const listOverlaps = async (...args) => (await scheduleApi.listConflicts(...args)).entries;
+
 test("overlaps omit the edited job, cancelled jobs and adjacent jobs", async () => {
   const services = await createTestServices();
   const range = buildRange("10:00", "12:00");
@@ -17,18 +19,26 @@ test("overlaps omit the edited job, cancelled jobs and adjacent jobs", async () 
   const otherJobId = await createTestJob(services, buildRange("11:00", "13:00"));
   await createTestJob(services, buildRange("12:00", "13:00"));
   await jobApi.cancelJob(services, await createTestJob(services, range));
-  expect(await scheduleApi.listOverlaps(services, range, { jobId })).toMatchObject([
+  expect(await listOverlaps(services, [range], { targets: [{ jobId }] })).toMatchObject([
     { id: otherJobId },
   ]);
-  expect(await scheduleApi.listOverlaps(services, range)).toHaveLength(2);
+  expect(await listOverlaps(services, [range])).toHaveLength(2);
 });
 
 test("overlaps include a planned occurrence that began the night before", async () => {
   const services = await createTestServices();
   await createTestRecurrence(services, { startMinute: 22 * 60, endMinute: 120, endDayOffset: 1 });
-  expect(
-    await scheduleApi.listOverlaps(services, buildRange("01:00", "03:00", "2027-03-03")),
-  ).toMatchObject([{ occurrenceDate: "2027-03-02", status: "planned" }]);
+  expect(await listOverlaps(services, [buildRange("01:00", "03:00", "2027-03-03")])).toMatchObject([
+    { occurrenceDate: "2027-03-02", status: "planned" },
+  ]);
+});
+
+test("overlaps are found for a later date of a booking", async () => {
+  const services = await createTestServices();
+  const ranges = ["2027-01-12", "2027-01-19"].map((date) => buildRange("09:00", "11:00", date));
+  const jobId = await createTestJob(services, ranges[1]);
+  await createTestJob(services, buildRange("09:00", "11:00", "2027-01-15"));
+  expect(await listOverlaps(services, ranges)).toMatchObject([{ id: jobId }]);
 });
 
 test("suggestions are distinct and latest first, and another client gets only unvarying prices", async () => {

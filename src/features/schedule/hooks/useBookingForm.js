@@ -1,25 +1,17 @@
 import { useState } from "react";
 import { useValidatedForm } from "../../../components/index.js";
-import { bookingSchema } from "../../recurrence/lib/bookingSchema.js";
-
-const DEFAULT_WEEK_INTERVAL = 2;
 
 /**
- * useValidatedForm for a booking, plus:
+ * useValidatedForm for the fields of a booking, plus:
  * - `changeValues(values)` sets fields as an edit by the user would.
- * - `prefillValues(values)` sets only the fields that are empty or still hold a prefilled value.
- *   `prefilledValues` names the values of `booking` that count as prefilled.
+ * - `prefillValues(values)` sets only the fields for which `canPrefill(name)` holds: those that are
+ *   empty or still hold a prefilled value, as the `prefilledFields` of `booking` do at first.
  */
-const useBookingForm = ({ booking, prefilledValues, onSubmit }) => {
-  const form = useValidatedForm({
-    schema: bookingSchema,
-    defaultValues: {
-      ...booking,
-      interval: booking.rule === "nweekly" ? booking.interval : DEFAULT_WEEK_INTERVAL,
-    },
-    onSubmit,
-  });
-  const [lastPrefill, setLastPrefill] = useState(prefilledValues ?? {});
+const useBookingForm = ({ schema, booking, prefilledFields, onSubmit }) => {
+  const form = useValidatedForm({ schema, defaultValues: booking, onSubmit });
+  const [lastPrefill, setLastPrefill] = useState(() =>
+    Object.fromEntries(prefilledFields.map((name) => [name, booking[name]])),
+  );
 
   const changeValues = (values) => {
     for (const [name, value] of Object.entries(values)) {
@@ -30,14 +22,15 @@ const useBookingForm = ({ booking, prefilledValues, onSubmit }) => {
     form.trigger([...invalidNames, "endMinute"]);
   };
 
+  const canPrefill = (name) => [null, "", lastPrefill[name]].includes(form.getValues(name));
+
   const prefillValues = (values) => {
-    const isReplaceable = ([name]) => [null, "", lastPrefill[name]].includes(form.getValues(name));
-    const changes = Object.fromEntries(Object.entries(values).filter(isReplaceable));
+    const changes = Object.fromEntries(Object.entries(values).filter(([name]) => canPrefill(name)));
     changeValues(changes);
     setLastPrefill((previous) => ({ ...previous, ...changes }));
   };
 
-  return { ...form, changeValues, prefillValues };
+  return { ...form, changeValues, canPrefill, prefillValues };
 };
 
 export default useBookingForm;

@@ -3,10 +3,19 @@ import clientApi from "../../clients/api/clientApi.js";
 import estimateApi from "../../estimates/api/estimateApi.js";
 import { buildEstimateJobValues } from "../../estimates/lib/estimateFormValues.js";
 import jobApi from "../../jobs/api/jobApi.js";
-import { buildCopiedBooking, buildNewBooking } from "../lib/formDefaults.js";
+import propertyApi from "../../properties/api/propertyApi.js";
+import { buildPropertyValues } from "../../recurrence/lib/propertyDefaults.js";
+import {
+  buildCopiedBooking,
+  buildNewBooking,
+  DEFAULT_DURATION_MINUTES,
+} from "../lib/formDefaults.js";
 
 /** The form's initial values for the route's params, or null when their source was deleted. */
-const loadNewBooking = async (services, { clientId, startAt, copyJobId, estimateId }) => {
+const loadNewBooking = async (
+  services,
+  { clientId, propertyId, startAt, copyJobId, estimateId },
+) => {
   const now = services.clock.getNow();
   if (copyJobId) {
     const job = await jobApi.getJob(services, copyJobId);
@@ -20,8 +29,12 @@ const loadNewBooking = async (services, { clientId, startAt, copyJobId, estimate
       ...buildEstimateJobValues(estimate),
     };
   }
-  const client = clientId ? await clientApi.getClient(services, clientId) : null;
-  return buildNewBooking({ now, startAt, client });
+  const property = propertyId ? await propertyApi.getProperty(services, propertyId) : null;
+  const client = await clientApi.getClient(services, property?.clientId ?? clientId);
+  return {
+    ...buildNewBooking({ now, startAt, client, property }),
+    ...(property && buildPropertyValues(property, DEFAULT_DURATION_MINUTES)),
+  };
 };
 
 const useNewBooking = (params) =>

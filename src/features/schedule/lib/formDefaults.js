@@ -1,12 +1,23 @@
 import { addDays, getMaxDate, getMinuteOfDay, toLocalDate } from "../../../helpers/dates.js";
-import { buildBooking } from "../../recurrence/lib/bookings.js";
-import { computeEndTime } from "../../recurrence/lib/jobTimes.js";
+import { toSingleLine } from "../../../helpers/text.js";
+import { buildBooking, ONE_OFF_FIELDS } from "../../recurrence/lib/bookings.js";
+import { computeEndTime, TIME_FIELDS } from "../../recurrence/lib/jobTimes.js";
 import { listNextDates } from "../../recurrence/lib/occurrenceDates.js";
 
 export const DEFAULT_START_MINUTE = 9 * 60;
 export const DEFAULT_DURATION_MINUTES = 60;
 const EARLIEST_START_MINUTE = 7 * 60;
 const LATEST_START_MINUTE = 22 * 60;
+
+/** The fields that picking a property fills in, while they are empty. */
+export const EMPTY_DETAILS = { title: "", templateId: null, priceCents: null };
+
+/** The fields of a new booking that are only a guess, given the params of its route. */
+export const listPrefilledFields = ({ startAt, estimateId }) => [
+  "address",
+  ...(estimateId ? [] : Object.keys(EMPTY_DETAILS)),
+  ...(startAt ? [] : TIME_FIELDS),
+];
 
 /** The next full hour, or the next morning during the night. */
 const getDefaultStart = (now) => {
@@ -19,22 +30,21 @@ const getDefaultStart = (now) => {
   return { date: today, startMinute: isNight ? DEFAULT_START_MINUTE : nextHourMinute };
 };
 
-export const buildNewBooking = ({ now, startAt, client }) => {
+export const getDefaultAddress = ({ client, property }) =>
+  toSingleLine(property?.address ?? client?.address);
+
+export const buildNewBooking = ({ now, startAt, client, property }) => {
   const start = startAt
     ? { date: toLocalDate(startAt), startMinute: getMinuteOfDay(startAt) }
     : getDefaultStart(now);
   return {
     clientId: client?.id ?? null,
-    title: "",
-    address: client?.address ?? null,
-    templateId: null,
-    priceCents: null,
+    propertyId: property?.id ?? null,
+    address: getDefaultAddress({ client, property }),
+    ...EMPTY_DETAILS,
     ...start,
     ...computeEndTime(start.startMinute, DEFAULT_DURATION_MINUTES),
-    rule: null,
-    interval: 1,
-    monthDay: null,
-    endDate: null,
+    ...ONE_OFF_FIELDS,
   };
 };
 
@@ -43,5 +53,5 @@ export const buildCopiedBooking = (job, now) => {
   const booking = buildBooking(job);
   const fromDate = addDays(getMaxDate(booking.date, toLocalDate(now)), 1);
   const [date] = listNextDates({ rule: "weekly", startDate: booking.date }, fromDate, 1);
-  return { ...booking, date };
+  return { ...booking, date, address: toSingleLine(job.customAddress) ?? getDefaultAddress(job) };
 };

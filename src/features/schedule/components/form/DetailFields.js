@@ -1,15 +1,22 @@
 import { useWatch } from "react-hook-form";
 import { AmountField, Card, TextField, useCurrency } from "../../../../components/index.js";
 import { foldText, joinDetails } from "../../../../helpers/text.js";
-import { ClientField } from "../../../clients/index.js";
+import { ClientField, useClient } from "../../../clients/index.js";
+import { PropertyField } from "../../../properties/index.js";
 import {
   computeEndTime,
   getDurationMinutes,
+  TIME_FIELDS,
   toLocalTimes,
 } from "../../../recurrence/lib/jobTimes.js";
+import { buildPropertyValues } from "../../../recurrence/lib/propertyDefaults.js";
 import { TemplateField } from "../../../templates/index.js";
 import useJobSuggestions from "../../hooks/useJobSuggestions.js";
-import { DEFAULT_DURATION_MINUTES } from "../../lib/formDefaults.js";
+import {
+  DEFAULT_DURATION_MINUTES,
+  EMPTY_DETAILS,
+  getDefaultAddress,
+} from "../../lib/formDefaults.js";
 import SuggestionChips from "./SuggestionChips.js";
 
 const NO_SUGGESTIONS = { addresses: [], jobs: [] };
@@ -21,13 +28,36 @@ const filterByText = (items, getText, typedText) =>
     : items.filter((item) => foldText(getText(item)).includes(foldText(typedText ?? "").trim()));
 
 const DetailFields = ({ form, isClientFixed, isInvoiced }) => {
-  const { control, changeValues, prefillValues, getValues } = form;
+  const { control, changeValues, canPrefill, prefillValues, getValues } = form;
   const { formatAmount } = useCurrency();
-  const [clientId, title, address, priceCents] = useWatch({
+  const [clientId, propertyId, title, address, priceCents] = useWatch({
     control,
-    name: ["clientId", "title", "address", "priceCents"],
+    name: ["clientId", "propertyId", "title", "address", "priceCents"],
   });
   const { data: suggestions = NO_SUGGESTIONS } = useJobSuggestions(clientId);
+  const { data: client } = useClient(clientId);
+
+  // An address typed before any client was picked stays.
+  const applyClient = (nextClient) => {
+    if (nextClient.id === clientId) return;
+    if (clientId) changeValues({ propertyId: null, address: null });
+    prefillValues({ address: getDefaultAddress({ client: nextClient }) });
+  };
+
+  const applyProperty = (property) => {
+    changeValues({ address: getDefaultAddress({ client, property }) });
+    if (!property) return;
+    const { startMinute, endMinute, endDayOffset, ...details } = buildPropertyValues(
+      property,
+      DEFAULT_DURATION_MINUTES,
+    );
+    const hasNewTimes = startMinute !== undefined && TIME_FIELDS.every(canPrefill);
+    prefillValues({
+      ...EMPTY_DETAILS,
+      ...details,
+      ...(hasNewTimes && { startMinute, endMinute, endDayOffset }),
+    });
+  };
 
   const applyJob = (job) => {
     changeValues({ title: job.title, priceCents: job.priceCents ?? priceCents });
@@ -53,7 +83,13 @@ const DetailFields = ({ form, isClientFixed, isInvoiced }) => {
         control={control}
         name="clientId"
         isDisabled={isClientFixed}
-        onSelect={(client) => prefillValues({ address: client.address ?? null })}
+        onSelect={applyClient}
+      />
+      <PropertyField
+        control={control}
+        name="propertyId"
+        clientId={clientId}
+        onSelect={applyProperty}
       />
       <TextField control={control} name="title" label="Title" placeholder="What's the job?" />
       <SuggestionChips label="Earlier jobs" suggestions={jobChips} />
@@ -64,7 +100,7 @@ const DetailFields = ({ form, isClientFixed, isInvoiced }) => {
         type="name"
         placeholder="Optional"
       />
-      <SuggestionChips label="Earlier addresses" suggestions={addressChips} />
+      {propertyId ? null : <SuggestionChips label="Earlier addresses" suggestions={addressChips} />}
       <TemplateField
         control={control}
         name="templateId"

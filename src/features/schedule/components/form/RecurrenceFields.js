@@ -8,11 +8,13 @@ import {
   TextField,
 } from "../../../../components/index.js";
 import { useToday } from "../../../../services/hooks/useClock.js";
-import {
-  describeNextDates,
-  listMonthDayOptions,
-  previewRecurrence,
-} from "../../lib/recurrencePreview.js";
+import { ONE_OFF_FIELDS } from "../../../recurrence/lib/bookings.js";
+import { describeNextDates, describeRecurrence } from "../../../recurrence/lib/editMessages.js";
+import { TIME_FIELDS } from "../../../recurrence/lib/jobTimes.js";
+import useBookingPreview from "../../hooks/useBookingPreview.js";
+import ConflictWarnings from "./ConflictWarnings.js";
+import MonthlyDayField from "./MonthlyDayField.js";
+import WeekdaysField from "./WeekdaysField.js";
 
 const RULE_OPTIONS = [
   { value: null, label: "Never" },
@@ -20,16 +22,25 @@ const RULE_OPTIONS = [
   { value: "nweekly", label: "Every few weeks" },
   { value: "monthly", label: "Monthly" },
 ];
+const INTERVAL_LABELS = { nweekly: "Weeks between visits", monthly: "Months between visits" };
+const DEFAULT_WEEK_INTERVAL = 2;
+const FIELD_NAMES = ["date", ...Object.keys(ONE_OFF_FIELDS), ...TIME_FIELDS];
 
-/** `stored` is the result of bookingApi.getBooking when the form edits a job. */
-const RecurrenceFields = ({ form: { control, changeValues }, stored }) => {
+/** `target` and `stored` are as for BookingForm. */
+const RecurrenceFields = ({ form: { control, changeValues, isPending }, target, stored }) => {
   const today = useToday();
-  const [date, rule, interval, monthDay, endDate] = useWatch({
-    control,
-    name: ["date", "rule", "interval", "monthDay", "endDate"],
-  });
-  const preview = previewRecurrence({ date, rule, interval, monthDay, endDate }, stored, today);
-  const monthDayOptions = rule === "monthly" && preview ? listMonthDayOptions(date, monthDay) : [];
+  const values = useWatch({ control, name: FIELD_NAMES });
+  const fields = Object.fromEntries(FIELD_NAMES.map((name, index) => [name, values[index]]));
+  const { date, rule, extraWeekdays, endDate } = fields;
+  const summary = useBookingPreview({ target, fields, isPaused: isPending });
+
+  const resetInterval = (nextRule) => {
+    if (nextRule === rule) return;
+    const defaultInterval = nextRule === "nweekly" ? DEFAULT_WEEK_INTERVAL : 1;
+    changeValues({
+      interval: nextRule === stored?.booking.rule ? stored.booking.interval : defaultInterval,
+    });
+  };
 
   return (
     <Card gap={12}>
@@ -39,25 +50,29 @@ const RecurrenceFields = ({ form: { control, changeValues }, stored }) => {
         label="Repeat"
         options={RULE_OPTIONS}
         columnCount={2}
+        onSelect={resetInterval}
       />
-      {rule === "nweekly" && (
-        <TextField control={control} name="interval" label="Weeks between visits" type="integer" />
+      {rule in INTERVAL_LABELS && (
+        <TextField control={control} name="interval" label={INTERVAL_LABELS[rule]} type="integer" />
       )}
-      {monthDayOptions.length > 1 && (
-        <ChoiceField
-          control={control}
-          name="monthDay"
-          label="Day in longer months"
-          options={monthDayOptions}
-          columnCount={4}
-        />
-      )}
-      {preview ? (
-        <Banner
-          icon="repeat"
-          title={preview.title}
-          message={describeNextDates(preview.nextDates, today)}
-        />
+      {rule === "monthly" && <MonthlyDayField fields={fields} onChange={changeValues} />}
+      {rule && rule !== "monthly" ? (
+        <WeekdaysField date={date} extraWeekdays={extraWeekdays} onChange={changeValues} />
+      ) : null}
+      {summary ? (
+        <>
+          <Banner
+            icon="repeat"
+            title={describeRecurrence(summary, date, today)}
+            message={describeNextDates(summary, today)}
+          />
+          <ConflictWarnings
+            overlapLabel="Later visits overlap"
+            localTimes={summary.nextDates.map((nextDate) => ({ ...fields, date: nextDate }))}
+            exclusions={{ targets: [target], recurrenceId: stored?.recurrenceId }}
+            isPaused={isPending}
+          />
+        </>
       ) : null}
       {rule ? (
         <DateField

@@ -2,9 +2,8 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { createThemedStyles } from "../../../../assets/theme/index.js";
 import { AppText } from "../../../../components/index.js";
+import { formatHour } from "../../../../helpers/dates.js";
 import { HOUR_HEIGHT, HOUR_LABEL_WIDTH, HOURS } from "../../constants.js";
-
-const formatHour = (hour) => `${hour % 12 || 12}${hour < 12 ? "a" : "p"}`;
 
 const HourLines = () => {
   const styles = useStyles();

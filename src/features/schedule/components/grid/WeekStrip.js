@@ -2,6 +2,7 @@ import dayjs from "dayjs";
 import { View } from "react-native";
 import { createThemedStyles } from "../../../../assets/theme/index.js";
 import { AppText, Touchable } from "../../../../components/index.js";
+import { formatLongWeekdayDate } from "../../../../helpers/dates.js";
 import { HOUR_LABEL_WIDTH } from "../../constants.js";
 import { filterEntriesByDate } from "../../lib/layoutDay.js";
 
@@ -11,7 +12,7 @@ const DayButton = ({ date, isToday, isHighlighted, hasDot, onPress }) => {
   const numberColor = isToday ? "primaryText" : "text";
   return (
     <Touchable
-      aria-label={day.format("dddd, MMMM D")}
+      aria-label={formatLongWeekdayDate(date)}
       onPress={() => onPress(date)}
       style={styles.day}
     >

@@ -43,13 +43,15 @@ test("additions and removals reach later and generated jobs, which keep their ow
   expect(await listTexts()).toEqual(["", "", "Oven", "", ""]);
 });
 
-test("an edited template skips a protected job and persists across a change of weekday", async () => {
+test("an edited template skips a started job and persists across a change of weekday", async () => {
   await checklistApi.applyTemplate(services, jobIds[0], "house-cleaning");
   await checklistApi.createItems(services, jobIds[0], [{ text: "Cat" }]);
   await jobApi.startJob(services, jobIds[0]);
-  await jobApi.updateJobNotes(services, jobIds[1], "Bring a ladder");
+  await jobApi.startJob(services, jobIds[1]);
 
-  expect(await bookingApi.applyChecklistToRecurrence(services, jobIds[0])).toBe(1);
+  expect(await bookingApi.applyChecklistToRecurrence(services, jobIds[0])).toMatchObject({
+    lockedJobCount: 1,
+  });
   await editTestBooking(services, { jobId: jobIds[2] }, { date: "2027-01-27" }, "future");
   await generateJobsOn(services, "2027-01-11");
 

@@ -1,0 +1,67 @@
+import { insertJob } from "../../jobs/api/jobRows.js";
+import { buildOccurrence } from "../lib/bookings.js";
+import { toInstantRange } from "../lib/jobTimes.js";
+import { buildTurnoverValues } from "../lib/propertyDefaults.js";
+import { listPendingDates } from "../lib/revisions.js";
+import { readRecurrence } from "./recurrenceRows.js";
+
+// A pending occurrence has no job yet. It is a date of a recurrence or the turnover of a stay, as
+// the values that insertJob takes. A target names an occurrence: `{ jobId }`, or while it is
+// pending `{ recurrenceId, occurrenceDate }` or `{ stayId }`.
+
+const SELECT_TURNOVERS_SQL = `
+  SELECT properties.*, stays.id AS stayId, checkoutDate
+  FROM stays CROSS JOIN properties ON properties.id = propertyId
+  WHERE isPending AND NOT isMissing`;
+
+const buildTurnover = ({ stayId, checkoutDate, ...property }) => {
+  const values = buildTurnoverValues(property);
+  return {
+    ...values,
+    ...toInstantRange({ ...values, date: checkoutDate }),
+    clientId: property.clientId,
+    propertyId: property.id,
+    stayId,
+    occurrenceDate: checkoutDate,
+  };
+};
+
+export const readPendingTurnovers = async (executor, fromDate, toDate) => {
+  const sql = `${SELECT_TURNOVERS_SQL} AND checkoutDate BETWEEN ? AND ?`;
+  return (await executor.getAll(sql, [fromDate, toDate])).map(buildTurnover);
+};
+
+/** Resolves to the job's row, to the pending occurrence (which has no `id`), or to null. */
+export const readOccurrence = async (executor, { jobId, recurrenceId, occurrenceDate, stayId }) => {
+  const job = await executor.getFirst(
+    `SELECT * FROM jobs WHERE id = COALESCE(?, (SELECT jobId FROM stays WHERE id = ?))
+       OR (recurrenceId = ? AND occurrenceDate = ?)`,
+    [jobId, stayId, recurrenceId, occurrenceDate],
+  );
+  if (job || jobId) return job;
+  if (stayId) {
+    const row = await executor.getFirst(`${SELECT_TURNOVERS_SQL} AND stays.id = ?`, [stayId]);
+    return row && buildTurnover(row);
+  }
+  const recurrence = await readRecurrence(executor, recurrenceId, occurrenceDate);
+  const isPending =
+    recurrence && listPendingDates(recurrence, [], occurrenceDate, occurrenceDate).length > 0;
+  return isPending ? buildOccurrence(recurrence, occurrenceDate) : null;
+};
+
+/** Gives a pending `occurrence` its job. Resolves to the job's id. */
+export const insertOccurrenceJob = async (services, transaction, occurrence) => {
+  const jobId = await insertJob(services, transaction, occurrence);
+  if (occurrence.stayId) {
+    await transaction.updateRow("stays", occurrence.stayId, { jobId, isPending: false });
+  }
+  return jobId;
+};
+
+/** Keeps `occurrence` from being generated, or generated again once its job is gone. */
+export const excludeOccurrence = async (transaction, { recurrenceId, occurrenceDate, stayId }) => {
+  if (stayId) await transaction.updateRow("stays", stayId, { isPending: false });
+  if (recurrenceId && occurrenceDate) {
+    await transaction.insertRow("recurrenceExceptions", { recurrenceId, occurrenceDate });
+  }
+};
