@@ -24,6 +24,7 @@ const FEATURE_ORDER = [
   "monthlyList",
   "trips",
   "missingTrips",
+  "vehicle",
   "expenses",
   "invoices",
   "estimates",

@@ -50,7 +50,7 @@ test("acceptance 10: the 2024 ZIP holds summary.pdf and four CSVs with a row per
   });
 
   await app.openTab("More");
-  await app.tap(/^Tax export/);
+  await app.tap("Taxes");
   await app.tap("2024", "radio");
   await expect(app.getText("2 invoices, 3 payments, 4 expenses, 3 trips")).toBeVisible();
   await expect(app.getText("$150.00")).toBeVisible();
@@ -97,7 +97,7 @@ test("a payment entered on December 31 at 11:30 PM is in the year that January o
 
   await app.openTab("Insights");
   await expect(app.getByRole("img", "December 2026: $200.00")).toBeVisible();
-  await app.tap(/^Tax export/);
+  await app.tap(/^Taxes What/);
   const { payments, summaryText } = await captureArchive(app, "Export 2026");
 
   expect(payments).toMatchObject([{ Date: "2026-12-31", "Gross receipts": "200.00" }]);

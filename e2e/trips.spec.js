@@ -18,6 +18,10 @@ test("acceptance 9: a 12-mile trip at this year's rate of 0.70 has the value 8.4
   await app.fill("Rate per mile", "70");
   await app.tap("Save rate");
   await expect(app.getText("Enter dollars, not cents: 70 cents is 0.70.")).toBeVisible();
+  await app.fill("Rate per mile", "7.25");
+  await app.tap("Save rate");
+  await app.getText("$7.25 a mile?").waitFor();
+  await app.pressBackButton();
   await app.fill("Rate per mile", "0.70");
   await app.tap("Save rate");
   await app.tap("Back");
@@ -34,7 +38,7 @@ test("acceptance 9: a 12-mile trip at this year's rate of 0.70 has the value 8.4
 
 test("a trip gets its missing rate, a return trip and a repeat", async ({ app }) => {
   await app.launch();
-  await app.callApi("tripApi.createTrip", { ...TEST_TRIP, date: "2027-01-04" });
+  await app.callApi("tripApi.createTrip", { ...TEST_TRIP, date: "2027-01-04", miles: 21 });
   await openTripList(app);
   await expect(app.getButton(/^Driveway wash/)).toContainText("No rate");
   await app.tap("Enter rate");
@@ -45,6 +49,7 @@ test("a trip gets its missing rate, a return trip and a repeat", async ({ app })
   await app.tap("Save rate");
 
   await app.tap(/^Driveway wash/);
+  await app.fill("Miles", "12");
   await app.tap("Add return trip");
   await expect(app.getField("To")).toHaveValue("Home");
   await app.tap("Save trip");
@@ -85,7 +90,15 @@ test("a drive to a job persists across a killed app and is saved with its route"
   await expect(app.getField("To")).toHaveValue("418 Maple Ct");
   expect(await app.callService("location.getIsUpdating")).toBe(false);
   await app.fill("Miles", "6.2");
+  await app.waitUntilIdle();
+  await app.reload();
+  await app.tap("Start trip");
+  await expect(app.getText("Finish your last trip first")).toBeVisible();
   await app.tap("Save trip");
+  await app.tap("Stop");
+  await expect(app.getField("Miles")).toHaveValue("");
+  await app.tap("Discard trip");
+  await app.tap("Discard");
 
   await openTripList(app);
   await expect(app.getButton(/^(Recording trip|Trip not saved)/)).toBeHidden();
@@ -116,6 +129,31 @@ test("one tap describes the drive to the day's job, and another the drive back",
     { origin: "12 Palm Ln", destination: "418 Maple Ct", jobId },
     { origin: "418 Maple Ct", destination: "12 Palm Ln", jobId },
   ]);
+});
+
+test("a replaced rate and a future date each ask first, and a backdated trip starts anew", async ({
+  app,
+}) => {
+  await app.launch({ profile: { address: "Apt 1204\nSan Antonio" } });
+  await app.callApi("tripApi.createTrip", TEST_TRIP);
+  await app.navigate("MileageRates");
+  await app.tap("Add another year");
+  await app.fill("Year", "2026");
+  await app.fill("Rate per mile", "0.7");
+  await app.tap("Save rate");
+  await expect(app.getText(/already has \$0\.725 and \$0\.76 a mile/)).toBeVisible();
+  await app.tap("Replace");
+
+  await app.navigate("TripForm");
+  await expect(app.getField("From")).toHaveValue("418 Maple Ct");
+  await app.pickDateTime("Date", "2027-01-04");
+  await expect(app.getField("From")).toHaveValue("Apt 1204, San Antonio");
+  await app.pickDateTime("Date", "2027-12-30");
+  await app.fill("Miles", "3");
+  await app.tap("Pick up supplies", "radio");
+  await app.tap("Save trip");
+  await app.tap("Change date");
+  expect(await app.queryRows("SELECT id FROM trips")).toHaveLength(1);
 });
 
 test("a weak or approximate signal is named instead of counted as zero miles", async ({ app }) => {

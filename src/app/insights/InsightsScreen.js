@@ -28,8 +28,8 @@ const InsightsScreen = ({ navigation }) => {
       <RowGroup>
         <ListRow
           icon="calculator"
-          title="Tax export"
-          subtitle="One ZIP for your tax preparer"
+          title="Taxes"
+          subtitle="What to set aside, and one ZIP for your preparer"
           onPress={openTaxExport}
         />
       </RowGroup>

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import {
   Button,
   FilterChips,
@@ -8,14 +7,17 @@ import {
 } from "../../components/index.js";
 import {
   ArchiveContents,
+  ExportChecklist,
+  SalesTaxSection,
+  TaxHero,
+  TaxPeriodsSection,
   TaxYearTotals,
   useTaxExportAction,
   useTaxSummary,
 } from "../../features/taxExport/index.js";
 
-const TaxExportScreen = () => {
-  const [selectedYear, setSelectedYear] = useState(null);
-  const query = useTaxSummary(selectedYear);
+const TaxExportScreen = ({ navigation, route }) => {
+  const query = useTaxSummary(route.params?.year);
   const exportAction = useTaxExportAction();
   const exportButton = query.data && (
     <Button
@@ -27,7 +29,7 @@ const TaxExportScreen = () => {
   );
 
   return (
-    <Screen title="Tax export" footer={exportButton}>
+    <Screen title="Taxes" footer={exportButton}>
       <QueryBoundary query={query}>
         {(summary) => (
           <ScreenScrollView>
@@ -35,8 +37,12 @@ const TaxExportScreen = () => {
               label="Tax year"
               options={summary.years.map((year) => ({ value: year, label: String(year) }))}
               value={summary.year}
-              onChange={setSelectedYear}
+              onChange={(year) => navigation.setParams({ year })}
             />
+            <TaxHero summary={summary} />
+            <ExportChecklist summary={summary} />
+            <TaxPeriodsSection summary={summary} />
+            <SalesTaxSection summary={summary} />
             <TaxYearTotals summary={summary} />
             <ArchiveContents summary={summary} />
           </ScreenScrollView>

@@ -64,7 +64,7 @@ const MoreScreen = ({ navigation }) => {
             />
             <RouteRow routeName={ROUTES.REMINDER_SETTINGS} icon="notifications" title="Reminders" />
             <RouteRow routeName={ROUTES.MILEAGE_RATES} icon="speedometer" title="Mileage rates" />
-            <RouteRow routeName={ROUTES.TAX_EXPORT} icon="calculator" title="Tax export" />
+            <RouteRow routeName={ROUTES.TAX_EXPORT} icon="calculator" title="Taxes" />
           </RowGroup>
         </Section>
         <Section title="This phone">

@@ -1,5 +1,9 @@
 export { default as taxExportApi } from "./api/taxExportApi.js";
 export { default as ArchiveContents } from "./components/ArchiveContents.js";
+export { default as ExportChecklist } from "./components/ExportChecklist.js";
+export { default as SalesTaxSection } from "./components/SalesTaxSection.js";
+export { default as TaxHero } from "./components/TaxHero.js";
+export { default as TaxPeriodsSection } from "./components/TaxPeriodsSection.js";
 export { default as TaxYearTotals } from "./components/TaxYearTotals.js";
 export { default as useTaxExportAction } from "./hooks/useTaxExportAction.js";
 export { default as useTaxSummary } from "./hooks/useTaxSummary.js";

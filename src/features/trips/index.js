@@ -1,6 +1,7 @@
 export { default as tripApi } from "./api/tripApi.js";
 export { default as tripRecordingApi } from "./api/tripRecordingApi.js";
 export { default as ActiveTripBar } from "./components/ActiveTripBar.js";
+export { default as DistanceField } from "./components/DistanceField.js";
 export { default as EditTripForm } from "./components/EditTripForm.js";
 export { default as LiveTrip } from "./components/LiveTrip.js";
 export { default as MileageRateRows } from "./components/MileageRateRows.js";

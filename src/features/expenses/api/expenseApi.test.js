@@ -5,6 +5,7 @@ import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices, listMediaFiles } from "../../../../dev/testing/testServices.js";
 import { createTestTrip } from "../../../../dev/testing/tripFixtures.js";
 import insightApi from "../../insights/api/insightApi.js";
+import searchApi from "../../search/api/searchApi.js";
 import mileageRateApi from "../../trips/api/mileageRateApi.js";
 import expenseApi from "./expenseApi.js";
 import { importReceiptPdf } from "./receiptFiles.js";
@@ -139,6 +140,28 @@ test("fuel is added to no total once its year has a mileage deduction", async ()
     amountCents: 6_500,
     coveredCents: 6_000,
   });
+});
+
+test.each([
+  ["harbor", [4_250]],
+  ["cafe elan", [1_899]],
+  ["meals", [1_899]],
+  ["parking and tolls", [1_800]],
+  ["$42.50", [4_250]],
+  ["18", [1_899, 1_800]],
+  ["harbor meals", []],
+])("a search for %s finds the expenses of %j cents", async (query, expectedAmounts) => {
+  const services = await createTestServices();
+  await createTestExpense(services);
+  await createTestExpense(services, { vendor: "Café Élan", category: "meals", amountCents: 1_899 });
+  await createTestExpense(services, {
+    vendor: null,
+    category: "parking",
+    amountCents: 1_800,
+    date: "2026-01-01",
+  });
+  const expenses = await searchApi.listMatches(services, { type: "expenses", query, limit: 5 });
+  expect(expenses.map(({ amountCents }) => amountCents)).toEqual(expectedAmounts);
 });
 
 test("sums expenses by month and by year", async () => {

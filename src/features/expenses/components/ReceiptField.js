@@ -57,7 +57,7 @@ const ReceiptField = ({ form: { control, getValues }, expenseId }) => {
         <View style={styles.tiles}>
           {receipts.map((receipt, index) => (
             <ReceiptTile
-              key={receipt.uri ?? receipt.fileName}
+              key={index}
               receipt={receipt}
               name={receipts.length > 1 ? `receipt ${index + 1}` : "receipt"}
               onPress={() => viewAction.run(receipt)}

@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 import { addDays, toInstant, toLocalDate } from "../../../helpers/dates.js";
 import { OPEN_INVOICE_SQL } from "../../invoices/api/invoiceQueries.js";
 import { readProfile } from "../../profile/api/profileRows.js";
+import listTaxNotifications from "../../taxExport/lib/listTaxNotifications.js";
 import { MAX_SCHEDULED_REMINDER_COUNT, REMINDER_MINUTE_OF_DAY } from "../constants.js";
 import buildReminderNotification from "../lib/buildReminderNotification.js";
 
@@ -17,8 +18,9 @@ const getFirstReminderDate = (now) => {
 
 const listExpectedNotifications = async ({ clock, database, notifications }) => {
   const profile = await readProfile(database);
-  if (!profile?.isReminderEnabled) return [];
-  if ((await notifications.getPermissionStatus()) !== "granted") return [];
+  if (!profile || (await notifications.getPermissionStatus()) !== "granted") return [];
+  const taxNotifications = listTaxNotifications(profile, clock.getNow(), REMINDER_MINUTE_OF_DAY);
+  if (!profile.isReminderEnabled) return taxNotifications;
   const reminders = await database.getAll(
     `SELECT invoices.id AS invoiceId, number, balanceCents, days.value AS overdueDayCount,
        date(dueDate, days.value || ' days') AS reminderDate,
@@ -29,7 +31,9 @@ const listExpectedNotifications = async ({ clock, database, notifications }) => 
      LIMIT ${MAX_SCHEDULED_REMINDER_COUNT}`,
     [JSON.stringify([0, ...profile.reminderDays]), getFirstReminderDate(clock.getNow())],
   );
-  return reminders.map((reminder) => buildReminderNotification(reminder, profile));
+  return reminders
+    .map((reminder) => buildReminderNotification(reminder, profile))
+    .concat(taxNotifications);
 };
 
 const updateScheduledNotifications = async (services) => {

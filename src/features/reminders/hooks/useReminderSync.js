@@ -25,6 +25,7 @@ const useReminderSync = () => {
     () =>
       notifications.subscribeToTaps(({ data }) => {
         if (data?.invoiceId) openInvoice(navigationRef, data.invoiceId);
+        if (data?.taxYear) navigationRef.navigate(ROUTES.TAX_EXPORT, { year: data.taxYear });
       }),
     [navigationRef, notifications],
   );

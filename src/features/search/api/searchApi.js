@@ -17,7 +17,7 @@ const readMatchGroups = async ({ database, clock }, types, { query, limit, offse
 
 /** `search` is `{ query, limit, offset? }`. An empty `query` matches nothing. */
 const searchApi = {
-  /** `type` is "clients", "jobs", "invoices" or "estimates". */
+  /** `type` is a key of SEARCH_BUILDERS. */
   listMatches: async (services, { type, ...search }) =>
     (await readMatchGroups(services, [type], search))[0].records,
 

@@ -6,6 +6,7 @@ import {
   isPrefixOf,
 } from "../../../helpers/searchText.js";
 import { buildClientCondition, buildRelevanceOrder } from "../../clients/api/clientSearch.js";
+import buildExpenseSearch from "../../expenses/api/buildExpenseSearch.js";
 import { buildNearestJobsClauses } from "../../jobs/api/jobQueries.js";
 
 const NOON_MINUTE_OF_DAY = 12 * 60;
@@ -108,4 +109,5 @@ export const SEARCH_BUILDERS = {
       search,
     ),
   estimates: (search) => buildDocumentSearch("estimates", ["createdAt"], search),
+  expenses: buildExpenseSearch,
 };

@@ -54,7 +54,7 @@ const SearchPanel = () => {
           <EmptyState
             icon="search-outline"
             title="Find anything"
-            message="Clients, phone numbers, jobs, addresses, and invoice or estimate numbers."
+            message="Clients, phone numbers, jobs, addresses, invoice or estimate numbers, and expenses."
           />
         </View>
       )}

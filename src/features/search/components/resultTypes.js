@@ -1,5 +1,6 @@
 import { ClientCard } from "../../clients/index.js";
 import { EstimateCard } from "../../estimates/index.js";
+import { ExpenseCard } from "../../expenses/index.js";
 import { InvoiceCard } from "../../invoices/index.js";
 import { JobCard } from "../../jobs/index.js";
 
@@ -22,6 +23,10 @@ const RESULT_TYPES = {
     renderCard: (record, { openEstimate }) => (
       <EstimateCard estimate={record} onPress={openEstimate} />
     ),
+  },
+  expenses: {
+    label: "Expenses",
+    renderCard: (record, { openExpense }) => <ExpenseCard expense={record} onPress={openExpense} />,
   },
 };
 

@@ -1,15 +1,15 @@
 // Both statements take the first and the last date of a year.
 
-/** Sums by quarter and method. `paymentCount` counts the events that moved money. */
+/** Sums by month and method. `paymentCount` counts the events that moved money. */
 export const PAYMENT_GROUPS_SQL = `
-  SELECT (CAST(substr(date, 6, 2) AS INTEGER) + 2) / 3 AS quarter, method,
+  SELECT CAST(substr(date, 6, 2) AS INTEGER) AS month, method,
     count(DISTINCT kind || paymentId) FILTER (WHERE kind NOT IN ('credit', 'void')) AS paymentCount,
     sum(iif(kind = 'payment', event.amountCents, 0)) AS receivedCents,
     sum(iif(kind = 'refund', event.amountCents, 0)) AS refundCents,
     sum(iif(kind = 'return', event.amountCents, 0)) AS returnedCents,
     sum(taxCents) AS taxCents, sum(tipCents) AS tipCents, sum(taxableCents) AS taxableCents
   FROM incomeEvents AS event CROSS JOIN payments ON id = paymentId
-  WHERE date BETWEEN ? AND ? GROUP BY quarter, method`;
+  WHERE date BETWEEN ? AND ? GROUP BY month, method`;
 
 /** The rows of payments.csv. The client's name is the one on the invoice, where there is one. */
 export const PAYMENT_RECORDS_SQL = `

@@ -1,17 +1,44 @@
+import { getDayBounds, getYearRange, toInstant } from "../../../helpers/dates.js";
 import { parseInput } from "../../../helpers/validation.js";
+import { UNINVOICED_SQL } from "../../jobs/api/jobQueries.js";
+import { readMissingLegs } from "../../missingTrips/api/legQueries.js";
+import { updateProfileRow } from "../../profile/api/profileRows.js";
+import { setAsideSchema } from "../lib/setAsideSchema.js";
 import { buildYearChoices, taxYearSchema } from "../lib/taxYears.js";
 import { readRecordedYears, readTaxSummary } from "./taxYearQueries.js";
 import writeTaxArchive from "./writeTaxArchive.js";
 
 const taxExportApi = {
-  /** The totals of `year`, by default the one most likely being filed, and the `years` to offer. */
+  /**
+   * The totals of `year`, by default the one most likely being filed, its `missingLegs` and
+   * `uninvoicedJobCount`, and the `years` to offer.
+   */
   getSummary: async ({ database, clock }, year) => {
     const { years, defaultYear } = buildYearChoices(
       await readRecordedYears(database),
       clock.getNow(),
     );
     const summary = await readTaxSummary(database, parseInput(taxYearSchema, year ?? defaultYear));
-    return { ...summary, years };
+    const [fromDate, toDate] = getYearRange(summary.year);
+    return {
+      ...summary,
+      years,
+      missingLegs: await readMissingLegs(database, [fromDate, toDate]),
+      uninvoicedJobCount: await database.getValue(
+        `SELECT count(*) FROM jobs WHERE ${UNINVOICED_SQL} AND startAt >= ? AND startAt < ?`,
+        [toInstant(fromDate), getDayBounds(toDate)[1]],
+      ),
+    };
+  },
+
+  /** A reminder asks for the notification permission. Resolves to `{ isPermissionMissing }`. */
+  updateSetAside: async ({ database, notifications }, input) => {
+    const values = parseInput(setAsideSchema, input);
+    const isPermissionMissing =
+      values.isTaxReminderEnabled &&
+      (await notifications.createChannel().then(notifications.requestPermission)) !== "granted";
+    await database.runTransaction((transaction) => updateProfileRow(transaction, values));
+    return { isPermissionMissing };
   },
 
   /**

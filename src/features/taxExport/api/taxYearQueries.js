@@ -1,10 +1,12 @@
 import { getYearRange } from "../../../helpers/dates.js";
 import { RECEIPT_COUNT_SQL, RECEIPT_FILES_JSON_SQL } from "../../expenses/api/expenseSql.js";
+import { readProfile } from "../../profile/api/profileRows.js";
 import {
   RATE_PERIODS_SQL,
   TOTAL_MILES_SQL,
   VALUED_TRIPS_SQL,
 } from "../../trips/api/tripValueSql.js";
+import { readVehicleYear } from "../../vehicle/api/vehicleApi.js";
 import { computeTaxSummary } from "../lib/computeTaxSummary.js";
 import { PAYMENT_GROUPS_SQL, PAYMENT_RECORDS_SQL } from "./incomeQueries.js";
 
@@ -32,10 +34,16 @@ export const readRecordedYears = async (executor) => {
   return rows.map(({ year }) => Number(year));
 };
 
+const MONTH_SQL = "CAST(substr(date, 6, 2) AS INTEGER) AS month";
+
 const EXPENSE_GROUPS_SQL = `
-  SELECT category, count(*) AS expenseCount, sum(${RECEIPT_COUNT_SQL}) AS receiptCount,
+  SELECT ${MONTH_SQL}, category, count(*) AS expenseCount, sum(${RECEIPT_COUNT_SQL}) AS receiptCount,
     sum(amountCents) AS amountCents, sum(deductibleCents) AS deductibleCents
-  FROM expenses WHERE date BETWEEN ? AND ? GROUP BY category`;
+  FROM expenses WHERE date BETWEEN ? AND ? GROUP BY month, category`;
+
+const TRIP_MONTHS_SQL = `
+  SELECT ${MONTH_SQL}, total(valueCents) AS valueCents
+  FROM ${VALUED_TRIPS_SQL} WHERE date BETWEEN ? AND ? GROUP BY month`;
 
 // A year has a rate on every date or on none. With none, it is one period whose rate is NULL.
 const YEAR_PERIODS_SQL = `
@@ -53,18 +61,21 @@ const TRIP_GROUPS_SQL = `${YEAR_PERIODS_SQL}
   FROM periods CROSS JOIN ${VALUED_TRIPS_SQL} ON date BETWEEN fromDate AND toDate
   GROUP BY fromDate ORDER BY fromDate`;
 
-/** The result of computeTaxSummary, with `year` and `invoiceCount`. It reads only indexes. */
+/** The result of computeTaxSummary, with `invoiceCount`. */
 export const readTaxSummary = async (executor, year) => {
   const dateRange = getYearRange(year);
   return {
-    year,
     invoiceCount: await executor.getValue(
       "SELECT count(*) FROM invoices WHERE issueDate BETWEEN ? AND ?",
       dateRange,
     ),
     ...computeTaxSummary({
+      year,
+      profile: await readProfile(executor),
+      vehicle: await readVehicleYear(executor, year),
       paymentGroups: await executor.getAll(PAYMENT_GROUPS_SQL, dateRange),
       expenseGroups: await executor.getAll(EXPENSE_GROUPS_SQL, dateRange),
+      tripMonths: await executor.getAll(TRIP_MONTHS_SQL, dateRange),
       ratePeriods: await executor.getAll(TRIP_GROUPS_SQL, dateRange),
     }),
   };

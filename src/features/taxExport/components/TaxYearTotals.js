@@ -3,33 +3,31 @@ import {
   AppText,
   Card,
   Divider,
-  HeroCard,
+  RowGroup,
   Section,
   useCurrency,
 } from "../../../components/index.js";
 import { getTaxRegion, useProfile } from "../../profile/index.js";
-import { formatDistance, MissingRateBanner, useDistanceUnit } from "../../trips/index.js";
+import { formatDistance, useDistanceUnit } from "../../trips/index.js";
+import VehicleRow from "./VehicleRow.js";
 
 const Footnote = (props) => <AppText variant="secondary" color="textMuted" {...props} />;
 
 const TaxYearTotals = ({ summary }) => {
-  const { year, income, expenses, coveredExpenses, mileage, deductionCents, profitCents } = summary;
+  const { income, expenses, coveredExpenses, mileage, vehicle, deductionCents } = summary;
   const { formatAmount } = useCurrency();
   const unit = useDistanceUnit();
   const { taxLabel } = getTaxRegion(useProfile());
 
   return (
     <>
-      <HeroCard
-        label={`${profitCents < 0 ? "Loss" : "Profit"} in ${year}`}
-        figure={formatAmount(profitCents)}
-        detail="Gross receipts less deductions"
-      />
-      {mileage.isRateMissing ? <MissingRateBanner year={year} /> : null}
       <Section title="Income">
         <Card gap={8}>
           <AmountRow label="Payments received" amountCents={income.receivedCents} />
           {income.refundCents < 0 && <AmountRow label="Refunds" amountCents={income.refundCents} />}
+          {income.returnedCents < 0 && (
+            <AmountRow label="Returned payments" amountCents={income.returnedCents} />
+          )}
           <AmountRow label={`${taxLabel} collected`} amountCents={-income.taxCents} />
           <Divider />
           <AmountRow label="Gross receipts" amountCents={income.grossReceiptsCents} isEmphasized />
@@ -53,6 +51,17 @@ const TaxYearTotals = ({ summary }) => {
             </Footnote>
           )}
         </Card>
+        <RowGroup>
+          <VehicleRow
+            summary={summary}
+            title="Work vehicle"
+            subtitle={
+              vehicle.totalMiles === null
+                ? "Odometer readings and commuting"
+                : `${formatDistance(vehicle.totalMiles, unit)} driven in all`
+            }
+          />
+        </RowGroup>
       </Section>
     </>
   );

@@ -1,6 +1,14 @@
 import { sumBy } from "../../../helpers/numbers.js";
 import { EXPENSE_CATEGORIES } from "../../expenses/constants.js";
 import { PAYMENT_METHOD_LABELS } from "../../invoices/constants.js";
+import { getTaxRegion } from "../../profile/lib/taxRegions.js";
+import computeVehicleUse from "../../vehicle/lib/computeVehicleUse.js";
+import {
+  computeSetAsideCents,
+  listTaxPeriods,
+  MONTH_RANGES,
+  QUARTER_RANGES,
+} from "./taxPeriods.js";
 
 const PAYMENT_FIELDS = [
   "paymentCount",
@@ -12,7 +20,6 @@ const PAYMENT_FIELDS = [
   "taxableCents",
 ];
 const EXPENSE_FIELDS = ["expenseCount", "receiptCount", "amountCents", "deductibleCents"];
-const QUARTER_NUMBERS = [1, 2, 3, 4];
 
 const sumFields = (rows, fields) =>
   Object.fromEntries(fields.map((field) => [field, sumBy(rows, (row) => row[field])]));
@@ -26,9 +33,6 @@ const sumIncome = (paymentGroups) => {
 
 const summarizeIncome = (paymentGroups) => ({
   ...sumIncome(paymentGroups),
-  quarters: QUARTER_NUMBERS.map((quarter) =>
-    sumIncome(paymentGroups.filter((group) => group.quarter === quarter)),
-  ),
   methods: Object.entries(PAYMENT_METHOD_LABELS)
     .map(([method, label]) => ({
       label,
@@ -49,24 +53,44 @@ export const isCoveredByMileage = (category, mileage) =>
 
 const summarizeExpenses = (expenseGroups) => ({
   ...sumFields(expenseGroups, EXPENSE_FIELDS),
-  categories: Object.entries(EXPENSE_CATEGORIES).flatMap(([category, config]) =>
-    expenseGroups
-      .filter((group) => group.category === category)
-      .map((group) => ({ ...config, ...group })),
-  ),
+  categories: Object.entries(EXPENSE_CATEGORIES).flatMap(([category, config]) => {
+    const groups = expenseGroups.filter((group) => group.category === category);
+    return groups.length > 0 ? { ...config, category, ...sumFields(groups, EXPENSE_FIELDS) } : [];
+  }),
 });
 
+const summarizeRange = (range, { paymentGroups, deductedGroups, tripMonths }) => {
+  const isInRange = ({ month }) => month >= range.firstMonth && month <= range.lastMonth;
+  const income = sumIncome(paymentGroups.filter(isInRange));
+  const deductionCents =
+    sumBy(deductedGroups.filter(isInRange), (group) => group.deductibleCents) +
+    sumBy(tripMonths.filter(isInRange), (group) => group.valueCents);
+  return {
+    ...range,
+    ...income,
+    deductionCents,
+    profitCents: income.grossReceiptsCents - deductionCents,
+  };
+};
+
 /**
- * Every figure of a tax year, from sums of payments by quarter and method, of expenses by category
- * and of trips by rate period. `coveredExpenses` are not part of `expenses` and are not deducted.
+ * Every figure of a tax year, from monthly sums of payments by method, of expenses by category and
+ * of trips, and from sums of trips by rate period. `coveredExpenses` are not part of `expenses` and
+ * are not deducted.
  */
-export const computeTaxSummary = ({ paymentGroups, expenseGroups, ratePeriods }) => {
+export const computeTaxSummary = ({ year, profile, vehicle, ...sums }) => {
+  const { paymentGroups, expenseGroups, tripMonths, ratePeriods } = sums;
+  const { setAsidePct } = profile;
   const income = summarizeIncome(paymentGroups);
   const mileage = summarizeMileage(ratePeriods);
   const isCovered = ({ category }) => isCoveredByMileage(category, mileage);
-  const expenses = summarizeExpenses(expenseGroups.filter((group) => !isCovered(group)));
+  const deductedGroups = expenseGroups.filter((group) => !isCovered(group));
+  const expenses = summarizeExpenses(deductedGroups);
   const deductionCents = expenses.deductibleCents + mileage.valueCents;
+  const summarizeRanges = (ranges) =>
+    ranges.map((range) => summarizeRange(range, { paymentGroups, deductedGroups, tripMonths }));
   return {
+    year,
     income,
     mileage,
     expenses,
@@ -74,5 +98,13 @@ export const computeTaxSummary = ({ paymentGroups, expenseGroups, ratePeriods })
     ...sumFields(expenseGroups, ["expenseCount", "receiptCount"]),
     deductionCents,
     profitCents: income.grossReceiptsCents - deductionCents,
+    vehicle: { ...vehicle, ...computeVehicleUse(vehicle, mileage.miles) },
+    setAsidePct,
+    months: summarizeRanges(MONTH_RANGES),
+    quarters: summarizeRanges(QUARTER_RANGES),
+    periods: summarizeRanges(listTaxPeriods(year, getTaxRegion(profile))).map((period) => ({
+      ...period,
+      setAsideCents: computeSetAsideCents(period.profitCents, setAsidePct),
+    })),
   };
 };

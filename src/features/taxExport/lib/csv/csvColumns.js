@@ -1,5 +1,5 @@
 import { formatPlainAmount } from "../../../../helpers/money.js";
-import { joinLines } from "../../../documents/lib/content/formatting.js";
+import { toSingleLine } from "../../../../helpers/text.js";
 import { EXPENSE_CATEGORIES } from "../../../expenses/constants.js";
 import { formatRate } from "../../../trips/lib/mileageRates.js";
 import { convertMiles } from "../../../trips/lib/miles.js";
@@ -35,8 +35,8 @@ const buildExpenseColumns = ({ region, summary }) => {
 
 const buildTripColumns = ({ unit }) => ({
   Date: ({ date }) => date,
-  From: ({ origin }) => escapeText(joinLines(origin)),
-  To: ({ destination }) => escapeText(joinLines(destination)),
+  From: ({ origin }) => escapeText(toSingleLine(origin)),
+  To: ({ destination }) => escapeText(toSingleLine(destination)),
   Purpose: createTextColumn("purpose"),
   [unit.label]: ({ miles }) => convertMiles(miles, unit).toFixed(1),
   [`Rate per ${unit.name}`]: ({ ratePerMile }) =>

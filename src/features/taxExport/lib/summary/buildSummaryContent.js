@@ -8,6 +8,7 @@ import {
   defineProfitTable,
 } from "./deductionTables.js";
 import { defineIncomeTable, defineMethodTable, defineQuarterTable } from "./incomeTables.js";
+import { definePeriodTable, defineVehicleTable } from "./planningTables.js";
 import { listFileNotes, listMethodNotes, listWarnings } from "./summaryNotes.js";
 
 const TABLE_DEFINITIONS = [
@@ -16,6 +17,8 @@ const TABLE_DEFINITIONS = [
   defineMileageTable,
   defineExpenseTable,
   defineCoveredExpenseTable,
+  defineVehicleTable,
+  definePeriodTable,
   defineQuarterTable,
   defineMethodTable,
 ];

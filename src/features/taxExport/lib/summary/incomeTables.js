@@ -2,8 +2,6 @@ import { formatNumber } from "../../../../helpers/numbers.js";
 import { formatCount, joinWithAnd } from "../../../../helpers/text.js";
 import { formatLine, LINE_COLUMN } from "./buildTable.js";
 
-const QUARTER_LABELS = ["Q1: Jan – Mar", "Q2: Apr – Jun", "Q3: Jul – Sep", "Q4: Oct – Dec"];
-
 export const defineIncomeTable = ({ region, summary: { income } }) => ({
   heading: "Income",
   columns: { Item: null, [LINE_COLUMN]: 90, Amount: 110 },
@@ -17,17 +15,24 @@ export const defineIncomeTable = ({ region, summary: { income } }) => ({
   trailingRow: ["Tips included in gross receipts", "", income.tipCents],
 });
 
-export const defineQuarterTable = ({ region, summary: { income } }) => {
-  const buildRow = (label, { netCents, grossReceiptsCents, taxCents }) => [
+export const defineQuarterTable = ({ region, summary: { income, quarters } }) => {
+  const buildRow = (label, { netCents, grossReceiptsCents, taxCents, taxableCents }) => [
     label,
     netCents,
     grossReceiptsCents,
     taxCents,
+    taxableCents,
   ];
   return {
     heading: `${region.taxLabel} by quarter`,
-    columns: { Quarter: null, "Net received": 120, "Gross receipts": 120, [region.taxLabel]: 110 },
-    rows: income.quarters.map((totals, index) => buildRow(QUARTER_LABELS[index], totals)),
+    columns: {
+      Quarter: null,
+      "Net received": 120,
+      "Gross receipts": 120,
+      [region.taxLabel]: 110,
+      "Taxable sales": 110,
+    },
+    rows: quarters.map((quarter, index) => buildRow(`Q${index + 1}: ${quarter.label}`, quarter)),
     totalRow: buildRow("Full year", income),
   };
 };

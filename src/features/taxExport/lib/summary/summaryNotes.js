@@ -7,7 +7,7 @@ import { describePaymentRows } from "./incomeTables.js";
 // Each function returns paragraphs, of which the falsy ones do not apply.
 
 export const listWarnings = ({
-  summary: { year, mileage, expenses },
+  summary: { year, mileage, expenses, vehicle },
   unit,
   missingReceiptCount,
 }) => [
@@ -16,6 +16,8 @@ export const listWarnings = ({
   mileage.isRateMissing &&
     expenses.categories.some(({ isCoveredByMileageRate }) => isCoveredByMileageRate) &&
     "Fuel and vehicle upkeep is deducted instead. Remove it if a mileage rate is applied.",
+  vehicle.isTotalTooLow &&
+    `The odometer readings are ${formatDistance(vehicle.totalMiles, unit)} apart, but business and commuting add up to ${formatDistance(vehicle.loggedMiles, unit)}.`,
   missingReceiptCount > 0 &&
     `${formatCount(missingReceiptCount, "receipt file")} could not be found. See the Note column of expenses.csv.`,
 ];
@@ -46,5 +48,8 @@ export const listMethodNotes = ({ region, summary: { year, mileage } }) => [
     (mileage.periods[0].isPrefilled
       ? "Trips are valued at the IRS standard mileage rate."
       : "Trips are valued at a mileage rate that the owner entered."),
-  "Tools and equipment are listed at cost. Depreciation, business use of a home, inventory and personal miles are not recorded here.",
+  region.usesIrsRules &&
+    mileage.tripCount > 0 &&
+    "For Part IV, trips.csv is the written log that lines 47a and 47b ask about. Lines 45 and 46, on personal use and a second vehicle, are for the owner to answer.",
+  "Tools and equipment are listed at cost. Depreciation, business use of a home and inventory are not recorded here.",
 ];

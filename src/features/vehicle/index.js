@@ -1,0 +1,1 @@
+export { showVehicleSheet } from "./components/VehicleSheet.js";
