@@ -7,6 +7,7 @@ import globals from "globals";
 // A feature imports only the features before it, so the features form no cycle.
 const FEATURE_ORDER = [
   "media",
+  "about",
   "plan",
   "profile",
   "contact",

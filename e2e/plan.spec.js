@@ -87,3 +87,30 @@ test("a lapsed trial is explained, and is not offered again", async ({ app }) =>
   await expect(app.getButton("Get Pro for $79.99")).toBeVisible();
   await expect(app.getText(/free trial|Free for/)).toHaveCount(0);
 });
+
+test("the upgrade sheet has the store's prices or none, and closes on a late purchase", async ({
+  app,
+}) => {
+  await app.launch();
+  await app.callService("billing.setMode", "unreachable");
+  await app.navigate("Templates");
+  await app.tap("See Pro");
+  await expect(app.getText("The store is unavailable")).toBeVisible();
+  await expect(app.getText(/\d\.99|free trial/)).toHaveCount(0);
+
+  await app.callService("billing.setMode", "slow");
+  await app.callService("billing.setStorefront", "GB");
+  await app.tap("Try again");
+  await app.tap("Manage subscription");
+  expect(await app.callService("linking.listOpenedUrls")).toEqual([
+    "https://play.google.com/store/account/subscriptions",
+  ]);
+
+  await app.tap(/^Monthly/, "radio");
+  await app.page.clock.install();
+  await app.tap("Get Pro for £8.99");
+  await app.tap("Cancel");
+  await app.page.clock.fastForward(30_000);
+  await expect(app.getText("You're on Pro")).toBeVisible();
+  await expect(app.getText("Upgrade to Pro")).toHaveCount(0);
+});

@@ -1,10 +1,17 @@
-import { TRIAL_DAYS } from "../../src/features/plan/constants.js";
 import { MS_PER_DAY } from "../../src/helpers/dates.js";
 
 export const STORE_MODES = ["available", "slow", "unreachable", "refusing", "cancelling"];
 
+/** Sample prices by the country of the store account. */
+export const STOREFRONT_PRICES = {
+  US: { yearly: "$79.99", monthly: "$9.99", lifetime: "$199.99" },
+  GB: { yearly: "£69.99", monthly: "£8.99", lifetime: "£179.99" },
+  DE: { yearly: "89,99 €", monthly: "9,99 €", lifetime: "229,99 €" },
+};
+
 const SLOW_RESPONSE_MS = 30_000;
-const TERM_DAYS = { monthly: 30, yearly: TRIAL_DAYS };
+const TRIAL_DAYS = 14;
+const TERM_DAYS = { monthly: 30, yearly: 365 };
 const PURCHASE_ERROR_CODES = {
   refusing: "ERR_PURCHASE_REFUSED",
   cancelling: "ERR_PURCHASE_CANCELLED",
@@ -19,15 +26,33 @@ const createFakeBilling = ({ deviceState, clock }) => {
   const getPurchase = () =>
     deviceState.getState().storePurchase ?? { plan: "free", expiresAt: null };
 
+  const getStorefront = () => deviceState.getState().storefront ?? "US";
+  const getTrialDays = (plan) =>
+    plan === "yearly" && getPurchase().plan === "free" ? TRIAL_DAYS : 0;
+  const assertReachable = () => {
+    if (getMode() === "unreachable") throw createStoreError("ERR_STORE_UNAVAILABLE");
+  };
+
   const setPlan = (plan) => {
-    const expiresAt = TERM_DAYS[plan] ? clock.getNow() + TERM_DAYS[plan] * MS_PER_DAY : null;
-    deviceState.updateState({ storePurchase: { plan, expiresAt } });
+    const termDays = getTrialDays(plan) || TERM_DAYS[plan];
+    const expiresAt = termDays ? clock.getNow() + termDays * MS_PER_DAY : null;
+    deviceState.updateState({
+      storePurchase: { plan, expiresAt, isTrial: getTrialDays(plan) > 0 },
+    });
+  };
+  const listProducts = async () => {
+    assertReachable();
+    return Object.entries(STOREFRONT_PRICES[getStorefront()]).map(([plan, displayPrice]) => ({
+      plan,
+      displayPrice,
+      trialDays: getTrialDays(plan),
+    }));
   };
   const getEntitlement = async () => {
-    if (getMode() === "unreachable") throw createStoreError("ERR_STORE_UNAVAILABLE");
-    const { plan, expiresAt } = getPurchase();
+    assertReachable();
+    const { plan, expiresAt, isTrial } = getPurchase();
     const active = plan === "lifetime" || clock.getNow() < expiresAt;
-    return { plan, active, expiresAt, inTrial: active && plan === "yearly" };
+    return { plan, active, expiresAt, inTrial: active && Boolean(isTrial) };
   };
   const restore = async () => {
     if (getMode() === "slow") await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
@@ -41,11 +66,14 @@ const createFakeBilling = ({ deviceState, clock }) => {
   };
 
   return {
+    listProducts,
     getEntitlement,
     purchase,
     restore,
     getMode,
     setMode: (storeMode) => deviceState.updateState({ storeMode }),
+    getStorefront,
+    setStorefront: (storefront) => deviceState.updateState({ storefront }),
     getPlan: () => getPurchase().plan,
     setPlan,
   };

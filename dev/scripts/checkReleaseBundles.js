@@ -1,7 +1,9 @@
-// Exports the iOS and Android bundles, and fails when one contains a module from dev/ or a test.
+// Exports the iOS and Android bundles, and fails when one contains a module from dev/, a test,
+// or a package that the licenses screen lacks.
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { ROOT_DIRECTORY, runExpo } from "../server/runExpo.js";
+import checkOpenSourcePackages from "./checkOpenSourcePackages.js";
 
 const PLATFORMS = ["ios", "android"];
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "build", "release");
@@ -17,6 +19,7 @@ await runExpo(
   { cwd: ROOT_DIRECTORY },
 );
 
+const allSources = [];
 for (const platform of PLATFORMS) {
   const bundleDirectory = path.join(OUTPUT_DIRECTORY, "_expo", "static", "js", platform);
   const mapName = (await readdir(bundleDirectory)).find((name) => name.endsWith(".map"));
@@ -30,4 +33,6 @@ for (const platform of PLATFORMS) {
     throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(", ")}`);
   }
   console.log(`${platform}: ${sources.length} modules, none from dev/`);
+  allSources.push(...sources);
 }
+checkOpenSourcePackages(allSources);

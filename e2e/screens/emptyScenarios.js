@@ -63,6 +63,9 @@ const empty = {
     reminders: [ROUTES.REMINDER_SETTINGS],
     backup: [ROUTES.BACKUP],
     plan: [ROUTES.PLAN],
+    about: [ROUTES.ABOUT],
+    licenses: [ROUTES.LICENSES],
+    "privacy-sheet": [ROUTES.ABOUT, {}, "Privacy"],
     "upgrade-sheet": [ROUTES.TEMPLATES, {}, "See Pro"],
     "backup-saved-dialog": [
       ROUTES.BACKUP,

@@ -81,6 +81,8 @@ const STACK_ROUTES = {
   },
   [ROUTES.BACKUP]: { getComponent: () => require("../app/more/BackupScreen.js").default },
   [ROUTES.PLAN]: { getComponent: () => require("../app/more/PlanScreen.js").default },
+  [ROUTES.ABOUT]: { getComponent: () => require("../app/more/AboutScreen.js").default },
+  [ROUTES.LICENSES]: { getComponent: () => require("../app/more/LicensesScreen.js").default },
 
   [ROUTES.JOB_PHOTOS]: {
     getComponent: () => require("../app/photos/JobPhotosScreen.js").default,

@@ -44,6 +44,8 @@ const ROUTES = {
   TAX_EXPORT: "TaxExport",
   BACKUP: "Backup",
   PLAN: "Plan",
+  ABOUT: "About",
+  LICENSES: "Licenses",
 };
 
 export default ROUTES;

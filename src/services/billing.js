@@ -8,8 +8,11 @@ const callStore = async (methodName, ...args) => {
   return storeBilling[methodName](...args);
 };
 
-/** Each method resolves to `{ plan, active, expiresAt, inTrial }`. */
 const billing = {
+  /** Resolves to `[{ plan, displayPrice, trialDays }]`. */
+  listProducts: () => callStore("listProducts"),
+
+  // These resolve to `{ plan, active, expiresAt, inTrial }`.
   getEntitlement: () => callStore("getEntitlement"),
   purchase: (plan) => callStore("purchase", plan),
   restore: () => callStore("restore"),

@@ -1,5 +1,5 @@
 import { PAID_PLANS } from "../../../src/features/plan/constants.js";
-import { STORE_MODES } from "../../fakes/createFakeBilling.js";
+import { STORE_MODES, STOREFRONT_PRICES } from "../../fakes/createFakeBilling.js";
 import PanelSelect from "../PanelSelect.js";
 
 const PlanSection = ({ deviceServices: { billing, appState } }) => (
@@ -19,6 +19,12 @@ const PlanSection = ({ deviceServices: { billing, appState } }) => (
       options={STORE_MODES}
       value={billing.getMode()}
       onChange={billing.setMode}
+    />
+    <PanelSelect
+      label="Store country"
+      options={Object.keys(STOREFRONT_PRICES)}
+      value={billing.getStorefront()}
+      onChange={billing.setStorefront}
     />
   </fieldset>
 );

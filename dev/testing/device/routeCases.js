@@ -74,4 +74,6 @@ export const ROUTE_CASES = {
   [ROUTES.TAX_EXPORT]: createCase(/^Export 20/),
   [ROUTES.BACKUP]: createCase("None yet"),
   [ROUTES.PLAN]: createCase("Pro Lifetime"),
+  [ROUTES.ABOUT]: createCase("Terms of use"),
+  [ROUTES.LICENSES]: createCase("Open-source licenses"),
 };

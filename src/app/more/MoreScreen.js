@@ -76,6 +76,7 @@ const MoreScreen = ({ navigation }) => {
         </Section>
         <RowGroup>
           <RouteRow routeName={ROUTES.PLAN} icon="star" title="Plan" value={PLAN_LABELS[isPro]} />
+          <RouteRow routeName={ROUTES.ABOUT} icon="information-circle" title="About" />
         </RowGroup>
       </ScreenScrollView>
     </Screen>

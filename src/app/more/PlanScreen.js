@@ -8,24 +8,19 @@ import {
   Section,
 } from "../../components/index.js";
 import {
+  describePlanStatus,
   PAID_PLANS,
+  PlanLinks,
   PlanOptions,
   ProBenefits,
   PurchaseButtons,
   UsageCard,
   usePlanStatus,
 } from "../../features/plan/index.js";
-import { formatLongDate } from "../../helpers/dates.js";
-
-const describeStatus = ({ isPro, plan, isInTrial, expiresAt }) => {
-  if (plan === "free") return "Everything you've saved stays yours on any plan.";
-  if (!isPro) return "Your Pro plan has ended. Everything you've saved stays yours.";
-  if (plan === "lifetime") return "Yours for good. Thank you.";
-  const term = isInTrial ? "Free trial until" : "Paid through";
-  return `${term} ${formatLongDate(expiresAt)}. Cancel in your phone's subscription settings.`;
-};
+import { useServices } from "../../services/hooks/useServices.js";
 
 const PlanDetails = ({ status }) => {
+  const { clock } = useServices();
   const currentPlan = status.isPro ? status.plan : null;
   const [selectedPlan, setSelectedPlan] = useState(currentPlan ?? "yearly");
   const canChangePlan = currentPlan !== "lifetime";
@@ -40,7 +35,7 @@ const PlanDetails = ({ status }) => {
         <HeroCard
           label="Current plan"
           title={currentPlan ? `Pro ${PAID_PLANS[currentPlan].label}` : "Free"}
-          detail={describeStatus(status)}
+          detail={describePlanStatus(status, clock.getNow())}
         />
         <Section title="This month">
           <UsageCard usage={status.usage} isPro={status.isPro} />
@@ -57,6 +52,7 @@ const PlanDetails = ({ status }) => {
             />
           ) : null}
         </Section>
+        <PlanLinks />
       </ScreenScrollView>
     </Screen>
   );

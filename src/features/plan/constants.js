@@ -12,19 +12,16 @@ export const UPGRADE_REASONS = {
   savedItems: "Saved line items come with Pro.",
 };
 
-export const TRIAL_DAYS = 14;
-
-// Display prices. The store's own sheet shows the amount that it charges.
+// Prices and trials come from the store.
 export const PAID_PLANS = {
-  yearly: {
-    label: "Yearly",
-    price: "$79.99",
-    period: "year",
-    note: "Less than paying monthly",
-    trialNote: `${TRIAL_DAYS}-day free trial`,
-  },
-  monthly: { label: "Monthly", price: "$9.99", period: "month", note: "Cancel any time" },
-  lifetime: { label: "Lifetime", price: "$199.99", period: null, note: "Yours for good" },
+  yearly: { label: "Yearly", period: "year", note: "One payment a year" },
+  monthly: { label: "Monthly", period: "month", note: "Cancel any time" },
+  lifetime: { label: "Lifetime", period: null, note: "Yours for good" },
+};
+
+export const SUBSCRIPTION_SETTINGS_URLS = {
+  ios: "https://apps.apple.com/account/subscriptions",
+  android: "https://play.google.com/store/account/subscriptions",
 };
 
 export const PRO_BENEFITS = [

@@ -1,4 +1,5 @@
 export { default as ensurePro } from "./components/ensurePro.js";
+export { default as PlanLinks } from "./components/PlanLinks.js";
 export { default as PlanOptions } from "./components/PlanOptions.js";
 export { default as ProBenefits } from "./components/ProBenefits.js";
 export { default as PurchaseButtons } from "./components/PurchaseButtons.js";
@@ -8,3 +9,4 @@ export { FREE_QUOTAS, PAID_PLANS } from "./constants.js";
 export { default as useIsPro } from "./hooks/useIsPro.js";
 export { default as usePlanStatus } from "./hooks/usePlanStatus.js";
 export { default as usePlanSync } from "./hooks/usePlanSync.js";
+export { describePlanStatus } from "./lib/planText.js";

@@ -1,6 +1,9 @@
 import { AppError } from "../../../helpers/errors.js";
-import { rejectOnAbort } from "../../../helpers/promises.js";
+import { rejectOnAbort, rejectOnTimeout } from "../../../helpers/promises.js";
+import { PAID_PLANS } from "../constants.js";
 import { readEntitlement, readIsPro, readMonthlyUsage } from "./quotas.js";
+
+const PRODUCT_TIMEOUT_MS = 20_000;
 
 // The result of the latest purchase or restore, by services.
 const requestResults = new WeakMap();
@@ -31,10 +34,12 @@ const throwStoreError = (cause) => {
 };
 
 // A store request cannot be withdrawn. `signal` only ends the wait, and a late result still applies.
-const awaitStoreRequest = (services, request, signal) => {
-  const applyResult = (entitlement) => {
+const awaitStoreRequest = (services, request, { signal, onUpgrade } = {}) => {
+  const applyResult = async (entitlement) => {
     requestResults.set(services, entitlement);
-    return cacheEntitlement(services, entitlement);
+    const isPro = await cacheEntitlement(services, entitlement);
+    if (isPro) onUpgrade?.();
+    return isPro;
   };
   return rejectOnAbort(request.then(applyResult, throwStoreError), signal);
 };
@@ -58,11 +63,21 @@ const planApi = {
     if (entitlement && !isOutdated) await cacheEntitlement(services, entitlement);
   },
 
-  // Both resolve to whether the user is now on Pro.
-  purchasePlan: (services, plan, { signal } = {}) =>
-    awaitStoreRequest(services, services.billing.purchase(plan), signal),
-  restorePurchases: (services, { signal } = {}) =>
-    awaitStoreRequest(services, services.billing.restore(), signal),
+  /** What the store sells to this account, in display order. Empty when there is no store. */
+  listProducts: async ({ billing }) => {
+    const products = await rejectOnTimeout(billing.listProducts(), PRODUCT_TIMEOUT_MS).catch(
+      () => [],
+    );
+    return Object.keys(PAID_PLANS).flatMap((plan) =>
+      products.filter((product) => product.plan === plan),
+    );
+  },
+
+  // Both resolve to whether the user is now on Pro. `options` is `{ signal, onUpgrade }`.
+  purchasePlan: (services, plan, options) =>
+    awaitStoreRequest(services, services.billing.purchase(plan), options),
+  restorePurchases: (services, options) =>
+    awaitStoreRequest(services, services.billing.restore(), options),
 };
 
 export default planApi;

@@ -79,13 +79,18 @@ test("a purchase that completes after Cancel still grants Pro", async () => {
   services.billing.purchase = () => new Promise((resolve) => (completePurchase = resolve));
   const controller = new AbortController();
 
-  const purchase = planApi.purchasePlan(services, "lifetime", controller);
+  const onUpgrade = jest.fn();
+  const purchase = planApi.purchasePlan(services, "lifetime", {
+    signal: controller.signal,
+    onUpgrade,
+  });
   controller.abort();
   await expect(purchase).rejects.toMatchObject({ code: "ABORTED" });
 
   completePurchase({ plan: "lifetime", active: true, expiresAt: null, inTrial: false });
   await new Promise(services.database.subscribeToCommits);
   expect(await getIsPro(services)).toBe(true);
+  expect(onUpgrade).toHaveBeenCalledTimes(1);
 });
 
 test("a refresh that began before a purchase does not undo it", async () => {
@@ -99,4 +104,16 @@ test("a refresh that began before a purchase does not undo it", async () => {
   resolveRefresh(freeEntitlement);
   await refresh;
   expect(await getIsPro(services)).toBe(true);
+});
+
+test("prices and trial eligibility are the store's, and there are none without a store", async () => {
+  const services = await createTestServices();
+  services.billing.setStorefront("GB");
+  const expectedProduct = { plan: "yearly", displayPrice: "£69.99", trialDays: 14 };
+  expect((await planApi.listProducts(services))[0]).toEqual(expectedProduct);
+
+  await planApi.purchasePlan(services, "monthly");
+  expect((await planApi.listProducts(services))[0]).toEqual({ ...expectedProduct, trialDays: 0 });
+  services.billing.setMode("unreachable");
+  expect(await planApi.listProducts(services)).toEqual([]);
 });

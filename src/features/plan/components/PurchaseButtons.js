@@ -7,39 +7,23 @@ import {
   useAction,
 } from "../../../components/index.js";
 import planApi from "../api/planApi.js";
-import { PAID_PLANS, TRIAL_DAYS } from "../constants.js";
 
-import useIsTrialAvailable from "../hooks/useIsTrialAvailable.js";
-
-const describeTerms = (plan, { hasTrial, isSubscribed }) => {
-  const { price, period } = PAID_PLANS[plan];
-  // A store does not end a subscription when a one-time product is bought.
-  const cancellationText = isSubscribed
-    ? " Then cancel your subscription in your phone's settings."
-    : "";
-  if (!period) return `One payment of ${price}.${cancellationText}`;
-  const trialText = hasTrial ? `Free for ${TRIAL_DAYS} days, then ` : "";
-  return `${trialText}${price} a ${period}. Renews until you cancel.`;
-};
+import useStoreProducts from "../hooks/useStoreProducts.js";
+import { describePurchaseTerms } from "../lib/planText.js";
 
 /** Buys `plan`, when given, and restores earlier purchases. */
-const PurchaseButtons = ({ plan, isSubscribed, onUpgraded }) => {
-  const hasTrial = useIsTrialAvailable() && plan === "yearly";
+const PurchaseButtons = ({ plan, isSubscribed }) => {
+  const product = useStoreProducts().data?.find((candidate) => candidate.plan === plan);
   const storeAction = useAction(async (services, requestEntitlement, inactiveMessage) => {
-    const isPro = await runWithProgress("Contacting the store", (progress) =>
-      requestEntitlement(services, progress),
+    const isPro = await runWithProgress("Contacting the store", ({ signal }) =>
+      requestEntitlement(services, { signal, onUpgrade: () => showToast("You're on Pro") }),
     );
-    if (!isPro) {
-      showToast(inactiveMessage, "error");
-      return;
-    }
-    showToast("You're on Pro");
-    onUpgraded?.();
+    if (!isPro) showToast(inactiveMessage, "error");
   });
 
   const purchasePlan = () =>
     storeAction.run(
-      (services, progress) => planApi.purchasePlan(services, plan, progress),
+      (services, options) => planApi.purchasePlan(services, plan, options),
       "The store hasn't approved the purchase yet. Pro starts when it does.",
     );
   const restorePurchases = () =>
@@ -47,18 +31,18 @@ const PurchaseButtons = ({ plan, isSubscribed, onUpgraded }) => {
 
   return (
     <>
-      {plan ? (
+      {product ? (
         <>
           <Button
             label={
-              hasTrial
-                ? `Start ${TRIAL_DAYS}-day free trial`
-                : `Get Pro for ${PAID_PLANS[plan].price}`
+              product.trialDays > 0
+                ? `Start ${product.trialDays}-day free trial`
+                : `Get Pro for ${product.displayPrice}`
             }
             onPress={purchasePlan}
           />
           <AppText variant="caption" color="textMuted" isCentered>
-            {describeTerms(plan, { hasTrial, isSubscribed })}
+            {describePurchaseTerms(product, isSubscribed)}
           </AppText>
         </>
       ) : null}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { AppText, Card, ProgressBar, Row } from "../../../components/index.js";
 import { FREE_QUOTAS } from "../constants.js";
+import { describeUsage } from "../lib/planText.js";
 
 const QUOTA_LABELS = { jobs: "Jobs", pdfs: "PDFs" };
 
@@ -11,7 +12,7 @@ const UsageCard = ({ usage, isPro }) => (
         <Row>
           <AppText style={styles.label}>{label}</AppText>
           <AppText variant="bodyStrong" isTabular>
-            {isPro ? `${usage[quota]} · no limit` : `${usage[quota]} of ${FREE_QUOTAS[quota]}`}
+            {describeUsage(quota, usage[quota], isPro)}
           </AppText>
         </Row>
         {isPro ? null : <ProgressBar fraction={usage[quota] / FREE_QUOTAS[quota]} />}
