@@ -1,7 +1,14 @@
 // `day` is the context of one generated day; see insertSampleRows.js.
-import { formatEstimateNumber } from "../../src/features/estimates/lib/estimateRules.js";
+import {
+  computeEstimateTotals,
+  formatEstimateNumber,
+} from "../../src/features/estimates/lib/estimateRules.js";
 import { buildInvoiceRow } from "../../src/features/invoices/api/invoiceStore.js";
-import { sumLineCentsByJob } from "../../src/features/invoices/lib/jobLines.js";
+import {
+  listBilledSources,
+  markBaseCharge,
+  sumLineCentsByJob,
+} from "../../src/features/invoices/lib/jobLines.js";
 import { EMPTY_ALLOCATION, sumCents } from "../../src/features/invoices/lib/account/ledger.js";
 import splitAllocations from "../../src/features/invoices/lib/account/splitAllocations.js";
 import { settleInvoice } from "../../src/features/invoices/lib/settleInvoice.js";
@@ -28,17 +35,24 @@ const buildParties = ({ name, phone, email, address }) => ({
   client: { name, phone, email, address },
 });
 
-export const addEstimate = (day, { client, job, lines, status }) => {
+export const addEstimate = (
+  day,
+  { client, job, lines, status, depositValue = 0, isChangeOrder = false },
+) => {
   const number = formatEstimateNumber(day.counters.nextEstimateNo++);
   const isSigned = status === "accepted" || status === "converted";
   return day.addRow("estimates", {
     id: day.createId(),
     clientId: client.id,
     jobId: job?.id,
-    status,
+    isChangeOrder,
+    isDeclined: status === "declined",
+    isInvoiced: status === "converted",
+    sentAt: status === "sent" ? day.startAt : null,
     number,
     ...PRICING,
-    ...computeTotals({ lines, ...PRICING }),
+    depositValue,
+    ...computeEstimateTotals({ lines, ...PRICING, depositType: "pct", depositValue }),
     createdAt: day.startAt,
     searchText: buildSearchText(number),
     linesJson: JSON.stringify(lines),
@@ -105,11 +119,15 @@ export const addInvoice = (day, { client, job, lines, status, paidFractions = []
     id: day.createId(),
     clientId: client.id,
     jobId: job.id,
-    estimateId: options.estimateId,
     status,
     ...buildIssueColumns(day, { client, job, status }),
     ...PRICING,
-    lines,
+    lines: options.estimateId
+      ? lines.map((line) => ({
+          ...line,
+          source: { jobId: job.id, estimateId: options.estimateId, isBaseCharge: true },
+        }))
+      : markBaseCharge({ jobId: job.id, lines }),
     tipCents: options.tipCents ?? 0,
     dueDate: addDays(day.date, SETTINGS.defaultDueDays),
     createdAt: job.endAt,
@@ -122,6 +140,14 @@ export const addInvoice = (day, { client, job, lines, status, paidFractions = []
   }
   for (const [jobId, amountCents] of sumLineCentsByJob(invoice)) {
     day.addRow("invoiceJobs", { invoiceId: invoice.id, jobId, amountCents });
+  }
+  for (const [sourceId, sourceType] of listBilledSources(invoice)) {
+    day.addRow("billedSources", {
+      invoiceId: invoice.id,
+      sourceType,
+      sourceId,
+      isLive: status !== "void",
+    });
   }
   job.isInvoiced ||= status !== "void";
   return day.addRow("invoices", buildInvoiceRow(invoice));

@@ -6,6 +6,7 @@ import { addDays } from "../../src/helpers/dates.js";
 import { buildSearchText } from "../../src/helpers/searchText.js";
 import { addEstimate, addInvoice, buildLine } from "./billingRecords.js";
 import { ADD_ON_LINES, JOB_TYPES, TEMPLATE } from "./catalog.js";
+import { CHANGE_ORDER_LINES, OPTION_LINES } from "./estimateOptions.js";
 import { RECEIPT_EXPENSE } from "./images/artwork.js";
 import { RECEIPT_FILE } from "./images/sampleMedia.js";
 import { addClient, addExpense, addJob, addPhotoPair, addSignOff, addTrip } from "./workRecords.js";
@@ -32,7 +33,7 @@ const INVOICES = {
   voidInvoiceId: [12, "cafe", "storefront", { status: "void" }],
   paidInvoiceId: [9, "rentals", "house", { status: "issued", paidFractions: [0.5, 1] }],
   partlyPaidInvoiceId: [5, "lofts", "house", { status: "issued", paidFractions: [0.4] }],
-  issuedInvoiceId: [3, "dental", "walkway", { status: "issued" }],
+  issuedInvoiceId: [3, "dental", "walkway", { status: "issued", hasChangeOrder: true }],
   draftInvoiceId: [1, "cafe", "storefront", { status: "draft" }],
 };
 const ESTIMATES = {
@@ -42,6 +43,12 @@ const ESTIMATES = {
   sentEstimateId: [4, "lofts", "gutters", { status: "sent" }],
   acceptedEstimateId: [2, "dental", "house", { status: "accepted" }],
   draftEstimateId: [1, "rentals", "deck", { status: "draft" }],
+  optionsEstimateId: [
+    8,
+    "cafe",
+    "driveway",
+    { status: "sent", lines: OPTION_LINES, depositValue: 25 },
+  ],
 };
 const JOBS = {
   cancelledJobId: [2, "dental", "gutters", { status: "cancelled", startMinute: 18 * 60 }],
@@ -119,6 +126,15 @@ const addBilledJob = (day, values) => {
   const job = addJob(day, { ...values, startMinute: BILLED_JOB_START_MINUTE, status: "completed" });
   addPhotoPair(day, job, values.jobType);
   addTrip(day, job);
+  if (values.hasChangeOrder) {
+    addEstimate(day, {
+      ...values,
+      job,
+      lines: CHANGE_ORDER_LINES,
+      status: "sent",
+      isChangeOrder: true,
+    });
+  }
   return addInvoice(day, { ...values, job });
 };
 

@@ -66,10 +66,9 @@ export const createTestBusiness = async (services) => {
   const invoiceId = await createIssuedTestInvoice(services, { clientId, jobId, taxPct: 9.975 });
   await recordTestPayment(services, invoiceId, 5_000);
   await invoiceApi.writeOffBalance(services, invoiceId);
-  const draftInvoiceId = await estimateBillingApi.convertEstimate(
-    services,
-    await createSignedTestEstimate(services, { clientId }),
-  );
+  const estimateId = await createSignedTestEstimate(services, { clientId });
+  const draftInvoiceId = await estimateBillingApi.convertEstimate(services, estimateId);
+  await estimateBillingApi.excludeJobs(services, estimateId);
   await createTestTrip(services, { jobId, miles: 12.3 });
   await createTestExpense(services, {
     jobId,

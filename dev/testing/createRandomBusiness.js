@@ -132,7 +132,7 @@ const WORK_ACTIONS = {
     async (context) => {
       const clientId = await pickRecentId(context, "clients");
       const jobs = await jobBillingApi.listBillableJobs(context.services, clientId);
-      return jobBillingApi.createInvoiceForJobs(
+      return jobBillingApi.invoiceJobs(
         context.services,
         jobs.map(({ id }) => id),
       );
@@ -182,10 +182,8 @@ const createEdgeCases = async (context, clientIds) => {
   );
   const replacedId = await signEstimate(80_000);
   await issueAndVoid(await estimateBillingApi.convertEstimate(services, replacedId));
-  await estimateBillingApi.replaceVoidInvoice(services, replacedId);
-  await estimateBillingApi.convertEstimate(services, await signEstimate(35_000), {
-    isExtras: true,
-  });
+  await estimateBillingApi.convertEstimate(services, replacedId);
+  await estimateBillingApi.convertEstimate(services, await signEstimate(35_000));
   await estimateApi.declineEstimate(services, await signEstimate(9_000));
   await createIssuedTestInvoice(services, { clientId, jobId, isExtras: true });
   await createSignedTestEstimate(services, { clientId });

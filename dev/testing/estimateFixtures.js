@@ -1,4 +1,6 @@
 import estimateApi from "../../src/features/estimates/api/estimateApi.js";
+import { buildRevisionValues } from "../../src/features/estimates/lib/estimateFormValues.js";
+import estimateBillingApi from "../../src/features/jobBilling/api/estimateBillingApi.js";
 import { createAppClient, createTestClient } from "./clientFixtures.js";
 import { buildLine } from "./invoiceFixtures.js";
 import { TEST_SIGNATURE } from "./signatureFixtures.js";
@@ -11,9 +13,18 @@ export const createTestEstimate = async (services, overrides = {}) => {
   return estimateApi.createEstimate(services, buildEstimateInput({ ...overrides, clientId }));
 };
 
+export const signTestEstimate = (services, estimateId, selectedIndexes) =>
+  estimateBillingApi.signEstimate(services, estimateId, { ...TEST_SIGNATURE, selectedIndexes });
+
+/** Resolves to the id of an unsigned revision, as its editor saves it. */
+export const createTestRevision = async (services, revisedEstimateId, overrides) => {
+  const values = buildRevisionValues(await estimateApi.getEstimate(services, revisedEstimateId));
+  return estimateApi.createEstimate(services, { ...values, ...overrides, revisedEstimateId });
+};
+
 export const createSignedTestEstimate = async (services, overrides) => {
   const estimateId = await createTestEstimate(services, overrides);
-  await estimateApi.signEstimate(services, estimateId, TEST_SIGNATURE);
+  await signTestEstimate(services, estimateId);
   return estimateId;
 };
 
@@ -25,6 +36,6 @@ export const createAppEstimate = async (app, overrides = {}) => {
 
 export const createSignedAppEstimate = async (app, overrides) => {
   const estimateId = await createAppEstimate(app, overrides);
-  await app.callApi("estimateApi.signEstimate", estimateId, TEST_SIGNATURE);
+  await app.callApi("estimateBillingApi.signEstimate", estimateId, TEST_SIGNATURE);
   return estimateId;
 };

@@ -56,7 +56,7 @@ export const MONEY_ACTIONS = {
     fc.record(PRICING_ARBITRARIES),
   ),
   billJob: defineAction(1, "jobs", (services, jobId) =>
-    jobBillingApi.createInvoiceForJobs(services, [jobId]),
+    jobBillingApi.invoiceJobs(services, [jobId]),
   ),
   convert: defineAction(2, "estimates", estimateBillingApi.convertEstimate),
   edit: defineAction(

@@ -55,7 +55,7 @@ export const expectConsistentTables = (tables) => {
     payments,
     paymentAllocations,
     invoiceWriteOffs,
-    invoiceJobs,
+
     invoiceStatusCounts,
   } = tables;
   const numbers = invoices.map(({ number }) => number).filter(Boolean);
@@ -79,15 +79,20 @@ export const expectConsistentTables = (tables) => {
   for (const { status, invoiceCount } of invoiceStatusCounts) {
     expect(invoices.filter((invoice) => invoice.status === status)).toHaveLength(invoiceCount);
   }
-  const voidIds = invoices.filter(({ status }) => status === "void").map(({ id }) => id);
-  for (const job of tables.jobs) {
-    const links = invoiceJobs.filter(
-      (link) => link.jobId === job.id && !voidIds.includes(link.invoiceId),
+  const listInvoicesWith = (matchesSource) =>
+    invoices.filter(
+      ({ status, linesJson }) =>
+        status !== "void" &&
+        JSON.parse(linesJson).some(({ source }) => source && matchesSource(source)),
     );
-    expect(links).toHaveLength(Number(job.isInvoiced));
+  for (const { id, isInvoiced } of tables.jobs) {
+    expect(
+      listInvoicesWith(({ jobId, isBaseCharge }) => isBaseCharge && jobId === id),
+    ).toHaveLength(Number(isInvoiced));
   }
-  for (const { id, status } of tables.estimates) {
-    const linkedInvoices = invoices.filter(({ estimateId }) => estimateId === id);
-    expect(linkedInvoices).toHaveLength(Number(status === "converted"));
+  for (const { id, isInvoiced } of tables.estimates) {
+    expect(listInvoicesWith(({ estimateId }) => estimateId === id)).toHaveLength(
+      Number(isInvoiced),
+    );
   }
 };

@@ -47,17 +47,23 @@ export const readNumberCandidates = (text) => {
 export const hasMoreDecimalsThan = (value, maxDecimals) =>
   !new Big(value).round(maxDecimals).eq(value);
 
-/** Parses a quantity or rate. `maxValue` disambiguates: "9,975" as a percentage is 9.975. */
-export const parseDecimal = (text, { maxDecimals, maxValue }) => {
+/**
+ * Parses a quantity or rate. `maxValue` and the region's `decimalSeparator` disambiguate: "9,975" as
+ * a percentage is 9.975, and "2,400" is 2400 where the decimal separator is a point.
+ */
+export const parseDecimal = (text, { maxDecimals, maxValue, decimalSeparator }) => {
   const { integer, fraction } = readNumberCandidates(text);
   if (!integer || !fraction) return (integer ?? fraction).toNumber();
-  if (text.includes(".")) return fraction.toNumber();
-  if (maxDecimals < 3) return integer.toNumber();
+  if (text.includes(decimalSeparator ?? ".")) return fraction.toNumber();
+  const isCommaGrouped = decimalSeparator === "." && text.includes(",");
+  if (maxDecimals < 3 || isCommaGrouped) return integer.toNumber();
   if (integer.gt(maxValue)) return fraction.toNumber();
   throw createNumberError(
     text,
     "has an ambiguous separator",
-    `Is that ${integer} or ${fraction}? Type it without the comma.`,
+    decimalSeparator === ","
+      ? `Is that ${integer} or ${String(fraction).replace(".", ",")}? Type it without the point.`
+      : `Is that ${integer} or ${fraction}? Type it without the comma.`,
   );
 };
 

@@ -8,7 +8,7 @@ import {
   MAX_NOTES_LENGTH,
   MAX_RATE_DECIMALS,
 } from "./limits.js";
-import { MAX_AMOUNT_MESSAGE, parseAmountToCents } from "./money.js";
+import { MAX_AMOUNT_MESSAGE, parseAmountToCents, parseUnitPriceToCents } from "./money.js";
 import { formatNumber, hasMoreDecimalsThan, parseDecimal } from "./numbers.js";
 import { formatCount } from "./text.js";
 
@@ -51,8 +51,8 @@ export const createOptionalTextSchema = (maxLength = MAX_NAME_LENGTH) =>
     .nullish()
     .transform((text) => text || null);
 
-// `emptyValue` is the result for empty input; without it the field is required.
-const createNumberSchema = ({ parseText, valueSchema, emptyValue, requiredMessage }) =>
+/** `emptyValue` is the result for empty input; without it the field is required. */
+export const createNumberSchema = ({ parseText, valueSchema, emptyValue, requiredMessage }) =>
   z
     .unknown()
     .optional()
@@ -81,6 +81,21 @@ export const createAmountSchema = ({ emptyValue, isZeroAllowed = true } = {}) =>
       .min(isZeroAllowed ? 0 : 1, "Enter an amount above zero.")
       .max(MAX_AMOUNT_CENTS, MAX_AMOUNT_MESSAGE),
     emptyValue,
+    requiredMessage: "Enter an amount.",
+  });
+
+/** Like createAmountSchema, but the cents can have two decimals. */
+export const createUnitPriceSchema = (decimalSeparator) =>
+  createNumberSchema({
+    parseText: (text) => parseUnitPriceToCents(text, decimalSeparator),
+    valueSchema: z
+      .number()
+      .min(0, "This can't be negative.")
+      .max(MAX_AMOUNT_CENTS, MAX_AMOUNT_MESSAGE)
+      .refine(
+        (cents) => !hasMoreDecimalsThan(cents, MAX_RATE_DECIMALS - 2),
+        `Use at most ${MAX_RATE_DECIMALS} decimal places.`,
+      ),
     requiredMessage: "Enter an amount.",
   });
 

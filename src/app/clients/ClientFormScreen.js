@@ -3,8 +3,9 @@ import { Card, FormScreen, QueryBoundary, useValidatedForm } from "../../compone
 import {
   buildClientFormValues,
   clientApi,
+  ClientBillingFields,
   ClientFormFields,
-  clientSchema,
+  clientFormSchema,
   useClient,
 } from "../../features/clients/index.js";
 import ROUTES from "../../routes/routeNames.js";
@@ -12,7 +13,7 @@ import ROUTES from "../../routes/routeNames.js";
 const ClientForm = ({ client = {} }) => {
   const navigation = useNavigation();
   const form = useValidatedForm({
-    schema: clientSchema,
+    schema: clientFormSchema,
     defaultValues: buildClientFormValues(client),
     onSubmit: async (services, values) => {
       if (client.id) {
@@ -33,6 +34,9 @@ const ClientForm = ({ client = {} }) => {
     >
       <Card gap={12}>
         <ClientFormFields control={form.control} />
+      </Card>
+      <Card gap={12}>
+        <ClientBillingFields control={form.control} />
       </Card>
     </FormScreen>
   );

@@ -1,6 +1,5 @@
 import {
   AppText,
-  Banner,
   Card,
   QueryBoundary,
   Screen,
@@ -10,11 +9,19 @@ import {
 import {
   EstimateFooter,
   EstimateLinks,
+  EstimateNotice,
   EstimateSummaryCard,
-  useEstimate,
+  getEstimateKindLabel,
+  PriceChangeRows,
 } from "../../features/estimates/index.js";
-import { useEstimateActions } from "../../features/jobBilling/index.js";
-import { LineItemsCard } from "../../features/pricing/index.js";
+import { HowToPaySection } from "../../features/invoices/index.js";
+import { useEstimateActions, useEstimateDetail } from "../../features/jobBilling/index.js";
+import { EstimatePhotosSection } from "../../features/photos/index.js";
+import {
+  DocumentTextSections,
+  LineItemsCard,
+  listChosenLines,
+} from "../../features/pricing/index.js";
 import { SignatureCard } from "../../features/signatures/index.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
 
@@ -32,29 +39,34 @@ const EstimateDetail = ({ estimate }) => {
       footer={<EstimateFooter estimate={estimate} actions={actions} />}
     >
       <ScreenScrollView>
-        {estimate.invoiceStatus === "void" && (
-          <Banner
-            tone="warning"
-            message={`${estimate.invoiceNumber} was voided. The signed estimate still stands, so you can invoice it again.`}
-          />
-        )}
+        <EstimateNotice estimate={estimate} />
         <EstimateSummaryCard estimate={estimate} onPressClient={openClient} />
         <EstimateLinks estimate={estimate} />
         <Section title="Line items">
-          <LineItemsCard document={estimate} />
+          <LineItemsCard
+            document={
+              estimate.signedAt ? { ...estimate, lines: listChosenLines(estimate.lines) } : estimate
+            }
+          />
         </Section>
-        {estimate.notes ? (
-          <Section title="Notes">
-            <Card>
-              <AppText>{estimate.notes}</AppText>
+        {estimate.earlierTotalCents !== null && (
+          <Section title={getEstimateKindLabel(estimate)}>
+            <Card gap={6}>
+              <PriceChangeRows estimate={estimate} />
             </Card>
           </Section>
-        ) : null}
+        )}
+        <EstimatePhotosSection estimateId={estimate.id} isReadOnly={Boolean(estimate.signedAt)} />
+        <DocumentTextSections document={estimate} />
+        {estimate.depositCents > 0 && ["draft", "sent", "accepted"].includes(estimate.status) && (
+          <HowToPaySection />
+        )}
         {estimate.signatureFile ? (
           <Section title="Signature">
             <SignatureCard record={estimate} />
             <AppText variant="secondary" color="textMuted">
-              A signed estimate can't be changed. Duplicate it to quote something different.
+              A signed estimate can't be changed. To quote something different, revise it from the
+              menu.
             </AppText>
           </Section>
         ) : null}
@@ -64,7 +76,7 @@ const EstimateDetail = ({ estimate }) => {
 };
 
 const EstimateDetailScreen = ({ route }) => (
-  <QueryBoundary query={useEstimate(route.params.estimateId)} screenTitle="Estimate">
+  <QueryBoundary query={useEstimateDetail(route.params.estimateId)} screenTitle="Estimate">
     {(estimate) => <EstimateDetail estimate={estimate} />}
   </QueryBoundary>
 );

@@ -1,35 +1,80 @@
-import { AppText, QueryBoundary, useCurrency } from "../../components/index.js";
-import { estimateApi, useEstimate } from "../../features/estimates/index.js";
+import { useState } from "react";
+import { AppText, QueryBoundary, TextButton, useCurrency } from "../../components/index.js";
+import {
+  computeEstimateTotals,
+  describeScope,
+  EstimateReview,
+  getEstimateKindLabel,
+  listPriceChangeRows,
+  needsReview,
+} from "../../features/estimates/index.js";
+import { estimateBillingApi, useEstimateDetail } from "../../features/jobBilling/index.js";
+import { listChosenIndexes, selectOptions, toggleOption } from "../../features/pricing/index.js";
 import { SignatureScreen } from "../../features/signatures/index.js";
 
 const TITLE = "Sign to accept";
 
-const EstimateSignatureScreen = ({ route }) => {
-  const { formatAmount } = useCurrency();
+const buildStatement = (estimate, formatAmount) => {
+  const newTotalRow = estimate.isChangeOrder && listPriceChangeRows(estimate).at(-1);
+  const clauses = [
+    `By signing, you accept this ${getEstimateKindLabel(estimate).toLowerCase()}`,
+    newTotalRow && `which brings the job to ${formatAmount(newTotalRow.amountCents)}`,
+    estimate.depositCents > 0 && `with a deposit of ${formatAmount(estimate.depositCents)}`,
+  ];
+  return `${clauses.filter(Boolean).join(", ")}.`;
+};
 
+const EstimateSignature = ({ storedEstimate }) => {
+  const { formatAmount } = useCurrency();
+  const [selectedIndexes, setSelectedIndexes] = useState(() =>
+    listChosenIndexes(storedEstimate.lines),
+  );
+  const [isReviewing, setIsReviewing] = useState(() => needsReview(storedEstimate));
+  const lines = selectOptions(storedEstimate.lines, selectedIndexes);
+  const estimate = {
+    ...storedEstimate,
+    lines,
+    ...computeEstimateTotals({ ...storedEstimate, lines }),
+  };
+
+  if (isReviewing) {
+    return (
+      <EstimateReview
+        estimate={estimate}
+        onToggleOption={(index) => setSelectedIndexes(toggleOption(lines, selectedIndexes, index))}
+        onContinue={() => setIsReviewing(false)}
+      />
+    );
+  }
   return (
-    <QueryBoundary query={useEstimate(route.params.estimateId)} screenTitle={TITLE}>
-      {({ id, client, totalCents, depositCents }) => (
-        <SignatureScreen
-          title={TITLE}
-          statement={
-            depositCents > 0
-              ? `By signing, you accept this estimate, with a deposit of ${formatAmount(depositCents)}.`
-              : "By signing, you accept this estimate."
-          }
-          defaultSignerName={client.name}
-          onSubmit={(services, signature) => estimateApi.signEstimate(services, id, signature)}
-        >
-          <AppText variant="section" color="textMuted">
-            Total
-          </AppText>
-          <AppText variant="figure" isTabular maxFontSizeMultiplier={1.2}>
-            {formatAmount(totalCents)}
-          </AppText>
-        </SignatureScreen>
-      )}
-    </QueryBoundary>
+    <SignatureScreen
+      title={TITLE}
+      statement={buildStatement(estimate, formatAmount)}
+      defaultSignerName={estimate.client.name}
+      onSubmit={(services, signature) =>
+        estimateBillingApi.signEstimate(services, estimate.id, { ...signature, selectedIndexes })
+      }
+    >
+      <AppText variant="section" color="textMuted">
+        Total
+      </AppText>
+      <AppText variant="figure" isTabular maxFontSizeMultiplier={1.2}>
+        {formatAmount(estimate.totalCents)}
+      </AppText>
+      <AppText variant="bodyStrong" isCentered numberOfLines={2}>
+        {describeScope(estimate)}
+      </AppText>
+      {needsReview(storedEstimate) ? (
+        <TextButton label="Review again" onPress={() => setIsReviewing(true)} />
+      ) : null}
+    </SignatureScreen>
   );
 };
+
+const EstimateSignatureScreen = ({ route }) => (
+  <QueryBoundary query={useEstimateDetail(route.params.estimateId)} screenTitle={TITLE}>
+    {(estimate) => <EstimateSignature storedEstimate={estimate} />}
+  </QueryBoundary>
+);
 
 export default EstimateSignatureScreen;

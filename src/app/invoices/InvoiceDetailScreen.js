@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import {
-  AppText,
   Banner,
-  Card,
   QueryBoundary,
   RowGroup,
   Screen,
@@ -20,7 +18,7 @@ import {
   useInvoiceDetail,
 } from "../../features/invoices/index.js";
 import { useInvoiceActions } from "../../features/jobBilling/index.js";
-import { LineItemsCard } from "../../features/pricing/index.js";
+import { DocumentTextSections, LineItemsCard } from "../../features/pricing/index.js";
 import { MissingContactRow } from "../../features/profile/index.js";
 import { SendReminderRow } from "../../features/reminders/index.js";
 import ROUTES from "../../routes/routeNames.js";
@@ -68,13 +66,7 @@ const InvoiceDetail = ({ invoice }) => {
         <Section title="Line items" action={isVoid || isPricingLocked(invoice) ? null : editAction}>
           <LineItemsCard document={invoice} />
         </Section>
-        {invoice.notes ? (
-          <Section title="Notes">
-            <Card>
-              <AppText selectable>{invoice.notes}</AppText>
-            </Card>
-          </Section>
-        ) : null}
+        <DocumentTextSections document={invoice} />
         {invoice.balanceCents > 0 && <HowToPaySection />}
         {isDraft ? (
           <MissingContactRow onPress={() => navigation.navigate(ROUTES.BUSINESS_PROFILE)} />

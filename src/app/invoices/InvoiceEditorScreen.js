@@ -1,22 +1,24 @@
 import { QueryBoundary } from "../../components/index.js";
 import {
-  buildNewInvoiceForm,
   getInvoiceValues,
   invoiceApi,
   isPricingLocked,
   PRICING_LOCKED_MESSAGE,
   useInvoice,
 } from "../../features/invoices/index.js";
-import { InvoiceForm, useJobBilling } from "../../features/jobBilling/index.js";
-import { useProfile } from "../../features/profile/index.js";
+import {
+  buildNewInvoiceForm,
+  InvoiceForm,
+  useJobBilling,
+} from "../../features/jobBilling/index.js";
+import { useDefaultPricing } from "../../features/pricing/index.js";
 import ROUTES from "../../routes/routeNames.js";
 
-const NewInvoiceForm = ({ navigation, clientId, job }) => {
-  const { defaultTaxPct } = useProfile();
+const NewInvoiceForm = ({ navigation, clientId, job, pricing }) => {
   const { defaultValues, firstLineDescription } = buildNewInvoiceForm({
     clientId,
     job,
-    defaultTaxPct,
+    pricing,
   });
   const { isExtras } = defaultValues;
 
@@ -25,7 +27,7 @@ const NewInvoiceForm = ({ navigation, clientId, job }) => {
       title={isExtras ? "Invoice extras" : "New invoice"}
       notice={
         isExtras
-          ? `“${job.title}” already has an invoice. This second one is for extra work.`
+          ? `“${job.title}” ${job.isInvoiced ? "already has an invoice. This second" : "itself is invoiced separately. This"} one is for extra work.`
           : null
       }
       firstLineDescription={firstLineDescription}
@@ -37,6 +39,12 @@ const NewInvoiceForm = ({ navigation, clientId, job }) => {
     />
   );
 };
+
+const BlankInvoiceForm = ({ navigation, clientId }) => (
+  <QueryBoundary query={useDefaultPricing(clientId)} screenTitle="New invoice">
+    {(pricing) => <NewInvoiceForm navigation={navigation} clientId={clientId} pricing={pricing} />}
+  </QueryBoundary>
+);
 
 const JobInvoiceForm = ({ navigation, jobId }) => {
   const query = useJobBilling(jobId);
@@ -56,7 +64,7 @@ const SavedInvoiceForm = ({ navigation, invoiceId }) => {
           invoice={invoice}
           title={`Edit ${invoice.number ?? "draft"}`}
           notice={isPricingLocked(invoice) ? PRICING_LOCKED_MESSAGE : null}
-          defaultValues={getInvoiceValues(invoice)}
+          defaultValues={{ ...getInvoiceValues(invoice), isUpdatingParties: true }}
           onSubmit={async (services, values) => {
             await invoiceApi.updateInvoice(services, invoiceId, values);
             navigation.goBack();
@@ -71,7 +79,7 @@ const InvoiceEditorScreen = ({ navigation, route }) => {
   const { invoiceId, jobId, clientId } = route.params ?? {};
   if (invoiceId) return <SavedInvoiceForm navigation={navigation} invoiceId={invoiceId} />;
   if (jobId) return <JobInvoiceForm navigation={navigation} jobId={jobId} />;
-  return <NewInvoiceForm navigation={navigation} clientId={clientId} />;
+  return <BlankInvoiceForm navigation={navigation} clientId={clientId} />;
 };
 
 export default InvoiceEditorScreen;

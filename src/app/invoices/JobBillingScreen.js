@@ -9,36 +9,29 @@ import {
   Screen,
   ScreenScrollView,
   Section,
-  useAction,
 } from "../../components/index.js";
 import {
   BillableJobRow,
   groupJobsByMonth,
-  jobBillingApi,
-  listEstimatedJobIds,
   toggleJobIds,
   useBillableJobs,
+  useJobsInvoiceAction,
 } from "../../features/jobBilling/index.js";
 import { MAX_DOCUMENT_LINE_COUNT } from "../../helpers/limits.js";
 import { sumBy } from "../../helpers/numbers.js";
 import { formatCount } from "../../helpers/text.js";
-import ROUTES from "../../routes/routeNames.js";
 import { useToday } from "../../services/hooks/useClock.js";
 
 const TITLE = "Invoice visits";
 
-const JobPicker = ({ navigation, jobs }) => {
+const JobPicker = ({ clientId, jobs }) => {
   const today = useToday();
-  const [clearedIds, toggleJobs] = useReducer(toggleJobIds, jobs, listEstimatedJobIds);
+  const [clearedIds, toggleJobs] = useReducer(toggleJobIds, []);
   const isJobSelected = (job) => !clearedIds.includes(job.id);
   const selectedJobs = jobs.filter(isJobSelected);
-  const unpricedCount = selectedJobs.filter((job) => job.priceCents === null).length;
+  const unpricedCount = selectedJobs.filter((job) => job.unbilledCents === null).length;
 
-  const createAction = useAction(async (services) => {
-    const jobIds = selectedJobs.map((job) => job.id);
-    const invoiceId = await jobBillingApi.createInvoiceForJobs(services, jobIds);
-    navigation.replace(ROUTES.INVOICE_DETAIL, { invoiceId });
-  });
+  const createAction = useJobsInvoiceAction();
 
   return (
     <Screen
@@ -47,14 +40,19 @@ const JobPicker = ({ navigation, jobs }) => {
         <>
           <AmountRow
             label={formatCount(selectedJobs.length, "visit")}
-            amountCents={sumBy(selectedJobs, (job) => job.priceCents ?? 0)}
+            amountCents={sumBy(selectedJobs, (job) => job.unbilledCents ?? 0)}
             isEmphasized
           />
           <Button
             label="Create invoice"
             isDisabled={selectedJobs.length === 0}
             isPending={createAction.isPending}
-            onPress={createAction.run}
+            onPress={() =>
+              createAction.run(
+                clientId,
+                selectedJobs.map((job) => job.id),
+              )
+            }
           />
         </>
       }
@@ -100,14 +98,14 @@ const JobPicker = ({ navigation, jobs }) => {
 };
 
 /** One invoice for many of a client's completed jobs. */
-const JobBillingScreen = ({ navigation, route }) => {
+const JobBillingScreen = ({ route }) => {
   const { clientId } = route.params;
   const query = useBillableJobs(clientId);
   return (
     <QueryBoundary query={query} screenTitle={TITLE}>
       {(jobs) =>
         jobs.length > 0 ? (
-          <JobPicker navigation={navigation} jobs={jobs} />
+          <JobPicker clientId={clientId} jobs={jobs} />
         ) : (
           <Screen title={TITLE}>
             <EmptyState

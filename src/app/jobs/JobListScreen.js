@@ -9,13 +9,8 @@ import {
   useCurrency,
 } from "../../components/index.js";
 import { useClient } from "../../features/clients/index.js";
-import {
-  JobCard,
-  useClientJobs,
-  useUnfinishedJobs,
-  useUninvoicedJobs,
-  useUninvoicedSummary,
-} from "../../features/jobs/index.js";
+import { useUninvoicedJobs, useUninvoicedSummary } from "../../features/jobBilling/index.js";
+import { JobCard, useClientJobs, useUnfinishedJobs } from "../../features/jobs/index.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
 import ROUTES from "../../routes/routeNames.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";

@@ -14,7 +14,7 @@ import {
   WrappingRow,
 } from "../../components/index.js";
 import { useJobInvoiceAction } from "../../features/jobBilling/index.js";
-import { jobApi } from "../../features/jobs/index.js";
+import { formatJobTitle, jobApi } from "../../features/jobs/index.js";
 import { formatShortDate } from "../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
 import { useToday } from "../../services/hooks/useClock.js";
@@ -47,11 +47,13 @@ const UninvoicedJobCard = ({ job, onPress, onBillJobs }) => {
       <Touchable onPress={() => onPress(job.id)} style={styles.summary}>
         <Avatar name={job.clientName} />
         <WrappingRow
-          trailing={job.priceCents === null ? null : <RowAmount amountCents={job.priceCents} />}
+          trailing={
+            job.unbilledCents === null ? null : <RowAmount amountCents={job.unbilledCents} />
+          }
           style={styles.text}
         >
           <AppText variant="bodyStrong" numberOfLines={2}>
-            {job.title}
+            {formatJobTitle(job)}
           </AppText>
           <AppText variant="secondary" color="textMuted" numberOfLines={2}>
             {joinDetails(formatShortDate(job.startAt, today), job.clientName)}

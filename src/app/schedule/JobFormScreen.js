@@ -14,7 +14,8 @@ const NewJobForm = ({ navigation, params }) => {
   const query = useNewBooking(params);
 
   const createJob = async (services, booking) => {
-    const linkEstimate = (transaction, id) => linkEstimateJob(transaction, estimateId, id);
+    const linkEstimate = (transaction, id) =>
+      linkEstimateJob(services, transaction, estimateId, id);
     const jobId = await bookingApi.createBooking(services, booking, {
       copyJobId,
       onInsert: estimateId && linkEstimate,

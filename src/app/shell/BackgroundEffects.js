@@ -2,6 +2,7 @@ import useReconciliation from "../../database/hooks/useReconciliation.js";
 import { useChangeTracking } from "../../features/backup/index.js";
 import { useCalendarSync } from "../../features/calendarSync/index.js";
 import { useExpenseGeneration } from "../../features/expenses/index.js";
+import { useCancelledJobPrompt } from "../../features/jobBilling/index.js";
 import { usePlanSync } from "../../features/plan/index.js";
 import { useRecurrenceGeneration } from "../../features/recurrence/index.js";
 import { useReminderSync } from "../../features/reminders/index.js";
@@ -19,6 +20,7 @@ const BackgroundEffects = () => {
   useExpenseGeneration();
   useCalendarSync();
   useReminderSync();
+  useCancelledJobPrompt();
   return null;
 };
 

@@ -22,7 +22,11 @@ const Tile = ({ icon, iconColor, count, label, amountCents, onPress }) => {
   );
 };
 
-const MoneyTiles = ({ invoiceSummary, uninvoiced, isHiddenWhenZero }) => {
+const MoneyTiles = ({
+  invoiceSummary,
+  uninvoiced = { jobCount: 0, totalCents: 0 },
+  isHiddenWhenZero,
+}) => {
   const navigation = useNavigation();
   const { overdueCount = 0, overdueCents = 0 } = invoiceSummary ?? {};
   if (isHiddenWhenZero && overdueCount + uninvoiced.jobCount === 0) return null;

@@ -8,6 +8,7 @@ import {
 } from "../../components/index.js";
 import { BackupPrompt } from "../../features/backup/index.js";
 import { useInvoiceSummary } from "../../features/invoices/index.js";
+import { useUninvoicedSummary } from "../../features/jobBilling/index.js";
 import { JobCard, useDayOverview } from "../../features/jobs/index.js";
 import {
   BlockedOccurrenceCard,
@@ -30,6 +31,7 @@ const TodayScreen = () => {
   const today = useToday();
   const query = useDayOverview(today);
   const invoiceQuery = useInvoiceSummary();
+  const uninvoicedQuery = useUninvoicedSummary();
   const blockedQuery = useBlockedOccurrences(today);
   const allBlockedOccurrences = blockedQuery.data ?? [];
 
@@ -54,9 +56,9 @@ const TodayScreen = () => {
     />
   );
 
-  const renderOverview = ({ jobs, unfinishedJobs, unfinishedJobCount, nextJob, uninvoiced }) => {
+  const renderOverview = ({ jobs, unfinishedJobs, unfinishedJobCount, nextJob }) => {
     // Rendering sooner would flash "0 overdue" or "No jobs today".
-    if (invoiceQuery.isPending || blockedQuery.isPending) return null;
+    if (invoiceQuery.isPending || uninvoicedQuery.isPending || blockedQuery.isPending) return null;
     const { blockedOccurrences, isEmpty, hasWork, isNextBlocked, nextEntry } = buildDayAgenda(
       { jobs, nextJob },
       allBlockedOccurrences,
@@ -71,7 +73,7 @@ const TodayScreen = () => {
         />
         <MoneyTiles
           invoiceSummary={invoiceQuery.data}
-          uninvoiced={uninvoiced}
+          uninvoiced={uninvoicedQuery.data}
           isHiddenWhenZero={isEmpty}
         />
         {isEmpty ? null : <QuickActions />}

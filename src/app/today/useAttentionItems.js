@@ -1,3 +1,5 @@
+import { useFollowUpItems } from "../../features/estimates/index.js";
+import { useCancelledJobItems } from "../../features/jobBilling/index.js";
 import { useDraftInvoiceItems } from "../../features/invoices/index.js";
 import { useBlockedOccurrenceItems } from "../../features/recurrence/index.js";
 
@@ -9,9 +11,11 @@ const useAttentionItems = () => [
   ...useBlockedOccurrenceItems(),
 
   // Money
+  ...useCancelledJobItems(),
   ...useDraftInvoiceItems(),
 
   // New work
+  ...useFollowUpItems(),
 ];
 
 export default useAttentionItems;

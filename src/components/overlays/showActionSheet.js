@@ -13,7 +13,7 @@ const showActionSheet = async ({ actions, ...sheetProps }) => {
       <View>
         {actions.filter(Boolean).map((action) => (
           <ListRow
-            key={action.label}
+            key={action.key ?? action.label}
             icon={action.icon}
             tone={action.isDestructive ? "danger" : "primary"}
             title={action.label}

@@ -1,4 +1,5 @@
 export { default as clientApi } from "./api/clientApi.js";
+export { default as ClientBillingFields } from "./components/ClientBillingFields.js";
 export { default as ClientCard } from "./components/ClientCard.js";
 export { default as ClientContactCard } from "./components/ClientContactCard.js";
 export { default as ClientField } from "./components/ClientField.js";
@@ -8,5 +9,5 @@ export { default as useClient } from "./hooks/useClient.js";
 export { default as useClientCounts } from "./hooks/useClientCounts.js";
 export { default as useClientRecordCounts } from "./hooks/useClientRecordCounts.js";
 export { default as useClients } from "./hooks/useClients.js";
-export { buildClientFormValues, clientSchema } from "./lib/clientSchema.js";
+export { buildClientFormValues, clientFormSchema } from "./lib/clientSchema.js";
 export { default as describeClientDeletion } from "./lib/describeClientDeletion.js";

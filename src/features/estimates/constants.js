@@ -4,4 +4,5 @@ export const ESTIMATE_STATUS_CONFIG = {
   accepted: { label: "Accepted", tone: "success" },
   declined: { label: "Declined", tone: "danger" },
   converted: { label: "Converted", tone: "violet" },
+  superseded: { label: "Superseded", tone: "neutral" },
 };

@@ -5,11 +5,23 @@ export { default as EstimateFooter } from "./components/EstimateFooter.js";
 export { default as EstimateForm } from "./components/EstimateForm.js";
 export { default as EstimateLinks } from "./components/EstimateLinks.js";
 export { default as EstimateList } from "./components/EstimateList.js";
+export { default as EstimateNotice } from "./components/EstimateNotice.js";
+export { default as EstimateReview } from "./components/EstimateReview.js";
 export { default as EstimateSummaryCard } from "./components/EstimateSummaryCard.js";
+export { default as PriceChangeRows } from "./components/PriceChangeRows.js";
 export { default as useEstimate } from "./hooks/useEstimate.js";
+export { default as useFollowUpItems } from "./hooks/useFollowUpItems.js";
 export {
   buildDuplicateValues,
   buildEstimateJobValues,
   buildNewEstimateValues,
+  buildRevisionValues,
 } from "./lib/estimateFormValues.js";
+export {
+  computeEstimateTotals,
+  describeScope,
+  getEstimateKindLabel,
+  listPriceChangeRows,
+  needsReview,
+} from "./lib/estimateRules.js";
 export { getEstimateValues } from "./lib/estimateSchema.js";

@@ -17,7 +17,6 @@ export { default as useInvoice } from "./hooks/useInvoice.js";
 export { default as useInvoiceDetail } from "./hooks/useInvoiceDetail.js";
 export { default as useInvoices } from "./hooks/useInvoices.js";
 export { default as useInvoiceSummary } from "./hooks/useInvoiceSummary.js";
-export { default as buildNewInvoiceForm } from "./lib/buildNewInvoiceForm.js";
 export {
   getInvoiceValues,
   isPricingLocked,

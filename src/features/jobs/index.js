@@ -15,8 +15,6 @@ export { default as useInitialTemplate } from "./hooks/useInitialTemplate.js";
 export { default as useJob } from "./hooks/useJob.js";
 export { default as useOptimisticChecklist } from "./hooks/useOptimisticChecklist.js";
 export { default as useUnfinishedJobs } from "./hooks/useUnfinishedJobs.js";
-export { default as useUninvoicedJobs } from "./hooks/useUninvoicedJobs.js";
-export { default as useUninvoicedSummary } from "./hooks/useUninvoicedSummary.js";
 export { describeMissingItems, listMissingItems } from "./lib/completionGate.js";
 export { findFeaturedJob } from "./lib/featuredJob.js";
 export { formatJobDuration, formatJobTitle } from "./lib/jobText.js";

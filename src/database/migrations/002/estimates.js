@@ -1,3 +1,5 @@
+import { copyRows } from "../replaceSchema.js";
+
 const tablesSql = `
   CREATE TABLE savedLineItems (
     id TEXT PRIMARY KEY,
@@ -15,8 +17,18 @@ const tablesSql = `
     -- The estimate that this one supersedes once it is signed.
     revisedEstimateId TEXT REFERENCES estimates (id) ON DELETE SET NULL,
     isChangeOrder INTEGER NOT NULL DEFAULT 0,
-    status TEXT NOT NULL DEFAULT 'draft'
-      CHECK (status IN ('draft', 'sent', 'accepted', 'declined', 'converted')),
+    isDeclined INTEGER NOT NULL DEFAULT 0,
+    isSuperseded INTEGER NOT NULL DEFAULT 0,
+    -- Both are kept by the triggers of billedSources, so that status can be indexed.
+    isInvoiced INTEGER NOT NULL DEFAULT 0,
+    hasVoidInvoice INTEGER NOT NULL DEFAULT 0,
+    status TEXT GENERATED ALWAYS AS (CASE
+      WHEN isSuperseded THEN 'superseded'
+      WHEN isDeclined THEN 'declined'
+      WHEN isInvoiced OR hasVoidInvoice THEN 'converted'
+      WHEN signedAt IS NOT NULL THEN 'accepted'
+      WHEN sentAt IS NOT NULL THEN 'sent'
+      ELSE 'draft' END) STORED,
     number TEXT NOT NULL UNIQUE,
     discountType TEXT NOT NULL CHECK (discountType IN ('pct', 'amount')),
     discountValue REAL NOT NULL CHECK (discountValue >= 0),
@@ -25,13 +37,18 @@ const tablesSql = `
     subtotalCents INTEGER NOT NULL,
     discountCents INTEGER NOT NULL,
     taxCents INTEGER NOT NULL,
-    totalCents INTEGER NOT NULL CHECK (totalCents = subtotalCents - discountCents + taxCents),
+    totalCents INTEGER NOT NULL
+      CHECK (totalCents = subtotalCents - discountCents + iif(isTaxIncluded, 0, taxCents)),
     depositType TEXT NOT NULL DEFAULT 'pct' CHECK (depositType IN ('pct', 'amount')),
     depositValue REAL NOT NULL DEFAULT 0 CHECK (depositValue >= 0),
     depositCents INTEGER NOT NULL DEFAULT 0,
     signerName TEXT,
     signedAt INTEGER,
+    -- What the signer of a revision or change order saw: the total before it, and the part replaced.
+    earlierTotalCents INTEGER,
+    replacedTotalCents INTEGER,
     sentAt INTEGER,
+    followedUpAt INTEGER,
     validUntilDate TEXT,
     createdAt INTEGER NOT NULL,
     searchText TEXT NOT NULL,
@@ -54,7 +71,18 @@ const indexesSql = `
   CREATE INDEX estimatesByCreation ON estimates (createdAt);
   CREATE INDEX estimatesByRevised ON estimates (revisedEstimateId)
     WHERE revisedEstimateId IS NOT NULL;
+  CREATE INDEX unansweredEstimates ON estimates (sentAt) WHERE status = 'sent';
+  CREATE INDEX unbilledEstimates ON estimates (jobId)
+    WHERE status IN ('accepted', 'converted') AND isInvoiced = 0;
+  CREATE INDEX estimatesWithoutJob ON estimates (clientId) WHERE jobId IS NULL;
   CREATE INDEX estimatesForSearch ON estimates (createdAt, clientId, searchText);
 `;
 
-export default { tablesSql, indexesSql };
+const convertRows = (transaction) =>
+  copyRows(transaction, "estimates", {
+    isDeclined: "status = 'declined'",
+    // Version 1 has no time of sending.
+    sentAt: "iif(status = 'sent', createdAt, NULL)",
+  });
+
+export default { tablesSql, convertedTables: ["estimates"], convertRows, indexesSql };

@@ -1,4 +1,5 @@
 import replaceSchema from "../replaceSchema.js";
+import billing from "./billing.js";
 import checklists from "./checklists.js";
 import clients from "./clients.js";
 import estimates from "./estimates.js";
@@ -27,6 +28,7 @@ const SCHEMA_PARTS = [
   proof,
   invoices,
   payments,
+  billing,
   trips,
   expenses,
   media,

@@ -15,9 +15,6 @@ const tablesSql = `
     id TEXT PRIMARY KEY,
     clientId TEXT NOT NULL REFERENCES clients (id),
     jobId TEXT REFERENCES jobs (id) ON DELETE SET NULL,
-    estimateId TEXT UNIQUE REFERENCES estimates (id) ON DELETE SET NULL,
-    -- True for a second invoice on a job, which does not count as billing the job itself.
-    isExtras INTEGER NOT NULL DEFAULT 0,
     status TEXT NOT NULL DEFAULT 'draft'
       CHECK (status IN ('draft', 'issued', 'partly_paid', 'paid', 'void')),
     number TEXT UNIQUE,
@@ -32,7 +29,7 @@ const tablesSql = `
     taxCents INTEGER NOT NULL,
     tipCents INTEGER NOT NULL CHECK (tipCents >= 0),
     totalCents INTEGER NOT NULL
-      CHECK (totalCents = subtotalCents - discountCents + taxCents + tipCents),
+      CHECK (totalCents = subtotalCents - discountCents + iif(isTaxIncluded, 0, taxCents) + tipCents),
     -- The sum of its allocations. Negative when a payment is returned after a refund from it.
     paidCents INTEGER NOT NULL DEFAULT 0,
     -- The write-offs of its refunds, plus balanceWriteOffCents.

@@ -32,7 +32,7 @@ const tablesSql = `
     notes TEXT,
     startedAt INTEGER,
     completedAt INTEGER,
-    -- True while an invoice that is not void bills the job.
+    -- True while an invoice that is not void bills its base charge. Kept by triggers of billedSources.
     isInvoiced INTEGER NOT NULL DEFAULT 0,
     -- The user marked the job as needing no invoice.
     isInvoiceSkipped INTEGER NOT NULL DEFAULT 0,

@@ -1,6 +1,6 @@
 import { AppError, requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
-import { clientSchema } from "../lib/clientSchema.js";
+import { clientFormSchema } from "../lib/clientSchema.js";
 import { findDuplicateClient } from "./clientMatches.js";
 import { buildClientRow, readClient, updateClientArchived, updateClientRow } from "./clientRows.js";
 import { buildClientCondition, buildRelevanceOrder } from "./clientSearch.js";
@@ -53,7 +53,7 @@ const clientApi = {
   findDuplicate: ({ database }, values) => findDuplicateClient(database, values),
 
   createClient: async (services, input) => {
-    const row = buildClientRow(services, parseInput(clientSchema, input));
+    const row = buildClientRow(services, parseInput(clientFormSchema, input));
     await services.database.runTransaction((transaction) => transaction.insertRow("clients", row));
     return row.id;
   },

@@ -2,7 +2,7 @@ import { requireRecord } from "../../../helpers/errors.js";
 import { buildSearchText } from "../../../helpers/searchText.js";
 import { foldText } from "../../../helpers/text.js";
 import { parseInput } from "../../../helpers/validation.js";
-import { clientSchema } from "../lib/clientSchema.js";
+import { clientFormSchema } from "../lib/clientSchema.js";
 import { CONTACT_FIELDS, listFieldValues } from "../lib/extraValues.js";
 
 export const readClient = (executor, id) =>
@@ -18,6 +18,8 @@ export const buildClientColumns = (values) => ({
   email: values.email ?? null,
   address: values.address ?? null,
   notes: values.notes ?? null,
+  isTaxExempt: Boolean(values.isTaxExempt),
+  dueDays: values.dueDays ?? null,
   sortName: foldText(values.name),
   searchText: buildSearchText(
     values.name,
@@ -35,7 +37,7 @@ export const buildClientRow = ({ crypto, clock }, values) => ({
 
 export const updateClientRow = async (transaction, id, changes) => {
   const client = await requireClient(transaction, id);
-  const values = parseInput(clientSchema, { ...client, ...changes });
+  const values = parseInput(clientFormSchema, { ...client, ...changes });
   await transaction.updateRow("clients", id, buildClientColumns(values));
 };
 

@@ -6,6 +6,7 @@ import {
   notesSchema,
   phoneSchema,
 } from "../../../helpers/validation.js";
+import { createDueDaysSchema } from "../../profile/lib/profileSchema.js";
 
 export const clientSchema = z.object({
   name: createRequiredTextSchema("Enter the client's name."),
@@ -15,6 +16,14 @@ export const clientSchema = z.object({
   notes: notesSchema,
 });
 
+/** With the settings that override the business's defaults. An imported client has none. */
+export const clientFormSchema = clientSchema.extend({
+  isTaxExempt: z.coerce.boolean().default(false),
+  dueDays: createDueDaysSchema({ emptyValue: null }),
+});
+
 /** Form values hold "" for null, so that typing and then erasing leaves a form unedited. */
 export const buildClientFormValues = (client) =>
-  Object.fromEntries(Object.keys(clientSchema.shape).map((field) => [field, client[field] ?? ""]));
+  Object.fromEntries(
+    Object.keys(clientFormSchema.shape).map((field) => [field, client[field] ?? ""]),
+  );

@@ -1,5 +1,5 @@
-import estimateApi from "../../estimates/api/estimateApi.js";
 import invoiceApi from "../../invoices/api/invoiceApi.js";
+import estimateBillingApi from "../../jobBilling/api/estimateBillingApi.js";
 import jobApi from "../../jobs/api/jobApi.js";
 import photoApi from "../../photos/api/photoApi.js";
 import { flattenPhotos } from "../../photos/lib/groupPhotos.js";
@@ -31,8 +31,10 @@ const readInvoice = async (services, id) => {
 };
 
 const readEstimate = async (services, id) => {
-  const estimate = await estimateApi.getEstimate(services, id);
-  return estimate && { content: buildEstimateContent(estimate), photos: [] };
+  const estimate = await estimateBillingApi.getEstimateDetail(services, id);
+  const photos = await photoApi.listPhotos(services, { estimateId: id });
+  const profile = await readProfile(services.database);
+  return estimate && { content: buildEstimateContent(estimate, profile, photos), photos };
 };
 
 const READERS = { report: readReport, invoice: readInvoice, estimate: readEstimate };

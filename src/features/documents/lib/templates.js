@@ -76,7 +76,7 @@ export const HEADING_TEMPLATE = `
 
 export const TABLE_ROW_TEMPLATE = `
 <div class="table-row{{#isStrong}} strong{{/isStrong}}">
-  {{#cells}}<p {{#width}}style="width: {{width}}px"{{/width}}>{{text}}</p>{{/cells}}
+  {{#cells}}<p {{#width}}style="width: {{width}}px"{{/width}}>{{text}}{{#lines}}<span class="muted" style="display: block">{{.}}</span>{{/lines}}</p>{{/cells}}
 </div>`;
 
 export const TOTALS_TEMPLATE = `

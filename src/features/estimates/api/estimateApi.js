@@ -1,15 +1,22 @@
+import { toLocalDate } from "../../../helpers/dates.js";
 import { requireClient } from "../../clients/api/clientRows.js";
-import { requireJob } from "../../jobs/api/jobRows.js";
+import contactApi from "../../contact/api/contactApi.js";
 import { readCurrentParties } from "../../pricing/api/parties.js";
-import { storeSignature } from "../../signatures/api/signatureFiles.js";
-import { assertEstimateStatus, assertNotSigned, isEstimateSigned } from "../lib/estimateRules.js";
-import { getEstimateValues } from "../lib/estimateSchema.js";
-import { readEstimatePage, readStatusCounts } from "./estimateQueries.js";
+import { readProfile } from "../../profile/api/profileRows.js";
+import buildFollowUpMessage from "../lib/buildFollowUpMessage.js";
 import {
+  assertEstimateStatus,
+  assertNotSigned,
+  isEstimateUnbilled,
+  OPEN_STATUSES,
+} from "../lib/estimateRules.js";
+import { getEstimateValues } from "../lib/estimateSchema.js";
+import { readEstimatePage, readStatusCounts, readUnansweredEstimates } from "./estimateQueries.js";
+import {
+  getRevisionLinks,
   insertEstimate,
   parseEstimateColumns,
   readEstimate,
-  requireEstimate,
   runEstimateTransaction,
 } from "./estimateRows.js";
 
@@ -31,6 +38,7 @@ const estimateApi = {
   /** Resolves to `{ [status]: count }`, without the statuses that no estimate has. */
   countEstimatesByStatus: ({ database }, filters = {}) => readStatusCounts(database, filters),
 
+  /** With `input.revisedEstimateId`, the draft is a revision of that signed estimate. */
   createEstimate: (services, input) =>
     services.database.runTransaction((transaction) => insertEstimate(services, transaction, input)),
 
@@ -38,8 +46,12 @@ const estimateApi = {
   updateEstimate: (services, id, input) =>
     runEstimateTransaction(services, id, async (transaction, estimate) => {
       assertNotSigned(estimate);
-      assertEstimateStatus(estimate, ["draft", "sent"]);
-      const values = { ...getEstimateValues(estimate), ...input };
+      assertEstimateStatus(estimate, OPEN_STATUSES);
+      const values = {
+        ...getEstimateValues(estimate),
+        ...input,
+        ...(estimate.revisedEstimateId && getRevisionLinks(estimate)),
+      };
       await transaction.updateRow("estimates", id, await parseEstimateColumns(transaction, values));
     }),
 
@@ -52,41 +64,37 @@ const estimateApi = {
   /** Changes only a draft, so sharing the PDF of any other estimate can call it too. */
   markEstimateSent: (services, id) =>
     runEstimateTransaction(services, id, async (transaction, { status }) => {
-      if (status === "draft") await transaction.updateRow("estimates", id, { status: "sent" });
+      if (status !== "draft") return;
+      await transaction.updateRow("estimates", id, { sentAt: services.clock.getNow() });
     }),
 
   /** An accepted estimate keeps its signature and stays read-only. */
   declineEstimate: (services, id) =>
     runEstimateTransaction(services, id, async (transaction, estimate) => {
-      assertEstimateStatus(estimate, ["draft", "sent", "accepted", "declined"]);
-      await transaction.updateRow("estimates", id, { status: "declined" });
+      if (!isEstimateUnbilled(estimate))
+        assertEstimateStatus(estimate, [...OPEN_STATUSES, "declined"]);
+      await transaction.updateRow("estimates", id, { isDeclined: true });
     }),
 
-  /** Changes only a declined estimate: to accepted if it is signed, and otherwise to draft. */
-  reopenEstimate: (services, id) =>
-    runEstimateTransaction(services, id, async (transaction, estimate) => {
-      if (estimate.status !== "declined") return;
-      // The job of a declined estimate can have been given to another client.
-      const job = estimate.jobId && (await requireJob(transaction, estimate.jobId));
-      await transaction.updateRow("estimates", id, {
-        status: isEstimateSigned(estimate) ? "accepted" : "draft",
-        jobId: job?.clientId === estimate.clientId ? job.id : null,
-      });
-    }),
+  /** Sent estimates that have waited a week for an answer, oldest first. */
+  listUnansweredEstimates: ({ database, clock }) =>
+    readUnansweredEstimates(database, toLocalDate(clock.getNow())),
 
-  /** `input` is `{ signerName, strokes }`. Accepts the estimate and stores its parties. */
-  signEstimate: (services, id, input) =>
-    storeSignature(services, input, async (transaction, signatureColumns) => {
-      const estimate = await requireEstimate(transaction, id);
-      assertEstimateStatus(estimate, ["draft", "sent"]);
-      const { parties, logoFile } = await readCurrentParties(transaction, estimate.clientId);
-      await transaction.updateRow("estimates", id, {
-        ...signatureColumns,
-        status: "accepted",
-        partiesJson: JSON.stringify(parties),
-        logoFile,
-      });
-    }),
+  /** Opens a ready text, or an email for a client with no phone. `estimate` is a row of that list. */
+  followUpEstimate: async (services, estimate) => {
+    const { database, clock } = services;
+    const { phone, email } = await requireClient(database, estimate.clientId);
+    const message = buildFollowUpMessage(
+      estimate,
+      await readProfile(database),
+      toLocalDate(clock.getNow()),
+    );
+    if (phone) await contactApi.openTextMessage(services, phone, message.body);
+    else await contactApi.openEmail(services, email, message);
+    await database.runTransaction((transaction) =>
+      transaction.updateRow("estimates", estimate.id, { followedUpAt: clock.getNow() }),
+    );
+  },
 };
 
 export default estimateApi;

@@ -96,7 +96,7 @@ test.each([
 ])("rejects a signature with %s", async (_, changes, field) => {
   const id = await createTestEstimate(services);
   await expect(
-    estimateApi.signEstimate(services, id, { ...TEST_SIGNATURE, ...changes }),
+    estimateBillingApi.signEstimate(services, id, { ...TEST_SIGNATURE, ...changes }),
   ).rejects.toMatchObject({ field });
   expect((await getEstimate(id)).status).toBe("draft");
   expect(await listMediaFiles(services)).toEqual([]);
@@ -130,7 +130,9 @@ test.each(["accepted", "declined", "converted"])(
     await expect(estimateApi.deleteEstimate(services, id)).rejects.toMatchObject({
       code: "ESTIMATE_SIGNED",
     });
-    await expect(estimateApi.signEstimate(services, id, TEST_SIGNATURE)).rejects.toMatchObject({
+    await expect(
+      estimateBillingApi.signEstimate(services, id, TEST_SIGNATURE),
+    ).rejects.toMatchObject({
       code: "INVALID_STATUS",
     });
     await estimateApi.markEstimateSent(services, id);
@@ -148,7 +150,7 @@ test.each([
   await expect(estimateBillingApi.convertEstimate(services, id)).rejects.toMatchObject({
     code: "INVALID_STATUS",
   });
-  await estimateApi.reopenEstimate(services, id);
+  await estimateBillingApi.reopenEstimate(services, id);
   expect((await getEstimate(id)).status).toBe(expectedStatus);
 });
 
@@ -158,6 +160,6 @@ test("reopening unlinks a job that now belongs to another client", async () => {
   const id = await createTestEstimate(services, { clientId, jobId });
   await estimateApi.declineEstimate(services, id);
   await editTestBooking(services, { jobId }, { clientId: await createTestClient(services) });
-  await estimateApi.reopenEstimate(services, id);
+  await estimateBillingApi.reopenEstimate(services, id);
   expect((await getEstimate(id)).jobId).toBeNull();
 });

@@ -2,13 +2,26 @@ import { requireRecord } from "../../../helpers/errors.js";
 import { buildSearchText } from "../../../helpers/searchText.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requireClient } from "../../clients/api/clientRows.js";
+import { buildLiveInvoiceIdSql } from "../../invoices/api/invoiceJobRows.js";
 import { requireJob } from "../../jobs/api/jobRows.js";
-import { computePortionCents, computeTotals } from "../../pricing/lib/computeTotals.js";
+import { copyEstimatePhotos } from "../../photos/api/photoRows.js";
+import readClientDefaults from "../../pricing/api/readClientDefaults.js";
 import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js";
-import { assertSameClient, formatEstimateNumber } from "../lib/estimateRules.js";
+import {
+  assertRevisable,
+  assertSameClient,
+  computeEstimateTotals,
+  formatEstimateNumber,
+} from "../lib/estimateRules.js";
 import { estimateSchema } from "../lib/estimateSchema.js";
 
-/** The row with `lines`, `parties` (null until signed) and a summary of its invoice and job. */
+export const parseEstimateRow = ({ linesJson, partiesJson, ...columns }) => ({
+  ...columns,
+  lines: JSON.parse(linesJson),
+  parties: JSON.parse(partiesJson),
+});
+
+/** The row with `lines`, `parties` (null until signed) and a summary of its live invoice and job. */
 export const readEstimate = async (executor, id) => {
   const row = await executor.getFirst(
     `SELECT estimates.*,
@@ -16,16 +29,14 @@ export const readEstimate = async (executor, id) => {
        invoices.balanceCents AS invoiceBalanceCents,
        invoices.balanceWriteOffCents AS invoiceBalanceWriteOffCents,
        jobs.title AS jobTitle, jobs.startAt AS jobStartAt, jobs.status AS jobStatus,
-       jobs.isInvoiced AS isJobInvoiced
+       jobs.endAt AS jobEndAt, jobs.isInvoiced AS isJobInvoiced
      FROM estimates
-     LEFT JOIN invoices ON invoices.estimateId = estimates.id
+     LEFT JOIN invoices ON invoices.id = ${buildLiveInvoiceIdSql("estimates.id")}
      LEFT JOIN jobs ON jobs.id = estimates.jobId
      WHERE estimates.id = ?`,
     [id],
   );
-  if (!row) return null;
-  const { linesJson, partiesJson, ...columns } = row;
-  return { ...columns, lines: JSON.parse(linesJson), parties: JSON.parse(partiesJson) };
+  return row && parseEstimateRow(row);
 };
 
 export const requireEstimate = async (executor, id) =>
@@ -43,28 +54,46 @@ export const parseEstimateColumns = async (executor, input) => {
   await requireClient(executor, values.clientId);
   if (values.jobId) assertSameClient(await requireJob(executor, values.jobId), values.clientId);
   const { lines, ...columns } = values;
-  const totals = computeTotals(values);
-  return {
-    ...columns,
-    ...totals,
-    depositCents: computePortionCents(totals.totalCents, values.depositType, values.depositValue),
-    linesJson: JSON.stringify(lines),
-  };
+  return { ...columns, ...computeEstimateTotals(values), linesJson: JSON.stringify(lines) };
 };
 
-/** Inserts a draft with the next number and returns its id. `taxPct` defaults to the profile's. */
-export const insertEstimate = async ({ clock, crypto }, transaction, input) => {
-  const { defaultTaxPct, nextEstimateNo } = await readProfile(transaction);
-  const columns = await parseEstimateColumns(transaction, { taxPct: defaultTaxPct, ...input });
+/** A revision has the client, the job and the kind of the estimate that it revises. */
+export const getRevisionLinks = ({ clientId, jobId, isChangeOrder }) => ({
+  clientId,
+  jobId,
+  isChangeOrder,
+});
+
+/**
+ * Inserts a draft with the next number and returns its id. Its pricing defaults to the client's, and
+ * on a job that is already invoiced it defaults to a change order.
+ */
+export const insertEstimate = async (services, transaction, input) => {
+  const { clock, crypto } = services;
+  const { revisedEstimateId } = input;
+  const revisedEstimate =
+    revisedEstimateId && (await requireEstimate(transaction, revisedEstimateId));
+  if (revisedEstimate) assertRevisable(revisedEstimate);
+  const job = input.jobId && (await requireJob(transaction, input.jobId));
+  const columns = await parseEstimateColumns(transaction, {
+    ...(await readClientDefaults(transaction, input.clientId)).pricing,
+    isChangeOrder: Boolean(job?.isInvoiced),
+    ...input,
+    ...(revisedEstimate && getRevisionLinks(revisedEstimate)),
+  });
+  const { nextEstimateNo } = await readProfile(transaction);
   const id = crypto.createId();
   const number = formatEstimateNumber(nextEstimateNo);
   await transaction.insertRow("estimates", {
     id,
     ...columns,
+    revisedEstimateId,
     number,
     searchText: buildSearchText(number),
     createdAt: clock.getNow(),
   });
   await updateProfileRow(transaction, { nextEstimateNo: nextEstimateNo + 1 });
+  if (revisedEstimate)
+    await copyEstimatePhotos(services, transaction, revisedEstimateId, { estimateId: id });
   return id;
 };

@@ -1,12 +1,15 @@
 import { ButtonPair } from "../../../components/index.js";
 
 // Each entry is `[label, action]`, and the last one is the main action.
-const listButtons = ({ status, depositCents, invoiceStatus }, actions) => {
+const listButtons = ({ status, depositCents, invoiceId, successorId }, actions) => {
+  if (status === "superseded") {
+    return [
+      successorId ? ["View the revision", actions.viewSuccessor] : ["Duplicate", actions.duplicate],
+    ];
+  }
   if (status === "converted") {
     return [
-      invoiceStatus === "void"
-        ? ["Invoice again", actions.createInvoice]
-        : ["View invoice", actions.viewInvoice],
+      invoiceId ? ["View invoice", actions.viewInvoice] : ["Invoice again", actions.createInvoice],
     ];
   }
   if (status === "accepted") {

@@ -7,9 +7,10 @@ import { useToday } from "../../../services/hooks/useClock.js";
 import { INVOICE_STATUS_CONFIG } from "../../invoices/index.js";
 import { getSettlementStatus, isInvoiceOpen } from "../../invoices/lib/invoiceStatus.js";
 import { JOB_STATUS_CONFIG } from "../../jobs/index.js";
-import { canScheduleJob } from "../lib/estimateRules.js";
+import { useAddEstimatePhotosAction } from "../../photos/index.js";
+import { canScheduleJob, OPEN_STATUSES } from "../lib/estimateRules.js";
 
-/** The estimate's invoice and job, and "Schedule job" while it has none. */
+/** The estimate's invoice and job, "Schedule job" while it has none, and "Add photos" likewise. */
 const EstimateLinks = ({ estimate }) => {
   const navigation = useNavigation();
   const today = useToday();
@@ -20,8 +21,10 @@ const EstimateLinks = ({ estimate }) => {
     balanceWriteOffCents: estimate.invoiceBalanceWriteOffCents,
   });
   const isSchedulable = canScheduleJob(estimate);
+  const canAddPhotos = OPEN_STATUSES.includes(estimate.status) && !estimate.hasPhotos;
+  const addPhotosAction = useAddEstimatePhotosAction(id);
 
-  if (!invoiceId && !jobId && !isSchedulable) return null;
+  if (!invoiceId && !jobId && !isSchedulable && !canAddPhotos) return null;
   return (
     <RowGroup>
       {invoiceId ? (
@@ -53,6 +56,9 @@ const EstimateLinks = ({ estimate }) => {
           title="Schedule job"
           onPress={() => navigation.navigate(ROUTES.JOB_FORM, { clientId, estimateId: id })}
         />
+      ) : null}
+      {canAddPhotos ? (
+        <ListRow icon="camera" title="Add photos" onPress={addPhotosAction.run} />
       ) : null}
     </RowGroup>
   );

@@ -1,29 +1,45 @@
+import { listChosenLines } from "../../pricing/lib/lineOptions.js";
+import { isEstimateSigned } from "./estimateRules.js";
 import { getEstimateValues } from "./estimateSchema.js";
 import suggestJobTitle from "./suggestJobTitle.js";
 
-/** The initial values of a new estimate, for `job` if there is one. */
-export const buildNewEstimateValues = ({ clientId, job, defaultTaxPct }) => ({
+/** The initial values of a new estimate, for `job` if there is one. A change order starts empty. */
+export const buildNewEstimateValues = ({ clientId, job, isChangeOrder = false, pricing }) => ({
   clientId: job?.clientId ?? clientId ?? "",
   jobId: job?.id ?? null,
-  lines: job?.priceCents
-    ? [{ description: job.title, qty: 1, unitPriceCents: job.priceCents, taxable: true }]
-    : [],
-  discountType: "pct",
-  discountValue: 0,
-  taxPct: defaultTaxPct,
+  isChangeOrder,
+  lines:
+    job?.priceCents && !isChangeOrder
+      ? [{ description: job.title, qty: 1, unitPriceCents: job.priceCents, taxable: true }]
+      : [],
+  ...pricing,
   depositType: "pct",
   depositValue: 0,
+  validUntilDate: null,
   notes: "",
+  terms: null,
 });
 
-/** A copy revises the quote for the same job, unless that job is already billed or cancelled. */
-export const buildDuplicateValues = (estimate) => ({
+/** A revision starts from the options that the client chose. */
+export const buildRevisionValues = (estimate) => ({
   ...getEstimateValues(estimate),
-  jobId: estimate.isJobInvoiced || estimate.jobStatus === "cancelled" ? null : estimate.jobId,
+  validUntilDate: null,
 });
 
-/** The job form's values for a job scheduled from `estimate`. A job's price is before tax. */
+/** A copy of an unsigned estimate is another quote for its job. Any other copy is separate work. */
+export const buildDuplicateValues = (estimate) => {
+  const { isChangeOrder, isJobInvoiced, jobStatus } = estimate;
+  const isSeparateWork =
+    isEstimateSigned(estimate) || jobStatus === "cancelled" || (isJobInvoiced && !isChangeOrder);
+  return {
+    ...buildRevisionValues(estimate),
+    lines: estimate.lines.map(({ isSelected, ...line }) => line),
+    ...(isSeparateWork && { jobId: null, isChangeOrder: false }),
+  };
+};
+
+/** The job form's values for a job scheduled from `estimate`. A job's price is before added tax. */
 export const buildEstimateJobValues = ({ lines, subtotalCents, discountCents }) => ({
-  title: suggestJobTitle(lines),
+  title: suggestJobTitle(listChosenLines(lines)),
   priceCents: subtotalCents - discountCents,
 });

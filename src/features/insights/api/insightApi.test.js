@@ -131,7 +131,7 @@ describe("profit per job", () => {
       await createJobOn("2026-12-01", { priceCents: 10_000 }),
       await createJobOn("2026-12-08", { priceCents: 20_000 }),
     ];
-    const invoiceId = await jobBillingApi.createInvoiceForJobs(services, jobIds);
+    const [invoiceId] = await jobBillingApi.invoiceJobs(services, jobIds);
     await recordTestPayment(services, invoiceId, 10_000);
 
     expect((await listJobProfits()).map((job) => job.revenueCents)).toEqual([6_667, 3_333]);

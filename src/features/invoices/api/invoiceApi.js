@@ -2,10 +2,11 @@ import { toLocalDate } from "../../../helpers/dates.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requireClient } from "../../clients/api/clientRows.js";
 import { readCurrentParties } from "../../pricing/api/parties.js";
-import { readProfile } from "../../profile/api/profileRows.js";
-import { applyInvoiceEdit, getInvoiceValues } from "../lib/invoiceEditRules.js";
+import readClientDefaults from "../../pricing/api/readClientDefaults.js";
+import { applyInvoiceEdit, getInvoiceValues, isPricingLocked } from "../lib/invoiceEditRules.js";
 import { invoiceSchema } from "../lib/invoiceSchema.js";
 import { assertVoidable, getDisplayStatus, getDraftDueDate } from "../lib/invoiceStatus.js";
+import { readDepositCents } from "./invoiceJobRows.js";
 import { assertNotFuture } from "../lib/paymentSchema.js";
 import { readClientBalance } from "./balanceQueries.js";
 import { readInvoiceContext, readInvoicePage, readInvoiceSummary } from "./invoiceQueries.js";
@@ -22,7 +23,11 @@ import { applyClientCredit } from "./paymentRows.js";
 // What issuing the draft on `today` would store.
 const readDraftPreview = async (executor, draft, today) => ({
   ...(await readCurrentParties(executor, draft.clientId)),
-  dueDate: getDraftDueDate(draft, today, (await readProfile(executor)).defaultDueDays),
+  dueDate: getDraftDueDate(
+    draft,
+    today,
+    (await readClientDefaults(executor, draft.clientId)).dueDays,
+  ),
 });
 
 const invoiceApi = {
@@ -38,6 +43,7 @@ const invoiceApi = {
         "SELECT creditCents FROM invoiceListItems WHERE id = ?",
         [invoiceId],
       ),
+      depositCents: await readDepositCents(database, invoiceId),
       client: await requireClient(database, invoice.clientId),
       displayStatus: getDisplayStatus(invoice, today),
     };
@@ -62,9 +68,7 @@ const invoiceApi = {
 
   /** A job that is already billed is rejected unless `input.isExtras` is true. */
   createInvoice: (services, input) =>
-    services.database.runTransaction((transaction) =>
-      insertInvoice(services, transaction, { ...input, estimateId: null }),
-    ),
+    services.database.runTransaction((transaction) => insertInvoice(services, transaction, input)),
 
   /** Omitted fields keep their values. A null `dueDate` returns a draft to the default terms. */
   updateInvoice: (services, invoiceId, input) =>
@@ -82,6 +86,9 @@ const invoiceApi = {
       if (invoice.status === "draft") {
         await writeInvoice(transaction, invoice, nextInvoice);
         return;
+      }
+      if (values.isUpdatingParties && !isPricingLocked(invoice)) {
+        Object.assign(nextInvoice, await readCurrentParties(transaction, nextInvoice.clientId));
       }
       await writeInvoiceChanges(services, transaction, invoice, nextInvoice);
       // The invoice's own overpayment covers a raised tip.

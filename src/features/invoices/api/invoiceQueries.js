@@ -73,10 +73,15 @@ export const SUGGESTED_METHOD_SQL = `coalesce(
   'cash')`;
 
 /** The records that the invoice screen links to, and the client's last payment method. */
-export const readInvoiceContext = (executor, { clientId, jobId, estimateId }) =>
-  executor.getFirst(
+export const readInvoiceContext = async (executor, { id, clientId, jobId }) => ({
+  ...(await executor.getFirst(
     `SELECT (SELECT title FROM jobs WHERE id = ?) AS jobTitle,
-       (SELECT number FROM estimates WHERE id = ?) AS estimateNumber,
        ${SUGGESTED_METHOD_SQL} AS suggestedMethod`,
-    [jobId, estimateId, clientId],
-  );
+    [jobId, clientId],
+  )),
+  estimates: await executor.getAll(
+    `SELECT id, number, isChangeOrder FROM billedSources CROSS JOIN estimates ON id = sourceId
+     WHERE invoiceId = ?`,
+    [id],
+  ),
+});

@@ -1,8 +1,8 @@
 import { getMaxDate, getMinDate, toLocalDate } from "../../../helpers/dates.js";
 import { buildSearchText } from "../../../helpers/searchText.js";
 import { parseInput } from "../../../helpers/validation.js";
-import { requireClient } from "../../clients/api/clientRows.js";
 import { readCurrentParties } from "../../pricing/api/parties.js";
+import readClientDefaults from "../../pricing/api/readClientDefaults.js";
 import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js";
 import formatInvoiceNumber from "../../profile/lib/formatInvoiceNumber.js";
 import { findById, upsertRecord } from "../lib/account/ledger.js";
@@ -16,7 +16,7 @@ import {
 import { assertNotFuture } from "../lib/paymentSchema.js";
 import { settleInvoice } from "../lib/settleInvoice.js";
 import { readAccount, writeAccount } from "./accountStore.js";
-import { refreshInvoicedFlags } from "./invoiceJobRows.js";
+import { markBaseCharge } from "../lib/jobLines.js";
 import { requireInvoice, writeInvoice } from "./invoiceStore.js";
 
 /** Takes the next invoice number. Returns `{ number, numberPrefix, sequenceNo }`. */
@@ -30,24 +30,26 @@ const allocateInvoiceNumber = async (transaction, profile) => {
   }
 };
 
-/** Inserts a draft and returns its id. `taxPct` defaults to the profile's rate. */
+/** Inserts a draft and returns its id. Its pricing defaults to the client's. */
 export const insertInvoice = async ({ clock, crypto }, transaction, input) => {
-  const { defaultTaxPct, defaultDueDays } = await readProfile(transaction);
-  const { issueDate, ...values } = parseInput(invoiceSchema, { taxPct: defaultTaxPct, ...input });
+  const { pricing, dueDays } = await readClientDefaults(transaction, input.clientId);
+  const { issueDate, isExtras, isUpdatingParties, ...values } = parseInput(invoiceSchema, {
+    ...pricing,
+    ...input,
+  });
   const today = toLocalDate(clock.getNow());
   assertNotFuture({ issueDate }, "issueDate", today);
-  await requireClient(transaction, values.clientId);
   const draft = {
     ...values,
     id: crypto.createId(),
-    estimateId: input.estimateId,
+    lines: markBaseCharge({ ...values, isExtras }),
     status: "draft",
     draftIssueDate: issueDate,
     hasCustomDueDate: values.dueDate !== null,
     createdAt: clock.getNow(),
     parties: null,
   };
-  const dueDate = getDraftDueDate(draft, today, defaultDueDays);
+  const dueDate = getDraftDueDate(draft, today, dueDays);
   await writeInvoice(transaction, null, { ...draft, dueDate });
   return draft.id;
 };
@@ -59,6 +61,7 @@ export const issueInvoiceRow = async ({ clock }, transaction, invoiceId, maxIssu
   if (invoice.status !== "draft") return invoice;
 
   const profile = await readProfile(transaction);
+  const { dueDays } = await readClientDefaults(transaction, invoice.clientId);
   const numbering = await allocateInvoiceNumber(transaction, profile);
   const issuedAt = clock.getNow();
   const issueDate = getMinDate(toLocalDate(issuedAt), invoice.draftIssueDate, maxIssueDate);
@@ -70,7 +73,7 @@ export const issueInvoiceRow = async ({ clock }, transaction, invoiceId, maxIssu
     issuedAt,
     issueDate,
     draftIssueDate: null,
-    dueDate: getDraftDueDate(invoice, issueDate, profile.defaultDueDays),
+    dueDate: getDraftDueDate(invoice, issueDate, dueDays),
     searchText: buildSearchText(numbering.number),
   });
 };
@@ -114,18 +117,10 @@ export const writeOffInvoiceRow = async (services, transaction, invoiceId) => {
   await writeInvoiceChanges(services, transaction, invoice, { balanceWriteOffCents });
 };
 
-export const linkInvoiceJob = async (transaction, invoiceId, jobId) => {
-  const invoice = await requireInvoice(transaction, invoiceId);
-  await writeInvoice(transaction, invoice, { ...invoice, jobId });
-};
-
-/** Resolves to the deleted draft. */
 export const deleteDraftRow = async (transaction, invoiceId) => {
   const invoice = await requireInvoice(transaction, invoiceId);
   if (invoice.status !== "draft") {
     throw createStatusError(invoice, "delete", "Only a draft can be deleted. Void it instead.");
   }
   await transaction.deleteRow("invoices", invoiceId);
-  await refreshInvoicedFlags(transaction, invoice);
-  return invoice;
 };

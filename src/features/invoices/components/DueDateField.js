@@ -3,11 +3,14 @@ import { StyleSheet } from "react-native";
 import { DateField, TextButton } from "../../../components/index.js";
 import { formatCount } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
+import { useClient } from "../../clients/index.js";
+import { getDueDays } from "../../pricing/lib/clientDefaults.js";
 import { useProfile } from "../../profile/index.js";
 
 /** The `dueDate` field. On a draft, null selects the default terms. */
 const DueDateField = ({ form, isDraft }) => {
-  const { defaultDueDays } = useProfile();
+  const { data: client } = useClient(useWatch({ control: form.control, name: "clientId" }));
+  const dueDays = getDueDays(useProfile(), client);
   const today = useToday();
   const dueDate = useWatch({ control: form.control, name: "dueDate" });
   return (
@@ -18,9 +21,7 @@ const DueDateField = ({ form, isDraft }) => {
         label="Due date"
         hint={dueDate && dueDate < today ? "This date has already passed." : null}
         placeholder={
-          defaultDueDays > 0
-            ? `${formatCount(defaultDueDays, "day")} after it's issued`
-            : "The day it's issued"
+          dueDays > 0 ? `${formatCount(dueDays, "day")} after it's issued` : "The day it's issued"
         }
       />
       {isDraft && dueDate ? (

@@ -2,11 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { ListRow, RowGroup, Section } from "../../../components/index.js";
 import ROUTES from "../../../routes/routeNames.js";
 
-/** The job and estimate that the invoice belongs to. */
+/** The job and estimates that the invoice belongs to. */
 const InvoiceLinks = ({ invoice }) => {
   const navigation = useNavigation();
-  const { jobId, estimateId } = invoice;
-  if (!jobId && !estimateId) return null;
+  const { jobId, estimates } = invoice;
+  const isExtras = !invoice.lines.some(({ source }) => source?.isBaseCharge);
+  if (!jobId && estimates.length === 0) return null;
   return (
     <Section title="Related">
       <RowGroup>
@@ -14,18 +15,19 @@ const InvoiceLinks = ({ invoice }) => {
           <ListRow
             icon="briefcase"
             title={invoice.jobTitle}
-            subtitle={invoice.isExtras ? "Extras for this job" : "Job"}
+            subtitle={isExtras ? "Extras for this job" : "Job"}
             onPress={() => navigation.navigate(ROUTES.JOB_DETAIL, { jobId })}
           />
         ) : null}
-        {estimateId ? (
+        {estimates.map(({ id: estimateId, number, isChangeOrder }) => (
           <ListRow
+            key={estimateId}
             icon="document-text"
-            title={invoice.estimateNumber}
-            subtitle="Estimate"
+            title={number}
+            subtitle={isChangeOrder ? "Change order" : "Estimate"}
             onPress={() => navigation.navigate(ROUTES.ESTIMATE_DETAIL, { estimateId })}
           />
-        ) : null}
+        ))}
       </RowGroup>
     </Section>
   );

@@ -3,6 +3,7 @@ import { useToday } from "../../../services/hooks/useClock.js";
 import { ClientStatusRow } from "../../clients/index.js";
 import { INVOICE_STATUS_CONFIG } from "../constants.js";
 import { describeDates } from "../lib/describeInvoice.js";
+import { getDepositDueCents } from "../lib/jobLines.js";
 import BalanceRow from "./BalanceRow.js";
 
 const InvoiceSummaryCard = ({ invoice, onPressClient }) => {
@@ -11,6 +12,7 @@ const InvoiceSummaryCard = ({ invoice, onPressClient }) => {
     invoice;
   const unpaidCents = balanceCents + balanceWriteOffCents;
   const refundedCents = invoice.writeOffCents - balanceWriteOffCents;
+  const depositDueCents = getDepositDueCents(invoice);
 
   return (
     <Card gap={8}>
@@ -37,6 +39,9 @@ const InvoiceSummaryCard = ({ invoice, onPressClient }) => {
         <AmountRow label="Written off" amountCents={balanceWriteOffCents} />
       )}
       <BalanceRow balanceCents={balanceCents - creditCents} />
+      {depositDueCents > 0 && (
+        <AmountRow label="Deposit due now" amountCents={depositDueCents} isEmphasized />
+      )}
     </Card>
   );
 };

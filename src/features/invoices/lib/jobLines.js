@@ -1,32 +1,46 @@
-import dayjs from "dayjs";
-import { MAX_NAME_LENGTH } from "../../../helpers/limits.js";
+import { z } from "zod";
 import { computeLineCents } from "../../pricing/lib/computeTotals.js";
 
-// Counts UTF-16 units, as the schema does, and never leaves half of a surrogate pair.
-const truncateText = (text, maxLength) =>
-  text.length <= maxLength
-    ? text
-    : `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, "")}…`;
-
-/** The dated line that bills `job`. `hasAddress` adds its street, to tell properties apart. */
-export const buildJobLine = (job, { hasAddress = false } = {}) => {
-  const street = hasAddress ? job.address?.split(/[,\n]/)[0].trim() : null;
-  const title = street ? `${job.title}, ${street}` : job.title;
-  const dateSuffix = ` (${dayjs(job.startAt).format("MMM D, YYYY")})`;
-  return {
-    description: truncateText(title, MAX_NAME_LENGTH - dateSuffix.length) + dateSuffix,
-    qty: 1,
-    unitPriceCents: job.priceCents ?? 0,
-    taxable: true,
-  };
+/** An invoice line's `source` names the work that it bills. A line added by hand has none. */
+export const SOURCE_FIELDS = {
+  source: z
+    .object({
+      jobId: z.string().nullish(),
+      estimateId: z.string().optional(),
+      isBaseCharge: z.boolean(),
+    })
+    .optional(),
 };
 
-/** A Map of line amounts by job id. A line with no job of its own belongs to the invoice's job. */
+/** A line with no source belongs to the invoice's job. */
+export const getLineJobId = (invoice, line) => (line.source ? line.source.jobId : invoice.jobId);
+
+/** A Map of sourceType by sourceId: the invoice's rows of billedSources. */
+export const listBilledSources = ({ lines }) => {
+  const typesById = new Map();
+  for (const { source } of lines) {
+    if (source?.isBaseCharge && source.jobId) typesById.set(source.jobId, "job");
+    if (source?.estimateId) typesById.set(source.estimateId, "estimate");
+  }
+  return typesById;
+};
+
+/** A Map of line amounts by job id. */
 export const sumLineCentsByJob = (invoice) => {
   const centsByJobId = new Map(invoice.jobId ? [[invoice.jobId, 0]] : []);
   for (const line of invoice.lines) {
-    const jobId = line.jobId ?? invoice.jobId;
+    const jobId = getLineJobId(invoice, line);
     if (jobId) centsByJobId.set(jobId, (centsByJobId.get(jobId) ?? 0) + computeLineCents(line));
   }
   return centsByJobId;
 };
+
+/** On an invoice that is written by hand for a job, the first line is the job's base charge. */
+export const markBaseCharge = ({ jobId, isExtras, lines }) =>
+  jobId && !isExtras && !lines.some((line) => line.source)
+    ? [{ ...lines[0], source: { jobId, isBaseCharge: true } }, ...lines.slice(1)]
+    : lines;
+
+/** What is still unpaid of the invoice's `depositCents`. */
+export const getDepositDueCents = ({ depositCents, totalCents, balanceCents }) =>
+  Math.max(0, Math.min(balanceCents, depositCents - (totalCents - balanceCents)));

@@ -1,24 +1,29 @@
 import { addDays, toLocalDate } from "../../../helpers/dates.js";
 import { requireInvoice, writeInvoice } from "../../invoices/api/invoiceStore.js";
 import { updateJobRow } from "../../jobs/api/jobRows.js";
+import readClientDefaults from "../../pricing/api/readClientDefaults.js";
+
+/** The rest after a deposit is due `dueDays`, and at least one day, after the job ends. */
+export const getDueDateAfterJob = ({ endAt }, dueDays) =>
+  addDays(toLocalDate(endAt), Math.max(dueDays, 1));
 
 /**
- * Keeps each unpaid invoice of a deposit due after its job: the default due days, and at least one
- * day, after the job ends. It never makes a due date earlier. `estimateId` limits it to one estimate.
+ * Keeps the unpaid invoices of deposits due after their job: those of `jobId`, or only `invoiceId`.
+ * It never makes a due date earlier.
  */
-export const postponeDepositDueDates = async (transaction, jobId, estimateId) => {
+export const postponeDepositDueDates = async (transaction, { jobId, invoiceId }) => {
   const deposits = await transaction.getAll(
-    `SELECT invoices.id, dueDate, endAt, defaultDueDays
-     FROM jobs CROSS JOIN estimates ON estimates.jobId = jobs.id
-       CROSS JOIN invoices ON estimateId = estimates.id CROSS JOIN businessProfile
-     WHERE jobs.id = ? AND estimates.id = coalesce(?, estimates.id) AND depositCents > 0
-       AND invoices.status NOT IN ('paid', 'void')`,
-    [jobId, estimateId],
+    `SELECT invoiceId, jobs.clientId, endAt
+     FROM billedSources JOIN estimates ON estimates.id = sourceId
+       JOIN jobs ON jobs.id = estimates.jobId
+     WHERE ${jobId ? "jobs.id" : "invoiceId"} = ? AND isLive AND depositCents > 0`,
+    [jobId ?? invoiceId],
   );
   for (const deposit of deposits) {
-    const dueDate = addDays(toLocalDate(deposit.endAt), Math.max(deposit.defaultDueDays, 1));
-    if (dueDate <= deposit.dueDate) continue;
-    const invoice = await requireInvoice(transaction, deposit.id);
+    const { dueDays } = await readClientDefaults(transaction, deposit.clientId);
+    const dueDate = getDueDateAfterJob(deposit, dueDays);
+    const invoice = await requireInvoice(transaction, deposit.invoiceId);
+    if (invoice.status === "paid" || dueDate <= invoice.dueDate) continue;
     await writeInvoice(transaction, invoice, { ...invoice, dueDate, hasCustomDueDate: true });
   }
 };
@@ -27,6 +32,6 @@ export const postponeDepositDueDates = async (transaction, jobId, estimateId) =>
 export const updateJobAndDueDates = async (services, transaction, jobId, values) => {
   const previousJob = await updateJobRow(services, transaction, jobId, values);
   if (values.endAt && toLocalDate(values.endAt) > toLocalDate(previousJob.endAt)) {
-    await postponeDepositDueDates(transaction, jobId);
+    await postponeDepositDueDates(transaction, { jobId });
   }
 };

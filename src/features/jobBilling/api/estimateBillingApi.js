@@ -1,68 +1,121 @@
 import { AppError } from "../../../helpers/errors.js";
+import estimateApi from "../../estimates/api/estimateApi.js";
 import { runEstimateTransaction } from "../../estimates/api/estimateRows.js";
-import { assertEstimateStatus } from "../../estimates/lib/estimateRules.js";
+import {
+  assertEstimateStatus,
+  isEstimateSigned,
+  isEstimateUnbilled,
+} from "../../estimates/lib/estimateRules.js";
+import { buildLiveInvoiceIdSql } from "../../invoices/api/invoiceJobRows.js";
 import { insertPayment } from "../../invoices/api/paymentRows.js";
-import { insertEstimateInvoice, linkEstimateJob } from "./estimateBillingRows.js";
+import { requireJob } from "../../jobs/api/jobRows.js";
+import { storeSignature } from "../../signatures/api/signatureFiles.js";
+import { insertWorkInvoices, readEstimateWork } from "./billableWorkRows.js";
+import {
+  assertPriceNotAgreed,
+  linkEstimateJob,
+  readLinkableEstimates,
+} from "./estimateLinkRows.js";
+import { readPriceChange, signEstimateRow } from "./signEstimateRow.js";
 
-const MAX_LINKABLE_ESTIMATE_COUNT = 3;
+const insertEstimateInvoice = async (services, transaction, estimate) => {
+  if (!isEstimateUnbilled(estimate)) assertEstimateStatus(estimate, ["accepted"]);
+  const item = await readEstimateWork(transaction, estimate);
+  if (!item) {
+    throw new AppError(
+      "NOT_BILLABLE",
+      `Estimate "${estimate.id}" is not in its job's billable work`,
+      {
+        userMessage:
+          estimate.jobStatus === "cancelled"
+            ? "Its job is cancelled. Restore it, or schedule a new one, first."
+            : "A later estimate was signed for its job. Invoice that one.",
+      },
+    );
+  }
+  return (await insertWorkInvoices(services, transaction, estimate.clientId, [item]))[0];
+};
 
-/**
- * The signed estimates of the job's client that have no job and are still unpaid, newest first.
- * A job that is cancelled, billed, or has its own signed estimate has none.
- */
-const readLinkableEstimates = (executor, jobId) =>
-  executor.getAll(
-    `SELECT estimates.id, estimates.number, estimates.totalCents
-     FROM jobs CROSS JOIN estimates INDEXED BY estimatesByClient USING (clientId)
-     LEFT JOIN invoices ON invoices.estimateId = estimates.id
-     WHERE jobs.id = ? AND jobs.status != 'cancelled' AND NOT isInvoiced AND NOT isInvoiceSkipped
-       AND NOT EXISTS (SELECT 1 FROM estimates WHERE jobId = jobs.id AND +status = 'accepted')
-       AND estimates.jobId IS NULL
-       AND (estimates.status = 'accepted' OR invoices.balanceCents > 0)
-     ORDER BY estimates.createdAt DESC LIMIT ${MAX_LINKABLE_ESTIMATE_COUNT}`,
-    [jobId],
+const readEstimateContext = (executor, { id, jobId, isChangeOrder, revisedEstimateId }) =>
+  executor.getFirst(
+    `SELECT (SELECT number FROM estimates WHERE id = ?) AS revisedNumber,
+       (SELECT id FROM estimates WHERE revisedEstimateId = ? AND signedAt IS NOT NULL) AS successorId,
+       (SELECT number FROM invoices
+        WHERE id = coalesce(${buildLiveInvoiceIdSql("?")}, ${buildLiveInvoiceIdSql("?")}))
+         AS replacedInvoiceNumber,
+       (SELECT number FROM billedSources CROSS JOIN invoices ON id = invoiceId
+        WHERE sourceId = ? AND NOT isLive ORDER BY billedSources.rowid DESC) AS voidInvoiceNumber,
+       EXISTS (SELECT 1 FROM photos WHERE estimateId = ?) AS hasPhotos`,
+    [revisedEstimateId, id, isChangeOrder ? null : jobId, revisedEstimateId, id, id],
   );
 
-// Where a method takes `options`, it is `{ isExtras }`: without it, a job that another invoice
-// already bills is rejected.
 const estimateBillingApi = {
-  listLinkableEstimates: ({ database }, jobId) => readLinkableEstimates(database, jobId),
+  /** getEstimate, with its price change and the records that it replaces or that replaced it. */
+  getEstimateDetail: async (services, id) => {
+    const estimate = await estimateApi.getEstimate(services, id);
+    if (!estimate) return null;
+    return {
+      ...estimate,
+      ...(await readEstimateContext(services.database, estimate)),
+      ...(!isEstimateSigned(estimate) && (await readPriceChange(services.database, estimate))),
+    };
+  },
 
-  /** Links a signed estimate, and its invoice, to a job that was not scheduled from it. */
-  linkJob: ({ database }, id, jobId) =>
-    database.runTransaction((transaction) => linkEstimateJob(transaction, id, jobId)),
+  /** `input` is `{ signerName, strokes, selectedIndexes? }`, with the indexes of the chosen options. */
+  signEstimate: (services, id, { selectedIndexes = [], ...signature }) =>
+    storeSignature(services, signature, (transaction, signatureColumns) =>
+      signEstimateRow(services, transaction, id, { ...signatureColumns, selectedIndexes }),
+    ),
 
-  /** Resolves to the id of the draft invoice. A repeated call resolves to the same invoice. */
-  convertEstimate: (services, id, options) =>
-    runEstimateTransaction(services, id, (transaction, estimate) => {
-      if (estimate.invoiceId) return estimate.invoiceId;
-      assertEstimateStatus(estimate, ["accepted"]);
-      return insertEstimateInvoice(services, transaction, estimate, options);
+  /** Changes only a declined estimate, which returns to its previous status. */
+  reopenEstimate: (services, id) =>
+    runEstimateTransaction(services, id, async (transaction, estimate) => {
+      if (estimate.status !== "declined") return;
+      // Meanwhile its job can have been given to another client, or another price.
+      const job = estimate.jobId && (await requireJob(transaction, estimate.jobId));
+      const jobId = job?.clientId === estimate.clientId ? job.id : null;
+      if (jobId && isEstimateSigned(estimate) && !estimate.isChangeOrder)
+        await assertPriceNotAgreed(transaction, job);
+      await transaction.updateRow("estimates", id, { isDeclined: false, jobId });
     }),
 
+  listLinkableEstimates: ({ database }, jobIds) => readLinkableEstimates(database, jobIds),
+
+  /** Links a signed estimate, and its invoice, to a job that was not scheduled from it. */
+  linkJob: (services, id, jobId) =>
+    services.database.runTransaction((transaction) =>
+      linkEstimateJob(services, transaction, id, jobId),
+    ),
+
+  /** Remembers that the estimate is for none of `jobIds`, or without them, for no job at all. */
+  excludeJobs: (services, id, jobIds = [null]) =>
+    runEstimateTransaction(services, id, (transaction) =>
+      transaction.run(
+        "INSERT OR IGNORE INTO estimateJobExclusions SELECT ?, value FROM json_each(?)",
+        [id, JSON.stringify(jobIds)],
+      ),
+    ),
+
+  /** Resolves to the id of the draft invoice. A repeated call resolves to the same invoice. */
+  convertEstimate: (services, id) =>
+    runEstimateTransaction(
+      services,
+      id,
+      (transaction, estimate) =>
+        estimate.invoiceId ?? insertEstimateInvoice(services, transaction, estimate),
+    ),
+
   /** Converts, issues and records `payment` in one transaction. Resolves to the invoice's id. */
-  recordDeposit: (services, id, payment, options) =>
+  recordDeposit: (services, id, payment) =>
     runEstimateTransaction(services, id, async (transaction, estimate) => {
-      assertEstimateStatus(estimate, ["accepted"]);
+      const invoiceId = await insertEstimateInvoice(services, transaction, estimate);
       if (estimate.depositCents === 0) {
         throw new AppError("NO_DEPOSIT", "depositCents (0) must be positive", {
           userMessage: "This estimate has no deposit. Convert it, then record a payment.",
         });
       }
-      const invoiceId = await insertEstimateInvoice(services, transaction, estimate, options);
       await insertPayment(services, transaction, invoiceId, payment);
       return invoiceId;
-    }),
-
-  /**
-   * Voiding an invoice does not undo the signature, so a new draft can take over the link.
-   * Resolves to the id of the estimate's invoice, which changes only if it was void.
-   */
-  replaceVoidInvoice: (services, id, options) =>
-    runEstimateTransaction(services, id, async (transaction, estimate) => {
-      assertEstimateStatus(estimate, ["converted"]);
-      if (estimate.invoiceStatus !== "void") return estimate.invoiceId;
-      return insertEstimateInvoice(services, transaction, estimate, options);
     }),
 };
 

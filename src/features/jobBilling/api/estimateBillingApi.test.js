@@ -17,7 +17,6 @@ import invoiceApi from "../../invoices/api/invoiceApi.js";
 import jobApi from "../../jobs/api/jobApi.js";
 import profileApi from "../../profile/api/profileApi.js";
 import estimateApi from "../../estimates/api/estimateApi.js";
-import { linkEstimateJob } from "./estimateBillingRows.js";
 import estimateBillingApi from "./estimateBillingApi.js";
 import jobBillingApi from "./jobBillingApi.js";
 
@@ -35,10 +34,7 @@ const createSignedEstimate = (input) => createSignedTestEstimate(services, { cli
 const toEveningInstant = (date) => toInstant(date, 20 * 60);
 const createJobOn = (date) =>
   createTestJob(services, { clientId, startAt: toEveningInstant(date) });
-const linkJob = (estimateId, jobId) =>
-  services.database.runTransaction((transaction) =>
-    linkEstimateJob(transaction, estimateId, jobId),
-  );
+const linkJob = (estimateId, jobId) => estimateBillingApi.linkJob(services, estimateId, jobId);
 
 describe("convertEstimate", () => {
   test("copies the lines, discount, tax, notes and job, and gives the same total", async () => {
@@ -63,7 +59,7 @@ describe("convertEstimate", () => {
         expect(status).toBe("converted");
         expect(await getInvoice(invoiceId)).toMatchObject({
           ...input,
-          estimateId,
+          lines: input.lines.map((line) => ({ ...line, source: { estimateId } })),
           totalCents,
           status: "draft",
         });
@@ -94,15 +90,17 @@ describe("convertEstimate", () => {
     });
   });
 
-  test("bills an invoiced job only as extras", async () => {
+  test("a new estimate on an invoiced job is a change order, and bills only its own lines", async () => {
     const jobId = await createJobOn("2027-01-10");
-    await createTestInvoice(services, { clientId, jobId });
-    const id = await createSignedEstimate({ jobId });
-    await expect(estimateBillingApi.convertEstimate(services, id)).rejects.toMatchObject({
-      code: "JOB_ALREADY_INVOICED",
+    await createTestInvoice(services, { clientId, jobId, lines: [buildLine(144_000)] });
+    const id = await createSignedEstimate({ jobId, lines: [buildLine(35_000)] });
+    expect(await getEstimate(id)).toMatchObject({
+      isChangeOrder: true,
+      earlierTotalCents: 144_000,
+      replacedTotalCents: 0,
     });
-    const invoiceId = await estimateBillingApi.convertEstimate(services, id, { isExtras: true });
-    expect(await getInvoice(invoiceId)).toMatchObject({ jobId, isExtras: true });
+    const invoiceId = await estimateBillingApi.convertEstimate(services, id);
+    expect(await getInvoice(invoiceId)).toMatchObject({ jobId, totalCents: 35_000 });
   });
 
   test("a void invoice leaves the estimate converted, and is replaced once", async () => {
@@ -110,10 +108,13 @@ describe("convertEstimate", () => {
     const voidId = await estimateBillingApi.convertEstimate(services, id);
     await invoiceApi.issueInvoice(services, voidId);
     await invoiceApi.voidInvoice(services, voidId);
-    expect(await estimateBillingApi.convertEstimate(services, id)).toBe(voidId);
+    expect(await estimateBillingApi.getEstimateDetail(services, id)).toMatchObject({
+      status: "converted",
+      voidInvoiceNumber: "INV-0001",
+    });
 
-    const invoiceId = await estimateBillingApi.replaceVoidInvoice(services, id);
-    expect(await estimateBillingApi.replaceVoidInvoice(services, id)).toBe(invoiceId);
+    const invoiceId = await estimateBillingApi.convertEstimate(services, id);
+    expect(await estimateBillingApi.convertEstimate(services, id)).toBe(invoiceId);
     expect(await getEstimate(id)).toMatchObject({
       status: "converted",
       invoiceId,
@@ -205,15 +206,17 @@ test("linkEstimateJob takes one job of the same client, and another only after a
   expect(await getEstimate(id)).toMatchObject({ status: "accepted", jobId: null });
 });
 
-test("a job that was scheduled separately is offered its client's open signed estimates", async () => {
+test("a job that was scheduled separately is offered its client's signed estimates, paid or not", async () => {
   const listLinkableIds = async (id) =>
-    (await estimateBillingApi.listLinkableEstimates(services, id)).map((estimate) => estimate.id);
+    (await estimateBillingApi.listLinkableEstimates(services, [id])).map((estimate) => estimate.id);
   const jobId = await createTestJob(services, { clientId });
   await createTestEstimate(services, { clientId });
   await createSignedTestEstimate(services);
   await estimateApi.declineEstimate(services, await createSignedEstimate());
   const paidId = await createSignedEstimate({ depositValue: 100 });
   await estimateBillingApi.recordDeposit(services, paidId, buildPaymentInput(40_000));
+  expect(await listLinkableIds(jobId)).toEqual([paidId]);
+  await estimateBillingApi.excludeJobs(services, paidId, [jobId]);
   const id = await createSignedEstimate({ depositValue: 25 });
   expect(await listLinkableIds(jobId)).toEqual([id]);
   const invoiceId = await estimateBillingApi.recordDeposit(services, id, buildPaymentInput(10_000));
@@ -221,7 +224,10 @@ test("a job that was scheduled separately is offered its client's open signed es
 
   await estimateBillingApi.linkJob(services, id, jobId);
   expect(await getInvoice(invoiceId)).toMatchObject({ jobId });
-  expect(await listLinkableIds(await createTestJob(services, { clientId }))).toEqual([]);
+  const otherJobId = await createTestJob(services, { clientId });
+  expect(await listLinkableIds(otherJobId)).toEqual([paidId]);
+  await estimateBillingApi.excludeJobs(services, paidId);
+  expect(await listLinkableIds(otherJobId)).toEqual([]);
   await createSignedEstimate();
   expect(await listLinkableIds(jobId)).toEqual([]);
 });

@@ -1,16 +1,16 @@
 import { z } from "zod";
-import { AppError, requireRecord } from "../../../helpers/errors.js";
+import { AppError } from "../../../helpers/errors.js";
 import { MAX_DOCUMENT_LINE_COUNT } from "../../../helpers/limits.js";
 import { parseInput } from "../../../helpers/validation.js";
-import { requireEstimate } from "../../estimates/api/estimateRows.js";
-import { UNINVOICED_SQL } from "../../jobs/api/jobQueries.js";
+import { deleteDraftRow } from "../../invoices/api/invoiceRows.js";
 import { MAX_LINE_COUNT_MESSAGE } from "../../pricing/lib/pricingSchema.js";
-import { buildJobLine } from "../../invoices/lib/jobLines.js";
-import { BILLING_INVOICE_SQL, requireJobs } from "../../invoices/api/invoiceJobRows.js";
-import { deleteDraftRow, insertInvoice } from "../../invoices/api/invoiceRows.js";
-import { insertEstimateInvoice } from "./estimateBillingRows.js";
-
-const BILLABLE_JOBS_SQL = `FROM jobs WHERE clientId = ? AND ${UNINVOICED_SQL}`;
+import { listUnbilledWork } from "../lib/billableWork.js";
+import { insertWorkInvoices, readJobBilling, requireBillableJobs } from "./billableWorkRows.js";
+import {
+  countUnbilledJobsByClient,
+  readUnbilledJobPage,
+  readUnbilledSummary,
+} from "./unbilledJobQueries.js";
 
 const jobIdsSchema = z
   .array(z.string())
@@ -18,84 +18,75 @@ const jobIdsSchema = z
   .max(MAX_DOCUMENT_LINE_COUNT, MAX_LINE_COUNT_MESSAGE)
   .transform((jobIds) => [...new Set(jobIds)]);
 
-// The unary plus keeps SQLite on the index of estimates by job.
-const ACCEPTED_ESTIMATE_SQL = `(SELECT id FROM estimates
-  WHERE jobId = jobs.id AND +status = 'accepted' ORDER BY signedAt DESC) AS acceptedEstimateId`;
-
-const readJobBilling = (executor, jobId) =>
-  executor.getFirst(
-    `SELECT id, clientId, title, startAt, priceCents,
-       (SELECT invoices.id ${BILLING_INVOICE_SQL}) AS invoiceId,
-       (SELECT taxPct ${BILLING_INVOICE_SQL}) AS invoiceTaxPct,
-       (SELECT estimateId FROM invoices
-        WHERE jobId = jobs.id AND status = 'void' AND NOT isExtras AND +estimateId IS NOT NULL)
-         AS voidedEstimateId,
-       ${ACCEPTED_ESTIMATE_SQL}
-     FROM jobs WHERE id = ?`,
-    [jobId],
+const requireUnbilledWork = (job, options) => {
+  const { id, status, title, invoiceId } = job;
+  if (status !== "completed") {
+    throw new AppError("JOB_NOT_COMPLETED", `Job "${id}" has status "${status}", not "completed"`, {
+      userMessage: `"${title}" isn't completed yet.`,
+    });
+  }
+  const items = listUnbilledWork(job, options);
+  if (items.length > 0) return items;
+  throw new AppError(
+    "JOB_ALREADY_INVOICED",
+    `Job "${id}" is already billed by invoice "${invoiceId}"`,
+    {
+      userMessage: `"${title}" is already on an invoice.`,
+      details: { invoiceId },
+    },
   );
-
-const assertJobCompleted = ({ id, status, title }) => {
-  if (status === "completed") return;
-  throw new AppError("JOB_NOT_COMPLETED", `Job "${id}" has status "${status}", not "completed"`, {
-    userMessage: `"${title}" isn't completed yet.`,
-  });
 };
 
 const jobBillingApi = {
-  /**
-   * The job's billing columns, with its `invoiceId` and `invoiceTaxPct`, its `acceptedEstimateId`,
-   * and the `voidedEstimateId` of a converted estimate whose invoice is void. Each can be null.
-   */
   getJobBilling: ({ database }, jobId) => readJobBilling(database, jobId),
 
   /**
-   * Resolves to the id of the job's invoice. If it had none, that is a new draft of its signed
-   * estimate, or else at its price. Resolves to null when there is no price to bill.
+   * Drafts the job's unbilled work, and resolves to the ids of the drafts. It resolves to [] when
+   * everything is billed, or when the job only lacks a price.
    */
-  findOrCreateJobInvoice: (services, jobId) =>
+  invoiceJob: (services, jobId) =>
     services.database.runTransaction(async (transaction) => {
-      const job = requireRecord(await readJobBilling(transaction, jobId), "job", jobId);
-      if (job.invoiceId) return job.invoiceId;
-      const estimateId = job.acceptedEstimateId ?? job.voidedEstimateId;
-      if (estimateId) {
-        const estimate = await requireEstimate(transaction, estimateId);
-        return insertEstimateInvoice(services, transaction, estimate);
-      }
-      if (!job.priceCents) return null;
-      const values = { clientId: job.clientId, jobId, lines: [buildJobLine(job)] };
-      return insertInvoice(services, transaction, values);
+      const [job] = await requireBillableJobs(transaction, [jobId]);
+      const items = listUnbilledWork(job).filter((item) => item.type !== "price" || job.priceCents);
+      return insertWorkInvoices(services, transaction, job.clientId, items);
     }),
 
-  /** Deletes a draft, and returns its estimate to accepted. */
-  deleteInvoice: ({ database }, invoiceId) =>
-    database.runTransaction(async (transaction) => {
-      const { estimateId } = await deleteDraftRow(transaction, invoiceId);
-      if (estimateId) await transaction.updateRow("estimates", estimateId, { status: "accepted" });
-    }),
-
-  countBillableJobs: ({ database }, clientId) =>
-    database.getValue(`SELECT count(*) ${BILLABLE_JOBS_SQL}`, [clientId]),
-
-  /** The client's completed, uninvoiced jobs, newest first, and at most as many as fit an invoice. */
-  listBillableJobs: ({ database }, clientId) =>
-    database.getAll(
-      `SELECT id, title, address, startAt, priceCents, ${ACCEPTED_ESTIMATE_SQL}
-       ${BILLABLE_JOBS_SQL} ORDER BY startAt DESC LIMIT ${MAX_DOCUMENT_LINE_COUNT}`,
-      [clientId],
-    ),
-
-  /** Creates a draft with one dated line for each of one client's completed jobs. */
-  createInvoiceForJobs: (services, jobIds) =>
+  /** Drafts the unbilled work of one client's completed jobs, and resolves to the drafts' ids. */
+  invoiceJobs: (services, jobIds) =>
     services.database.runTransaction(async (transaction) => {
-      const jobs = await requireJobs(transaction, parseInput(jobIdsSchema, jobIds));
-      jobs.forEach(assertJobCompleted);
-      const hasAddress = new Set(jobs.map((job) => job.address)).size > 1;
-      const lines = jobs
+      const jobs = await requireBillableJobs(transaction, parseInput(jobIdsSchema, jobIds));
+      const options = {
+        hasOtherJobs: jobs.length > 1,
+        hasAddress: new Set(jobs.map((job) => job.address)).size > 1,
+      };
+      const items = jobs
         .sort((first, second) => first.startAt - second.startAt)
-        .map((job) => ({ ...buildJobLine(job, { hasAddress }), jobId: job.id }));
-      return insertInvoice(services, transaction, { clientId: jobs[0].clientId, lines });
+        .flatMap((job) => requireUnbilledWork(job, options));
+      return insertWorkInvoices(services, transaction, jobs[0].clientId, items);
     }),
+
+  /** Deletes a draft, whose work can then be billed again. */
+  deleteInvoice: ({ database }, invoiceId) =>
+    database.runTransaction((transaction) => deleteDraftRow(transaction, invoiceId)),
+
+  countBillableJobs: async ({ database }, clientId) =>
+    (await countUnbilledJobsByClient(database, [clientId]))[clientId] ?? 0,
+
+  /** The client's completed jobs with unbilled work, newest first, and as many as fit an invoice. */
+  listBillableJobs: ({ database }, clientId) =>
+    readUnbilledJobPage(database, { clientId, limit: MAX_DOCUMENT_LINE_COUNT }),
+
+  /** A page of every client's. `clientJobCount` counts those of the row's client. */
+  listUninvoicedJobs: async ({ database }, page) => {
+    const jobs = await readUnbilledJobPage(database, page);
+    const counts = await countUnbilledJobsByClient(
+      database,
+      jobs.map(({ clientId }) => clientId),
+    );
+    return jobs.map((job) => ({ ...job, clientJobCount: counts[job.clientId] }));
+  },
+
+  getUninvoicedSummary: ({ database }) => readUnbilledSummary(database),
 };
 
 export default jobBillingApi;

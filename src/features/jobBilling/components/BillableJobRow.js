@@ -1,7 +1,8 @@
 import { memo } from "react";
 import { CheckboxIcon, ListRow, RowAmount, StatusPill } from "../../../components/index.js";
 import { formatRelativeDate } from "../../../helpers/dates.js";
-import { joinDetails } from "../../../helpers/text.js";
+import { joinDetails, joinWithAnd } from "../../../helpers/text.js";
+import { formatJobTitle } from "../../jobs/lib/jobText.js";
 
 /** `onToggle` receives an array of job ids. */
 const BillableJobRow = ({ job, today, isSelected, onToggle }) => (
@@ -11,16 +12,16 @@ const BillableJobRow = ({ job, today, isSelected, onToggle }) => (
     leading={<CheckboxIcon isChecked={isSelected} />}
     title={formatRelativeDate(job.startAt, today)}
     subtitle={joinDetails(
-      job.title,
+      formatJobTitle(job),
       job.address,
-      job.acceptedEstimateId && "Has a signed estimate",
+      job.estimateNumbers.length > 0 && `As signed in ${joinWithAnd(job.estimateNumbers)}`,
     )}
     trailing={null}
     value={
-      job.priceCents === null ? (
+      job.unbilledCents === null ? (
         <StatusPill label="No price" tone="warning" />
       ) : (
-        <RowAmount amountCents={job.priceCents} />
+        <RowAmount amountCents={job.unbilledCents} />
       )
     }
     onPress={() => onToggle([job.id])}

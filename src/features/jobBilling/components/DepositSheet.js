@@ -1,3 +1,4 @@
+import { useWatch } from "react-hook-form";
 import {
   AppText,
   FormSheet,
@@ -5,12 +6,29 @@ import {
   useCurrency,
   useValidatedForm,
 } from "../../../components/index.js";
+import { addDays, formatShortDate, getMaxDate } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { PaymentFields, paymentSchema, saveWithOverpaymentChoice } from "../../invoices/index.js";
+import { getDueDays } from "../../pricing/lib/clientDefaults.js";
+import { useProfile } from "../../profile/index.js";
+import { getDueDateAfterJob } from "../api/depositDueDates.js";
 import estimateBillingApi from "../api/estimateBillingApi.js";
 
-/** `billingOptions` is the `options` argument of estimateBillingApi.recordDeposit. */
-const DepositSheet = ({ estimate, billingOptions, onClose }) => {
+const DueDateNotice = ({ control, estimate }) => {
+  const dueDays = getDueDays(useProfile(), estimate.client);
+  const dueDate = getMaxDate(
+    addDays(useWatch({ control, name: "paidDate" }), dueDays),
+    estimate.jobId && getDueDateAfterJob({ endAt: estimate.jobEndAt }, dueDays),
+  );
+  const dueText = `The rest is due on ${formatShortDate(dueDate, useToday())}`;
+  return (
+    <AppText variant="secondary" color="textMuted">
+      {`This issues the invoice for the full total. ${dueText}${estimate.jobId ? "" : ", or after the job if you schedule it for later"}.`}
+    </AppText>
+  );
+};
+
+const DepositSheet = ({ estimate, onClose }) => {
   const { formatAmount } = useCurrency();
   const form = useValidatedForm({
     schema: paymentSchema,
@@ -22,7 +40,7 @@ const DepositSheet = ({ estimate, billingOptions, onClose }) => {
     },
     onSubmit: async (services, values) => {
       const isSaved = await saveWithOverpaymentChoice(values, (payment) =>
-        estimateBillingApi.recordDeposit(services, estimate.id, payment, billingOptions),
+        estimateBillingApi.recordDeposit(services, estimate.id, payment),
       );
       if (!isSaved) return;
       showToast("Deposit recorded and invoice issued");
@@ -39,9 +57,7 @@ const DepositSheet = ({ estimate, billingOptions, onClose }) => {
       submitLabel="Save deposit"
       onClose={onClose}
     >
-      <AppText variant="secondary" color="textMuted">
-        This issues the invoice for the full total. The rest falls due after the job.
-      </AppText>
+      <DueDateNotice control={form.control} estimate={estimate} />
       <PaymentFields control={form.control} />
     </FormSheet>
   );

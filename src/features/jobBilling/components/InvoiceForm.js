@@ -8,18 +8,20 @@ import {
   useValidatedForm,
 } from "../../../components/index.js";
 import ROUTES from "../../../routes/routeNames.js";
-import { ClientField } from "../../clients/index.js";
 import {
+  DocumentClientField,
   LineItemsCard,
   OptionalAmountField,
   PricingFields,
   PricingSummary,
+  TermsField,
   useFormTotals,
 } from "../../pricing/index.js";
 import { isClientLocked, isPricingLocked } from "../../invoices/lib/invoiceEditRules.js";
 import { invoiceSchema } from "../../invoices/lib/invoiceSchema.js";
 import BillableJobsButton from "./BillableJobsButton.js";
 import DueDateField from "../../invoices/components/DueDateField.js";
+import UpdatePartiesField from "./UpdatePartiesField.js";
 
 const LockedLineItems = ({ control }) => <LineItemsCard document={useFormTotals(control)} />;
 
@@ -45,11 +47,11 @@ const InvoiceForm = ({ invoice, title, notice, defaultValues, firstLineDescripti
     >
       {notice ? <Banner message={notice} /> : null}
       <Card gap={12}>
-        <ClientField
-          control={control}
-          name="clientId"
+        <DocumentClientField
+          form={form}
           isDisabled={invoice ? isClientLocked(invoice) : Boolean(defaultValues.jobId)}
         />
+        {isDraft || isLocked ? null : <UpdatePartiesField control={control} invoice={invoice} />}
         {isBlankDraft && clientId ? (
           <BillableJobsButton
             clientId={clientId}
@@ -71,6 +73,7 @@ const InvoiceForm = ({ invoice, title, notice, defaultValues, firstLineDescripti
           placeholder="Optional"
           hint="Printed on the invoice."
         />
+        {isLocked ? null : <TermsField form={form} />}
       </Card>
       {isLocked ? <LockedLineItems control={control} /> : null}
     </FormScreen>

@@ -1,30 +1,49 @@
 import { memo } from "react";
-import { Banner, showToast, useAction, useCurrency } from "../../../components/index.js";
+import {
+  Button,
+  Card,
+  FieldRow,
+  ListRow,
+  showToast,
+  useAction,
+  useCurrency,
+} from "../../../components/index.js";
 import estimateBillingApi from "../api/estimateBillingApi.js";
 import useLinkableEstimates from "../hooks/useLinkableEstimates.js";
 
-/** Offers the client's signed estimates that have no job. Unlinked, both could be invoiced. */
+/** Offers the client's signed estimates that have no job, one at a time. */
 const LinkEstimateBanners = ({ jobId }) => {
   const { formatAmount } = useCurrency();
-  const { data: estimates = [] } = useLinkableEstimates(jobId);
-  const linkAction = useAction(async (services, { id, number }) => {
-    await estimateBillingApi.linkJob(services, id, jobId);
-    showToast(`${number} linked to this job`);
+  const estimate = useLinkableEstimates(jobId).data?.[0];
+  const linkAction = useAction(async (services) => {
+    await estimateBillingApi.linkJob(services, estimate.id, jobId);
+    showToast(`${estimate.number} linked to this job`);
   });
+  const excludeAction = useAction((services) =>
+    estimateBillingApi.excludeJobs(services, estimate.id, [jobId]),
+  );
+  if (!estimate) return null;
 
-  return estimates.map((estimate) => (
-    <Banner
-      key={estimate.id}
-      icon="document-text"
-      title={`Is this the job for ${estimate.number}?`}
-      message={`It's signed for ${formatAmount(estimate.totalCents)}. Link them to bill the work once.`}
-      action={{
-        label: "Link",
-        "aria-label": `Link ${estimate.number}`,
-        onPress: () => linkAction.run(estimate),
-      }}
-    />
-  ));
+  return (
+    <Card gap={4}>
+      <ListRow
+        icon="document-text"
+        tone="info"
+        title={`Is this the job for ${estimate.number}?`}
+        subtitle={`It's signed for ${formatAmount(estimate.totalCents)}. Link them to bill the work once.`}
+      />
+      <FieldRow>
+        <Button label="Not this job" variant="secondary" isCompact onPress={excludeAction.run} />
+        <Button
+          label="Link"
+          aria-label={`Link ${estimate.number}`}
+          variant="tinted"
+          isCompact
+          onPress={linkAction.run}
+        />
+      </FieldRow>
+    </Card>
+  );
 };
 
 export default memo(LinkEstimateBanners);

@@ -1,28 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import {
-  confirmAction,
   confirmDeletion,
   openOverlay,
   showActionSheet,
+  showDialog,
   showToast,
   useAction,
 } from "../../../components/index.js";
 import ROUTES from "../../../routes/routeNames.js";
 import estimateApi from "../../estimates/api/estimateApi.js";
+import {
+  AGREED_STATUSES,
+  canRevise,
+  isEstimateSigned,
+  isEstimateUnbilled,
+  OPEN_STATUSES,
+} from "../../estimates/lib/estimateRules.js";
 import estimateBillingApi from "../api/estimateBillingApi.js";
 import DepositSheet from "../components/DepositSheet.js";
-import { isEstimateSigned } from "../../estimates/lib/estimateRules.js";
-
-// Resolves to the API's billing options, or to null when the user declines a second invoice.
-const confirmBillingOptions = async ({ isJobInvoiced, jobTitle }) => {
-  if (!isJobInvoiced) return { isExtras: false };
-  const isConfirmed = await confirmAction({
-    title: "This job already has an invoice",
-    message: `Bill this estimate on a second invoice, on top of the one for “${jobTitle}”?`,
-    confirmLabel: "Bill as extras",
-  });
-  return isConfirmed ? { isExtras: true } : null;
-};
 
 /** The actions of an estimate's screen, each `{ run, isPending? }`. */
 const useEstimateActions = (estimate) => {
@@ -31,28 +26,32 @@ const useEstimateActions = (estimate) => {
   const createNavigationAction = (route, params) => ({
     run: () => navigation.navigate(route, params),
   });
-  const duplicateAction = createNavigationAction(ROUTES.ESTIMATE_EDITOR, {
-    copyEstimateId: estimateId,
-  });
+  const openEditor = (params) => navigation.navigate(ROUTES.ESTIMATE_EDITOR, params);
+  const revisionParams = { revisedEstimateId: estimateId };
+  const copyParams = { copyEstimateId: estimateId };
+
+  // A signed copy that is meant as a new price would bill the same work twice.
+  const duplicateEstimate = async () => {
+    const params = AGREED_STATUSES.includes(status)
+      ? await showDialog({
+          title: "Is the copy for the same work?",
+          message: `A revision replaces ${number} once it's signed. Separate work is billed as well as it.`,
+          choices: [
+            { value: revisionParams, label: "Same work: revise it" },
+            { value: copyParams, label: "Separate work", variant: "tinted" },
+          ],
+        })
+      : copyParams;
+    if (params) openEditor(params);
+  };
 
   const createInvoice = async (services) => {
-    const options = await confirmBillingOptions(estimate);
-    if (!options) return;
-    const insertDraft =
-      status === "converted"
-        ? estimateBillingApi.replaceVoidInvoice
-        : estimateBillingApi.convertEstimate;
-    const invoiceId = await insertDraft(services, estimateId, options);
+    const invoiceId = await estimateBillingApi.convertEstimate(services, estimateId);
     navigation.navigate(ROUTES.INVOICE_DETAIL, { invoiceId });
   };
 
-  const openDepositSheet = async () => {
-    const options = await confirmBillingOptions(estimate);
-    if (!options) return;
-    await openOverlay((close) => (
-      <DepositSheet estimate={estimate} billingOptions={options} onClose={close} />
-    ));
-  };
+  const openDepositSheet = () =>
+    openOverlay((close) => <DepositSheet estimate={estimate} onClose={close} />);
 
   const deleteEstimate = async (services) => {
     const isConfirmed = await confirmDeletion({
@@ -68,19 +67,31 @@ const useEstimateActions = (estimate) => {
   const openMenu = (services) =>
     showActionSheet({
       title: number,
-
       actions: [
+        canRevise(estimate) && {
+          label: "Revise",
+          subtitle: "A new version for the client to sign",
+          icon: "create",
+          onPress: () => openEditor(revisionParams),
+        },
+        AGREED_STATUSES.includes(status) &&
+          estimate.jobId && {
+            label: "Change order",
+            subtitle: "Extra work on top of this",
+            icon: "add-circle",
+            onPress: () => openEditor({ jobId: estimate.jobId, isChangeOrder: true }),
+          },
         status === "draft" && {
           label: "Mark as sent",
           icon: "paper-plane",
           onPress: () => estimateApi.markEstimateSent(services, estimateId),
         },
-        ["draft", "sent", "accepted"].includes(status) && {
+        (OPEN_STATUSES.includes(status) || isEstimateUnbilled(estimate)) && {
           label: "Mark as declined",
           icon: "close-circle",
           onPress: () => estimateApi.declineEstimate(services, estimateId),
         },
-        { label: "Duplicate", icon: "copy", onPress: duplicateAction.run },
+        { label: "Duplicate", icon: "copy", onPress: duplicateEstimate },
         !isEstimateSigned(estimate) && {
           label: "Delete estimate",
           icon: "trash",
@@ -95,11 +106,14 @@ const useEstimateActions = (estimate) => {
     sign: createNavigationAction(ROUTES.ESTIMATE_SIGNATURE, { estimateId }),
     share: createNavigationAction(ROUTES.DOCUMENT_PREVIEW, { type: "estimate", id: estimateId }),
     viewInvoice: createNavigationAction(ROUTES.INVOICE_DETAIL, { invoiceId: estimate.invoiceId }),
-    duplicate: duplicateAction,
+    duplicate: { run: duplicateEstimate },
+    viewSuccessor: {
+      run: () => navigation.push(ROUTES.ESTIMATE_DETAIL, { estimateId: estimate.successorId }),
+    },
     createInvoice: useAction(createInvoice),
     // Pending while its sheet is open, which needs no spinner.
     recordDeposit: { run: useAction(openDepositSheet).run },
-    reopen: useAction((services) => estimateApi.reopenEstimate(services, estimateId)),
+    reopen: useAction((services) => estimateBillingApi.reopenEstimate(services, estimateId)),
     openMenu: useAction(openMenu),
   };
 };

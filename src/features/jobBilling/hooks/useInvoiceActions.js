@@ -13,11 +13,11 @@ import invoiceApi from "../../invoices/api/invoiceApi.js";
 import showPaymentSheet from "../../invoices/components/showPaymentSheet.js";
 import { isPricingLocked } from "../../invoices/lib/invoiceEditRules.js";
 import { assertVoidable, isInvoiceOpen } from "../../invoices/lib/invoiceStatus.js";
-import { sumLineCentsByJob } from "../../invoices/lib/jobLines.js";
+import { listBilledSources } from "../../invoices/lib/jobLines.js";
 import jobBillingApi from "../api/jobBillingApi.js";
 
 const describeFreedJobs = (invoice) => {
-  const jobCount = invoice.isExtras ? 0 : sumLineCentsByJob(invoice).size;
+  const jobCount = [...listBilledSources(invoice).values()].filter((type) => type === "job").length;
   if (jobCount === 0) return "";
   return ` Its ${jobCount === 1 ? "job" : `${jobCount} jobs`} can be invoiced again.`;
 };
@@ -71,9 +71,9 @@ const useInvoiceActions = (invoice) => {
   };
 
   const deleteDraft = async (services) => {
-    const estimateNotice = invoice.estimateId
-      ? ` ${invoice.estimateNumber} goes back to accepted.`
-      : "";
+    const estimateNotice = invoice.estimates
+      .map(({ number }) => ` ${number} stays signed, and can be converted again.`)
+      .join("");
     const isConfirmed = await confirmDeletion({
       title: `Delete this ${formatAmount(invoice.totalCents)} draft?`,
       message: `This can't be undone.${describeFreedJobs(invoice)}${estimateNotice}`,

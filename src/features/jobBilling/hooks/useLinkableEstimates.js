@@ -3,7 +3,7 @@ import estimateBillingApi from "../api/estimateBillingApi.js";
 
 const useLinkableEstimates = (jobId) =>
   useDatabaseQuery(["linkableEstimates", jobId], (services) =>
-    estimateBillingApi.listLinkableEstimates(services, jobId),
+    estimateBillingApi.listLinkableEstimates(services, [jobId]),
   );
 
 export default useLinkableEstimates;

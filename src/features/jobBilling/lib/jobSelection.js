@@ -12,10 +12,6 @@ export const groupJobsByMonth = (jobs) => {
   return [...jobsByMonth];
 };
 
-// These start cleared: converting the estimate bills the lines, discount and tax that were signed.
-export const listEstimatedJobIds = (jobs) =>
-  jobs.filter((job) => job.acceptedEstimateId).map((job) => job.id);
-
 // A group is cleared when all of it is selected, and selected otherwise.
 export const toggleJobIds = (clearedIds, jobIds) =>
   jobIds.some((jobId) => clearedIds.includes(jobId))

@@ -17,9 +17,6 @@ const SELECT_JOBS_SQL = `
 const UNFINISHED_SQL = `status IN ('scheduled', 'in_progress')
   AND (endAt <= ? OR (status = 'in_progress' AND startAt >= ?))`;
 
-// The condition of the partial indexes uninvoicedJobs and uninvoicedJobsByClient.
-export const UNINVOICED_SQL = "status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0";
-
 /**
  * The row with its resolved `address`, plus the typed `customAddress`,
  * `client`, `property` (or null), `propertyName`,
@@ -73,23 +70,6 @@ export const listUnfinishedJobs = ({ database }, { date, limit, offset = 0 }) =>
     [...getDayBounds(date), limit, offset],
   );
 
-/** Latest first. `clientJobCount` counts the uninvoiced jobs of the row's client. */
-export const listUninvoicedJobs = ({ database }, { limit, offset = 0 }) =>
-  database.getAll(
-    `SELECT *,
-       (SELECT COUNT(*) FROM jobs WHERE clientId = page.clientId AND ${UNINVOICED_SQL})
-         AS clientJobCount
-     FROM (${SELECT_JOBS_SQL} WHERE ${UNINVOICED_SQL} ORDER BY startAt DESC LIMIT ? OFFSET ?) AS page
-     ORDER BY startAt DESC`,
-    [limit, offset],
-  );
-
-export const getUninvoicedSummary = ({ database }) =>
-  database.getFirst(
-    `SELECT COUNT(*) AS jobCount, COALESCE(SUM(priceCents), 0) AS totalCents
-     FROM jobs WHERE ${UNINVOICED_SQL}`,
-  );
-
 /**
  * `{ sql, params }` from WHERE to OFFSET: a page of the jobs that match `query`, nearest to `instant`
  * first. One index scan runs in each direction, and stops once it could fill the page.
@@ -124,11 +104,11 @@ export const countClientJobs = ({ database }, clientId) =>
 
 /**
  * What Today shows for `date`: its `jobs`, the first `unfinishedJobs` and their full
- * `unfinishedJobCount`, the `nextJob` scheduled after it (or null) and the `uninvoiced` summary.
+ * `unfinishedJobCount`, and the `nextJob` scheduled after it (or null).
  */
 export const getDayOverview = async (services, date) => {
   const [dayStart, dayEnd] = getDayBounds(date);
-  const [jobs, unfinishedJobs, unfinishedJobCount, nextJob, uninvoiced] = await Promise.all([
+  const [jobs, unfinishedJobs, unfinishedJobCount, nextJob] = await Promise.all([
     listJobsBetween(services, dayStart, dayEnd),
     listUnfinishedJobs(services, { date, limit: UNFINISHED_PREVIEW_COUNT }),
     services.database.getValue(`SELECT COUNT(*) FROM jobs WHERE ${UNFINISHED_SQL}`, [
@@ -139,7 +119,6 @@ export const getDayOverview = async (services, date) => {
       `${SELECT_JOBS_SQL} WHERE startAt >= ? AND status = 'scheduled' ORDER BY startAt LIMIT 1`,
       [dayEnd],
     ),
-    getUninvoicedSummary(services),
   ]);
-  return { jobs, unfinishedJobs, unfinishedJobCount, nextJob, uninvoiced };
+  return { jobs, unfinishedJobs, unfinishedJobCount, nextJob };
 };

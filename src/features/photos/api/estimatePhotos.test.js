@@ -1,9 +1,7 @@
-import { createTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
+import { createTestEstimate, signTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
 import { createPhotoFile } from "../../../../dev/testing/imageFixtures.js";
 import { createTestJob, deleteTestJob } from "../../../../dev/testing/jobFixtures.js";
-import { TEST_SIGNATURE } from "../../../../dev/testing/signatureFixtures.js";
 import { createTestServices, listMediaFiles } from "../../../../dev/testing/testServices.js";
-import estimateApi from "../../estimates/api/estimateApi.js";
 import photoApi from "./photoApi.js";
 import { copyEstimatePhotos } from "./photoRows.js";
 
@@ -38,7 +36,7 @@ test("a job gets each photo once, as a Before, and its deletion keeps the estima
 });
 
 test("a signed estimate rejects every change to its photos", async () => {
-  await estimateApi.signEstimate(services, estimateId, TEST_SIGNATURE);
+  await signTestEstimate(services, estimateId);
   const error = { code: "READ_ONLY" };
   await expect(addPhoto()).rejects.toMatchObject(error);
   await expect(photoApi.updateCaption(services, photoId, {})).rejects.toMatchObject(error);

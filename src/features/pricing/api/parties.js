@@ -1,14 +1,24 @@
 import { requireRecord } from "../../../helpers/errors.js";
 
+export const CLIENT_FIELDS = ["name", "phone", "email", "address"];
+export const BUSINESS_FIELDS = [
+  ...CLIENT_FIELDS,
+  "brandColor",
+  "currency",
+  "countryCode",
+  "stateCode",
+  "licenseNumber",
+  "taxNumber",
+  "defaultTerms",
+];
+
 /** The details of the business and the client that a document stores at issue or signing. */
 export const readCurrentParties = async (executor, clientId) => {
   const { logoFile, ...business } = await executor.getFirst(
-    `SELECT name, phone, email, address, brandColor, currency, countryCode, stateCode, logoFile
-     FROM businessProfile`,
+    `SELECT ${BUSINESS_FIELDS}, logoFile FROM businessProfile`,
   );
-  const client = await executor.getFirst(
-    "SELECT name, phone, email, address FROM clients WHERE id = ?",
-    [clientId],
-  );
+  const client = await executor.getFirst(`SELECT ${CLIENT_FIELDS} FROM clients WHERE id = ?`, [
+    clientId,
+  ]);
   return { parties: { business, client: requireRecord(client, "client", clientId) }, logoFile };
 };

@@ -7,7 +7,7 @@ import TotalRows from "./TotalRows.js";
 const LineItemsCard = ({ document }) => (
   <Card gap={0} style={styles.card}>
     {document.lines.map((line, index) => (
-      <LineRow key={index} {...line} hasTaxNote={document.taxPct > 0} />
+      <LineRow key={index} line={line} hasTaxNote={document.taxPct > 0} />
     ))}
     <TotalRows document={document} style={styles.totals} />
   </Card>

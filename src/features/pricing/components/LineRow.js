@@ -1,21 +1,17 @@
 import { memo } from "react";
 import { Divider, ListRow, RowAmount, useCurrency } from "../../../components/index.js";
-import { formatNumber } from "../../../helpers/numbers.js";
-import { joinDetails } from "../../../helpers/text.js";
 import { computeLineCents } from "../lib/computeTotals.js";
+import { describeLine } from "../lib/describeLine.js";
+import { OPTION_TYPE_LABELS } from "../lib/lineOptions.js";
 
-// The line's values are separate props because the form clones its lines on every change.
-const LineRow = ({ index, description, qty, unitPriceCents, taxable, hasTaxNote, onPress }) => {
+const LineRow = ({ line, index, hasTaxNote, onPress }) => {
   const { formatAmount } = useCurrency();
+  const taxNote = hasTaxNote && !line.taxable && "No tax";
   return (
     <>
       <ListRow
-        title={description}
-        subtitle={joinDetails(
-          `${formatNumber(qty)} × ${formatAmount(unitPriceCents)}`,
-          hasTaxNote && !taxable && "No tax",
-        )}
-        value={<RowAmount amountCents={computeLineCents({ qty, unitPriceCents })} />}
+        {...describeLine(line, formatAmount, taxNote, OPTION_TYPE_LABELS[line.optionType])}
+        value={<RowAmount amountCents={computeLineCents(line)} />}
         {...(onPress && { onPress: () => onPress(index) })}
       />
       <Divider />
@@ -23,4 +19,9 @@ const LineRow = ({ index, description, qty, unitPriceCents, taxable, hasTaxNote,
   );
 };
 
-export default memo(LineRow);
+// Compared by value, because the form clones its lines on every change.
+export default memo(
+  LineRow,
+  (previous, next) =>
+    previous.onPress === next.onPress && JSON.stringify(previous) === JSON.stringify(next),
+);

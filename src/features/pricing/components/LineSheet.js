@@ -1,7 +1,8 @@
+import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import {
-  AmountField,
+  ChoiceField,
   DeleteButton,
   FieldRow,
   FormSheet,
@@ -15,33 +16,75 @@ import {
   useValidatedForm,
 } from "../../../components/index.js";
 import { ensurePro } from "../../plan/index.js";
-import { savedItemApi } from "../../savedItems/index.js";
+import { getDecimalSeparator, useProfile } from "../../profile/index.js";
+import { savedItemApi, UnitField, UnitPriceField } from "../../savedItems/index.js";
 import { computeLineCents } from "../lib/computeTotals.js";
-import { lineSchema, optionalAmountSchema, quantitySchema } from "../lib/pricingSchema.js";
+import { OPTION_FIELDS, OPTION_TYPE_LABELS } from "../lib/lineOptions.js";
+import { createLineSchema, formatPlainQuantity } from "../lib/lineSchema.js";
 import QuantityField from "./QuantityField.js";
 
+const OPTION_TYPES = [
+  { value: null, label: "Included" },
+  ...Object.entries(OPTION_TYPE_LABELS).map(([value, label]) => ({ value, label })),
+];
+const OPTION_TYPE_HINTS = {
+  addOn: "The client can tick it before signing.",
+  choice: "The client picks one of your choices, like good, better or best.",
+};
+
+const buildFormValues = (line, decimalSeparator) => ({
+  description: line.description,
+  qty: formatPlainQuantity(line, decimalSeparator),
+  unit: line.unit ?? "",
+  unitPriceCents: line.unitPriceCents,
+  taxable: line.taxable,
+  optionType: line.optionType ?? null,
+});
+
 /** Edits `line`, or a new one without it. `onSave(line, { isAddingAnother })` gets a valid line. */
-const LineSheet = ({ line, defaultDescription = "", onSave, onRemove, onClose, children }) => {
+const LineSheet = ({
+  line,
+  defaultDescription = "",
+  defaultOptionType,
+  canHaveOptions,
+  onSave,
+  onRemove,
+  onClose,
+  children,
+}) => {
   const { formatAmount } = useCurrency();
+  const decimalSeparator = getDecimalSeparator(useProfile());
+  const schema = useMemo(
+    () => createLineSchema(OPTION_FIELDS, decimalSeparator),
+    [decimalSeparator],
+  );
+  const initialLine = line ?? {
+    description: defaultDescription,
+    qty: 1,
+    unitPriceCents: "",
+    taxable: true,
+    optionType: defaultOptionType,
+  };
+  // The line keeps what the sheet does not edit, such as its source.
+  const saveLine = (values, options) =>
+    onSave({ ...line, qty: undefined, durationMinutes: undefined, ...values }, options);
+
   const form = useValidatedForm({
-    schema: lineSchema,
-    defaultValues: line ?? {
-      description: defaultDescription,
-      qty: 1,
-      unitPriceCents: "",
-      taxable: true,
-    },
-    onSubmit: (services, values) => onSave(values, { isAddingAnother: false }),
+    schema,
+    defaultValues: buildFormValues(initialLine, decimalSeparator),
+    onSubmit: (services, values) => saveLine(values, { isAddingAnother: false }),
   });
   const { control, handleSubmit } = form;
-  const [qty, unitPriceCents] = useWatch({ control, name: ["qty", "unitPriceCents"] });
-  const lineCents = computeLineCents({
-    qty: quantitySchema.safeParse(qty).data ?? 0,
-    unitPriceCents: optionalAmountSchema.safeParse(unitPriceCents).data ?? 0,
+  const [qty, unitPriceCents, optionType] = useWatch({
+    control,
+    name: ["qty", "unitPriceCents", "optionType"],
   });
+  // The amount shows before there is a description.
+  const { data: typedLine } = schema.safeParse({ description: "-", qty, unitPriceCents });
+  const lineCents = typedLine ? computeLineCents(typedLine) : 0;
 
   const addAnotherAction = useAction(() =>
-    handleSubmit((values) => onSave(values, { isAddingAnother: true }))(),
+    handleSubmit((values) => saveLine(values, { isAddingAnother: true }))(),
   );
   const saveItemAction = useAction((services) =>
     handleSubmit(async (values) => {
@@ -64,16 +107,24 @@ const LineSheet = ({ line, defaultDescription = "", onSave, onRemove, onClose, c
         control={control}
         name="description"
         label="Description"
+        type="multiline"
         placeholder="What you did or supplied"
         autoFocus={!line && !defaultDescription}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("unitPriceCents")}
       />
       <FieldRow>
-        <AmountField control={control} name="unitPriceCents" label="Unit price" />
-        <QuantityField form={form} />
+        <UnitPriceField control={control} />
+        <QuantityField form={form} decimalSeparator={decimalSeparator} />
       </FieldRow>
+      <UnitField control={control} />
+      {canHaveOptions ? (
+        <ChoiceField
+          control={control}
+          name="optionType"
+          label="Offer as"
+          options={OPTION_TYPES}
+          hint={OPTION_TYPE_HINTS[optionType]}
+        />
+      ) : null}
       <SwitchField control={control} name="taxable" label="Taxable" />
       {children}
       <Row style={styles.actions}>

@@ -14,7 +14,7 @@ import LineSheet from "./LineSheet.js";
  * The `lines` field. Only the line in the sheet has inputs, which keeps 200 lines fast.
  * With `firstLineDescription` it opens on a new line that lacks only its price.
  */
-const LinesField = ({ control, firstLineDescription }) => {
+const LinesField = ({ control, canHaveOptions, firstLineDescription }) => {
   const { field, fieldState } = useController({ control, name: "lines" });
   const lines = field.value;
   // The index past the last line is a new line.
@@ -22,6 +22,8 @@ const LinesField = ({ control, firstLineDescription }) => {
   // A new key clears the sheet for the next line. Moving a line keeps what is typed in it.
   const [sheetKey, setSheetKey] = useState(0);
   const [isPickingSavedItem, setIsPickingSavedItem] = useState(false);
+  // "Add another" continues a run of choices or add-ons.
+  const [nextOptionType, setNextOptionType] = useState();
   const isFull = lines.length >= MAX_DOCUMENT_LINE_COUNT;
 
   const replaceEditedLine = (newLines, nextIndex) => {
@@ -35,6 +37,7 @@ const LinesField = ({ control, firstLineDescription }) => {
   };
   const saveLine = (line, { isAddingAnother }) => {
     const nextIndex = editedIndex + 1;
+    setNextOptionType(isAddingAnother ? line.optionType : undefined);
     replaceEditedLine(
       [line],
       isAddingAnother && nextIndex < MAX_DOCUMENT_LINE_COUNT ? nextIndex : null,
@@ -49,7 +52,7 @@ const LinesField = ({ control, firstLineDescription }) => {
         ) : (
           <View style={styles.lines}>
             {lines.map((line, index) => (
-              <LineRow key={index} {...line} index={index} hasTaxNote onPress={setEditedIndex} />
+              <LineRow key={index} line={line} index={index} hasTaxNote onPress={setEditedIndex} />
             ))}
           </View>
         )}
@@ -81,6 +84,8 @@ const LinesField = ({ control, firstLineDescription }) => {
           key={sheetKey}
           line={lines[editedIndex]}
           defaultDescription={lines.length === 0 ? firstLineDescription : undefined}
+          defaultOptionType={nextOptionType}
+          canHaveOptions={canHaveOptions}
           onSave={saveLine}
           onRemove={() => replaceEditedLine([], null)}
           onClose={() => setEditedIndex(null)}

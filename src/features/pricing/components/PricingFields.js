@@ -1,4 +1,4 @@
-import { Banner, Card, Divider, FieldRow } from "../../../components/index.js";
+import { Banner, Card, Divider, FieldRow, SwitchField } from "../../../components/index.js";
 import { getTaxRegion, useProfile } from "../../profile/index.js";
 import useFormTotals from "../hooks/useFormTotals.js";
 import DefaultTaxButton from "./DefaultTaxButton.js";
@@ -12,6 +12,9 @@ const LiveTotals = ({ control }) => {
   const totals = useFormTotals(control);
   return (
     <>
+      {totals.taxPct > 0 && (
+        <SwitchField control={control} name="isTaxIncluded" label="Prices include tax" />
+      )}
       {totals.discountCents > 0 && totals.discountCents === totals.subtotalCents && (
         <Banner tone="warning" message="This discount takes off the whole subtotal." />
       )}
@@ -22,12 +25,12 @@ const LiveTotals = ({ control }) => {
 };
 
 /** The lines, discount and tax of a form over createPricedDocumentSchema, with their totals. */
-const PricingFields = ({ form, hasTip, firstLineDescription }) => {
+const PricingFields = ({ form, hasTip, ...linesFieldProps }) => {
   const { control } = form;
   const { taxLabel } = getTaxRegion(useProfile());
   return (
     <>
-      <LinesField control={control} firstLineDescription={firstLineDescription} />
+      <LinesField control={control} {...linesFieldProps} />
       <Card gap={12}>
         <PortionField
           form={form}

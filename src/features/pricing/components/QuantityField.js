@@ -2,21 +2,30 @@ import Big from "big.js";
 import { useWatch } from "react-hook-form";
 import { PixelRatio, StyleSheet } from "react-native";
 import { IconButton, Row, TextField } from "../../../components/index.js";
-import { quantitySchema } from "../lib/pricingSchema.js";
+import { MINUTES_PER_HOUR } from "../lib/computeTotals.js";
+import { createQuantityParser, formatPlainQuantity } from "../lib/lineSchema.js";
 
 // On a 320 px screen, longer text needs the width that the buttons take.
 const MAX_STEPPED_TEXT_LENGTH = 4;
 
-/** The `qty` field, with buttons that step it by one. */
-const QuantityField = ({ form }) => {
-  const value = useWatch({ control: form.control, name: "qty" });
-  const hasButtons = String(value).length * PixelRatio.getFontScale() <= MAX_STEPPED_TEXT_LENGTH;
+/** The `qty` field, as text, with buttons that step it by one unit or one hour. */
+const QuantityField = ({ form, decimalSeparator }) => {
+  const text = useWatch({ control: form.control, name: "qty" });
+  const hasButtons = text.length * PixelRatio.getFontScale() <= MAX_STEPPED_TEXT_LENGTH;
 
   const stepQuantity = (step) => {
-    const quantity = quantitySchema.safeParse(form.getValues("qty")).data ?? 0;
-    const result = quantitySchema.safeParse(new Big(quantity).plus(step).toNumber());
-    if (!result.success) return;
-    form.setValue("qty", result.data, { shouldDirty: true, shouldValidate: true });
+    const parseQuantity = createQuantityParser(decimalSeparator);
+    const { qty = 0, durationMinutes } = parseQuantity({ qty: form.getValues("qty") }).data ?? {};
+    const { data: quantity } = parseQuantity(
+      durationMinutes
+        ? { durationMinutes: durationMinutes + step * MINUTES_PER_HOUR }
+        : { qty: new Big(qty).plus(step).toNumber() },
+    );
+    if (!quantity) return;
+    form.setValue("qty", formatPlainQuantity(quantity, decimalSeparator), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   };
 
   return (
@@ -24,7 +33,10 @@ const QuantityField = ({ form }) => {
       control={form.control}
       name="qty"
       label="Quantity"
-      type="decimal"
+      // The decimal keypad has no colon, slash or space. Android shows its text keyboard.
+      keyboardType="numbers-and-punctuation"
+      autoCorrect={false}
+      selectTextOnFocus
       trailing={
         hasButtons ? (
           <Row gap={0} style={styles.buttons}>

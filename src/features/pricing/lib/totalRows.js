@@ -7,14 +7,18 @@ export const formatPortionLabel = (label, type, value) =>
 /** The rows under a document's lines. The last one is the total, and a discount is negative. */
 export const listTotalRows = (pricedDocument, taxLabel) => {
   const { subtotalCents, discountCents, taxCents, tipCents, totalCents } = pricedDocument;
-  const { discountType, discountValue, taxPct } = pricedDocument;
+  const { discountType, discountValue, taxPct, isTaxIncluded } = pricedDocument;
+  const taxRateLabel = `${taxLabel} (${formatNumber(taxPct)}%)`;
   return [
     { label: "Subtotal", amountCents: subtotalCents },
     discountCents > 0 && {
       label: formatPortionLabel("Discount", discountType, discountValue),
       amountCents: -discountCents,
     },
-    taxPct > 0 && { label: `${taxLabel} (${formatNumber(taxPct)}%)`, amountCents: taxCents },
+    taxPct > 0 && {
+      label: isTaxIncluded ? `${taxRateLabel} included` : taxRateLabel,
+      amountCents: taxCents,
+    },
     tipCents > 0 && { label: "Tip", amountCents: tipCents },
     { label: "Total", amountCents: totalCents },
   ].filter(Boolean);

@@ -2,11 +2,14 @@ import { requireRecord } from "../../../helpers/errors.js";
 import { buildSearchCondition, buildSearchText } from "../../../helpers/searchText.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requirePro } from "../../plan/api/quotas.js";
-import { savedItemSchema } from "../lib/savedItemSchema.js";
+import { createSavedItemSchema } from "../lib/savedItemSchema.js";
 
-const toSavedItem = ({ id, description, unitPriceCents, isTaxable }) => ({
+const savedItemSchema = createSavedItemSchema();
+
+const toSavedItem = ({ id, description, unit, unitPriceCents, isTaxable }) => ({
   id,
   description,
+  unit: unit ?? undefined,
   unitPriceCents,
   taxable: isTaxable,
 });
@@ -54,8 +57,15 @@ const savedItemApi = {
       const columns = parseColumns(input);
       const existingId = await transaction.getValue(
         `SELECT id FROM savedLineItems
-         WHERE searchText = ? AND description = ? AND unitPriceCents = ? AND isTaxable = ?`,
-        [columns.searchText, columns.description, columns.unitPriceCents, columns.isTaxable],
+         WHERE searchText = ? AND description = ? AND unitPriceCents = ? AND isTaxable = ?
+           AND unit IS ?`,
+        [
+          columns.searchText,
+          columns.description,
+          columns.unitPriceCents,
+          columns.isTaxable,
+          columns.unit,
+        ],
       );
       if (existingId) return existingId;
       const id = services.crypto.createId();
@@ -75,8 +85,11 @@ const savedItemApi = {
   /** Resolves to a document line: a copy that later changes to the item do not affect. */
   pickSavedItem: (services, id) =>
     runProTransaction(services, async (transaction) => {
-      const { description, unitPriceCents, taxable } = await requireSavedItem(transaction, id);
-      return { description, qty: 1, unitPriceCents, taxable };
+      const { description, unit, unitPriceCents, taxable } = await requireSavedItem(
+        transaction,
+        id,
+      );
+      return { description, qty: 1, unit, unitPriceCents, taxable };
     }),
 };
 

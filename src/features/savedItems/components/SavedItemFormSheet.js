@@ -1,5 +1,4 @@
 import {
-  AmountField,
   confirmDeletion,
   DeleteButton,
   FormSheet,
@@ -9,16 +8,20 @@ import {
   useAction,
   useValidatedForm,
 } from "../../../components/index.js";
+import { getDecimalSeparator, useProfile } from "../../profile/index.js";
 import savedItemApi from "../api/savedItemApi.js";
-import { savedItemSchema } from "../lib/savedItemSchema.js";
+import { splitDescription } from "../lib/describeItem.js";
+import { createSavedItemSchema } from "../lib/savedItemSchema.js";
+import UnitField from "./UnitField.js";
+import UnitPriceField from "./UnitPriceField.js";
 
 const EMPTY_ITEM = { description: "", unitPriceCents: "", taxable: true };
 
 /** Edits `item`, or creates one without it. */
 const SavedItemFormSheet = ({ item, onClose }) => {
   const form = useValidatedForm({
-    schema: savedItemSchema,
-    defaultValues: item ?? EMPTY_ITEM,
+    schema: createSavedItemSchema(getDecimalSeparator(useProfile())),
+    defaultValues: { ...(item ?? EMPTY_ITEM), unit: item?.unit ?? "" },
     onSubmit: async (services, values) => {
       if (item) await savedItemApi.updateSavedItem(services, item.id, values);
       else await savedItemApi.createSavedItem(services, values);
@@ -28,7 +31,7 @@ const SavedItemFormSheet = ({ item, onClose }) => {
 
   const deleteAction = useAction(async (services) => {
     const isConfirmed = await confirmDeletion({
-      title: `Delete “${item.description}”?`,
+      title: `Delete “${splitDescription(item.description).title}”?`,
       message: "Estimates and invoices that already use it don't change.",
     });
     if (!isConfirmed) return;
@@ -49,9 +52,11 @@ const SavedItemFormSheet = ({ item, onClose }) => {
         control={form.control}
         name="description"
         label="Description"
+        type="multiline"
         placeholder="Service or material"
       />
-      <AmountField control={form.control} name="unitPriceCents" label="Unit price" />
+      <UnitPriceField control={form.control} />
+      <UnitField control={form.control} />
       <SwitchField control={form.control} name="taxable" label="Taxable" />
       {item ? <DeleteButton label="Delete item" onPress={deleteAction.run} /> : null}
     </FormSheet>

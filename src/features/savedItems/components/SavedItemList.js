@@ -5,20 +5,21 @@ import {
   IconBox,
   PagedList,
   RecordCard,
+  RowAmount,
   SearchField,
 } from "../../../components/index.js";
 import { useIsPro } from "../../plan/index.js";
 import useSavedItemFormAction from "../hooks/useSavedItemFormAction.js";
 import useSavedItems from "../hooks/useSavedItems.js";
-import { formatTaxability } from "../lib/formatTaxability.js";
+import { describeSavedItem, splitDescription } from "../lib/describeItem.js";
 import SavedItemsUpgradeBanner from "./SavedItemsUpgradeBanner.js";
 
 const SavedItemCard = ({ item, onPress }) => (
   <RecordCard
     leading={<IconBox icon="bookmark" />}
-    title={item.description}
-    subtitle={formatTaxability(item)}
-    amountCents={item.unitPriceCents}
+    title={splitDescription(item.description).title}
+    subtitle={describeSavedItem(item)}
+    trailing={<RowAmount amountCents={item.unitPriceCents} />}
     onPress={() => onPress(item)}
   />
 );

@@ -14,7 +14,7 @@ import { useIsPro } from "../../plan/index.js";
 import savedItemApi from "../api/savedItemApi.js";
 import useSavedItemFormAction from "../hooks/useSavedItemFormAction.js";
 import useSavedItems from "../hooks/useSavedItems.js";
-import { formatTaxability } from "../lib/formatTaxability.js";
+import { describeSavedItem, splitDescription } from "../lib/describeItem.js";
 import SavedItemsUpgradeBanner from "./SavedItemsUpgradeBanner.js";
 
 const NO_ITEMS_MESSAGE =
@@ -54,8 +54,8 @@ const SavedItemSheet = ({ onSelect, onClose }) => {
             {itemsQuery.items.map((item) => (
               <ListRow
                 key={item.id}
-                title={item.description}
-                subtitle={formatTaxability(item)}
+                title={splitDescription(item.description).title}
+                subtitle={describeSavedItem(item)}
                 trailing={null}
                 value={<RowAmount amountCents={item.unitPriceCents} />}
                 onPress={() => pickAction.run(item.id)}

@@ -1,6 +1,6 @@
 import { getDayBounds, getYearRange, toInstant } from "../../../helpers/dates.js";
 import { parseInput } from "../../../helpers/validation.js";
-import { UNINVOICED_SQL } from "../../jobs/api/jobQueries.js";
+import { UNINVOICED_SQL } from "../../jobBilling/api/unbilledJobQueries.js";
 import { readMissingLegs } from "../../missingTrips/api/legQueries.js";
 import { updateProfileRow } from "../../profile/api/profileRows.js";
 import { setAsideSchema } from "../lib/setAsideSchema.js";

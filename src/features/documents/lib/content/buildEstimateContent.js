@@ -1,12 +1,29 @@
 import { formatLongDate } from "../../../../helpers/dates.js";
 import { joinDetails } from "../../../../helpers/text.js";
+import {
+  computeEstimateTotals,
+  getEstimateKindLabel,
+  getTotalLabel,
+  isEstimateSigned,
+  listPriceChangeRows,
+} from "../../../estimates/lib/estimateRules.js";
+import {
+  groupLinesByOption,
+  hasOptions,
+  listChosenLines,
+} from "../../../pricing/lib/lineOptions.js";
 import { formatPortionLabel } from "../../../pricing/lib/totalRows.js";
+import { splitDescription } from "../../../savedItems/lib/describeItem.js";
+import { buildHowToPaySection } from "./buildInvoiceContent.js";
 import { buildClientFact, buildSignatureSection } from "./formatting.js";
 import {
+  AMOUNT_COLUMN,
   buildAmountFact,
   buildAmountRow,
   buildLinesSection,
+  buildTextSections,
   buildTotalRows,
+  formatAmount,
 } from "./pricedContent.js";
 
 const SIGNATURE_HEADING = "Acceptance";
@@ -16,17 +33,79 @@ const STAMPS = {
   accepted: ACCEPTED_STAMP,
   converted: ACCEPTED_STAMP,
   declined: { label: "Declined", tone: "danger" },
+  superseded: { label: "Superseded", tone: "neutral" },
 };
 
-const buildDepositRows = (estimate) => {
-  const { depositCents, depositType, depositValue, totalCents } = estimate;
-  if (depositCents === 0) return [];
-  const label = formatPortionLabel("Deposit", depositType, depositValue);
-  return [
-    buildAmountRow(estimate, label, depositCents),
-    buildAmountRow(estimate, "Remaining after deposit", totalCents - depositCents),
-  ];
+const hasOpenOptions = (estimate) => !isEstimateSigned(estimate) && hasOptions(estimate.lines);
+
+const buildLineSections = (estimate) =>
+  hasOpenOptions(estimate)
+    ? groupLinesByOption(estimate.lines).map(({ heading, lines }) => ({
+        ...buildLinesSection({ ...estimate, lines }),
+        heading,
+      }))
+    : [buildLinesSection({ ...estimate, lines: listChosenLines(estimate.lines) })];
+
+// The whole total with each choice, and what each add-on adds to it, after the discount and tax.
+const buildOptionTotalsSection = (estimate) => {
+  const computeTotalCents = (option) =>
+    computeEstimateTotals({
+      ...estimate,
+      lines: estimate.lines.map((line) => ({ ...line, isSelected: line === option })),
+    }).totalCents;
+  const buildRow = (option) => {
+    const { title } = splitDescription(option.description);
+    const totalCents = computeTotalCents(option);
+    return option.optionType === "choice"
+      ? { cells: [`With ${title}`, formatAmount(estimate, totalCents)], isStrong: true }
+      : { cells: [`Add ${title}`, `+${formatAmount(estimate, totalCents - computeTotalCents())}`] };
+  };
+  return {
+    type: "table",
+    heading: "Your total",
+    isKeptTogether: true,
+    columns: [{ label: "Option" }, { ...AMOUNT_COLUMN, label: "Total" }],
+    rows: groupLinesByOption(estimate.lines).flatMap(({ optionType, lines }) =>
+      optionType ? lines.map(buildRow) : [],
+    ),
+  };
 };
+
+const listDepositRows = ({ depositCents, depositType, depositValue, totalCents }) =>
+  depositCents === 0
+    ? []
+    : [
+        {
+          label: formatPortionLabel("Deposit", depositType, depositValue),
+          amountCents: depositCents,
+        },
+        { label: "Remaining after deposit", amountCents: totalCents - depositCents },
+      ];
+
+const buildTotalsSection = (estimate) => {
+  const totalRows = buildTotalRows(estimate);
+  return {
+    type: "totals",
+    rows: totalRows.slice(0, -1),
+    highlight: { ...totalRows.at(-1), label: getTotalLabel(estimate) },
+    trailingRows: [...listDepositRows(estimate), ...listPriceChangeRows(estimate)].map(
+      ({ label, amountCents }) => buildAmountRow(estimate, label, amountCents),
+    ),
+  };
+};
+
+const buildPhotosSection = (photos) => ({
+  type: "gallery",
+  heading: "Photos",
+  photos: photos.map(({ sharedFile, width, height, role, caption }) => ({
+    file: sharedFile,
+    width,
+    height,
+    role,
+    caption,
+    placeholder: "Photo unavailable",
+  })),
+});
 
 const buildAcceptanceSection = (estimate) =>
   estimate.signatureFile
@@ -34,32 +113,48 @@ const buildAcceptanceSection = (estimate) =>
     : {
         type: "signature",
         heading: SIGNATURE_HEADING,
-        detail: "Sign and date here to accept this estimate.",
+        detail: `${hasOpenOptions(estimate) ? "Mark the options you want. " : ""}Sign and date here to accept this ${getEstimateKindLabel(estimate).toLowerCase()}.`,
       };
 
-const buildEstimateContent = (estimate) => {
-  const { number, parties, status } = estimate;
-  const totalRows = buildTotalRows(estimate);
-  const highlight = totalRows.at(-1);
-  const depositRows = buildDepositRows(estimate);
+/** `estimate` is from getEstimateDetail. "How to pay" comes from the current `profile`. */
+const buildEstimateContent = (estimate, profile, photos) => {
+  const { number, parties, status, validUntilDate, depositCents } = estimate;
+  const title = estimate.isChangeOrder ? "Change order" : "Estimate";
+  // Once there is an invoice, it asks for the deposit or already holds it.
+  const isDepositDue =
+    depositCents > 0 &&
+    ["draft", "sent", "accepted"].includes(status) &&
+    !estimate.replacedInvoiceNumber;
 
   return {
-    name: joinDetails("Estimate", number, parties.client.name),
-    title: "Estimate",
+    name: joinDetails(title, number, parties.client.name),
+    title,
     subtitle: number,
     stamp: STAMPS[status] ?? null,
     business: parties.business,
     logoFile: estimate.logoFile,
     facts: [
       buildClientFact("Prepared for", parties.client),
-      { label: "Date", value: formatLongDate(estimate.createdAt) },
-      estimate.depositCents > 0 && buildAmountFact(estimate, "Deposit", estimate.depositCents),
-      buildAmountFact(estimate, "Total", estimate.totalCents),
+      {
+        label: "Date",
+        value: formatLongDate(estimate.createdAt),
+        detail: [
+          validUntilDate && `Valid until ${formatLongDate(validUntilDate)}`,
+          estimate.revisedNumber && `Replaces ${estimate.revisedNumber}`,
+        ]
+          .filter(Boolean)
+          .join("\n"),
+      },
+      depositCents > 0 && buildAmountFact(estimate, "Deposit", depositCents),
+      buildAmountFact(estimate, getTotalLabel(estimate), estimate.totalCents),
     ].filter(Boolean),
     sections: [
-      buildLinesSection(estimate),
-      { type: "totals", rows: totalRows.slice(0, -1), highlight, trailingRows: depositRows },
-      { type: "text", heading: "Notes", text: estimate.notes },
+      ...buildLineSections(estimate),
+      buildTotalsSection(estimate),
+      hasOpenOptions(estimate) && buildOptionTotalsSection(estimate),
+      isDepositDue && { ...buildHowToPaySection(profile), heading: "How to pay the deposit" },
+      buildPhotosSection(photos),
+      ...buildTextSections(estimate),
       status !== "declined" && buildAcceptanceSection(estimate),
     ].filter(Boolean),
   };

@@ -7,13 +7,16 @@ import {
   getEventCents,
 } from "../../../invoices/lib/describePaymentEvent.js";
 import { getSettlementStatus, isFullyRefunded } from "../../../invoices/lib/invoiceStatus.js";
+import { getDepositDueCents } from "../../../invoices/lib/jobLines.js";
 import { buildQrSvg } from "../../../invoices/lib/paymentQrCode.js";
+import { getInvoiceTitle } from "../../../profile/lib/documentConventions.js";
 import { buildClientFact } from "./formatting.js";
 import {
   AMOUNT_COLUMN,
   buildAmountFact,
   buildAmountRow,
   buildLinesSection,
+  buildTextSections,
   buildTotalRows,
   formatAmount,
 } from "./pricedContent.js";
@@ -29,8 +32,22 @@ const STAMPS = {
 const getStamp = (invoice) =>
   STAMPS[isFullyRefunded(invoice) ? "refunded" : getSettlementStatus(invoice)] ?? null;
 
+const buildDueFacts = (invoice) => {
+  const depositCents = getDepositDueCents(invoice);
+  const dueText = formatLongDate(invoice.dueDate);
+  return depositCents > 0
+    ? [
+        depositCents < invoice.balanceCents && { label: "Rest due", value: dueText },
+        buildAmountFact(invoice, "Due now", depositCents),
+      ].filter(Boolean)
+    : [
+        { label: "Due", value: dueText },
+        buildAmountFact(invoice, "Balance due", invoice.balanceCents),
+      ];
+};
+
 const buildFacts = (invoice) => {
-  const { status, issueDate, dueDate, payments, parties } = invoice;
+  const { status, issueDate, payments, parties } = invoice;
   const finalPayment = status === "paid" && payments.findLast(({ amountCents }) => amountCents > 0);
   return [
     buildClientFact("Bill to", parties.client),
@@ -40,10 +57,7 @@ const buildFacts = (invoice) => {
           { label: "Paid", value: formatLongDate(finalPayment.date) },
           buildAmountFact(invoice, "Amount paid", invoice.paidCents + invoice.creditCents),
         ]
-      : [
-          { label: "Due", value: formatLongDate(dueDate) },
-          buildAmountFact(invoice, "Balance due", invoice.balanceCents),
-        ]),
+      : buildDueFacts(invoice)),
   ];
 };
 
@@ -63,11 +77,21 @@ const buildTotalsSection = (invoice) => {
           ...listRowsIfNonzero("Refunded, not owed", balanceWriteOffCents - writeOffCents),
           ...listRowsIfNonzero("Written off", -balanceWriteOffCents),
         ];
+  const depositCents = getDepositDueCents(invoice);
   return {
     type: "totals",
     rows: [...buildTotalRows(invoice), ...settlementRows],
-    highlight: buildAmountRow(invoice, "Balance due", Math.max(0, invoice.balanceCents)),
-    trailingRows: listRowsIfNonzero("Credit on your account", creditCents),
+    highlight:
+      depositCents > 0
+        ? buildAmountRow(invoice, "Deposit due now", depositCents)
+        : buildAmountRow(invoice, "Balance due", Math.max(0, invoice.balanceCents)),
+    trailingRows: [
+      ...listRowsIfNonzero(
+        `Rest due ${formatLongDate(invoice.dueDate)}`,
+        depositCents && invoice.balanceCents - depositCents,
+      ),
+      ...listRowsIfNonzero("Credit on your account", creditCents),
+    ],
   };
 };
 
@@ -89,7 +113,7 @@ const buildPaymentsSection = (invoice) => ({
   })),
 });
 
-const buildHowToPaySection = ({ paymentInstructions, paymentLink }) => ({
+export const buildHowToPaySection = ({ paymentInstructions, paymentLink }) => ({
   type: "payment",
   heading: "How to pay",
   isKeptTogether: true,
@@ -110,7 +134,7 @@ const buildInvoiceContent = (invoice, profile) => {
 
   return {
     name: joinDetails(isReceipt ? "Receipt" : documentType, number, parties.client.name),
-    title: "Invoice",
+    title: getInvoiceTitle(parties.business, invoice.taxCents),
     subtitle: joinDetails(number, isReceipt && "Receipt"),
     stamp,
     business: parties.business,
@@ -121,7 +145,7 @@ const buildInvoiceContent = (invoice, profile) => {
       buildTotalsSection(invoice),
       balanceCents > 0 && buildHowToPaySection(profile),
       buildPaymentsSection(invoice),
-      { type: "text", heading: "Notes", text: invoice.notes },
+      ...buildTextSections(invoice),
     ].filter(Boolean),
   };
 };

@@ -1,8 +1,10 @@
 import { formatMoney } from "../../../../helpers/money.js";
-import { formatNumber } from "../../../../helpers/numbers.js";
 import { computeLineCents } from "../../../pricing/lib/computeTotals.js";
+import { formatQuantity } from "../../../pricing/lib/describeLine.js";
+import { listDocumentTexts } from "../../../pricing/lib/documentTexts.js";
 import { listTotalRows } from "../../../pricing/lib/totalRows.js";
 import { getTaxRegion } from "../../../profile/lib/taxRegions.js";
+import { splitDescription } from "../../../savedItems/lib/describeItem.js";
 
 // Shared by invoices and estimates. The currency and the tax label come from the document's parties.
 
@@ -30,17 +32,23 @@ export const buildAmountFact = (pricedDocument, label, cents) => {
 export const buildLinesSection = (pricedDocument) => ({
   type: "table",
   columns: LINE_COLUMNS,
-  rows: pricedDocument.lines.map((line) => ({
-    cells: [
-      pricedDocument.taxPct > 0 && !line.taxable
-        ? `${line.description} (no tax)`
-        : line.description,
-      formatNumber(line.qty),
-      formatAmount(pricedDocument, line.unitPriceCents),
-      formatAmount(pricedDocument, computeLineCents(line)),
-    ],
-  })),
+  rows: pricedDocument.lines.map((line) => {
+    const { title, detail } = splitDescription(line.description);
+    return {
+      cells: [
+        pricedDocument.taxPct > 0 && !line.taxable ? `${title} (no tax)` : title,
+        formatQuantity(line),
+        formatAmount(pricedDocument, line.unitPriceCents),
+        formatAmount(pricedDocument, computeLineCents(line)),
+      ],
+      detail,
+    };
+  }),
 });
+
+/** The notes and the terms. */
+export const buildTextSections = (pricedDocument) =>
+  listDocumentTexts(pricedDocument).map((section) => ({ type: "text", ...section }));
 
 /** From the subtotal to the total. */
 export const buildTotalRows = (pricedDocument) =>

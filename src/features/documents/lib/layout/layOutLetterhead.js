@@ -1,5 +1,6 @@
 import { sumBy } from "../../../../helpers/numbers.js";
 import { getInitials, joinDetails } from "../../../../helpers/text.js";
+import { formatRegistrationNumbers } from "../../../profile/lib/documentConventions.js";
 import { joinLines } from "../content/formatting.js";
 import { LETTERHEAD_TEMPLATE } from "../templates.js";
 import createBlock from "./createBlock.js";
@@ -36,6 +37,7 @@ const layOutLetterhead = (content, context) => {
   const contactLines = [
     joinDetails(business.phone, business.email),
     joinLines(business.address),
+    formatRegistrationNumbers(business),
   ].filter(Boolean);
 
   const textWidth = contentWidth - reservedWidth;

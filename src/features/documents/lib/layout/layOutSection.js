@@ -20,6 +20,7 @@ import {
 const { BODY_TEXT, COLUMN_GAP, PANEL_PADDING, QR_CODE_SIZE } = metrics;
 const RULE_WIDTH = 1;
 const TEXT_BLOCK_LINE_COUNT = 3;
+const DETAIL_BLOCK_LINE_COUNT = 12;
 const PAYMENT_BLOCK_LINE_COUNT = 12;
 
 const splitIntoChunks = (items, chunkSize) =>
@@ -62,14 +63,30 @@ const widenColumns = ({ columns, rows }) =>
 const createTableBlocks = ({ columns, rows }, { contentWidth, theme }) => {
   const firstColumnWidth =
     contentWidth - 2 * theme.tableInset - sumBy(columns, ({ width = 0 }) => width);
-  return rows.map(({ cells, isStrong }) => {
+  return rows.flatMap(({ cells, isStrong, detail }) => {
     const cellViews = cells.map((text, index) => ({ text, width: columns[index].width }));
     const textHeight = estimateTextHeight(cells[0], firstColumnWidth, {
       ...BODY_TEXT,
       isBold: isStrong,
     });
-    const height = textHeight + 2 * metrics.TABLE_ROW_PADDING + RULE_WIDTH;
-    return createBlock(TABLE_ROW_TEMPLATE, { cells: cellViews, isStrong }, height);
+    const createRowBlock = ([firstCell, ...otherCells], lines, titleHeight) =>
+      createBlock(
+        TABLE_ROW_TEMPLATE,
+        { cells: [{ ...firstCell, lines }, ...otherCells], isStrong },
+        titleHeight +
+          lines.length * BODY_TEXT.lineHeight +
+          2 * metrics.TABLE_ROW_PADDING +
+          RULE_WIDTH,
+      );
+    // A long `detail` continues in rows of its own, so that it can break over pages.
+    const [firstLines = [], ...otherChunks] = splitIntoChunks(
+      wrapText(detail, firstColumnWidth, BODY_TEXT),
+      DETAIL_BLOCK_LINE_COUNT,
+    );
+    return [
+      createRowBlock(cellViews, firstLines, textHeight),
+      ...otherChunks.map((lines) => createRowBlock([{}], lines, 0)),
+    ];
   });
 };
 

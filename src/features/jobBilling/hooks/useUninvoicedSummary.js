@@ -1,7 +1,7 @@
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
-import jobApi from "../api/jobApi.js";
+import jobBillingApi from "../api/jobBillingApi.js";
 
 const useUninvoicedSummary = () =>
-  useDatabaseQuery(["uninvoicedSummary"], jobApi.getUninvoicedSummary);
+  useDatabaseQuery(["uninvoicedSummary"], jobBillingApi.getUninvoicedSummary);
 
 export default useUninvoicedSummary;

@@ -1,0 +1,155 @@
+import fc from "fast-check";
+import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
+import { parseInvoiceRow } from "../../src/features/invoices/api/invoiceStore.js";
+import estimateBillingApi from "../../src/features/jobBilling/api/estimateBillingApi.js";
+import jobBillingApi from "../../src/features/jobBilling/api/jobBillingApi.js";
+import jobApi from "../../src/features/jobs/api/jobApi.js";
+import { computeTotals, getPricing } from "../../src/features/pricing/lib/computeTotals.js";
+import { AppError } from "../../src/helpers/errors.js";
+import { sumBy } from "../../src/helpers/numbers.js";
+import createRandom from "../sampleData/createRandom.js";
+import {
+  BILLING_ACTIONS,
+  BILLING_PROFILE,
+  excludeLinkableEstimates,
+  isInForce,
+} from "./billingActions.js";
+import { createTestClient } from "./clientFixtures.js";
+import { createTestServices } from "./testServices.js";
+
+const RUN_COUNT = 15;
+const STEP_COUNT = 90;
+const ACTION_WEIGHTS = {
+  signEstimate: 7,
+  reviseEstimate: 4,
+  quoteJob: 2,
+  completeJob: 2,
+  invoiceJob: 2,
+};
+
+const WEIGHTED_ACTIONS = Object.entries(BILLING_ACTIONS).flatMap(([targetType, actions]) =>
+  Object.entries(actions).flatMap(([name, run]) =>
+    Array(ACTION_WEIGHTS[name] ?? 1).fill({ name, targetType, run }),
+  ),
+);
+
+const readLiveInvoices = async ({ services, clientId }) => {
+  const rows = await services.database.getAll(
+    "SELECT * FROM invoices WHERE clientId = ? AND status != 'void' ORDER BY rowid",
+    [clientId],
+  );
+  return rows.map(parseInvoiceRow);
+};
+
+const listLabelledLines = (invoice, { label }) =>
+  invoice.lines.filter(({ description }) => description.startsWith(label));
+
+const countInvoicesWith = (invoices, record) =>
+  invoices.filter((invoice) => listLabelledLines(invoice, record).length > 0).length;
+
+const listJobs = (model) => model.jobs.filter((job) => !job.isDeleted);
+
+const listSignedBaseCharges = (model, job) =>
+  model.estimates.filter(
+    (estimate) => estimate.jobId === job.id && !estimate.isChangeOrder && isInForce(estimate),
+  );
+
+const expectBilledAsSigned = async (context) => {
+  const { services, clientId, model } = context;
+  const invoices = await readLiveInvoices(context);
+  for (const estimate of model.estimates) {
+    expect(countInvoicesWith(invoices, estimate)).toBeLessThanOrEqual(isInForce(estimate) ? 1 : 0);
+  }
+  for (const job of listJobs(model)) {
+    // The job's own price is never billed beside a signed estimate, or in place of one.
+    expect(
+      countInvoicesWith(invoices, job) + listSignedBaseCharges(model, job).length,
+    ).toBeLessThanOrEqual(1);
+  }
+  for (const invoice of invoices) {
+    const estimates = model.estimates.filter((estimate) => countInvoicesWith([invoice], estimate));
+    const lines = estimates.flatMap((estimate) => listLabelledLines(invoice, estimate));
+    expect(computeTotals({ lines, ...getPricing(invoice) }).totalCents).toBe(
+      sumBy(estimates, ({ totalCents }) => totalCents),
+    );
+  }
+  const { creditCents } = await invoiceApi.getClientBalance(services, clientId);
+  expect(sumBy(invoices, ({ paidCents }) => paidCents) + creditCents).toBe(
+    await services.database.getValue(
+      "SELECT coalesce(sum(amountCents), 0) FROM payments WHERE clientId = ?",
+      [clientId],
+    ),
+  );
+  return invoices;
+};
+
+const expectEverythingBillable = async (context) => {
+  const { services, model } = context;
+  for (const { id, isCancelled } of listJobs(model)) {
+    if (isCancelled) await jobApi.restoreJob(services, id);
+    await excludeLinkableEstimates(services, [id]);
+    await jobBillingApi.invoiceJob(services, id);
+  }
+  const estimates = model.estimates.filter(isInForce);
+  for (const { id, jobId } of estimates)
+    if (!jobId) await estimateBillingApi.convertEstimate(services, id);
+
+  const invoices = await expectBilledAsSigned(context);
+  const pricedJobs = listJobs(model).filter(
+    (job) => listSignedBaseCharges(model, job).length === 0,
+  );
+  for (const record of [...estimates, ...pricedJobs])
+    expect(countInvoicesWith(invoices, record)).toBe(1);
+  expect(await jobBillingApi.getUninvoicedSummary(services)).toEqual({
+    jobCount: 0,
+    totalCents: 0,
+  });
+};
+
+test("random quoting and invoicing bills each piece of work once, as it was last signed", async () => {
+  const services = await createTestServices({ profile: BILLING_PROFILE, isPro: true });
+  const acceptedActionNames = new Set();
+
+  await fc.assert(
+    fc.asyncProperty(fc.noShrink(fc.noBias(fc.nat())), async (seed) => {
+      const { pickItem } = createRandom(seed, 0);
+      const model = { jobs: [], estimates: [] };
+      const context = {
+        services,
+        clientId: await createTestClient(services, { name: `Client ${seed}` }),
+        model,
+        pickItem,
+      };
+      await BILLING_ACTIONS.none.scheduleJob(context);
+      let invoices = [];
+      for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
+        const { name, targetType, run } = pickItem(WEIGHTED_ACTIONS);
+        const target = pickItem(
+          {
+            none: [{}],
+            job: listJobs(model),
+            unsignedEstimate: model.estimates.filter(
+              ({ isSigned, isDeleted }) => !isSigned && !isDeleted,
+            ),
+            signedEstimate: model.estimates.filter(
+              ({ isSigned, isSuperseded }) => isSigned && !isSuperseded,
+            ),
+            invoice: invoices,
+          }[targetType],
+        );
+        if (!target) continue;
+        try {
+          await run(context, target);
+          acceptedActionNames.add(name);
+        } catch (error) {
+          // A client's signature must never be rejected.
+          if (!(error instanceof AppError) || name === "signEstimate") throw error;
+        }
+        invoices = await expectBilledAsSigned(context);
+      }
+      await expectEverythingBillable(context);
+    }),
+    { numRuns: RUN_COUNT },
+  );
+  expect(acceptedActionNames).toEqual(new Set(WEIGHTED_ACTIONS.map(({ name }) => name)));
+}, 120_000);

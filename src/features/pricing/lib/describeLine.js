@@ -1,0 +1,22 @@
+import { formatNumber } from "../../../helpers/numbers.js";
+import { formatCount, joinDetails } from "../../../helpers/text.js";
+import { splitDescription } from "../../savedItems/lib/describeItem.js";
+import { MINUTES_PER_HOUR } from "./computeTotals.js";
+
+const joinWords = (...words) => words.filter(Boolean).join(" ");
+
+/** "2", "2,400 sq ft", "1.5 hours" or "3 h 20 min" */
+export const formatQuantity = ({ qty, durationMinutes, unit }) => {
+  if (!durationMinutes)
+    return unit === "hour" ? formatCount(qty, unit) : joinWords(formatNumber(qty), unit);
+  const hours = Math.floor(durationMinutes / MINUTES_PER_HOUR);
+  const minutes = durationMinutes % MINUTES_PER_HOUR;
+  return joinWords(hours && `${formatNumber(hours)} h`, minutes && `${minutes} min`);
+};
+
+/** The `title` and `subtitle` of a line's row. `notes` follow its quantity and unit price. */
+export const describeLine = (line, formatAmount, ...notes) => {
+  const { title, detail } = splitDescription(line.description);
+  const priceText = `${formatQuantity(line)} × ${formatAmount(line.unitPriceCents)}`;
+  return { title, subtitle: [detail, joinDetails(priceText, ...notes)].filter(Boolean).join("\n") };
+};

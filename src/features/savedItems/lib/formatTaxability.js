@@ -1,1 +1,0 @@
-export const formatTaxability = ({ taxable }) => (taxable ? "Taxable" : "No tax");
