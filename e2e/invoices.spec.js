@@ -177,11 +177,12 @@ test("an overpayment becomes credit, which is applied and then refunded", async 
   await expectAmountRow(app, "Refunded, not owed", "$25.00");
   await expectAmountRow(app, "Balance", "$0.00");
 
-  await app.tap(/Moved to INV-0002/);
-  await expect(app.getButton("Check Jan 7 · credit from INV-0001 $30.00")).toBeVisible();
+  await app.tap("Check Jan 7 · Part of one $250.00 payment $220.00");
+  await app.tap("INV-0002 Jan 7 · Credit used $30.00");
+  await expect(app.getButton(/^Credit used.*From one \$250\.00 payment.*\$30\.00$/)).toBeVisible();
 });
 
-test("a check with a tip is corrected, then bounces", async ({ app }) => {
+test("a check with a tip is corrected, then deleted", async ({ app }) => {
   await app.launch();
   await app.navigate("InvoiceDetail", { invoiceId: await createIssuedAppInvoice(app) });
   await recordPayment(app, "120", "Check");
@@ -191,10 +192,11 @@ test("a check with a tip is corrected, then bounces", async ({ app }) => {
   await app.fill("Amount", "220");
   await app.tap("Save payment");
   await app.tap("Add as tip");
+  await app.tap("Back");
   await expectAmountRow(app, "Tip", "$20.00");
 
   await app.tap(/^Check Jan 7/);
-  await app.tap(/^Delete payment/);
+  await app.chooseMenuAction(/^Delete payment/);
   await app.tap("Delete");
   await expectAmountRow(app, "Balance", "$200.00");
   await expect(app.getText("Issued")).toBeVisible();
@@ -236,7 +238,7 @@ test("one invoice bills a month of jobs, and voiding it frees them", async ({ ap
   await expect(app.getText("Driveway wash (Dec 22, 2026)")).toBeVisible();
   await app.tap("Issue");
   await app.tap("Back");
-  await expectAmountRow(app, "Balance", "$450.00");
+  await expectAmountRow(app, "Owes you", "$450.001 invoice");
   await expect(app.getButton("Invoice 1 completed visit")).toBeVisible();
 
   await app.tap(/^INV-0001/);
@@ -244,7 +246,7 @@ test("one invoice bills a month of jobs, and voiding it frees them", async ({ ap
   await app.tap("Void");
   await app.tap("Back");
   await expect(app.getButton("Invoice 3 completed visits")).toBeVisible();
-  await expectAmountRow(app, "Balance", "$0.00");
+  await expectAmountRow(app, "Owes you", "$0.00No open invoice");
 });
 
 test("a new invoice offers the client's completed jobs, and asks only about typed lines", async ({

@@ -4,6 +4,7 @@ import replaceAllData from "../../src/features/backup/api/replaceAllData.js";
 import planApi from "../../src/features/plan/api/planApi.js";
 import { updateProfileRow } from "../../src/features/profile/api/profileRows.js";
 import { insertDueJobs } from "../../src/features/recurrence/api/generateJobs.js";
+import createAccountRecords from "./createAccountRecords.js";
 import { DATA_SETS } from "./dataSets.js";
 import { writeSampleMedia } from "./images/sampleMedia.js";
 import insertSampleRows from "./insertSampleRows.js";
@@ -35,6 +36,7 @@ const sampleDataApi = {
       await updateProfileRow(transaction, result.counters);
       await insertDueJobs(services, transaction);
     });
+    Object.assign(result.ids, await createAccountRecords(services));
     await backupApi.markBackupSaved(services, services.clock.getNow());
     return result.ids;
   },

@@ -1,4 +1,4 @@
-import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
+import exportHistoryApi from "../../src/features/exportHistory/api/exportHistoryApi.js";
 import estimateBillingApi from "../../src/features/jobBilling/api/estimateBillingApi.js";
 import markupApi from "../../src/features/markup/api/markupApi.js";
 import photoApi from "../../src/features/photos/api/photoApi.js";
@@ -11,7 +11,12 @@ import { createTestClient } from "./clientFixtures.js";
 import { createSignedTestEstimate } from "./estimateFixtures.js";
 import { createTestExpense } from "./expenseFixtures.js";
 import { createPhotoFile } from "./imageFixtures.js";
-import { buildLine, createIssuedTestInvoice, recordTestPayment } from "./invoiceFixtures.js";
+import {
+  buildLine,
+  createIssuedTestInvoice,
+  recordTestPayment,
+  recordUndoneWriteOff,
+} from "./invoiceFixtures.js";
 import { createCompletedTestJob } from "./jobFixtures.js";
 import { createScheduleRecords } from "./scheduleFixtures.js";
 import { TEST_SIGNATURE } from "./signatureFixtures.js";
@@ -65,10 +70,11 @@ export const createTestBusiness = async (services) => {
 
   const invoiceId = await createIssuedTestInvoice(services, { clientId, jobId, taxPct: 9.975 });
   await recordTestPayment(services, invoiceId, 5_000);
-  await invoiceApi.writeOffBalance(services, invoiceId);
   const estimateId = await createSignedTestEstimate(services, { clientId });
   const draftInvoiceId = await estimateBillingApi.convertEstimate(services, estimateId);
   await estimateBillingApi.excludeJobs(services, estimateId);
+  await recordUndoneWriteOff(services, invoiceId);
+  await exportHistoryApi.recordExport(services, 2025, {});
   await createTestTrip(services, { jobId, miles: 12.3 });
   await createTestExpense(services, {
     jobId,
@@ -79,7 +85,6 @@ export const createTestBusiness = async (services) => {
   const rowsByTable = {
     timeEntries: { id: "hour", jobId, startedAt: createdAt - 3_600_000, endedAt: createdAt },
     jobProblems: { id: "crack", jobId, kind: "damage", createdAt },
-    taxExports: { year: 2026, exportedAt: createdAt, figuresJson: "{}" },
     odometerReadings: { year: 2027, startMiles: 41_200 },
     mediaFiles: { fileName: "empty.jpg", byteCount: 0, crc32: 0, sha256: "" },
   };

@@ -1,5 +1,6 @@
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
 import paymentApi from "../../src/features/invoices/api/paymentApi.js";
+import { MS_PER_DAY } from "../../src/helpers/dates.js";
 import { createAppClient, createTestClient } from "./clientFixtures.js";
 import { TEST_DATE } from "./testData.js";
 
@@ -38,6 +39,13 @@ export const recordTestPayment = (services, invoiceId, amountCents, overrides) =
 
 export const recordTestRefund = (services, invoiceId, amountCents, overrides) =>
   paymentApi.recordRefund(services, invoiceId, buildPaymentInput(amountCents, overrides));
+
+/** Writes off the balance and undoes that a day later, which leaves both events and the balance. */
+export const recordUndoneWriteOff = async (services, invoiceId) => {
+  await invoiceApi.writeOffBalance(services, invoiceId);
+  const clock = { getNow: () => services.clock.getNow() + MS_PER_DAY };
+  await invoiceApi.undoWriteOff({ ...services, clock }, invoiceId);
+};
 
 /** createIssuedTestInvoice through the AppDriver of an end-to-end test. */
 export const createIssuedAppInvoice = async (app, overrides = {}) => {

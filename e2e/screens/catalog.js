@@ -1,3 +1,4 @@
+import accountScenarios from "./accountScenarios.js";
 import emptyScenarios from "./emptyScenarios.js";
 import longTextScenarios from "./longTextScenarios.js";
 import mileageScenarios from "./mileageScenarios.js";
@@ -13,6 +14,7 @@ const SCENARIOS = {
   ...emptyScenarios,
   ...workScenarios,
   ...moneyScenarios,
+  ...accountScenarios,
   ...mileageScenarios,
   ...longTextScenarios,
 };

@@ -20,7 +20,7 @@ const invoices = {
     void: buildInvoiceState(ids.voidInvoiceId),
     menu: buildInvoiceState(ids.paidInvoiceId, "More actions"),
     "payment-sheet": buildInvoiceState(partlyPaidInvoiceId, "Record payment"),
-    "payment-menu": buildInvoiceState(partlyPaidInvoiceId, /^(Cash|Zelle|Venmo|Check|Card)/),
+    payment: buildInvoiceState(partlyPaidInvoiceId, /^(Cash|Zelle|Venmo|Check|Card)/),
     "refund-sheet": buildInvoiceState(ids.paidInvoiceId, "More actions", "Record refund"),
     "reminder-sheet": buildInvoiceState(overdueInvoiceId, "Send reminder"),
     editor: [ROUTES.INVOICE_EDITOR, { invoiceId: draftInvoiceId }],

@@ -56,6 +56,13 @@ const STACK_ROUTES = {
   [ROUTES.INVOICE_LIST]: {
     getComponent: () => require("../app/invoices/InvoiceListScreen.js").default,
   },
+  [ROUTES.PAYMENT_DETAIL]: {
+    getComponent: () => require("../app/invoices/PaymentDetailScreen.js").default,
+  },
+  [ROUTES.RECEIVABLES]: {
+    getComponent: () => require("../app/money/ReceivablesScreen.js").default,
+  },
+  [ROUTES.STATEMENT]: { getComponent: () => require("../app/money/StatementScreen.js").default },
   [ROUTES.JOB_BILLING]: {
     getComponent: () => require("../app/invoices/JobBillingScreen.js").default,
   },

@@ -10,6 +10,8 @@ const useRecordNavigation = () => {
       openClient: (clientId) => navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId }),
       openJob: (jobId) => navigation.navigate(ROUTES.JOB_DETAIL, { jobId }),
       openInvoice: (invoiceId) => navigation.navigate(ROUTES.INVOICE_DETAIL, { invoiceId }),
+      openPayment: (paymentId) => navigation.navigate(ROUTES.PAYMENT_DETAIL, { paymentId }),
+      openStatement: (clientId) => navigation.navigate(ROUTES.STATEMENT, { clientId }),
       openEstimate: (estimateId) => navigation.navigate(ROUTES.ESTIMATE_DETAIL, { estimateId }),
       openExpense: (expenseId) => navigation.navigate(ROUTES.EXPENSE_FORM, { expenseId }),
       openTrip: (tripId) => navigation.navigate(ROUTES.TRIP_FORM, { tripId }),

@@ -12,6 +12,7 @@ export const createRouteRecords = async (services) => {
     ...ids,
     estimateId: await createTestEstimate(services, { clientId }),
     pairId: await services.database.getValue("SELECT pairId FROM photos"),
+    paymentId: await services.database.getValue("SELECT id FROM payments"),
     tripId: await services.database.getValue("SELECT id FROM trips"),
     expenseId: await services.database.getValue("SELECT id FROM expenses"),
   };
@@ -57,6 +58,9 @@ export const ROUTE_CASES = {
     getParams: ({ draftInvoiceId }) => ({ invoiceId: draftInvoiceId }),
   },
   [ROUTES.INVOICE_LIST]: createCase("INV-0001", "clientId"),
+  [ROUTES.PAYMENT_DETAIL]: createCase("INV-0001", "paymentId"),
+  [ROUTES.RECEIVABLES]: createCase(/A&B/),
+  [ROUTES.STATEMENT]: createCase("Invoice INV-0001", "clientId"),
   [ROUTES.JOB_BILLING]: createCase(/Gutter clean/, "clientId"),
   [ROUTES.ESTIMATE_DETAIL]: createCase("EST-0002", "estimateId"),
   [ROUTES.ESTIMATE_EDITOR]: createCase("Driveway wash", "estimateId"),

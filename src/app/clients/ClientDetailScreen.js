@@ -25,7 +25,7 @@ import ROUTES from "../../routes/routeNames.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
 
 const ClientDetail = ({ client }) => {
-  const { openJobBilling } = useRecordNavigation();
+  const { openJobBilling, openStatement } = useRecordNavigation();
   const navigation = useNavigation();
   const { id: clientId, isArchived } = client;
   const { archiveAction, unarchiveAction, deleteAction } = useClientActions(client);
@@ -76,7 +76,11 @@ const ClientDetail = ({ client }) => {
           />
         ) : null}
         <ClientContactCard client={client} />
-        <ClientBalanceCard clientId={clientId} onBillJobs={openJobBilling} />
+        <ClientBalanceCard
+          clientId={clientId}
+          onBillJobs={openJobBilling}
+          onOpenStatement={openStatement}
+        />
         {client.notes ? (
           <Section title="Notes">
             <Card>

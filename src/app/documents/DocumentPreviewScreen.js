@@ -10,12 +10,18 @@ import {
 } from "../../features/documents/index.js";
 import { FREE_QUOTAS } from "../../features/plan/index.js";
 
-const SCREEN_TITLES = { report: "Job report", invoice: "Invoice PDF", estimate: "Estimate PDF" };
+const SCREEN_TITLES = {
+  report: "Job report",
+  invoice: "Invoice PDF",
+  estimate: "Estimate PDF",
+  statement: "Statement PDF",
+};
 
-const formatFreePlanNote = ({ themeName, remainingPdfCount, isPdfCreated }) => {
+const formatFreePlanNote = ({ type, themeName, remainingPdfCount, isPdfCreated }) => {
   if (isPdfCreated) return "Sharing this PDF again is free.";
   if (!isThemeAvailable(themeName, false))
     return `Sharing in ${THEMES[themeName].label} needs Pro.`;
+  if (type === "statement") return "Statements don't count toward your free PDFs.";
   return `${remainingPdfCount} of ${FREE_QUOTAS.pdfs} free PDFs left this month.`;
 };
 
@@ -32,7 +38,7 @@ const LoadedPreview = ({ type, id, preview }) => {
           <ThemePicker value={themeName} isPro={isPro} onChange={setThemeName} />
           {isPro ? null : (
             <AppText variant="caption" color="textMuted" isCentered>
-              {formatFreePlanNote({ themeName, remainingPdfCount, isPdfCreated })}
+              {formatFreePlanNote({ type, themeName, remainingPdfCount, isPdfCreated })}
             </AppText>
           )}
           <Button label="Share PDF" icon="share-outline" isPending={isPending} onPress={run} />

@@ -7,6 +7,7 @@ import {
 } from "../../components/index.js";
 import {
   ArchiveContents,
+  ExportChangeNotice,
   ExportChecklist,
   SalesTaxSection,
   TaxHero,
@@ -39,6 +40,7 @@ const TaxExportScreen = ({ navigation, route }) => {
               value={summary.year}
               onChange={(year) => navigation.setParams({ year })}
             />
+            <ExportChangeNotice summary={summary} />
             <TaxHero summary={summary} />
             <ExportChecklist summary={summary} />
             <TaxPeriodsSection summary={summary} />

@@ -25,7 +25,7 @@ import ROUTES from "../../routes/routeNames.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
 
 const InvoiceDetail = ({ invoice }) => {
-  const { openClient } = useRecordNavigation();
+  const { openClient, openPayment } = useRecordNavigation();
   const navigation = useNavigation();
   const actions = useInvoiceActions(invoice);
   const isDraft = invoice.status === "draft";
@@ -40,7 +40,7 @@ const InvoiceDetail = ({ invoice }) => {
       title={invoice.number ?? "Draft invoice"}
       actions={[
         { icon: "share-outline", label: "Share PDF", onPress: actions.shareAction.run },
-        !isVoid && {
+        {
           icon: "ellipsis-horizontal",
           label: "More actions",
           onPress: actions.menuAction.run,
@@ -56,13 +56,10 @@ const InvoiceDetail = ({ invoice }) => {
         <CreditBanner invoice={invoice} />
         {!isDraft && invoice.balanceCents > 0 && (
           <RowGroup>
-            <SendReminderRow
-              invoice={invoice}
-              onEditClient={(clientId) => navigation.navigate(ROUTES.CLIENT_FORM, { clientId })}
-            />
+            <SendReminderRow invoice={invoice} />
           </RowGroup>
         )}
-        <PaymentsSection invoice={invoice} />
+        <PaymentsSection invoice={invoice} onPress={openPayment} />
         <Section title="Line items" action={isVoid || isPricingLocked(invoice) ? null : editAction}>
           <LineItemsCard document={invoice} />
         </Section>

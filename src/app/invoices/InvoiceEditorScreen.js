@@ -1,8 +1,10 @@
 import { QueryBoundary } from "../../components/index.js";
+import { confirmExportedYearChange } from "../../features/exportHistory/index.js";
 import {
   getInvoiceValues,
   invoiceApi,
   isPricingLocked,
+  listEditedDates,
   PRICING_LOCKED_MESSAGE,
   useInvoice,
 } from "../../features/invoices/index.js";
@@ -66,6 +68,8 @@ const SavedInvoiceForm = ({ navigation, invoiceId }) => {
           notice={isPricingLocked(invoice) ? PRICING_LOCKED_MESSAGE : null}
           defaultValues={{ ...getInvoiceValues(invoice), isUpdatingParties: true }}
           onSubmit={async (services, values) => {
+            if (!(await confirmExportedYearChange(services, listEditedDates(invoice, values))))
+              return;
             await invoiceApi.updateInvoice(services, invoiceId, values);
             navigation.goBack();
           }}

@@ -9,7 +9,7 @@ import useRecordNavigation from "../../routes/useRecordNavigation.js";
 
 /** Every invoice of one client. */
 const InvoiceListScreen = ({ navigation, route }) => {
-  const { openInvoice, openJobBilling } = useRecordNavigation();
+  const { openInvoice, openJobBilling, openStatement } = useRecordNavigation();
   const renderInvoice = useCallback(
     ({ item }) => <InvoiceCard invoice={item} hasClientName={false} onPress={openInvoice} />,
     [openInvoice],
@@ -21,7 +21,13 @@ const InvoiceListScreen = ({ navigation, route }) => {
       <PagedList
         query={useInvoices({ clientId })}
         renderItem={renderInvoice}
-        header={<ClientBalanceCard clientId={clientId} onBillJobs={openJobBilling} />}
+        header={
+          <ClientBalanceCard
+            clientId={clientId}
+            onBillJobs={openJobBilling}
+            onOpenStatement={openStatement}
+          />
+        }
         emptyState={
           <EmptyState
             icon="receipt-outline"

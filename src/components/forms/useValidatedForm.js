@@ -20,7 +20,7 @@ const useValidatedForm = ({ schema, defaultValues, onSubmit }) => {
     try {
       await onSubmit(services, values);
     } catch (error) {
-      if (!error.field || !Object.hasOwn(form.getValues(), error.field)) throw error;
+      if (!error.field || !Object.hasOwn(form.getValues(), error.field.split(".")[0])) throw error;
       form.setError(error.field, { message: error.userMessage }, { shouldFocus: true });
     } finally {
       isSubmittingRef.current = false;

@@ -7,3 +7,4 @@ export { default as TaxPeriodsSection } from "./components/TaxPeriodsSection.js"
 export { default as TaxYearTotals } from "./components/TaxYearTotals.js";
 export { default as useTaxExportAction } from "./hooks/useTaxExportAction.js";
 export { default as useTaxSummary } from "./hooks/useTaxSummary.js";
+export { default as ExportChangeNotice } from "./components/ExportChangeNotice.js";

@@ -85,10 +85,11 @@ const indexesSql = `
     WHERE status = 'void';
   CREATE INDEX invoicesForSearch ON invoices (createdAt, clientId, searchText);
   CREATE INDEX invoicesByJob ON invoices (jobId);
-  CREATE INDEX invoicesByIssueDate ON invoices (issueDate);
+  CREATE INDEX invoicesByIssueDate ON invoices (issueDate, clientId, totalCents, tipCents);
+  CREATE INDEX voidInvoicesByClient ON invoices (clientId, voidDate) WHERE voidDate IS NOT NULL;
   CREATE INDEX invoicesBySequence ON invoices (numberPrefix, sequenceNo);
   CREATE INDEX openInvoices ON invoices (dueDate, balanceCents, status) WHERE ${IS_OPEN_SQL};
-  CREATE INDEX invoiceBalancesByClient ON invoices (clientId, balanceCents)
+  CREATE INDEX invoiceBalancesByClient ON invoices (clientId, balanceCents, dueDate)
     WHERE balanceCents != 0 AND status != 'draft';
 
   CREATE VIEW invoiceListItems AS

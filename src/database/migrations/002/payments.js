@@ -65,11 +65,13 @@ const indexesSql = `
 
   CREATE INDEX allocationsByPayment ON paymentAllocations (paymentId);
   CREATE INDEX allocationsByInvoice ON paymentAllocations (invoiceId);
-  CREATE INDEX allocationsByClient ON paymentAllocations (clientId);
+  CREATE INDEX allocationsByClient ON paymentAllocations (clientId, date);
   CREATE INDEX allocationsByRefund ON paymentAllocations (refundId) WHERE refundId IS NOT NULL;
   -- It covers the sums of Insights and of the tax periods.
   CREATE INDEX allocationsByDate
     ON paymentAllocations (date, amountCents, taxCents, tipCents, taxableCents, clientId);
+
+  CREATE INDEX writeOffsByDate ON invoiceWriteOffs (date);
 
   CREATE VIEW incomeEvents AS
     SELECT date, sequenceNo, kind, clientId, invoiceId, paymentId, amountCents, taxCents, tipCents,

@@ -45,6 +45,17 @@ const contactApi = {
       `This phone has no mail app set up. The address is ${email}.`,
     ),
 
+  /** Opens `message`, `{ subject, body }`, as a text (`channel` "phone") or an email ("email"). */
+  openMessage: async (services, client, channel, message) => {
+    if (!client[channel]) {
+      throw new AppError("MISSING_CONTACT", `The client has no value for channel (${channel})`, {
+        userMessage: "Add a phone number or email to this client first.",
+      });
+    }
+    if (channel === "email") await contactApi.openEmail(services, client.email, message);
+    else await contactApi.openTextMessage(services, client.phone, message.body);
+  },
+
   openDirections: (services, address) =>
     openExternalApp(
       services,

@@ -40,7 +40,10 @@ const buildPreview = async (services, { content, photos }) => {
   };
 };
 
-/** A request is `{ type, id }`, where `type` is "report" (of a job), "invoice" or "estimate". */
+/**
+ * A request is `{ type, id }`, where `type` is "report" (of a job), "invoice", "estimate" or
+ * "statement". A statement's `id` is `{ clientId, period }`, and it consumes no quota.
+ */
 const documentApi = {
   /** Free in every theme. Resolves to null when the record is deleted. */
   getPreview: async (services, request) => {
@@ -55,16 +58,17 @@ const documentApi = {
   },
 
   /** Resolves to the reason why the plan rejects a PDF in `themeName`, or to null. */
-  getUpgradeReason: async (services, themeName) => {
+  getUpgradeReason: async (services, themeName, type) => {
     const { database } = services;
-    if ((await readRemainingMonthlyQuota(services, database, "pdfs")) === 0) return "pdfs";
+    const remainingCount = await readRemainingMonthlyQuota(services, database, "pdfs");
+    if (type !== "statement" && remainingCount === 0) return "pdfs";
     return isThemeAvailable(themeName, await readIsPro(services, database)) ? null : "themes";
   },
 
   /** Resolves to the file's URI. The quota is checked first, and consumed only on success. */
   createPdf: async (services, request, { signal, onProgress = () => {} } = {}) => {
     const themeName = parseInput(themeNameSchema.default(FREE_THEME_NAME), request.themeName);
-    const upgradeReason = await documentApi.getUpgradeReason(services, themeName);
+    const upgradeReason = await documentApi.getUpgradeReason(services, themeName, request.type);
     if (upgradeReason) throw createUpgradeError(upgradeReason);
 
     const source = await readDocument(services, request);
@@ -75,7 +79,7 @@ const documentApi = {
 
     await services.database.runTransaction(async (transaction) => {
       await requireTheme(services, transaction, themeName);
-      await consumeMonthlyQuota(services, transaction, "pdfs");
+      if (request.type !== "statement") await consumeMonthlyQuota(services, transaction, "pdfs");
     });
     return uri;
   },

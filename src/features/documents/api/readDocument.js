@@ -6,9 +6,11 @@ import { flattenPhotos } from "../../photos/lib/groupPhotos.js";
 import { readCurrentParties } from "../../pricing/api/parties.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import signOffApi from "../../signOff/api/signOffApi.js";
+import statementApi from "../../statements/api/statementApi.js";
 import buildEstimateContent from "../lib/content/buildEstimateContent.js";
 import buildInvoiceContent from "../lib/content/buildInvoiceContent.js";
 import buildReportContent from "../lib/content/buildReportContent.js";
+import buildStatementContent from "../lib/content/buildStatementContent.js";
 
 const readReport = async (services, jobId) => {
   const job = await jobApi.getJob(services, jobId);
@@ -37,7 +39,20 @@ const readEstimate = async (services, id) => {
   return estimate && { content: buildEstimateContent(estimate, profile, photos), photos };
 };
 
-const READERS = { report: readReport, invoice: readInvoice, estimate: readEstimate };
+const readStatement = async (services, request) => {
+  const statement = await statementApi.getStatement(services, request);
+  if (!statement) return null;
+  const parties = await readCurrentParties(services.database, request.clientId);
+  const profile = await readProfile(services.database);
+  return { content: buildStatementContent({ ...statement, ...parties }, profile), photos: [] };
+};
+
+const READERS = {
+  report: readReport,
+  invoice: readInvoice,
+  estimate: readEstimate,
+  statement: readStatement,
+};
 
 /** Resolves to `{ content, photos }`, or to null when the record is deleted. */
 const readDocument = (services, { type, id }) => READERS[type](services, id);

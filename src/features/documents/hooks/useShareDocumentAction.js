@@ -27,7 +27,11 @@ const confirmPhotos = async (services, { type, id }) =>
 /** Resolves to the PDF's URI, or to null when the user declines a confirmation or the upgrade. */
 const createPdfWithProgress = async (services, request) => {
   if (!(await confirmPhotos(services, request))) return null;
-  const upgradeReason = await documentApi.getUpgradeReason(services, request.themeName);
+  const upgradeReason = await documentApi.getUpgradeReason(
+    services,
+    request.themeName,
+    request.type,
+  );
   if (upgradeReason && !(await showUpgradeSheet(upgradeReason))) return null;
   return runWithProgress("Making your PDF", (options) =>
     documentApi.createPdf(services, request, options),

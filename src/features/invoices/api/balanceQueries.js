@@ -18,13 +18,34 @@ export const CLIENT_BALANCES_SQL = `(
     UNION ALL SELECT clientId, -creditCents FROM payments WHERE creditCents != 0)
   GROUP BY clientId)`;
 
-/** `owedCents` includes the debt that a returned payment left. */
-export const readClientBalance = (executor, clientId) =>
+/**
+ * Sums the open invoices, credit and debt that meet `conditionSql`. Its first parameter is today.
+ * `debtCents`, which a returned payment left, is part of `owedCents`.
+ */
+export const buildAccountsSql = (conditionSql) => `
+  SELECT clientId, coalesce(sum(cents), 0) AS balanceCents,
+    coalesce(sum(max(cents, 0)), 0) AS owedCents, coalesce(sum(max(-cents, 0)), 0) AS creditCents,
+    coalesce(sum(max(cents, 0)) FILTER (WHERE dueDate IS NULL), 0) AS debtCents,
+    coalesce(sum(cents) FILTER (WHERE dueDate < ?), 0) AS overdueCents,
+    count(dueDate) AS invoiceCount, min(dueDate) AS firstDueDate
+  FROM (SELECT clientId, balanceCents AS cents, dueDate FROM invoices
+        WHERE ${conditionSql} AND ${HAS_BALANCE_SQL}
+        UNION ALL SELECT clientId, -creditCents, NULL FROM payments
+        WHERE ${conditionSql} AND creditCents != 0)`;
+
+/** A row of buildAccountsSql. `hasHistory` is true once the client was invoiced or has paid. */
+export const readClientAccount = (executor, clientId, today) =>
   executor.getFirst(
-    `SELECT coalesce(sum(balanceCents), 0) AS balanceCents,
-       coalesce(sum(max(balanceCents, 0)), 0) AS owedCents,
-       coalesce(sum(max(-balanceCents, 0)), 0) AS creditCents
-     FROM (SELECT balanceCents FROM invoices WHERE clientId = ? AND ${HAS_BALANCE_SQL}
-           UNION ALL SELECT -creditCents FROM payments WHERE clientId = ? AND creditCents != 0)`,
-    [clientId, clientId],
+    `SELECT *, EXISTS (SELECT 1 FROM payments WHERE clientId = ?)
+       OR EXISTS (SELECT 1 FROM invoices WHERE clientId = ? AND status != 'draft') AS hasHistory
+     FROM (${buildAccountsSql("clientId = ?")})`,
+    [clientId, clientId, today, clientId, clientId],
+  );
+
+/** The client's open invoices, by due date. */
+export const readOpenInvoices = (executor, clientId) =>
+  executor.getAll(
+    `SELECT id, number, issueDate, dueDate, totalCents, balanceCents FROM invoices
+     WHERE clientId = ? AND ${HAS_BALANCE_SQL} ORDER BY dueDate, issuedAt, sequenceNo`,
+    [clientId],
   );

@@ -8,7 +8,7 @@ import { invoiceSchema } from "../lib/invoiceSchema.js";
 import { assertVoidable, getDisplayStatus, getDraftDueDate } from "../lib/invoiceStatus.js";
 import { readDepositCents } from "./invoiceJobRows.js";
 import { assertNotFuture } from "../lib/paymentSchema.js";
-import { readClientBalance } from "./balanceQueries.js";
+import { readClientAccount } from "./balanceQueries.js";
 import { readInvoiceContext, readInvoicePage, readInvoiceSummary } from "./invoiceQueries.js";
 import {
   insertInvoice,
@@ -54,8 +54,8 @@ const invoiceApi = {
     const invoice = await invoiceApi.getInvoice(services, invoiceId);
     if (!invoice) return null;
     const context = await readInvoiceContext(services.database, invoice);
-    const { creditCents } = await readClientBalance(services.database, invoice.clientId);
-    return { ...invoice, ...context, clientCreditCents: creditCents };
+    const { creditCents, debtCents } = await readClientAccount(services.database, invoice.clientId);
+    return { ...invoice, ...context, clientCreditCents: creditCents, clientDebtCents: debtCents };
   },
 
   /** `options` is `{ limit, offset, filter?, clientId?, jobId? }`. */
@@ -64,11 +64,24 @@ const invoiceApi = {
 
   getSummary: ({ database, clock }) => readInvoiceSummary(database, toLocalDate(clock.getNow())),
 
-  getClientBalance: ({ database }, clientId) => readClientBalance(database, clientId),
+  getClientBalance: async ({ database }, clientId) => {
+    const { balanceCents, owedCents, creditCents } = await readClientAccount(database, clientId);
+    return { balanceCents, owedCents, creditCents };
+  },
 
   /** A job that is already billed is rejected unless `input.isExtras` is true. */
   createInvoice: (services, input) =>
     services.database.runTransaction((transaction) => insertInvoice(services, transaction, input)),
+
+  /** Resolves to a new draft with the same client, lines and notes. It bills no job and has no tip. */
+  duplicateInvoice: (services, invoiceId) =>
+    services.database.runTransaction(async (transaction) => {
+      const { tipCents, issueDate, dueDate, ...values } = getInvoiceValues(
+        await requireInvoice(transaction, invoiceId),
+      );
+      const lines = values.lines.map(({ source, ...line }) => line);
+      return insertInvoice(services, transaction, { ...values, lines });
+    }),
 
   /** Omitted fields keep their values. A null `dueDate` returns a draft to the default terms. */
   updateInvoice: (services, invoiceId, input) =>

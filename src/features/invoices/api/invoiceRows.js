@@ -3,6 +3,7 @@ import { buildSearchText } from "../../../helpers/searchText.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { readCurrentParties } from "../../pricing/api/parties.js";
 import readClientDefaults from "../../pricing/api/readClientDefaults.js";
+import { readIsNumberUsed } from "../../profile/api/invoiceNumbers.js";
 import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js";
 import formatInvoiceNumber from "../../profile/lib/formatInvoiceNumber.js";
 import { findById, upsertRecord } from "../lib/account/ledger.js";
@@ -24,7 +25,7 @@ const allocateInvoiceNumber = async (transaction, profile) => {
   // Another prefix can have produced the same string: "A1" with 1, and "A" with 11.
   for (let sequenceNo = profile.nextInvoiceNo; ; sequenceNo += 1) {
     const number = formatInvoiceNumber({ ...profile, nextInvoiceNo: sequenceNo });
-    if (await transaction.getValue("SELECT 1 FROM invoices WHERE number = ?", [number])) continue;
+    if (await readIsNumberUsed(transaction, number)) continue;
     await updateProfileRow(transaction, { nextInvoiceNo: sequenceNo + 1 });
     return { number, numberPrefix: profile.invoicePrefix, sequenceNo };
   }

@@ -1,5 +1,6 @@
 import { requireRecord } from "../../../helpers/errors.js";
 import { compareAllocations } from "../lib/account/ledger.js";
+import { getEventCents } from "../lib/describePaymentEvent.js";
 import { settleInvoice } from "../lib/settleInvoice.js";
 import { assertAddedJobsBillable, writeInvoiceJobs } from "./invoiceJobRows.js";
 
@@ -34,7 +35,8 @@ export const readInvoice = async (executor, id) => {
   const row = await executor.getFirst("SELECT * FROM invoices WHERE id = ?", [id]);
   if (!row) return null;
   const params = [row.status === "void" ? null : id, id, id, id];
-  const payments = await executor.getAll(PAYMENT_EVENTS_SQL, params);
+  const events = await executor.getAll(PAYMENT_EVENTS_SQL, params);
+  const payments = events.filter((event) => getEventCents(event) !== 0);
   return { ...parseInvoiceRow(row), payments: payments.sort(compareAllocations) };
 };
 

@@ -1,11 +1,13 @@
 import { toLocalDate } from "../../../helpers/dates.js";
 import { AppError, requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
+import { listOpenParts } from "../lib/account/allocatePayment.js";
 import { findById } from "../lib/account/ledger.js";
 import {
   editPayment,
   removePayment,
   returnPayment,
+  spreadCredit,
   undoCreditUse,
   undoReturn,
 } from "../lib/account/paymentRules.js";
@@ -14,19 +16,20 @@ import { assertNotVoid } from "../lib/invoiceStatus.js";
 import { assertNotFuture, paymentSchema, returnSchema } from "../lib/paymentSchema.js";
 import { readAccount, writeAccount } from "./accountStore.js";
 import { requireInvoice } from "./invoiceStore.js";
+import { readPayment, readPaymentChoices } from "./paymentQueries.js";
 import {
   applyClientCredit,
-  buildPayment,
   insertClientPayment,
   insertPayment,
+  insertRefund,
+  requirePayment,
 } from "./paymentRows.js";
 import writePaymentFee, { readFee } from "./writePaymentFee.js";
 
 /** Calls `callback({ transaction, account, payment, today, saveAccount })` in a transaction. */
 const runPaymentTransaction = ({ database, clock }, paymentId, callback) =>
   database.runTransaction(async (transaction) => {
-    const row = await transaction.getFirst("SELECT * FROM payments WHERE id = ?", [paymentId]);
-    const payment = requireRecord(row, "payment", paymentId);
+    const payment = await requirePayment(transaction, paymentId);
     const { clientId, invoiceId } = payment;
     const account = await readAccount(transaction, {
       clientId,
@@ -45,18 +48,12 @@ const assertNotReturned = ({ id, returnedDate }) => {
   });
 };
 
-// `owner` is `{ clientId, invoiceId? }`.
-const insertRefund = async (services, transaction, owner, input) => {
-  const values = parseInput(paymentSchema, input);
-  const refund = buildPayment(services, { ...values, ...owner, amountCents: -values.amountCents });
-  const account = await readAccount(transaction, { ...owner, invoiceIds: [refund.invoiceId] });
-  const nextAccount = upsertRefund(account, refund, values.isTipRefund);
-  const settledAccount = await writeAccount(transaction, account, nextAccount, refund.paidDate);
-  assertRefundsFunded(account, settledAccount, "paidDate");
-  return refund.id;
-};
-
 const paymentApi = {
+  getPayment: ({ database }, paymentId) => readPayment(database, paymentId),
+
+  /** `request` is `{ clientId, paymentId? }`. */
+  getPaymentChoices: ({ database }, request) => readPaymentChoices(database, request),
+
   recordPayment: (services, invoiceId, input) =>
     services.database.runTransaction((transaction) =>
       insertPayment(services, transaction, invoiceId, input),
@@ -74,11 +71,12 @@ const paymentApi = {
       return insertRefund(services, transaction, { clientId, invoiceId }, input);
     }),
 
-  /** recordRefund for a client's credit, whichever invoice shows it. */
-  refundCredit: (services, clientId, input) =>
-    services.database.runTransaction((transaction) =>
-      insertRefund(services, transaction, { clientId }, input),
-    ),
+  /** recordRefund from the credit of a payment, which needs no invoice. */
+  refundCredit: (services, paymentId, input) =>
+    services.database.runTransaction(async (transaction) => {
+      const { clientId, invoiceId } = await requirePayment(transaction, paymentId);
+      return insertRefund(services, transaction, { clientId, invoiceId }, input);
+    }),
 
   /** Edits a payment or a refund. Omitted fields keep their values. */
   updatePayment: (services, paymentId, input) =>
@@ -148,6 +146,19 @@ const paymentApi = {
           userMessage:
             balanceCents > 0 ? "This client has no credit." : "Nothing is owed on this invoice.",
         },
+      );
+    }),
+
+  /** Pays the client's open invoices, oldest first, from their credit. */
+  spreadCredit: ({ database, clock }, clientId) =>
+    database.runTransaction(async (transaction) => {
+      const today = toLocalDate(clock.getNow());
+      const account = await readAccount(transaction, { clientId });
+      await writeAccount(
+        transaction,
+        account,
+        spreadCredit(account, listOpenParts(account), today),
+        today,
       );
     }),
 

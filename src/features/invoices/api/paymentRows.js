@@ -1,16 +1,26 @@
 import { toLocalDate } from "../../../helpers/dates.js";
+import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requireClient } from "../../clients/api/clientRows.js";
 import { allocatePayment, listOpenParts } from "../lib/account/allocatePayment.js";
 import { findById } from "../lib/account/ledger.js";
-import { applyCredit } from "../lib/account/paymentRules.js";
+import { applyCredit, spreadCredit } from "../lib/account/paymentRules.js";
+import { assertRefundsFunded, upsertRefund } from "../lib/account/refundRules.js";
 import { assertNotFuture, paymentSchema } from "../lib/paymentSchema.js";
 import { readAccount, writeAccount } from "./accountStore.js";
 import { issueInvoiceRow } from "./invoiceRows.js";
+import { writeInvoice } from "./invoiceStore.js";
 import writePaymentFee from "./writePaymentFee.js";
 
+export const requirePayment = async (executor, id) =>
+  requireRecord(
+    await executor.getFirst("SELECT * FROM payments WHERE id = ?", [id]),
+    "payment",
+    id,
+  );
+
 /** The row of a new payment or refund, from parsed `values`. A future date is rejected. */
-export const buildPayment = ({ clock, crypto }, values) => {
+const buildPayment = ({ clock, crypto }, values) => {
   const { clientId, invoiceId = null, amountCents, method, paidDate, note } = values;
   const createdAt = clock.getNow();
   assertNotFuture(values, "paidDate", toLocalDate(createdAt));
@@ -32,17 +42,29 @@ export const insertClientPayment = async (services, transaction, clientId, input
   const invoiceIds = chosenParts?.map((part) => part.invoiceId);
   const account = await readAccount(transaction, { clientId, invoiceIds });
   const parts = chosenParts ?? listOpenParts(account);
-  const nextAccount = allocatePayment(account, payment, { ...values, parts });
+  const nextAccount = spreadCredit(
+    allocatePayment(account, payment, { ...values, parts }),
+    values.isCreditUsed ? parts.filter(({ amountCents }) => !amountCents) : [],
+    toLocalDate(payment.createdAt),
+  );
   await writeAccount(transaction, account, nextAccount, payment.paidDate);
   if (values.feeCents > 0) await writePaymentFee(services, transaction, payment, values);
   return payment.id;
 };
 
-/** insertClientPayment for one invoice. A draft is issued first, no later than the payment. */
+/**
+ * insertClientPayment for one invoice. A draft is issued first. An invoice that is entered today
+ * with an earlier first payment takes that payment's date as its issue date.
+ */
 export const insertPayment = async (services, transaction, invoiceId, input) => {
   const { paidDate } = parseInput(paymentSchema, input);
-  const { clientId } = await issueInvoiceRow(services, transaction, invoiceId, paidDate);
-  return insertClientPayment(services, transaction, clientId, { ...input, invoiceId });
+  const invoice = await issueInvoiceRow(services, transaction, invoiceId, paidDate);
+  const isNew =
+    invoice.issueDate === toLocalDate(services.clock.getNow()) && invoice.payments.length === 0;
+  if (isNew && paidDate < invoice.issueDate) {
+    await writeInvoice(transaction, invoice, { ...invoice, issueDate: paidDate });
+  }
+  return insertClientPayment(services, transaction, invoice.clientId, { ...input, invoiceId });
 };
 
 /**
@@ -56,4 +78,15 @@ export const applyClientCredit = async (services, transaction, invoiceId, limits
   const nextAccount = applyCredit(account, { ...limits, invoiceId, date });
   const { invoices } = await writeAccount(transaction, account, nextAccount, date);
   return findById(invoices, invoiceId).paidCents - paidCents;
+};
+
+/** Records a refund and returns its id. `owner` is `{ clientId, invoiceId? }`. */
+export const insertRefund = async (services, transaction, owner, input) => {
+  const values = parseInput(paymentSchema, input);
+  const refund = buildPayment(services, { ...values, ...owner, amountCents: -values.amountCents });
+  const account = await readAccount(transaction, { ...owner, invoiceIds: [refund.invoiceId] });
+  const nextAccount = upsertRefund(account, refund, values.isTipRefund);
+  const settledAccount = await writeAccount(transaction, account, nextAccount, refund.paidDate);
+  assertRefundsFunded(account, settledAccount, "paidDate");
+  return refund.id;
 };

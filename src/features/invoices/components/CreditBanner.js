@@ -48,7 +48,7 @@ const CreditBanner = ({ invoice }) => {
       <Banner
         tone="success"
         icon="wallet"
-        message={`${formatAmount(creditCents)} was overpaid. It can go toward another invoice.`}
+        message={`${formatAmount(creditCents)} ${invoice.status === "void" ? "that was paid is now credit" : "was overpaid"}. It can go toward another invoice.`}
         action={{ label: "Apply credit", onPress: chooseTargetAction.run }}
       />
     );

@@ -15,7 +15,7 @@ const InvoiceCard = ({ invoice, hasClientName = true, onPress }) => {
       leading={hasClientName ? <Avatar name={invoice.clientName} /> : <IconBox icon="receipt" />}
       title={hasClientName ? invoice.clientName : (invoice.number ?? "Invoice")}
       subtitle={joinDetails(hasClientName && invoice.number, progressText)}
-      amountCents={invoice.totalCents}
+      amountCents={invoice.balanceCents || invoice.totalCents}
       status={INVOICE_STATUS_CONFIG[getDisplayStatus(invoice, today)]}
       onPress={() => onPress(invoice.id)}
     />

@@ -56,7 +56,10 @@ const InvoiceList = ({ header, filter, onFilterChange }) => {
             {header}
             {hasInvoices ? (
               <>
-                <ReceivablesHero summary={summary} />
+                <ReceivablesHero
+                  summary={summary}
+                  onPressDetails={() => navigation.navigate(ROUTES.RECEIVABLES)}
+                />
                 <FilterChips
                   label="Invoice status"
                   options={listFilterOptions(summary)}

@@ -3,7 +3,6 @@ import { formatShortDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { PAYMENT_EVENTS } from "../constants.js";
-import usePaymentMenu from "../hooks/usePaymentMenu.js";
 import {
   describeSourcePayment,
   formatEventTitle,
@@ -11,10 +10,9 @@ import {
 } from "../lib/describePaymentEvent.js";
 
 /** The invoice's payments, refunds, returned payments and uses of credit. */
-const PaymentsSection = ({ invoice }) => {
+const PaymentsSection = ({ invoice, onPress }) => {
   const today = useToday();
   const { formatAmount } = useCurrency();
-  const paymentMenu = usePaymentMenu(invoice);
   const formatDate = (date) => formatShortDate(date, today);
   if (invoice.payments.length === 0) return null;
 
@@ -34,9 +32,7 @@ const PaymentsSection = ({ invoice }) => {
               event.note,
             )}
             value={<RowAmount amountCents={getEventCents(event)} />}
-            onPress={() =>
-              paymentMenu.run({ ...event, id: event.paymentId, amountCents: event.paymentCents })
-            }
+            onPress={() => onPress(event.paymentId)}
           />
         ))}
       </RowGroup>

@@ -1,9 +1,10 @@
 import dayjs from "dayjs";
-import { HeroCard, useCurrency } from "../../../components/index.js";
+import { StyleSheet } from "react-native";
+import { HeroCard, TextButton, useCurrency } from "../../../components/index.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 
-const ReceivablesHero = ({ summary }) => {
+const ReceivablesHero = ({ summary, onPressDetails }) => {
   const { formatAmount } = useCurrency();
   const monthName = dayjs(useToday()).format("MMMM");
   return (
@@ -16,8 +17,22 @@ const ReceivablesHero = ({ summary }) => {
           : "Nothing overdue",
         `${formatAmount(summary.receivedCents)} received in ${monthName}`,
       )}
-    />
+    >
+      {summary.owedCents > 0 && (
+        <TextButton
+          label="Who owes you"
+          icon="chevron-forward"
+          color="onPrimary"
+          style={styles.link}
+          onPress={onPressDetails}
+        />
+      )}
+    </HeroCard>
   );
 };
 
 export default ReceivablesHero;
+
+const styles = StyleSheet.create({
+  link: { alignSelf: "flex-start", flexDirection: "row-reverse", marginTop: -6, marginBottom: -12 },
+});

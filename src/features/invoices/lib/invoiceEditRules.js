@@ -51,6 +51,18 @@ export const getInvoiceValues = (invoice) => {
   };
 };
 
+/** The dates whose figures saving `values` can change. A draft has none. */
+export const listEditedDates = (invoice, values) => {
+  if (invoice.status === "draft") return [];
+  const isRepriced = serializeLockedValues(values) !== serializeLockedValues(invoice);
+  return [
+    ...(isRepriced || values.issueDate !== invoice.issueDate
+      ? [invoice.issueDate, values.issueDate]
+      : []),
+    ...(values.tipCents < invoice.tipCents ? invoice.payments.map(({ date }) => date) : []),
+  ];
+};
+
 const assertTipCoversRefunds = (invoice, tipCents) => {
   const refundedCents = sumRefundedTipCents(invoice.payments);
   if (tipCents >= Math.min(refundedCents, invoice.tipCents)) return;

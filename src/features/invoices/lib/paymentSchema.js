@@ -3,9 +3,11 @@ import { AppError } from "../../../helpers/errors.js";
 import { createAmountSchema, dateSchema, notesSchema } from "../../../helpers/validation.js";
 import { PAYMENT_METHOD_LABELS } from "../constants.js";
 
-// A null amount takes what the other parts leave.
+/** Null takes what the other parts of the payment leave. */
+export const partAmountSchema = createAmountSchema({ emptyValue: null });
+
 const allocationsSchema = z
-  .array(z.object({ invoiceId: z.string(), amountCents: createAmountSchema({ emptyValue: null }) }))
+  .array(z.object({ invoiceId: z.string(), amountCents: partAmountSchema }))
   .refine(
     (parts) => new Set(parts.map(({ invoiceId }) => invoiceId)).size === parts.length,
     "Choose each invoice once.",
@@ -22,6 +24,8 @@ export const paymentSchema = z
     allocations: allocationsSchema.optional(),
     // True to pay the client's other open invoices with what is left.
     isSpread: z.boolean().optional(),
+    // True to pay what is left on the chosen invoices from the client's earlier credit.
+    isCreditUsed: z.boolean().optional(),
     overpayment: z.enum(["credit", "tip"]).optional(),
     isTipRefund: z.boolean().optional(),
   })

@@ -8,6 +8,7 @@ import {
 } from "../../../components/index.js";
 import { addDays, formatShortDate, getMaxDate } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
+import { confirmExportedYearChange } from "../../exportHistory/index.js";
 import { PaymentFields, paymentSchema, saveWithOverpaymentChoice } from "../../invoices/index.js";
 import { getDueDays } from "../../pricing/lib/clientDefaults.js";
 import { useProfile } from "../../profile/index.js";
@@ -39,6 +40,7 @@ const DepositSheet = ({ estimate, onClose }) => {
       note: "",
     },
     onSubmit: async (services, values) => {
+      if (!(await confirmExportedYearChange(services, [values.paidDate]))) return;
       const isSaved = await saveWithOverpaymentChoice(values, (payment) =>
         estimateBillingApi.recordDeposit(services, estimate.id, payment),
       );

@@ -20,7 +20,7 @@ import {
 import { isClientLocked, isPricingLocked } from "../../invoices/lib/invoiceEditRules.js";
 import { invoiceSchema } from "../../invoices/lib/invoiceSchema.js";
 import BillableJobsButton from "./BillableJobsButton.js";
-import DueDateField from "../../invoices/components/DueDateField.js";
+import InvoiceDateFields from "../../invoices/components/InvoiceDateFields.js";
 import UpdatePartiesField from "./UpdatePartiesField.js";
 
 const LockedLineItems = ({ control }) => <LineItemsCard document={useFormTotals(control)} />;
@@ -64,7 +64,7 @@ const InvoiceForm = ({ invoice, title, notice, defaultValues, firstLineDescripti
       )}
       <Card gap={12}>
         {isLocked ? <OptionalAmountField control={control} name="tipCents" label="Tip" /> : null}
-        <DueDateField form={form} isDraft={isDraft} />
+        <InvoiceDateFields form={form} isDraft={isDraft} />
         <TextField
           control={control}
           name="notes"

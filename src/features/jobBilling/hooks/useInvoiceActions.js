@@ -3,14 +3,17 @@ import {
   confirmAction,
   confirmDeletion,
   showActionSheet,
-  showDialog,
   showToast,
   useAction,
   useCurrency,
 } from "../../../components/index.js";
 import ROUTES from "../../../routes/routeNames.js";
-import invoiceApi from "../../invoices/api/invoiceApi.js";
-import showPaymentSheet from "../../invoices/components/showPaymentSheet.js";
+import {
+  invoiceApi,
+  showInvoicePaymentSheet,
+  showInvoiceRefundSheet,
+  useIssueActions,
+} from "../../invoices/index.js";
 import { isPricingLocked } from "../../invoices/lib/invoiceEditRules.js";
 import { assertVoidable, isInvoiceOpen } from "../../invoices/lib/invoiceStatus.js";
 import { listBilledSources } from "../../invoices/lib/jobLines.js";
@@ -28,23 +31,10 @@ const useInvoiceActions = (invoice) => {
   const { formatAmount } = useCurrency();
   const { id: invoiceId, jobId, status, balanceWriteOffCents } = invoice;
 
-  const issueInvoice = async (services) =>
-    showToast(`Issued as ${await invoiceApi.issueInvoice(services, invoiceId)}`);
-
-  const shareInvoice = async (services) => {
-    if (status === "draft") {
-      const choice = await showDialog({
-        title: "Issue this invoice first?",
-        message: "A draft has no number, and doesn't count toward what you're owed.",
-        choices: [
-          { value: "issue", label: "Issue and share" },
-          { value: "preview", label: "Preview draft", variant: "tinted" },
-        ],
-      });
-      if (!choice) return;
-      if (choice === "issue") await issueInvoice(services);
-    }
-    navigation.navigate(ROUTES.DOCUMENT_PREVIEW, { type: "invoice", id: invoiceId });
+  const duplicateInvoice = async (services) => {
+    const draftId = await invoiceApi.duplicateInvoice(services, invoiceId);
+    navigation.push(ROUTES.INVOICE_DETAIL, { invoiceId: draftId });
+    showToast("Copied to a new draft");
   };
 
   const voidInvoice = async (services) => {
@@ -88,13 +78,15 @@ const useInvoiceActions = (invoice) => {
     showActionSheet({
       title: invoice.number ?? "Draft invoice",
       actions: [
-        {
+        status !== "void" && {
           label: "Edit invoice",
-          subtitle: isPricingLocked(invoice) ? "Tip, due date and notes" : null,
+          subtitle: isPricingLocked(invoice) ? "Tip, dates and notes" : null,
           icon: "create",
           onPress: () => navigation.navigate(ROUTES.INVOICE_EDITOR, { invoiceId }),
         },
+        { label: "Duplicate invoice", icon: "copy", onPress: () => duplicateInvoice(services) },
         jobId &&
+          status !== "void" &&
           isPricingLocked(invoice) && {
             label: "Invoice extras",
             subtitle: "Extra work goes on a second invoice",
@@ -106,12 +98,12 @@ const useInvoiceActions = (invoice) => {
           subtitle:
             balanceWriteOffCents > 0 ? "If they pay after all" : "A tip or an extra payment",
           icon: "cash",
-          onPress: () => showPaymentSheet({ invoice }),
+          onPress: () => showInvoicePaymentSheet(services, invoiceId),
         },
-        invoice.paidCents > 0 && {
+        invoice.paidCents + invoice.creditCents > 0 && {
           label: "Record refund",
           icon: "arrow-undo",
-          onPress: () => showPaymentSheet({ invoice, isRefund: true }),
+          onPress: () => showInvoiceRefundSheet(services, invoiceId),
         },
         isInvoiceOpen(invoice) && {
           label: "Write off balance",
@@ -132,7 +124,7 @@ const useInvoiceActions = (invoice) => {
               isDestructive: true,
               onPress: () => deleteDraft(services),
             }
-          : {
+          : status !== "void" && {
               label: "Void invoice",
               icon: "ban",
               isDestructive: true,
@@ -142,9 +134,8 @@ const useInvoiceActions = (invoice) => {
     });
 
   return {
-    issueAction: useAction(issueInvoice),
-    shareAction: useAction(shareInvoice),
-    paymentAction: useAction(() => showPaymentSheet({ invoice })),
+    ...useIssueActions(invoice),
+    paymentAction: useAction((services) => showInvoicePaymentSheet(services, invoiceId)),
     menuAction: useAction(showMenu),
   };
 };

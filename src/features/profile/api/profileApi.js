@@ -7,6 +7,7 @@ import {
   onboardingSchema,
 } from "../lib/profileSchema.js";
 import importLogo from "./importLogo.js";
+import { readIsNumberUsed, readLastNumber } from "./invoiceNumbers.js";
 import { readProfile, updateProfileRow } from "./profileRows.js";
 
 const readIsCurrencyFixed = async (executor) =>
@@ -19,10 +20,7 @@ const readIsCurrencyFixed = async (executor) =>
 
 const requireUnusedInvoiceNumber = async (transaction, profile) => {
   const { invoicePrefix, nextInvoiceNo } = profile;
-  const lastInvoice = await transaction.getFirst(
-    "SELECT number, sequenceNo FROM invoices WHERE numberPrefix = ? ORDER BY sequenceNo DESC LIMIT 1",
-    [invoicePrefix],
-  );
+  const lastInvoice = await readLastNumber(transaction, invoicePrefix);
   if (lastInvoice && nextInvoiceNo <= lastInvoice.sequenceNo) {
     throw new AppError(
       "INVOICE_NUMBER_USED",
@@ -35,7 +33,7 @@ const requireUnusedInvoiceNumber = async (transaction, profile) => {
   }
   // Different prefixes can spell one number: "A1" with 1, and "A" with 11.
   const number = formatInvoiceNumber(profile);
-  if (await transaction.getValue("SELECT 1 FROM invoices WHERE number = ?", [number])) {
+  if (await readIsNumberUsed(transaction, number)) {
     throw new AppError("INVOICE_NUMBER_USED", `number (${number}) is not unique`, {
       userMessage: `${number} is already used. Pick another prefix or number.`,
       field: "nextInvoiceNo",

@@ -1,10 +1,16 @@
 import { Mutex } from "async-mutex";
 import { addDays, toInstant, toLocalDate } from "../../../helpers/dates.js";
+import { buildClientCreditSql, CLIENT_BALANCE_SQL } from "../../invoices/api/balanceQueries.js";
 import { OPEN_INVOICE_SQL } from "../../invoices/api/invoiceQueries.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import listTaxNotifications from "../../taxExport/lib/listTaxNotifications.js";
 import { MAX_SCHEDULED_REMINDER_COUNT, REMINDER_MINUTE_OF_DAY } from "../constants.js";
 import buildReminderNotification from "../lib/buildReminderNotification.js";
+
+// An invoice's balance, limited to what its client owes after their credit.
+const DUE_CENTS_SQL = `iif(${buildClientCreditSql("invoices.clientId")} > 0,
+  min(invoices.balanceCents, (SELECT ${CLIENT_BALANCE_SQL} FROM clients WHERE clients.id = invoices.clientId)),
+  invoices.balanceCents)`;
 
 const reconciliationMutex = new Mutex();
 // A force stop cancels Android's alarms although they stay listed, so the first run of each launch
@@ -22,11 +28,13 @@ const listExpectedNotifications = async ({ clock, database, notifications }) => 
   const taxNotifications = listTaxNotifications(profile, clock.getNow(), REMINDER_MINUTE_OF_DAY);
   if (!profile.isReminderEnabled) return taxNotifications;
   const reminders = await database.getAll(
-    `SELECT invoices.id AS invoiceId, number, balanceCents, days.value AS overdueDayCount,
+    `SELECT invoices.id AS invoiceId, number, ${DUE_CENTS_SQL} AS balanceCents,
+       days.value AS overdueDayCount,
        date(dueDate, days.value || ' days') AS reminderDate,
        (SELECT name FROM clients WHERE clients.id = clientId) AS clientName
      FROM json_each(?) AS days CROSS JOIN invoices INDEXED BY openInvoices
      WHERE ${OPEN_INVOICE_SQL} AND dueDate >= date(?, -days.value || ' days')
+       AND ${DUE_CENTS_SQL} > 0
      ORDER BY reminderDate, balanceCents DESC, invoices.rowid
      LIMIT ${MAX_SCHEDULED_REMINDER_COUNT}`,
     [JSON.stringify([0, ...profile.reminderDays]), getFirstReminderDate(clock.getNow())],

@@ -1,10 +1,14 @@
 import { toLocalDate } from "../../../helpers/dates.js";
 import { AppError } from "../../../helpers/errors.js";
+import { sumBy } from "../../../helpers/numbers.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requireClient } from "../../clients/api/clientRows.js";
 import contactApi from "../../contact/api/contactApi.js";
+import { readClientAccount, readOpenInvoices } from "../../invoices/api/balanceQueries.js";
+import { readDepositCents } from "../../invoices/api/invoiceJobRows.js";
 import { requireInvoice } from "../../invoices/api/invoiceStore.js";
 import { isInvoiceOpen } from "../../invoices/lib/invoiceStatus.js";
+import { getDepositDueCents } from "../../invoices/lib/jobLines.js";
 import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js";
 import { MAX_REMINDER_DAY_COUNT } from "../constants.js";
 import buildReminderMessage from "../lib/buildReminderMessage.js";
@@ -30,6 +34,38 @@ const updateReminderDays = ({ database }, getNextDays) =>
     }
     await updateProfileRow(transaction, { reminderDaysJson: JSON.stringify(days) });
   });
+
+// A reminder names its invoice and the client's other overdue ones, and deducts their credit.
+// Until the rest falls due, it asks only for an unpaid deposit.
+const readReminder = async (executor, invoiceId, today) => {
+  const invoice = await requireInvoice(executor, invoiceId);
+  const { clientId } = invoice;
+  const { creditCents } = await readClientAccount(executor, clientId, today);
+  const depositCents = await readDepositCents(executor, invoiceId);
+  const depositDueCents =
+    invoice.dueDate > today ? getDepositDueCents({ ...invoice, depositCents }) : 0;
+  const deposit = depositDueCents > 0 && {
+    balanceCents: depositDueCents,
+    dueDate: today,
+    isDeposit: true,
+  };
+  const invoices = (await readOpenInvoices(executor, clientId))
+    .filter(({ id, dueDate }) => id === invoiceId || dueDate < today)
+    .map((row) => (row.id === invoiceId ? { ...row, ...deposit } : row));
+  const dueCents = sumBy(invoices, ({ balanceCents }) => balanceCents) - creditCents;
+  if (!isInvoiceOpen(invoice) || dueCents <= 0) {
+    throw new AppError(
+      "NOTHING_OWED",
+      `status is "${invoice.status}" and dueCents is ${dueCents}`,
+      {
+        userMessage: isInvoiceOpen(invoice)
+          ? "This client's credit covers it. Apply the credit instead."
+          : "Nothing is owed on this invoice.",
+      },
+    );
+  }
+  return { invoices, dueCents, creditCents, client: await requireClient(executor, clientId) };
+};
 
 const reminderApi = {
   setRemindersEnabled: ({ database }, isEnabled) =>
@@ -70,25 +106,17 @@ const reminderApi = {
    */
   sendReminder: async (services, invoiceId, channel) => {
     const { clock, database } = services;
-    const invoice = await requireInvoice(database, invoiceId);
-    if (!isInvoiceOpen(invoice)) {
-      throw new AppError("NOTHING_OWED", `Invoice status (${invoice.status}) has no balance due`, {
-        userMessage: "Nothing is owed on this invoice.",
-      });
-    }
-    const client = await requireClient(database, invoice.clientId);
-    if (!client[channel]) {
-      throw new AppError("MISSING_CONTACT", `The client has no value for channel (${channel})`, {
-        userMessage: "Add a phone number or email to this client first.",
-      });
-    }
-    const profile = await readProfile(database);
     const now = clock.getNow();
-    const message = buildReminderMessage({ invoice, client, profile, today: toLocalDate(now) });
-    if (channel === "email") await contactApi.openEmail(services, client.email, message);
-    else await contactApi.openTextMessage(services, client.phone, message.body);
+    const today = toLocalDate(now);
+    const reminder = await readReminder(database, invoiceId, today);
+    const profile = await readProfile(database);
+    const message = buildReminderMessage({ ...reminder, profile, today });
+    await contactApi.openMessage(services, reminder.client, channel, message);
     await database.runTransaction((transaction) =>
-      transaction.updateRow("invoices", invoiceId, { lastReminderAt: now }),
+      transaction.run(
+        "UPDATE invoices SET lastReminderAt = ? WHERE id IN (SELECT value FROM json_each(?))",
+        [now, JSON.stringify(reminder.invoices.map(({ id }) => id))],
+      ),
     );
   },
 };

@@ -1,52 +1,48 @@
-import { confirmAction, ListRow, showActionSheet, useAction } from "../../../components/index.js";
+import {
+  ListRow,
+  showDialog,
+  showToast,
+  useAction,
+  useCurrency,
+} from "../../../components/index.js";
 import { formatRelativeDate } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
-import { isInvoiceOpen } from "../../invoices/lib/invoiceStatus.js";
+import { useChannelChoice } from "../../contact/index.js";
+import { paymentApi } from "../../invoices/index.js";
 import reminderApi from "../api/reminderApi.js";
 
-const CHANNELS = [
-  { channel: "phone", label: "Text message", icon: "chatbubble" },
-  { channel: "email", label: "Email", icon: "mail" },
-];
-
-const chooseChannel = (client, channels) =>
-  showActionSheet({
-    title: "Send reminder",
-    subtitle: "You can edit it before sending.",
-
-    actions: channels.map(({ channel, ...action }) => ({
-      ...action,
-      subtitle: client[channel],
-      onPress: () => channel,
-    })),
-  });
-
-/** `invoice` is the result of invoiceApi.getInvoice. Renders nothing unless a balance is owed. */
-const SendReminderRow = ({ invoice, onEditClient }) => {
+/** `invoice` is an open result of invoiceApi.getInvoiceDetail. */
+const SendReminderRow = ({ invoice }) => {
   const today = useToday();
-  const { client, lastReminderAt } = invoice;
+  const { formatAmount } = useCurrency();
+  const { client, lastReminderAt, balanceCents, clientCreditCents } = invoice;
+  const chooseChannel = useChannelChoice(client, "reminder");
 
-  const offerClientForm = async () => {
-    const isConfirmed = await confirmAction({
-      title: "No phone or email",
-      message: `Add a phone number or email for ${client.name} to send a reminder.`,
-      confirmLabel: "Edit client",
+  const offerCredit = () => {
+    const isCovered = clientCreditCents >= balanceCents;
+    return showDialog({
+      title: `${client.name} has ${formatAmount(clientCreditCents)} of credit`,
+      message: isCovered ? "It covers this invoice." : "It covers part of this invoice.",
+      choices: [
+        { value: "credit", label: "Use the credit" },
+        ...(isCovered
+          ? []
+          : [{ value: "send", label: "Remind about the rest", variant: "tinted" }]),
+      ],
     });
-    if (isConfirmed) onEditClient(client.id);
   };
 
   const sendAction = useAction(async (services) => {
-    const channels = CHANNELS.filter(({ channel }) => client[channel]);
-    if (channels.length === 0) {
-      await offerClientForm();
-      return;
+    const choice = clientCreditCents > 0 ? await offerCredit() : "send";
+    if (choice === "credit") {
+      showToast(
+        `${formatAmount(await paymentApi.applyCredit(services, invoice.id))} of credit applied`,
+      );
     }
-    const channel =
-      channels.length === 1 ? channels[0].channel : await chooseChannel(client, channels);
+    const channel = choice === "send" && (await chooseChannel());
     if (channel) await reminderApi.sendReminder(services, invoice.id, channel);
   });
 
-  if (!isInvoiceOpen(invoice)) return null;
   return (
     <ListRow
       aria-label="Send reminder"

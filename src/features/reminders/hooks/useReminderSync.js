@@ -5,8 +5,7 @@ import ROUTES from "../../../routes/routeNames.js";
 import { useServices } from "../../../services/hooks/useServices.js";
 import reminderApi from "../api/reminderApi.js";
 
-// A write to estimates or jobs can move the due date of a deposit's invoice, through a trigger.
-const SOURCE_TABLES = ["businessProfile", "clients", "estimates", "invoices", "jobs"];
+const SOURCE_TABLES = ["businessProfile", "clients", "invoices", "payments"];
 
 const openInvoice = (navigationRef, invoiceId) => {
   const route = navigationRef.getCurrentRoute();

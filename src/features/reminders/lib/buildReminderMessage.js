@@ -1,28 +1,30 @@
 import { formatShortDate } from "../../../helpers/dates.js";
 import { formatMoney } from "../../../helpers/money.js";
+import { formatHowToPay, formatInvoiceLines } from "../../invoices/lib/clientMessages.js";
 
 const formatDueClause = (dueDate, today) => {
   if (dueDate === today) return "is due today";
   return `${dueDate < today ? "was" : "is"} due on ${formatShortDate(dueDate, today)}`;
 };
 
-/** Returns `{ subject, body }` of the message to the client. */
-const buildReminderMessage = ({ invoice, client, profile, today }) => {
-  const balance = formatMoney(invoice.balanceCents, profile.currency);
-  const paymentLines = [
-    profile.paymentInstructions && `How to pay: ${profile.paymentInstructions}`,
-    profile.paymentLink && `Pay online: ${profile.paymentLink}`,
-  ].filter(Boolean);
+/** Returns `{ subject, body }` of a message about `invoices`, which asks for `dueCents`. */
+const buildReminderMessage = ({ invoices, dueCents, creditCents, client, profile, today }) => {
+  const [{ number, dueDate, isDeposit }] = invoices;
+  const isSingle = invoices.length === 1;
+  const creditClause =
+    creditCents > 0 ? `, after your ${formatMoney(creditCents, profile.currency)} credit,` : "";
+  const balanceSentence = `The ${invoices.some((invoice) => invoice.isDeposit) ? "amount due" : "balance"}${creditClause} is ${formatMoney(dueCents, profile.currency)}.`;
   const paragraphs = [
     `Hi ${client.name},`,
-    `A friendly reminder that invoice ${invoice.number} ${formatDueClause(invoice.dueDate, today)}. ` +
-      `The balance is ${balance}.`,
-    paymentLines.join("\n") || "To arrange payment, just reply to this message.",
+    isSingle
+      ? `A friendly reminder that ${isDeposit ? "the deposit on " : ""}invoice ${number} ${formatDueClause(dueDate, today)}. ${balanceSentence}`
+      : `A friendly reminder about these invoices:\n${formatInvoiceLines(invoices, profile, today)}\n${balanceSentence}`,
+    formatHowToPay(profile),
     "If you've already paid, please ignore this. Thank you!",
     profile.name,
   ];
   return {
-    subject: `Reminder: invoice ${invoice.number} from ${profile.name}`,
+    subject: `Reminder: ${isSingle ? `invoice ${number}` : `${invoices.length} invoices`} from ${profile.name}`,
     body: paragraphs.join("\n\n"),
   };
 };

@@ -1,4 +1,9 @@
-// Both statements take the first and the last date of a year.
+// Each statement takes the first and the last date of a year.
+
+/** Tips are left out, because a later payment can add one. */
+export const INVOICE_TOTALS_SQL = `
+  SELECT count(*) AS invoiceCount, coalesce(sum(totalCents - tipCents), 0) AS billedCents
+  FROM invoices WHERE issueDate BETWEEN ? AND ?`;
 
 /** Sums by month and method. `paymentCount` counts the events that moved money. */
 export const PAYMENT_GROUPS_SQL = `

@@ -8,7 +8,7 @@ import {
 } from "../../trips/api/tripValueSql.js";
 import { readVehicleYear } from "../../vehicle/api/vehicleApi.js";
 import { computeTaxSummary } from "../lib/computeTaxSummary.js";
-import { PAYMENT_GROUPS_SQL, PAYMENT_RECORDS_SQL } from "./incomeQueries.js";
+import { INVOICE_TOTALS_SQL, PAYMENT_GROUPS_SQL, PAYMENT_RECORDS_SQL } from "./incomeQueries.js";
 
 const DATE_COLUMNS = {
   invoices: "issueDate",
@@ -65,10 +65,7 @@ const TRIP_GROUPS_SQL = `${YEAR_PERIODS_SQL}
 export const readTaxSummary = async (executor, year) => {
   const dateRange = getYearRange(year);
   return {
-    invoiceCount: await executor.getValue(
-      "SELECT count(*) FROM invoices WHERE issueDate BETWEEN ? AND ?",
-      dateRange,
-    ),
+    ...(await executor.getFirst(INVOICE_TOTALS_SQL, dateRange)),
     ...computeTaxSummary({
       year,
       profile: await readProfile(executor),

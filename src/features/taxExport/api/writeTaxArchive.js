@@ -5,12 +5,14 @@ import { buildFileName } from "../../../helpers/text.js";
 import writeZipArchive from "../../../helpers/zip/writeZipArchive.js";
 import { printBrandedPdf } from "../../documents/api/printContent.js";
 import { EXPENSE_CATEGORIES } from "../../expenses/constants.js";
+import exportHistoryApi from "../../exportHistory/api/exportHistoryApi.js";
 import { createTemporaryUri, runWithTemporaryFiles } from "../../media/api/temporaryFiles.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import { getTaxRegion } from "../../profile/lib/taxRegions.js";
 import { getDistanceUnit } from "../../trips/lib/miles.js";
 import { CSV_COLUMN_BUILDERS } from "../lib/csv/csvColumns.js";
 import { encodeCsv } from "../lib/csv/encodeCsv.js";
+import { getExportedFigures } from "../lib/exportedFigures.js";
 import buildSummaryContent from "../lib/summary/buildSummaryContent.js";
 import { readTaxRecords, readTaxSummary } from "./taxYearQueries.js";
 
@@ -104,6 +106,7 @@ const writeTaxArchive = async (services, year, progress) => {
     }
     await reportProgress(1, "Finishing");
   });
+  await exportHistoryApi.recordExport(services, year, getExportedFigures(taxYear.summary));
   return { uri, missingReceiptCount: taxYear.missingReceiptCount };
 };
 

@@ -148,11 +148,12 @@ test("it rejects before writing when the phone is low on space", async () => {
   expect(listOutputFiles()).toEqual([]);
 });
 
-test("it works with the free PDF quota used up, and changes no row", async () => {
+test("it works with the free PDF quota used up, and only records the export", async () => {
   const invoiceId = await createIssuedTestInvoice(services);
   for (let index = 0; index < 5; index++) await printTestDocument(services, "invoice", invoiceId);
   const expectedTables = await readAllTables(services);
 
   expect((await exportTestYear(services, 2027)).invoices).toHaveLength(1);
-  expect(await readAllTables(services)).toEqual(expectedTables);
+  const taxExports = [expect.objectContaining({ year: 2027 })];
+  expect(await readAllTables(services)).toEqual({ ...expectedTables, taxExports });
 });

@@ -1,5 +1,5 @@
 import { getMaxDate } from "../../../../helpers/dates.js";
-import { AppError } from "../../../../helpers/errors.js";
+import { AppError, requireRecord } from "../../../../helpers/errors.js";
 import { MAX_AMOUNT_CENTS } from "../../../../helpers/limits.js";
 import { formatMoney } from "../../../../helpers/money.js";
 import { sumBy } from "../../../../helpers/numbers.js";
@@ -34,8 +34,12 @@ const createPartError = (index, amountCents, maxCents, userMessage) =>
 const resolveParts = (account, parts, availableCents) => {
   let remainingCents = availableCents;
   return parts.map((part, index) => {
-    const invoice = findById(account.invoices, part.invoiceId);
-    const payableCents = invoice ? Math.max(0, computePayableCents(account, invoice)) : 0;
+    const invoice = requireRecord(
+      findById(account.invoices, part.invoiceId),
+      "invoice",
+      part.invoiceId,
+    );
+    const payableCents = Math.max(0, computePayableCents(account, invoice));
     if (part.amountCents > payableCents) {
       const userMessage = `Only ${formatMoney(payableCents, account.currency)} is owed.`;
       throw createPartError(index, part.amountCents, payableCents, userMessage);
@@ -98,10 +102,11 @@ export const allocatePayment = (previousAccount, payment, options) => {
   const parts = spreadAmount(availableCents, resolveParts(account, allParts, availableCents));
 
   // The invoice that takes the tip or shows the credit.
+  const isPaid = ({ invoice, amountCents, payableCents }) =>
+    amountCents > 0 || (payableCents === 0 && invoice.status !== "void");
   const mainPart =
-    parts.find(
-      ({ invoiceId, invoice }) => invoiceId === payment.invoiceId && invoice.status !== "void",
-    ) ?? parts.findLast(({ amountCents }) => amountCents > 0);
+    parts.find((part) => part.invoiceId === payment.invoiceId && isPaid(part)) ??
+    parts.findLast(isPaid);
   const tipPart = mainPart?.amountCents === mainPart?.payableCents ? mainPart : undefined;
   const excessCents = availableCents - sumCents(parts) - allowedCreditCents;
   const tipCents = excessCents > 0 && overpayment !== "credit" ? excessCents : 0;

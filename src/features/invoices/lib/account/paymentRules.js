@@ -1,6 +1,6 @@
 import { removeDuplicates } from "../../../../helpers/arrays.js";
 import { formatLongDate, getMaxDate } from "../../../../helpers/dates.js";
-import { AppError } from "../../../../helpers/errors.js";
+import { AppError, requireRecord } from "../../../../helpers/errors.js";
 import { clampNumber } from "../../../../helpers/numbers.js";
 import { allocatePayment } from "./allocatePayment.js";
 import {
@@ -113,7 +113,7 @@ export const undoReturn = (account, payment) =>
 
 /** Pays an invoice from credit, oldest first. `sourceInvoiceId` limits it to that invoice's credit. */
 export const applyCredit = (account, { invoiceId, sourceInvoiceId, maxCents = Infinity, date }) => {
-  const invoice = findById(account.invoices, invoiceId);
+  const invoice = requireRecord(findById(account.invoices, invoiceId), "invoice", invoiceId);
   return allocateCredit(account, {
     payments: account.payments.filter(
       (row) => !sourceInvoiceId || row.invoiceId === sourceInvoiceId,
@@ -126,6 +126,12 @@ export const applyCredit = (account, { invoiceId, sourceInvoiceId, maxCents = In
     date,
   });
 };
+
+/** Pays the invoices of `parts`, in order, from credit. A part of 0 is skipped. */
+export const spreadCredit = (account, parts, date) =>
+  parts
+    .filter(({ amountCents }) => amountCents !== 0)
+    .reduce((nextAccount, { invoiceId }) => applyCredit(nextAccount, { invoiceId, date }), account);
 
 export const undoCreditUse = (account, payment, invoiceId) =>
   removeAllocations(

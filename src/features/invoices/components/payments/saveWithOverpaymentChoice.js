@@ -1,4 +1,5 @@
-import { showDialog } from "../../../components/index.js";
+import { showDialog } from "../../../../components/index.js";
+import listOverpaymentChoices from "../../lib/listOverpaymentChoices.js";
 
 /**
  * Calls `savePayment(values)`. If the API reports an overpayment, asks what it is and calls it
@@ -7,21 +8,17 @@ import { showDialog } from "../../../components/index.js";
 const saveWithOverpaymentChoice = async (values, savePayment) => {
   try {
     await savePayment(values);
+    return true;
   } catch (error) {
     if (error.code !== "OVERPAYMENT") throw error;
-    const overpayment = await showDialog({
+    const answer = await showDialog({
       title: error.userMessage,
-      message: "Add the extra as a tip, or keep it as credit toward this client's next invoice.",
-      choices: [
-        { value: "tip", label: "Add as tip" },
-        { value: "credit", label: "Keep as credit", variant: "tinted" },
-      ],
+      message: "What is the extra for? Credit goes toward this client's next invoice.",
+      choices: listOverpaymentChoices(error.details),
       cancelLabel: "Go back",
     });
-    if (!overpayment) return false;
-    await savePayment({ ...values, overpayment });
+    return Boolean(answer) && saveWithOverpaymentChoice({ ...values, ...answer }, savePayment);
   }
-  return true;
 };
 
 export default saveWithOverpaymentChoice;

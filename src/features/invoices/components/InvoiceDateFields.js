@@ -7,14 +7,20 @@ import { useClient } from "../../clients/index.js";
 import { getDueDays } from "../../pricing/lib/clientDefaults.js";
 import { useProfile } from "../../profile/index.js";
 
-/** The `dueDate` field. On a draft, null selects the default terms. */
-const DueDateField = ({ form, isDraft }) => {
+/** `issueDate` and `dueDate`. On a draft, null selects the day of issue and the default terms. */
+const InvoiceDateFields = ({ form, isDraft }) => {
   const { data: client } = useClient(useWatch({ control: form.control, name: "clientId" }));
   const dueDays = getDueDays(useProfile(), client);
   const today = useToday();
   const dueDate = useWatch({ control: form.control, name: "dueDate" });
   return (
     <>
+      <DateField
+        control={form.control}
+        name="issueDate"
+        label="Issue date"
+        placeholder="The day you issue it"
+      />
       <DateField
         control={form.control}
         name="dueDate"
@@ -35,6 +41,6 @@ const DueDateField = ({ form, isDraft }) => {
   );
 };
 
-export default DueDateField;
+export default InvoiceDateFields;
 
 const styles = StyleSheet.create({ resetButton: { alignSelf: "flex-start", marginVertical: -10 } });
