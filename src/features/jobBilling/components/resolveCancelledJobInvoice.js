@@ -1,13 +1,13 @@
 import { showActionSheet, showToast } from "../../../components/index.js";
 import invoiceApi from "../../invoices/api/invoiceApi.js";
-import showPaymentSheet from "../../invoices/components/showPaymentSheet.js";
+import { showInvoiceRefundSheet } from "../../invoices/index.js";
 import cancelledJobApi from "../api/cancelledJobApi.js";
 import jobBillingApi from "../api/jobBillingApi.js";
 
 // After a refund, nothing more is owed for the cancelled job.
 const refundDeposit = async (services, invoiceId) => {
   const invoice = await invoiceApi.getInvoiceDetail(services, invoiceId);
-  await showPaymentSheet({ invoice, isRefund: true });
+  await showInvoiceRefundSheet(services, invoice.id);
   const { paidCents, balanceCents } = await invoiceApi.getInvoice(services, invoiceId);
   if (paidCents === 0) await invoiceApi.voidInvoice(services, invoiceId);
   else if (paidCents < invoice.paidCents && balanceCents > 0)
