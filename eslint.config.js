@@ -33,6 +33,7 @@ const FEATURE_ORDER = [
   "estimates",
   "jobBilling",
   "recurrence",
+  "retention",
   "schedule",
   "timeOff",
   "turnovers",

@@ -7,6 +7,7 @@ import createRandom from "./createRandom.js";
 import createRowBuffer from "./createRowBuffer.js";
 import { addFeaturedClients, addFeaturedRecords, addWeeklyRecurrence } from "./featuredRecords.js";
 import { LOGO_FILE } from "./images/sampleMedia.js";
+import applyClientSamples from "./applyClientSamples.js";
 import applyMileageSamples from "./mileageRecords.js";
 import { addRoutineRecords } from "./routineRecords.js";
 
@@ -83,6 +84,7 @@ const insertSampleRows = async ({ clock, crypto }, transaction, { dataSet, seed,
   }
   await flushRows(transaction);
   await insertMissingRates(transaction);
+  await applyClientSamples({ clock, crypto }, transaction);
   await applyMileageSamples({ clock, crypto }, transaction);
   return { ids, counters: context.counters };
 };

@@ -1,4 +1,5 @@
 import exportHistoryApi from "../../src/features/exportHistory/api/exportHistoryApi.js";
+import rebookApi from "../../src/features/retention/api/rebookApi.js";
 import estimateBillingApi from "../../src/features/jobBilling/api/estimateBillingApi.js";
 import markupApi from "../../src/features/markup/api/markupApi.js";
 import photoApi from "../../src/features/photos/api/photoApi.js";
@@ -47,6 +48,7 @@ export const createTestBusiness = async (services) => {
     name: '<b>A&B</b> "Co" / 100%',
     notes: "Gate 0042\nCafé \\ 東京 𠮷\u2028],",
   });
+  await rebookApi.setInterval(services, { clientId }, { interval: 3, unit: "month" });
 
   const jobId = await createCompletedTestJob(services, { clientId, templateId });
   const { id: photoId, pairId } = await photoApi.addPhoto(services, {

@@ -1,4 +1,5 @@
 import accountScenarios from "./accountScenarios.js";
+import clientScenarios from "./clientScenarios.js";
 import emptyScenarios from "./emptyScenarios.js";
 import longTextScenarios from "./longTextScenarios.js";
 import mileageScenarios from "./mileageScenarios.js";
@@ -13,6 +14,7 @@ import workScenarios from "./workScenarios.js";
 const SCENARIOS = {
   ...emptyScenarios,
   ...workScenarios,
+  ...clientScenarios,
   ...moneyScenarios,
   ...accountScenarios,
   ...mileageScenarios,

@@ -3,33 +3,35 @@ import {
   AppText,
   Banner,
   Button,
-  Card,
-  EmptyCard,
   QueryBoundary,
   Screen,
   ScreenScrollView,
   Section,
   showActionSheet,
 } from "../../components/index.js";
-import { useClientActions } from "../../features/clientLifecycle/index.js";
+import { useClientActions, useMergeAction } from "../../features/clientLifecycle/index.js";
 import {
-  ClientContactCard,
+  ClientContactButtons,
+  ClientDetailsCard,
   useClient,
   useClientRecordCounts,
 } from "../../features/clients/index.js";
-import { EstimateCards } from "../../features/estimates/index.js";
-import { InvoiceCards } from "../../features/invoices/index.js";
+import { RebookRuleRow } from "../../features/retention/index.js";
 import { ClientBalanceCard } from "../../features/jobBilling/index.js";
 import { ClientJobsSection } from "../../features/jobs/index.js";
 import ROUTES from "../../routes/routeNames.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
+import ClientDocumentSections from "./ClientDocumentSections.js";
 
-const ClientDetail = ({ client }) => {
+// A longer name can be cut off in the header of a narrow phone.
+const MAX_HEADER_NAME_LENGTH = 20;
+
+const ClientDetail = ({ client, counts }) => {
   const { openJobBilling, openStatement } = useRecordNavigation();
   const navigation = useNavigation();
   const { id: clientId, isArchived } = client;
   const { archiveAction, unarchiveAction, deleteAction } = useClientActions(client);
-  const { data: counts } = useClientRecordCounts(clientId);
+  const mergeAction = useMergeAction(client);
 
   const createRouteAction = (label, routeName) => ({
     label,
@@ -39,6 +41,8 @@ const ClientDetail = ({ client }) => {
     showActionSheet({
       title: client.name,
       actions: [
+        { ...createRouteAction("Edit client", ROUTES.CLIENT_FORM), icon: "create" },
+        { label: "Merge with another client", icon: "git-merge", onPress: mergeAction.run },
         isArchived
           ? { label: "Unarchive client", icon: "arrow-undo", onPress: unarchiveAction.run }
           : { label: "Archive client", icon: "archive", onPress: archiveAction.run },
@@ -48,11 +52,8 @@ const ClientDetail = ({ client }) => {
 
   return (
     <Screen
-      title="Client"
-      actions={[
-        { ...createRouteAction("Edit client", ROUTES.CLIENT_FORM), icon: "create-outline" },
-        { label: "More actions", icon: "ellipsis-horizontal", onPress: openMenu },
-      ]}
+      title={client.name}
+      actions={[{ label: "More actions", icon: "ellipsis-horizontal", onPress: openMenu }]}
       footer={
         isArchived ? (
           <Button
@@ -67,6 +68,9 @@ const ClientDetail = ({ client }) => {
       }
     >
       <ScreenScrollView>
+        {client.name.length > MAX_HEADER_NAME_LENGTH && (
+          <AppText variant="header">{client.name}</AppText>
+        )}
         {isArchived ? (
           <Banner
             tone="warning"
@@ -75,43 +79,35 @@ const ClientDetail = ({ client }) => {
             message="Hidden when you pick a client."
           />
         ) : null}
-        <ClientContactCard client={client} />
+        <ClientContactButtons client={client} />
         <ClientBalanceCard
           clientId={clientId}
           onBillJobs={openJobBilling}
           onOpenStatement={openStatement}
         />
-        {client.notes ? (
-          <Section title="Notes">
-            <Card>
-              <AppText selectable>{client.notes}</AppText>
-            </Card>
-          </Section>
-        ) : null}
-        <ClientJobsSection clientId={clientId} />
         <Section
-          title="Invoices"
-          action={isArchived ? null : createRouteAction("New invoice", ROUTES.INVOICE_EDITOR)}
+          title="Details"
+          action={{ ...createRouteAction("Edit", ROUTES.CLIENT_FORM), "aria-label": "Edit client" }}
         >
-          <InvoiceCards clientId={clientId} />
-          {counts?.invoiceCount === 0 && <EmptyCard message="No invoices yet." />}
+          <ClientDetailsCard client={client}>
+            <RebookRuleRow clientId={clientId} />
+          </ClientDetailsCard>
         </Section>
-        <Section
-          title="Estimates"
-          action={isArchived ? null : createRouteAction("New estimate", ROUTES.ESTIMATE_EDITOR)}
-        >
-          <EstimateCards clientId={clientId} />
-          {counts?.estimateCount === 0 && <EmptyCard message="No estimates yet." />}
-        </Section>
+        {counts.jobCount > 0 && <ClientJobsSection clientId={clientId} />}
+        <ClientDocumentSections client={client} counts={counts} />
       </ScreenScrollView>
     </Screen>
   );
 };
 
-const ClientDetailScreen = ({ route }) => (
-  <QueryBoundary query={useClient(route.params.clientId)} screenTitle="Client">
-    {(client) => <ClientDetail client={client} />}
-  </QueryBoundary>
-);
+const ClientDetailScreen = ({ route }) => {
+  const { clientId } = route.params;
+  const { data: counts } = useClientRecordCounts(clientId);
+  return (
+    <QueryBoundary query={useClient(clientId)} screenTitle="Client">
+      {(client) => <ClientDetail client={client} counts={counts ?? {}} />}
+    </QueryBoundary>
+  );
+};
 
 export default ClientDetailScreen;

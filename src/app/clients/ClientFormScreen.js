@@ -2,10 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { Card, FormScreen, QueryBoundary, useValidatedForm } from "../../components/index.js";
 import {
   buildClientFormValues,
-  clientApi,
   ClientBillingFields,
   ClientFormFields,
   clientFormSchema,
+  submitClientEdit,
+  submitNewClient,
   useClient,
 } from "../../features/clients/index.js";
 import ROUTES from "../../routes/routeNames.js";
@@ -17,11 +18,10 @@ const ClientForm = ({ client = {} }) => {
     defaultValues: buildClientFormValues(client),
     onSubmit: async (services, values) => {
       if (client.id) {
-        await clientApi.updateClient(services, client.id, values);
-        navigation.goBack();
+        if (await submitClientEdit(services, client, values)) navigation.goBack();
       } else {
-        const clientId = await clientApi.createClient(services, values);
-        navigation.replace(ROUTES.CLIENT_DETAIL, { clientId });
+        const clientId = await submitNewClient(services, values, "Open that client");
+        if (clientId) navigation.replace(ROUTES.CLIENT_DETAIL, { clientId });
       }
     },
   });

@@ -7,6 +7,7 @@ import {
   ScreenScrollView,
   Section,
 } from "../../components/index.js";
+import { ReviewRequestCard } from "../../features/retention/index.js";
 import {
   CreditBanner,
   HowToPaySection,
@@ -59,6 +60,7 @@ const InvoiceDetail = ({ invoice }) => {
             <SendReminderRow invoice={invoice} />
           </RowGroup>
         )}
+        <ReviewRequestCard invoice={invoice} />
         <PaymentsSection invoice={invoice} onPress={openPayment} />
         <Section title="Line items" action={isVoid || isPricingLocked(invoice) ? null : editAction}>
           <LineItemsCard document={invoice} />

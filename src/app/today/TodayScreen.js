@@ -104,6 +104,11 @@ const TodayScreen = () => {
       isTab
       actions={[
         {
+          icon: "people-outline",
+          label: "Clients",
+          onPress: () => navigation.navigate(ROUTES.CLIENTS),
+        },
+        {
           icon: "search-outline",
           label: "Search",
           onPress: () => navigation.navigate(ROUTES.SEARCH),

@@ -1,5 +1,6 @@
 import { useFollowUpItems } from "../../features/estimates/index.js";
 import { useCancelledJobItems } from "../../features/jobBilling/index.js";
+import { useDueAgainItems } from "../../features/retention/index.js";
 import { useDraftInvoiceItems } from "../../features/invoices/index.js";
 import { useBlockedOccurrenceItems } from "../../features/recurrence/index.js";
 
@@ -16,6 +17,7 @@ const useAttentionItems = () => [
 
   // New work
   ...useFollowUpItems(),
+  ...useDueAgainItems(),
 ];
 
 export default useAttentionItems;

@@ -1,13 +1,15 @@
 export { default as clientApi } from "./api/clientApi.js";
 export { default as ClientBillingFields } from "./components/ClientBillingFields.js";
 export { default as ClientCard } from "./components/ClientCard.js";
-export { default as ClientContactCard } from "./components/ClientContactCard.js";
+export { default as ClientContactButtons } from "./components/ClientContactButtons.js";
+export { default as ClientDetailsCard } from "./components/ClientDetailsCard.js";
 export { default as ClientField } from "./components/ClientField.js";
 export { default as ClientFormFields } from "./components/ClientFormFields.js";
+export { default as ClientPickerSheet } from "./components/ClientPickerSheet.js";
 export { default as ClientStatusRow } from "./components/ClientStatusRow.js";
+export { submitClientEdit, submitNewClient } from "./components/submitClient.js";
 export { default as useClient } from "./hooks/useClient.js";
 export { default as useClientCounts } from "./hooks/useClientCounts.js";
 export { default as useClientRecordCounts } from "./hooks/useClientRecordCounts.js";
-export { default as useClients } from "./hooks/useClients.js";
 export { buildClientFormValues, clientFormSchema } from "./lib/clientSchema.js";
-export { default as describeClientDeletion } from "./lib/describeClientDeletion.js";
+export { describeBlockingRecords, describeClientDeletion } from "./lib/describeClientDeletion.js";

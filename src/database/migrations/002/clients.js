@@ -11,20 +11,31 @@ const tablesSql = `
     isTaxExempt INTEGER NOT NULL DEFAULT 0,
     -- NULL follows businessProfile.defaultDueDays.
     dueDays INTEGER CHECK (dueDays >= 0),
-    rebookInterval INTEGER CHECK (rebookInterval >= 1),
-    rebookUnit TEXT CHECK (rebookUnit IN ('week', 'month')),
-    rebookSnoozeDate TEXT,
     reviewRequestedAt INTEGER,
     isWalkIn INTEGER NOT NULL DEFAULT 0,
     closeoutChoicesJson TEXT NOT NULL DEFAULT '{}' CHECK (json_valid(closeoutChoicesJson)),
     isArchived INTEGER NOT NULL DEFAULT 0,
     createdAt INTEGER NOT NULL
   ) STRICT;
+
+  -- When to book a client, or one of its properties, again after its last job.
+  CREATE TABLE rebookRules (
+    id TEXT PRIMARY KEY,
+    clientId TEXT NOT NULL REFERENCES clients (id) ON DELETE CASCADE,
+    propertyId TEXT UNIQUE REFERENCES properties (id) ON DELETE CASCADE,
+    interval INTEGER NOT NULL CHECK (interval BETWEEN 1 AND 104),
+    unit TEXT NOT NULL CHECK (unit IN ('week', 'month')),
+    snoozeDate TEXT,
+    -- When the rule was set or snoozed.
+    updatedAt INTEGER NOT NULL,
+    contactedAt INTEGER
+  ) STRICT;
 `;
 
 const indexesSql = `
   CREATE INDEX clientsBySortName ON clients (isArchived, sortName);
   CREATE INDEX clientsForSearch ON clients (searchText, id);
+  CREATE UNIQUE INDEX rebookRulesByOwner ON rebookRules (clientId, coalesce(propertyId, ''));
 `;
 
 export default { tablesSql, indexesSql };

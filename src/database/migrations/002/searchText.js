@@ -6,7 +6,7 @@ const EXTRA_VALUE_PATTERN = /(?<=^(?:Other (?:phone|email|address)|Phone): ).+/g
 
 const SEARCHED_COLUMNS = {
   clients: "name, phone, email, address, notes",
-  jobs: "title, address",
+  jobs: "title, coalesce(address, startedAddress)",
   savedLineItems: "description",
 };
 

@@ -24,6 +24,8 @@ const clientArbitrary = fc.record({
   email: fc.constantFrom(null, "=a@example.com"),
   address: fc.option(textArbitrary),
   notes: fc.option(textArbitrary),
+  dueDays: fc.option(fc.nat(60)),
+  isTaxExempt: fc.boolean(),
   isArchived: fc.boolean(),
   properties: fc.array(
     fc.record({

@@ -26,6 +26,8 @@ export const CLIENT_COLUMNS = [
   defineTextColumn("Email", "email"),
   defineTextColumn("Address", "address"),
   defineTextColumn("Notes", "notes"),
+  defineTextColumn("Due days", "dueDays"),
+  defineChoiceColumn("Tax-exempt", "isTaxExempt"),
   defineChoiceColumn("Archived", "isArchived"),
 ];
 

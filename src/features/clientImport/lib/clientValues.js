@@ -1,5 +1,4 @@
 import { removeDuplicates } from "../../../helpers/arrays.js";
-import { clientSchema } from "../../clients/lib/clientSchema.js";
 import { formatExtraValue } from "../../clients/lib/extraValues.js";
 import { isSamePhoneNumber } from "../../contact/lib/phoneNumbers.js";
 import { propertySchema } from "../../properties/lib/propertySchema.js";
@@ -57,11 +56,24 @@ const resolveContactDetails = (contactTexts, countryCode) => {
   };
 };
 
+// QuickBooks starts an address with its addressee.
+const removeAddressee = (address, record) => {
+  const name = [record.company, record.fullName, record.contactName].find(
+    (name) => name && address.startsWith(name) && /^(?:, | \d)/.test(address.slice(name.length)),
+  );
+  // A rental can be named after its street.
+  if (!name || /\d/.test(name)) return address;
+  return removeAddressee(address.slice(name.length).replace(/^,? /, ""), record);
+};
+
 // A post office box is no place to work at, so beside another address it is not a property.
-const resolveAddresses = (addresses, countryCode) => {
+const resolveAddresses = (record, countryCode) => {
   const sites = removeRepeatedSites(
-    addresses
-      .map((parts) => ({ name: parts.propertyName, address: formatAddress(parts, countryCode) }))
+    record.addresses
+      .map((parts) => ({
+        name: parts.propertyName,
+        address: removeAddressee(formatAddress(parts, countryCode), record),
+      }))
       .filter(({ name, address }) => name || address),
   );
   const isExtraPoBox = ({ address }, index) => index > 0 && PO_BOX_PATTERN.test(address);
@@ -80,7 +92,7 @@ const resolveAddresses = (addresses, countryCode) => {
 export const buildClientValues = (record, countryCode) => {
   const { name, noteLines: nameNoteLines } = resolveName(record);
   const { phones, emails, noteLines } = resolveContactDetails(record.contactTexts, countryCode);
-  const { sites, poBoxes } = resolveAddresses(record.addresses, countryCode);
+  const { sites, poBoxes } = resolveAddresses(record, countryCode);
   const { address, properties } = assignSites(sites);
   const listExtraLines = (field, values) =>
     values
@@ -111,11 +123,11 @@ const describeError = (owner, { issues: [{ path, message }] }) => ({
 
 /**
  * Returns `{ client, isArchived }`, or `{ reason }` when `values` cannot be imported. `client` has
- * the fields of clientSchema, and `properties` if there are any.
+ * the fields of `schema`, and `properties` if there are any.
  */
-export const parseClientValues = (values) => {
+export const parseClientValues = (values, schema) => {
   if (!values.name) return { reason: "It has no name." };
-  const { data: client, error } = clientSchema.safeParse(values);
+  const { data: client, error } = schema.safeParse(values);
   if (error) return describeError("Its", error);
   for (const property of values.properties) {
     const result = propertySchema.safeParse(property);

@@ -1,3 +1,4 @@
+import { clientFormSchema, clientSchema } from "../../clients/lib/clientSchema.js";
 import { NAME_ROLES } from "../constants.js";
 import { buildClientValues, parseClientValues } from "./clientValues.js";
 import { createFileError } from "./fileErrors.js";
@@ -17,9 +18,10 @@ export function* convertRows({ columns, rows }, countryCode) {
   const readRow = columns ? createRowReader(columns) : (row) => row;
   const convertRow = (row) => {
     const { record, values, reason } = row.reason ? row : readRow(row);
-    return reason
-      ? { reason }
-      : parseClientValues(values ?? buildClientValues(record, countryCode));
+    if (reason) return { reason };
+    return values
+      ? parseClientValues(values, clientFormSchema)
+      : parseClientValues(buildClientValues(record, countryCode), clientSchema);
   };
   const entries = [];
   const skippedRows = [];

@@ -176,6 +176,8 @@ test.each([
     "9 Oak Ave,Apt 4,1 Elm St",
     "1 Elm St, Apt 4",
   ],
+  ["Bill to 1,Bill to 2,Bill to 3", 'Ana,1 Elm St,"Lodi, NJ 07644"', "1 Elm St, Lodi, NJ 07644"],
+  ["Bill to", "Ana 1 Elm St Lodi NJ", "1 Elm St Lodi NJ"],
   ["Street,State,Country", ",NJ,United States", null],
 ])("builds the address from %s", (headers, cells, address) => {
   expect(parseClients(`Name,${headers}\nAna,${cells}`)).toMatchObject([{ address }]);

@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { confirmDeletion, showDialog, showToast, useAction } from "../../../components/index.js";
-import { clientApi, describeClientDeletion } from "../../clients/index.js";
+import { clientApi, describeBlockingRecords, describeClientDeletion } from "../../clients/index.js";
 import { formatCount, joinWithAnd } from "../../../helpers/text.js";
 import clientArchiveApi from "../api/clientArchiveApi.js";
+import useCloseRecordScreens from "./useCloseRecordScreens.js";
 
 const archiveClient = async (services, client) => {
   const counts = await clientArchiveApi.countUpcomingBookings(services, client.id);
@@ -28,7 +28,7 @@ const archiveClient = async (services, client) => {
 };
 
 const useClientActions = (client) => {
-  const navigation = useNavigation();
+  const closeRecordScreens = useCloseRecordScreens();
 
   const archiveAction = useAction((services) => archiveClient(services, client));
 
@@ -38,10 +38,11 @@ const useClientActions = (client) => {
 
   const deleteAction = useAction(async (services) => {
     const counts = await clientApi.countClientRecords(services, client.id);
-    if (counts.invoiceCount > 0) {
+    const blockingRecords = describeBlockingRecords(counts);
+    if (blockingRecords) {
       const isArchiveChosen = await showDialog({
         title: "Can't delete this client",
-        message: `${client.name} has ${formatCount(counts.invoiceCount, "invoice")}, which your records need. An archived client is hidden, and keeps its history and balance.`,
+        message: `${client.name} has ${blockingRecords}, which your records need. An archived client is hidden, and keeps its history and balance.`,
         choices: client.isArchived ? [] : [{ value: true, label: "Archive instead" }],
         cancelLabel: client.isArchived ? "OK" : "Cancel",
       });
@@ -56,7 +57,7 @@ const useClientActions = (client) => {
     if (!isConfirmed) return;
     await clientApi.deleteClient(services, client.id);
     showToast("Client deleted");
-    navigation.goBack();
+    closeRecordScreens();
   });
 
   return { archiveAction, unarchiveAction, deleteAction };

@@ -9,6 +9,8 @@ const readRecordCounts = (executor, id) =>
   executor.getFirst(
     `SELECT
        (SELECT COUNT(*) FROM invoices WHERE clientId = clients.id) AS invoiceCount,
+       (SELECT COUNT(*) FROM payments WHERE clientId = clients.id) AS paymentCount,
+       (SELECT COUNT(*) FROM properties WHERE clientId = clients.id) AS propertyCount,
        (SELECT COUNT(*) FROM estimates WHERE clientId = clients.id) AS estimateCount,
        (SELECT COUNT(*) FROM recurrences WHERE clientId = clients.id) AS recurrenceCount,
        (SELECT COUNT(*) FROM jobs WHERE clientId = clients.id) AS jobCount
@@ -40,7 +42,7 @@ const clientApi = {
     );
   },
 
-  /** Resolves to `{ invoiceCount, estimateCount, recurrenceCount, jobCount }`. */
+  /** Resolves to `{ invoiceCount, paymentCount, propertyCount, estimateCount, recurrenceCount, jobCount }`. */
   countClientRecords: ({ database }, id) => readRecordCounts(database, id),
 
   countClientPhotos: ({ database }, id) =>
@@ -68,10 +70,13 @@ const clientApi = {
   /** Foreign keys delete the client's jobs, photos, recurrences and estimates with it. */
   deleteClient: ({ database }, id) =>
     database.runTransaction(async (transaction) => {
-      const { invoiceCount } = requireRecord(await readRecordCounts(transaction, id), "client", id);
-      if (invoiceCount > 0) {
-        throw new AppError("CLIENT_HAS_INVOICES", `invoiceCount (${invoiceCount}) must be 0`, {
-          userMessage: "A client with invoices can't be deleted. Archive the client instead.",
+      const counts = requireRecord(await readRecordCounts(transaction, id), "client", id);
+      const { invoiceCount, paymentCount } = counts;
+      if (invoiceCount + paymentCount > 0) {
+        const message = `invoiceCount (${invoiceCount}) and paymentCount (${paymentCount}) must be 0`;
+        throw new AppError("CLIENT_HAS_INVOICES", message, {
+          userMessage:
+            "A client with invoices or payments can't be deleted. Archive the client instead.",
         });
       }
       await transaction.deleteRow("clients", id);

@@ -22,8 +22,7 @@ export const buildClientColumns = (values) => ({
   dueDays: values.dueDays ?? null,
   sortName: foldText(values.name),
   searchText: buildSearchText(
-    values.name,
-    ...CONTACT_FIELDS.flatMap((field) => listFieldValues(values, field)),
+    ...["name", ...CONTACT_FIELDS].flatMap((field) => listFieldValues(values, field)),
   ),
 });
 

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { PickerButton } from "../../../components/index.js";
+import { confirmAction, PickerButton, useAction } from "../../../components/index.js";
+import clientApi from "../api/clientApi.js";
 import useClient from "../hooks/useClient.js";
 import ClientPickerSheet from "./ClientPickerSheet.js";
 import NewClientSheet from "./NewClientSheet.js";
@@ -15,6 +16,13 @@ const inferClientValues = (query) => {
   return { name: text.replace(/(?:^|\s)\p{Ll}/gu, (initial) => initial.toUpperCase()) };
 };
 
+const confirmUnarchive = ({ name }) =>
+  confirmAction({
+    title: `Unarchive ${name}?`,
+    message: "They come back to your client list, with their history.",
+    confirmLabel: "Unarchive",
+  });
+
 /** Its form value is a client id. `onSelect(client)` runs after it changes. */
 const ClientField = ({ control, name, isDisabled, onSelect }) => {
   const { field, fieldState } = useController({ control, name });
@@ -22,11 +30,15 @@ const ClientField = ({ control, name, isDisabled, onSelect }) => {
   const [sheet, setSheet] = useState(null);
 
   const closeSheet = () => setSheet(null);
-  const selectClient = (client) => {
+  const { run: selectClient } = useAction(async (services, client) => {
+    if (client.isArchived) {
+      if (!(await confirmUnarchive(client))) return;
+      await clientApi.setClientArchived(services, client.id, false);
+    }
     closeSheet();
     field.onChange(client.id);
     onSelect?.(client);
-  };
+  });
 
   return (
     <>

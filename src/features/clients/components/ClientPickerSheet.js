@@ -8,35 +8,52 @@ import {
   RadioRow,
   SearchField,
   Sheet,
+  StatusPill,
 } from "../../../components/index.js";
 import useClientOptions from "../hooks/useClientOptions.js";
 import formatClientSummary from "../lib/formatClientSummary.js";
 
 const PAGE_SIZE = 20;
 
-const ClientPickerSheet = ({ selectedClientId, onSelect, onRequestCreate, onClose }) => {
+/** Without `onRequestCreate`, it offers only existing clients. */
+const ClientPickerSheet = ({
+  title = "Client",
+  selectedClientId,
+  excludedClientId,
+  onSelect,
+  onRequestCreate,
+  onClose,
+}) => {
   const [{ query, limit }, setFilter] = useState({ query: "", limit: PAGE_SIZE });
   // The row after `limit` only tells whether there are more.
   const clientsQuery = useClientOptions(query, limit);
 
+  const emptyMessage = excludedClientId
+    ? "No other clients."
+    : "No clients yet. Add your first one.";
+
   const renderClients = (clients) => (
     <>
       <View role="radiogroup" aria-label="Client">
-        {clients.slice(0, limit).map((client) => (
-          <RadioRow
-            key={client.id}
-            aria-label={client.name}
-            isSelected={client.id === selectedClientId}
-            leading={<Avatar name={client.name} />}
-            title={client.name}
-            subtitle={formatClientSummary(client)}
-            onPress={() => onSelect(client)}
-          />
-        ))}
+        {clients
+          .slice(0, limit)
+          .filter(({ id }) => id !== excludedClientId)
+          .map((client) => (
+            <RadioRow
+              key={client.id}
+              aria-label={client.name}
+              isSelected={client.id === selectedClientId}
+              leading={<Avatar name={client.name} />}
+              title={client.name}
+              subtitle={formatClientSummary(client)}
+              value={client.isArchived ? <StatusPill label="Archived" /> : null}
+              onPress={() => onSelect(client)}
+            />
+          ))}
       </View>
-      {clients.length === 0 && (
+      {clients.every(({ id }) => id === excludedClientId) && (
         <AppText color="textMuted" isCentered>
-          {query.trim() ? "No client matches that search." : "No clients yet. Add your first one."}
+          {query.trim() ? "No client matches that search." : emptyMessage}
         </AppText>
       )}
       {clients.length > limit && (
@@ -52,7 +69,7 @@ const ClientPickerSheet = ({ selectedClientId, onSelect, onRequestCreate, onClos
 
   return (
     <Sheet
-      title="Client"
+      title={title}
       isFullHeight
       toolbar={
         <>
@@ -60,13 +77,15 @@ const ClientPickerSheet = ({ selectedClientId, onSelect, onRequestCreate, onClos
             label="Search clients"
             onChangeText={(text) => setFilter({ query: text, limit: PAGE_SIZE })}
           />
-          <Button
-            label="Add client"
-            icon="person-add"
-            variant="tinted"
-            isCompact
-            onPress={() => onRequestCreate(query)}
-          />
+          {onRequestCreate ? (
+            <Button
+              label="Add client"
+              icon="person-add"
+              variant="tinted"
+              isCompact
+              onPress={() => onRequestCreate(query)}
+            />
+          ) : null}
         </>
       }
       onClose={onClose}

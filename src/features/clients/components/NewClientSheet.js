@@ -2,14 +2,15 @@ import { FormSheet, useValidatedForm } from "../../../components/index.js";
 import clientApi from "../api/clientApi.js";
 import { buildClientFormValues, clientSchema } from "../lib/clientSchema.js";
 import ClientFormFields from "./ClientFormFields.js";
+import { submitNewClient } from "./submitClient.js";
 
 const NewClientSheet = ({ initialValues, onCreate, onClose }) => {
   const form = useValidatedForm({
     schema: clientSchema,
     defaultValues: buildClientFormValues(initialValues),
     onSubmit: async (services, values) => {
-      const clientId = await clientApi.createClient(services, values);
-      onCreate(await clientApi.getClient(services, clientId));
+      const clientId = await submitNewClient(services, values, "Use that client");
+      if (clientId) await onCreate(await clientApi.getClient(services, clientId));
     },
   });
 

@@ -16,7 +16,7 @@ export const clientSchema = z.object({
   notes: notesSchema,
 });
 
-/** With the settings that override the business's defaults. An imported client has none. */
+/** With the settings that override the business's defaults. */
 export const clientFormSchema = clientSchema.extend({
   isTaxExempt: z.coerce.boolean().default(false),
   dueDays: createDueDaysSchema({ emptyValue: null }),

@@ -1,5 +1,6 @@
+import { toSingleLine } from "../../../helpers/text.js";
+
 /** One line that distinguishes clients with the same name. */
-const formatClientSummary = ({ address, phone, email }) =>
-  address?.replace(/\s*\n\s*/g, ", ") ?? phone ?? email;
+const formatClientSummary = ({ address, phone, email }) => toSingleLine(address) ?? phone ?? email;
 
 export default formatClientSummary;

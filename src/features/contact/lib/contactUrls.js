@@ -1,3 +1,4 @@
+import { toSingleLine } from "../../../helpers/text.js";
 import { extractDigits, findPhoneNumbers, getDialString } from "./phoneNumbers.js";
 
 const KEYPAD_DIGITS = "22233344455566677778889999";
@@ -39,6 +40,6 @@ export const buildEmailUrl = (email, { subject, body } = {}) => {
 };
 
 export const buildDirectionsUrl = (platform, address) => {
-  const destination = encodeText(address.replace(/\s*\n\s*/g, ", "));
+  const destination = encodeText(toSingleLine(address));
   return platform === "ios" ? `maps://?daddr=${destination}` : `geo:0,0?q=${destination}`;
 };

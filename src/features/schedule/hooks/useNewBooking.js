@@ -2,6 +2,7 @@ import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import clientApi from "../../clients/api/clientApi.js";
 import estimateApi from "../../estimates/api/estimateApi.js";
 import { buildEstimateJobValues } from "../../estimates/lib/estimateFormValues.js";
+import rebookApi from "../../retention/api/rebookApi.js";
 import jobApi from "../../jobs/api/jobApi.js";
 import propertyApi from "../../properties/api/propertyApi.js";
 import { buildPropertyValues } from "../../recurrence/lib/propertyDefaults.js";
@@ -19,7 +20,7 @@ const loadNewBooking = async (
   const now = services.clock.getNow();
   if (copyJobId) {
     const job = await jobApi.getJob(services, copyJobId);
-    return job && buildCopiedBooking(job, now);
+    return job && buildCopiedBooking(job, now, await rebookApi.getProposedDate(services, job));
   }
   if (estimateId) {
     const estimate = await estimateApi.getEstimate(services, estimateId);

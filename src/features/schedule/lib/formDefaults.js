@@ -48,10 +48,14 @@ export const buildNewBooking = ({ now, startAt, client, property }) => {
   };
 };
 
-/** "Book again": the same job on the next such weekday after both today and the job itself. */
-export const buildCopiedBooking = (job, now) => {
+/**
+ * "Book again": the same job on `proposedDate` or, if that is null or past, on the next such weekday
+ * after both today and the job itself.
+ */
+export const buildCopiedBooking = (job, now, proposedDate) => {
   const booking = buildBooking(job);
   const fromDate = addDays(getMaxDate(booking.date, toLocalDate(now)), 1);
-  const [date] = listNextDates({ rule: "weekly", startDate: booking.date }, fromDate, 1);
+  const [nextDate] = listNextDates({ rule: "weekly", startDate: booking.date }, fromDate, 1);
+  const date = proposedDate >= fromDate ? proposedDate : nextDate;
   return { ...booking, date, address: toSingleLine(job.customAddress) ?? getDefaultAddress(job) };
 };

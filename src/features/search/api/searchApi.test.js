@@ -3,9 +3,12 @@ import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import { createTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
 import { createIssuedTestInvoice } from "../../../../dev/testing/invoiceFixtures.js";
 import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
-import { createTestServices } from "../../../../dev/testing/testServices.js";
+import createNodeServices from "../../../../dev/node/createNodeServices.js";
+import { copyRecordedFormat } from "../../../../dev/testing/formatFixtures.js";
+import { createTestServices, openTestStorage } from "../../../../dev/testing/testServices.js";
 import clientApi from "../../clients/api/clientApi.js";
 import profileApi from "../../profile/api/profileApi.js";
+import propertyApi from "../../properties/api/propertyApi.js";
 import searchApi from "./searchApi.js";
 
 let services;
@@ -73,6 +76,32 @@ test("digits in a client's name find its invoices, after the invoices with that 
   await createIssuedTestInvoice(services, { clientId });
   expect(await listTitles("invoices", "century 14")).toEqual(["INV-0461"]);
   expect(await listTitles("invoices", "14")).toEqual(["INV-0146", "INV-0461"]);
+});
+
+test.each(["guest van", "abc 123", "ABC123"])(
+  "%j finds a vehicle's client and jobs",
+  async (query) => {
+    const clientId = await clientApi.createClient(services, { name: "Ana" });
+    const vehicle = { clientId, kind: "vehicle", name: "Guest van", plate: "ABC 123" };
+    const propertyId = await propertyApi.createProperty(services, vehicle);
+    await createTestJob(services, { clientId, propertyId, title: "Detail" });
+    await createTestJob(services, { clientId, title: "Windows" });
+    expect(await listTitles("clients", query)).toEqual(["Ana"]);
+    expect(await listTitles("jobs", query)).toEqual(["Detail"]);
+  },
+);
+
+test("the records of version 1 are found by whole words after the upgrade", async () => {
+  services = await openTestStorage(createNodeServices(copyRecordedFormat("v1")));
+  expect(await listTitles("clients", "418 maple court")).toHaveLength(1);
+  expect(await listTitles("clients", "ctoakland")).toEqual([]);
+  expect(await listTitles("jobs", "driveway wash")).not.toEqual([]);
+  expect(await listTitles("jobs", "ywas")).toEqual([]);
+  expect(
+    await clientApi.findDuplicate(services, { name: "Bo", phone: "+15550100142" }),
+  ).toMatchObject({
+    field: "phone",
+  });
 });
 
 test("each group is the first page of its type's matches", async () => {

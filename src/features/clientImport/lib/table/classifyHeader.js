@@ -82,6 +82,7 @@ const RULES = [
     "postalCode",
     "(?:(?:zip|postal|post)(?:code)?(?:or)?)+|codigopostal|codepostal|plz|cep|cp|eircode|pincode",
   ),
+  { role: "street", pattern: compilePattern("(billto|shipto)\\d?") },
   { role: "postalCode", pattern: compilePattern("(billing|shipping)code") },
   defineAddressRule("country", "country(?:region|code)?|pais|pays|land"),
   defineAddressRule(
