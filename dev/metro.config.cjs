@@ -1,9 +1,11 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
+const releaseConfig = require("../metro.config.cjs");
 
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.resolve(__dirname, "..")];
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 config.resolver.assetExts.push("wasm");
 
 module.exports = config;
