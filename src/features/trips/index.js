@@ -17,4 +17,5 @@ export { default as useInitialTrip } from "./hooks/useInitialTrip.js";
 export { default as useMileageRates } from "./hooks/useMileageRates.js";
 export { default as useTripOffers } from "./hooks/useTripOffers.js";
 export { useTripRecording } from "./hooks/useTripRecording.js";
+export { default as formatShortAddress } from "./lib/formatShortAddress.js";
 export { formatDistance } from "./lib/miles.js";

@@ -47,16 +47,16 @@ const DeductionSummary = ({ control }) => {
   return <AmountRow label="Deductible amount" amountCents={amountCents} />;
 };
 
-/** Resolves to whether a recurrence from `date` adds the months up to `today`; null to cancel. */
-const chooseBackfill = async (date, today) => {
+/** Resolves to the dates up to `today` that a recurrence from `date` adds; null to cancel. */
+const chooseBackfillDates = async (date, today) => {
   const { dueDates } = advanceMonthlyDates(buildMonthlyRecurrence(date), today);
-  if (dueDates.length === 0) return false;
+  if (dueDates.length === 0) return [];
   return showDialog({
     title: "Add the months since then?",
     message: `It would have repeated from ${formatShortDate(dueDates[0], today)} on. Leave them out if you already entered them.`,
     choices: [
-      { value: true, label: `Add ${formatCount(dueDates.length, "more expense")}` },
-      { value: false, label: "Only from now on", variant: "secondary" },
+      { value: dueDates, label: `Add ${formatCount(dueDates.length, "more expense")}` },
+      { value: [], label: "Only from now on", variant: "secondary" },
     ],
   });
 };
@@ -86,12 +86,14 @@ const ExpenseForm = ({ expense, draft }) => {
       isMonthly: Boolean(nextDate),
     },
     onSubmit: async (services, values) => {
-      if (!(await confirmRecordDate(services, values.date, expense.date))) return;
-      const shouldBackfill =
-        values.isMonthly && !nextDate && (await chooseBackfill(values.date, today));
-      if (shouldBackfill === null) return;
-      if (id) await expenseApi.updateExpense(services, id, { ...values, shouldBackfill });
-      else await expenseApi.createExpense(services, { ...values, shouldBackfill });
+      const backfillDates =
+        values.isMonthly && !nextDate ? await chooseBackfillDates(values.date, today) : [];
+      if (!backfillDates) return;
+      if (!(await confirmRecordDate(services, values.date, [expense.date, ...backfillDates])))
+        return;
+      const input = { ...values, shouldBackfill: backfillDates.length > 0 };
+      if (id) await expenseApi.updateExpense(services, id, input);
+      else await expenseApi.createExpense(services, input);
       showToast("Expense saved");
       navigation.goBack();
     },
@@ -106,6 +108,7 @@ const ExpenseForm = ({ expense, draft }) => {
   const deleteAction = useDeleteAction(form, {
     title: "Delete this expense?",
     message: `The ${formatAmount(amountCents)} expense${receipts.length > 0 ? " and its receipt" : ""} will be removed.${nextDate ? " The other months stay." : ""}`,
+    date: expense.date,
     deleteRecord: (services) => expenseApi.deleteExpense(services, id),
     toastMessage: "Expense deleted",
   });

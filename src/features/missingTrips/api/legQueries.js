@@ -96,19 +96,20 @@ export const readMissingLegs = async (executor, dateRange) => {
   const { commutePolicy, address, addressKey } = (await executor.getFirst(SETTINGS_SQL)) ?? {};
   if (!address) return [];
   const base = { address: toSingleLine(address), addressKey };
-  const legs = (await readIncompleteDays(executor, dateRange)).flatMap((day) =>
-    proposeDayLegs({ ...day, base, commutePolicy }).map((leg) => ({ ...leg, date: day.date })),
-  );
-  if (legs.length === 0) return legs;
+  const days = await readIncompleteDays(executor, dateRange);
+  if (days.length === 0) return [];
+  const rates = await readRates(executor);
+  const legs = days.flatMap(({ date, jobs, trips }) => {
+    const ratePerMile = findRateForDate(rates, date)?.ratePerMile ?? null;
+    return proposeDayLegs({ jobs, trips, base, commutePolicy }).map((leg) =>
+      Object.assign(leg, { date, ratePerMile }),
+    );
+  });
   const keyPairs = legs.map(({ originKey, destinationKey }) => [originKey, destinationKey]);
   const distances = await executor.getAll(KNOWN_MILES_SQL, [JSON.stringify(keyPairs)]);
-  const rates = await readRates(executor);
-  return legs.map((leg, index) => ({
-    ...leg,
-    routeKey: keyPairs[index].sort().join(),
-    miles: distances[index].miles,
-    ratePerMile: findRateForDate(rates, leg.date)?.ratePerMile ?? null,
-  }));
+  return legs.map((leg, index) =>
+    Object.assign(leg, distances[index], { routeKey: keyPairs[index].sort().join() }),
+  );
 };
 
 /** The proposed leg to a completed job, or null when it needs none. */

@@ -7,7 +7,7 @@ const CommuteQuestion = () => {
     <EmptyState
       icon="home-outline"
       title="Are your first and last drives commuting?"
-      message="From your place of business, such as a shop or a qualifying home office, they usually count as business. From a home that isn't one, they're commuting."
+      message="They usually count as business when your day starts at your shop or home office, and as commuting when it doesn't."
       actions={[
         { label: "No, log them", onPress: () => run({ commutePolicy: "include" }) },
         { label: "Yes, leave them out", onPress: () => run({ commutePolicy: "exclude" }) },

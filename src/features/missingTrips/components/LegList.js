@@ -12,6 +12,7 @@ import {
 import { formatRelativeDate } from "../../../helpers/dates.js";
 import { formatCount } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
+import { confirmExportedYearChange } from "../../exportHistory/index.js";
 import { formatDistance, useDistanceUnit } from "../../trips/index.js";
 import missingTripApi from "../api/missingTripApi.js";
 import useLegSelection from "../hooks/useLegSelection.js";
@@ -52,6 +53,8 @@ const LegList = ({ proposedLegs, ...screenProps }) => {
     if (checkedLegs.length === 0) {
       return showToast(`Check a drive, or enter its ${unit.pluralName}.`, "error");
     }
+    const loggedDates = [...new Set(checkedLegs.map(({ date }) => date))];
+    if (!(await confirmExportedYearChange(services, loggedDates))) return;
     const tripCount = await missingTripApi.logLegs(services, checkedLegs);
     showToast(`${formatCount(tripCount, "trip")} logged`);
     isSavedRef.current = true;

@@ -10,6 +10,7 @@ import {
   Touchable,
   WrappingRow,
 } from "../../../components/index.js";
+import { formatShortAddress } from "../../trips/index.js";
 
 const INPUT_WIDTH = 100;
 // The width of the checkbox and its gap.
@@ -47,7 +48,10 @@ const LegRow = ({ onCheck, onChangeDistance, onSkip, unit, ...leg }) => {
             <AppText variant="bodyStrong" numberOfLines={2}>
               {title}
             </AppText>
-            {[`From ${leg.origin}`, `To ${leg.destination}`].map((line) => (
+            {[
+              `From ${formatShortAddress(leg.origin)}`,
+              `To ${formatShortAddress(leg.destination)}`,
+            ].map((line) => (
               <AppText key={line} variant="secondary" color="textMuted" numberOfLines={1}>
                 {line}
               </AppText>

@@ -4,7 +4,7 @@ import { readProfile } from "../../profile/api/profileRows.js";
 import {
   RATE_PERIODS_SQL,
   TOTAL_MILES_SQL,
-  VALUED_TRIPS_SQL,
+  VALUE_CENTS_SQL,
 } from "../../trips/api/tripValueSql.js";
 import { readVehicleYear } from "../../vehicle/api/vehicleApi.js";
 import { computeTaxSummary } from "../lib/computeTaxSummary.js";
@@ -41,10 +41,6 @@ const EXPENSE_GROUPS_SQL = `
     sum(amountCents) AS amountCents, sum(deductibleCents) AS deductibleCents
   FROM expenses WHERE date BETWEEN ? AND ? GROUP BY month, category`;
 
-const TRIP_MONTHS_SQL = `
-  SELECT ${MONTH_SQL}, total(valueCents) AS valueCents
-  FROM ${VALUED_TRIPS_SQL} WHERE date BETWEEN ? AND ? GROUP BY month`;
-
 // A year has a rate on every date or on none. With none, it is one period whose rate is NULL.
 const YEAR_PERIODS_SQL = `
   WITH bounds (firstYearDate, lastYearDate) AS (VALUES (?, ?)),
@@ -56,10 +52,10 @@ const YEAR_PERIODS_SQL = `
     )`;
 
 const TRIP_GROUPS_SQL = `${YEAR_PERIODS_SQL}
-  SELECT periods.*, count(*) AS tripCount, ${TOTAL_MILES_SQL} AS miles,
-    coalesce(sum(valueCents), 0) AS valueCents
-  FROM periods CROSS JOIN ${VALUED_TRIPS_SQL} ON date BETWEEN fromDate AND toDate
-  GROUP BY fromDate ORDER BY fromDate`;
+  SELECT periods.*, ${MONTH_SQL}, count(*) AS tripCount, ${TOTAL_MILES_SQL} AS miles,
+    total(${VALUE_CENTS_SQL}) AS valueCents
+  FROM periods CROSS JOIN trips ON date BETWEEN fromDate AND toDate
+  GROUP BY fromDate, month ORDER BY fromDate, month`;
 
 /** The result of computeTaxSummary, with `invoiceCount`. */
 export const readTaxSummary = async (executor, year) => {
@@ -72,8 +68,7 @@ export const readTaxSummary = async (executor, year) => {
       vehicle: await readVehicleYear(executor, year),
       paymentGroups: await executor.getAll(PAYMENT_GROUPS_SQL, dateRange),
       expenseGroups: await executor.getAll(EXPENSE_GROUPS_SQL, dateRange),
-      tripMonths: await executor.getAll(TRIP_MONTHS_SQL, dateRange),
-      ratePeriods: await executor.getAll(TRIP_GROUPS_SQL, dateRange),
+      tripGroups: await executor.getAll(TRIP_GROUPS_SQL, dateRange),
     }),
   };
 };
@@ -97,10 +92,10 @@ const RECORD_QUERIES = {
       ${RECEIPT_FILES_JSON_SQL} AS receiptFilesJson, ${JOB_COLUMNS_SQL}
     FROM expenses ${JOB_JOINS_SQL} WHERE date BETWEEN ? AND ? ORDER BY date, expenses.createdAt`,
   trips: `${YEAR_PERIODS_SQL}
-    SELECT date, origin, destination, purpose, miles, ratePerMile, valueCents, source,
-      ${JOB_COLUMNS_SQL}
-    FROM periods CROSS JOIN ${VALUED_TRIPS_SQL} ON date BETWEEN fromDate AND toDate ${JOB_JOINS_SQL}
-    ORDER BY date, valuedTrips.createdAt`,
+    SELECT date, origin, destination, purpose, miles, ratePerMile, source,
+      ${VALUE_CENTS_SQL} AS valueCents, ${JOB_COLUMNS_SQL}
+    FROM periods CROSS JOIN trips ON date BETWEEN fromDate AND toDate ${JOB_JOINS_SQL}
+    ORDER BY date, trips.createdAt`,
 };
 
 /** `{ invoices, payments, expenses, trips }` of `year`, each oldest first. */

@@ -1,5 +1,5 @@
-import dayjs from "dayjs";
 import { HeroCard, useCurrency } from "../../../components/index.js";
+import { formatShortDate } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { findOpenPeriod } from "../lib/taxPeriods.js";
 
@@ -21,7 +21,7 @@ const TaxHero = ({ summary: { year, periods, profitCents, setAsidePct } }) => {
     <HeroCard
       label={
         period.dueDate
-          ? `Set aside for ${dayjs(period.dueDate).format("MMMM D")}`
+          ? `Set aside for ${formatShortDate(period.dueDate, period.dueDate)}`
           : "Set aside this quarter"
       }
       figure={formatAmount(period.setAsideCents)}

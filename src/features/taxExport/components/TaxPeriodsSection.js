@@ -1,11 +1,18 @@
 import { ListRow, RowAmount, RowGroup, Section, useCurrency } from "../../../components/index.js";
 import { formatShortDate } from "../../../helpers/dates.js";
+import { sumBy } from "../../../helpers/numbers.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { showSetAsideSheet } from "./SetAsideSheet.js";
 
-const TaxPeriodsSection = ({ summary: { periods, setAsidePct } }) => {
+const TaxPeriodsSection = ({ summary }) => {
+  const { year, periods, setAsidePct } = summary;
   const { formatAmount } = useCurrency();
   const hasPct = setAsidePct !== null;
+  const yearRow = {
+    label: `All of ${year}`,
+    profitCents: summary.profitCents,
+    setAsideCents: hasPct ? sumBy(periods, (period) => period.setAsideCents) : null,
+  };
 
   return (
     <Section
@@ -13,7 +20,7 @@ const TaxPeriodsSection = ({ summary: { periods, setAsidePct } }) => {
       action={{ label: hasPct ? "Change" : "Set aside for tax", onPress: showSetAsideSheet }}
     >
       <RowGroup>
-        {periods.map(({ label, endDate, dueDate, profitCents, setAsideCents }) => (
+        {[...periods, yearRow].map(({ label, endDate, dueDate, profitCents, setAsideCents }) => (
           <ListRow
             key={label}
             title={label}

@@ -1,3 +1,4 @@
+import { removeDuplicates } from "../../../helpers/arrays.js";
 import { sumBy } from "../../../helpers/numbers.js";
 import { EXPENSE_CATEGORIES } from "../../expenses/constants.js";
 import { PAYMENT_METHOD_LABELS } from "../../invoices/constants.js";
@@ -19,6 +20,7 @@ const PAYMENT_FIELDS = [
   "tipCents",
   "taxableCents",
 ];
+const TRIP_FIELDS = ["tripCount", "miles", "valueCents"];
 const EXPENSE_FIELDS = ["expenseCount", "receiptCount", "amountCents", "deductibleCents"];
 
 const sumFields = (rows, fields) =>
@@ -41,10 +43,16 @@ const summarizeIncome = (paymentGroups) => ({
     .filter(({ paymentCount }) => paymentCount > 0),
 });
 
-const summarizeMileage = (periods) => ({
-  ...sumFields(periods, ["tripCount", "miles", "valueCents"]),
-  isRateMissing: periods.some(({ ratePerMile }) => ratePerMile === null),
-  periods,
+const summarizeMileage = (tripGroups) => ({
+  ...sumFields(tripGroups, TRIP_FIELDS),
+  isRateMissing: tripGroups.some(({ ratePerMile }) => ratePerMile === null),
+  periods: removeDuplicates(tripGroups, ({ fromDate }) => fromDate).map(({ month, ...period }) => ({
+    ...period,
+    ...sumFields(
+      tripGroups.filter(({ fromDate }) => fromDate === period.fromDate),
+      TRIP_FIELDS,
+    ),
+  })),
 });
 
 /** True when the year's mileage deduction replaces the expenses of `category`. */
@@ -59,12 +67,12 @@ const summarizeExpenses = (expenseGroups) => ({
   }),
 });
 
-const summarizeRange = (range, { paymentGroups, deductedGroups, tripMonths }) => {
+const summarizeRange = (range, { paymentGroups, deductedGroups, tripGroups }) => {
   const isInRange = ({ month }) => month >= range.firstMonth && month <= range.lastMonth;
   const income = sumIncome(paymentGroups.filter(isInRange));
   const deductionCents =
     sumBy(deductedGroups.filter(isInRange), (group) => group.deductibleCents) +
-    sumBy(tripMonths.filter(isInRange), (group) => group.valueCents);
+    sumBy(tripGroups.filter(isInRange), (group) => group.valueCents);
   return {
     ...range,
     ...income,
@@ -75,20 +83,19 @@ const summarizeRange = (range, { paymentGroups, deductedGroups, tripMonths }) =>
 
 /**
  * Every figure of a tax year, from monthly sums of payments by method, of expenses by category and
- * of trips, and from sums of trips by rate period. `coveredExpenses` are not part of `expenses` and
- * are not deducted.
+ * of trips by rate period. `coveredExpenses` are not part of `expenses` and are not deducted.
  */
 export const computeTaxSummary = ({ year, profile, vehicle, ...sums }) => {
-  const { paymentGroups, expenseGroups, tripMonths, ratePeriods } = sums;
+  const { paymentGroups, expenseGroups, tripGroups } = sums;
   const { setAsidePct } = profile;
   const income = summarizeIncome(paymentGroups);
-  const mileage = summarizeMileage(ratePeriods);
+  const mileage = summarizeMileage(tripGroups);
   const isCovered = ({ category }) => isCoveredByMileage(category, mileage);
   const deductedGroups = expenseGroups.filter((group) => !isCovered(group));
   const expenses = summarizeExpenses(deductedGroups);
   const deductionCents = expenses.deductibleCents + mileage.valueCents;
   const summarizeRanges = (ranges) =>
-    ranges.map((range) => summarizeRange(range, { paymentGroups, deductedGroups, tripMonths }));
+    ranges.map((range) => summarizeRange(range, { paymentGroups, deductedGroups, tripGroups }));
   return {
     year,
     income,

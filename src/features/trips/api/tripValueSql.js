@@ -29,7 +29,8 @@ export const RATE_PERIODS_SQL = `(
 
 // A distance has 1 decimal and a rate in the same unit 4, so their product is an integer count of
 // 0.00001, and integer arithmetic rounds it half-up exactly.
-const VALUE_CENTS_SQL = "(CAST(round(miles * ratePerMile * 100000) AS INTEGER) + 500) / 1000";
+export const VALUE_CENTS_SQL =
+  "(CAST(round(miles * ratePerMile * 100000) AS INTEGER) + 500) / 1000";
 
 /**
  * A subquery of the trips with `valueCents`, which is NULL when the date has no rate. It is not

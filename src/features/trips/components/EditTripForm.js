@@ -35,6 +35,7 @@ const EditTripForm = ({ trip }) => {
         label: "Delete trip",
         title: "Delete this trip?",
         message: `${formatDistance(trip.miles, unit)} on ${formatShortDate(trip.date, today)} will come off your mileage log.`,
+        date: trip.date,
         deleteRecord: (services) => tripApi.deleteTrip(services, trip.id),
         toastMessage: "Trip deleted",
       }}

@@ -12,7 +12,9 @@ import {
   useCurrency,
   useValidatedForm,
 } from "../../../components/index.js";
+import { getYearRange } from "../../../helpers/dates.js";
 import { joinWithAnd } from "../../../helpers/text.js";
+import { confirmExportedYearChange } from "../../exportHistory/index.js";
 import { getTaxRegion, useProfile } from "../../profile/index.js";
 import mileageRateApi from "../api/mileageRateApi.js";
 import useDistanceUnit from "../hooks/useDistanceUnit.js";
@@ -74,6 +76,7 @@ const MileageRateSheet = ({ year, yearRates: [firstRate, changedRate] = [], onCl
     },
     onSubmit: async (services, values) => {
       if (!(await confirmRates(values, await mileageRateApi.listRates(services)))) return;
+      if (!(await confirmExportedYearChange(services, getYearRange(values.year)))) return;
       await mileageRateApi.setYearRates(services, values);
       showToast(`Rate for ${values.year} saved`);
       onClose();
@@ -91,7 +94,7 @@ const MileageRateSheet = ({ year, yearRates: [firstRate, changedRate] = [], onCl
       confirmLabel: "Remove",
       isDestructive: true,
     });
-    if (!isConfirmed) return;
+    if (!isConfirmed || !(await confirmExportedYearChange(services, getYearRange(year)))) return;
     await mileageRateApi.deleteYearRates(services, year);
     onClose();
   });

@@ -4,9 +4,11 @@ import { formatShortDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { NO_RATE_STATUS } from "../constants.js";
 import useDistanceUnit from "../hooks/useDistanceUnit.js";
+import formatShortAddress from "../lib/formatShortAddress.js";
 import { formatDistance } from "../lib/miles.js";
 
-const formatEndpoints = ({ origin, destination }) => {
+const formatEndpoints = (trip) => {
+  const [origin, destination] = [trip.origin, trip.destination].map(formatShortAddress);
   if (origin && destination) return `${origin} to ${destination}`;
   return destination ? `To ${destination}` : origin && `From ${origin}`;
 };

@@ -74,7 +74,7 @@ const TripForm = ({
       jobId: trip.jobId ?? null,
     },
     onSubmit: async (services, values) => {
-      if (!(await confirmRecordDate(services, values.date, trip.id && trip.date))) return;
+      if (!(await confirmRecordDate(services, values.date, [trip.id && trip.date]))) return;
       await saveTrip(services, values);
       showToast("Trip saved");
       await (continuationRef.current ? continuationRef.current(values) : onDone());
