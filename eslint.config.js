@@ -19,6 +19,7 @@ const FEATURE_ORDER = [
   "jobs",
   "photos",
   "markup",
+  "problems",
   "signOff",
   "savedItems",
   "pricing",

@@ -31,6 +31,13 @@ test("acceptance 2: a must-do item blocks completion until it is checked", async
   await expect(app.getButton("Create invoice")).toBeVisible();
 
   await app.tap("Rinse the garage door", "checkbox");
+  await app.tap("Keep completed");
+  await expect(app.getByRole("checkbox", "Rinse the garage door")).toBeChecked();
+  await app.tap("Add item");
+  await app.fill("What needs doing", "Seal the slab");
+  await app.tap("Must do", "switch");
+  await app.tap("Add");
+  await app.tap("Reopen");
   await expect(app.getText("In progress")).toBeVisible();
 });
 
@@ -83,13 +90,21 @@ test("a job takes a template and edits, and is cancelled and restored", async ({
   await openJob(app);
   await app.tap(/^Use a template/);
   await app.tap(/^Pressure washing/, "radio");
-  await app.tap("Edit items");
-  await app.tap("Remove Shut off the water");
+  await app.tap("Options for Shut off the water");
+  await app.tap("Remove item");
   await app.tap("Remove");
-  await app.tap("Edit Wash the full surface");
+  await app.tap("Options for Wash the full surface");
+  await app.tap("Edit item");
   await app.fill("What needs doing", "Wash the patio");
   await app.tap("Save item");
-  await app.tap("Done editing");
+  await app.tap("Options for Cover outlets and plants");
+  await app.tap("Couldn't do");
+  await app.tap("No access");
+  await app.tap("Save reason");
+  await expect(app.getText("Couldn't do: No access")).toBeVisible();
+  await expect(
+    app.getText("Still to do: Photograph cracks and loose paint; Wash the patio"),
+  ).toBeVisible();
   await expect(app.getText("Checklist · 0 of 9")).toBeVisible();
   await expect(app.getByRole("checkbox", "Wash the patio")).toBeVisible();
 

@@ -51,12 +51,14 @@ test("a new template is ordered by dragging and by the item menu", async ({ app,
   await app.tap("Empty bins");
   await app.tap("Move up");
 
-  expect(await saveTemplate(app)).toEqual([
-    { text: LONG_TEXT, isRequired: false },
-    { text: "Vacuum", isRequired: false },
-    { text: "Empty bins", isRequired: false },
-    { text: "Set the alarm", isRequired: true },
-  ]);
+  expect(await saveTemplate(app)).toEqual(
+    [
+      { text: LONG_TEXT, isRequired: false },
+      { text: "Vacuum", isRequired: false },
+      { text: "Empty bins", isRequired: false },
+      { text: "Set the alarm", isRequired: true },
+    ].map((item) => ({ ...item, heading: null })),
+  );
 });
 
 test("holding a dragged item at the bottom edge scrolls a long template", async ({ app, page }) => {

@@ -28,11 +28,11 @@ const chooseImages = async (multiple) =>
 
 export const createBrowserImagePicker = ({ permissions, deviceState }) => ({
   requestCameraPermission: async () => permissions.requestPermission("camera"),
+  hasCameraPermission: async () => permissions.getStatus("camera") === "granted",
   capturePhoto: async () => {
     const status = permissions.getStatus("camera");
     if (status !== "granted") throw new Error(`Camera permission is ${status}`);
-    // A browser opens no file dialog without a recent gesture, so a run of shots ends here.
-    return navigator.userActivation.isActive ? chooseImages(false) : [];
+    return chooseImages(false);
   },
   pickPhotos: async (selectionLimit) =>
     (await chooseImages(selectionLimit !== 1)).slice(0, selectionLimit || undefined),

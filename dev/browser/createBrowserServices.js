@@ -12,6 +12,7 @@ import BrowserHtmlPreview from "./BrowserHtmlPreview.js";
 import browserImageProcessor from "./browserImageProcessor.js";
 import browserPdfPrinter from "./browserPdfPrinter.js";
 import { browserDocumentPicker, createBrowserImagePicker } from "./browserPickers.js";
+import BrowserViewfinder from "./BrowserViewfinder.js";
 import downloadFile from "./downloadFile.js";
 
 const STORAGE_KEY = "deviceState";
@@ -36,6 +37,7 @@ const createBrowserServices = () => {
     DateTimePicker: BrowserDateTimePicker,
     HtmlPreview: BrowserHtmlPreview,
     SheetTextInput: TextInput,
+    Viewfinder: BrowserViewfinder,
   };
 };
 

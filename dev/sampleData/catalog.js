@@ -59,7 +59,11 @@ export const CHECKLIST_ITEMS = [
   ["Note cracks or loose paint"],
   ["Walk through with the client"],
   ["Leave a door hanger"],
-].map(([text, isRequired = false]) => ({ text, isRequired }));
+].map(([text, isRequired = false], index) => ({
+  text,
+  isRequired,
+  heading: index < 4 ? "Wash" : "Before you leave",
+}));
 
 export const TEMPLATE = { name: "Exterior wash", items: CHECKLIST_ITEMS.slice(0, 6) };
 

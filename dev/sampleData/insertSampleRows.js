@@ -8,6 +8,7 @@ import createRowBuffer from "./createRowBuffer.js";
 import { addFeaturedClients, addFeaturedRecords, addWeeklyRecurrence } from "./featuredRecords.js";
 import { LOGO_FILE } from "./images/sampleMedia.js";
 import applyClientSamples from "./applyClientSamples.js";
+import insertProofRecords from "./insertProofRecords.js";
 import applyMileageSamples from "./mileageRecords.js";
 import { addRoutineRecords } from "./routineRecords.js";
 
@@ -86,6 +87,7 @@ const insertSampleRows = async ({ clock, crypto }, transaction, { dataSet, seed,
   await insertMissingRates(transaction);
   await applyClientSamples({ clock, crypto }, transaction);
   await applyMileageSamples({ clock, crypto }, transaction);
+  await insertProofRecords(context, transaction, ids);
   return { ids, counters: context.counters };
 };
 

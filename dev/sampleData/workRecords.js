@@ -96,6 +96,8 @@ export const addSignOff = ({ addRow }, job, client) =>
     signatureFile: SIGNATURE_FILE,
     signerName: client.contactName ?? client.name,
     signedAt: job.endAt,
+    // insertProofRecords fills it in.
+    contentJson: "{}",
   });
 
 // Alternating north-south and east-west legs with slight bends, as on a street grid.

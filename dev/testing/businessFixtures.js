@@ -4,6 +4,7 @@ import estimateBillingApi from "../../src/features/jobBilling/api/estimateBillin
 import markupApi from "../../src/features/markup/api/markupApi.js";
 import photoApi from "../../src/features/photos/api/photoApi.js";
 import planApi from "../../src/features/plan/api/planApi.js";
+import problemApi from "../../src/features/problems/api/problemApi.js";
 import profileApi from "../../src/features/profile/api/profileApi.js";
 import savedItemApi from "../../src/features/savedItems/api/savedItemApi.js";
 import signOffApi from "../../src/features/signOff/api/signOffApi.js";
@@ -67,6 +68,7 @@ export const createTestBusiness = async (services) => {
     annotations: BLUR_ANNOTATIONS,
     flattenedUri: await createSmallPhoto(services, 4),
   });
+  await problemApi.createProblem(services, jobId, { kind: "damage", note: "Cracked step" });
   await signOffApi.signOffJob(services, jobId, TEST_SIGNATURE);
   const scheduleIds = await createScheduleRecords(services, clientId);
 
@@ -86,7 +88,6 @@ export const createTestBusiness = async (services) => {
   const createdAt = services.clock.getNow();
   const rowsByTable = {
     timeEntries: { id: "hour", jobId, startedAt: createdAt - 3_600_000, endedAt: createdAt },
-    jobProblems: { id: "crack", jobId, kind: "damage", createdAt },
     odometerReadings: { year: 2027, startMiles: 41_200 },
     mediaFiles: { fileName: "empty.jpg", byteCount: 0, crc32: 0, sha256: "" },
   };

@@ -5,7 +5,7 @@ import documentApi from "../../src/features/documents/api/documentApi.js";
  * `text` is the body without tags and each image is the Buffer of a data URI.
  */
 export const printTestDocument = async (services, type, id, options) => {
-  const uri = await documentApi.createPdf(services, { type, id }, options);
+  const [uri] = await documentApi.createPdf(services, { type, id }, options);
   const html = new TextDecoder().decode(await services.fileStore.readBytes(uri));
   const body = html.slice(html.indexOf("<body"));
   return {

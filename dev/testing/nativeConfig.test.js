@@ -13,7 +13,8 @@ const EXPECTED_ANDROID_PERMISSIONS = `ACCESS_COARSE_LOCATION ACCESS_FINE_LOCATIO
 
 const EXPECTED_IOS_USAGE_KEYS = `NSCalendarsFullAccessUsageDescription NSCalendarsUsageDescription
   NSCameraUsageDescription NSFaceIDUsageDescription NSLocationWhenInUseUsageDescription
-  NSMotionUsageDescription NSPhotoLibraryUsageDescription`.split(/\s+/);
+  NSMotionUsageDescription NSPhotoLibraryAddUsageDescription
+  NSPhotoLibraryUsageDescription`.split(/\s+/);
 
 const readProjectFile = (filePath) => readFileSync(path.resolve(ROOT_DIRECTORY, filePath), "utf8");
 

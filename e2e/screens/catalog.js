@@ -4,6 +4,7 @@ import emptyScenarios from "./emptyScenarios.js";
 import longTextScenarios from "./longTextScenarios.js";
 import mileageScenarios from "./mileageScenarios.js";
 import moneyScenarios from "./moneyScenarios.js";
+import onSiteScenarios from "./onSiteScenarios.js";
 import workScenarios from "./workScenarios.js";
 
 /**
@@ -15,6 +16,7 @@ const SCENARIOS = {
   ...emptyScenarios,
   ...workScenarios,
   ...clientScenarios,
+  ...onSiteScenarios,
   ...moneyScenarios,
   ...accountScenarios,
   ...mileageScenarios,

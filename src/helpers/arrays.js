@@ -11,3 +11,8 @@ export const removeDuplicates = (items, getKey) => {
   const keys = items.map((item) => getKey(item));
   return items.filter((item, index) => keys.indexOf(keys[index]) === index);
 };
+
+export const splitIntoChunks = (items, chunkSize) =>
+  Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );

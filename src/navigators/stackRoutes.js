@@ -94,6 +94,10 @@ const STACK_ROUTES = {
   [ROUTES.JOB_PHOTOS]: {
     getComponent: () => require("../app/photos/JobPhotosScreen.js").default,
   },
+  [ROUTES.CAMERA]: {
+    getComponent: () => require("../app/photos/CameraScreen.js").default,
+    options: CANVAS_OPTIONS,
+  },
   [ROUTES.PHOTO_PAIR]: {
     getComponent: () => require("../app/photos/PhotoPairScreen.js").default,
   },

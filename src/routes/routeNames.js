@@ -19,6 +19,7 @@ const ROUTES = {
   TEMPLATE_EDITOR: "TemplateEditor",
   JOB_FORM: "JobForm",
   JOB_PHOTOS: "JobPhotos",
+  CAMERA: "Camera",
   PHOTO_PAIR: "PhotoPair",
   PHOTO_VIEWER: "PhotoViewer",
   PHOTO_MARKUP: "PhotoMarkup",

@@ -16,6 +16,7 @@ const useRecordNavigation = () => {
       openExpense: (expenseId) => navigation.navigate(ROUTES.EXPENSE_FORM, { expenseId }),
       openTrip: (tripId) => navigation.navigate(ROUTES.TRIP_FORM, { tripId }),
       openJobBilling: (clientId) => navigation.navigate(ROUTES.JOB_BILLING, { clientId }),
+      openCamera: (params) => navigation.navigate(ROUTES.CAMERA, params),
       openPair: (jobId, pairId) => navigation.navigate(ROUTES.PHOTO_PAIR, { jobId, pairId }),
       openPhoto: (jobId, photoId) => navigation.navigate(ROUTES.PHOTO_VIEWER, { jobId, photoId }),
     }),

@@ -1,5 +1,7 @@
+import { Directory } from "expo-file-system";
 import nativeModule from "expo-image-picker/src/ExponentImagePicker";
 import { Platform } from "react-native";
+import fileStore from "./fileStore.js";
 import imagePicker from "./imagePicker.js";
 
 jest.mock("expo-image-picker/src/ExponentImagePicker", () => ({ __esModule: true, default: {} }));
@@ -64,4 +66,19 @@ test.each([
 ])("the pending result %j gives %i assets", async (result, expectedCount) => {
   mockNativeResult("getPendingResultAsync", result);
   expect(await imagePicker.takePendingAssets()).toHaveLength(expectedCount);
+});
+
+test("after a killed process, finds the newest photo written since the camera opened", async () => {
+  mockNativeResult("getPendingResultAsync", null);
+  await fileStore.createDirectory(`${fileStore.cacheDirectoryUri}ImagePicker/`);
+  const files = [
+    ["earlier.jpeg", 900, 10],
+    ["photo.jpg", 900, 30],
+    ["empty.jpg", 0, 40],
+  ].map(([name, size, lastModified]) => ({ name, uri: name, size, lastModified }));
+  jest.spyOn(Directory.prototype, "list").mockReturnValue(files);
+
+  expect(await imagePicker.takePendingAssets(20)).toEqual([{ uri: "photo.jpg", exif: null }]);
+  expect(await imagePicker.takePendingAssets(35)).toEqual([]);
+  expect(await imagePicker.takePendingAssets(null)).toEqual([]);
 });

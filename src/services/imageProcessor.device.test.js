@@ -35,3 +35,12 @@ test("releases the context and both bitmaps when saving fails", async () => {
   await expect(imageProcessor.encodeImage("file:///in.jpg", ENCODING)).rejects.toThrow("ENOSPC");
   expect(release).toHaveBeenCalledTimes(3);
 });
+
+test("shrinks by at most half in each step", async () => {
+  mockNativeContext({ width: 2048, height: 1536 });
+  const context = ImageManipulator.manipulate();
+  const resize = jest.spyOn(context, "resize");
+  ImageManipulator.manipulate = () => context;
+  await imageProcessor.encodeImage("file:///in.jpg", { ...ENCODING, maxLongSide: 400 });
+  expect(resize.mock.calls.map(([{ width }]) => width)).toEqual([1024, 512, 400]);
+});

@@ -26,6 +26,7 @@ import shareSheet from "./shareSheet.js";
 import SheetTextInput from "./SheetTextInput.js";
 import sqlite from "./sqlite.js";
 import taskSwitcher from "./taskSwitcher.js";
+import Viewfinder from "./Viewfinder.js";
 
 /** Every adapter for the phone. An adapter holds no business rule. */
 const deviceServices = {
@@ -57,6 +58,7 @@ const deviceServices = {
   SheetTextInput,
   sqlite,
   taskSwitcher,
+  Viewfinder,
 };
 
 export default deviceServices;

@@ -1,64 +1,120 @@
-import { memo } from "react";
-import { Card, Divider, QueryBoundary, Screen, ScreenScrollView } from "../../components/index.js";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import {
+  Button,
+  Card,
+  Divider,
+  QueryBoundary,
+  Screen,
+  ScreenScrollView,
+} from "../../components/index.js";
 import { LinkEstimateBanners } from "../../features/jobBilling/index.js";
 import {
   ChecklistSection,
   JobClientDetails,
-  JobNextStep,
   JobNotesSection,
+  JobTimeRow,
   ProofScore,
   useJob,
   useOptimisticChecklist,
 } from "../../features/jobs/index.js";
 import { JobPhotosSection } from "../../features/photos/index.js";
+import { JobProblemsSection } from "../../features/problems/index.js";
 import { RecurrenceSummary, RecurrenceChecklistButton } from "../../features/recurrence/index.js";
 import { JobSignOffSection } from "../../features/signOff/index.js";
+import ROUTES from "../../routes/routeNames.js";
 import JobCostsSection from "./JobCostsSection.js";
 import JobDocumentsSection from "./JobDocumentsSection.js";
 import JobFooter from "./JobFooter.js";
 import useJobMenu from "./useJobMenu.js";
 
-// A checklist tap renders this screen, and must not render the photos.
-const MemoizedPhotosSection = memo(JobPhotosSection);
+const isOpenJob = ({ status }) => status === "scheduled" || status === "in_progress";
 
+/** An open job leads with the work, and a closed one with its proof score and documents. */
 const JobDetail = ({ storedJob }) => {
+  const navigation = useNavigation();
   const { items, setItemDone } = useOptimisticChecklist(storedJob);
   const job = { ...storedJob, checklistItems: items };
+  const isOpen = isOpenJob(job);
   const openMenu = useJobMenu(job);
+  const openReport = () =>
+    navigation.navigate(ROUTES.DOCUMENT_PREVIEW, { type: "report", id: job.id });
+  // Not derived from the status: a checklist tap that starts the job must not move the list.
+  const [isExpanded, setIsExpanded] = useState(job.status === "scheduled");
 
   return (
     <Screen
       title={job.title}
       actions={[{ icon: "ellipsis-horizontal", label: "More actions", onPress: openMenu }]}
-      footer={<JobFooter job={job} />}
+      footer={
+        <JobFooter
+          job={job}
+          isOpen={isOpen}
+          onOpenReport={openReport}
+          onStart={() => setIsExpanded(false)}
+        />
+      }
     >
       <ScreenScrollView>
-        <Card>
-          <JobClientDetails job={job}>
+        <Card gap={8} style={styles.topCard}>
+          <JobClientDetails
+            job={job}
+            isExpanded={isExpanded}
+            onToggle={() => setIsExpanded(!isExpanded)}
+          >
             <RecurrenceSummary job={storedJob} />
           </JobClientDetails>
-          <JobNextStep job={job} />
           <Divider />
-          <ProofScore job={job} />
+          <JobTimeRow job={job} />
         </Card>
         <LinkEstimateBanners jobId={job.id} />
-        <JobSignOffSection job={storedJob} />
+        {isOpen ? null : (
+          <>
+            <Card>
+              <ProofScore job={job} />
+              <Button
+                label="Book again"
+                icon="calendar-outline"
+                variant="secondary"
+                isCompact
+                onPress={() => navigation.navigate(ROUTES.JOB_FORM, { copyJobId: job.id })}
+              />
+            </Card>
+            <JobDocumentsSection jobId={job.id} />
+            <JobSignOffSection job={storedJob} stage="after" />
+          </>
+        )}
+        <JobPhotosSection jobId={job.id} hasCameraButton={job.status === "in_progress"} />
         <ChecklistSection job={job} onSetDone={setItemDone}>
           {job.recurrenceId ? <RecurrenceChecklistButton job={storedJob} /> : null}
         </ChecklistSection>
-        <MemoizedPhotosSection jobId={job.id} />
+        <JobProblemsSection job={storedJob} />
+        <JobSignOffSection job={storedJob} stage="before" />
         <JobNotesSection jobId={job.id} notes={job.notes} />
-        <JobDocumentsSection jobId={job.id} />
+        {isOpen ? (
+          <>
+            <JobSignOffSection job={storedJob} stage="after" />
+            <Card>
+              <ProofScore job={job} />
+              <Button label="Report PDF" variant="secondary" isCompact onPress={openReport} />
+            </Card>
+            <JobDocumentsSection jobId={job.id} />
+          </>
+        ) : null}
         <JobCostsSection jobId={job.id} />
       </ScreenScrollView>
     </Screen>
   );
 };
 
+// The key opens each of the two layouts at its top.
 const JobDetailScreen = ({ route }) => (
   <QueryBoundary query={useJob(route.params.jobId)} screenTitle="Job">
-    {(job) => <JobDetail key={job.id} storedJob={job} />}
+    {(job) => <JobDetail key={`${job.id}:${isOpenJob(job)}`} storedJob={job} />}
   </QueryBoundary>
 );
 
 export default JobDetailScreen;
+
+const styles = StyleSheet.create({ topCard: { paddingTop: 8, paddingBottom: 10 } });

@@ -1,53 +1,21 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import {
-  AppText,
-  ButtonPair,
-  DOUBLE_TAP_INTERVAL_MS,
-  Icon,
-  Row,
-  showToast,
-  useAction,
-} from "../../components/index.js";
+import { AppText, ButtonPair, Icon, Row, showToast, useAction } from "../../components/index.js";
 import { useJobInvoiceAction } from "../../features/jobBilling/index.js";
 import { describeMissingItems, jobApi, listMissingItems } from "../../features/jobs/index.js";
-import ROUTES from "../../routes/routeNames.js";
+import { useCameraButton } from "../../features/photos/index.js";
+import useCompleteJobAction from "./useCompleteJobAction.js";
 
 const MAX_NAMED_ITEM_COUNT = 2;
 
-const JobFooter = ({ job }) => {
-  const navigation = useNavigation();
-  const invoiceAction = useJobInvoiceAction(job);
-  const statusAction = useAction(async (services, changeStatus, message) => {
-    await changeStatus(services, job.id);
-    showToast(message);
-    // The next action is now under the finger, where a double tap would run it too.
-    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+const OpenJobFooter = ({ job, onStart }) => {
+  const cameraButton = useCameraButton(job.id);
+  const completeAction = useCompleteJobAction(job.id);
+  const startAction = useAction(async (services) => {
+    await jobApi.startJob(services, job.id);
+    onStart();
   });
-  const missingItems = job.status === "cancelled" ? [] : listMissingItems(job.checklistItems);
+  const missingItems = listMissingItems(job.checklistItems);
   const isGated = missingItems.length > 0;
-
-  const getMainButtonProps = () => {
-    if (job.status === "completed") {
-      const { label, isPending, run } = invoiceAction;
-      return { label, isPending, onPress: run };
-    }
-    if (job.status === "cancelled") {
-      return {
-        label: "Restore job",
-        onPress: () => statusAction.run(jobApi.restoreJob, "Job restored"),
-      };
-    }
-    // Until the job starts, the screen's primary button is Start job.
-    const enabledVariant = job.status === "scheduled" ? "tinted" : "primary";
-    // It only looks disabled: a tap reaches the API, whose rejection names the missing items.
-    return {
-      label: "Complete",
-      variant: isGated ? "disabled" : enabledVariant,
-      accessibilityHint: isGated ? "Check the must-do items first" : undefined,
-      onPress: () => statusAction.run(jobApi.completeJob, "Job completed"),
-    };
-  };
 
   return (
     <>
@@ -57,7 +25,7 @@ const JobFooter = ({ job }) => {
           <AppText
             variant="label"
             color="warningText"
-            numberOfLines={3}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.4}
             style={styles.missingItems}
           >
@@ -66,16 +34,45 @@ const JobFooter = ({ job }) => {
         </Row>
       ) : null}
       <ButtonPair
-        primary={{ ...getMainButtonProps(), disabled: statusAction.isPending }}
+        primary={
+          job.status === "scheduled"
+            ? { label: "Start job", icon: "play", onPress: startAction.run }
+            : cameraButton
+        }
+        // It only looks disabled: a tap reaches the API, whose rejection names the missing items.
         secondary={{
-          label: "Report PDF",
-          onPress: () =>
-            navigation.navigate(ROUTES.DOCUMENT_PREVIEW, { type: "report", id: job.id }),
+          label: "Complete",
+          variant: isGated ? "disabled" : "tinted",
+          accessibilityHint: isGated ? "Check the must-do items first" : undefined,
+          onPress: completeAction.run,
         }}
       />
     </>
   );
 };
+
+const ClosedJobFooter = ({ job, onOpenReport }) => {
+  const { label, isPending, run } = useJobInvoiceAction(job);
+  const restoreAction = useAction(async (services) => {
+    await jobApi.restoreJob(services, job.id);
+    showToast("Job restored");
+  });
+
+  return (
+    <ButtonPair
+      primary={
+        job.status === "completed"
+          ? { label, isPending, onPress: run }
+          : { label: "Restore job", onPress: restoreAction.run }
+      }
+      secondary={{ label: "Report PDF", onPress: onOpenReport }}
+    />
+  );
+};
+
+/** Start, then the camera, then the invoice: the right-hand button is always the next step. */
+const JobFooter = ({ isOpen, ...props }) =>
+  isOpen ? <OpenJobFooter {...props} /> : <ClosedJobFooter {...props} />;
 
 export default JobFooter;
 

@@ -1,25 +1,57 @@
-import { AppText, QueryBoundary } from "../../components/index.js";
+import { useState } from "react";
+import { AppText, Button, QueryBoundary, Screen } from "../../components/index.js";
 import { useJob } from "../../features/jobs/index.js";
 import { SignatureScreen } from "../../features/signatures/index.js";
-import { signOffApi } from "../../features/signOff/index.js";
+import { ProofReview, signOffApi } from "../../features/signOff/index.js";
 
-const TITLE = "Sign off the work";
+const STAGE_PROPS = {
+  before: {
+    title: "Before we start",
+    statement:
+      "By signing, you confirm the condition that you were shown and accept any terms with it.",
+    storeSignature: signOffApi.signBeforeWork,
+  },
+  after: {
+    title: "Sign off the work",
+    statement: "By signing, you confirm that this work is complete.",
+    storeSignature: signOffApi.signOffJob,
+  },
+};
 
-const JobSignOffScreen = ({ route }) => (
-  <QueryBoundary query={useJob(route.params.jobId)} screenTitle={TITLE}>
-    {(job) => (
-      <SignatureScreen
-        title={TITLE}
-        statement="By signing, you confirm that this work is complete."
-        defaultSignerName={job.client.name}
-        onSubmit={(services, signature) => signOffApi.signOffJob(services, job.id, signature)}
+/** The client holds the phone: first what the signature covers, then the pad. */
+const JobSignOffScreen = ({ route }) => {
+  const { jobId, stage = "after" } = route.params;
+  const { title, statement, storeSignature } = STAGE_PROPS[stage];
+  const jobQuery = useJob(jobId);
+  const [isReviewed, setIsReviewed] = useState(false);
+
+  if (!isReviewed) {
+    return (
+      <Screen
+        title={title}
+        backButton="close"
+        footer={<Button label="Continue to sign" onPress={() => setIsReviewed(true)} />}
       >
-        <AppText variant="subtitle" isCentered numberOfLines={2}>
-          {job.title}
-        </AppText>
-      </SignatureScreen>
-    )}
-  </QueryBoundary>
-);
+        <ProofReview jobId={jobId} stage={stage} />
+      </Screen>
+    );
+  }
+  return (
+    <QueryBoundary query={jobQuery} screenTitle={title}>
+      {(job) => (
+        <SignatureScreen
+          title={title}
+          statement={statement}
+          defaultSignerName={job.client.name}
+          onSubmit={(services, signature) => storeSignature(services, jobId, signature)}
+        >
+          <AppText variant="subtitle" isCentered numberOfLines={2}>
+            {job.title}
+          </AppText>
+        </SignatureScreen>
+      )}
+    </QueryBoundary>
+  );
+};
 
 export default JobSignOffScreen;

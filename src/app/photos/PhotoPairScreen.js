@@ -11,7 +11,7 @@ import {
   PAIR_ROLES,
   PairSlotCard,
   photoApi,
-  sharePairImage,
+  sharePair,
   useJobPhotos,
 } from "../../features/photos/index.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
@@ -24,7 +24,7 @@ const PhotoPairScreen = ({ navigation, route }) => {
   const pair = query.data?.pairs.find((candidate) => candidate.pairId === pairId);
 
   const sharePairAction = useAction(async (services) => {
-    if (await confirmUnevenBlur([pair])) await sharePairImage(services, pair);
+    if (await confirmUnevenBlur([pair])) await sharePair(services, pair);
   });
   const swapPairAction = useAction((services) => photoApi.swapPair(services, pairId));
   const deletePairAction = useAction(async (services) => {

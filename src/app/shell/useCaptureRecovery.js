@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { recoverExpenseDraft } from "../../features/expenses/index.js";
 import { usePendingCaptureRecovery } from "../../features/media/index.js";
-import { recoverPhotoCapture } from "../../features/photos/index.js";
+import { recoverPhotoCapture, storeShots } from "../../features/photos/index.js";
 import ROUTES from "../../routes/routeNames.js";
 
-/** Returns the user to the record that was open when Android destroyed the app. */
+/** Saves the photos of a killed app, and returns to the record whose picker was open. */
 const useCaptureRecovery = () => {
   const navigation = useNavigation();
-  usePendingCaptureRecovery(async (services, capture) => {
+  const recoverCapture = async (services, capture) => {
     const { expenseDraft, expenseId, jobId, estimateId } = capture.target;
     if (expenseDraft) {
       const draft = await recoverExpenseDraft(services, capture);
@@ -17,6 +17,10 @@ const useCaptureRecovery = () => {
       else navigation.navigate(ROUTES.ESTIMATE_DETAIL, { estimateId });
       await recoverPhotoCapture(services, capture);
     }
+  };
+  usePendingCaptureRecovery({
+    recoverCapture,
+    storeShots: (services) => storeShots(services, { isLaunch: true }),
   });
 };
 

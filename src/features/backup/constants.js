@@ -11,6 +11,7 @@ export const EXCLUDED_TABLES = {
   tripRecording: "It is the state of this phone's location updates.",
   storageState: "It names a directory on this phone.",
   unusedMediaDirectories: "It names directories on this phone.",
+  pendingShots: "It names camera files on this phone.",
   mediaCleanupQueue: "It names files on this phone.",
   backupEntryCache: "It is a cache.",
 };

@@ -1,12 +1,13 @@
 export { default as jobApi } from "./api/jobApi.js";
+export { ChecklistItem } from "./components/ChecklistRow.js";
 export { default as ChecklistSection } from "./components/ChecklistSection.js";
 export { default as ClientJobsSection } from "./components/ClientJobsSection.js";
 export { confirmReopening, confirmTemplateChange } from "./components/confirmReopening.js";
 export { default as JobCard } from "./components/JobCard.js";
 export { default as JobClientDetails } from "./components/JobClientDetails.js";
 export { default as JobField } from "./components/JobField.js";
-export { default as JobNextStep } from "./components/JobNextStep.js";
 export { default as JobNotesSection } from "./components/JobNotesSection.js";
+export { default as JobTimeRow } from "./components/JobTimeRow.js";
 export { default as ProofScore } from "./components/ProofScore.js";
 export { JOB_STATUS_CONFIG } from "./constants.js";
 export { default as useClientJobs } from "./hooks/useClientJobs.js";

@@ -1,2 +1,3 @@
 export { default as signOffApi } from "./api/signOffApi.js";
 export { default as JobSignOffSection } from "./components/JobSignOffSection.js";
+export { default as ProofReview } from "./components/ProofReview.js";

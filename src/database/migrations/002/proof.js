@@ -1,3 +1,5 @@
+import { copyRows } from "../replaceSchema.js";
+
 const tablesSql = `
   CREATE TABLE photos (
     id TEXT PRIMARY KEY,
@@ -14,12 +16,23 @@ const tablesSql = `
     height INTEGER NOT NULL,
     caption TEXT,
     takenAt INTEGER NOT NULL,
+    -- The in-app camera's zoom, which it repeats for the After.
+    zoomLevel INTEGER NOT NULL DEFAULT 0,
     -- Both photos of a pair have the same value.
     sortIndex INTEGER NOT NULL,
     -- An estimate's photo reaches its job as a second row that names the same files.
     CHECK ((jobId IS NULL) != (estimateId IS NULL)),
     CHECK ((role = 'extra') = (pairId IS NULL)),
+    CHECK (problemId IS NULL OR role = 'extra'),
     UNIQUE (pairId, role)
+  ) STRICT;
+
+  -- Camera files that are not photos yet. It has no foreign keys, because a backup excludes it.
+  CREATE TABLE pendingShots (
+    id TEXT PRIMARY KEY,
+    jobId TEXT NOT NULL,
+    replacedPhotoId TEXT,
+    columnsJson TEXT NOT NULL CHECK (json_valid(columnsJson))
   ) STRICT;
 
   CREATE TABLE jobProblems (
@@ -37,8 +50,8 @@ const tablesSql = `
     signerName TEXT NOT NULL,
     signedAt INTEGER NOT NULL,
     waiverText TEXT,
-    -- The digest of what the signer was shown. NULL for a signature of version 1.
-    contentDigest TEXT,
+    -- What the signer was shown, as arrays of entries by part.
+    contentJson TEXT NOT NULL CHECK (json_valid(contentJson)),
     PRIMARY KEY (jobId, stage)
   ) STRICT;
 `;
@@ -50,4 +63,29 @@ const indexesSql = `
   CREATE INDEX jobProblemsByJob ON jobProblems (jobId, createdAt);
 `;
 
-export default { tablesSql, indexesSql };
+// A sign-off of version 1 covers its job as it is at the upgrade.
+const CONTENT_SQL = `json_object(
+  'checklist', (
+    SELECT json_group_array(json_array(NULL, text, isDone, NULL))
+    FROM old_checklistItems WHERE jobId = old_jobSignOffs.jobId),
+  'notes', (
+    SELECT json_group_array(notes) FROM old_jobs
+    WHERE id = old_jobSignOffs.jobId AND notes != ''),
+  'problems', json_array(),
+  'photos', (
+    SELECT json_group_array(json_array(
+      originalFile, role, caption,
+      (SELECT json_group_array(json(value)) FROM json_each(annotationsJson)
+       WHERE value ->> 'type' != 'blur'),
+      pairId))
+    FROM old_photos WHERE jobId = old_jobSignOffs.jobId))`;
+
+const convertRows = async (transaction) => {
+  // They are dropped with their tables.
+  await transaction.executeScript(`
+    CREATE INDEX oldChecklistItemsByJob ON old_checklistItems (jobId);
+    CREATE INDEX oldPhotosByJob ON old_photos (jobId);`);
+  await copyRows(transaction, "jobSignOffs", { contentJson: CONTENT_SQL });
+};
+
+export default { tablesSql, indexesSql, convertedTables: ["jobSignOffs"], convertRows };

@@ -65,7 +65,7 @@ const documentApi = {
     return isThemeAvailable(themeName, await readIsPro(services, database)) ? null : "themes";
   },
 
-  /** Resolves to the file's URI. The quota is checked first, and consumed only on success. */
+  /** Resolves to each part's URI. The quota is checked first, and consumed once, on success. */
   createPdf: async (services, request, { signal, onProgress = () => {} } = {}) => {
     const themeName = parseInput(themeNameSchema.default(FREE_THEME_NAME), request.themeName);
     const upgradeReason = await documentApi.getUpgradeReason(services, themeName, request.type);
@@ -75,13 +75,13 @@ const documentApi = {
     const { content, photos } = requireRecord(source, request.type, request.id);
     const photoUris = await downscalePhotos(services, photos, { signal, onProgress });
     await onProgress(photos.length / (photos.length + 1), "Laying out the pages");
-    const uri = await printContent(services, content, { themeName, photoUris, signal });
+    const uris = await printContent(services, content, { themeName, photoUris, signal });
 
     await services.database.runTransaction(async (transaction) => {
       await requireTheme(services, transaction, themeName);
       if (request.type !== "statement") await consumeMonthlyQuota(services, transaction, "pdfs");
     });
-    return uri;
+    return uris;
   },
 
   setDefaultTheme: (services, themeName) =>

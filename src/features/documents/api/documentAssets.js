@@ -1,14 +1,20 @@
 import createProgressReporter from "../../../helpers/createProgressReporter.js";
 import { formatTime } from "../../../helpers/dates.js";
 import { AppError } from "../../../helpers/errors.js";
+import { sumBy } from "../../../helpers/numbers.js";
+import { MAX_PART_JPEG_BYTES } from "../constants.js";
 
 // Neither platform's print web view loads local files, so every asset is inlined as base64.
 
 const MIME_TYPES = { jpg: "image/jpeg", png: "image/png", svg: "image/svg+xml" };
-// About 270 dpi at the printed size.
-const PHOTO_ENCODING = { maxLongSide: 1000, format: "jpeg", quality: 0.7 };
-const MAX_FULL_SIZE_PHOTO_COUNT = 80;
-const MIN_LONG_SIDE = 500;
+// From about 270 to 190 dpi at the printed size. Past the last, a document is split into parts.
+const PHOTO_ENCODINGS = [
+  { maxLongSide: 1000, format: "jpeg", quality: 0.7 },
+  { maxLongSide: 840, format: "jpeg", quality: 0.6 },
+  { maxLongSide: 700, format: "jpeg", quality: 0.55 },
+];
+// Leaves room for the markup, and for later photos that are more detailed than the mean.
+const TARGET_DATA_URI_LENGTH = 1.2 * MAX_PART_JPEG_BYTES;
 
 const readDataUri = async ({ fileStore }, uri) =>
   `data:${MIME_TYPES[uri.split(".").pop()]};base64,${await fileStore.readBase64(uri)}`;
@@ -55,13 +61,6 @@ export const readThumbnailUris = async (services, photos) =>
     ),
   );
 
-// iOS builds the PDF in memory, so a very long report holds its total pixel count constant.
-const getPhotoEncoding = (photoCount) => {
-  const scale = Math.min(1, Math.sqrt(MAX_FULL_SIZE_PHOTO_COUNT / photoCount));
-  const maxLongSide = Math.max(MIN_LONG_SIDE, Math.round(PHOTO_ENCODING.maxLongSide * scale));
-  return { ...PHOTO_ENCODING, maxLongSide };
-};
-
 // A failure can also be a full disk, so it stops the report: a placeholder would drop evidence.
 const downscalePhoto = async (services, { sharedFile, takenAt }, encoding) => {
   if (!(await hasMediaFile(services, sharedFile))) return null;
@@ -80,15 +79,27 @@ const downscalePhoto = async (services, { sharedFile, takenAt }, encoding) => {
 
 /**
  * Maps each `sharedFile` to the data URI of a print-size copy, or to null when it is missing.
- * Photos are decoded one at a time to bound native memory.
+ * Photos are decoded one at a time to bound native memory. The encoding gets coarser while their
+ * mean size would not fit one part.
  */
 export const downscalePhotos = async (services, photos, progress) => {
   const reportProgress = createProgressReporter(progress);
-  const encoding = getPhotoEncoding(photos.length);
   const imageUris = {};
+  let encodingIndex = 0;
+  let remainingLength = TARGET_DATA_URI_LENGTH;
+  let sampleLengths = [];
   for (const [index, photo] of photos.entries()) {
     await reportProgress(index / (photos.length + 1), `Photo ${index + 1} of ${photos.length}`);
-    imageUris[photo.sharedFile] = await downscalePhoto(services, photo, encoding);
+    const dataUri = await downscalePhoto(services, photo, PHOTO_ENCODINGS[encodingIndex]);
+    imageUris[photo.sharedFile] = dataUri;
+    sampleLengths.push(dataUri?.length ?? 0);
+    remainingLength -= sampleLengths.at(-1);
+    const meanLength = sumBy(sampleLengths, Number) / sampleLengths.length;
+    const isOverBudget = meanLength * (photos.length - index - 1) > remainingLength;
+    if (isOverBudget && encodingIndex < PHOTO_ENCODINGS.length - 1) {
+      encodingIndex++;
+      sampleLengths = [];
+    }
   }
   return imageUris;
 };

@@ -7,16 +7,20 @@ import { resolveDefaultTheme, THEMES } from "../lib/themes/index.js";
 import { readFonts, readGraphicUris } from "./documentAssets.js";
 import { printPdf } from "./printPdf.js";
 
-/** Prints `content` (see renderDocumentHtml) and resolves to the URI. It consumes no quota. */
+/** Prints `content` (see renderDocumentHtml) and resolves to each part's URI. It consumes no quota. */
 export const printContent = async (services, content, { themeName, photoUris, signal }) => {
   const imageUris = { ...photoUris, ...(await readGraphicUris(services, content)) };
   const fonts = await readFonts(services, THEMES[themeName].fontWeights);
-  return printPdf(services, {
-    html: renderDocumentHtml(content, { themeName, imageUris, fonts }),
-    paperSize: getTaxRegion(content.business).paperSize,
-    fileName: buildFileName(content.name, "pdf"),
-    signal,
-  });
+  const parts = renderDocumentHtml(content, { themeName, imageUris, fonts });
+  const { paperSize } = getTaxRegion(content.business);
+  const uris = [];
+  for (const [index, { html }] of parts.entries()) {
+    // A prefix, because a long name is truncated.
+    const prefix = parts.length > 1 ? `Part ${index + 1} of ${parts.length} - ` : "";
+    const fileName = buildFileName(prefix + content.name, "pdf");
+    uris.push(await printPdf(services, { html, paperSize, fileName, signal }));
+  }
+  return uris;
 };
 
 /**
@@ -32,5 +36,6 @@ export const printBrandedPdf = async (services, body, { signal } = {}) => {
   const profile = await readProfile(services.database);
   const themeName = resolveDefaultTheme(profile, await readIsPro(services, services.database));
   const content = { ...body, business: profile, logoFile: profile.logoFile };
-  return printContent(services, content, { themeName, signal });
+  const [uri] = await printContent(services, content, { themeName, signal });
+  return uri;
 };

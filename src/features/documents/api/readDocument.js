@@ -4,6 +4,7 @@ import jobApi from "../../jobs/api/jobApi.js";
 import photoApi from "../../photos/api/photoApi.js";
 import { flattenPhotos } from "../../photos/lib/groupPhotos.js";
 import { readCurrentParties } from "../../pricing/api/parties.js";
+import problemApi from "../../problems/api/problemApi.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import signOffApi from "../../signOff/api/signOffApi.js";
 import statementApi from "../../statements/api/statementApi.js";
@@ -15,13 +16,14 @@ import buildStatementContent from "../lib/content/buildStatementContent.js";
 const readReport = async (services, jobId) => {
   const job = await jobApi.getJob(services, jobId);
   if (!job) return null;
-  const [photos, signOff, { parties, logoFile }] = await Promise.all([
+  const [photos, problems, signOffs, { parties, logoFile }] = await Promise.all([
     photoApi.listJobPhotos(services, jobId),
-    signOffApi.getSignOff(services, jobId),
+    problemApi.listProblems(services, jobId),
+    signOffApi.getSignOffs(services, jobId),
     readCurrentParties(services.database, job.clientId),
   ]);
   return {
-    content: buildReportContent({ job, photos, signOff, parties, logoFile }),
+    content: buildReportContent({ job, photos, problems, signOffs, parties, logoFile }),
     photos: flattenPhotos(photos),
   };
 };

@@ -1,5 +1,7 @@
-import { memo, useMemo } from "react";
-import { QueryBoundary } from "../../../components/index.js";
+import { memo, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { SCREEN_MARGIN } from "../../../assets/theme/index.js";
+import { FilterChips, QueryBoundary } from "../../../components/index.js";
 import { useServices } from "../../../services/hooks/useServices.js";
 import useThemeFonts from "../hooks/useThemeFonts.js";
 import renderDocumentHtml from "../lib/renderDocumentHtml.js";
@@ -10,16 +12,40 @@ const DocumentPreview = ({ preview: { content, imageUris }, themeName }) => {
   // The previous theme stays on screen until the fonts of the next one have loaded.
   const themeQuery = useThemeFonts(themeName);
   const loadedTheme = themeQuery.data;
-  const html = useMemo(
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  const parts = useMemo(
     () => loadedTheme && renderDocumentHtml(content, { ...loadedTheme, imageUris }),
     [content, imageUris, loadedTheme],
   );
 
-  return (
-    <QueryBoundary query={themeQuery}>
-      {() => <HtmlPreview html={html} label="PDF preview" />}
-    </QueryBoundary>
-  );
+  const renderPart = () => {
+    const index = Math.min(requestedIndex, parts.length - 1);
+    const options = parts.map(({ firstPageNumber, lastPageNumber }, value) => ({
+      value,
+      label: `Pages ${firstPageNumber}–${lastPageNumber}`,
+    }));
+    return (
+      <>
+        {parts.length > 1 && (
+          <View style={styles.parts}>
+            <FilterChips
+              label="Pages"
+              options={options}
+              value={index}
+              onChange={setRequestedIndex}
+            />
+          </View>
+        )}
+        <HtmlPreview html={parts[index].html} label="PDF preview" />
+      </>
+    );
+  };
+
+  return <QueryBoundary query={themeQuery}>{renderPart}</QueryBoundary>;
 };
 
 export default memo(DocumentPreview);
+
+const styles = StyleSheet.create({
+  parts: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+});

@@ -24,7 +24,22 @@ const offerToMarkEstimateSent = async (services, id) => {
 const confirmPhotos = async (services, { type, id }) =>
   type !== "report" || confirmUnevenBlur((await photoApi.listJobPhotos(services, id)).pairs);
 
-/** Resolves to the PDF's URI, or to null when the user declines a confirmation or the upgrade. */
+// Each part needs its own share sheet, which gives no sign of a cancellation.
+const shareParts = async ({ shareSheet }, uris, title) => {
+  for (const [index, uri] of uris.entries()) {
+    const isConfirmed =
+      uris.length === 1 ||
+      (await confirmAction({
+        title: `Part ${index + 1} of ${uris.length}`,
+        message: `To keep its photos sharp, this is ${uris.length} files. They count as one PDF.`,
+        confirmLabel: `Share part ${index + 1}`,
+        cancelLabel: "Skip this part",
+      }));
+    if (isConfirmed) await shareSheet.shareFile(uri, { mimeType: "application/pdf", title });
+  }
+};
+
+/** Resolves to the parts' URIs, or to null when the user declines a confirmation or the upgrade. */
 const createPdfWithProgress = async (services, request) => {
   if (!(await confirmPhotos(services, request))) return null;
   const upgradeReason = await documentApi.getUpgradeReason(
@@ -50,10 +65,11 @@ const useShareDocumentAction = ({ type, id, themeName, content }) => {
   );
 
   const action = useAction(async (services) => {
-    const uri = createdPdf?.uri ?? (await createPdfWithProgress(services, { type, id, themeName }));
-    if (!uri) return;
-    if (!createdPdf) setCreatedPdfs((pdfs) => [...pdfs, { content, themeName, uri }]);
-    await services.shareSheet.shareFile(uri, { mimeType: "application/pdf", title: content.name });
+    const uris =
+      createdPdf?.uris ?? (await createPdfWithProgress(services, { type, id, themeName }));
+    if (!uris) return;
+    if (!createdPdf) setCreatedPdfs((pdfs) => [...pdfs, { content, themeName, uris }]);
+    await shareParts(services, uris, content.name);
     if (type === "estimate") await offerToMarkEstimateSent(services, id);
   });
 

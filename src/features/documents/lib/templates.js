@@ -27,7 +27,7 @@ export const DOCUMENT_TEMPLATE = `<!DOCTYPE html>
     <footer>
       <p class="footer-business">{{businessName}}</p>
       <p>{{reference}}</p>
-      <p>Page {{pageNumber}} of {{pages.length}}</p>
+      <p>Page {{pageNumber}} of {{pageCount}}</p>
     </footer>
   </div>
   {{/pages}}
@@ -99,12 +99,19 @@ export const PAYMENT_TEMPLATE = `
   {{/link}}
 </div>`;
 
+export const SUBHEADING_TEMPLATE = `
+<p class="subheading"><b>{{title}}</b> <span class="muted">{{detail}}</span></p>`;
+
 export const CHECKLIST_ROW_TEMPLATE = `
 <div class="checklist-row">
   {{#items}}
-  <div class="checklist-item{{#isDone}} done{{/isDone}}">
-    <svg viewBox="0 0 16 16">{{#isDone}}<path d="M4.4 8.3l2.5 2.5 4.7-5.3"/>{{/isDone}}</svg>
+  <div class="checklist-item{{#isDone}} done{{/isDone}}{{#note}} skipped{{/note}}">
+    <svg viewBox="0 0 16 16">
+      {{#isDone}}<path d="M4.4 8.3l2.5 2.5 4.7-5.3"/>{{/isDone}}
+      {{#note}}<path d="M4.5 8h7"/>{{/note}}
+    </svg>
     <p>{{text}}</p>
+    {{#note}}<p class="note">{{note}}</p>{{/note}}
   </div>
   {{/items}}
 </div>`;
@@ -124,6 +131,7 @@ export const PHOTO_ROW_TEMPLATE = `
 </div>`;
 
 export const SIGNATURE_TEMPLATE = `
+{{#notice}}<p class="notice">{{notice}}</p>{{/notice}}
 <div class="signature-line">{{#uri}}<img alt="Signature" src="{{{uri}}}">{{/uri}}</div>
 {{#signerName}}<p class="fact-value">{{signerName}}</p>{{/signerName}}
 <p class="muted">{{detail}}</p>`;

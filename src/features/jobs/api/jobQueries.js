@@ -1,10 +1,13 @@
 import { getDayBounds } from "../../../helpers/dates.js";
 import { buildTermCondition, parseSearchTerms } from "../../../helpers/searchText.js";
 import { MAX_JOB_DURATION_MS } from "../constants.js";
+import { isRunningOvernight } from "../lib/featuredJob.js";
 import { readChecklistItems } from "./checklistRows.js";
 import { JOB_LOCATION_SQL } from "./jobLocation.js";
 
 const UNFINISHED_PREVIEW_COUNT = 2;
+// Enough to reach past all of yesterday's open jobs.
+const UNFINISHED_SCAN_COUNT = 20;
 
 // CROSS JOIN keeps jobs as the outer loop, so its indexes give the order.
 const SELECT_JOBS_SQL = `
@@ -110,7 +113,7 @@ export const getDayOverview = async (services, date) => {
   const [dayStart, dayEnd] = getDayBounds(date);
   const [jobs, unfinishedJobs, unfinishedJobCount, nextJob] = await Promise.all([
     listJobsBetween(services, dayStart, dayEnd),
-    listUnfinishedJobs(services, { date, limit: UNFINISHED_PREVIEW_COUNT }),
+    listUnfinishedJobs(services, { date, limit: UNFINISHED_SCAN_COUNT }),
     services.database.getValue(`SELECT COUNT(*) FROM jobs WHERE ${UNFINISHED_SQL}`, [
       dayStart,
       dayEnd,
@@ -120,5 +123,15 @@ export const getDayOverview = async (services, date) => {
       [dayEnd],
     ),
   ]);
-  return { jobs, unfinishedJobs, unfinishedJobCount, nextJob };
+  const overnightJobs = unfinishedJobs.filter((job) =>
+    isRunningOvernight(job, dayStart, services.clock.getNow()),
+  );
+  return {
+    jobs: [...overnightJobs.toReversed(), ...jobs],
+    unfinishedJobs: unfinishedJobs
+      .filter((job) => !overnightJobs.includes(job))
+      .slice(0, UNFINISHED_PREVIEW_COUNT),
+    unfinishedJobCount: unfinishedJobCount - overnightJobs.length,
+    nextJob,
+  };
 };

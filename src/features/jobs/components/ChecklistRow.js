@@ -11,8 +11,7 @@ import {
   Touchable,
   WrappingRow,
 } from "../../../components/index.js";
-
-const describeSkip = ({ skipReason }) => skipReason && `Couldn't do: ${skipReason}`;
+import { describeSkip } from "../lib/checklistRules.js";
 
 /** An item's state and text, without any control. */
 export const ChecklistItem = ({ item, trailing }) => (

@@ -5,6 +5,8 @@ export const skipSchema = z.object({
   skipReason: createRequiredTextSchema("Say why it couldn't be done."),
 });
 
+export const describeSkip = ({ skipReason }) => skipReason && `Couldn't do: ${skipReason}`;
+
 /** Neither checked nor marked "Couldn't do". */
 export const isOpenItem = ({ isDone, skipReason }) => !isDone && !skipReason;
 

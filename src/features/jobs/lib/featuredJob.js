@@ -1,5 +1,14 @@
-import { formatTime } from "../../../helpers/dates.js";
+import { formatTime, MS_PER_DAY, MS_PER_HOUR } from "../../../helpers/dates.js";
 import { formatJobTimeRange } from "./jobText.js";
+
+const OVERNIGHT_END_MS = 6 * MS_PER_HOUR;
+
+/** Until early morning, yesterday's job in progress is still running, and not forgotten. */
+export const isRunningOvernight = ({ status, startedAt, endAt }, dayStart, now) =>
+  status === "in_progress" &&
+  endAt <= dayStart &&
+  now < dayStart + OVERNIGHT_END_MS &&
+  Math.max(startedAt, endAt) > dayStart - MS_PER_DAY;
 
 /**
  * The job that Today's hero shows, as `{ job, caption }`, or null when none of `jobs` is open.

@@ -6,7 +6,7 @@ import { MARKUP_TOOLS } from "../constants.js";
 const getHint = ({ annotations, history, selectedIndex, tool }) => {
   if (annotations[selectedIndex]) return "Drag to move it.";
   const isReopened = annotations.length > 0 && history.length === 0 && tool === "arrow";
-  return isReopened && tool !== "blur" ? "Tap a mark to change it." : MARKUP_TOOLS[tool].hint;
+  return isReopened ? "Tap a mark to change it." : MARKUP_TOOLS[tool].hint;
 };
 
 /** The row under the photo: what to do next, and the actions on the selected annotation. */

@@ -14,12 +14,17 @@ describe("a picker whose process is killed", () => {
 
   const openUnsettledPicker = () =>
     new Promise((resolve) => {
-      runWithPendingTarget(services, target, () => new Promise(() => resolve()));
+      runWithPendingTarget(
+        services,
+        { target, source: "camera" },
+        () => new Promise(() => resolve()),
+      );
     });
 
   test("is recovered with its target, once", async () => {
     await openUnsettledPicker();
     expect(await takePendingCapture(services)).toEqual({ target, assets });
+    expect(services.imagePicker.takePendingAssets).toHaveBeenCalledWith(expect.any(Number));
     expect(await takePendingCapture(services)).toBeNull();
   });
 
@@ -31,7 +36,9 @@ describe("a picker whose process is killed", () => {
 
   test("is never attached to the job of an earlier picker that failed", async () => {
     await expect(
-      runWithPendingTarget(services, target, () => Promise.reject(new Error("No camera"))),
+      runWithPendingTarget(services, { target, source: "camera" }, () =>
+        Promise.reject(new Error("No camera")),
+      ),
     ).rejects.toThrow("No camera");
     expect(await takePendingCapture(services)).toBeNull();
   });

@@ -29,7 +29,7 @@ const openPicker = async (services, source, selectionLimit) => {
  * the one that the caller passes to importImage.
  */
 export const pickImages = async (services, { source, target, selectionLimit = 1, encoding }) => {
-  const assets = await runWithPendingTarget(services, target, () =>
+  const assets = await runWithPendingTarget(services, { target, source }, () =>
     openPicker(services, source, selectionLimit),
   );
   for (const asset of assets) asset.uri = await removeTransparency(services, asset.uri, encoding);

@@ -4,19 +4,17 @@ import { OPPOSITE_ROLES } from "../constants.js";
 import { flattenPhotos, groupPhotos } from "../lib/groupPhotos.js";
 import { captionSchema, photoSchema, slotSchema } from "../lib/photoSchema.js";
 import resolveTakenAt from "../lib/resolveTakenAt.js";
-import { storePhotoFiles } from "./photoFiles.js";
+import { storeOriginal } from "./photoFiles.js";
 import {
+  insertPhotoRow,
   movePhotoRow,
   readOwnerPhotos,
-  readSortIndex,
   requireEditableOwner,
   requireEditablePhoto,
   requirePhotoQuota,
+  resolvePairId,
   updatePhotoRow,
 } from "./photoRows.js";
-
-const resolvePairId = ({ crypto }, { role, pairId }) =>
-  role === "extra" ? null : (pairId ?? crypto.createId());
 
 const photoApi = {
   /** Resolves to `{ pairs: [{ pairId, before, after }], extras }`. An empty slot is null. */
@@ -28,7 +26,7 @@ const photoApi = {
     flattenPhotos(groupPhotos(await readOwnerPhotos(database, owner))),
 
   /**
-   * `input` is `{ jobId, role, pairId?, caption?, uri, exif?, signal? }`. An estimate takes
+   * `input` is `{ jobId, role, pairId?, problemId?, caption?, uri, exif?, signal? }`. An estimate takes
    * `estimateId` in place of `jobId`, and only the role "extra".
    * A Before or an After starts a new pair unless `pairId` names an existing one. The file at `uri`
    * stays the caller's. Resolves to `{ id, pairId }`.
@@ -39,28 +37,20 @@ const photoApi = {
     const id = crypto.createId();
     const pairId = resolvePairId(services, values);
     const row = { ...values, id, pairId, takenAt: resolveTakenAt(input.exif, clock.getNow()) };
-    await storePhotoFiles(services, input, async (transaction, { imageFile, ...imageColumns }) => {
+    await storeOriginal(services, input, async (transaction, imageColumns) => {
       await requireEditableOwner(transaction, row);
       await requirePhotoQuota(services, transaction, row);
-      const sortIndex = await readSortIndex(transaction, row);
-      await transaction.insertRow("photos", {
-        ...row,
-        ...imageColumns,
-        originalFile: imageFile,
-        sortIndex,
-      });
+      await insertPhotoRow(transaction, { ...row, ...imageColumns });
     });
     return { id, pairId };
   },
 
   /** Keeps the slot and the caption, and drops the markup. It is allowed at the photo quota. */
   replacePhoto: (services, id, input) =>
-    storePhotoFiles(services, input, (transaction, { imageFile, ...imageColumns }) =>
+    storeOriginal(services, input, (transaction, imageColumns) =>
       updatePhotoRow(transaction, id, {
         ...imageColumns,
-        originalFile: imageFile,
-        markedFile: null,
-        annotationsJson: null,
+        zoomLevel: 0,
         takenAt: resolveTakenAt(input.exif, services.clock.getNow()),
       }),
     ),

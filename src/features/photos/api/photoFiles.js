@@ -21,6 +21,17 @@ export const storePhotoFiles = (services, { uri: sourceUri, signal }, writeRow) 
     );
   });
 
+/** Like storePhotoFiles, but `writeRow` gets the columns of a photo without markup. */
+export const storeOriginal = (services, source, writeRow) =>
+  storePhotoFiles(services, source, (transaction, { imageFile, ...columns }) =>
+    writeRow(transaction, {
+      ...columns,
+      originalFile: imageFile,
+      markedFile: null,
+      annotationsJson: null,
+    }),
+  );
+
 /** Resolves to the URI of a stored photo file, or throws when the file is gone. */
 export const requirePhotoUri = async ({ fileStore, mediaStore }, fileName) => {
   const uri = mediaStore.getUri(fileName);

@@ -49,10 +49,11 @@ export const updatePhotoRow = async (transaction, id, changes) => {
 
 /** Resolves to how many more photos the owner can hold (Infinity on Pro), or throws at zero. */
 export const requirePhotoQuota = async (services, executor, { jobId, estimateId }) => {
-  const photoCount = await executor.getValue(`SELECT COUNT(*) FROM photos WHERE ${OWNER_SQL}`, [
-    jobId,
-    estimateId,
-  ]);
+  const photoCount = await executor.getValue(
+    `SELECT (SELECT COUNT(*) FROM photos WHERE ${OWNER_SQL})
+       + (SELECT COUNT(*) FROM pendingShots WHERE jobId = ? AND replacedPhotoId IS NULL)`,
+    [jobId, estimateId, jobId],
+  );
   const remainingCount = await readRemainingPhotoQuota(services, executor, photoCount);
   if (remainingCount === 0) throw createUpgradeError("photos");
   return remainingCount;
@@ -80,6 +81,13 @@ export const readSortIndex = async (transaction, { jobId, estimateId, pairId, ro
   );
 };
 
+/** A Before or an After without `pairId` starts a pair. */
+export const resolvePairId = ({ crypto }, { role, pairId }) =>
+  role === "extra" ? null : (pairId ?? crypto.createId());
+
+export const insertPhotoRow = async (transaction, row) =>
+  transaction.insertRow("photos", { ...row, sortIndex: await readSortIndex(transaction, row) });
+
 /**
  * Gives `owner` each photo of an estimate that it lacks, as a row that names the same files. On a
  * job they are Befores. The photo quota does not apply.
@@ -87,14 +95,19 @@ export const readSortIndex = async (transaction, { jobId, estimateId, pairId, ro
 export const copyEstimatePhotos = async ({ crypto }, transaction, sourceEstimateId, owner) => {
   const { jobId = null, estimateId = null } = owner;
   const ownedFiles = (await readOwnerPhotos(transaction, owner)).map((photo) => photo.originalFile);
-  const sourcePhotos = await readOwnerPhotos(transaction, { estimateId: sourceEstimateId });
-  for (const { sharedFile, ...photo } of sourcePhotos) {
+  const sourcePhotos = await transaction.getAll(
+    "SELECT * FROM photos WHERE estimateId = ? ORDER BY sortIndex",
+    [sourceEstimateId],
+  );
+  for (const photo of sourcePhotos) {
     if (ownedFiles.includes(photo.originalFile)) continue;
     const slot = jobId && { role: "before", pairId: crypto.createId() };
-    const row = { ...photo, ...slot, id: crypto.createId(), jobId, estimateId };
-    await transaction.insertRow("photos", {
-      ...row,
-      sortIndex: await readSortIndex(transaction, row),
+    await insertPhotoRow(transaction, {
+      ...photo,
+      ...slot,
+      id: crypto.createId(),
+      jobId,
+      estimateId,
     });
   }
 };

@@ -1,73 +1,59 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
-import { AppText, Card, QueryBoundary, Section, TextButton } from "../../../components/index.js";
-import { joinDetails } from "../../../helpers/text.js";
+import { memo } from "react";
+import { Section } from "../../../components/index.js";
+import { formatCount, joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../routes/routeNames.js";
 import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { useServices } from "../../../services/hooks/useServices.js";
+import useAddPhotosMenu from "../hooks/useAddPhotosMenu.js";
 import useJobPhotos from "../hooks/useJobPhotos.js";
-import { buildGridRows, flattenPhotos } from "../lib/groupPhotos.js";
-import CaptureButtons from "./CaptureButtons.js";
-import PhotoGridRow from "./PhotoGridRow.js";
+import { flattenPhotos, groupPhotos, isAwaitingAfter } from "../lib/groupPhotos.js";
+import { describePhotoCounts } from "../lib/photoLabels.js";
+import PhotoStrip, { STRIP_COLUMN_COUNT } from "./PhotoStrip.js";
 
-// The job screen is not virtualized, so the rest is left to the JOB_PHOTOS list.
-const MAX_PAIR_ROW_COUNT = 4;
-const MAX_EXTRA_ROW_COUNT = 2;
-
-const JobPhotosSection = ({ jobId }) => {
-  const { openPair, openPhoto } = useRecordNavigation();
+/** One row of a constant height. `hasCameraButton` is true when the screen's footer has one. */
+const JobPhotosSection = ({ jobId, hasCameraButton }) => {
   const navigation = useNavigation();
+  const { openCamera, openPair, openPhoto } = useRecordNavigation();
   const { crypto } = useServices();
-  const query = useJobPhotos(jobId);
-  const photoCount = query.data ? flattenPhotos(query.data).length : 0;
-  const openNewPair = () =>
-    navigation.navigate(ROUTES.PHOTO_PAIR, { jobId, pairId: crypto.createId() });
+  const menuAction = { label: "Add photos", onPress: useAddPhotosMenu(jobId) };
+  const jobPhotos = useJobPhotos(jobId).data ?? groupPhotos([]);
+  const photos = flattenPhotos(jobPhotos);
+  const awaitingCount = jobPhotos.pairs.filter(isAwaitingAfter).length;
+  const offersBefores = photos.length === 0 && !hasCameraButton;
 
-  const renderPhotos = (jobPhotos) => {
-    const { pairRows, extraRows } = buildGridRows(jobPhotos);
-    const rows = [
-      ...pairRows.slice(0, MAX_PAIR_ROW_COUNT),
-      ...extraRows.slice(0, MAX_EXTRA_ROW_COUNT),
-    ];
-    return (
-      <Card gap={8} style={styles.card}>
-        {rows.length === 0 && (
-          <AppText variant="secondary" color="textMuted" style={styles.hint}>
-            Shoot all your Befores in one go. When the work is done, you match an After to each.
-          </AppText>
-        )}
-        {rows.map(({ id, ...row }) => (
-          <PhotoGridRow
-            key={id}
-            jobId={jobId}
-            {...row}
-            onPressPair={openPair}
-            onPressPhoto={openPhoto}
-          />
-        ))}
-        {rows.length < pairRows.length + extraRows.length && (
-          <TextButton
-            label={`See all ${photoCount} photos`}
-            onPress={() => navigation.navigate(ROUTES.JOB_PHOTOS, { jobId })}
-          />
-        )}
-        <CaptureButtons jobId={jobId} pairs={jobPhotos.pairs} />
-      </Card>
-    );
+  const getTileAction = () => {
+    if (awaitingCount > 0) {
+      const label = `${formatCount(awaitingCount, "After")} left`;
+      return { label, onPress: () => openCamera({ jobId, role: "after" }) };
+    }
+    if (!offersBefores) return { ...menuAction, icon: "add" };
+    return {
+      label: "Take Befores",
+      icon: "camera",
+      onPress: () => openCamera({ jobId, role: "before" }),
+    };
   };
+  const listAction = {
+    label: "See all",
+    onPress: () => navigation.navigate(ROUTES.JOB_PHOTOS, { jobId }),
+  };
+  const emptyAction = offersBefores
+    ? menuAction
+    : { label: "Add pair", onPress: () => openPair(jobId, crypto.createId()) };
 
   return (
     <Section
-      title={joinDetails("Photos", photoCount)}
-      action={{ label: "Add pair", onPress: openNewPair }}
+      title={joinDetails("Photos", describePhotoCounts(photos))}
+      action={photos.length > 0 ? listAction : emptyAction}
     >
-      <QueryBoundary query={query} isInline>
-        {renderPhotos}
-      </QueryBoundary>
+      <PhotoStrip
+        photos={photos.slice(0, STRIP_COLUMN_COUNT - 1)}
+        action={getTileAction()}
+        onPressPhoto={({ id, pairId }) => (pairId ? openPair(jobId, pairId) : openPhoto(jobId, id))}
+      />
     </Section>
   );
 };
 
-export default JobPhotosSection;
-
-const styles = StyleSheet.create({ card: { padding: 10 }, hint: { padding: 4 } });
+export default memo(JobPhotosSection);

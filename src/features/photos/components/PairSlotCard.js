@@ -1,7 +1,7 @@
+import { View } from "react-native";
 import { createThemedStyles, RADII } from "../../../assets/theme/index.js";
 import { AppText, Button, Card, Row, Touchable, useAction } from "../../../components/index.js";
 import { formatShortDateTime } from "../../../helpers/dates.js";
-import { clampNumber } from "../../../helpers/numbers.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { MediaImage } from "../../media/index.js";
 import { MISSING_PHOTO_MESSAGE, PHOTO_ROLE_LABELS } from "../constants.js";
@@ -9,7 +9,10 @@ import { getPhotoName } from "../lib/photoLabels.js";
 import { capturePhotos } from "./capturePhotos.js";
 import PhotoToolbar from "./PhotoToolbar.js";
 
-/** The Before or the After slot of the pair editor. `photo` is absent for an empty slot. */
+/**
+ * The Before or the After slot of the pair editor, which share its height equally. `photo` is absent
+ * for an empty slot.
+ */
 const PairSlotCard = ({ jobId, pairId, role, photo, onPressPhoto }) => {
   const styles = useStyles();
   const today = useToday();
@@ -19,36 +22,42 @@ const PairSlotCard = ({ jobId, pairId, role, photo, onPressPhoto }) => {
   );
 
   return (
-    <Card gap={8} style={photo ? styles.filledCard : null}>
-      <Row style={styles.header}>
+    <Card gap={4} style={styles.card}>
+      <Row>
         <AppText role="heading" variant="bodyStrong">
           {PHOTO_ROLE_LABELS[role]}
         </AppText>
-        <AppText variant="secondary" color="textMuted">
+        <AppText variant="secondary" numberOfLines={1} style={styles.fill}>
+          {photo?.caption}
+        </AppText>
+        <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3}>
           {photo ? formatShortDateTime(photo.takenAt, today) : "No photo yet"}
         </AppText>
       </Row>
       {photo ? (
         <>
-          <Touchable aria-label={`View ${name}`} onPress={() => onPressPhoto(jobId, photo.id)}>
+          <Touchable
+            aria-label={`View ${name}`}
+            onPress={() => onPressPhoto(jobId, photo.id)}
+            style={styles.fill}
+          >
             <MediaImage
               fileName={photo.sharedFile}
               contentFit="contain"
               missingMessage={MISSING_PHOTO_MESSAGE}
-              style={[styles.image, { aspectRatio: clampNumber(photo.width / photo.height, 1, 2) }]}
+              style={styles.image}
             />
           </Touchable>
-          {photo.caption ? <AppText>{photo.caption}</AppText> : null}
           <PhotoToolbar photo={photo} />
         </>
       ) : (
-        <>
+        <View style={styles.emptySlot}>
           <Button
             label={`Take ${name}`}
             icon="camera"
             variant="tinted"
             onPress={() => captureAction.run("camera")}
-            style={styles.cameraButton}
+            style={styles.fill}
           />
           <Button
             label="Choose from library"
@@ -57,7 +66,7 @@ const PairSlotCard = ({ jobId, pairId, role, photo, onPressPhoto }) => {
             variant="secondary"
             onPress={() => captureAction.run("library")}
           />
-        </>
+        </View>
       )}
     </Card>
   );
@@ -66,8 +75,8 @@ const PairSlotCard = ({ jobId, pairId, role, photo, onPressPhoto }) => {
 export default PairSlotCard;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  filledCard: { paddingBottom: 4 },
-  header: { justifyContent: "space-between", flexWrap: "wrap" },
-  image: { borderRadius: RADII.field, backgroundColor: colors.background },
-  cameraButton: { minHeight: 130, flexDirection: "column" },
+  card: { flex: 1, minHeight: 190, paddingTop: 10, paddingHorizontal: 10, paddingBottom: 0 },
+  fill: { flex: 1 },
+  image: { flex: 1, borderRadius: RADII.field, backgroundColor: colors.background },
+  emptySlot: { flex: 1, gap: 8, paddingTop: 4, paddingBottom: 10 },
 }));

@@ -24,7 +24,11 @@ const PhotoStrip = ({ photos, action, onPressPhoto }) => {
         </Touchable>
       ))}
       {action ? (
-        <Touchable aria-label={action.label} onPress={action.onPress} style={styles.cell}>
+        <Touchable
+          aria-label={action.label}
+          onPress={action.onPress}
+          style={[styles.cell, photos.length === 0 && styles.fullWidthCell]}
+        >
           <View style={[styles.tile, styles.action]}>
             {action.icon ? <Icon name={action.icon} size={20} color="primaryText" /> : null}
             <AppText
@@ -47,6 +51,7 @@ export default PhotoStrip;
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -4 },
   cell: { width: `${100 / STRIP_COLUMN_COUNT}%`, padding: 4 },
+  fullWidthCell: { width: "100%" },
   tile: { height: 64, borderRadius: RADII.field },
   image: { backgroundColor: colors.border },
   action: {

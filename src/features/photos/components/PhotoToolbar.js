@@ -41,11 +41,12 @@ const PhotoToolbar = ({ photo }) => {
       icon: "chatbox-ellipses-outline",
       onPress: () => setIsEditingCaption(true),
     },
-    photo.jobId && {
-      label: "Move",
-      icon: "swap-horizontal-outline",
-      onPress: () => setIsMoving(true),
-    },
+    photo.jobId &&
+      !photo.problemId && {
+        label: "Move",
+        icon: "swap-horizontal-outline",
+        onPress: () => setIsMoving(true),
+      },
     { label: "Replace", icon: "camera-reverse-outline", onPress: replacePhotoAction.run },
     { label: "Delete", icon: "trash-outline", onPress: deletePhotoAction.run },
   ];

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "../../../assets/theme/index.js";
-import { AppText, IconButton, Row, Screen } from "../../../components/index.js";
+import { AppText, IconButton, Row, Screen, useAction } from "../../../components/index.js";
 import { formatShortDateTime } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
@@ -9,6 +9,7 @@ import { ImagePager } from "../../media/index.js";
 import { MISSING_PHOTO_MESSAGE } from "../constants.js";
 import { getPhotoName } from "../lib/photoLabels.js";
 import PhotoToolbar from "./PhotoToolbar.js";
+import { sharePhoto } from "./sharePictures.js";
 
 const toPagerImage = (photo) => ({
   fileName: photo.sharedFile,
@@ -28,6 +29,8 @@ const PhotoViewer = ({ photos, initialPhotoId, isReadOnly }) => {
   const photo = photos[index];
   const setIndex = (nextIndex) => setSelection({ id: photos[nextIndex].id, index: nextIndex });
   if (selection.id !== photo.id || selection.index !== index) setIndex(index);
+
+  const shareAction = useAction((services) => sharePhoto(services, photo));
 
   const footer = (
     <>
@@ -63,7 +66,14 @@ const PhotoViewer = ({ photos, initialPhotoId, isReadOnly }) => {
   );
 
   return (
-    <Screen title={getPhotoName(photo)} backButton="close" footer={footer}>
+    <Screen
+      title={getPhotoName(photo)}
+      backButton="close"
+      actions={[
+        !isReadOnly && { icon: "share-outline", label: "Share photo", onPress: shareAction.run },
+      ]}
+      footer={footer}
+    >
       <View style={styles.viewport}>
         <ImagePager images={photos.map(toPagerImage)} index={index} onIndexChange={setIndex} />
       </View>

@@ -4,6 +4,7 @@ import { MAX_IMAGE_BYTES, MAX_IMAGE_MEGAPIXELS } from "../../../helpers/limits.j
 import { formatCount } from "../../../helpers/text.js";
 import { pickImages } from "../../media/index.js";
 import { importAssets, readSelectionLimit } from "../api/photoImport.js";
+import shotApi from "../api/shotApi.js";
 
 // `target` is described in api/photoImport.js.
 
@@ -28,12 +29,18 @@ export const capturePhotos = async (services, target, source) => {
   return assets.length;
 };
 
-/** Reopens the camera after each shot until the user closes it. Resolves to the count of shots. */
-export const captureUntilCancelled = async (services, target) => {
-  let photoCount = 0;
-  while ((await capturePhotos(services, target, "camera")) > 0) photoCount++;
-  return photoCount;
-};
+/** Stores the in-app camera's queued shots. It never rejects. */
+export const storeShots = (services, options) =>
+  shotApi.storeShots(services, options).catch((error) => {
+    if (!error.userMessage) console.error(error);
+    const isDamaged = error.code === "INVALID_IMAGE";
+    showToast(
+      isDamaged
+        ? "A photo from the camera is damaged. Take it again."
+        : "A photo is waiting to be saved. Free up some space, then reopen Doneslip.",
+      "error",
+    );
+  });
 
 /** Saves the photos of a picker whose process was killed. */
 export const recoverPhotoCapture = async (services, { target, assets }) => {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createOptionalTextSchema, optionalIdSchema } from "../../../helpers/validation.js";
-import { PHOTO_ROLE_LABELS } from "../constants.js";
+import { MAX_ZOOM_LEVEL, PHOTO_ROLE_LABELS } from "../constants.js";
 
 export const captionSchema = z.object({ caption: createOptionalTextSchema() });
 
@@ -12,5 +12,7 @@ export const slotSchema = z.object({
 export const photoSchema = captionSchema.extend({
   jobId: optionalIdSchema,
   estimateId: optionalIdSchema,
+  problemId: optionalIdSchema,
+  zoomLevel: z.int().min(0).max(MAX_ZOOM_LEVEL).default(0),
   ...slotSchema.shape,
 });

@@ -14,6 +14,8 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
+const getSignOff = async (jobId) => (await signOffApi.getSignOffs(services, jobId)).after;
+
 const createSignedJob = async () => {
   const jobId = await createCompletedTestJob(services);
   await signOffApi.signOffJob(services, jobId, TEST_SIGNATURE);
@@ -31,7 +33,7 @@ test("rejects a job that is not completed, and leaves no file", async () => {
 test("a second sign-off replaces the first and its file", async () => {
   const jobId = await createSignedJob();
   await signOffApi.signOffJob(services, jobId, { ...TEST_SIGNATURE, signerName: " Lee Park " });
-  const { signerName, signatureFile } = await signOffApi.getSignOff(services, jobId);
+  const { signerName, signatureFile } = await getSignOff(jobId);
   expect(signerName).toBe("Lee Park");
   expect(await listMediaFiles(services)).toEqual([signatureFile]);
   expect((await readSignature(services, signatureFile)).pathData).toMatch(/^M58 80Q/);
@@ -39,9 +41,9 @@ test("a second sign-off replaces the first and its file", async () => {
 
 test("reopening the job keeps its sign-off", async () => {
   const jobId = await createSignedJob();
-  const expectedSignOff = await signOffApi.getSignOff(services, jobId);
+  const expectedSignOff = await getSignOff(jobId);
   await jobApi.reopenJob(services, jobId);
-  expect(await signOffApi.getSignOff(services, jobId)).toEqual(expectedSignOff);
+  expect(await getSignOff(jobId)).toEqual(expectedSignOff);
 });
 
 test.each([
@@ -49,7 +51,7 @@ test.each([
   ["the job", deleteTestJob],
 ])("deleting %s deletes the signature file", async (_, deleteRecord) => {
   const jobId = await createSignedJob();
-  const { signatureFile } = await signOffApi.getSignOff(services, jobId);
+  const { signatureFile } = await getSignOff(jobId);
   await deleteRecord(services, jobId);
   expect(await listMediaFiles(services)).toEqual([]);
   expect(await readSignature(services, signatureFile)).toBeNull();

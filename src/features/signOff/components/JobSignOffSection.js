@@ -1,56 +1,77 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo, useState } from "react";
 import {
   Banner,
   confirmAction,
   ListRow,
   RowGroup,
   Section,
+  TextButton,
   useAction,
 } from "../../../components/index.js";
 import ROUTES from "../../../routes/routeNames.js";
+import { useProfile } from "../../profile/index.js";
 import { SignatureCard } from "../../signatures/index.js";
 import signOffApi from "../api/signOffApi.js";
-import useSignOff from "../hooks/useSignOff.js";
+import { SIGN_OFF_STAGES } from "../constants.js";
+import { useSignOffs } from "../hooks/useSignOffs.js";
+import { describeChanges, isSignOffShown } from "../lib/signedContent.js";
+import WaiverSheet from "./WaiverSheet.js";
 
-const JobSignOffSection = ({ job }) => {
+const WaiverButton = () => {
+  const { waiverText } = useProfile();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <TextButton
+        label={waiverText ? "Edit your waiver" : "Add your waiver"}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen ? <WaiverSheet waiverText={waiverText} onClose={() => setIsOpen(false)} /> : null}
+    </>
+  );
+};
+
+/** The job's signature of `stage`, or one row that asks for it while it can be given. */
+const JobSignOffSection = ({ job, stage }) => {
   const navigation = useNavigation();
-  const isCompleted = job.status === "completed";
-  // Loaded before completion, so that the section does not shift the checklist a moment later.
-  const { data: signOff } = useSignOff(job.id);
-  const openSignaturePad = () => navigation.navigate(ROUTES.JOB_SIGN_OFF, { jobId: job.id });
+  const { heading, prompt, statuses } = SIGN_OFF_STAGES[stage];
+  const { data: signOffs } = useSignOffs(job.id);
+  const signOff = signOffs?.[stage];
+  const canSign = statuses.includes(job.status);
+  const openSignaturePad = () => navigation.navigate(ROUTES.JOB_SIGN_OFF, { jobId: job.id, stage });
 
   const deleteAction = useAction(async (services) => {
     const isConfirmed = await confirmAction({
-      title: "Remove this sign-off?",
+      title: "Remove this signature?",
       message: `The signature of ${signOff.signerName} will be deleted for good.`,
       confirmLabel: "Remove",
       isDestructive: true,
     });
-    if (isConfirmed) await signOffApi.deleteSignOff(services, job.id);
+    if (isConfirmed) await signOffApi.deleteSignOff(services, job.id, stage);
   });
 
-  if (!isCompleted || signOff === undefined) return null;
-  if (signOff === null) {
-    return (
-      <Section title="Client sign-off">
-        <RowGroup>
-          <ListRow
-            icon="create"
-            title="Get client sign-off"
-            subtitle="Optional. It prints on the report."
-            onPress={openSignaturePad}
-          />
-        </RowGroup>
-      </Section>
-    );
+  if (!isSignOffShown(signOff, job)) {
+    return signOffs && canSign ? (
+      <RowGroup>
+        <ListRow
+          icon="create"
+          title={prompt}
+          subtitle="Optional. It prints on the report."
+          onPress={openSignaturePad}
+        />
+        {stage === "before" && <WaiverButton />}
+      </RowGroup>
+    ) : null;
   }
+  const changesText = describeChanges(signOff);
   return (
-    <Section title="Client sign-off" action={{ label: "Remove", onPress: deleteAction.run }}>
-      {signOff.signedAt < job.completedAt ? (
+    <Section title={heading} action={{ label: "Remove", onPress: deleteAction.run }}>
+      {changesText ? (
         <Banner
           tone="warning"
-          message="Signed before the job was reopened."
-          action={{ label: "Sign again", onPress: openSignaturePad }}
+          message={changesText}
+          action={canSign ? { label: "Sign again", onPress: openSignaturePad } : null}
         />
       ) : null}
       <SignatureCard record={signOff} />
@@ -58,4 +79,4 @@ const JobSignOffSection = ({ job }) => {
   );
 };
 
-export default JobSignOffSection;
+export default memo(JobSignOffSection);

@@ -5,9 +5,10 @@ import {
   toLocalDate,
 } from "../../../../helpers/dates.js";
 import { formatCount } from "../../../../helpers/text.js";
-import { PHOTO_ROLE_LABELS } from "../../../photos/constants.js";
+import { formatJobTitle } from "../../../jobs/lib/jobText.js";
 import { flattenPhotos } from "../../../photos/lib/groupPhotos.js";
-import { buildClientFact, buildSignatureSection } from "./formatting.js";
+import { buildReportSections } from "./buildReportSections.js";
+import { buildClientFact } from "./formatting.js";
 
 const STATUS_PREFIXES = {
   scheduled: "Scheduled",
@@ -38,31 +39,16 @@ const buildWorkFact = ({ checklistItems, photoCount }) => {
 };
 
 /** `parties` has no client notes, and the proof score is never part of a report. */
-const buildReportContent = ({ job, photos, signOff, parties, logoFile }) => {
+const buildReportContent = ({ parties, logoFile, ...proof }) => {
+  const { job, photos } = proof;
   const { instant: statusInstant, hasTime } = getStatusTime(job, flattenPhotos(photos));
-  const formatInstant = (instant) => formatShortDateTime(instant, statusInstant);
-  const statusText = hasTime
-    ? formatInstant(statusInstant)
-    : formatShortDate(statusInstant, statusInstant);
-  const buildPhoto = ({ sharedFile, width, height, role, takenAt, caption }) => ({
-    file: sharedFile,
-    width,
-    height,
-    role,
-    label: role === "extra" ? "" : PHOTO_ROLE_LABELS[role],
-    time: formatInstant(takenAt),
-    caption,
-    placeholder: "Photo unavailable",
-  });
-  const isComplete = ({ before, after }) => before && after;
-  const pairs = photos.pairs.filter(isComplete);
-  const singlePhotos = flattenPhotos({
-    pairs: photos.pairs.filter((pair) => !isComplete(pair)),
-    extras: photos.extras,
-  });
+  const statusText = (hasTime ? formatShortDateTime : formatShortDate)(
+    statusInstant,
+    statusInstant,
+  );
 
   return {
-    name: `Job report ${toLocalDate(statusInstant)} ${parties.client.name}`,
+    name: `Job report ${toLocalDate(statusInstant)} ${parties.client.name} ${job.propertyName ?? ""}`.trim(),
     title: "Job report",
     subtitle: formatLongDate(statusInstant),
     stamp: job.status === "cancelled" ? { label: "Cancelled", tone: "danger" } : null,
@@ -71,32 +57,17 @@ const buildReportContent = ({ job, photos, signOff, parties, logoFile }) => {
     facts: [
       buildClientFact("Prepared for", {
         name: parties.client.name,
-        address: job.address ?? parties.client.address,
+        address: job.address,
       }),
       {
         label: "Job",
-        value: job.title,
+        value: formatJobTitle(job),
         detail: `${STATUS_PREFIXES[job.status]} ${statusText}`,
         widthRatio: 1.4,
       },
       buildWorkFact(job),
     ].filter(Boolean),
-    sections: [
-      { type: "checklist", heading: "Checklist", items: job.checklistItems },
-      { type: "text", heading: "Notes", text: job.notes },
-      {
-        type: "pairs",
-        heading: "Before and after",
-        pairs: pairs.map(({ before, after }) => [before, after].map(buildPhoto)),
-      },
-      {
-        type: "gallery",
-        heading: pairs.length > 0 ? "More photos" : "Photos",
-        photos: singlePhotos.map(buildPhoto),
-      },
-      // A reopened job keeps its sign-off, which no longer describes the work.
-      signOff && job.status === "completed" && buildSignatureSection("Client sign-off", signOff),
-    ].filter(Boolean),
+    sections: buildReportSections(proof, statusInstant),
   };
 };
 

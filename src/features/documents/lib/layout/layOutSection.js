@@ -1,16 +1,20 @@
+import { splitIntoChunks } from "../../../../helpers/arrays.js";
 import { sumBy } from "../../../../helpers/numbers.js";
 import {
-  CHECKLIST_ROW_TEMPLATE,
   HEADING_TEMPLATE,
   PAYMENT_TEMPLATE,
-  SIGNATURE_TEMPLATE,
   TABLE_ROW_TEMPLATE,
-  TEXT_TEMPLATE,
   TOTALS_TEMPLATE,
 } from "../templates.js";
 import createBlock from "./createBlock.js";
 import * as metrics from "./metrics.js";
 import { createGalleryBlocks, createPairBlocks } from "./photoRows.js";
+import {
+  createChecklistBlocks,
+  createProblemBlocks,
+  createSignatureBlocks,
+} from "./proofBlocks.js";
+import { createLineBlocks, createTextBlocks } from "./textBlocks.js";
 import {
   estimateTextHeight,
   estimateTextWidth,
@@ -19,33 +23,8 @@ import {
 
 const { BODY_TEXT, COLUMN_GAP, PANEL_PADDING, QR_CODE_SIZE } = metrics;
 const RULE_WIDTH = 1;
-const TEXT_BLOCK_LINE_COUNT = 3;
 const DETAIL_BLOCK_LINE_COUNT = 12;
 const PAYMENT_BLOCK_LINE_COUNT = 12;
-
-const splitIntoChunks = (items, chunkSize) =>
-  Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-
-const createLineBlocks = (allLines) =>
-  splitIntoChunks(allLines, TEXT_BLOCK_LINE_COUNT).map((lines) =>
-    createBlock(TEXT_TEMPLATE, { lines }, lines.length * BODY_TEXT.lineHeight),
-  );
-
-const createTextBlocks = ({ text }, { contentWidth }) =>
-  createLineBlocks(wrapText(text?.replace(/\n\s*\n/g, "\n\n"), contentWidth, BODY_TEXT));
-
-const createChecklistBlocks = (section, { contentWidth }) => {
-  const textWidth = (contentWidth - COLUMN_GAP) / 2 - metrics.CHECKLIST_INDENT;
-  return splitIntoChunks(section.items, 2).map((items) => {
-    const textHeight = Math.max(
-      ...items.map(({ text }) => estimateTextHeight(text, textWidth, BODY_TEXT)),
-    );
-    const block = createBlock(CHECKLIST_ROW_TEMPLATE, { items }, textHeight);
-    return { ...block, gap: metrics.CHECKLIST_ROW_GAP };
-  });
-};
 
 // A figure must never wrap, so a fixed column grows to its widest cell.
 const widenColumns = ({ columns, rows }) =>
@@ -114,15 +93,6 @@ const createPaymentBlocks = ({ instructions, link }, { contentWidth }) => {
   ];
 };
 
-const createSignatureBlocks = ({ file, signerName, detail }, { contentWidth, imageUris }) => {
-  const height =
-    metrics.SIGNATURE_SIZE.height +
-    metrics.CAPTION_GAP +
-    estimateTextHeight(signerName, contentWidth, metrics.FACT_VALUE_TEXT) +
-    estimateTextHeight(detail, contentWidth, BODY_TEXT);
-  return [createBlock(SIGNATURE_TEMPLATE, { uri: imageUris[file], signerName, detail }, height)];
-};
-
 const BLOCK_FACTORIES = {
   text: createTextBlocks,
   checklist: createChecklistBlocks,
@@ -130,6 +100,7 @@ const BLOCK_FACTORIES = {
   totals: createTotalsBlocks,
   payment: createPaymentBlocks,
   signature: createSignatureBlocks,
+  problems: createProblemBlocks,
   pairs: createPairBlocks,
   gallery: createGalleryBlocks,
 };
@@ -153,7 +124,7 @@ const layOutSection = (section, context) => {
     blocks: BLOCK_FACTORIES[type]({ ...section, columns }, context),
     isKeptTogether,
     // Totals or a signature alone on a page would not show what they refer to.
-    isKeptWithPrevious: type === "totals" || type === "signature",
+    isKeptWithPrevious: type === "totals" || (type === "signature" && !section.text),
   };
 };
 

@@ -29,7 +29,7 @@ const groupIntoRows = (photos) => {
 };
 
 /** The photos of a row share one height and keep their proportions, so none is cropped. */
-const createRowBlock = (photos, rowRatio, { contentWidth, theme, imageUris }) => {
+const createRowBlock = (photos, rowRatio, { contentWidth, imageUris }) => {
   const photoHeight = (contentWidth - COLUMN_GAP * Math.max(1, photos.length - 1)) / rowRatio;
   const frames = photos.map((photo) => ({
     ...photo,
@@ -41,8 +41,7 @@ const createRowBlock = (photos, rowRatio, { contentWidth, theme, imageUris }) =>
       ? CAPTION_GAP + estimateTextHeight(caption, frameWidth * MIN_PHOTO_SCALE, BODY_TEXT)
       : 0,
   );
-  const labelHeight = theme.hasOverlaidPhotoLabels ? 0 : PHOTO_LABEL_HEIGHT;
-  const height = labelHeight + Math.max(...captionHeights);
+  const height = PHOTO_LABEL_HEIGHT + Math.max(...captionHeights);
   return {
     ...createBlock(PHOTO_ROW_TEMPLATE, { photos: frames, photoHeight }, height),
     photoHeight,

@@ -14,6 +14,7 @@ const buildVariables = (theme, page, palette) => `
   --brand: ${palette.fill}; --on-brand: ${palette.onFill};
   --brand-text: ${palette.text}; --brand-tint: ${palette.tint};
   --text: #1a1d26; --muted: #5f6775; --rule: #dfe2e7; --panel: #f4f6f9; --success: #15803d;
+  --warning: #92400e; --danger: #b91c1c;
   --page-width: ${page.width}px; --page-height: ${page.height}px;
   --page-margin: ${theme.pageMargin}px; --page-top: ${metrics.PAGE_PADDING_TOP}px;
   --heading-height: ${theme.headingHeight}px; --table-inset: ${theme.tableInset}px;
@@ -73,7 +74,7 @@ h2, .label { font-size: 10.5px; font-weight: 700; letter-spacing: 0.04em; text-t
   font-weight: 700; letter-spacing: 0.06em; text-transform: uppercase;
 }
 .stamp.success { color: var(--success); }
-.stamp.danger { color: #b91c1c; }
+.stamp.danger { color: var(--danger); }
 .facts { display: flex; gap: ${metrics.FACT_GAP}px; }
 .fact { position: relative; flex-basis: 0; }
 .fact-value { ${formatTextStyle(FACT_VALUE_TEXT)} }
@@ -88,7 +89,14 @@ h2, .label { font-size: 10.5px; font-weight: 700; letter-spacing: 0.04em; text-t
   position: absolute; left: 0; top: 1px; width: 16px; height: 16px; border: 1px solid #9aa1ad;
   fill: none; stroke-width: 1.7; stroke-linecap: round; stroke-linejoin: round;
 }
-.checklist-item.done { color: inherit; }
+.checklist-item.done, .checklist-item.skipped { color: inherit; }
+.skipped svg { border-color: var(--warning); stroke: var(--warning); }
+.skipped .note { color: var(--warning); }
+.subheading { margin-top: ${COLUMN_GAP}px; padding-bottom: ${metrics.CAPTION_GAP}px; }
+h2 + .subheading { margin-top: 0; }
+.problems .subheading b, .notice { color: var(--danger); }
+.problems p + .photo-row { margin-top: ${metrics.CAPTION_GAP}px; }
+.notice { padding: ${metrics.CAPTION_GAP}px 0; font-weight: 700; }
 
 .photo-row { display: flex; gap: ${COLUMN_GAP}px; margin-left: calc((1 - var(--photo-scale)) * 49%); }
 .photo-row + .photo-row { margin-top: ${COLUMN_GAP}px; }

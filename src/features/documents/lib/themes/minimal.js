@@ -20,7 +20,9 @@ export default {
   facts: { rowGap: FACT_ROW_GAP },
   styles: `
 section { padding-left: ${SIDE_HEADING_WIDTH}px; }
-h1, h2, b, .label, .strong, .stamp, .business-name, .fact-value, .total-highlight { font-weight: 400; }
+h1, h2, b, .label, .strong, .stamp, .business-name, .fact-value, .total-highlight, .notice {
+  font-weight: 400;
+}
 h2, .label, .stamp, .photo-label, footer {
   font-family: Menlo, "Noto Sans Mono", monospace; font-size: 10px;
 }
@@ -45,6 +47,7 @@ h2 {
 h2::before { content: ""; display: block; height: ${SECTION_PADDING - 1}px; }
 .table h2::before { height: ${SECTION_PADDING + 6}px; }
 .continued { display: block; font-size: inherit; }
+.checklist .subheading { color: var(--brand-text); }
 .checklist-item svg { border-radius: 50%; transform: scale(0.6); }
 .done svg { border: 0; stroke: var(--brand-text); stroke-width: 1.1; transform: scale(1.3); }
 .photo-row { margin-left: 0; }

@@ -1,6 +1,6 @@
 const FACTS_INSET = 18;
 
-/** A brand stripe, rounded panels, and labels on the photos. */
+/** A brand stripe, rounded panels, and labels above the photos. */
 export default {
   label: "Modern",
   fontWeights: [400, 700],
@@ -8,7 +8,6 @@ export default {
   sideHeadingWidth: 0,
   headingHeight: 26,
   tableInset: 0,
-  hasOverlaidPhotoLabels: true,
   letterhead: {
     nameText: { fontSize: 19, lineHeight: 24, isBold: true },
     reservedWidth: 390,
@@ -37,11 +36,8 @@ h2 { color: var(--muted); font-size: 12px; }
 .checklist-item svg { border-radius: 50%; }
 .done svg { border: 0; background: var(--success); stroke: #fff; }
 .photo-frame { border-radius: 12px; }
-.photo-label {
-  position: absolute; left: 8px; top: 8px; gap: 4px; padding: 0 9px; border-radius: 12px;
-  background: rgba(0, 0, 0, 0.68); color: #fff; font-weight: 700;
-}
-.photo-label b::after { content: " ·"; }
+.photo-label { order: -1; color: var(--muted); }
+.photo-label b { color: var(--brand-text); font-size: 12px; }
 figcaption { padding-top: 4px; }
 .table-head { border-bottom: 2px solid var(--text); }
 .total-highlight {

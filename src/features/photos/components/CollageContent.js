@@ -1,43 +1,18 @@
-import { G, Image, Path, Rect } from "react-native-svg";
+import { Image, Path, Rect } from "react-native-svg";
 import lightTheme from "../../../assets/theme/lightTheme.js";
 import { clampNumber } from "../../../helpers/numbers.js";
-import {
-  estimateTextWidth,
-  LINE_HEIGHT_RATIO,
-  wrapText,
-} from "../../../helpers/textMeasurement.js";
+import { LINE_HEIGHT_RATIO, wrapText } from "../../../helpers/textMeasurement.js";
 import { SvgTextLines } from "../../media/index.js";
 import buildBrandPalette from "../../profile/lib/brandPalette.js";
-import { PAIR_ROLES, PHOTO_ROLE_LABELS } from "../constants.js";
 
 // The image leaves the app, so it never follows the phone's dark mode.
 const { colors } = lightTheme;
 const MARGIN = 32;
 const CUTOUT_INSET = 2;
-const BADGE = { fontSize: 40, height: 72, padding: 28 };
 const LOGO_PADDING = 10;
 const MAX_LOGO_ASPECT_RATIO = 3;
 const MAX_NAME_FONT_SIZE = 58;
 const PHONE_FONT_SIZE = 36;
-
-const RoleBadge = ({ label, frame }) => {
-  const { fontSize, height, padding } = BADGE;
-  const width = estimateTextWidth(label, { fontSize }) + 2 * padding;
-  const [x, y] = [frame.x + MARGIN, frame.y + MARGIN];
-  return (
-    <>
-      <Rect {...{ x, y, width, height }} rx={height / 2} fill={colors.photoLabel} />
-      <SvgTextLines
-        lines={[label]}
-        x={x + width / 2}
-        centerY={y + height / 2}
-        fontSize={fontSize}
-        textAnchor="middle"
-        fill={colors.onPrimary}
-      />
-    </>
-  );
-};
 
 const fitName = (name, maxWidth, maxHeight, fontSize = MAX_NAME_FONT_SIZE) => {
   const lines = wrapText(name, maxWidth, { fontSize });
@@ -106,23 +81,28 @@ const buildRectangleData = ({ x = 0, y = 0, width, height }, inset) =>
 
 // It has a hole under each photo, so that rasterizeSvg detects one that was not drawn.
 const Background = ({ layout }) => {
-  const cutouts = PAIR_ROLES.map((role) => buildRectangleData(layout[role], CUTOUT_INSET));
+  const cutouts = layout.images.map(({ frame }) => buildRectangleData(frame, CUTOUT_INSET));
   const pathData = [buildRectangleData(layout, 0), ...cutouts].join(" ");
   return <Path d={pathData} fillRule="evenodd" fill={colors.surface} />;
 };
 
-/** The SVG elements of a shared pair. `layout` is as from computePairLayout. */
-const PairImageContent = ({ layout, business, getImageProps }) => (
+/** The SVG elements of a shared picture. `layout` is as from buildCollageLayout. */
+const CollageContent = ({ layout, business, getImageProps }) => (
   <>
     <Background layout={layout} />
-    {PAIR_ROLES.map((role) => (
-      <G key={role}>
-        <Image {...layout[role]} preserveAspectRatio="none" {...getImageProps(role)} />
-        <RoleBadge label={PHOTO_ROLE_LABELS[role]} frame={layout[role]} />
-      </G>
+    {layout.images.map(({ frame }, index) => (
+      <Image
+        key={index}
+        {...frame}
+        preserveAspectRatio="none"
+        {...getImageProps(`photo${index}`)}
+      />
+    ))}
+    {layout.texts.map(({ color = "text", ...textProps }, index) => (
+      <SvgTextLines key={index} fill={colors[color]} {...textProps} />
     ))}
     <BrandBanner frame={layout.banner} business={business} getImageProps={getImageProps} />
   </>
 );
 
-export default PairImageContent;
+export default CollageContent;

@@ -1,0 +1,2 @@
+export { default as JobProblemsSection } from "./components/JobProblemsSection.js";
+export { describeProblem } from "./lib/problemText.js";
