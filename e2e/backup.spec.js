@@ -85,13 +85,13 @@ test("a truncated backup is rejected, and an intact one replaces the data", asyn
   await expect(app.getText("No jobs today")).toBeVisible();
 });
 
-test("Today asks for a backup after 30 days with changes", async ({ app }) => {
+test("Today asks for a backup after 7 days of unsaved changes", async ({ app }) => {
   await app.launch();
   await createAppJob(app);
-  await app.setTime("2027-02-07T09:00");
+  await app.setTime("2027-01-14T10:00");
   await expect(app.getText("Time for a backup")).toBeVisible();
 
-  await app.captureSharedFile(() => app.tap("Back up now"));
+  await app.captureSharedFile(() => app.tap(/^Time for a backup/));
   await app.tap("Yes, it's saved");
   await expect(app.getText("Time for a backup")).toBeHidden();
 });

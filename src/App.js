@@ -11,6 +11,7 @@ import StorageProvider from "./app/shell/StorageProvider.js";
 import FONT_ASSETS from "./assets/theme/fontAssets.js";
 import { ThemeProvider } from "./assets/theme/index.js";
 import { ErrorBoundary, ToastHost } from "./components/index.js";
+import { RecoveryGate } from "./features/backup/index.js";
 import { AppLockGate } from "./features/lock/index.js";
 import { applyDateConventions } from "./helpers/dates.js";
 import RootNavigator from "./navigators/RootNavigator.js";
@@ -35,7 +36,9 @@ const App = ({ services, navigationRef }) => {
                     <>
                       <SplashScreenDismissal />
                       <AppLockGate>
-                        <RootNavigator navigationRef={navigationRef} />
+                        <RecoveryGate>
+                          <RootNavigator navigationRef={navigationRef} />
+                        </RecoveryGate>
                         <ToastHost />
                       </AppLockGate>
                     </>

@@ -1,7 +1,6 @@
 import { TextInput } from "react-native";
 import createStore from "../../src/helpers/createStore.js";
 import crypto from "../../src/services/crypto.js";
-import sqlite from "../../src/services/sqlite.js";
 import { createFakeExternalStorage } from "../fakes/createFakeExternalStorage.js";
 import createFakeServices from "../fakes/createFakeServices.js";
 import createFakeShareSheet from "../fakes/createFakeShareSheet.js";
@@ -13,6 +12,7 @@ import browserImageProcessor from "./browserImageProcessor.js";
 import browserPdfPrinter from "./browserPdfPrinter.js";
 import { browserDocumentPicker, createBrowserImagePicker } from "./browserPickers.js";
 import BrowserViewfinder from "./BrowserViewfinder.js";
+import browserSqlite from "./browserSqlite.js";
 import downloadFile from "./downloadFile.js";
 
 const STORAGE_KEY = "deviceState";
@@ -33,7 +33,7 @@ const createBrowserServices = () => {
     imageProcessor: browserImageProcessor,
     pdfPrinter: browserPdfPrinter,
     shareSheet: createFakeShareSheet(browserFileStore, downloadFile),
-    sqlite,
+    sqlite: browserSqlite,
     DateTimePicker: BrowserDateTimePicker,
     HtmlPreview: BrowserHtmlPreview,
     SheetTextInput: TextInput,

@@ -1,4 +1,4 @@
-import { rm } from "node:fs/promises";
+import { rmSync } from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
 
@@ -22,7 +22,11 @@ const createNodeSqlite = (directory) => ({
     const source = new Database(path.join(directory, sourceName));
     await source.backup(path.join(directory, targetName)).finally(() => source.close());
   },
-  deleteDatabase: (databaseName) => rm(path.join(directory, databaseName), { force: true }),
+  deleteDatabase: async (databaseName) => {
+    for (const suffix of ["", "-wal", "-shm", "-journal"]) {
+      rmSync(path.join(directory, databaseName + suffix), { force: true });
+    }
+  },
 });
 
 export default createNodeSqlite;

@@ -1,9 +1,13 @@
-import { SCHEMA_VERSION } from "../../src/database/migrateDatabase.js";
+import { buildDatabase, SCHEMA_VERSION } from "../../src/database/migrateDatabase.js";
 import backupApi from "../../src/features/backup/api/backupApi.js";
+import { updateBackupState } from "../../src/features/backup/api/backupState.js";
+import { addMissingChecksums } from "../../src/features/backup/api/mediaFiles.js";
+import recoveryApi from "../../src/features/backup/api/recoveryApi.js";
 import replaceAllData from "../../src/features/backup/api/replaceAllData.js";
 import planApi from "../../src/features/plan/api/planApi.js";
 import { updateProfileRow } from "../../src/features/profile/api/profileRows.js";
 import { insertDueJobs } from "../../src/features/recurrence/api/generateJobs.js";
+import { toLocalDate } from "../../src/helpers/dates.js";
 import createAccountRecords from "./createAccountRecords.js";
 import { DATA_SETS } from "./dataSets.js";
 import { writeSampleMedia } from "./images/sampleMedia.js";
@@ -24,21 +28,41 @@ const sampleDataApi = {
     if (!dataSet) throw new Error(`size (${size}) must be one of: ${Object.keys(DATA_SETS)}`);
     await setPlan(services, "lifetime");
     let result;
-    await replaceAllData(services, {
-      schemaVersion: SCHEMA_VERSION,
-      writeMedia: (directoryUri) => writeSampleMedia(services, directoryUri),
-      insertRows: async (transaction) => {
-        result = await insertSampleRows(services, transaction, { dataSet, seed, onProgress });
-      },
-    });
+    const fillStorage = async ({ database, stagingUri }) => {
+      await writeSampleMedia(services, stagingUri);
+      await database.runSchemaTransaction((transaction) =>
+        buildDatabase(transaction, SCHEMA_VERSION, async () => {
+          result = await insertSampleRows(services, transaction, { dataSet, seed, onProgress });
+        }),
+      );
+    };
+    await replaceAllData(services, { fillStorage });
     // replaceAllData keeps the previous data's document numbers when they are higher.
     await services.database.runTransaction(async (transaction) => {
       await updateProfileRow(transaction, result.counters);
       await insertDueJobs(services, transaction);
     });
     Object.assign(result.ids, await createAccountRecords(services));
-    await backupApi.markBackupSaved(services, services.clock.getNow());
+    await addMissingChecksums(services, () => {});
+    const now = services.clock.getNow();
+    // The daily copy would otherwise start in the middle of a benchmark.
+    await updateBackupState(services, {
+      lastBackupAt: now,
+      lastCheckDate: toLocalDate(now),
+      isSetupOfferDismissed: true,
+    });
     return result.ids;
+  },
+
+  /** Writes a value that the database's check rejects, and runs that check. */
+  corruptDatabase: async (services) => {
+    await services.database.runTransaction((transaction) =>
+      transaction.executeScript(
+        `PRAGMA ignore_check_constraints = ON; UPDATE businessProfile SET defaultDueDays = -1;
+         PRAGMA ignore_check_constraints = OFF`,
+      ),
+    );
+    await recoveryApi.detectCorruption(services);
   },
 
   /** Unlike the app's "Delete all data", this also resets the plan and the usage counts. */

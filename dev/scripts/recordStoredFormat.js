@@ -5,8 +5,9 @@ import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } fr
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { gzipSync } from "node:zlib";
+import { DATABASE_NAME } from "../../src/database/databaseRegistry.js";
 import { SCHEMA_VERSION } from "../../src/database/migrateDatabase.js";
-import { DATABASE_NAME, openStorage } from "../../src/database/openStorage.js";
+import { openStorage } from "../../src/database/openStorage.js";
 import backupApi from "../../src/features/backup/api/backupApi.js";
 import createNodeServices from "../node/createNodeServices.js";
 import { createTestBusiness } from "../testing/businessFixtures.js";

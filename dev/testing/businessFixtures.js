@@ -89,7 +89,6 @@ export const createTestBusiness = async (services) => {
   const rowsByTable = {
     timeEntries: { id: "hour", jobId, startedAt: createdAt - 3_600_000, endedAt: createdAt },
     odometerReadings: { year: 2027, startMiles: 41_200 },
-    mediaFiles: { fileName: "empty.jpg", byteCount: 0, crc32: 0, sha256: "" },
   };
   await services.database.runTransaction(async (transaction) => {
     for (const [table, row] of Object.entries(rowsByTable)) await transaction.insertRow(table, row);

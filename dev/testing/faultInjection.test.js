@@ -1,11 +1,12 @@
 import { cpSync } from "node:fs";
 import { openStorage } from "../../src/database/openStorage.js";
 import backupApi from "../../src/features/backup/api/backupApi.js";
-import { listReferencedMediaFiles } from "../../src/features/backup/api/tablePages.js";
+import { listMediaFiles } from "../../src/features/backup/api/mediaFiles.js";
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
 import markupApi from "../../src/features/markup/api/markupApi.js";
 import photoApi from "../../src/features/photos/api/photoApi.js";
 import createNodeServices from "../node/createNodeServices.js";
+import { listDatabaseFiles } from "./backupFixtures.js";
 import { BLUR_ANNOTATIONS, createSmallPhoto, createTestBusiness } from "./businessFixtures.js";
 import interceptMethods from "./interceptMethods.js";
 import { recordTestPayment } from "./invoiceFixtures.js";
@@ -75,12 +76,21 @@ const runAndRestart = async (initialState, runAction, isFaulty) => {
 
   const restarted = await launchApp(directory, "restart");
   const data = await readBusinessData(restarted);
-  const referencedFiles = await listReferencedMediaFiles(restarted.database);
+  const referencedFiles = (await listMediaFiles(restarted.database)).map(
+    ({ fileName }) => fileName,
+  );
   const directories = await restarted.fileStore.listDirectory(
     restarted.fileStore.documentDirectoryUri,
   );
   await restarted.database.close();
-  return { status, operationCount, data, referencedFiles, directories };
+  return {
+    status,
+    operationCount,
+    data,
+    referencedFiles,
+    directories,
+    databases: listDatabaseFiles(restarted),
+  };
 };
 
 describe.each(Object.keys(IS_FAULTY))("a %s at each database and file operation", (mode) => {
@@ -98,7 +108,8 @@ describe.each(Object.keys(IS_FAULTY))("a %s at each database and file operation"
       const expectedData = run.status === "fulfilled" ? completedRun.data : initialState.data;
       expect({ faultIndex, ...run.data }).toEqual({ faultIndex, ...expectedData });
       expect(run.referencedFiles.sort()).toEqual(Object.keys(run.data.media));
-      expect(run.directories).toHaveLength(1);
+      expect(run.directories.filter((name) => name !== "database-registry")).toEqual(["media"]);
+      expect(run.databases).toHaveLength(1);
     }
   });
 });

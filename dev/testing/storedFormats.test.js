@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import backupApi from "../../src/features/backup/api/backupApi.js";
+import { addMissingChecksums } from "../../src/features/backup/api/mediaFiles.js";
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
 import { addDays } from "../../src/helpers/dates.js";
 import createNodeServices from "../node/createNodeServices.js";
@@ -29,6 +30,7 @@ test.each(RELEASED_VERSIONS)(
     const migratedServices = await openRecordedDatabase(directory);
     const restoredServices = await restoreRecordedBackup(directory);
 
+    await addMissingChecksums(migratedServices, () => {});
     const data = await readBusinessData(migratedServices);
     expect(await readBusinessData(restoredServices)).toEqual(data);
     expect(Object.keys(data.media)).toHaveLength(9);

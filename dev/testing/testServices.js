@@ -61,13 +61,13 @@ export const listMediaFiles = async ({ mediaStore, fileStore }) => {
 
 /** Every backed-up row, and the content of every media file. */
 export const readBusinessData = async (services) => {
-  const rowsByTable = await readAllTables(services);
-  // A backup has no generated column.
-  rowsByTable.estimates = rowsByTable.estimates.map(({ status, ...row }) => row);
   const media = {};
   for (const fileName of await listMediaFiles(services)) {
     media[fileName] = await services.fileStore.readBase64(services.mediaStore.getUri(fileName));
   }
+  const rowsByTable = await readAllTables(services);
+  // A backup has no generated column.
+  rowsByTable.estimates = rowsByTable.estimates.map(({ status, ...row }) => row);
   const tables = await listBackupTables(services.database);
   return { ...Object.fromEntries(tables.map((table) => [table, rowsByTable[table]])), media };
 };

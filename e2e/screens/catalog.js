@@ -1,3 +1,4 @@
+import backupScenarios from "./backupScenarios.js";
 import accountScenarios from "./accountScenarios.js";
 import clientScenarios from "./clientScenarios.js";
 import emptyScenarios from "./emptyScenarios.js";
@@ -20,6 +21,7 @@ const SCENARIOS = {
   ...moneyScenarios,
   ...accountScenarios,
   ...mileageScenarios,
+  ...backupScenarios,
   ...longTextScenarios,
 };
 

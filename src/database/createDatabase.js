@@ -1,7 +1,22 @@
 import { Mutex } from "async-mutex";
 import createEmitter from "../helpers/createEmitter.js";
+import createStore from "../helpers/createStore.js";
 import createExecutor from "./createExecutor.js";
-import { assertForeignKeys } from "./integrityChecks.js";
+import { assertForeignKeys, isCorruptionError } from "./integrityChecks.js";
+import { listTables } from "./migrations/replaceSchema.js";
+
+export const CACHE_PRAGMA = "PRAGMA cache_size = -32000;";
+
+// expo-sqlite sets none of these by default.
+export const CONNECTION_PRAGMAS = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = 8388608;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  ${CACHE_PRAGMA}
+`;
 
 // SQLite ignores `PRAGMA foreign_keys` inside a transaction, so it is set around one.
 const FOREIGN_KEY_SUSPENSION = {
@@ -14,9 +29,21 @@ const FOREIGN_KEY_SUSPENSION = {
  * never see uncommitted rows. Inside `runTransaction`, use only its `transaction` argument: a call
  * on the database itself would deadlock.
  */
-const createDatabase = (connection) => {
+const createDatabase = (initialConnection) => {
   const queue = new Mutex();
   const commitEmitter = createEmitter();
+  const corruptionStore = createStore({ isCorrupt: false });
+  let activeConnection = initialConnection;
+
+  const rethrowError = (error) => {
+    if (isCorruptionError(error)) corruptionStore.updateState({ isCorrupt: true });
+    throw error;
+  };
+  const connection = {
+    executeScript: (sql) => activeConnection.executeScript(sql).catch(rethrowError),
+    getAll: (sql, params) => activeConnection.getAll(sql, params).catch(rethrowError),
+    run: (sql, params) => activeConnection.run(sql, params).catch(rethrowError),
+  };
   const reader = createExecutor(connection);
 
   const executeTransaction = async (callback, onWrite, { beforeSql = "", afterSql = "" }) => {
@@ -66,7 +93,26 @@ const createDatabase = (connection) => {
      * tables that statements wrote directly, not those changed by a cascade or a trigger.
      */
     subscribeToCommits: commitEmitter.subscribe,
-    close: () => queue.runExclusive(() => connection.close()),
+
+    /** `isCorrupt` is set by a statement or a check that finds corruption. */
+    corruptionStore,
+
+    /**
+     * Awaits `beforeSwitch(executor)` in the queue, then runs every later call on `nextConnection`
+     * and notifies the commit listeners of all its tables.
+     */
+    replaceConnection: async (nextConnection, beforeSwitch) => {
+      const tables = await listTables(createExecutor(nextConnection));
+      await queue.runExclusive(async () => {
+        await beforeSwitch(reader);
+        // A corrupt database can fail to close.
+        await activeConnection.close().catch(() => {});
+        activeConnection = nextConnection;
+        corruptionStore.updateState({ isCorrupt: false });
+      });
+      commitEmitter.emit(new Set(tables));
+    },
+    close: () => queue.runExclusive(() => activeConnection.close()),
   };
 };
 

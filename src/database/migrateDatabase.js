@@ -1,8 +1,7 @@
 import createProgressReporter from "../helpers/createProgressReporter.js";
 import { AppError } from "../helpers/errors.js";
-import { assertForeignKeys } from "./integrityChecks.js";
+import { assertForeignKeys, recordSchema } from "./integrityChecks.js";
 import MIGRATIONS from "./migrations/index.js";
-import { dropSchemaObjects } from "./migrations/replaceSchema.js";
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
@@ -14,6 +13,8 @@ const applyMigrations = async (transaction, migrations, fromVersion, progress = 
     const range = [index, index + 1].map((bound) => bound / pendingMigrations.length);
     await applyMigration(transaction, createProgressReporter(progress, ...range));
   }
+  // Version 1 has no column for it.
+  if (migrations.length > 1) await recordSchema(transaction);
   await transaction.executeScript(`PRAGMA user_version = ${migrations.length}`);
 };
 
@@ -44,20 +45,19 @@ export const migrateDatabase = async (database, migrations = MIGRATIONS, upgrade
 };
 
 /**
- * Discards every table, creates the schema as it was at `schemaVersion`, awaits `insertRows()`, and
+ * In an empty database, creates the schema as it was at `schemaVersion`, awaits `insertRows()`, and
  * applies the later migrations. Rows of an older version thus take the same path as an app update.
  * `transaction` must come from runSchemaTransaction.
  */
-export const rebuildDatabase = async (
+export const buildDatabase = async (
   transaction,
   schemaVersion,
   insertRows,
   migrations = MIGRATIONS,
 ) => {
   if (await transaction.getValue("SELECT foreign_keys FROM pragma_foreign_keys")) {
-    throw new Error("foreign_keys (1) must be 0: call rebuildDatabase in runSchemaTransaction");
+    throw new Error("foreign_keys (1) must be 0: call buildDatabase in runSchemaTransaction");
   }
-  await dropSchemaObjects(transaction, ["view", "table"]);
   await applyMigrations(transaction, migrations.slice(0, schemaVersion), 0);
   await insertRows();
   if (schemaVersion === migrations.length) return;

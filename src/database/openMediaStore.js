@@ -1,4 +1,6 @@
 import { Mutex } from "async-mutex";
+import { computeChecksums } from "../helpers/checksums.js";
+import { findMediaDirectoryUri } from "./storagePaths.js";
 
 const CLEANUP_BATCH_SIZE = 200;
 
@@ -9,23 +11,18 @@ const CLEANUP_BATCH_SIZE = 200;
  * is written, and by a trigger when a row drops it. Features therefore never delete a media file,
  * and a crash at any point leaves neither a dangling name nor a permanent orphan.
  */
-const openMediaStore = async ({ database, fileStore, crypto }) => {
+const openMediaStore = async (services) => {
+  const { database, fileStore, crypto } = services;
   const uncommittedFileNames = new Set();
   const cleanupMutex = new Mutex();
-  let directoryName = await database.getValue("SELECT mediaDirectory FROM storageState");
+  const directoryUri = await findMediaDirectoryUri(services);
+  let suspensionCount = 0;
 
-  const getDirectoryUri = (name) => `${fileStore.documentDirectoryUri}${name}/`;
-  const getUri = (fileName) => getDirectoryUri(directoryName) + fileName;
+  const getUri = (fileName) => directoryUri + fileName;
   const runSilently = (callback) => database.runTransaction(callback, { isSilent: true });
-
-  const deleteUnusedDirectories = async () => {
-    for (const { name } of await database.getAll("SELECT name FROM unusedMediaDirectories")) {
-      await fileStore.deleteDirectory(getDirectoryUri(name));
-      await runSilently((transaction) =>
-        transaction.run("DELETE FROM unusedMediaDirectories WHERE name = ?", [name]),
-      );
-    }
-  };
+  // In a corrupt database, an index can miss a reference.
+  const canDeleteFiles = () =>
+    suspensionCount === 0 && !database.corruptionStore.getState().isCorrupt;
 
   const deleteQueuedBatch = async () => {
     // Taken before the query, which may run before the commit of a store that ends meanwhile.
@@ -36,38 +33,53 @@ const openMediaStore = async ({ database, fileStore, crypto }) => {
       [excludedFileNames],
     );
     if (entries.length === 0) return false;
-    for (const { fileName, isReferenced } of entries) {
-      if (!isReferenced) await fileStore.deleteFile(getUri(fileName));
-    }
-    await runSilently((transaction) =>
-      transaction.run(
+    const fileNames = entries.filter((entry) => !entry.isReferenced).map((entry) => entry.fileName);
+    for (const fileName of fileNames) await fileStore.deleteFile(getUri(fileName));
+    await runSilently(async (transaction) => {
+      await transaction.run(
+        `DELETE FROM mediaFiles WHERE fileName IN (SELECT value FROM json_each(?))
+           AND fileName NOT IN (SELECT fileName FROM archivedPhotoFiles)`,
+        [JSON.stringify(fileNames)],
+      );
+      await transaction.run(
         "DELETE FROM mediaCleanupQueue WHERE id IN (SELECT value FROM json_each(?))",
         [JSON.stringify(entries.map(({ id }) => id))],
-      ),
-    );
+      );
+    });
     return entries.length === CLEANUP_BATCH_SIZE;
   };
 
   const deleteUnreferencedFiles = () =>
     cleanupMutex.runExclusive(async () => {
-      while (await deleteQueuedBatch());
-      await deleteUnusedDirectories();
+      while (canDeleteFiles() && (await deleteQueuedBatch()));
     });
 
+  const registerFiles = async (fileNames, temporaryUris) => {
+    const rows = [];
+    for (const [index, uri] of temporaryUris.entries()) {
+      const checksums = await computeChecksums(services, await fileStore.readBytes(uri));
+      rows.push({ fileName: fileNames[index], ...checksums });
+    }
+    await runSilently(async (transaction) => {
+      await transaction.insertRows("mediaFiles", rows);
+      await transaction.insertRows(
+        "mediaCleanupQueue",
+        fileNames.map((fileName) => ({ fileName })),
+      );
+    });
+    await fileStore.createDirectory(directoryUri);
+  };
+
   /**
-   * Stores temporary files, then calls `commitRows(fileNames)`, which runs the
-   * transaction that references them. Returns its result. On failure the files are deleted.
+   * Stores temporary files with their checksums, then calls `commitRows(fileNames)`, which runs
+   * the transaction that references them. Returns its result. On failure the files are deleted.
    */
   const storeFiles = async (temporaryUris, commitRows) => {
     const fileNames = temporaryUris.map((uri) => `${crypto.createId()}.${uri.split(".").pop()}`);
     const releaseFileNames = () => fileNames.forEach((name) => uncommittedFileNames.delete(name));
     fileNames.forEach((name) => uncommittedFileNames.add(name));
     try {
-      if (fileNames.length > 0) {
-        const queueRows = fileNames.map((fileName) => ({ fileName }));
-        await runSilently((transaction) => transaction.insertRows("mediaCleanupQueue", queueRows));
-        await fileStore.createDirectory(getDirectoryUri(directoryName));
-      }
+      if (fileNames.length > 0) await registerFiles(fileNames, temporaryUris);
       // Copied, not moved: after a failed save, a form can submit the same URIs again.
       for (const [index, uri] of temporaryUris.entries()) {
         await fileStore.copyFile(uri, getUri(fileNames[index]));
@@ -85,47 +97,18 @@ const openMediaStore = async ({ database, fileStore, crypto }) => {
     }
   };
 
-  /**
-   * Replaces all media and all rows at once. `writeFiles(directoryUri)` fills a new directory,
-   * whose name is committed in the transaction of `replaceRows`. Returns that function's result.
-   */
-  const replaceDirectory = async (writeFiles, replaceRows) => {
-    const newName = `media-${crypto.createId()}`;
-    const markUnused = (transaction, name) =>
-      transaction.insertRow("unusedMediaDirectories", { name });
-
-    const commitDirectory = async (transaction) => {
-      await transaction.run("DELETE FROM unusedMediaDirectories");
-      const result = await replaceRows(transaction);
-      await transaction.updateRow("storageState", 1, { mediaDirectory: newName });
-      await markUnused(transaction, directoryName);
-      return result;
-    };
-
-    return cleanupMutex.runExclusive(async () => {
-      await deleteUnusedDirectories();
-      await runSilently((transaction) => markUnused(transaction, newName));
-      try {
-        await fileStore.createDirectory(getDirectoryUri(newName));
-        await writeFiles(getDirectoryUri(newName));
-        const result = await database.runSchemaTransaction(commitDirectory);
-        directoryName = newName;
-        return result;
-      } finally {
-        // The directory stays listed if this fails, and a later cleanup deletes it.
-        await deleteUnusedDirectories().catch(() => {});
-      }
-    });
+  /** Runs `callback` while no media file can be deleted. Calls can overlap. */
+  const suspendCleanup = async (callback) => {
+    suspensionCount++;
+    try {
+      await cleanupMutex.waitForUnlock();
+      return await callback();
+    } finally {
+      suspensionCount--;
+    }
   };
 
-  return {
-    getUri,
-    storeFiles,
-    deleteUnreferencedFiles,
-    /** Runs `callback` while no media file can be deleted. */
-    suspendCleanup: (callback) => cleanupMutex.runExclusive(callback),
-    replaceDirectory,
-  };
+  return { getUri, storeFiles, deleteUnreferencedFiles, suspendCleanup };
 };
 
 export default openMediaStore;

@@ -1,20 +1,12 @@
 import createEmitter from "../helpers/createEmitter.js";
-import createDatabase from "./createDatabase.js";
+import { AppError } from "../helpers/errors.js";
+import createDatabase, { CONNECTION_PRAGMAS } from "./createDatabase.js";
+import { readRegistry } from "./databaseRegistry.js";
+import { getSchemaVersion } from "./migrateDatabase.js";
 import openMediaStore from "./openMediaStore.js";
+import { finishReplacement } from "./replaceStorage.js";
+import { findMediaDirectoryUri, getDailyCopiesUri } from "./storagePaths.js";
 import { revertUpgrade, upgradeDatabase } from "./upgradeDatabase.js";
-
-export const DATABASE_NAME = "doneslip.db";
-
-// expo-sqlite sets none of these by default.
-const CONNECTION_PRAGMAS = `
-  PRAGMA busy_timeout = 5000;
-  PRAGMA journal_mode = WAL;
-  PRAGMA journal_size_limit = 8388608;
-  PRAGMA synchronous = FULL;
-  PRAGMA foreign_keys = ON;
-  PRAGMA secure_delete = ON;
-  PRAGMA cache_size = -32000;
-`;
 
 const storagePromises = new WeakMap();
 const upgradeEmitter = createEmitter();
@@ -22,17 +14,32 @@ const upgradeEmitter = createEmitter();
 /** `listener(fraction)` runs while openStorage upgrades a database of an older version. */
 export const subscribeToUpgradeProgress = upgradeEmitter.subscribe;
 
+// Such a database stays empty, so every launch reports it until it is recovered.
+const assertNotEmptied = async (deviceServices, database) => {
+  if ((await getSchemaVersion(database)) > 0) return;
+  const uris = [await findMediaDirectoryUri(deviceServices), getDailyCopiesUri(deviceServices)];
+  for (const uri of uris) {
+    if ((await deviceServices.fileStore.listDirectory(uri)).length === 0) continue;
+    throw new AppError("DATABASE_MISSING", `The database is empty, but ${uri} holds files`);
+  }
+};
+
 const connectStorage = async (deviceServices) => {
-  const connection = await deviceServices.sqlite.openConnection(DATABASE_NAME);
+  const registry = await readRegistry(deviceServices);
+  const { databaseName } = registry.active;
+  const connection = await deviceServices.sqlite.openConnection(databaseName);
   try {
     await connection.executeScript(CONNECTION_PRAGMAS);
     const database = createDatabase(connection);
-    await upgradeDatabase({ ...deviceServices, database }, DATABASE_NAME, upgradeEmitter.emit);
+    await assertNotEmptied(deviceServices, database);
+    await upgradeDatabase({ ...deviceServices, database }, databaseName, upgradeEmitter.emit);
     const mediaStore = await openMediaStore({ ...deviceServices, database });
-    return { ...deviceServices, database, mediaStore };
+    const services = { ...deviceServices, database, mediaStore };
+    await finishReplacement(services, registry);
+    return services;
   } catch (error) {
     await connection.close();
-    if (error.code === "UPGRADE_CORRUPT") await revertUpgrade(deviceServices, DATABASE_NAME);
+    if (error.code === "UPGRADE_CORRUPT") await revertUpgrade(deviceServices, databaseName);
     throw error;
   }
 };

@@ -6,9 +6,11 @@ import {
   createTestServices,
   readAllTables,
 } from "../../dev/testing/testServices.js";
-import { migrateDatabase, rebuildDatabase, SCHEMA_VERSION } from "./migrateDatabase.js";
+import createDatabase from "./createDatabase.js";
+import { DATABASE_NAME } from "./databaseRegistry.js";
+import { buildDatabase, migrateDatabase, SCHEMA_VERSION } from "./migrateDatabase.js";
 import MIGRATIONS from "./migrations/index.js";
-import { DATABASE_NAME, openStorage } from "./openStorage.js";
+import { openStorage } from "./openStorage.js";
 
 const insertCounter = (transaction, monthKey) =>
   transaction.insertRow("usageCounters", { monthKey });
@@ -42,13 +44,13 @@ test("a database from a newer version is rejected", async () => {
   await expect(migrateDatabase(database)).rejects.toMatchObject({ code: "NEWER_SCHEMA" });
 });
 
-test("rebuildDatabase takes rows of an older version through the later migrations", async () => {
-  const { database } = await createTestServices();
+test("buildDatabase takes rows of an older version through the later migrations", async () => {
+  const { sqlite } = createNodeServices(createTestDirectory());
+  const database = createDatabase(await sqlite.openConnection(DATABASE_NAME));
   const migrations = [...MIGRATIONS, renameMonthKey];
-  await migrateDatabase(database, migrations);
 
   await database.runSchemaTransaction((transaction) =>
-    rebuildDatabase(
+    buildDatabase(
       transaction,
       SCHEMA_VERSION,
       () => insertCounter(transaction, "2026-12"),
@@ -57,6 +59,7 @@ test("rebuildDatabase takes rows of an older version through the later migration
   );
   expect(await database.getValue("SELECT month FROM usageCounters")).toBe("2026-12");
   expect(await database.getValue("PRAGMA user_version")).toBe(SCHEMA_VERSION + 1);
+  await database.close();
 });
 
 test("concurrent calls see only committed rows, and a failure does not affect the next", async () => {

@@ -3,6 +3,7 @@ import createExecutor from "./createExecutor.js";
 import { assertIntegrity } from "./integrityChecks.js";
 import { getSchemaVersion, migrateDatabase } from "./migrateDatabase.js";
 import MIGRATIONS from "./migrations/index.js";
+import { getDirectoryUri } from "./storagePaths.js";
 
 export const UPGRADE_COPY_NAME = "doneslip-before-upgrade.db";
 
@@ -15,7 +16,8 @@ const MIGRATION_END = 0.8;
  * committed result has been checked, which the next launch does if the process is killed first.
  * After UPGRADE_CORRUPT, close the database and call revertUpgrade.
  */
-export const upgradeDatabase = async ({ sqlite, database }, databaseName, onProgress) => {
+export const upgradeDatabase = async (services, databaseName, onProgress) => {
+  const { sqlite, database, fileStore } = services;
   const setIsUnverified = (transaction, isUpgradeUnverified) =>
     transaction.updateRow("storageState", 1, { isUpgradeUnverified });
 
@@ -37,6 +39,9 @@ export const upgradeDatabase = async ({ sqlite, database }, databaseName, onProg
     });
   });
   await sqlite.deleteDatabase(UPGRADE_COPY_NAME);
+  for (const { name } of await database.getAll("SELECT name FROM unusedMediaDirectories")) {
+    await fileStore.deleteDirectory(getDirectoryUri(services, name));
+  }
   await database.runTransaction((transaction) => setIsUnverified(transaction, false));
   onProgress(1);
 };

@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { cpSync, existsSync, readdirSync } from "node:fs";
 import path from "node:path";
 import createNodeServices from "../../dev/node/createNodeServices.js";
 import { createTestBusiness } from "../../dev/testing/businessFixtures.js";
@@ -11,15 +11,17 @@ import {
   readAllTables,
   readBusinessData,
 } from "../../dev/testing/testServices.js";
+import replaceAllData from "../features/backup/api/replaceAllData.js";
 import createDatabase from "./createDatabase.js";
+import { DATABASE_NAME } from "./databaseRegistry.js";
 import {
+  buildDatabase,
   getSchemaVersion,
   migrateDatabase,
-  rebuildDatabase,
   SCHEMA_VERSION,
 } from "./migrateDatabase.js";
 import MIGRATIONS from "./migrations/index.js";
-import { DATABASE_NAME, openStorage, subscribeToUpgradeProgress } from "./openStorage.js";
+import { openStorage, subscribeToUpgradeProgress } from "./openStorage.js";
 import { UPGRADE_COPY_NAME } from "./upgradeDatabase.js";
 
 const runWithDatabase = async (directory, databaseName, callback) => {
@@ -60,23 +62,27 @@ describe("a migration that rebuilds jobs and clients", () => {
   };
   const migrations = [...MIGRATIONS, rebuildParentTables];
 
-  const restoreRows = (database, { media, ...data }) =>
-    database.runSchemaTransaction((transaction) => {
+  const restoreRows = (services, { media, ...data }) => {
+    const buildRows = (transaction) => {
       const insertRows = async () => {
         for (const table of Object.keys(data)) await transaction.insertRows(table, data[table]);
       };
-      return rebuildDatabase(transaction, SCHEMA_VERSION, insertRows, migrations);
+      return buildDatabase(transaction, SCHEMA_VERSION, insertRows, migrations);
+    };
+    return replaceAllData(services, {
+      fillStorage: ({ database }) => database.runSchemaTransaction(buildRows),
     });
+  };
 
   test.each([
-    ["an upgrade", (database) => migrateDatabase(database, migrations)],
+    ["an upgrade", ({ database }) => migrateDatabase(database, migrations)],
     ["a restore", restoreRows],
   ])("loses no row and no media file in %s", async (name, runMigration) => {
     const services = await createTestServices({ profile: null });
     await createTestBusiness(services);
     const expectedData = await readBusinessData(services);
 
-    await runMigration(services.database, expectedData);
+    await runMigration(services, expectedData);
     expect(await getSchemaVersion(services.database)).toBe(SCHEMA_VERSION + 1);
     expect(await readBusinessData(services)).toEqual(expectedData);
     expect(await services.database.getValue("PRAGMA foreign_keys")).toBe(1);
@@ -162,4 +168,21 @@ test("an upgraded database that fails its check is replaced by the copy of versi
 
   await expect(launchApp(directory)).rejects.toMatchObject({ code: "UPGRADE_CORRUPT" });
   expect(await readDatabaseFile(directory)).toEqual(version1);
+});
+
+test("an upgrade keeps the media directory of a version 1 restore, and deletes the one it replaced", async () => {
+  const directory = copyRecordedFormat("v1");
+  const documentDirectory = path.join(directory, "documents");
+  cpSync(`${documentDirectory}/media`, `${documentDirectory}/media-2`, { recursive: true });
+  await runWithDatabase(directory, DATABASE_NAME, (database) =>
+    database.runTransaction((transaction) =>
+      transaction.executeScript(
+        "UPDATE storageState SET mediaDirectory = 'media-2'; INSERT INTO unusedMediaDirectories VALUES ('media')",
+      ),
+    ),
+  );
+
+  const { media } = await readBusinessData(await openTestStorage(createNodeServices(directory)));
+  expect(Object.keys(media)).toHaveLength(9);
+  expect(readdirSync(documentDirectory)).toEqual(["media-2"]);
 });

@@ -1,6 +1,8 @@
 import { BYTES_PER_MEGABYTE } from "./limits.js";
 import { formatNumber, sumBy } from "./numbers.js";
 
+const CHUNK_BYTE_COUNT = 1 << 20;
+
 export const concatBytes = (chunks) => {
   const bytes = new Uint8Array(sumBy(chunks, (chunk) => chunk.length));
   let offset = 0;
@@ -9,6 +11,14 @@ export const concatBytes = (chunks) => {
     offset += chunk.length;
   }
   return bytes;
+};
+
+/** Awaits `onChunk(bytes, offset)` for each part of `reader`, which is `{ size, read }`. */
+export const readChunks = async (reader, onChunk) => {
+  for (let offset = 0; offset < reader.size; offset += CHUNK_BYTE_COUNT) {
+    const length = Math.min(CHUNK_BYTE_COUNT, reader.size - offset);
+    await onChunk(await reader.read(offset, length), offset);
+  }
 };
 
 /** "12 MB" or "2.4 GB", rounded up. */

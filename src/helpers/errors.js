@@ -1,3 +1,5 @@
+const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space|out of space|enough space/i;
+
 /**
  * An expected rejection. `message` is for programmers, `userMessage` is shown on screen, and
  * `field` names the form field that displays it.
@@ -20,6 +22,9 @@ export const requireRecord = (record, recordType, id) => {
     userMessage: `This ${recordType} no longer exists.`,
   });
 };
+
+export const isDiskFullError = (error) =>
+  DISK_FULL_PATTERN.test(`${error.message} ${error.cause?.message}`);
 
 export const createAbortError = () => new AppError("ABORTED", "signal is aborted");
 

@@ -1,15 +1,21 @@
 import { formatByteCount } from "./bytes.js";
-import { AppError } from "./errors.js";
+import { AppError, isDiskFullError } from "./errors.js";
 import { BYTES_PER_MEGABYTE } from "./limits.js";
 
 // Left free for the database and the operating system.
 const RESERVED_BYTES = 20 * BYTES_PER_MEGABYTE;
 
-/** `subject` starts the user's message, for example "This backup". */
-const requireFreeSpace = async ({ fileStore }, byteCount, subject) => {
+/** Whether requireFreeSpace rejected a task, or the disk filled up during it. */
+export const isLowSpaceError = (error) => error.code === "LOW_SPACE" || isDiskFullError(error);
+
+/**
+ * `subject` starts the user's message, for example "This backup". `ignoresFreeSpace` is the user's
+ * "Try anyway": iOS does not count the space that it can purge.
+ */
+const requireFreeSpace = async ({ fileStore, ignoresFreeSpace }, byteCount, subject) => {
   const requiredBytes = byteCount + RESERVED_BYTES;
   const freeBytes = await fileStore.getFreeBytes();
-  if (freeBytes >= requiredBytes) return;
+  if (ignoresFreeSpace || freeBytes >= requiredBytes) return;
   throw new AppError(
     "LOW_SPACE",
     `freeBytes (${freeBytes}) is below requiredBytes (${requiredBytes})`,

@@ -87,6 +87,10 @@ const STACK_ROUTES = {
     getComponent: () => require("../app/more/ReminderSettingsScreen.js").default,
   },
   [ROUTES.BACKUP]: { getComponent: () => require("../app/more/BackupScreen.js").default },
+  [ROUTES.STORAGE]: { getComponent: () => require("../app/more/StorageScreen.js").default },
+  [ROUTES.RECOVERED_PHOTOS]: {
+    getComponent: () => require("../app/more/RecoveredPhotosScreen.js").default,
+  },
   [ROUTES.PLAN]: { getComponent: () => require("../app/more/PlanScreen.js").default },
   [ROUTES.ABOUT]: { getComponent: () => require("../app/more/AboutScreen.js").default },
   [ROUTES.LICENSES]: { getComponent: () => require("../app/more/LicensesScreen.js").default },

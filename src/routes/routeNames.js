@@ -47,6 +47,8 @@ const ROUTES = {
   JOB_PROFITS: "JobProfits",
   TAX_EXPORT: "TaxExport",
   BACKUP: "Backup",
+  STORAGE: "Storage",
+  RECOVERED_PHOTOS: "RecoveredPhotos",
   PLAN: "Plan",
   ABOUT: "About",
   LICENSES: "Licenses",

@@ -1,4 +1,5 @@
-import "../../dev/testing/device/nativeModules.js";
+import { readdirSync, writeFileSync } from "node:fs";
+import nativeModules from "../../dev/testing/device/nativeModules.js";
 import createNodeSqlite from "../../dev/node/createNodeSqlite.js";
 import { createTestDirectory } from "../../dev/testing/testServices.js";
 import sqlite from "./sqlite.js";
@@ -7,13 +8,42 @@ describe.each([
   ["device", () => sqlite],
   ["Node", () => createNodeSqlite(createTestDirectory())],
 ])("the %s adapter", (adapterName, createAdapter) => {
+  let adapter;
   let connection;
 
   beforeEach(async () => {
-    connection = await createAdapter().openConnection("test.db");
+    adapter = createAdapter();
+    connection = await adapter.openConnection("test.db");
     await connection.executeScript("CREATE TABLE items (id INTEGER PRIMARY KEY, value)");
   });
-  afterEach(() => connection.close());
+  afterEach(async () => {
+    await connection.close();
+    await adapter.deleteDatabase("test.db");
+  });
+
+  const readCopy = async (sql) => {
+    const copy = await adapter.openConnection("copy.db");
+    return copy.getAll(sql, []).finally(copy.close);
+  };
+
+  test("copies the committed rows while a transaction is open, and deletes the copy", async () => {
+    await connection.executeScript(`PRAGMA journal_mode = WAL; INSERT INTO items (id) VALUES (1);
+      BEGIN IMMEDIATE; INSERT INTO items (id) VALUES (2)`);
+    await adapter.copyDatabase("test.db", "copy.db");
+    expect(await readCopy("SELECT id FROM items")).toEqual([{ id: 1 }]);
+
+    await adapter.deleteDatabase("copy.db");
+    await adapter.deleteDatabase("copy.db");
+    expect(await readCopy("SELECT name FROM sqlite_schema")).toEqual([]);
+  });
+
+  test("a second connection keeps its snapshot while the first one commits", async () => {
+    await connection.executeScript("PRAGMA journal_mode = WAL");
+    const snapshot = await adapter.openConnection("test.db");
+    await snapshot.executeScript("BEGIN; SELECT * FROM items");
+    await connection.run("INSERT INTO items (id) VALUES (1)", []);
+    expect(await snapshot.getAll("SELECT id FROM items", []).finally(snapshot.close)).toEqual([]);
+  });
 
   test("returns every row in order, with the values that were bound", async () => {
     const values = ["Café 𠮷 '007'", Number.MAX_SAFE_INTEGER, 0.585, null];
@@ -43,4 +73,15 @@ describe.each([
       message: expect.stringContaining("UNIQUE constraint failed"),
     });
   });
+});
+
+test("the device adapter deletes a database with its log, but not while it is open", async () => {
+  const directory = nativeModules.ExpoSQLite.defaultDatabaseDirectory;
+  const connection = await sqlite.openConnection("old.db");
+  await expect(sqlite.deleteDatabase("old.db")).rejects.toThrow("currently open");
+  await connection.close();
+  writeFileSync(`${directory}/old.db-wal`, "rows");
+
+  await sqlite.deleteDatabase("old.db");
+  expect(readdirSync(directory).filter((name) => name.startsWith("old"))).toEqual([]);
 });

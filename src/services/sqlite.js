@@ -1,6 +1,8 @@
 import { backupDatabaseAsync, deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 const MAX_CACHED_STATEMENT_COUNT = 200;
+// expo-sqlite deletes only the file that it is given. After a crash, the others hold rows too.
+const FILE_SUFFIXES = ["", "-wal", "-shm", "-journal"];
 
 /**
  * Reuses prepared statements, which saves two of a query's five native calls. A statement has one
@@ -54,10 +56,13 @@ const sqlite = {
     ),
 
   /** Rejects while the database is open. A missing database is ignored. */
-  deleteDatabase: (databaseName) =>
-    deleteDatabaseAsync(databaseName).catch((error) => {
-      if (!/Database .* not found/.test(error.message)) throw error;
-    }),
+  deleteDatabase: async (databaseName) => {
+    for (const suffix of FILE_SUFFIXES) {
+      await deleteDatabaseAsync(databaseName + suffix).catch((error) => {
+        if (!/Database .* not found/.test(error.message)) throw error;
+      });
+    }
+  },
 };
 
 export default sqlite;

@@ -1,3 +1,6 @@
+import { existsSync, mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
 import Database from "better-sqlite3";
 import { Platform } from "react-native";
 
@@ -7,9 +10,16 @@ const encodeParam = (value) =>
 
 const decodeValue = (value) => (Buffer.isBuffer(value) ? Uint8Array.from(value) : value);
 
+const openDatabases = new Set();
+
 class NativeDatabase {
+  constructor(databasePath) {
+    this.databasePath = databasePath;
+  }
+
   async initAsync() {
-    this.connection = new Database(":memory:");
+    this.connection = new Database(this.databasePath);
+    openDatabases.add(this);
     // expo-sqlite's default; better-sqlite3 enables them.
     this.connection.pragma("foreign_keys = OFF");
   }
@@ -24,6 +34,7 @@ class NativeDatabase {
 
   async closeAsync() {
     this.connection.close();
+    openDatabases.delete(this);
   }
 }
 
@@ -48,12 +59,28 @@ class NativeStatement {
   async finalizeAsync() {}
 }
 
-/** expo-sqlite's native module over better-sqlite3. Each connection is a new, in-memory database. */
-const createSqliteModule = () => ({
-  defaultDatabaseDirectory: "/SQLite",
-  ensureDatabasePathExistsAsync: async () => {},
-  NativeDatabase,
-  NativeStatement,
-});
+// As on both platforms, it deletes only the named file.
+const deleteDatabaseAsync = async (databasePath) => {
+  if ([...openDatabases].some((database) => database.databasePath === databasePath)) {
+    throw new Error(`Unable to delete database '${databasePath}' that is currently open`);
+  }
+  if (!existsSync(databasePath)) throw new Error(`Database '${databasePath}' not found`);
+  rmSync(databasePath);
+};
+
+/** expo-sqlite's native module over better-sqlite3, in a directory that lasts for one test file. */
+const createSqliteModule = () => {
+  const directory = mkdtempSync(path.join(tmpdir(), "doneslip-"));
+  afterAll(() => rmSync(directory, { recursive: true }));
+  return {
+    defaultDatabaseDirectory: directory,
+    ensureDatabasePathExistsAsync: async () => {},
+    backupDatabaseAsync: (target, targetName, source) =>
+      source.connection.backup(target.databasePath),
+    deleteDatabaseAsync,
+    NativeDatabase,
+    NativeStatement,
+  };
+};
 
 export default createSqliteModule;

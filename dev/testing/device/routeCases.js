@@ -81,6 +81,8 @@ export const ROUTE_CASES = {
   [ROUTES.JOB_PROFITS]: createCase("Driveway wash"),
   [ROUTES.TAX_EXPORT]: createCase(/^Export 20/),
   [ROUTES.BACKUP]: createCase("None yet"),
+  [ROUTES.STORAGE]: createCase("January 2027"),
+  [ROUTES.RECOVERED_PHOTOS]: createCase("All sorted"),
   [ROUTES.PLAN]: createCase("Pro Lifetime"),
   [ROUTES.ABOUT]: createCase("Terms of use"),
   [ROUTES.LICENSES]: createCase("Open-source licenses"),

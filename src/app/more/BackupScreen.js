@@ -6,25 +6,30 @@ import {
   Screen,
   ScreenScrollView,
   Section,
+  useAction,
 } from "../../components/index.js";
 import {
-  useBackupAction,
+  BackupMethodsSection,
+  backUpNow,
   useBackupStatus,
   useDeleteAllDataAction,
-  useRestoreAction,
+  useRestoreActions,
 } from "../../features/backup/index.js";
 import { formatLongDate } from "../../helpers/dates.js";
 import ROUTES from "../../routes/routeNames.js";
 
-const describeStatus = ({ lastBackupAt, hasChanges }) => {
+const describeStatus = ({ lastBackupAt, hasChanges, isLastBackupRecordsOnly }) => {
   if (!lastBackupAt) return "This phone has the only copy of your records.";
-  return hasChanges ? "You've made changes since then." : "Nothing has changed since then.";
+  const changesText = hasChanges
+    ? "You've made changes since then."
+    : "Nothing has changed since then.";
+  return isLastBackupRecordsOnly ? `Records only, without photos. ${changesText}` : changesText;
 };
 
 const BackupScreen = ({ navigation }) => {
-  const { status, refreshStatus } = useBackupStatus();
-  const backupAction = useBackupAction(refreshStatus);
-  const restoreAction = useRestoreAction(() =>
+  const status = useBackupStatus();
+  const backupAction = useAction(backUpNow);
+  const { restoreFile, restoreDirectory } = useRestoreActions(() =>
     navigation.reset({ routes: [{ name: ROUTES.TABS }] }),
   );
   const deleteAction = useDeleteAllDataAction();
@@ -32,45 +37,42 @@ const BackupScreen = ({ navigation }) => {
   return (
     <Screen
       title="Backup and restore"
-      footer={<Button label="Back up now" icon="share-outline" onPress={backupAction.run} />}
+      footer={
+        <Button label="Back up now" icon="shield-checkmark-outline" onPress={backupAction.run} />
+      }
     >
-      <ScreenScrollView>
-        {status ? (
+      {status ? (
+        <ScreenScrollView>
           <HeroCard
             label="Last saved backup"
             title={status.lastBackupAt ? formatLongDate(status.lastBackupAt) : "None yet"}
             detail={describeStatus(status)}
           />
-        ) : null}
-        <RowGroup>
-          <ListRow
-            icon="archive"
-            title="One file holds everything"
-            subtitle="Clients, jobs, photos, invoices, trips, expenses and settings."
-          />
-          <ListRow
-            icon="key"
-            title="Keep it off this phone, and private"
-            subtitle="Save it to a cloud drive or a computer. Anyone with the file can read it."
-          />
-        </RowGroup>
-        <Section title="Replace what's on this phone">
-          <RowGroup>
-            <ListRow
-              icon="refresh"
-              title="Restore from a backup"
-              subtitle="You'll see what's in it before anything changes."
-              onPress={restoreAction.run}
-            />
-            <ListRow
-              icon="trash"
-              tone="danger"
-              title="Delete all data"
-              onPress={deleteAction.run}
-            />
-          </RowGroup>
-        </Section>
-      </ScreenScrollView>
+          <BackupMethodsSection status={status} />
+          <Section title="Replace what's on this phone">
+            <RowGroup>
+              <ListRow
+                icon="refresh"
+                title="Restore from a backup"
+                subtitle="One ZIP file. You'll see what's in it before anything changes."
+                onPress={restoreFile}
+              />
+              <ListRow
+                icon="folder-open"
+                title="Restore from a folder"
+                subtitle="The latest backup in it, or an earlier one."
+                onPress={restoreDirectory}
+              />
+              <ListRow
+                icon="trash"
+                tone="danger"
+                title="Delete all data"
+                onPress={deleteAction.run}
+              />
+            </RowGroup>
+          </Section>
+        </ScreenScrollView>
+      ) : null}
     </Screen>
   );
 };

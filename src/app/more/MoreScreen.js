@@ -72,6 +72,7 @@ const MoreScreen = ({ navigation }) => {
             <AppLockRow />
             <CalendarSyncRow />
             <RouteRow routeName={ROUTES.BACKUP} icon="save" title="Backup and restore" />
+            <RouteRow routeName={ROUTES.STORAGE} icon="pie-chart" title="Storage" />
           </RowGroup>
         </Section>
         <RowGroup>

@@ -6,11 +6,12 @@ import {
   Button,
   Card,
   Footer,
+  Row,
   ScreenScrollView,
   TextButton,
   useValidatedForm,
 } from "../../components/index.js";
-import { useRestoreAction } from "../../features/backup/index.js";
+import { useRestoreActions } from "../../features/backup/index.js";
 import {
   BusinessIdentityFields,
   getTaxRegion,
@@ -31,7 +32,7 @@ const buildDefaultValues = () => {
 const OnboardingScreen = () => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const restoreAction = useRestoreAction();
+  const { restoreFile, restoreDirectory } = useRestoreActions();
   const [defaultValues] = useState(buildDefaultValues);
   const form = useValidatedForm({
     schema: onboardingSchema,
@@ -42,12 +43,18 @@ const OnboardingScreen = () => {
   return (
     <SafeAreaView edges={["top"]} style={styles.screen}>
       <ScreenScrollView>
-        <TextButton
-          label="Restore from a backup"
-          disabled={restoreAction.isPending}
-          onPress={restoreAction.run}
-          style={styles.restoreButton}
-        />
+        <Row style={styles.restoreRow}>
+          <TextButton
+            label="Restore from a folder"
+            onPress={restoreDirectory}
+            style={styles.restoreButton}
+          />
+          <TextButton
+            label="Restore from a backup"
+            onPress={restoreFile}
+            style={styles.restoreButton}
+          />
+        </Row>
         <WelcomeHeader />
         <Card gap={12}>
           <BusinessIdentityFields control={form.control} />
@@ -67,5 +74,6 @@ export default OnboardingScreen;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  restoreButton: { alignSelf: "flex-end", marginVertical: -12 },
+  restoreRow: { justifyContent: "space-between", marginVertical: -12 },
+  restoreButton: { flexShrink: 1 },
 }));

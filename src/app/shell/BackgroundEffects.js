@@ -1,5 +1,5 @@
 import useReconciliation from "../../database/hooks/useReconciliation.js";
-import { useChangeTracking } from "../../features/backup/index.js";
+import { useBackupTasks } from "../../features/backup/index.js";
 import { useCalendarSync } from "../../features/calendarSync/index.js";
 import { useExpenseGeneration } from "../../features/expenses/index.js";
 import { useCancelledJobPrompt } from "../../features/jobBilling/index.js";
@@ -13,7 +13,7 @@ const deleteUnreferencedMedia = ({ mediaStore }) => mediaStore.deleteUnreference
 /** Work that belongs to no screen. It is mounted while a business profile exists. */
 const BackgroundEffects = () => {
   useReconciliation(deleteUnreferencedMedia);
-  useChangeTracking();
+  useBackupTasks();
   usePlanSync();
   useCaptureRecovery();
   useRecurrenceGeneration();

@@ -38,7 +38,13 @@ const StorageProvider = ({ deviceServices, children }) => {
     setAttemptCount(attemptCount + 1);
   };
 
-  if (error) return <StorageErrorScreen error={error} onRetry={retryOpening} />;
+  if (error) {
+    return (
+      <ServicesContext value={deviceServices}>
+        <StorageErrorScreen error={error} onRetry={retryOpening} />
+      </ServicesContext>
+    );
+  }
   if (!services)
     return upgradeFraction === null ? null : <UpgradeScreen fraction={upgradeFraction} />;
   return (

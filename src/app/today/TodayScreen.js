@@ -6,7 +6,6 @@ import {
   ScreenScrollView,
   Section,
 } from "../../components/index.js";
-import { BackupPrompt } from "../../features/backup/index.js";
 import { useInvoiceSummary } from "../../features/invoices/index.js";
 import { useUninvoicedSummary } from "../../features/jobBilling/index.js";
 import { JobCard, useDayOverview } from "../../features/jobs/index.js";
@@ -78,7 +77,6 @@ const TodayScreen = () => {
         />
         {isEmpty ? null : <QuickActions />}
         <AttentionSection />
-        <BackupPrompt />
         <UnfinishedJobsSection jobs={unfinishedJobs} jobCount={unfinishedJobCount} />
         {isEmpty ? (
           emptyState

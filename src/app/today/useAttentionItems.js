@@ -1,3 +1,4 @@
+import { useBackupItems } from "../../features/backup/index.js";
 import { useFollowUpItems } from "../../features/estimates/index.js";
 import { useCancelledJobItems } from "../../features/jobBilling/index.js";
 import { useDueAgainItems } from "../../features/retention/index.js";
@@ -7,6 +8,7 @@ import { useBlockedOccurrenceItems } from "../../features/recurrence/index.js";
 /** What needs the user, most urgent first. An item is a `key` and the props of a ListRow. */
 const useAttentionItems = () => [
   // Risk of data loss
+  ...useBackupItems(),
 
   // The schedule
   ...useBlockedOccurrenceItems(),

@@ -1,6 +1,6 @@
+import { isDiskFullError } from "../../helpers/errors.js";
 import showToast from "./showToast.js";
 
-const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space|out of space|enough space/i;
 const handlersByErrorCode = new Map([["ABORTED", () => {}]]);
 
 /** Replaces the toast for AppErrors with `code`. Returns the function that unregisters. */
@@ -12,7 +12,7 @@ export const registerErrorHandler = (code, handleError) => {
 };
 
 const getUserMessage = (error) => {
-  if (DISK_FULL_PATTERN.test(`${error.message} ${error.cause?.message}`)) {
+  if (isDiskFullError(error)) {
     return "Your phone is out of space, so nothing was saved. Free some up and try again.";
   }
   return error.userMessage ?? "That didn't work, and nothing was changed. Try again.";

@@ -4,8 +4,8 @@ import { openOverlay } from "./OverlayProvider.js";
 import Sheet from "./Sheet.js";
 
 /**
- * A menu. `actions` is `[{ label, icon, subtitle?, isDestructive?, onPress }]`; falsy entries are
- * skipped. Resolves to the result of the chosen `onPress`, or to null when the sheet is closed.
+ * A menu. `actions` is `[{ label, icon, subtitle?, isDestructive?, key?, onPress }]`; falsy entries
+ * are skipped. Resolves to the result of the chosen `onPress`, or to null when the sheet is closed.
  */
 const showActionSheet = async ({ actions, ...sheetProps }) => {
   const chosenAction = await openOverlay((close) => (

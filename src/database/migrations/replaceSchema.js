@@ -6,7 +6,7 @@ export const listTables = async (executor) => {
 };
 
 /** `types` holds values of sqlite_schema.type, in the order in which to drop them. */
-export const dropSchemaObjects = async (transaction, types) => {
+const dropSchemaObjects = async (transaction, types) => {
   const rows = await transaction.getAll(
     `SELECT sqlite_schema.type, name FROM json_each(?) CROSS JOIN sqlite_schema
      WHERE sqlite_schema.type = value AND name NOT LIKE 'sqlite%' ORDER BY key`,

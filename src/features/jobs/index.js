@@ -8,6 +8,7 @@ export { default as JobClientDetails } from "./components/JobClientDetails.js";
 export { default as JobField } from "./components/JobField.js";
 export { default as JobNotesSection } from "./components/JobNotesSection.js";
 export { default as JobTimeRow } from "./components/JobTimeRow.js";
+export { default as JobPickerSheet } from "./components/JobPickerSheet.js";
 export { default as ProofScore } from "./components/ProofScore.js";
 export { JOB_STATUS_CONFIG } from "./constants.js";
 export { default as useClientJobs } from "./hooks/useClientJobs.js";

@@ -1,5 +1,6 @@
+import { computeCrc32 } from "../checksums.js";
 import { AppError } from "../errors.js";
-import { decodeEntry } from "./zipEntryCodec.js";
+import { inflateEntry } from "./zipEntryCodec.js";
 import {
   CENTRAL_FIELDS,
   CENTRAL_HEADER_SIZE,
@@ -111,8 +112,11 @@ export const listZipEntries = async (reader) => {
   return entries;
 };
 
-/** Resolves to the entry's verified content. Check `entry.size` against a limit first. */
-export const readZipEntry = async (reader, entry) => {
+/**
+ * Resolves to `{ size, read(offset, length) }` over the entry's content, which the caller verifies.
+ * Check `entry.size` against a limit first: a compressed entry is held in memory.
+ */
+export const openZipEntry = async (reader, entry) => {
   if (!SUPPORTED_METHODS.includes(entry.method)) {
     throw new AppError("ZIP_UNSUPPORTED", `${entry.name} has compression method ${entry.method}`);
   }
@@ -128,8 +132,32 @@ export const readZipEntry = async (reader, entry) => {
   );
   const { nameLength, extraLength } = readFields(localHeader, LOCAL_FIELDS);
   const contentOffset = entry.localOffset + LOCAL_HEADER_SIZE + nameLength + extraLength;
-  const compressedBytes = await readRange(reader, contentOffset, entry.compressedSize);
-  return decodeEntry(entry, compressedBytes).catch((cause) => {
-    throw createCorruptionError(`Cannot decode entry ${entry.name}`, cause);
-  });
+  const readStored = (offset, length) => readRange(reader, contentOffset + offset, length);
+  if (entry.method === 0) return { size: entry.size, read: readStored };
+
+  const bytes = await inflateEntry(entry, await readStored(0, entry.compressedSize)).catch(
+    (cause) => {
+      throw createCorruptionError(`Cannot inflate entry ${entry.name}`, cause);
+    },
+  );
+  return {
+    size: entry.size,
+    read: async (offset, length) => bytes.subarray(offset, offset + length),
+  };
+};
+
+export const assertEntryCrc32 = (entry, crc32) => {
+  if (crc32 === entry.crc32) return;
+  throw createCorruptionError(`Entry ${entry.name} has CRC-32 ${crc32}; expected ${entry.crc32}`);
+};
+
+/** Resolves to the whole content of openZipEntry. */
+export const readUnverifiedZipEntry = async (reader, entry) =>
+  (await openZipEntry(reader, entry)).read(0, entry.size);
+
+/** Resolves to the entry's verified content. Check `entry.size` against a limit first. */
+export const readZipEntry = async (reader, entry) => {
+  const bytes = await readUnverifiedZipEntry(reader, entry);
+  assertEntryCrc32(entry, computeCrc32(bytes));
+  return bytes;
 };

@@ -1,4 +1,5 @@
-import { concatBytes } from "../bytes.js";
+import { concatBytes, readChunks } from "../bytes.js";
+import { computeCrc32 } from "../checksums.js";
 import { MS_PER_MINUTE } from "../dates.js";
 import { encodeEntryHeader } from "./zipEntryCodec.js";
 import { buildEndRecords, buildLocalHeader, relocateCentralHeader } from "./zipRecords.js";
@@ -7,9 +8,9 @@ const HEADERS_PER_CHUNK = 1000;
 
 /**
  * Writes a ZIP of any size to `uri`, holding one entry in memory at a time.
- * `addEntries(addEntry)` awaits `addEntry(name, bytes, cachedHeader?)` for each file in turn.
- * `addEntry` resolves to the entry's header; passing that back for the same name and the same bytes
- * skips the CRC-32. On failure the partial file is deleted.
+ * `addEntries(addEntry, addStreamedEntry)` awaits `addEntry(name, bytes, crc32?)` or
+ * `addStreamedEntry(name, reader, crc32)` for each file in turn. On failure the partial file is
+ * deleted.
  */
 const writeZipArchive = async ({ fileStore, clock }, uri, addEntries) => {
   // ZIP times have no time zone, and jszip writes the UTC fields of a Date.
@@ -29,16 +30,22 @@ const writeZipArchive = async ({ fileStore, clock }, uri, addEntries) => {
     directoryChunks.push(concatBytes(pendingHeaders));
     pendingHeaders = [];
   };
-  const addEntry = async (name, bytes, cachedHeader) => {
-    const header = cachedHeader ?? (await encodeEntryHeader(name, bytes, modifiedAt));
+  const writeHeader = async (name, size, crc32) => {
+    const header = await encodeEntryHeader(name, { size, crc32 }, modifiedAt);
     pendingHeaders.push(relocateCentralHeader(header, offset));
     if (++entryCount % HEADERS_PER_CHUNK === 0) mergePendingHeaders();
     await writeBytes(buildLocalHeader(header));
+  };
+  const addEntry = async (name, bytes, crc32 = computeCrc32(bytes)) => {
+    await writeHeader(name, bytes.length, crc32);
     await writeBytes(bytes);
-    return header;
+  };
+  const addStreamedEntry = async (name, reader, crc32) => {
+    await writeHeader(name, reader.size, crc32);
+    await readChunks(reader, writeBytes);
   };
   const writeArchive = async () => {
-    await addEntries(addEntry);
+    await addEntries(addEntry, addStreamedEntry);
     mergePendingHeaders();
     const directoryOffset = offset;
     for (const chunk of directoryChunks) await writeBytes(chunk);

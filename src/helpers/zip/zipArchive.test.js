@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import JSZip from "jszip";
 import { createTestServices } from "../../../dev/testing/testServices.js";
+import { computeCrc32 } from "../checksums.js";
 import { listZipEntries, readZipEntry } from "./readZipArchive.js";
 import writeZipArchive from "./writeZipArchive.js";
-import { encodeEntryHeader } from "./zipEntryCodec.js";
 
 const filesArbitrary = fc.dictionary(
   fc.constantFrom("data.json", "media/a.jpg", "receipts/Café 東京.jpg", "empty.txt"),
@@ -72,7 +72,7 @@ test("rejects a deflated entry that is larger than it declares", async () => {
 test("writes and reads ZIP64 records past 4 GiB and 65,535 entries", async () => {
   const entryCount = 66_000;
   const content = new Uint8Array(66_000).fill(9);
-  const header = await encodeEntryHeader("photo.jpg", content, 0);
+  const crc32 = computeCrc32(content);
   // A sparse file: it keeps a reference to each chunk, and all entries share one content array.
   const chunks = [];
   let size = 0;
@@ -91,7 +91,7 @@ test("writes and reads ZIP64 records past 4 GiB and 65,535 entries", async () =>
   const fileStore = { openWriter: async () => ({ write, close: async () => {} }) };
 
   await writeZipArchive({ fileStore, clock: { getNow: () => 0 } }, "sparse", async (addEntry) => {
-    for (let index = 1; index < entryCount; index++) await addEntry("photo.jpg", content, header);
+    for (let index = 1; index < entryCount; index++) await addEntry("photo.jpg", content, crc32);
     await addEntry("last.txt", Uint8Array.of(4, 2));
   });
   const entries = await listZipEntries({ size, read });

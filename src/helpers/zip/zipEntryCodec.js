@@ -13,7 +13,6 @@ import {
   writeField,
 } from "./zipRecords.js";
 
-const DATA_DESCRIPTOR_FLAG = 0x08;
 const YIELD_INTERVAL_BYTES = 1 << 20;
 const SINGLE_ENTRY_NAME = "entry";
 
@@ -42,30 +41,20 @@ const consumeStream = (stream, onChunk) =>
       .resume();
   });
 
-/** The central header, with its CRC-32, for `bytes` stored without compression. */
-export const encodeEntryHeader = async (name, bytes, modifiedAt) => {
-  const stream = new JSZip()
-    .file(name, bytes, { createFolders: false, date: new Date(modifiedAt) })
-    .generateInternalStream({ type: "uint8array", streamFiles: true });
-
-  // Only the archive's tail is kept: the caller already has the content.
-  const tailChunks = [];
-  await consumeStream(stream, (chunk, offset) => {
-    if (offset + chunk.length > bytes.length) tailChunks.push(chunk);
-    return true;
-  });
-  const tail = concatBytes(tailChunks);
-  const endOffset = tail.length - END_RECORD_SIZE;
-  const header = tail.slice(
-    endOffset - readField(tail, END_FIELDS.directorySize, endOffset),
+/** The central header of an entry of `size` bytes that is stored without compression. */
+export const encodeEntryHeader = async (name, { size, crc32 }, modifiedAt) => {
+  // jszip is given no content, because it would compute the CRC-32 again.
+  const archive = await new JSZip()
+    .file(name, "", { createFolders: false, date: new Date(modifiedAt) })
+    .generateAsync({ type: "uint8array" });
+  const endOffset = archive.length - END_RECORD_SIZE;
+  const header = archive.slice(
+    readField(archive, END_FIELDS.directoryOffset, endOffset),
     endOffset,
   );
-  // The local header built from this one has the sizes, so no data descriptor follows the content.
-  writeField(
-    header,
-    CENTRAL_FIELDS.flags,
-    readField(header, CENTRAL_FIELDS.flags) & ~DATA_DESCRIPTOR_FLAG,
-  );
+  writeField(header, CENTRAL_FIELDS.crc32, crc32);
+  writeField(header, CENTRAL_FIELDS.compressedSize, size);
+  writeField(header, CENTRAL_FIELDS.size, size);
   return header;
 };
 
@@ -86,8 +75,8 @@ const buildSingleEntryArchive = (entry, compressedBytes) => {
   return concatBytes([localHeader, compressedBytes, header, endRecords]);
 };
 
-// Stops at `entry.size` bytes, so an entry that understates its size cannot exhaust memory.
-const inflateEntry = async (entry, compressedBytes) => {
+/** Stops at `entry.size` bytes, so an entry that understates its size cannot exhaust memory. */
+export const inflateEntry = async (entry, compressedBytes) => {
   const archive = await JSZip.loadAsync(buildSingleEntryArchive(entry, compressedBytes));
   const bytes = new Uint8Array(entry.size);
   const stream = archive.file(SINGLE_ENTRY_NAME).internalStream("uint8array");
@@ -96,17 +85,5 @@ const inflateEntry = async (entry, compressedBytes) => {
     bytes.set(chunk, offset);
     return true;
   });
-  return bytes;
-};
-
-/** Resolves to the entry's content. Rejects unless its size and CRC-32 match `entry`. */
-export const decodeEntry = async (entry, compressedBytes) => {
-  const bytes = entry.method === 0 ? compressedBytes : await inflateEntry(entry, compressedBytes);
-  // jszip's checkCRC32 option cannot be paused, so its encoder computes the checksum instead.
-  const header = await encodeEntryHeader(SINGLE_ENTRY_NAME, bytes, 0);
-  const crc32 = readField(header, CENTRAL_FIELDS.crc32);
-  if (bytes.length !== entry.size || crc32 !== entry.crc32) {
-    throw new Error(`Entry ${entry.name} has CRC-32 ${crc32}; expected ${entry.crc32}`);
-  }
   return bytes;
 };

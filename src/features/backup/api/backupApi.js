@@ -1,86 +1,160 @@
+import { deleteInactiveDatabases } from "../../../database/databaseRegistry.js";
 import { SCHEMA_VERSION } from "../../../database/migrateDatabase.js";
-import { MS_PER_DAY, toLocalDate } from "../../../helpers/dates.js";
+import { getDailyCopiesUri } from "../../../database/storagePaths.js";
+import { UPGRADE_COPY_NAME } from "../../../database/upgradeDatabase.js";
+import { readChunks } from "../../../helpers/bytes.js";
+import { computeCrc32 } from "../../../helpers/checksums.js";
+import createProgressReporter from "../../../helpers/createProgressReporter.js";
+import { toLocalDate } from "../../../helpers/dates.js";
+import requireFreeSpace from "../../../helpers/requireFreeSpace.js";
 import { buildFileName } from "../../../helpers/text.js";
-import { listZipEntries, readZipEntry } from "../../../helpers/zip/readZipArchive.js";
-import { createTemporaryUri } from "../../media/api/temporaryFiles.js";
-import { readProfile } from "../../profile/api/profileRows.js";
-import { BACKUP_PROMPT_DAYS, COUNTED_TABLES } from "../constants.js";
+import {
+  assertEntryCrc32,
+  listZipEntries,
+  openZipEntry,
+} from "../../../helpers/zip/readZipArchive.js";
+import writeZipArchive from "../../../helpers/zip/writeZipArchive.js";
+import { deleteTemporaryFiles } from "../../media/api/temporaryFiles.js";
+import shotApi from "../../photos/api/shotApi.js";
+import formatInvoiceNumber from "../../profile/lib/formatInvoiceNumber.js";
+import { COUNTED_TABLES } from "../constants.js";
 import { findBackupEntries } from "../lib/backupEntries.js";
-import { rethrowAsBackupError } from "../lib/backupErrors.js";
-import { parseDataFile } from "../lib/dataFile.js";
+import computeBackupStatus from "../lib/computeBackupStatus.js";
+import { addLineOffsets, parseDataFile } from "../lib/dataFile.js";
+import getRestoredNumbering from "../lib/restoredNumbering.js";
 import applyBackup from "./applyBackup.js";
+import { createSharedArchiveUri, readArchive } from "./archiveFiles.js";
+import { clearBackupState, readBackupState, updateBackupState } from "./backupState.js";
+import { exportRecords, RECORDS_END } from "./exportRecords.js";
+import { addMediaEntries, describeMissingFiles, sumEntryBytes } from "./mediaFiles.js";
+import { runOperation } from "./operationQueue.js";
 import replaceAllData from "./replaceAllData.js";
+import { loadRetainedState } from "./retainedState.js";
 import { countRows } from "./tablePages.js";
-import writeBackup from "./writeBackup.js";
 
-const LAST_BACKUP_KEY = "lastBackupAt";
-const LAST_CHANGE_KEY = "lastChangeAt";
-const TIME_KEYS = [LAST_BACKUP_KEY, LAST_CHANGE_KEY];
+const writeBackup = async (services, progress, isRecordsOnly) => {
+  const stem = `Doneslip ${isRecordsOnly ? "records" : "backup"} ${toLocalDate(services.clock.getNow())}`;
+  const uri = await createSharedArchiveUri(services, buildFileName(stem, "zip"));
+  const reportProgress = createProgressReporter(progress, RECORDS_END, 1);
+  const onFile = (fraction) => reportProgress(fraction, "Copying your photos");
+  const volumeNames = isRecordsOnly ? null : [];
 
-// The latest archive of this launch. It can be gigabytes, so the next backup deletes it first.
-const archiveUris = new WeakMap();
-
-const readArchive = async ({ fileStore }, uri, callback) => {
-  const reader = await fileStore.openReader(uri);
-  // A failed close must not turn a committed restore into a reported failure.
-  const closeReader = () => reader.close().catch(() => {});
-  return callback(reader).catch(rethrowAsBackupError).finally(closeReader);
+  return exportRecords(services, { progress, volumeNames }, async (records) => {
+    const { createdAt, mediaFiles, addDataEntry } = records;
+    await requireFreeSpace(services, sumEntryBytes(mediaFiles), "This backup");
+    let missingMedia;
+    await writeZipArchive(services, uri, async (addEntry, addStreamedEntry) => {
+      missingMedia = await addMediaEntries(services, mediaFiles, addEntry, onFile);
+      await addDataEntry(addStreamedEntry, { isRecordsOnly, missingMedia });
+    });
+    return {
+      uri,
+      createdAt,
+      isRecordsOnly,
+      ...(await describeMissingFiles(services.database, missingMedia)),
+    };
+  });
 };
 
-// The times only drive the reminder on Today, so failing to store them is not an error.
-const resetBackupTimes = ({ keyValueStore }, instant) =>
-  Promise.allSettled(TIME_KEYS.map((key) => keyValueStore.setItem(key, instant)));
+const deleteAllData = async (services) => {
+  const { fileStore, mediaStore, sqlite } = services;
+  const deleteReplacedData = async () => {
+    await fileStore.deleteDirectory(mediaStore.getUri(""));
+    await sqlite.deleteDatabase(UPGRADE_COPY_NAME);
+    await deleteInactiveDatabases(services, { keepsPrevious: false });
+  };
+  // These go first, because no later launch would know to delete them.
+  await fileStore.deleteDirectory(getDailyCopiesUri(services));
+  await clearBackupState(services);
+  await replaceAllData(services);
+  // storeShots drops the camera files that have no job. The next launch deletes whatever remains.
+  await Promise.allSettled([
+    deleteTemporaryFiles(services),
+    deleteReplacedData(),
+    shotApi.storeShots(services),
+  ]);
+};
 
-// `progress` is `{ signal, onProgress }` from runWithProgress.
+// `progress` is the argument of a runWithProgress task. The three functions of a restore also take
+// device services whose database did not open.
 const backupApi = {
-  /** Resolves to `{ uri, createdAt, missingFileCount }`. */
-  createBackup: async (services, progress = {}) => {
-    if (archiveUris.has(services)) await services.fileStore.deleteFile(archiveUris.get(services));
-    const createdAt = services.clock.getNow();
-    const fileName = buildFileName(`Doneslip backup ${toLocalDate(createdAt)}`, "zip");
-    const uri = await createTemporaryUri(services, fileName);
-    archiveUris.set(services, uri);
-    return { uri, createdAt, missingFileCount: await writeBackup(services, uri, progress) };
-  },
+  /** Resolves to `{ uri, createdAt, isRecordsOnly, missingFileCount, missingFileLabels }`. */
+  createBackup: (services, progress = {}) =>
+    runOperation(() => writeBackup(services, progress, false)),
+
+  /** Like createBackup, without the media files. */
+  createRecordsBackup: (services, progress = {}) =>
+    runOperation(() => writeBackup(services, progress, true)),
 
   /** Checks the archive's index and data.json. Resolves to the argument of restoreBackup. */
-  openBackup: (services, uri) =>
+  openBackup: (services, uri, progress = {}) =>
     readArchive(services, uri, async (reader) => {
       const entries = findBackupEntries(await listZipEntries(reader));
-      const dataBytes = await readZipEntry(reader, entries.dataEntry);
-      return { uri, ...entries, ...parseDataFile(dataBytes, SCHEMA_VERSION) };
+      const content = await openZipEntry(reader, entries.dataEntry);
+      const lineOffsets = [];
+      let crc32 = 0;
+      await readChunks(content, (chunk, offset) => {
+        crc32 = computeCrc32(chunk, crc32);
+        addLineOffsets(lineOffsets, chunk, offset);
+        return createProgressReporter(progress)(offset / content.size);
+      });
+      assertEntryCrc32(entries.dataEntry, crc32);
+      const { manifest } = await parseDataFile(content, lineOffsets, SCHEMA_VERSION);
+      return { uri, ...entries, lineOffsets, manifest };
     }),
 
-  restoreBackup: async (services, backup, progress = {}) => {
-    await readArchive(services, backup.uri, (reader) =>
-      applyBackup(services, { ...backup, reader }, progress),
-    );
-    await resetBackupTimes(services, backup.manifest.createdAt);
+  /** The number that the first invoice after restoring an opened backup will have. */
+  getRestoredInvoiceNumber: async (services, { manifest, isDailyCopy }) => {
+    const { numberings } = await loadRetainedState(services, services.database);
+    return formatInvoiceNumber({
+      ...manifest,
+      ...getRestoredNumbering(manifest, numberings, { isDailyCopy }),
+    });
   },
 
-  deleteAllData: async (services) => {
-    await replaceAllData(services, { schemaVersion: SCHEMA_VERSION });
-    await resetBackupTimes(services, null);
-  },
+  /** Resolves to `{ missingFileCount, missingFileLabels }`, or rejects with nothing changed. */
+  restoreBackup: (services, backup, progress = {}) =>
+    runOperation(() =>
+      readArchive(services, backup.uri, (reader) =>
+        applyBackup(services, { ...backup, reader }, progress),
+      ),
+    ),
+
+  /** Also deletes every copy on the phone, and forgets the backup directory. */
+  deleteAllData: (services) => runOperation(() => deleteAllData(services)),
 
   countRecords: ({ database }) => countRows(database, Object.keys(COUNTED_TABLES)),
 
   /** The share sheet does not report whether the file was saved, so the user confirms it. */
-  markBackupSaved: ({ keyValueStore }, createdAt) =>
-    keyValueStore.setItem(LAST_BACKUP_KEY, createdAt),
+  markBackupSaved: (services, createdAt, isRecordsOnly = false) =>
+    updateBackupState(services, {
+      lastBackupAt: createdAt,
+      isLastBackupRecordsOnly: isRecordsOnly,
+    }),
 
-  markDataChanged: ({ keyValueStore, clock }) =>
-    keyValueStore.setItem(LAST_CHANGE_KEY, clock.getNow()),
+  markDataChanged: async (services) => {
+    const { keyValueStore, clock } = services;
+    const now = clock.getNow();
+    // Issued together, so that a later write, such as that of a restore, comes after this one.
+    const [{ lastBackupAt, lastChangeAt }] = await Promise.all([
+      readBackupState(services, ["lastBackupAt", "lastChangeAt"]),
+      keyValueStore.setItem("lastChangeAt", now),
+    ]);
+    if (lastChangeAt <= lastBackupAt) await keyValueStore.setItem("firstChangeAt", now);
+  },
 
-  getBackupStatus: async ({ database, keyValueStore, clock }) => {
-    // Read together: Today loads this status while a restore is still resetting both times.
-    const [lastBackupAt, lastChangeAt] = await Promise.all(
-      TIME_KEYS.map((key) => keyValueStore.getItem(key)),
-    );
-    const baselineAt = lastBackupAt ?? (await readProfile(database))?.createdAt;
-    const hasChanges = lastChangeAt > baselineAt;
-    const isDue = hasChanges && clock.getNow() - baselineAt >= BACKUP_PROMPT_DAYS * MS_PER_DAY;
-    return { lastBackupAt, hasChanges, isDue };
+  dismissSetupOffer: (services) => updateBackupState(services, { isSetupOfferDismissed: true }),
+
+  getBackupStatus: async (services) => {
+    const [state, { hasTripRecording, ...business }] = await Promise.all([
+      readBackupState(services),
+      services.database.getFirst(
+        `SELECT (SELECT createdAt FROM businessProfile) AS createdAt,
+           EXISTS (SELECT 1 FROM jobs WHERE status = 'completed') AS hasCompletedJob,
+           EXISTS (SELECT 1 FROM tripRecording) AS hasTripRecording`,
+      ),
+    ]);
+    return { ...computeBackupStatus(state, business, services.clock.getNow()), hasTripRecording };
   },
 };
 

@@ -1,51 +1,54 @@
-import { rebuildDatabase } from "../../../database/migrateDatabase.js";
+import { quoteIdentifier } from "../../../database/createExecutor.js";
+import { migrateDatabase } from "../../../database/migrateDatabase.js";
+import { replaceStorage } from "../../../database/replaceStorage.js";
+import { throwIfAborted } from "../../../helpers/errors.js";
 import { deleteDeviceCalendar } from "../../calendarSync/api/calendarSyncApi.js";
-import { readEntitlement } from "../../plan/api/quotas.js";
-import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js";
+import { updateProfileRow } from "../../profile/api/profileRows.js";
 import reconcileReminders from "../../reminders/api/reconcileReminders.js";
-import { buildProfileOverrides } from "../lib/restoredProfile.js";
+import { insertRecoveredPhotos } from "./recoveredPhotoApi.js";
+import { applyRetainedState, loadRetainedState, mirrorRetainedState } from "./retainedState.js";
+import { getIsCorrupt } from "./validateRecords.js";
 
-const mergeUsageCounters = (transaction, counters) =>
-  transaction.run(
-    `INSERT INTO usageCounters (monthKey, jobsCreated, pdfsGenerated)
-     SELECT value ->> 'monthKey', value ->> 'jobsCreated', value ->> 'pdfsGenerated'
-     FROM json_each(?) WHERE true
-     ON CONFLICT (monthKey) DO UPDATE SET
-       jobsCreated = max(jobsCreated, excluded.jobsCreated),
-       pdfsGenerated = max(pdfsGenerated, excluded.pdfsGenerated)`,
-    [JSON.stringify(counters)],
+// On another phone, a calendar's id could match an unrelated calendar.
+const clearCalendarLinks = async (transaction) => {
+  const tables = await transaction.getAll(
+    `SELECT tables.name FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
+     WHERE tables.type = 'table' AND columns.name = 'calendarId'`,
   );
+  for (const { name } of tables)
+    await transaction.run(`UPDATE ${quoteIdentifier(name)} SET calendarId = NULL`);
+  await updateProfileRow(transaction, { isCalendarSyncEnabled: false });
+};
+
+const createEmptySchema = ({ database }) => migrateDatabase(database);
 
 /**
- * Replaces every row and media file in one commit. The plan and the usage counts stay.
- * `writeMedia(directoryUri)` runs first; `insertRows(transaction)` fills the schema of
- * `schemaVersion`; `verifyRows(transaction)` runs after the later migrations.
+ * Switches to a new database that `fillStorage` writes, as for replaceStorage, and that inherits
+ * the retained state. If the old one is corrupt, its newer photos become recovered photos.
  */
-const replaceAllData = async (services, { schemaVersion, writeMedia, insertRows, verifyRows }) => {
-  const replaceRows = async (transaction) => {
-    const previousProfile = await readProfile(transaction);
-    const entitlement = await readEntitlement(transaction);
-    const usageCounters = await transaction.getAll("SELECT * FROM usageCounters");
+const replaceAllData = async (services, options = {}) => {
+  const { fillStorage = createEmptySchema, isDailyCopy, progress = {} } = options;
+  let state;
 
-    await rebuildDatabase(transaction, schemaVersion, () => insertRows?.(transaction));
-    await verifyRows?.(transaction);
-
-    await transaction.updateRow("entitlement", 1, entitlement);
-    await mergeUsageCounters(transaction, usageCounters);
-    const profile = await readProfile(transaction);
-    if (profile)
-      await updateProfileRow(transaction, buildProfileOverrides(profile, previousProfile));
-    return previousProfile?.calendarId;
+  const beforeSwitch = async (database, previousExecutor) => {
+    progress.disableCancel?.();
+    throwIfAborted(progress.signal);
+    state = await loadRetainedState(services, previousExecutor);
+    await database.runTransaction(async (transaction) => {
+      await applyRetainedState(transaction, state, { isDailyCopy });
+      await clearCalendarLinks(transaction);
+      if (isDailyCopy || getIsCorrupt(services)) await insertRecoveredPhotos(services, transaction);
+    });
   };
-  const calendarId = await services.mediaStore.replaceDirectory(
-    (uri) => writeMedia?.(uri),
-    replaceRows,
-  );
+  const replaceData = () => replaceStorage(services, { fillStorage, beforeSwitch });
+  // The new rows can need a file that the old ones have just dropped.
+  await (services.mediaStore?.suspendCleanup(replaceData) ?? replaceData());
 
   // The data is committed, so a failure here must not be reported as a failed restore.
   await Promise.allSettled([
-    reconcileReminders(services),
-    calendarId && deleteDeviceCalendar(services, calendarId),
+    state.calendarId && deleteDeviceCalendar(services, state.calendarId),
+    // Without an open database, the launch that follows does both.
+    ...(services.database ? [mirrorRetainedState(services), reconcileReminders(services)] : []),
   ]);
 };
 

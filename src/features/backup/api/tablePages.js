@@ -18,7 +18,7 @@ export const countRows = (executor, tables) =>
 export const readTablePages = async (transaction, table, onPage) => {
   const columnRows = await transaction.getAll("SELECT name FROM pragma_table_info(?)", [table]);
   const columns = columnRows.map(({ name }) => name);
-  let page = { lastRowId: -1 };
+  let page = { lastRowId: Number.MIN_SAFE_INTEGER };
   do {
     page = await transaction.getFirst(
       `SELECT json_group_array(json_array(${columns.map(quoteIdentifier)})) AS rowsJson,
@@ -38,7 +38,12 @@ export const insertTablePage = (transaction, { table, columns, json }) =>
     [json],
   );
 
-export const listReferencedMediaFiles = async (executor) =>
-  JSON.parse(
-    await executor.getValue("SELECT json_group_array(fileName) FROM referencedMediaFiles"),
+export const readDatabaseBytes = (executor) =>
+  executor.getValue(
+    `SELECT (page_count - freelist_count) * page_size
+     FROM pragma_page_count, pragma_freelist_count, pragma_page_size`,
   );
+
+/** A business is identified by the instant at which its profile was created. */
+export const readBusinessId = (executor) =>
+  executor.getValue("SELECT createdAt FROM businessProfile");

@@ -1,14 +1,13 @@
 import { confirmAction, showToast, useAction } from "../../../components/index.js";
 import backupApi from "../api/backupApi.js";
-import describeDataLoss from "../lib/describeDataLoss.js";
-import describeRowCounts from "../lib/describeRowCounts.js";
+import { describeDataLoss, describeRowCounts } from "../lib/backupText.js";
 
 const useDeleteAllDataAction = () =>
   useAction(async (services) => {
     const recordsText = describeRowCounts(await backupApi.countRecords(services));
     const isConfirmed = await confirmAction({
       title: "Delete all data?",
-      message: `This erases your business profile and settings, with ${recordsText}. Your plan stays.`,
+      message: `This erases your business profile and settings, with ${recordsText}. Your plan and your saved backups stay.`,
       confirmLabel: "Delete everything",
       isDestructive: true,
     });

@@ -17,9 +17,21 @@ const USER_MESSAGES = {
   BACKUP_CORRUPT: DAMAGED,
   BACKUP_MEDIA_MISSING: "This backup is damaged: some of its photos are gone. Try another copy.",
   BACKUP_UNSAFE_PATH: "This backup points to files outside its media folder, so it isn't safe.",
+  BACKUP_NOT_IN_DIRECTORY:
+    "This folder has no Doneslip backup. Choose the one that you back up to.",
   BACKUP_NEWER: "This backup is from a newer Doneslip. Update the app, then restore it.",
   BACKUP_TOO_LARGE: `The records are over the backup limit of ${formatByteCount(MAX_BACKUP_DATA_BYTES)}.`,
 };
+
+// SQLITE_FULL, SQLITE_IOERR, SQLITE_NOMEM and SQLITE_BUSY, and a failed read of a file.
+const DEVICE_ERROR_PATTERN = /disk is full|I\/O error|out of memory|database is locked/i;
+
+/** Whether `error` says nothing about the data. Called damaged, intact data could be discarded. */
+export const isTransientError = (error) =>
+  error.code === "ABORTED" || DEVICE_ERROR_PATTERN.test(error.message);
+
+/** Whether `error` describes the content of a backup file. */
+export const isArchiveError = (error) => Object.hasOwn(USER_MESSAGES, error.code);
 
 export const createBackupError = (code, message, cause) =>
   new AppError(code, message, {
@@ -29,6 +41,5 @@ export const createBackupError = (code, message, cause) =>
 
 /** Rethrows `error`, with a user message when it describes the backup file. */
 export const rethrowAsBackupError = (error) => {
-  const code = error.code === "FOREIGN_KEY_VIOLATION" ? "BACKUP_CORRUPT" : error.code;
-  throw USER_MESSAGES[code] ? createBackupError(code, error.message, error.cause) : error;
+  throw isArchiveError(error) ? createBackupError(error.code, error.message, error.cause) : error;
 };

@@ -1,5 +1,5 @@
 // data.json is one JSON object, written with each element of its "pages" array on its own line, so
-// that neither backup nor restore holds more than one page as a string.
+// that neither backup nor restore holds more than one page in memory.
 import { z } from "zod";
 import { BACKUP_FORMAT } from "../constants.js";
 import { createBackupError } from "./backupErrors.js";
@@ -7,6 +7,8 @@ import { createBackupError } from "./backupErrors.js";
 const LINE_FEED = 0x0a;
 const CLOSING_BRACE = 0x7d;
 const PAGES_OPENING = ',"pages":[';
+// Far more than the pages of the largest backup.
+const MAX_LINE_COUNT = 100_000;
 
 const manifestSchema = z.object({
   schemaVersion: z.int().min(1),
@@ -17,9 +19,14 @@ const manifestSchema = z.object({
   numberPadding: z.int().min(0).max(10),
   rowCounts: z.record(z.string(), z.int()),
   missingMedia: z.array(z.string()),
+  isRecordsOnly: z.boolean().default(false),
+  volumeNames: z.array(z.string()).default([]),
 });
 
-const pageSchema = z.object({ table: z.string(), columns: z.array(z.string()).min(1) });
+const pageSchema = z.looseObject({ table: z.string(), columns: z.array(z.string()).min(1) });
+
+// JSON.parse accepts a depth at which JSON.stringify overflows the stack.
+const serializableSchema = z.custom((value) => JSON.stringify(value));
 
 export const encodeDataHeader = (manifest) =>
   JSON.stringify({ format: BACKUP_FORMAT, ...manifest }).slice(0, -1) + PAGES_OPENING;
@@ -27,8 +34,8 @@ export const encodeDataHeader = (manifest) =>
 export const encodeDataPage = ({ table, columns, rowsJson }, isFirstPage) =>
   `${isFirstPage ? "" : ","}\n${JSON.stringify({ table, columns }).slice(0, -1)},"rows":${rowsJson}}`;
 
-export const encodeDataFooter = (missingMedia) =>
-  `\n],"missingMedia":${JSON.stringify(missingMedia)}}`;
+/** `manifest` holds the keys that are known only once the media files are written. */
+export const encodeDataFooter = (manifest) => `\n],${JSON.stringify(manifest).slice(1)}`;
 
 const parseJson = (text, schema = z.unknown()) => {
   try {
@@ -47,49 +54,71 @@ const decodeText = (bytes) => {
   }
 };
 
-const splitLines = (bytes) => {
-  const lines = [];
-  for (let start = 0, end; start < bytes.length; start = end + 1) {
-    end = bytes.indexOf(LINE_FEED, start);
-    if (end < 0) end = bytes.length;
-    lines.push(bytes.subarray(start, end));
+/** Appends to `lineOffsets` the start of each line that follows a line feed in `chunk`. */
+export const addLineOffsets = (lineOffsets, chunk, chunkOffset) => {
+  let index = chunk.indexOf(LINE_FEED);
+  while (index >= 0 && lineOffsets.length < MAX_LINE_COUNT) {
+    lineOffsets.push(chunkOffset + index + 1);
+    index = chunk.indexOf(LINE_FEED, index + 1);
   }
-  return lines;
 };
 
-const splitDocument = (bytes) => {
-  const firstLine = decodeText(bytes.subarray(0, Math.max(0, bytes.indexOf(LINE_FEED))));
-  if (!firstLine.endsWith(PAGES_OPENING)) {
+const splitDocument = async (content, lineOffsets) => {
+  const offsets = [0, ...lineOffsets.filter((offset) => offset < content.size)];
+  const readLine = (index) =>
+    content.read(offsets[index], (offsets[index + 1] ?? content.size) - offsets[index]);
+
+  const firstLine = decodeText(await readLine(0));
+  if (!firstLine.endsWith(`${PAGES_OPENING}\n`)) {
     // Another program has reformatted the file.
-    const document = parseJson(decodeText(bytes));
-    return { document, pages: document?.pages, getPageJson: JSON.stringify };
+    const document = parseJson(decodeText(await content.read(0, content.size)), serializableSchema);
+    const readPageJson = (index) => JSON.stringify(document.pages[index]);
+    return { document, pageCount: document?.pages?.length, readPageJson };
   }
-  const lines = splitLines(bytes);
   return {
-    document: parseJson(firstLine + decodeText(lines.at(-1))),
-    pages: lines.slice(1, -1),
-    getPageJson: (line) => decodeText(line.subarray(0, line.lastIndexOf(CLOSING_BRACE) + 1)),
+    document: parseJson(firstLine + decodeText(await readLine(offsets.length - 1))),
+    pageCount: offsets.length - 2,
+    readPageJson: async (index) => {
+      const line = await readLine(index + 1);
+      return decodeText(line.subarray(0, line.lastIndexOf(CLOSING_BRACE) + 1));
+    },
   };
 };
 
-/** Returns `{ manifest, pageCount, readPage(index) }`. A page is `{ table, columns, json }`. */
-export const parseDataFile = (bytes, maxSchemaVersion) => {
-  const { document, pages, getPageJson } = splitDocument(bytes);
-  if (document?.schemaVersion > maxSchemaVersion) {
+const findBusinessId = async (pageCount, readPage) => {
+  for (let index = 0; index < pageCount; index++) {
+    const { table, columns, rows } = await readPage(index);
+    if (table === "businessProfile") return z.int().parse(rows[0][columns.indexOf("createdAt")]);
+  }
+  throw new Error("No page has table businessProfile");
+};
+
+/**
+ * `content` is the result of openZipEntry, and `lineOffsets` that of addLineOffsets. Resolves to
+ * `{ manifest, pageCount, readPage(index) }`. A page is `{ table, columns, json }`.
+ */
+export const parseDataFile = async (content, lineOffsets, maxSchemaVersion) => {
+  const { document, pageCount, readPageJson } = await splitDocument(content, lineOffsets);
+  if (document?.format !== BACKUP_FORMAT) {
+    throw createBackupError("BACKUP_UNRECOGNIZED", `format is not ${BACKUP_FORMAT}`);
+  }
+  if (Number.isInteger(document.schemaVersion) && document.schemaVersion > maxSchemaVersion) {
     const message = `schemaVersion (${document.schemaVersion}) exceeds ${maxSchemaVersion}`;
     throw createBackupError("BACKUP_NEWER", message);
   }
-  if (document?.format !== BACKUP_FORMAT) {
-    throw createBackupError("BACKUP_UNRECOGNIZED", `format (${document?.format}) is unknown`);
-  }
-  const { data: manifest, error } = manifestSchema.safeParse(document);
-  if (error || !Array.isArray(pages)) {
-    throw createBackupError("BACKUP_CORRUPT", "data.json has an invalid manifest", error);
-  }
 
-  const readPage = (index) => {
-    const json = getPageJson(pages[index]);
+  const readPage = async (index) => {
+    const json = await readPageJson(index);
     return { ...parseJson(json, pageSchema), json };
   };
-  return { manifest, pageCount: pages.length, readPage };
+  try {
+    const businessId = await findBusinessId(pageCount, readPage);
+    return { manifest: { ...manifestSchema.parse(document), businessId }, pageCount, readPage };
+  } catch (cause) {
+    throw createBackupError(
+      "BACKUP_CORRUPT",
+      "data.json has an invalid manifest or profile",
+      cause,
+    );
+  }
 };

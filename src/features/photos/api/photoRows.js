@@ -1,9 +1,14 @@
 import { AppError, requireRecord } from "../../../helpers/errors.js";
 import { createUpgradeError, readRemainingPhotoQuota } from "../../plan/api/quotas.js";
 
+/** The ZIP that holds the photo's full-size files once they are removed for space, or NULL. */
+export const ARCHIVE_NAME_SQL = `(SELECT archiveName FROM archivedPhotoFiles AS archived
+  WHERE photoId = photos.id AND archived.fileName = originalFile)`;
+
 /** `sharedFile` is the only file of a photo that may leave the app: it carries the blur. */
-export const SELECT_PHOTOS_SQL =
-  "SELECT *, COALESCE(markedFile, originalFile) AS sharedFile FROM photos";
+export const SELECT_PHOTOS_SQL = `SELECT *, ${ARCHIVE_NAME_SQL} AS archiveName,
+  iif(${ARCHIVE_NAME_SQL} IS NULL, COALESCE(markedFile, originalFile), thumbnailFile) AS sharedFile
+  FROM photos`;
 
 // A photo's "owner" is `{ jobId }` or `{ estimateId }`.
 const OWNER_SQL = "(jobId = ? OR estimateId = ?)";

@@ -9,6 +9,7 @@ import useAddPhotosMenu from "../hooks/useAddPhotosMenu.js";
 import useJobPhotos from "../hooks/useJobPhotos.js";
 import { flattenPhotos, groupPhotos, isAwaitingAfter } from "../lib/groupPhotos.js";
 import { describePhotoCounts } from "../lib/photoLabels.js";
+import ArchivedPhotosBanner from "./ArchivedPhotosBanner.js";
 import PhotoStrip, { STRIP_COLUMN_COUNT } from "./PhotoStrip.js";
 
 /** One row of a constant height. `hasCameraButton` is true when the screen's footer has one. */
@@ -52,6 +53,7 @@ const JobPhotosSection = ({ jobId, hasCameraButton }) => {
         action={getTileAction()}
         onPressPhoto={({ id, pairId }) => (pairId ? openPair(jobId, pairId) : openPhoto(jobId, id))}
       />
+      <ArchivedPhotosBanner photos={photos} />
     </Section>
   );
 };

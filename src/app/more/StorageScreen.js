@@ -1,0 +1,101 @@
+import { useState } from "react";
+import {
+  AppText,
+  EmptyCard,
+  FilterChips,
+  HeroCard,
+  ListRow,
+  QueryBoundary,
+  RowGroup,
+  Screen,
+  ScreenScrollView,
+  Section,
+} from "../../components/index.js";
+import {
+  RECENT_MONTH_COUNT,
+  useRemovePhotosAction,
+  useStorageUsage,
+} from "../../features/backup/index.js";
+import { formatByteCount } from "../../helpers/bytes.js";
+import { formatMonth, getYear } from "../../helpers/dates.js";
+import { formatNumber, sumBy } from "../../helpers/numbers.js";
+import { formatCount, joinDetails } from "../../helpers/text.js";
+import { useToday } from "../../services/hooks/useClock.js";
+
+const describeMonth = ({ photoCount, archivedCount }) =>
+  joinDetails(
+    photoCount > archivedCount && formatCount(photoCount - archivedCount, "photo"),
+    archivedCount > 0 && `${formatNumber(archivedCount)} moved to a ZIP`,
+  );
+
+const StorageScreen = () => {
+  const today = useToday();
+  const [selectedYear, setSelectedYear] = useState(getYear(today));
+  const query = useStorageUsage(selectedYear);
+  const removeAction = useRemovePhotosAction();
+
+  const renderUsage = ({ year, years, months, receipts, recordBytes, freeBytes }) => (
+    <ScreenScrollView>
+      {years.length > 1 && (
+        <FilterChips
+          label="Year"
+          options={years.map((value) => ({ value, label: String(value) }))}
+          value={selectedYear}
+          onChange={setSelectedYear}
+        />
+      )}
+      <HeroCard
+        label={`Photos and receipts from ${year}`}
+        figure={formatByteCount(sumBy([...months, receipts], ({ byteCount }) => byteCount))}
+        detail={`${formatByteCount(freeBytes)} free on this phone`}
+      />
+      <Section title="Job photos">
+        {months.length === 0 ? (
+          <EmptyCard message={`No job in ${year} has photos.`} />
+        ) : (
+          <>
+            <AppText variant="secondary" color="textMuted">
+              Once a month is {RECENT_MONTH_COUNT} months old, tap it to save its photos as a ZIP
+              and free their space.
+            </AppText>
+            <RowGroup>
+              {months.map((month) => (
+                <ListRow
+                  key={month.monthKey}
+                  title={formatMonth(`${month.monthKey}-01`)}
+                  subtitle={describeMonth(month)}
+                  value={formatByteCount(month.byteCount)}
+                  onPress={month.removableCount > 0 ? () => removeAction.run(month) : undefined}
+                />
+              ))}
+            </RowGroup>
+          </>
+        )}
+      </Section>
+      <Section title="Always kept">
+        <RowGroup>
+          <ListRow
+            icon="receipt"
+            title={`Receipts from ${year}`}
+            subtitle={formatCount(receipts.fileCount, "image")}
+            value={formatByteCount(receipts.byteCount)}
+          />
+          <ListRow
+            icon="server"
+            title="Records"
+            subtitle="All years"
+            value={formatByteCount(recordBytes)}
+          />
+        </RowGroup>
+      </Section>
+    </ScreenScrollView>
+  );
+
+  return (
+    <Screen title="Storage">
+      <QueryBoundary query={query}>{renderUsage}</QueryBoundary>
+    </Screen>
+  );
+};
+
+export default StorageScreen;
