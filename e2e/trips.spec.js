@@ -1,4 +1,4 @@
-import { createAppJob } from "../dev/testing/jobFixtures.js";
+import { createAppJob, toTestInstant } from "../dev/testing/jobFixtures.js";
 import { TEST_TRIP } from "../dev/testing/tripFixtures.js";
 import { expect, test } from "./support/test.js";
 
@@ -128,6 +128,34 @@ test("one tap describes the drive to the day's job, and another the drive back",
   ).toEqual([
     { origin: "12 Palm Ln", destination: "418 Maple Ct", jobId },
     { origin: "418 Maple Ct", destination: "12 Palm Ln", jobId },
+  ]);
+});
+
+test("Directions offers to start the trip, and starting the job saves it", async ({ app }) => {
+  await app.launch();
+  const jobIds = [
+    await createAppJob(app),
+    await createAppJob(app, { address: "9 Oak St", startAt: toTestInstant("16:00") }),
+  ];
+  const driveToJob = async (miles) => {
+    await app.tap(/^Directions/);
+    await app.page.getByRole("dialog").getByRole("button", { name: "Start trip" }).click();
+    await app.callService("location.driveMiles", miles);
+    await app.tap("Start job");
+    await app.tap("Finish trip");
+  };
+
+  await driveToJob(2);
+  await app.tap("Back");
+  await app.navigate("JobDetail", { jobId: jobIds[1] });
+  await driveToJob(1);
+
+  expect(await app.callService("linking.listOpenedUrls")).toHaveLength(2);
+  expect(
+    await app.queryRows("SELECT jobId, destination, miles FROM trips ORDER BY createdAt"),
+  ).toEqual([
+    { jobId: jobIds[0], destination: "418 Maple Ct", miles: 2 },
+    { jobId: jobIds[1], destination: "9 Oak St", miles: 1 },
   ]);
 });
 

@@ -21,6 +21,7 @@ const mileage = {
       (app) => app.callApi("missingTripApi.updateSettings", { commutePolicy: "include" }),
     ],
     "missing-trips-menu": [ROUTES.MISSING_TRIPS, {}, "More actions"],
+    "trip-offer-dialog": [ROUTES.TODAY, {}, /^Directions/],
     taxes: [ROUTES.TAX_EXPORT],
     "set-aside-sheet": [ROUTES.TAX_EXPORT, {}, "Change"],
     "vehicle-sheet": [ROUTES.TAX_EXPORT, {}, /^Year-end odometer/],

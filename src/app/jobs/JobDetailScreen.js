@@ -23,6 +23,7 @@ import { JobPhotosSection } from "../../features/photos/index.js";
 import { JobProblemsSection } from "../../features/problems/index.js";
 import { RecurrenceSummary, RecurrenceChecklistButton } from "../../features/recurrence/index.js";
 import { JobSignOffSection } from "../../features/signOff/index.js";
+import { useTripOffers } from "../../features/trips/index.js";
 import ROUTES from "../../routes/routeNames.js";
 import JobCostsSection from "./JobCostsSection.js";
 import JobDocumentsSection from "./JobDocumentsSection.js";
@@ -38,6 +39,7 @@ const JobDetail = ({ storedJob }) => {
   const job = { ...storedJob, checklistItems: items };
   const isOpen = isOpenJob(job);
   const openMenu = useJobMenu(job);
+  const { offerTripStart } = useTripOffers(job.id, job.status);
   const openReport = () =>
     navigation.navigate(ROUTES.DOCUMENT_PREVIEW, { type: "report", id: job.id });
   // Not derived from the status: a checklist tap that starts the job must not move the list.
@@ -60,6 +62,7 @@ const JobDetail = ({ storedJob }) => {
         <Card gap={8} style={styles.topCard}>
           <JobClientDetails
             job={job}
+            confirmDirections={offerTripStart}
             isExpanded={isExpanded}
             onToggle={() => setIsExpanded(!isExpanded)}
           >

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { Button, HeroCard, Row, useAction } from "../../components/index.js";
 import { ContactButtons } from "../../features/contact/index.js";
 import { findFeaturedJob, jobApi } from "../../features/jobs/index.js";
+import { useTripOffers } from "../../features/trips/index.js";
 import { formatRelativeDate, formatTime } from "../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
 import ROUTES from "../../routes/routeNames.js";
@@ -10,11 +11,13 @@ import { useCurrentMinute, useToday } from "../../services/hooks/useClock.js";
 
 const FeaturedJobHero = ({ job, caption }) => {
   const navigation = useNavigation();
+  const { offerTripStart, offerTripFinish } = useTripOffers(job.id);
   const isStarted = job.status === "in_progress";
   const { address } = job;
   const openAction = useAction(async (services) => {
     if (!isStarted) await jobApi.startJob(services, job.id);
     navigation.navigate(ROUTES.JOB_DETAIL, { jobId: job.id });
+    if (!isStarted) await offerTripFinish();
   });
 
   return (
@@ -30,6 +33,7 @@ const FeaturedJobHero = ({ job, caption }) => {
         />
         <ContactButtons
           variant="hero"
+          confirmDirections={offerTripStart}
           clientName={job.clientName}
           phone={job.clientPhone}
           address={address}

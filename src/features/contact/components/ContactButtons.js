@@ -16,7 +16,9 @@ const listContactActions = ({ clientName, phone, email, address }, businessName)
       icon: "navigate",
       title: "Directions",
       label: `Directions to ${clientName}`,
-      openApp: (services) => contactApi.openDirections(services, address),
+      openApp: async (services, confirmDirections) =>
+        (await confirmDirections?.(services)) !== false &&
+        contactApi.openDirections(services, address),
     },
     phone && {
       icon: "chatbubble",
@@ -43,14 +45,14 @@ const listContactActions = ({ clientName, phone, email, address }, businessName)
  * A button for each contact detail that is present; null when there is none. The "hero" variant,
  * for a HeroCard, has icons only and no email button.
  */
-const ContactButtons = ({ variant = "card", email, ...contact }) => {
+const ContactButtons = ({ variant = "card", email, confirmDirections, ...contact }) => {
   const styles = useStyles();
   const isHero = variant === "hero";
   const actions = listContactActions(
     { ...contact, email: isHero ? null : email },
     useProfile().name,
   );
-  const { run } = useAction((services, action) => action.openApp(services));
+  const { run } = useAction((services, action) => action.openApp(services, confirmDirections));
 
   if (actions.length === 0) return null;
   return (

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { AppText, Icon, IconBox, RecordCard, Row } from "../../../components/index.js";
 import { formatShortDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
+import { useToday } from "../../../services/hooks/useClock.js";
 import { EXPENSE_CATEGORIES } from "../constants.js";
 
 const ReceiptBadge = () => (
@@ -14,13 +15,14 @@ const ReceiptBadge = () => (
 );
 
 const ExpenseCard = ({ expense, onPress }) => {
+  const today = useToday();
   const { label, icon } = EXPENSE_CATEGORIES[expense.category];
   return (
     <RecordCard
       leading={<IconBox icon={icon} />}
       title={expense.vendor ?? label}
       subtitle={joinDetails(
-        formatShortDate(expense.date, expense.date),
+        formatShortDate(expense.date, today),
         expense.vendor && !expense.isCovered && label,
         expense.recurrenceId && "Monthly",
         expense.isCovered

@@ -56,7 +56,7 @@ const ClientRow = ({ job: { client, property }, summary, onPress }) => (
 );
 
 /** Who and where, for the job's top card. `children` are further lines of its expanded form. */
-const JobClientDetails = ({ job, isExpanded, onToggle, children }) => {
+const JobClientDetails = ({ job, isExpanded, onToggle, confirmDirections, children }) => {
   const { openClient } = useRecordNavigation();
   const { address, client, property } = job;
   const accessNotes = [property?.accessNotes, client.notes].filter(Boolean).join("\n");
@@ -93,6 +93,7 @@ const JobClientDetails = ({ job, isExpanded, onToggle, children }) => {
           <DetailLine icon="key-outline" text={accessNotes} color="text" />
           <ContactButtons
             variant="card"
+            confirmDirections={confirmDirections}
             clientName={client.name}
             phone={client.phone}
             email={client.email}

@@ -1,12 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { confirmAction, showDialog, showToast } from "../../../components/index.js";
+import { useEffect, useRef } from "react";
+import { confirmAction, showDialog, showToast, useAction } from "../../../components/index.js";
 import ROUTES from "../../../routes/routeNames.js";
 import tripRecordingApi from "../api/tripRecordingApi.js";
 import { formatDistance } from "../lib/miles.js";
 import useDistanceUnit from "./useDistanceUnit.js";
 
-/** The questions that tie the tracker to a job's Directions and Start. */
-const useTripOffers = (jobId) => {
+/**
+ * The questions that tie the tracker to a job's Directions and Start. With `jobStatus`, the hook
+ * itself offers to finish the trip once the job starts, however that happens.
+ */
+const useTripOffers = (jobId, jobStatus) => {
   const navigation = useNavigation();
   const unit = useDistanceUnit();
 
@@ -32,7 +36,7 @@ const useTripOffers = (jobId) => {
     return false;
   };
 
-  const offerTripFinish = async (services) => {
+  const { run: offerTripFinish } = useAction(async (services) => {
     const recording = await tripRecordingApi.getRecording(services);
     if (recording?.stoppedAt !== null) return;
     const isConfirmed = await confirmAction({
@@ -44,7 +48,14 @@ const useTripOffers = (jobId) => {
     if (!isConfirmed) return;
     if (await tripRecordingApi.finishRecordingAtJob(services, jobId)) showToast("Trip saved");
     else navigation.navigate(ROUTES.TRIP_TRACKER, { shouldStart: false });
-  };
+  });
+
+  const previousStatusRef = useRef(jobStatus);
+  useEffect(() => {
+    const isStarted = jobStatus === "in_progress" || jobStatus === "completed";
+    if (isStarted && previousStatusRef.current === "scheduled") offerTripFinish();
+    previousStatusRef.current = jobStatus;
+  }, [jobStatus, offerTripFinish]);
 
   return { offerTripStart, offerTripFinish };
 };

@@ -5,6 +5,8 @@ import { formatPlainAmount } from "../../../../helpers/money.js";
 const BYTE_ORDER_MARK = "\ufeff";
 // Where the list separator is a semicolon, Excel also starts a cell after each one.
 const FORMULA_START_PATTERN = /(^|;)(?=[" ]*[=+\-@＝＋－＠])/g;
+// After a tab, a spreadsheet reads these digits as text and keeps the zeros. Quotes do not.
+const ZERO_PADDED_PATTERN = /^0\d+$/;
 
 /**
  * User text as a one-line cell that a spreadsheet does not evaluate. Papa Parse's escapeFormulae
@@ -14,7 +16,8 @@ export const escapeText = (text) =>
   (text ?? "")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .trim()
-    .replace(FORMULA_START_PATTERN, "$1'");
+    .replace(FORMULA_START_PATTERN, "$1'")
+    .replace(ZERO_PADDED_PATTERN, "\t$&");
 
 /** UTF-8 bytes. `columns` maps each header to `getCell(record)`; a falsy value omits the column. */
 export const encodeCsv = (columns, records) => {

@@ -24,3 +24,7 @@ test.each(["O'Neil & Sons, Inc.", "A-1 Rentals", "a@example.com", "東京 𠮷"]
   "%s is unchanged",
   (text) => expect(escapeText(text)).toBe(text),
 );
+
+test("only a number with leading zeros is marked as text", () => {
+  expect(["0007", "7", "0", "INV-0007"].map(escapeText)).toEqual(["\t0007", "7", "0", "INV-0007"]);
+});
