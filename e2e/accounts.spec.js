@@ -49,7 +49,7 @@ test("tap budget: one check pays six invoices, and its return reopens them", asy
   await app.tap("Send PDF");
   const { text } = await sharePdf(app);
   expect(text).toMatch(
-    /Returned payment · Check · 6 invoices\s+Jan 8, 2027\s+\$730\.00\s+\$730\.00/,
+    /Returned payment · Check · INV-0001.*0006\s+Jan 8, 2027\s+\$730\.00\s+\$730\.00/,
   );
 });
 
@@ -58,8 +58,9 @@ test("a payment's parts can be unticked and changed, and one edit covers them al
 }) => {
   await openAccount(app, [10_000, 10_000, 10_000]);
   await app.tap("Record payment");
-  await app.fill("Amount", "140");
   await app.tap(/^INV-0001/, "checkbox");
+  await expect(app.getField("Amount")).toHaveValue("200.00");
+  await app.fill("Amount", "140");
   await app.tap("Part for INV-0002: $100.00");
   await app.fill("Part for INV-0002", "120");
   await app.tap("Save payment");
@@ -108,4 +109,19 @@ test("a reminder offers the credit that covers its invoice", async ({ app }) => 
   await app.tap("Send reminder");
   await app.tap("Use the credit");
   await expect(app.getButton("Share receipt")).toBeVisible();
+});
+
+test("a duplicate takes an issue date, and a total of 0.00 asks before it is issued", async ({
+  app,
+}) => {
+  await openAccount(app, [0]);
+  await app.tap(/^INV-0001/);
+  await app.chooseMenuAction("Duplicate invoice");
+  await app.tap("Edit");
+  await app.pickDateTime("Issue date", "2027-01-04");
+  await app.tap("Save draft");
+  await app.tap("Issue");
+  await expect(app.getText("Issue an invoice for $0.00?")).toBeVisible();
+  await app.tap("Issue anyway");
+  await expect(app.getText("Issued Jan 4")).toBeVisible();
 });

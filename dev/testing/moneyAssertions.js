@@ -48,11 +48,20 @@ const expectConsistentPayment = (payment, ownRows, fundingRows) => {
   expect(payment.creditCents * payment.amountCents).toBeGreaterThanOrEqual(0);
 };
 
+export const expectConsistentPayments = ({ payments, paymentAllocations }) => {
+  for (const payment of payments) {
+    expectConsistentPayment(
+      payment,
+      paymentAllocations.filter(({ paymentId }) => paymentId === payment.id),
+      paymentAllocations.filter(({ refundId }) => refundId === payment.id),
+    );
+  }
+};
+
 /** `tables` is the result of readAllTables. */
 export const expectConsistentTables = (tables) => {
   const {
     invoices,
-    payments,
     paymentAllocations,
     invoiceWriteOffs,
 
@@ -67,13 +76,7 @@ export const expectConsistentTables = (tables) => {
       invoiceWriteOffs.filter(({ invoiceId }) => invoiceId === invoice.id),
     );
   }
-  for (const payment of payments) {
-    expectConsistentPayment(
-      payment,
-      paymentAllocations.filter(({ paymentId }) => paymentId === payment.id),
-      paymentAllocations.filter(({ refundId }) => refundId === payment.id),
-    );
-  }
+  expectConsistentPayments(tables);
 
   expect(sumColumn(invoiceStatusCounts, "invoiceCount")).toBe(invoices.length);
   for (const { status, invoiceCount } of invoiceStatusCounts) {

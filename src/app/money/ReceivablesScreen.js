@@ -1,5 +1,12 @@
 import { useCallback } from "react";
-import { EmptyState, PagedList, Screen, Section, useCurrency } from "../../components/index.js";
+import {
+  AppText,
+  EmptyState,
+  PagedList,
+  Screen,
+  Section,
+  useCurrency,
+} from "../../components/index.js";
 import {
   AgeGroupsCard,
   ClientAccountCard,
@@ -25,12 +32,17 @@ const ReceivablesScreen = () => {
         renderItem={renderAccount}
         header={
           groups.length > 0 && (
-            <Section
-              title="Open invoices by age"
-              detail={formatAmount(sumBy(groups, (group) => group.balanceCents))}
-            >
-              <AgeGroupsCard groups={groups} />
-            </Section>
+            <>
+              <Section
+                title="Open invoices by age"
+                detail={formatAmount(sumBy(groups, (group) => group.balanceCents))}
+              >
+                <AgeGroupsCard groups={groups} />
+              </Section>
+              <AppText role="heading" variant="section" color="textMuted">
+                By client
+              </AppText>
+            </>
           )
         }
         emptyState={

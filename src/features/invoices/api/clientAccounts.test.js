@@ -147,6 +147,21 @@ test("refunded credit of a returned check is an untaxed debt, which the next pay
   ]);
 });
 
+test("an edit that adds a later invoice uses credit on that invoice's date", async () => {
+  const firstId = await issueInvoice(10_000);
+  const paymentId = await payClient(20_800, { overpayment: "credit" });
+  setToday("2027-05-03");
+  const allocations = [
+    { invoiceId: firstId },
+    { invoiceId: await issueInvoice(10_000, { taxPct: 8 }) },
+  ];
+  await paymentApi.updatePayment(services, paymentId, { allocations });
+  expect(await listIncome()).toEqual([
+    ["2027-01-07", 20_800, 0, 0],
+    ["2027-05-03", -800, 800, 0],
+  ]);
+});
+
 test("a refund takes the bill with its tax before the tip", async () => {
   const id = await issueInvoice(20_000, { taxPct: 8 });
   await recordTestPayment(services, id, 25_600, { overpayment: "tip" });

@@ -2,9 +2,9 @@ import { toLocalDate } from "../../../helpers/dates.js";
 import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requireClient } from "../../clients/api/clientRows.js";
-import { allocatePayment, listOpenParts } from "../lib/account/allocatePayment.js";
+import { listOpenParts } from "../lib/account/allocatePayment.js";
 import { findById } from "../lib/account/ledger.js";
-import { applyCredit, spreadCredit } from "../lib/account/paymentRules.js";
+import { addPayment, applyCredit, spreadCredit } from "../lib/account/paymentRules.js";
 import { assertRefundsFunded, upsertRefund } from "../lib/account/refundRules.js";
 import { assertNotFuture, paymentSchema } from "../lib/paymentSchema.js";
 import { readAccount, writeAccount } from "./accountStore.js";
@@ -43,7 +43,7 @@ export const insertClientPayment = async (services, transaction, clientId, input
   const account = await readAccount(transaction, { clientId, invoiceIds });
   const parts = chosenParts ?? listOpenParts(account);
   const nextAccount = spreadCredit(
-    allocatePayment(account, payment, { ...values, parts }),
+    addPayment(account, payment, { ...values, parts }),
     values.isCreditUsed ? parts.filter(({ amountCents }) => !amountCents) : [],
     toLocalDate(payment.createdAt),
   );

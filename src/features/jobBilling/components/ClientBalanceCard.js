@@ -5,8 +5,10 @@ import {
   Button,
   Card,
   FieldRow,
+  Icon,
   showToast,
   TextButton,
+  Touchable,
   useAction,
   useCurrency,
   WrappingRow,
@@ -19,7 +21,7 @@ const BalanceFigure = ({ account }) => {
   const { formatAmount } = useCurrency();
   const { balanceCents, invoiceCount, overdueCents, debtCents } = account;
   return (
-    <View>
+    <View style={styles.figure}>
       <AppText variant="secondary" color="textMuted">
         {balanceCents < 0 ? "Has credit of" : "Owes you"}
       </AppText>
@@ -63,7 +65,14 @@ const ClientBalanceCard = ({ clientId, onBillJobs, onOpenStatement }) => {
     <Card>
       {account.hasHistory ? (
         <>
-          <BalanceFigure account={account} />
+          <Touchable
+            accessibilityHint="Lists their invoices and payments"
+            style={styles.figureRow}
+            onPress={() => onOpenStatement(clientId)}
+          >
+            <BalanceFigure account={account} />
+            <Icon name="chevron-forward" size={18} color="textMuted" />
+          </Touchable>
           <FieldRow>
             <Button
               label="Send statement"
@@ -97,4 +106,8 @@ const ClientBalanceCard = ({ clientId, onBillJobs, onOpenStatement }) => {
 
 export default ClientBalanceCard;
 
-const styles = StyleSheet.create({ emptyRow: { marginVertical: -8 } });
+const styles = StyleSheet.create({
+  figureRow: { flexDirection: "row", alignItems: "center" },
+  figure: { flex: 1 },
+  emptyRow: { marginVertical: -8 },
+});

@@ -132,3 +132,13 @@ test("with the app lock on, a reminder names neither the client nor the amount",
   );
   expect(JSON.stringify(await listReconciledNotifications())).not.toMatch(/Maple|\$/);
 });
+
+test("a notification deducts the client's credit, and ends when credit covers what they owe", async () => {
+  const clientId = await createTestClient(services);
+  const paidId = await createIssuedTestInvoice(services, { clientId });
+  await createIssuedTestInvoice(services, { clientId });
+  await recordTestPayment(services, paidId, 25_000, { overpayment: "credit" });
+  expect((await listReconciledNotifications())[0].body).toContain("owes $150.00");
+  await recordTestPayment(services, paidId, 15_000, { overpayment: "credit" });
+  expect(await listReconciledNotifications()).toEqual([]);
+});

@@ -103,3 +103,23 @@ describe("sendReminder", () => {
     expect(services.linking.listOpenedUrls()).toEqual([]);
   });
 });
+
+test("a reminder names every overdue invoice, and asks for nothing that credit covers", async () => {
+  const openSpy = jest.spyOn(services.linking, "openUrl");
+  const clientId = await createTestClient(services);
+  const ids = [];
+  for (const dueDate of ["2027-01-02", "2027-01-04", "2027-01-20", "2027-01-21"]) {
+    ids.push(await createIssuedTestInvoice(services, { clientId, dueDate }));
+  }
+  await recordTestPayment(services, ids[3], 25_000, { overpayment: "credit" });
+  await reminderApi.sendReminder(services, ids[1], "phone");
+  expect(decodeURIComponent(openSpy.mock.calls[0][0])).toContain(
+    "INV-0001: $200.00, due Jan 2\nINV-0002: $200.00, due Jan 4\nThe balance, after your $50.00 credit, is $350.00.",
+  );
+  expect((await invoiceApi.getInvoice(services, ids[0])).lastReminderAt).not.toBeNull();
+
+  await recordTestPayment(services, ids[3], 35_000, { overpayment: "credit" });
+  await expect(reminderApi.sendReminder(services, ids[1], "phone")).rejects.toMatchObject({
+    code: "NOTHING_OWED",
+  });
+});

@@ -1,10 +1,10 @@
 import { joinDetails } from "../../../helpers/text.js";
 import { PAYMENT_EVENTS, PAYMENT_METHOD_LABELS } from "../../invoices/constants.js";
 
-/** `{ title, detail?, icon, tone }` of an event of readStatement. */
-const describeStatementEvent = (event, formatAmount) => {
+/** `{ title, detail?, icon, tone }` of an event of readStatement. It names up to `maxNumberCount` invoices. */
+const describeStatementEvent = (event, formatAmount, maxNumberCount = 1) => {
   const { kind, number, invoiceCount, method, amountCents, allocatedCents } = event;
-  const detail = invoiceCount > 1 ? `${invoiceCount} invoices` : number;
+  const detail = invoiceCount > maxNumberCount ? `${invoiceCount} invoices` : number;
   const describeAdjustment = (title, icon) => ({ title, detail, icon, tone: "neutral" });
   switch (kind) {
     case "invoice":

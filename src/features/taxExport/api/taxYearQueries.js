@@ -84,7 +84,8 @@ const RECORD_QUERIES = {
   invoices: `
     SELECT number, issueDate, dueDate, ${INVOICE_CLIENT_SQL}, status, subtotalCents, discountCents,
       taxPct, taxCents, tipCents, totalCents, paidCents, writeOffCents, balanceWriteOffCents,
-      balanceCents, isTaxIncluded, linesJson
+      balanceCents, isTaxIncluded, linesJson,
+      (SELECT creditCents FROM invoiceListItems AS item WHERE item.id = invoices.id) AS creditCents
     FROM invoices WHERE issueDate BETWEEN ? AND ? ORDER BY issueDate, issuedAt, sequenceNo`,
   payments: PAYMENT_RECORDS_SQL,
   expenses: `

@@ -6,6 +6,7 @@ import { buildHowToPaySection } from "./buildInvoiceContent.js";
 import { buildClientFact } from "./formatting.js";
 import { AMOUNT_COLUMN, buildAmountFact, buildAmountRow, formatAmount } from "./pricedContent.js";
 
+const MAX_NUMBER_COUNT = 8;
 const BALANCE_COLUMN = { ...AMOUNT_COLUMN, label: "Balance" };
 
 const buildActivitySection = (statement) => {
@@ -15,7 +16,7 @@ const buildActivitySection = (statement) => {
     isStrong: true,
   });
   const buildEventRow = (event) => {
-    const { title, detail } = describeStatementEvent(event, formatCents);
+    const { title, detail } = describeStatementEvent(event, formatCents, MAX_NUMBER_COUNT);
     const amountText = event.kind === "credit" ? "" : formatCents(event.amountCents);
     return {
       cells: [

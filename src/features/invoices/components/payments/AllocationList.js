@@ -1,4 +1,4 @@
-import { Fragment, useState } from "react";
+import { Fragment, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { Divider, Section, TextButton, useCurrency } from "../../../../components/index.js";
@@ -12,19 +12,35 @@ const ROWS_PER_PAGE = 20;
 
 const readCents = (value) => partAmountSchema.safeParse(value).data ?? null;
 
-/** The `allocations` field: how the typed amount spreads over `parts` after the client's debt. */
-const AllocationList = ({ control, parts, debtCents }) => {
+/**
+ * The `allocations` field: how the amount spreads over `choices.parts` after the client's debt.
+ * Until it is typed, a new payment's amount is the sum of the chosen parts.
+ */
+const AllocationList = ({ form: { control, setValue }, choices, isEdit }) => {
+  const { parts, debtCents, creditCents } = choices;
   const { formatAmount } = useCurrency();
-  const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
-  const [amount, allocations] = useWatch({ control, name: ["amountCents", "allocations"] });
-  const availableCents = readCents(amount) - debtCents;
-  const shares = spreadAmount(
-    availableCents,
-    parts.map((part, index) => ({
-      ...part,
-      amountCents: readCents(allocations[index].amountCents),
-    })),
+  const [rowCount, setRowCount] = useState(
+    Math.min(ROWS_PER_PAGE, parts.findLastIndex(({ amountCents }) => amountCents !== 0) + 1),
   );
+  const [amount, allocations, isCreditUsed] = useWatch({
+    control,
+    name: ["amountCents", "allocations", "isCreditUsed"],
+  });
+  const chosenParts = parts.map((part, index) => ({
+    ...part,
+    amountCents: readCents(allocations[index].amountCents),
+  }));
+  const chosenCents = sumCents(spreadAmount(Infinity, chosenParts)) + debtCents;
+  // Credit goes only to the parts that have no typed amount.
+  const usedCreditCents = isCreditUsed ? creditCents : 0;
+  const defaultCents = Math.max(sumCents(chosenParts) + debtCents, chosenCents - usedCreditCents);
+  const isAmountDerived = !isEdit && typeof amount === "number";
+  useEffect(() => {
+    if (isAmountDerived) setValue("amountCents", defaultCents);
+  }, [isAmountDerived, defaultCents, setValue]);
+
+  const availableCents = readCents(amount) - debtCents;
+  const shares = spreadAmount(availableCents + usedCreditCents, chosenParts);
   const paidCount = shares.filter(({ amountCents }) => amountCents > 0).length;
   const extraCents = availableCents - sumCents(shares);
 

@@ -39,12 +39,7 @@ const PaymentFields = ({ control, amountHint, hasFee = true, isCollapsed = false
           <FieldRow>
             <TextField control={control} name="note" label="Note" placeholder="Optional" />
             {hasFee ? (
-              <OptionalAmountField
-                control={control}
-                name="feeCents"
-                label="Processing fee"
-                placeholder="Optional"
-              />
+              <OptionalAmountField control={control} name="feeCents" label="Processing fee" />
             ) : null}
           </FieldRow>
         </>

@@ -13,7 +13,7 @@ import PaymentFields from "./PaymentFields.js";
 import saveWithOverpaymentChoice from "./saveWithOverpaymentChoice.js";
 
 /**
- * The form of a payment or a refund; see paymentSheets.js. `spread` is `{ parts, debtCents }` of
+ * The form of a payment or a refund; see paymentSheets.js. `spread` is the result of
  * listPaymentChoices, `switchField` the props of a SwitchField, and `changedDates` the earlier
  * dates that saving can change. `onSave(input)` calls the API.
  */
@@ -58,7 +58,7 @@ const PaymentSheet = (props) => {
         isCollapsed={Boolean(spread) && !isEdit}
       >
         {switchField ? <SwitchField control={control} {...switchField} /> : null}
-        {spread ? <AllocationList control={control} {...spread} /> : null}
+        {spread ? <AllocationList form={form} choices={spread} isEdit={isEdit} /> : null}
       </PaymentFields>
     </FormSheet>
   );

@@ -57,7 +57,7 @@ export const showClientPaymentSheet = async (services, clientId) => {
       method: choices.suggestedMethod,
       isCreditUsed,
     },
-    spread: parts.length > 0 ? { parts, debtCents } : null,
+    spread: parts.length > 0 ? choices : null,
     switchField: isCreditUsed && {
       name: "isCreditUsed",
       label: `Also use their ${formatMoney(creditCents, currency)} credit`,
@@ -119,7 +119,7 @@ export const showEditPaymentSheet = async (services, paymentId) => {
     isEdit: true,
     isRefund,
     subtitle: payment.clientName,
-    amountHint: !isRefund && describeDebt(debtCents, currency),
+    amountHint: debtCents > 0 && `${formatMoney(debtCents, currency)} of it went to a refund.`,
     defaultValues: {
       amountCents,
       method,

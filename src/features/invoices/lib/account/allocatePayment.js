@@ -9,7 +9,6 @@ import {
   addAllocation,
   computeCreditCents,
   computePayableCents,
-  coverDebts,
   findById,
   sumCents,
   upsertRecord,
@@ -83,20 +82,20 @@ const assertTipWithinLimit = ({ totalCents }, tipCents) => {
   });
 };
 
+// An edit that pays an invoice made after the payment uses credit, on that invoice's issue date.
+const getCreditDate = ({ invoice, creditDate, sequenceNo }, { paidDate, createdAt }) => {
+  const isLater = invoice.issuedAt > createdAt && invoice.issueDate > paidDate;
+  return sequenceNo === undefined && isLater ? invoice.issueDate : creditDate;
+};
+
 /**
- * Adds `payment`, which has no allocations, and allocates it to the client's debt and then to
- * `parts`: `[{ invoiceId, amountCents?, maxCents?, creditDate?, sequenceNo? }]`. A part with a
- * `creditDate` is a use of credit on that date. When more than `allowedCreditCents` is left,
- * `overpayment` must be "credit" or "tip".
+ * Allocates the credit of `payment` to `parts`: `[{ invoiceId, amountCents?, maxCents? }]`. A part
+ * that replaces an allocation has its `sequenceNo`, and its `creditDate` if that was a use of credit.
+ * When more than `allowedCreditCents` is left, `overpayment` must be "credit" or "tip".
  */
-export const allocatePayment = (previousAccount, payment, options) => {
-  const { parts: chosenParts, isSpread, overpayment, allowedCreditCents = 0 } = options;
+export const allocatePayment = (account, payment, options) => {
+  const { parts: chosenParts, isEdit, isSpread, overpayment, allowedCreditCents = 0 } = options;
   const { id: paymentId, paidDate } = payment;
-  const account = coverDebts(
-    upsertRecord(previousAccount, "payments", payment),
-    [payment],
-    paidDate,
-  );
   const availableCents = computeCreditCents(account, payment);
   const allParts = [...chosenParts, ...(isSpread ? listOpenParts(account, chosenParts) : [])];
   const parts = spreadAmount(availableCents, resolveParts(account, allParts, availableCents));
@@ -120,11 +119,12 @@ export const allocatePayment = (previousAccount, payment, options) => {
   return parts.reduce(
     (nextAccount, part) => {
       const addedTipCents = part === tipPart ? tipCents : 0;
+      const creditDate = isEdit && getCreditDate(part, payment);
       return addAllocation(nextAccount, {
         paymentId,
         invoiceId: part.invoiceId,
-        kind: part.creditDate ? "credit" : "payment",
-        date: getMaxDate(paidDate, part.creditDate),
+        kind: creditDate ? "credit" : "payment",
+        date: getMaxDate(paidDate, creditDate),
         sequenceNo: part.sequenceNo,
         amountCents: part.amountCents + addedTipCents,
         addedTipCents,

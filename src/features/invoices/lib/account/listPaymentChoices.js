@@ -11,7 +11,8 @@ import spreadAmount from "./spreadAmount.js";
 /**
  * The invoices that a payment can pay, as `parts` for spreadAmount, with the client's `debtCents`
  * and `creditCents`. Given a stored `payment`, the parts reproduce its allocations: a part is 0 if
- * it pays none, and null wherever spreading gives the same amount.
+ * it pays none, and null wherever spreading gives the same amount. `debtCents` is then what it
+ * gave to refunds.
  */
 const listPaymentChoices = (currentAccount, payment) => {
   const allocations = listAllocations(currentAccount, "paymentId", payment?.id);
@@ -39,7 +40,7 @@ const listPaymentChoices = (currentAccount, payment) => {
     part.paidCents < part.maxCents ? { ...part, amountCents: part.paidCents } : part;
   return {
     parts: isReproduced ? parts : parts.map(fixAmount),
-    debtCents: sumCredit(-1),
+    debtCents: payment ? sumCents(allocations.filter((row) => row.refundId)) : sumCredit(-1),
     creditCents: sumCredit(1),
   };
 };

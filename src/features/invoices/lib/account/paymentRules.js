@@ -7,6 +7,7 @@ import {
   addAllocation,
   allocateCredit,
   computePayableCents,
+  coverDebts,
   findById,
   listAllocations,
   removeAllocations,
@@ -16,6 +17,14 @@ import {
 import { sumRefundedTipCents } from "./refundRules.js";
 
 // Each function takes an account and returns the next one for settleAccount, or throws.
+
+/** Adds `payment`, which covers the client's debt first. `options` are those of allocatePayment. */
+export const addPayment = (account, payment, options) =>
+  allocatePayment(
+    coverDebts(upsertRecord(account, "payments", payment), [payment], payment.paidDate),
+    payment,
+    options,
+  );
 
 /** Removes a payment or a refund. */
 export const removePayment = (account, { id }) => ({
@@ -40,28 +49,30 @@ const listCurrentParts = (account, payment) => {
 };
 
 /** Replaces the payment with the id of `payment`. A new amount or `allocations` allocates it again. */
-export const editPayment = (account, payment, { allocations, ...options }) => {
-  const previousPayment = findById(account.payments, payment.id);
+export const editPayment = (previousAccount, payment, { allocations, ...options }) => {
+  const previousPayment = findById(previousAccount.payments, payment.id);
   const isOwn = ({ paymentId }) => paymentId === payment.id;
+  const moveAllocation = (row) => {
+    const date = getMaxDate(payment.paidDate, row.kind !== "payment" && row.date);
+    return isOwn(row) && date !== row.date ? { ...row, date } : row;
+  };
+  const account = {
+    ...upsertRecord(previousAccount, "payments", payment),
+    allocations: previousAccount.allocations.map(moveAllocation),
+  };
+  if (!allocations && payment.amountCents === previousPayment.amountCents) return account;
 
-  if (!allocations && payment.amountCents === previousPayment.amountCents) {
-    const moveAllocation = (row) => {
-      const date = getMaxDate(payment.paidDate, row.kind !== "payment" && row.date);
-      return isOwn(row) && date !== row.date ? { ...row, date } : row;
-    };
-    return {
-      ...upsertRecord(account, "payments", payment),
-      allocations: account.allocations.map(moveAllocation),
-    };
-  }
-
+  // The refunds that it funds stay funded, unless it is now too small for them.
+  const fundedCents = sumCents(account.allocations.filter((row) => isOwn(row) && row.refundId));
+  const isReplaced = (row) => isOwn(row) && (row.invoiceId || fundedCents > payment.amountCents);
   const currentParts = listCurrentParts(account, payment);
   const chosenParts = allocations?.map((part) => ({
     ...currentParts.find(({ invoiceId }) => invoiceId === part.invoiceId),
     ...part,
   }));
-  return allocatePayment(removeAllocations(account, isOwn), payment, {
+  return allocatePayment(removeAllocations(account, isReplaced), payment, {
     ...options,
+    isEdit: true,
     parts: chosenParts ?? currentParts,
     allowedCreditCents: previousPayment.creditCents,
   });

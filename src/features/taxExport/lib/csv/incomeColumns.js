@@ -25,9 +25,9 @@ export const buildInvoiceColumns = ({ region }) => ({
   [region.taxLabel]: createAmountColumn("taxCents"),
   Tip: createAmountColumn("tipCents"),
   Total: createAmountColumn("totalCents"),
-  "Paid to date": createAmountColumn("paidCents"),
+  "Paid to date": ({ paidCents, creditCents }) => formatPlainAmount(paidCents + creditCents),
   "Written off": createAmountColumn("writeOffCents"),
-  Balance: createAmountColumn("balanceCents"),
+  Balance: ({ balanceCents, creditCents }) => formatPlainAmount(balanceCents - creditCents),
 });
 
 const formatNote = ({ kind, paymentCents, paidDate, note }) =>
