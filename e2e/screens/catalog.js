@@ -1,6 +1,7 @@
 import backupScenarios from "./backupScenarios.js";
 import accountScenarios from "./accountScenarios.js";
 import clientScenarios from "./clientScenarios.js";
+import billingScenarios from "./billingScenarios.js";
 import emptyScenarios from "./emptyScenarios.js";
 import longTextScenarios from "./longTextScenarios.js";
 import mileageScenarios from "./mileageScenarios.js";
@@ -20,6 +21,7 @@ const SCENARIOS = {
   ...onSiteScenarios,
   ...moneyScenarios,
   ...accountScenarios,
+  ...billingScenarios,
   ...mileageScenarios,
   ...backupScenarios,
   ...longTextScenarios,

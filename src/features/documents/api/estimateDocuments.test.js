@@ -42,7 +42,9 @@ test("an unsigned estimate prices each option, and a signed one shows what was c
   expect(unsignedText).toMatch(
     /Choose one .*Wash and seal 2,400 sq ft \$0\.175 \$420\.00 .*Add if you like/,
   );
-  expect(unsignedText).toContain("With Full restore $704.00 Add Gutters +$99.00");
+  expect(unsignedText).toContain(
+    "With Full restore Subtotal $640.00 · Sales tax (10%) $64.00 $704.00 Add Gutters +$99.00",
+  );
   expect(unsignedText).toContain("Valid until February 1, 2027");
 
   await signTestEstimate(services, id, [1, 3]);

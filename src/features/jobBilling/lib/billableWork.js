@@ -1,4 +1,4 @@
-import dayjs from "dayjs";
+import { formatShortDate } from "../../../helpers/dates.js";
 import { AGREED_STATUSES } from "../../estimates/lib/estimateRules.js";
 import { formatJobTitle } from "../../jobs/lib/jobText.js";
 import { computeTotals, getPricing } from "../../pricing/lib/computeTotals.js";
@@ -27,7 +27,7 @@ export const getWorkPriceCents = (item) => item.subtotalCents - item.discountCen
 const describeJob = (job, hasAddress) => {
   const street = hasAddress && !job.propertyName && job.address?.split(/[,\n]/)[0].trim();
   const title = [formatJobTitle(job), street].filter(Boolean).join(", ");
-  return `${title} (${dayjs(job.startAt).format("MMM D, YYYY")})`;
+  return `${title} (${formatShortDate(job.startAt)})`;
 };
 
 /** The work of a signed estimate. `jobDescription` goes under its first line. */

@@ -46,31 +46,6 @@ const buildLineSections = (estimate) =>
       }))
     : [buildLinesSection({ ...estimate, lines: listChosenLines(estimate.lines) })];
 
-// The whole total with each choice, and what each add-on adds to it, after the discount and tax.
-const buildOptionTotalsSection = (estimate) => {
-  const computeTotalCents = (option) =>
-    computeEstimateTotals({
-      ...estimate,
-      lines: estimate.lines.map((line) => ({ ...line, isSelected: line === option })),
-    }).totalCents;
-  const buildRow = (option) => {
-    const { title } = splitDescription(option.description);
-    const totalCents = computeTotalCents(option);
-    return option.optionType === "choice"
-      ? { cells: [`With ${title}`, formatAmount(estimate, totalCents)], isStrong: true }
-      : { cells: [`Add ${title}`, `+${formatAmount(estimate, totalCents - computeTotalCents())}`] };
-  };
-  return {
-    type: "table",
-    heading: "Your total",
-    isKeptTogether: true,
-    columns: [{ label: "Option" }, { ...AMOUNT_COLUMN, label: "Total" }],
-    rows: groupLinesByOption(estimate.lines).flatMap(({ optionType, lines }) =>
-      optionType ? lines.map(buildRow) : [],
-    ),
-  };
-};
-
 const listDepositRows = ({ depositCents, depositType, depositValue, totalCents }) =>
   depositCents === 0
     ? []
@@ -82,15 +57,59 @@ const listDepositRows = ({ depositCents, depositType, depositValue, totalCents }
         { label: "Remaining after deposit", amountCents: totalCents - depositCents },
       ];
 
+const formatRows = (estimate, rows) =>
+  rows.map(({ label, amountCents }) => buildAmountRow(estimate, label, amountCents));
+
 const buildTotalsSection = (estimate) => {
   const totalRows = buildTotalRows(estimate);
   return {
     type: "totals",
     rows: totalRows.slice(0, -1),
     highlight: { ...totalRows.at(-1), label: getTotalLabel(estimate) },
-    trailingRows: [...listDepositRows(estimate), ...listPriceChangeRows(estimate)].map(
-      ({ label, amountCents }) => buildAmountRow(estimate, label, amountCents),
-    ),
+    trailingRows: formatRows(estimate, [
+      ...listDepositRows(estimate),
+      ...listPriceChangeRows(estimate),
+    ]),
+  };
+};
+
+// The whole total with each choice, and what each add-on adds to it, after the discount and tax.
+const buildOptionTotalsSection = (estimate) => {
+  const priceWithOption = (option) => {
+    const lines = estimate.lines.map((line) => ({ ...line, isSelected: line === option }));
+    return { ...estimate, ...computeEstimateTotals({ ...estimate, lines }) };
+  };
+  const getTitle = (option) => splitDescription(option.description).title;
+  const listOptions = (type) => estimate.lines.filter(({ optionType }) => optionType === type);
+
+  const buildTotalRow = (choice) => {
+    const pricedEstimate = priceWithOption(choice);
+    const subtotalRows = buildTotalRows(pricedEstimate).slice(0, -1);
+    const detail = [
+      subtotalRows.length > 1 ? subtotalRows : [],
+      formatRows(estimate, listDepositRows(pricedEstimate).slice(0, 1)),
+      formatRows(estimate, listPriceChangeRows(pricedEstimate)),
+    ]
+      .map((rows) => joinDetails(...rows.map(({ label, amount }) => `${label} ${amount}`)))
+      .filter(Boolean)
+      .join("\n");
+    const label = choice ? `With ${getTitle(choice)}` : "Without add-ons";
+    return { cells: [label, formatAmount(estimate, pricedEstimate.totalCents)], detail };
+  };
+  const buildAddOnRow = (addOn) => {
+    const addedCents = priceWithOption(addOn).totalCents - priceWithOption().totalCents;
+    return { cells: [`Add ${getTitle(addOn)}`, `+${formatAmount(estimate, addedCents)}`] };
+  };
+  const choiceRows = listOptions("choice").map(buildTotalRow);
+  return {
+    type: "table",
+    heading: "Your total",
+    isKeptTogether: true,
+    columns: [{ label: "Option" }, { ...AMOUNT_COLUMN, label: "Total" }],
+    rows: [
+      ...(choiceRows.length > 0 ? choiceRows : [buildTotalRow()]),
+      ...listOptions("addOn").map(buildAddOnRow),
+    ],
   };
 };
 
@@ -139,7 +158,9 @@ const buildEstimateContent = (estimate, profile, photos) => {
         label: "Date",
         value: formatLongDate(estimate.createdAt),
         detail: [
-          validUntilDate && `Valid until ${formatLongDate(validUntilDate)}`,
+          validUntilDate &&
+            !isEstimateSigned(estimate) &&
+            `Valid until\n${formatLongDate(validUntilDate)}`,
           estimate.revisedNumber && `Replaces ${estimate.revisedNumber}`,
         ]
           .filter(Boolean)
@@ -150,8 +171,7 @@ const buildEstimateContent = (estimate, profile, photos) => {
     ].filter(Boolean),
     sections: [
       ...buildLineSections(estimate),
-      buildTotalsSection(estimate),
-      hasOpenOptions(estimate) && buildOptionTotalsSection(estimate),
+      hasOpenOptions(estimate) ? buildOptionTotalsSection(estimate) : buildTotalsSection(estimate),
       isDepositDue && { ...buildHowToPaySection(profile), heading: "How to pay the deposit" },
       buildPhotosSection(photos),
       ...buildTextSections(estimate),
