@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { AppText, QueryBoundary, TextButton, useCurrency } from "../../components/index.js";
 import {
   computeEstimateTotals,
@@ -61,12 +62,17 @@ const EstimateSignature = ({ storedEstimate }) => {
       <AppText variant="figure" isTabular maxFontSizeMultiplier={1.2}>
         {formatAmount(estimate.totalCents)}
       </AppText>
-      <AppText variant="bodyStrong" isCentered numberOfLines={2}>
-        {describeScope(estimate)}
-      </AppText>
       {needsReview(storedEstimate) ? (
-        <TextButton label="Review again" onPress={() => setIsReviewing(true)} />
-      ) : null}
+        <TextButton
+          label="Review again"
+          onPress={() => setIsReviewing(true)}
+          style={styles.reviewButton}
+        />
+      ) : (
+        <AppText variant="label" isCentered numberOfLines={2}>
+          {describeScope(estimate)}
+        </AppText>
+      )}
     </SignatureScreen>
   );
 };
@@ -78,3 +84,5 @@ const EstimateSignatureScreen = ({ route }) => (
 );
 
 export default EstimateSignatureScreen;
+
+const styles = StyleSheet.create({ reviewButton: { marginVertical: -10 } });

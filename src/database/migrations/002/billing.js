@@ -35,6 +35,7 @@ const indexesSql = `
   CREATE UNIQUE INDEX liveBilledSources ON billedSources (sourceId, sourceType) WHERE isLive;
   CREATE INDEX voidBilledSources ON billedSources (sourceId) WHERE NOT isLive;
   CREATE INDEX billedSourcesByInvoice ON billedSources (invoiceId);
+  CREATE INDEX estimateJobExclusionsByEstimate ON estimateJobExclusions (estimateId);
   CREATE INDEX cancelledInvoicedJobs ON jobs (id) WHERE status = 'cancelled' AND isInvoiced = 1;
 
   ${buildTriggerSql("insert", "INSERT", "NEW", "1")}

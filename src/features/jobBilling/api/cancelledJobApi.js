@@ -4,8 +4,8 @@ import { voidInvoiceRow } from "../../invoices/api/invoiceRows.js";
 
 const cancelledJobApi = {
   /**
-   * The invoices that bill the signed estimate of a cancelled job. A settled one is listed only
-   * while it holds money for a job that was still ahead.
+   * The invoices of cancelled jobs that hold a payment or bill a signed estimate. A settled one is
+   * listed only while it holds money for a job that was still ahead.
    */
   listInvoices: ({ database, clock }) =>
     database.getAll(
@@ -13,7 +13,8 @@ const cancelledJobApi = {
        FROM jobs INDEXED BY cancelledInvoicedJobs
          CROSS JOIN invoices ON invoices.id = ${buildLiveInvoiceIdSql("jobs.id")}
        WHERE jobs.status = 'cancelled' AND isInvoiced = 1 AND +jobId = jobs.id
-         AND EXISTS (SELECT 1 FROM estimates WHERE jobId = jobs.id AND isInvoiced AND NOT isChangeOrder)
+         AND (paidCents > 0 OR EXISTS (
+           SELECT 1 FROM estimates WHERE jobId = jobs.id AND isInvoiced AND NOT isChangeOrder))
          AND (balanceCents > 0 OR (paidCents > 0 AND writeOffCents = 0 AND endAt > ?))`,
       [toInstant(toLocalDate(clock.getNow()))],
     ),

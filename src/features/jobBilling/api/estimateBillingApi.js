@@ -45,8 +45,9 @@ const readEstimateContext = (executor, { id, jobId, isChangeOrder, revisedEstima
          AS replacedInvoiceNumber,
        (SELECT number FROM billedSources CROSS JOIN invoices ON id = invoiceId
         WHERE sourceId = ? AND NOT isLive ORDER BY billedSources.rowid DESC) AS voidInvoiceNumber,
-       EXISTS (SELECT 1 FROM photos WHERE estimateId = ?) AS hasPhotos`,
-    [revisedEstimateId, id, isChangeOrder ? null : jobId, revisedEstimateId, id, id],
+       EXISTS (SELECT 1 FROM photos WHERE estimateId = ?) AS hasPhotos,
+       EXISTS (SELECT 1 FROM estimateJobExclusions WHERE estimateId = ?) AS hasJobExclusions`,
+    [revisedEstimateId, id, isChangeOrder ? null : jobId, revisedEstimateId, id, id, id],
   );
 
 const estimateBillingApi = {
@@ -94,6 +95,12 @@ const estimateBillingApi = {
         "INSERT OR IGNORE INTO estimateJobExclusions SELECT ?, value FROM json_each(?)",
         [id, JSON.stringify(jobIds)],
       ),
+    ),
+
+  /** Undoes excludeJobs. */
+  clearJobExclusions: ({ database }, id) =>
+    database.runTransaction((transaction) =>
+      transaction.run("DELETE FROM estimateJobExclusions WHERE estimateId = ?", [id]),
     ),
 
   /** Resolves to the id of the draft invoice. A repeated call resolves to the same invoice. */

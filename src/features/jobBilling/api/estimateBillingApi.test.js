@@ -228,6 +228,8 @@ test("a job that was scheduled separately is offered its client's signed estimat
   expect(await listLinkableIds(otherJobId)).toEqual([paidId]);
   await estimateBillingApi.excludeJobs(services, paidId);
   expect(await listLinkableIds(otherJobId)).toEqual([]);
+  await estimateBillingApi.clearJobExclusions(services, paidId);
+  expect(await listLinkableIds(otherJobId)).toEqual([paidId]);
   await createSignedEstimate();
   expect(await listLinkableIds(jobId)).toEqual([]);
 });

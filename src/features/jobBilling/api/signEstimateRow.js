@@ -9,7 +9,7 @@ import {
 import { copyEstimatePhotos } from "../../photos/api/photoRows.js";
 import { readCurrentParties } from "../../pricing/api/parties.js";
 import { selectOptions } from "../../pricing/lib/lineOptions.js";
-import { buildEstimateWork } from "../lib/billableWork.js";
+import { buildEstimateWork, getWorkPriceCents } from "../lib/billableWork.js";
 import { readEstimateWork, readJobBilling } from "./billableWorkRows.js";
 import replaceBilledWork from "./replaceBilledWork.js";
 
@@ -35,7 +35,7 @@ export const readPriceChange = async (executor, { jobId, isChangeOrder, revisedE
 // A job has one base charge, so signing a new one supersedes its others too.
 const supersedeEstimates = async (transaction, { id, jobId, isChangeOrder, revisedEstimateId }) => {
   const estimates = await transaction.getAll(
-    `SELECT id, notes, discountCents FROM estimates
+    `SELECT id, notes, subtotalCents, discountCents FROM estimates
      WHERE (id = ? OR (jobId = ? AND NOT isChangeOrder)) AND signedAt IS NOT NULL AND NOT isSuperseded
      ORDER BY signedAt DESC`,
     [revisedEstimateId, isChangeOrder ? null : jobId],
@@ -49,6 +49,15 @@ const supersedeEstimates = async (transaction, { id, jobId, isChangeOrder, revis
     );
   }
   return estimates;
+};
+
+// A one-off job that took its price from an estimate shows the price of that estimate's revision.
+const updateScheduledPrice = async (transaction, estimate, [replacedEstimate]) => {
+  if (!replacedEstimate || estimate.isChangeOrder) return;
+  await transaction.run(
+    "UPDATE jobs SET priceCents = ? WHERE id = ? AND priceCents = ? AND recurrenceId IS NULL",
+    [getWorkPriceCents(estimate), estimate.jobId, getWorkPriceCents(replacedEstimate)],
+  );
 };
 
 /** Accepts an estimate with the options at `selectedIndexes`, and stores what the client saw. */
@@ -87,6 +96,7 @@ export const signEstimateRow = async (
   const item =
     (await readEstimateWork(transaction, signedEstimate)) ?? buildEstimateWork(signedEstimate);
   await replaceBilledWork(services, transaction, item, replacedEstimates);
-  if (estimate.jobId)
-    await copyEstimatePhotos(services, transaction, id, { jobId: estimate.jobId });
+  if (!estimate.jobId) return;
+  await updateScheduledPrice(transaction, signedEstimate, replacedEstimates);
+  await copyEstimatePhotos(services, transaction, id, { jobId: estimate.jobId });
 };

@@ -156,6 +156,18 @@ describe("a signed revision", () => {
     expect(await jobBillingApi.countBillableJobs(services, clientId)).toBe(0);
   });
 
+  test.each([
+    [100_000, 120_000],
+    [40_000, 40_000],
+  ])("takes a job priced at %i cents to %i", async (priceCents, expectedCents) => {
+    const jobId = await createJob(priceCents);
+    await signRevision(await signEstimate(100_000, { jobId }), 120_000);
+    expect(await jobBillingApi.getJobBilling(services, jobId)).toMatchObject({
+      priceCents: expectedCents,
+      agreedCents: 120_000,
+    });
+  });
+
   test("rewrites a draft in place, and its amount off goes with the old lines", async () => {
     const estimateId = await signEstimate(100_000, { discountType: "amount", discountValue: 5000 });
     const invoiceId = await estimateBillingApi.convertEstimate(services, estimateId);

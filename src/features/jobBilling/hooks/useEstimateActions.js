@@ -91,6 +91,13 @@ const useEstimateActions = (estimate) => {
           icon: "close-circle",
           onPress: () => estimateApi.declineEstimate(services, estimateId),
         },
+        estimate.hasJobExclusions &&
+          !estimate.jobId && {
+            label: "Undo “Not this job”",
+            subtitle: "This client's jobs offer to link it again",
+            icon: "link",
+            onPress: () => estimateBillingApi.clearJobExclusions(services, estimateId),
+          },
         { label: "Duplicate", icon: "copy", onPress: duplicateEstimate },
         !isEstimateSigned(estimate) && {
           label: "Delete estimate",

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { Card } from "../../../components/index.js";
+import { describeCountedOptions } from "../lib/lineOptions.js";
 import LineRow from "./LineRow.js";
 import TotalRows from "./TotalRows.js";
 
@@ -9,7 +10,11 @@ const LineItemsCard = ({ document }) => (
     {document.lines.map((line, index) => (
       <LineRow key={index} line={line} hasTaxNote={document.taxPct > 0} />
     ))}
-    <TotalRows document={document} style={styles.totals} />
+    <TotalRows
+      document={document}
+      note={document.signedAt ? null : describeCountedOptions(document.lines)}
+      style={styles.totals}
+    />
   </Card>
 );
 

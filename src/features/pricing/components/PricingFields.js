@@ -19,7 +19,7 @@ const LiveTotals = ({ control }) => {
         <Banner tone="warning" message="This discount takes off the whole subtotal." />
       )}
       <Divider />
-      <TotalRows document={totals} />
+      <TotalRows document={totals} note={totals.optionsNote} />
     </>
   );
 };

@@ -5,13 +5,14 @@ import { IconButton, Row, TextField } from "../../../components/index.js";
 import { MINUTES_PER_HOUR } from "../lib/computeTotals.js";
 import { createQuantityParser, formatPlainQuantity } from "../lib/lineSchema.js";
 
-// On a 320 px screen, longer text needs the width that the buttons take.
-const MAX_STEPPED_TEXT_LENGTH = 4;
+// On a 320 px screen, more digits need the width that the buttons take.
+const MAX_STEPPED_DIGIT_COUNT = 3;
 
 /** The `qty` field, as text, with buttons that step it by one unit or one hour. */
 const QuantityField = ({ form, decimalSeparator }) => {
   const text = useWatch({ control: form.control, name: "qty" });
-  const hasButtons = text.length * PixelRatio.getFontScale() <= MAX_STEPPED_TEXT_LENGTH;
+  const digitCount = text.replace(/[.,:]/, "").length;
+  const hasButtons = digitCount * PixelRatio.getFontScale() <= MAX_STEPPED_DIGIT_COUNT;
 
   const stepQuantity = (step) => {
     const parseQuantity = createQuantityParser(decimalSeparator);

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { AmountRow } from "../../../components/index.js";
+import { AmountRow, AppText } from "../../../components/index.js";
 import { getTaxRegion, useProfile } from "../../profile/index.js";
 import { listTotalRows } from "../lib/totalRows.js";
 
-const TotalRows = ({ document, style }) => {
+const TotalRows = ({ document, note, style }) => {
   const profile = useProfile();
   const { taxLabel } = getTaxRegion(document.parties?.business ?? profile);
   const rows = listTotalRows(document, taxLabel);
@@ -12,6 +12,11 @@ const TotalRows = ({ document, style }) => {
       {rows.map((row) => (
         <AmountRow key={row.label} {...row} isEmphasized={row === rows.at(-1)} />
       ))}
+      {note ? (
+        <AppText variant="secondary" color="textMuted">
+          {note}
+        </AppText>
+      ) : null}
     </View>
   );
 };

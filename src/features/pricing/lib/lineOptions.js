@@ -59,3 +59,11 @@ export const groupLinesByOption = (lines) =>
       lines: lines.filter((line) => line.optionType === group.optionType),
     }))
     .filter((group) => group.lines.length > 0);
+
+/** Says which options an unsigned estimate's total counts, or returns null when it has none. */
+export const describeCountedOptions = (lines) => {
+  if (!hasOptions(lines)) return null;
+  return lines.some((line) => line.isSelected)
+    ? "With the options chosen last time. The client can change them."
+    : "The lowest total. The client picks options before signing.";
+};

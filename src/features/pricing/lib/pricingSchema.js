@@ -13,7 +13,7 @@ import {
   rejectField,
 } from "../../../helpers/validation.js";
 import { computeTotals } from "./computeTotals.js";
-import { listChosenLines } from "./lineOptions.js";
+import { describeCountedOptions, listChosenLines } from "./lineOptions.js";
 import { createLineSchema } from "./lineSchema.js";
 
 export const MAX_LINE_COUNT_MESSAGE = `The limit is ${MAX_DOCUMENT_LINE_COUNT} lines.`;
@@ -81,5 +81,5 @@ export const computeFormTotals = (values) => {
     taxPct: percentageSchema.safeParse(taxPct).data ?? 0,
     tipCents: optionalAmountSchema.safeParse(tipCents).data ?? 0,
   };
-  return { ...pricing, ...computeTotals(pricing) };
+  return { ...pricing, ...computeTotals(pricing), optionsNote: describeCountedOptions(lines) };
 };

@@ -1,4 +1,4 @@
-import { formatLongDate } from "../../../../helpers/dates.js";
+import { formatLongDate, formatShortDate } from "../../../../helpers/dates.js";
 import { joinDetails } from "../../../../helpers/text.js";
 import {
   computeEstimateTotals,
@@ -116,11 +116,12 @@ const buildOptionTotalsSection = (estimate) => {
 const buildPhotosSection = (photos) => ({
   type: "gallery",
   heading: "Photos",
-  photos: photos.map(({ sharedFile, width, height, role, caption }) => ({
+  photos: photos.map(({ sharedFile, width, height, role, takenAt, caption }) => ({
     file: sharedFile,
     width,
     height,
     role,
+    time: formatShortDate(takenAt),
     caption,
     placeholder: "Photo unavailable",
   })),

@@ -23,6 +23,7 @@ export const buildInvoiceColumns = ({ region }) => ({
     formatPlainAmount(computeTaxableCents({ ...invoice, lines: JSON.parse(invoice.linesJson) })),
   [`${region.taxLabel} %`]: ({ taxPct }) => taxPct,
   [region.taxLabel]: createAmountColumn("taxCents"),
+  "Prices include tax": ({ isTaxIncluded }) => (isTaxIncluded ? "Yes" : "No"),
   Tip: createAmountColumn("tipCents"),
   Total: createAmountColumn("totalCents"),
   "Paid to date": ({ paidCents, creditCents }) => formatPlainAmount(paidCents + creditCents),
