@@ -83,14 +83,13 @@ const estimateApi = {
   /** Opens a ready text, or an email for a client with no phone. `estimate` is a row of that list. */
   followUpEstimate: async (services, estimate) => {
     const { database, clock } = services;
-    const { phone, email } = await requireClient(database, estimate.clientId);
+    const client = await requireClient(database, estimate.clientId);
     const message = buildFollowUpMessage(
       estimate,
       await readProfile(database),
       toLocalDate(clock.getNow()),
     );
-    if (phone) await contactApi.openTextMessage(services, phone, message.body);
-    else await contactApi.openEmail(services, email, message);
+    await contactApi.openMessage(services, client, client.phone ? "phone" : "email", message);
     await database.runTransaction((transaction) =>
       transaction.updateRow("estimates", estimate.id, { followedUpAt: clock.getNow() }),
     );
