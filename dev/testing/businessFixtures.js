@@ -9,6 +9,7 @@ import profileApi from "../../src/features/profile/api/profileApi.js";
 import savedItemApi from "../../src/features/savedItems/api/savedItemApi.js";
 import signOffApi from "../../src/features/signOff/api/signOffApi.js";
 import templateApi from "../../src/features/templates/api/templateApi.js";
+import vehicleApi from "../../src/features/vehicle/api/vehicleApi.js";
 import { createTestClient } from "./clientFixtures.js";
 import { createSignedTestEstimate } from "./estimateFixtures.js";
 import { createTestExpense } from "./expenseFixtures.js";
@@ -79,6 +80,7 @@ export const createTestBusiness = async (services) => {
   await estimateBillingApi.excludeJobs(services, estimateId);
   await recordUndoneWriteOff(services, invoiceId);
   await exportHistoryApi.recordExport(services, 2025, {});
+  await vehicleApi.saveVehicleYear(services, 2027, { startMiles: 41_200 });
   await createTestTrip(services, { jobId, miles: 12.3 });
   await createTestExpense(services, {
     jobId,
@@ -88,7 +90,6 @@ export const createTestBusiness = async (services) => {
   const createdAt = services.clock.getNow();
   const rowsByTable = {
     timeEntries: { id: "hour", jobId, startedAt: createdAt - 3_600_000, endedAt: createdAt },
-    odometerReadings: { year: 2027, startMiles: 41_200 },
   };
   await services.database.runTransaction(async (transaction) => {
     for (const [table, row] of Object.entries(rowsByTable)) await transaction.insertRow(table, row);

@@ -54,6 +54,17 @@ test("a deleted or moved month does not return, and turning the repeat off ends 
   expect(await listDatesOn("2027-12-31")).toHaveLength(2);
 });
 
+test("a clock that is wrong in either direction leaves no trace once it is corrected", async () => {
+  await createTestExpense(services, { isMonthly: true });
+  await updateExpense((await generateOn("2027-02-20"))[1], { amountCents: 5_000 });
+  for (const wrongDate of ["2028-03-20", "2026-03-20"]) {
+    await generateOn(wrongDate);
+    expect(
+      (await generateOn("2027-03-20")).map(({ date, amountCents }) => `${date} ${amountCents}`),
+    ).toEqual(["2027-01-07 4250", "2027-02-07 5000", "2027-03-07 5000"]);
+  }
+});
+
 test("deleting its only expense ends a recurrence", async () => {
   await expenseApi.deleteExpense(services, await createTestExpense(services, { isMonthly: true }));
   expect(await listDatesOn("2027-06-01")).toEqual([]);

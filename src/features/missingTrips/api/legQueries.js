@@ -1,5 +1,6 @@
 import {
   addDays,
+  getDayBounds,
   MS_PER_DAY,
   MS_PER_MINUTE,
   toInstant,
@@ -112,13 +113,19 @@ export const readMissingLegs = async (executor, dateRange) => {
   );
 };
 
-/** The proposed leg to a completed job, or null when it needs none. */
-export const readJobLeg = async (executor, jobId) => {
+/** The proposed leg to a completed job, if any, and the drive back after the day's last job. */
+export const readJobLegs = async (executor, jobId) => {
   const workedAt = await executor.getValue(`SELECT ${WORKED_AT_SQL} FROM jobs WHERE id = ?`, [
     jobId,
   ]);
-  if (workedAt === null) return null;
+  if (workedAt === null) return [];
   const date = toLocalDate(workedAt);
   const legs = await readMissingLegs(executor, [date, date]);
-  return legs.find(({ isReturn, jobIds }) => !isReturn && jobIds.includes(jobId)) ?? null;
+  const openJobCount = await executor.getValue(
+    "SELECT count(*) FROM jobs WHERE status IN ('scheduled', 'in_progress') AND startAt >= ? AND startAt < ?",
+    getDayBounds(date),
+  );
+  return legs.filter(
+    ({ isReturn, jobIds }) => jobIds.includes(jobId) && !(isReturn && openJobCount > 0),
+  );
 };

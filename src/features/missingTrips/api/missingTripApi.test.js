@@ -12,7 +12,7 @@ import jobApi from "../../jobs/api/jobApi.js";
 import tripApi from "../../trips/api/tripApi.js";
 import { RETURN_PURPOSE } from "../../trips/constants.js";
 import { sumLegs } from "../lib/legTotals.js";
-import { KNOWN_MILES_SQL, readJobLeg } from "./legQueries.js";
+import { KNOWN_MILES_SQL, readJobLegs } from "./legQueries.js";
 import missingTripApi from "./missingTripApi.js";
 
 const DATE = "2026-12-31";
@@ -43,7 +43,9 @@ test("a day is one route in job order, and jobs at one address share a leg", asy
   expect(formatLegs(legs)).toBe("Shop>A A>B B>Shop");
   expect(sumLegs(legs).jobCount).toBe(3);
   expect(await listLegs(2027)).toEqual([]);
-  expect(await readJobLeg(services.database, jobIds[2])).toEqual(legs[1]);
+  expect(formatLegs(await readJobLegs(services.database, jobIds[2]))).toBe("A>B B>Shop");
+  await createTestJob(services, { clientId, startAt: toTestInstant("20:00", DATE) });
+  expect(formatLegs(await readJobLegs(services.database, jobIds[2]))).toBe("A>B");
 });
 
 test.each([

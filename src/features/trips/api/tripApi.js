@@ -1,4 +1,4 @@
-import { getDayBounds } from "../../../helpers/dates.js";
+import { getDayBounds, toLocalDate } from "../../../helpers/dates.js";
 import { requireRecord } from "../../../helpers/errors.js";
 import { toSingleLine } from "../../../helpers/text.js";
 import jobApi from "../../jobs/api/jobApi.js";
@@ -21,6 +21,27 @@ const monthlyQueries = createMonthlyQueries({
 const readBusinessAddress = async (database) =>
   toSingleLine(await database.getValue("SELECT address FROM businessProfile"));
 
+const SELECT_JOBS_SQL = `SELECT title, ${JOB_ADDRESS_SQL} AS address, name AS clientName
+  FROM jobs CROSS JOIN clients ON clients.id = clientId`;
+
+/**
+ * Where the day's last trip ended, or the business. A recording starts at a job that was completed
+ * since then, although the drive to that job was not logged.
+ */
+const readDefaultOrigin = async (database, date, startedAt) => {
+  const lastTrip = await database.getFirst(
+    "SELECT destination, createdAt FROM trips WHERE date = ? ORDER BY createdAt DESC LIMIT 1",
+    [date],
+  );
+  const lastJob = await database.getFirst(
+    `${SELECT_JOBS_SQL} WHERE startAt >= ? AND startAt < ? AND completedAt BETWEEN ? AND ?
+     ORDER BY completedAt DESC LIMIT 1`,
+    [...getDayBounds(date), lastTrip?.createdAt ?? 0, startedAt],
+  );
+  if (lastJob) return buildJobTripValues(lastJob).destination;
+  return lastTrip ? toSingleLine(lastTrip.destination) : readBusinessAddress(database);
+};
+
 const tripApi = {
   listTrips: monthlyQueries.listRows,
   listJobTrips: monthlyQueries.listJobRows,
@@ -29,18 +50,10 @@ const tripApi = {
   getTrip: ({ database }, id) =>
     database.getFirst(`SELECT * FROM ${VALUED_TRIPS_SQL} WHERE id = ?`, [id]),
 
-  /** The likely fields of a new trip. It starts where the day's last one ended, or at the business. */
-  getTripDefaults: async ({ database }, { date, jobId }) => {
-    const lastTrip = await database.getFirst(
-      "SELECT destination FROM trips WHERE date = ? ORDER BY createdAt DESC LIMIT 1",
-      [date],
-    );
-    const origin = lastTrip ? lastTrip.destination : await readBusinessAddress(database);
-    const job = await database.getFirst(
-      `SELECT title, ${JOB_ADDRESS_SQL} AS address, name AS clientName
-       FROM jobs JOIN clients ON clients.id = clientId WHERE jobs.id = ?`,
-      [jobId],
-    );
+  /** The likely fields of a new trip on `date`, or of a recording from `startedAt`. */
+  getTripDefaults: async ({ database }, { startedAt, date = toLocalDate(startedAt), jobId }) => {
+    const origin = await readDefaultOrigin(database, date, startedAt);
+    const job = await database.getFirst(`${SELECT_JOBS_SQL} WHERE jobs.id = ?`, [jobId]);
     if (!job) return { date, origin };
     const { destination, purpose } = buildJobTripValues(job);
     // When the last trip ended at this job, the new one leaves it.

@@ -1,4 +1,8 @@
-import { createTestJob, deleteTestJob } from "../../../../dev/testing/jobFixtures.js";
+import {
+  createCompletedTestJob,
+  createTestJob,
+  deleteTestJob,
+} from "../../../../dev/testing/jobFixtures.js";
 import { TEST_DATE } from "../../../../dev/testing/testData.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import { createTestTrip, TEST_TRIP } from "../../../../dev/testing/tripFixtures.js";
@@ -76,6 +80,14 @@ test("only the day's first trip starts at the business address", async () => {
 
   await createTestTrip(services, { date: TEST_DATE, destination: null });
   expect(await getDefaults()).toMatchObject({ origin: null });
+});
+
+test("a recording starts at the job just completed, and a trip added by hand does not", async () => {
+  const services = await createTestServices({ profile: { address: "12 Palm Ln" } });
+  await createCompletedTestJob(services);
+  const getOrigin = async (trip) => (await tripApi.getTripDefaults(services, trip)).origin;
+  expect(await getOrigin({ startedAt: services.clock.getNow() })).toBe("418 Maple Ct");
+  expect(await getOrigin({ date: TEST_DATE })).toBe("12 Palm Ln");
 });
 
 test("deleting a job only unlinks its trips", async () => {

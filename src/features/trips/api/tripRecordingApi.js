@@ -1,4 +1,3 @@
-import { toLocalDate } from "../../../helpers/dates.js";
 import { requireJob } from "../../jobs/api/jobRows.js";
 import { roundMiles } from "../lib/miles.js";
 import { INITIAL_ODOMETER } from "../lib/odometer.js";
@@ -47,14 +46,16 @@ const tripRecordingApi = {
   },
 
   /** Whether Directions to the job offers to record the drive. */
-  getIsStartOffered: async (services, jobId) =>
-    !getRecordingSession(services).isActive &&
-    !isAccessBlocked(await services.location.getAccess()) &&
-    services.database.getValue(
+  getIsStartOffered: async (services, jobId) => {
+    const recording = await tripRecordingApi.getRecording(services);
+    if (recording?.isActive && isDriveToJob(recording, jobId)) return false;
+    if (isAccessBlocked(await services.location.getAccess())) return false;
+    return services.database.getValue(
       `SELECT isMissingTripCheckEnabled AND status IN ('scheduled', 'in_progress') AS isOffered
        FROM businessProfile, jobs WHERE jobs.id = ?`,
       [jobId],
-    ),
+    );
+  },
 
   /**
    * Resolves to false when location is denied or off. A recording of the same drive goes on, and
@@ -96,7 +97,11 @@ const tripRecordingApi = {
   saveDraft: ({ database }, { jobId, miles, ...fields }) => {
     const draftJson = JSON.stringify(typeof miles === "number" ? fields : { ...fields, miles });
     return database.runTransaction(
-      (transaction) => transaction.updateRow("tripRecording", 1, { jobId, draftJson }),
+      (transaction) =>
+        transaction.run(
+          "UPDATE tripRecording SET jobId = ?, draftJson = ? WHERE stoppedAt IS NOT NULL",
+          [jobId, draftJson],
+        ),
       { isSilent: true },
     );
   },
@@ -112,8 +117,10 @@ const tripRecordingApi = {
     await setRecordingJob(services, jobId);
     const miles = roundMiles(recording.miles, await readDistanceUnit(services.database));
     if (miles === 0 || recording.gapStartAt !== null) return null;
-    const date = toLocalDate(recording.startedAt);
-    const defaults = await tripApi.getTripDefaults(services, { date, jobId });
+    const defaults = await tripApi.getTripDefaults(services, {
+      startedAt: recording.startedAt,
+      jobId,
+    });
     return tripRecordingApi.saveRecording(services, { ...defaults, miles });
   },
 
