@@ -35,7 +35,7 @@ const notifications = {
   createChannel: async () => {
     if (Platform.OS !== "android") return;
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: "Invoice reminders",
+      name: "Invoice and tax reminders",
       importance: Notifications.AndroidImportance.DEFAULT,
     });
   },
