@@ -1,7 +1,20 @@
-import { MS_PER_DAY } from "../../src/helpers/dates.js";
+import { MS_PER_DAY, toInstant } from "../../src/helpers/dates.js";
+import decodeEventDates from "../../src/services/decodeEventDates.js";
 
 const MAX_SEARCH_RANGE_MS = 4 * 365 * MS_PER_DAY;
 const INITIAL_STATE = { nextId: 2, calendars: [{ id: "1", title: "Personal" }], events: [] };
+
+// The instants that each platform reports for a stay, an all-day event that ends on `endDate`.
+const ALL_DAY_ENCODERS = {
+  ios: ({ startDate, endDate }) => ({
+    startAt: toInstant(startDate),
+    endAt: toInstant(endDate) - 1000,
+  }),
+  android: ({ startDate, endDate }) => ({
+    startAt: Date.parse(startDate),
+    endAt: Date.parse(endDate),
+  }),
+};
 
 /** Wherever iOS and Android differ, it has the stricter behavior. */
 const createFakeCalendar = ({ deviceState, permissions }) => {
@@ -45,21 +58,37 @@ const createFakeCalendar = ({ deviceState, permissions }) => {
     updateState({ events: getState().events.filter((event) => event.calendarId !== calendarId) });
   };
 
+  const getAllDayPlatform = () => getState().allDayPlatform ?? "android";
+  const listEvents = (calendarId, minStartAt, maxInstant) => {
+    if (findRecord("calendars", calendarId)?.isHidden) return [];
+    const maxEndAt = Math.min(maxInstant, minStartAt + MAX_SEARCH_RANGE_MS);
+    return getState()
+      .events.filter((event) => event.calendarId === calendarId)
+      .map((event) =>
+        event.isAllDay ? { ...event, ...ALL_DAY_ENCODERS[getAllDayPlatform()](event) } : event,
+      )
+      .filter(({ startAt, endAt }) => startAt >= minStartAt && endAt <= maxEndAt);
+  };
+
   const protectedMethods = {
+    listAllCalendars: () =>
+      getState().calendars.map((calendar) => ({
+        sourceName: calendar.isReadOnly ? "Subscribed" : "On this phone",
+        isReadOnly: false,
+        isHidden: false,
+        ...calendar,
+      })),
     listCalendars: () => getState().calendars.map(({ id, title }) => ({ id, title })),
     createCalendar: (title) => insertRecord("calendars", { title }),
     unhideCalendar: (calendarId) => updateRecord("calendars", calendarId, { isHidden: false }),
     deleteCalendar,
-    listEvents: (calendarId, fromInstant, toInstant) => {
-      if (findRecord("calendars", calendarId)?.isHidden) return [];
-      const maxEndAt = Math.min(toInstant, fromInstant + MAX_SEARCH_RANGE_MS);
-      return getState().events.filter(
-        (event) =>
-          event.calendarId === calendarId &&
-          event.startAt >= fromInstant &&
-          event.endAt <= maxEndAt,
-      );
-    },
+    listEvents,
+    listDatedEvents: (...args) =>
+      listEvents(...args).map(({ id, title, ...event }) => ({
+        id,
+        title,
+        ...decodeEventDates(event, getAllDayPlatform()),
+      })),
     getEvent: (eventId) => findRecord("events", eventId) ?? null,
     createEvent: (calendarId, event) => {
       requireRecord("calendars", calendarId);
@@ -87,6 +116,13 @@ const createFakeCalendar = ({ deviceState, permissions }) => {
     deleteEventAsUser: deleteEvent,
     deleteCalendarAsUser: deleteCalendar,
     hideCalendarAsUser: (calendarId) => updateRecord("calendars", calendarId, { isHidden: true }),
+    subscribeAsUser: (title) => insertRecord("calendars", { title, isReadOnly: true }),
+
+    // What a host's platform does to a subscribed calendar. A stay is `{ title, startDate, endDate }`.
+    addStayAsHost: (calendarId, stay) =>
+      insertRecord("events", { ...stay, calendarId, isAllDay: true }),
+    updateStayAsHost: (eventId, changes) => updateRecord("events", eventId, changes),
+    setAllDayPlatform: (allDayPlatform) => updateState({ allDayPlatform }),
   };
 };
 

@@ -9,6 +9,7 @@ import { updateProfileRow } from "../../src/features/profile/api/profileRows.js"
 import { insertDueJobs } from "../../src/features/recurrence/api/generateJobs.js";
 import { toLocalDate } from "../../src/helpers/dates.js";
 import createAccountRecords from "./createAccountRecords.js";
+import addScheduleSamples from "./addScheduleSamples.js";
 import { DATA_SETS } from "./dataSets.js";
 import { writeSampleMedia } from "./images/sampleMedia.js";
 import insertSampleRows from "./insertSampleRows.js";
@@ -43,6 +44,7 @@ const sampleDataApi = {
       await insertDueJobs(services, transaction);
     });
     Object.assign(result.ids, await createAccountRecords(services));
+    Object.assign(result.ids, await addScheduleSamples(services));
     await addMissingChecksums(services, () => {});
     const now = services.clock.getNow();
     // The daily copy would otherwise start in the middle of a benchmark.

@@ -47,6 +47,8 @@ test.each(["demo", "month"])(
     );
 
     const expectedData = await readBusinessData(services);
+    // A restore clears calendar ids.
+    expectedData.calendarFeeds[0].calendarId = null;
     const { uri } = await backupApi.createBackup(services);
     await backupApi.restoreBackup(services, await backupApi.openBackup(services, uri));
     expect(await readBusinessData(services)).toEqual(expectedData);

@@ -7,6 +7,7 @@ import longTextScenarios from "./longTextScenarios.js";
 import mileageScenarios from "./mileageScenarios.js";
 import moneyScenarios from "./moneyScenarios.js";
 import onSiteScenarios from "./onSiteScenarios.js";
+import scheduleScenarios from "./scheduleScenarios.js";
 import workScenarios from "./workScenarios.js";
 
 /**
@@ -19,6 +20,7 @@ const SCENARIOS = {
   ...workScenarios,
   ...clientScenarios,
   ...onSiteScenarios,
+  ...scheduleScenarios,
   ...moneyScenarios,
   ...accountScenarios,
   ...billingScenarios,

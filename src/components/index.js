@@ -41,6 +41,7 @@ export { default as ScreenScrollView } from "./layout/ScreenScrollView.js";
 export { default as Section } from "./layout/Section.js";
 export { default as useLayoutSize } from "./layout/useLayoutSize.js";
 export { default as WrappingRow } from "./layout/WrappingRow.js";
+export { default as CheckboxRow } from "./lists/CheckboxRow.js";
 export { default as Chip } from "./lists/Chip.js";
 export { default as FilterChips } from "./lists/FilterChips.js";
 export { default as ListRow } from "./lists/ListRow.js";

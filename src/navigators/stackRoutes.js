@@ -114,6 +114,22 @@ const STACK_ROUTES = {
     options: CANVAS_OPTIONS,
   },
 
+  [ROUTES.MULTI_DATE_JOB_FORM]: {
+    getComponent: () => require("../app/schedule/MultiDateJobFormScreen.js").default,
+  },
+  [ROUTES.TIME_OFF]: { getComponent: () => require("../app/schedule/TimeOffScreen.js").default },
+  [ROUTES.MESSAGE_TEMPLATES]: {
+    getComponent: () => require("../app/schedule/MessageTemplatesScreen.js").default,
+  },
+  [ROUTES.PROPERTY_DETAIL]: {
+    getComponent: () => require("../app/properties/PropertyDetailScreen.js").default,
+  },
+  [ROUTES.PROPERTY_FORM]: {
+    getComponent: () => require("../app/properties/PropertyFormScreen.js").default,
+  },
+  [ROUTES.CALENDAR_FEED]: {
+    getComponent: () => require("../app/properties/CalendarFeedScreen.js").default,
+  },
   [ROUTES.JOB_FORM]: { getComponent: () => require("../app/schedule/JobFormScreen.js").default },
 
   [ROUTES.SEARCH]: { getComponent: () => require("../app/search/SearchScreen.js").default },

@@ -9,6 +9,8 @@ const useRecordNavigation = () => {
     () => ({
       openClient: (clientId) => navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId }),
       openJob: (jobId) => navigation.navigate(ROUTES.JOB_DETAIL, { jobId }),
+      openProperty: (propertyId) => navigation.navigate(ROUTES.PROPERTY_DETAIL, { propertyId }),
+      openTimeOff: (timeOffPeriodId) => navigation.navigate(ROUTES.TIME_OFF, { timeOffPeriodId }),
       openInvoice: (invoiceId) => navigation.navigate(ROUTES.INVOICE_DETAIL, { invoiceId }),
       openPayment: (paymentId) => navigation.navigate(ROUTES.PAYMENT_DETAIL, { paymentId }),
       openStatement: (clientId) => navigation.navigate(ROUTES.STATEMENT, { clientId }),

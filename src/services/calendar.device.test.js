@@ -89,3 +89,28 @@ test("reports only the platform's not-found error as a missing event", async () 
   nativeModule.getEventByIdAsync = () => Promise.reject(new Error("permission denied"));
   await expect(calendar.getEvent("9")).rejects.toThrow("permission denied");
 });
+
+test("lists the calendars of every account, with those that Android hides marked", async () => {
+  const source = { name: "Subscribed" };
+  nativeModule.getCalendarsAsync = async () => [
+    { id: "1", title: "Airbnb", source, allowsModifications: false },
+    { id: "2", title: "Home", source, allowsModifications: true, isVisible: true, isSynced: false },
+  ];
+  expect(await calendar.listAllCalendars()).toEqual([
+    { id: "1", title: "Airbnb", sourceName: "Subscribed", isReadOnly: true, isHidden: false },
+    { id: "2", title: "Home", sourceName: "Subscribed", isReadOnly: false, isHidden: true },
+  ]);
+});
+
+test("an all-day event ends on the day after its last, as each platform reports it", async () => {
+  const [startDate, endDate] = Platform.select({
+    ios: [new Date(2027, 0, 8), new Date(2027, 0, 9, 23, 59, 59)],
+    android: [new Date("2027-01-08"), new Date("2027-01-10")],
+  }).map((date) => date.toISOString());
+  nativeModule.getEventsAsync = async () => [
+    { id: "9", calendarId: "3", allDay: true, startDate, endDate },
+  ];
+  expect(await calendar.listDatedEvents("3", 0, EVENT.endAt)).toEqual([
+    { id: "9", title: "", startDate: "2027-01-08", endDate: "2027-01-10" },
+  ]);
+});

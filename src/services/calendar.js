@@ -1,6 +1,7 @@
 import * as Calendar from "expo-calendar/legacy";
 import { Platform } from "react-native";
 import lightTheme from "../assets/theme/lightTheme.js";
+import decodeEventDates from "./decodeEventDates.js";
 
 const ANDROID_ACCOUNT_NAME = "Doneslip";
 const ANDROID_CALENDAR_DETAILS = {
@@ -46,6 +47,19 @@ const decodeEvent = (event) => ({
   endAt: Date.parse(event.endDate),
 });
 
+// iOS searches at most four years, and every calendar when `calendarId` is missing. Android omits
+// events that cross a bound, and all events of a calendar that the user has hidden.
+const listEvents = async (calendarId, fromInstant, toInstant) =>
+  (await Calendar.getEventsAsync([calendarId], new Date(fromInstant), new Date(toInstant))).filter(
+    (event) => event.calendarId === calendarId,
+  );
+
+const decodeDatedEvent = (event) => ({
+  id: event.id,
+  title: event.title ?? "",
+  ...decodeEventDates({ ...decodeEvent(event), isAllDay: event.allDay }, Platform.OS),
+});
+
 /** An event is `{ id, calendarId, title, location, notes, startAt, endAt }`. */
 const calendar = {
   hasPermission: async () => (await Calendar.getCalendarPermissionsAsync()).granted,
@@ -59,6 +73,19 @@ const calendar = {
     (await listCalendars())
       .filter(({ source }) => Platform.OS === "ios" || source.name === ANDROID_ACCOUNT_NAME)
       .map(({ id, title }) => ({ id, title })),
+
+  /** Resolves to `[{ id, title, sourceName, isReadOnly, isHidden }]`, of every account. */
+  listAllCalendars: async () =>
+    (await listCalendars()).map(
+      ({ id, title, source, allowsModifications, isVisible, isSynced }) => ({
+        id,
+        title: title ?? source.name,
+        sourceName: source.name,
+        isReadOnly: !allowsModifications,
+        // Only Android has these two.
+        isHidden: isVisible === false || isSynced === false,
+      }),
+    ),
 
   /** Resolves to the id. */
   createCalendar: async (title) =>
@@ -77,14 +104,10 @@ const calendar = {
   /** Also deletes its events. Rejects for a missing calendar. */
   deleteCalendar: (calendarId) => Calendar.deleteCalendarAsync(calendarId),
 
-  /**
-   * iOS searches at most four years, and every calendar when `calendarId` is missing. Android omits
-   * events that cross a bound, and all events of a calendar that the user has hidden.
-   */
-  listEvents: async (calendarId, fromInstant, toInstant) =>
-    (await Calendar.getEventsAsync([calendarId], new Date(fromInstant), new Date(toInstant)))
-      .filter((event) => event.calendarId === calendarId)
-      .map(decodeEvent),
+  listEvents: async (...args) => (await listEvents(...args)).map(decodeEvent),
+
+  /** Like listEvents, as `{ id, title, startDate, endDate }`: see decodeEventDates. */
+  listDatedEvents: async (...args) => (await listEvents(...args)).map(decodeDatedEvent),
 
   /** Resolves to null for a missing event. */
   getEvent: async (eventId) => {

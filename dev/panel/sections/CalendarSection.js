@@ -27,9 +27,12 @@ const CalendarEvents = ({ calendar, id, title }) => {
 const CalendarSection = ({ deviceServices: { calendar, backgroundTasks, appState } }) => (
   <fieldset>
     <legend>Calendar and background task</legend>
-    {calendar.getState().calendars.map(({ id, title }) => (
-      <CalendarEvents key={id} calendar={calendar} id={id} title={title} />
-    ))}
+    {calendar
+      .getState()
+      .calendars.filter(({ isReadOnly }) => !isReadOnly)
+      .map(({ id, title }) => (
+        <CalendarEvents key={id} calendar={calendar} id={id} title={title} />
+      ))}
     <button onClick={() => appState.setState("active")}>Return to the app</button>
     <button onClick={backgroundTasks.runRegisteredTasks}>Run background task</button>
   </fieldset>

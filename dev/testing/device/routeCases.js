@@ -42,6 +42,12 @@ export const ROUTE_CASES = {
   [ROUTES.JOB_LIST]: createCase("Gutter clean", "clientId"),
   [ROUTES.TEMPLATES]: createCase("Driveway"),
   [ROUTES.TEMPLATE_EDITOR]: createCase("Save template"),
+  [ROUTES.MULTI_DATE_JOB_FORM]: createCase("Tap each day", "propertyId"),
+  [ROUTES.TIME_OFF]: createCase(/^1 visit skipped/, "timeOffPeriodId"),
+  [ROUTES.MESSAGE_TEMPLATES]: createCase("Running late"),
+  [ROUTES.PROPERTY_DETAIL]: createCase("Door 4411", "propertyId"),
+  [ROUTES.PROPERTY_FORM]: createCase("Save property", "propertyId"),
+  [ROUTES.CALENDAR_FEED]: createCase("Subscribe on this phone", "propertyId"),
   [ROUTES.JOB_FORM]: createCase(/A&B/, "clientId"),
   [ROUTES.JOB_PHOTOS]: createCase("007", "jobId"),
   [ROUTES.CAMERA]: {

@@ -19,6 +19,7 @@ import {
 import { RebookRuleRow } from "../../features/retention/index.js";
 import { ClientBalanceCard } from "../../features/jobBilling/index.js";
 import { ClientJobsSection } from "../../features/jobs/index.js";
+import { ClientPropertiesSection } from "../../features/properties/index.js";
 import ROUTES from "../../routes/routeNames.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
 import ClientDocumentSections from "./ClientDocumentSections.js";
@@ -43,6 +44,14 @@ const ClientDetail = ({ client, counts }) => {
       actions: [
         { ...createRouteAction("Edit client", ROUTES.CLIENT_FORM), icon: "create" },
         { label: "Merge with another client", icon: "git-merge", onPress: mergeAction.run },
+        !isArchived && {
+          ...createRouteAction("Add visits", ROUTES.MULTI_DATE_JOB_FORM),
+          icon: "calendar",
+        },
+        !isArchived && {
+          ...createRouteAction("Add another address or a vehicle", ROUTES.PROPERTY_FORM),
+          icon: "home",
+        },
         isArchived
           ? { label: "Unarchive client", icon: "arrow-undo", onPress: unarchiveAction.run }
           : { label: "Archive client", icon: "archive", onPress: archiveAction.run },
@@ -85,6 +94,7 @@ const ClientDetail = ({ client, counts }) => {
           onBillJobs={openJobBilling}
           onOpenStatement={openStatement}
         />
+        <ClientPropertiesSection clientId={clientId} />
         <Section
           title="Details"
           action={{ ...createRouteAction("Edit", ROUTES.CLIENT_FORM), "aria-label": "Edit client" }}

@@ -24,6 +24,7 @@ import { JobProblemsSection } from "../../features/problems/index.js";
 import { RecurrenceSummary, RecurrenceChecklistButton } from "../../features/recurrence/index.js";
 import { JobSignOffSection } from "../../features/signOff/index.js";
 import { useTripOffers } from "../../features/trips/index.js";
+import { TurnoverBanner } from "../../features/turnovers/index.js";
 import ROUTES from "../../routes/routeNames.js";
 import JobCostsSection from "./JobCostsSection.js";
 import JobDocumentsSection from "./JobDocumentsSection.js";
@@ -71,6 +72,7 @@ const JobDetail = ({ storedJob }) => {
           <Divider />
           <JobTimeRow job={job} />
         </Card>
+        <TurnoverBanner job={storedJob} />
         <LinkEstimateBanners jobId={job.id} />
         {isOpen ? null : (
           <>

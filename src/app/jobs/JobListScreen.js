@@ -11,13 +11,14 @@ import {
 import { useClient } from "../../features/clients/index.js";
 import { useUninvoicedJobs, useUninvoicedSummary } from "../../features/jobBilling/index.js";
 import { JobCard, useClientJobs, useUnfinishedJobs } from "../../features/jobs/index.js";
+import { useProperty } from "../../features/properties/index.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
 import ROUTES from "../../routes/routeNames.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
 import { useToday } from "../../services/hooks/useClock.js";
 import UninvoicedJobCard from "./UninvoicedJobCard.js";
 
-const ClientJobList = ({ clientId }) => {
+const ClientJobList = ({ clientId, propertyId }) => {
   const { openJob } = useRecordNavigation();
   const renderClientJob = useCallback(
     ({ item }) => <JobCard job={item} hasClientName={false} onPress={openJob} />,
@@ -25,10 +26,11 @@ const ClientJobList = ({ clientId }) => {
   );
   const navigation = useNavigation();
   const { data: client } = useClient(clientId);
-  const query = useClientJobs(clientId);
+  const { data: property } = useProperty(propertyId);
+  const query = useClientJobs(clientId, propertyId);
 
   return (
-    <Screen title={joinDetails("Jobs", client?.name)}>
+    <Screen title={joinDetails("Jobs", (property ?? client)?.name)}>
       <PagedList
         query={query}
         renderItem={renderClientJob}
@@ -42,7 +44,7 @@ const ClientJobList = ({ clientId }) => {
       />
       <FloatingButton
         label="Add job"
-        onPress={() => navigation.navigate(ROUTES.JOB_FORM, { clientId })}
+        onPress={() => navigation.navigate(ROUTES.JOB_FORM, { clientId, propertyId })}
       />
     </Screen>
   );
@@ -112,10 +114,10 @@ const UnfinishedJobList = () => {
 
 const LISTS_BY_FILTER = { uninvoiced: UninvoicedJobList, unfinished: UnfinishedJobList };
 
-/** Its params are `{ clientId }` or `{ filter }`, a key of LISTS_BY_FILTER. */
+/** Its params are `{ clientId, propertyId? }` or `{ filter }`, a key of LISTS_BY_FILTER. */
 const JobListScreen = ({ route: { params } }) => {
   const JobList = LISTS_BY_FILTER[params.filter] ?? ClientJobList;
-  return <JobList clientId={params.clientId} />;
+  return <JobList {...params} />;
 };
 
 export default JobListScreen;

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { confirmAction, showActionSheet, useAction } from "../../components/index.js";
-import { jobApi } from "../../features/jobs/index.js";
+import { confirmReopening, jobApi } from "../../features/jobs/index.js";
 import { useDeleteJobAction } from "../../features/recurrence/index.js";
+import { showMoveJobSheet } from "../../features/schedule/index.js";
 import { useOpenTemplateEditor } from "../../features/templates/index.js";
 import ROUTES from "../../routes/routeNames.js";
 
@@ -42,7 +43,7 @@ const listStatusActions = (services, job) => {
     status === "completed" && {
       label: "Reopen job",
       icon: "arrow-undo",
-      onPress: () => jobApi.reopenJob(services, id),
+      onPress: () => confirmReopening(job).then(() => jobApi.reopenJob(services, id)),
     },
     status === "in_progress" && {
       label: "Mark as not started",
@@ -75,6 +76,11 @@ const useJobMenu = (job) => {
       title: job.title,
       actions: [
         createLink("Edit job", "create", ROUTES.JOB_FORM, { jobId }),
+        (job.status === "scheduled" || job.status === "in_progress" || job.timeOffPeriodId) && {
+          label: "Move",
+          icon: "swap-horizontal",
+          onPress: () => showMoveJobSheet(job, { jobId }),
+        },
         createLink("Book again", "calendar", ROUTES.JOB_FORM, { copyJobId: jobId }),
         createLink("New estimate", "document-text", ROUTES.ESTIMATE_EDITOR, { clientId, jobId }),
         job.isInvoiced &&

@@ -51,6 +51,11 @@ const MoreScreen = ({ navigation }) => {
           <RowGroup>
             <RouteRow routeName={ROUTES.CLIENTS} icon="people" title="Clients" />
             <RouteRow routeName={ROUTES.TEMPLATES} icon="checkbox" title="Checklist templates" />
+            <RouteRow
+              routeName={ROUTES.MESSAGE_TEMPLATES}
+              icon="chatbubble"
+              title="Text messages"
+            />
             <RouteRow routeName={ROUTES.SAVED_ITEMS} icon="bookmark" title="Saved line items" />
           </RowGroup>
         </Section>

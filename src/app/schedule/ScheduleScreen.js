@@ -1,75 +1,68 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { View } from "react-native";
 import { createThemedStyles, SCREEN_MARGIN } from "../../assets/theme/index.js";
 import {
   Button,
   FloatingButton,
   pickDate,
-  QueryBoundary,
   Row,
   Screen,
   SegmentedControl,
   useAction,
 } from "../../components/index.js";
-import {
-  PENDING_STATUS_CONFIG,
-  usePendingOccurrenceMenu,
-} from "../../features/recurrence/index.js";
+import { usePendingOccurrenceMenu } from "../../features/recurrence/index.js";
 import {
   DEFAULT_START_MINUTE,
-  filterEntriesByDate,
   listWeekDates,
-  PeriodPager,
-  TimeGrid,
-  useWeekEntries,
   VIEW_OPTIONS,
-  WeekStrip,
 } from "../../features/schedule/index.js";
-import { addDays, formatDateRange, formatRelativeDate, toInstant } from "../../helpers/dates.js";
+import { showTimeOffSheet } from "../../features/timeOff/index.js";
+import { getMaxDate, toInstant } from "../../helpers/dates.js";
 import ROUTES from "../../routes/routeNames.js";
+import useRecordNavigation from "../../routes/useRecordNavigation.js";
 import { useToday } from "../../services/hooks/useClock.js";
+import ScheduleGrid from "./ScheduleGrid.js";
+import ScheduleList from "./ScheduleList.js";
 
 const ScheduleScreen = ({ navigation }) => {
   const styles = useStyles();
+  const { openJob, openTimeOff } = useRecordNavigation();
   const today = useToday();
   const [view, setView] = useState("week");
   // Null follows today across midnight.
   const [selectedDate, setSelectedDate] = useState(null);
   const date = selectedDate ?? today;
-  const isDayView = view === "day";
-  const weekDates = listWeekDates(date);
-  const visibleDates = isDayView ? [date] : weekDates;
-  const isTodayVisible = visibleDates.includes(today);
+  const isTodayVisible = (view === "week" ? listWeekDates(date) : [date]).includes(today);
+  const openOccurrenceMenu = usePendingOccurrenceMenu().run;
 
-  const query = useWeekEntries(weekDates[0]);
-  const weekEntries = query.data ?? [];
-  const visibleEntries = isDayView ? filterEntriesByDate(weekEntries, date) : weekEntries;
-  const isLoaded = query.isSuccess && !query.isPlaceholderData;
-  const occurrenceMenu = usePendingOccurrenceMenu();
-
-  const changePage = (direction) => setSelectedDate(addDays(date, direction * visibleDates.length));
   const jumpToDateAction = useAction(async () => {
     setSelectedDate((await pickDate("Go to date", date)) ?? selectedDate);
+  });
+  const addTimeOffAction = useAction(async () => {
+    const startDate = getMaxDate(date, today);
+    const periodId = await showTimeOffSheet({ startDate, endDate: startDate });
+    if (periodId) openTimeOff(periodId);
   });
   const openDay = (dayDate) => {
     setSelectedDate(dayDate);
     setView("day");
   };
   const openJobForm = (startAt) => navigation.navigate(ROUTES.JOB_FORM, { startAt });
-  const openEntry = (entry) => {
-    if (entry.status in PENDING_STATUS_CONFIG) occurrenceMenu.run(entry);
-    else navigation.navigate(ROUTES.JOB_DETAIL, { jobId: entry.id });
-  };
+  const openEntry = useCallback(
+    (entry) => (entry.jobId ? openJob(entry.jobId) : openOccurrenceMenu(entry)),
+    [openJob, openOccurrenceMenu],
+  );
 
   return (
     <Screen
       title="Schedule"
       isTab
       actions={[
+        { label: "Add time off", icon: "airplane-outline", onPress: addTimeOffAction.run },
         { label: "Go to date", icon: "calendar-number-outline", onPress: jumpToDateAction.run },
       ]}
     >
-      <View style={styles.body}>
+      <View style={[styles.body, view !== "list" && styles.gridBody]}>
         <Row style={styles.toolbar}>
           <View style={styles.viewControl}>
             <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
@@ -83,35 +76,25 @@ const ScheduleScreen = ({ navigation }) => {
             />
           )}
         </Row>
-        <PeriodPager
-          view={view}
-          title={
-            isDayView
-              ? formatRelativeDate(date, today)
-              : formatDateRange(weekDates[0], weekDates[6])
-          }
-          entries={isLoaded ? visibleEntries : null}
-          onPage={changePage}
-        />
-        <WeekStrip
-          dates={weekDates}
-          today={today}
-          selectedDate={isDayView ? date : null}
-          entries={weekEntries}
-          onSelect={openDay}
-        />
-        <QueryBoundary query={query}>
-          {() => (
-            <TimeGrid
-              dates={visibleDates}
-              today={today}
-              entries={visibleEntries}
-              onPage={changePage}
-              onPressSlot={openJobForm}
-              onPressEntry={openEntry}
-            />
-          )}
-        </QueryBoundary>
+        {view === "list" ? (
+          <ScheduleList
+            key={date}
+            fromDate={date}
+            today={today}
+            onPressEntry={openEntry}
+            onPressTimeOff={openTimeOff}
+          />
+        ) : (
+          <ScheduleGrid
+            view={view}
+            date={date}
+            today={today}
+            onChangeDate={setSelectedDate}
+            onOpenDay={openDay}
+            onPressSlot={openJobForm}
+            onPressEntry={openEntry}
+          />
+        )}
       </View>
       <FloatingButton
         label="Add job"
@@ -126,7 +109,8 @@ const ScheduleScreen = ({ navigation }) => {
 export default ScheduleScreen;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  body: { flex: 1, backgroundColor: colors.surface },
+  body: { flex: 1 },
+  gridBody: { backgroundColor: colors.surface },
   viewControl: { flex: 1 },
   toolbar: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 10 },
 }));

@@ -6,6 +6,7 @@ import { useCancelledJobPrompt } from "../../features/jobBilling/index.js";
 import { usePlanSync } from "../../features/plan/index.js";
 import { useRecurrenceGeneration } from "../../features/recurrence/index.js";
 import { useReminderSync } from "../../features/reminders/index.js";
+import { useFeedSync } from "../../features/turnovers/index.js";
 import useCaptureRecovery from "./useCaptureRecovery.js";
 
 const deleteUnreferencedMedia = ({ mediaStore }) => mediaStore.deleteUnreferencedFiles();
@@ -18,6 +19,7 @@ const BackgroundEffects = () => {
   useCaptureRecovery();
   useRecurrenceGeneration();
   useExpenseGeneration();
+  useFeedSync();
   useCalendarSync();
   useReminderSync();
   useCancelledJobPrompt();

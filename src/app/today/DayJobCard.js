@@ -1,13 +1,13 @@
 import { memo } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { AppText, Card, StatusPill, WrappingRow } from "../../components/index.js";
-import { formatJobDuration, JOB_STATUS_CONFIG } from "../../features/jobs/index.js";
+import { formatJobDuration, formatJobTitle, JOB_STATUS_CONFIG } from "../../features/jobs/index.js";
 import { formatShortDate, formatTime, toLocalDate } from "../../helpers/dates.js";
 
 const TIME_COLUMN_WIDTH = 68;
 const MAX_TIME_FONT_SCALE = 1.3;
 
-const DayJobCard = ({ job, date, onPress }) => {
+const DayJobCard = ({ job, date, flag, onPress }) => {
   const minWidth = TIME_COLUMN_WIDTH * Math.min(PixelRatio.getFontScale(), MAX_TIME_FONT_SCALE);
   const startsOnDate = toLocalDate(job.startAt) === date;
   return (
@@ -26,11 +26,15 @@ const DayJobCard = ({ job, date, onPress }) => {
       </View>
       <WrappingRow
         minTextWidth={120}
-        trailing={<StatusPill {...JOB_STATUS_CONFIG[job.status]} />}
+        trailing={
+          <StatusPill
+            {...((job.status === "scheduled" && flag) || JOB_STATUS_CONFIG[job.status])}
+          />
+        }
         style={styles.content}
       >
         <AppText variant="bodyStrong" numberOfLines={2}>
-          {job.title}
+          {formatJobTitle(job)}
         </AppText>
         <AppText variant="secondary" color="textMuted" numberOfLines={2}>
           {job.clientName}

@@ -1,5 +1,6 @@
 import { Section, useCurrency } from "../../components/index.js";
 import { BlockedOccurrenceCard } from "../../features/recurrence/index.js";
+import { useTurnoverFlags } from "../../features/turnovers/index.js";
 import { formatWeekdayDate } from "../../helpers/dates.js";
 import { sumBy } from "../../helpers/numbers.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
@@ -10,6 +11,7 @@ import DayJobCard from "./DayJobCard.js";
 const DayJobsSection = ({ date, jobs, blockedOccurrences }) => {
   const { openJob } = useRecordNavigation();
   const { formatAmount } = useCurrency();
+  const flags = useTurnoverFlags(date, date);
   const activeJobs = jobs.filter((job) => job.status !== "cancelled");
   const totalCents = sumBy(activeJobs, (job) => job.priceCents ?? 0);
   const entries = [...jobs, ...blockedOccurrences].sort(
@@ -28,7 +30,13 @@ const DayJobsSection = ({ date, jobs, blockedOccurrences }) => {
         blockedOccurrences.includes(entry) ? (
           <BlockedOccurrenceCard key={entry.id} occurrence={entry} />
         ) : (
-          <DayJobCard key={entry.id} job={entry} date={date} onPress={openJob} />
+          <DayJobCard
+            key={entry.id}
+            job={entry}
+            date={date}
+            flag={flags[entry.id]}
+            onPress={openJob}
+          />
         ),
       )}
     </Section>

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { Button, HeroCard, Row, useAction } from "../../components/index.js";
 import { ContactButtons } from "../../features/contact/index.js";
-import { findFeaturedJob, jobApi } from "../../features/jobs/index.js";
+import { findFeaturedJob, formatJobTitle, jobApi } from "../../features/jobs/index.js";
+import { useJobMessageMenu } from "../../features/messages/index.js";
 import { useTripOffers } from "../../features/trips/index.js";
 import { formatRelativeDate, formatTime } from "../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
@@ -14,6 +15,7 @@ const FeaturedJobHero = ({ job, caption }) => {
   const { offerTripStart, offerTripFinish } = useTripOffers(job.id);
   const isStarted = job.status === "in_progress";
   const { address } = job;
+  const openMessageMenu = useJobMessageMenu(job);
   const openAction = useAction(async (services) => {
     if (!isStarted) await jobApi.startJob(services, job.id);
     navigation.navigate(ROUTES.JOB_DETAIL, { jobId: job.id });
@@ -21,7 +23,11 @@ const FeaturedJobHero = ({ job, caption }) => {
   });
 
   return (
-    <HeroCard label={caption} title={job.title} detail={joinDetails(job.clientName, address)}>
+    <HeroCard
+      label={caption}
+      title={formatJobTitle(job)}
+      detail={joinDetails(job.clientName, address)}
+    >
       <Row gap={8} style={styles.buttons}>
         <Button
           label={isStarted ? "Continue" : "Start job"}
@@ -37,6 +43,7 @@ const FeaturedJobHero = ({ job, caption }) => {
           clientName={job.clientName}
           phone={job.clientPhone}
           address={address}
+          onText={openMessageMenu}
         />
       </Row>
     </HeroCard>

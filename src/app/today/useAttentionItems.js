@@ -4,6 +4,8 @@ import { useCancelledJobItems } from "../../features/jobBilling/index.js";
 import { useDueAgainItems } from "../../features/retention/index.js";
 import { useDraftInvoiceItems } from "../../features/invoices/index.js";
 import { useBlockedOccurrenceItems } from "../../features/recurrence/index.js";
+import { useTimeOffItems } from "../../features/timeOff/index.js";
+import { useFeedProblemItems, useMissingStayItems } from "../../features/turnovers/index.js";
 
 /** What needs the user, most urgent first. An item is a `key` and the props of a ListRow. */
 const useAttentionItems = () => [
@@ -11,7 +13,10 @@ const useAttentionItems = () => [
   ...useBackupItems(),
 
   // The schedule
+  ...useMissingStayItems(),
+  ...useFeedProblemItems(),
   ...useBlockedOccurrenceItems(),
+  ...useTimeOffItems(),
 
   // Money
   ...useCancelledJobItems(),

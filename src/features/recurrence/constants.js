@@ -1,4 +1,5 @@
 export const GENERATION_DAY_COUNT = 30;
+export const MAX_BOOKING_DATE_COUNT = 100;
 export const MAX_WEEK_INTERVAL = 52;
 export const MAX_MONTH_INTERVAL = 24;
 /** How many next dates a preview computes, and so checks for overlaps. */

@@ -43,6 +43,7 @@ const tablesSql = `
     isPending INTEGER NOT NULL DEFAULT 1,
     -- Its event is gone from the calendar, and the user has not decided about its job.
     isMissing INTEGER NOT NULL DEFAULT 0,
+    movedAt INTEGER,
     createdAt INTEGER NOT NULL
   ) STRICT;
 `;

@@ -1,4 +1,5 @@
 import { Mutex } from "async-mutex";
+import { AppError } from "../../../helpers/errors.js";
 import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js";
 import { ensureCalendar, removeCalendar } from "./deviceCalendar.js";
 import syncEvents from "./syncEvents.js";
@@ -14,6 +15,11 @@ const saveSettings = ({ database }, profile, changes) =>
       await transaction.run("DELETE FROM calendarEvents");
     }
   });
+
+const setIsSyncEnabled = ({ database }, isCalendarSyncEnabled) =>
+  database.runTransaction((transaction) =>
+    updateProfileRow(transaction, { isCalendarSyncEnabled }),
+  );
 
 const reconcileCalendar = async (services) => {
   const profile = await readProfile(services.database);
@@ -45,22 +51,29 @@ const calendarSyncApi = {
   /** Without permission it does nothing, and catches up on the first run that has it again. */
   syncCalendar: (services) => calendarMutex.runExclusive(() => reconcileCalendar(services)),
 
-  /** Resolves to false when permission is denied. The next syncCalendar creates the events. */
+  /** Resolves to false when permission is denied. Sync stays off if the calendar rejects the events. */
   enableSync: async (services) => {
     if (!(await services.calendar.requestPermission())) return false;
-    await calendarMutex.runExclusive(async () => {
-      const profile = await readProfile(services.database);
-      const calendarId = await ensureCalendar(services, profile.calendarId);
-      await saveSettings(services, profile, { isCalendarSyncEnabled: true, calendarId });
-    });
+    await calendarMutex
+      .runExclusive(async () => {
+        const profile = await readProfile(services.database);
+        const calendarId = await ensureCalendar(services, profile.calendarId);
+        await saveSettings(services, profile, { calendarId });
+        await syncEvents(services, calendarId);
+        await setIsSyncEnabled(services, true);
+      })
+      .catch((cause) => {
+        throw new AppError("CALENDAR_REJECTED", "The device calendar rejected a write", {
+          userMessage:
+            "Your phone's calendar didn't accept the jobs, so sync stays off. Try again.",
+          cause,
+        });
+      });
     return true;
   },
 
   /** `calendarId` stays until a syncCalendar has removed the events, so a failure is retried. */
-  disableSync: ({ database }) =>
-    database.runTransaction((transaction) =>
-      updateProfileRow(transaction, { isCalendarSyncEnabled: false }),
-    ),
+  disableSync: (services) => setIsSyncEnabled(services, false),
 };
 
 export default calendarSyncApi;

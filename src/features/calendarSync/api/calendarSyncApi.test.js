@@ -45,6 +45,22 @@ const enableSync = async () => {
 
 const disableSync = () => calendarSyncApi.disableSync(services).then(syncCalendar);
 
+test("stays off, with an error, when the calendar rejects events", async () => {
+  const calendar = {
+    ...services.calendar,
+    createEvent: () => Promise.reject(new Error("read-only")),
+  };
+  await expect(calendarSyncApi.enableSync({ ...services, calendar })).rejects.toMatchObject({
+    code: "CALENDAR_REJECTED",
+  });
+  await syncCalendar();
+  expect(await readProfile(services.database)).toMatchObject({
+    isCalendarSyncEnabled: false,
+    calendarId: null,
+  });
+  expect(listTitles("calendars")).not.toContain(CALENDAR_TITLE);
+});
+
 test("is off by default, and stays off when permission is denied", async () => {
   await syncCalendar();
   expect(services.permissions.getStatus("calendar")).toBe("undetermined");

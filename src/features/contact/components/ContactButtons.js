@@ -1,7 +1,6 @@
 import { PixelRatio } from "react-native";
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from "../../../assets/theme/index.js";
 import { AppText, Icon, IconButton, Row, Touchable, useAction } from "../../../components/index.js";
-import { useProfile } from "../../profile/index.js";
 import contactApi from "../api/contactApi.js";
 
 const CHARACTER_WIDTH = 8;
@@ -10,7 +9,7 @@ const CHARACTER_WIDTH = 8;
 const computeMinWidth = (title) =>
   Math.max(MIN_TOUCH_SIZE, title.length * CHARACTER_WIDTH * PixelRatio.getFontScale());
 
-const listContactActions = ({ clientName, phone, email, address }, businessName) =>
+const listContactActions = ({ clientName, phone, email, address, onText }) =>
   [
     address && {
       icon: "navigate",
@@ -22,10 +21,9 @@ const listContactActions = ({ clientName, phone, email, address }, businessName)
     },
     phone && {
       icon: "chatbubble",
-      title: "On my way",
-      label: `On my way: text ${clientName}`,
-      openApp: (services) =>
-        contactApi.openTextMessage(services, phone, `Hi, it's ${businessName}. On my way!`),
+      title: "Text",
+      label: `Text ${clientName}`,
+      openApp: onText,
     },
     phone && {
       icon: "call",
@@ -48,10 +46,7 @@ const listContactActions = ({ clientName, phone, email, address }, businessName)
 const ContactButtons = ({ variant = "card", email, confirmDirections, ...contact }) => {
   const styles = useStyles();
   const isHero = variant === "hero";
-  const actions = listContactActions(
-    { ...contact, email: isHero ? null : email },
-    useProfile().name,
-  );
+  const actions = listContactActions({ ...contact, email: isHero ? null : email });
   const { run } = useAction((services, action) => action.openApp(services, confirmDirections));
 
   if (actions.length === 0) return null;

@@ -12,7 +12,7 @@ const UNFINISHED_SCAN_COUNT = 20;
 // CROSS JOIN keeps jobs as the outer loop, so its indexes give the order.
 const SELECT_JOBS_SQL = `
   SELECT jobs.id, clientId, propertyId, title, startAt, endAt, status, priceCents, templateId,
-    recurrenceId, occurrenceDate, startedAt, isInvoiced, clients.name AS clientName,
+    recurrenceId, occurrenceDate, timeOffPeriodId, startedAt, isInvoiced, clients.name AS clientName,
     clients.phone AS clientPhone, ${JOB_LOCATION_SQL}
   FROM jobs CROSS JOIN clients ON clients.id = jobs.clientId`;
 
@@ -58,13 +58,15 @@ export const listJobsBetween = ({ database }, rangeStart, rangeEnd) =>
     [rangeStart - MAX_JOB_DURATION_MS, rangeEnd, rangeStart],
   );
 
-/** Latest first. */
-export const listClientJobs = ({ database }, { clientId, limit, offset = 0 }) =>
-  database.getAll(`${SELECT_JOBS_SQL} WHERE clientId = ? ORDER BY startAt DESC LIMIT ? OFFSET ?`, [
-    clientId,
-    limit,
-    offset,
-  ]);
+// Its parameter is `propertyId ?? clientId`.
+const buildOwnerSql = (propertyId) => (propertyId ? "propertyId = ?" : "clientId = ?");
+
+/** Latest first. `propertyId` limits it to one of the client's properties. */
+export const listClientJobs = ({ database }, { clientId, propertyId, limit, offset = 0 }) =>
+  database.getAll(
+    `${SELECT_JOBS_SQL} WHERE ${buildOwnerSql(propertyId)} ORDER BY startAt DESC LIMIT ? OFFSET ?`,
+    [propertyId ?? clientId, limit, offset],
+  );
 
 /** Open jobs that ended before `date`, and those of later days that are in progress. Latest first. */
 export const listUnfinishedJobs = ({ database }, { date, limit, offset = 0 }) =>
@@ -77,16 +79,19 @@ export const listUnfinishedJobs = ({ database }, { date, limit, offset = 0 }) =>
  * `{ sql, params }` from WHERE to OFFSET: a page of the jobs that match `query`, nearest to `instant`
  * first. One index scan runs in each direction, and stops once it could fill the page.
  */
-export const buildNearestJobsClauses = (instant, { clientId, query = "", limit, offset = 0 }) => {
+export const buildNearestJobsClauses = (
+  instant,
+  { clientId, propertyId, query = "", limit, offset = 0 },
+) => {
   const condition = buildTermCondition(parseSearchTerms(query));
   const buildScanSql = (operator, direction) => `SELECT * FROM (
     SELECT rowid FROM jobs
-    WHERE startAt ${operator} ? AND ${condition.sql} ${clientId ? "AND clientId = ?" : ""}
+    WHERE startAt ${operator} ? AND ${condition.sql} ${clientId ? `AND ${buildOwnerSql(propertyId)}` : ""}
     ORDER BY startAt ${direction}, rowid LIMIT ?)`;
   const scanParams = [
     instant,
     ...condition.params,
-    ...(clientId ? [clientId] : []),
+    ...(clientId ? [propertyId ?? clientId] : []),
     offset + limit,
   ];
   return {
@@ -102,8 +107,10 @@ export const listNearestJobs = ({ database, clock }, options) => {
   return database.getAll(`${SELECT_JOBS_SQL} ${sql}`, params);
 };
 
-export const countClientJobs = ({ database }, clientId) =>
-  database.getValue("SELECT COUNT(*) FROM jobs WHERE clientId = ?", [clientId]);
+export const countClientJobs = ({ database }, clientId, propertyId) =>
+  database.getValue(`SELECT COUNT(*) FROM jobs WHERE ${buildOwnerSql(propertyId)}`, [
+    propertyId ?? clientId,
+  ]);
 
 /**
  * What Today shows for `date`: its `jobs`, the first `unfinishedJobs` and their full

@@ -10,7 +10,7 @@ const TRANSITIONS = {
   start: { from: ["scheduled"], to: "in_progress", setColumn: "startedAt" },
   complete: { from: ["scheduled", "in_progress"], to: "completed", setColumn: "completedAt" },
   reopen: { from: ["completed"], to: "in_progress", clearedColumn: "completedAt" },
-  cancel: { from: ["scheduled", "in_progress"], to: "cancelled" },
+  cancel: { from: ["scheduled", "in_progress", "cancelled"], to: "cancelled" },
   restore: { from: ["cancelled", "in_progress"], to: "scheduled", clearedColumn: "startedAt" },
 };
 
@@ -29,7 +29,8 @@ export const applyJobTransition = async ({ clock }, transaction, id, transitionN
   const { from, to, setColumn, clearedColumn } = TRANSITIONS[transitionName];
   const job = await requireJob(transaction, id);
   const { status } = job;
-  if (status === to) return;
+  // Cancelling a job that time off has cancelled keeps it cancelled without that time off.
+  if (status === to && !job.timeOffPeriodId) return;
   if (!from.includes(status)) {
     throw new AppError("INVALID_STATUS", `Cannot ${transitionName} a job with status ${status}`, {
       userMessage: `You can't ${transitionName} a job that is ${JOB_STATUS_CONFIG[status].label.toLowerCase()}.`,

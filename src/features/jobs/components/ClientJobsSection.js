@@ -6,10 +6,11 @@ import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import useClientJobPreview from "../hooks/useClientJobPreview.js";
 import JobCard from "./JobCard.js";
 
-const ClientJobsSection = ({ clientId }) => {
+/** `propertyId` limits it to one of the client's properties. */
+const ClientJobsSection = ({ clientId, propertyId }) => {
   const { openJob } = useRecordNavigation();
   const navigation = useNavigation();
-  const query = useClientJobPreview(clientId);
+  const query = useClientJobPreview(clientId, propertyId);
 
   return (
     <QueryBoundary query={query} isInline>
@@ -21,7 +22,7 @@ const ClientJobsSection = ({ clientId }) => {
           {jobCount > jobs.length && (
             <TextButton
               label="See all jobs"
-              onPress={() => navigation.navigate(ROUTES.JOB_LIST, { clientId })}
+              onPress={() => navigation.navigate(ROUTES.JOB_LIST, { clientId, propertyId })}
             />
           )}
           {jobCount === 0 && <EmptyCard message="No jobs yet." />}

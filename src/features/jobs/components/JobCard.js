@@ -4,6 +4,7 @@ import { formatShortDate, formatTime, toLocalDate } from "../../../helpers/dates
 import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { JOB_STATUS_CONFIG } from "../constants.js";
+import { formatJobTitle } from "../lib/jobText.js";
 
 /** A job in a list that spans days. `job` is a row with `clientName`. */
 const JobCard = ({ job, hasClientName = true, onPress }) => {
@@ -12,11 +13,11 @@ const JobCard = ({ job, hasClientName = true, onPress }) => {
   const isUpcoming = job.status === "scheduled" && toLocalDate(job.startAt) >= today;
   return (
     <RecordCard
-      title={job.title}
+      title={formatJobTitle(job)}
       subtitle={
         hasClientName
           ? joinDetails(date, isUpcoming && formatTime(job.startAt), job.clientName)
-          : joinDetails(date, formatTime(job.startAt), job.address)
+          : joinDetails(date, formatTime(job.startAt), !job.propertyName && job.address)
       }
       amountCents={job.priceCents}
       status={JOB_STATUS_CONFIG[job.status]}

@@ -12,6 +12,7 @@ import {
 import { joinDetails, toSingleLine } from "../../../helpers/text.js";
 import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { ContactButtons } from "../../contact/index.js";
+import { useJobMessageMenu } from "../../messages/index.js";
 import { PROPERTY_KINDS } from "../../properties/index.js";
 
 // The header truncates a longer title on a small phone, so the card repeats it in full.
@@ -59,6 +60,11 @@ const ClientRow = ({ job: { client, property }, summary, onPress }) => (
 const JobClientDetails = ({ job, isExpanded, onToggle, confirmDirections, children }) => {
   const { openClient } = useRecordNavigation();
   const { address, client, property } = job;
+  const openMessageMenu = useJobMessageMenu({
+    ...job,
+    clientName: client.name,
+    clientPhone: client.phone,
+  });
   const accessNotes = [property?.accessNotes, client.notes].filter(Boolean).join("\n");
   // On site, the door code matters more than the address.
   const summaryProps =
@@ -98,6 +104,7 @@ const JobClientDetails = ({ job, isExpanded, onToggle, confirmDirections, childr
             phone={client.phone}
             email={client.email}
             address={address}
+            onText={openMessageMenu}
           />
         </>
       ) : null}

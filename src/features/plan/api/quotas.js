@@ -15,9 +15,9 @@ const COUNTER_COLUMNS = { jobs: "jobsCreated", pdfs: "pdfsGenerated" };
 const getCurrentMonthKey = ({ clock }) => getMonthKey(toLocalDate(clock.getNow()));
 
 /** `reason` is a key of UPGRADE_REASONS. showError opens the upgrade sheet for this error. */
-export const createUpgradeError = (reason) =>
+export const createUpgradeError = (reason, userMessage = UPGRADE_REASONS[reason]) =>
   new AppError("UPGRADE_REQUIRED", `The free plan does not allow this action (reason: ${reason})`, {
-    userMessage: UPGRADE_REASONS[reason],
+    userMessage,
     details: { reason },
   });
 

@@ -7,7 +7,7 @@ import PlanOptions from "./PlanOptions.js";
 import ProBenefits from "./ProBenefits.js";
 import PurchaseButtons from "./PurchaseButtons.js";
 
-const UpgradeSheet = ({ reason, onClose }) => {
+const UpgradeSheet = ({ message, onClose }) => {
   const [plan, setPlan] = useState("yearly");
   const isPro = useIsPro();
   // A purchase can also complete after its dialog was cancelled, or when the store approves it.
@@ -22,7 +22,7 @@ const UpgradeSheet = ({ reason, onClose }) => {
       footer={<PurchaseButtons plan={plan} />}
       onClose={() => onClose(false)}
     >
-      <Banner tone="warning" icon="lock-closed" message={UPGRADE_REASONS[reason]} />
+      <Banner tone="warning" icon="lock-closed" message={message} />
       <ProBenefits />
       <PlanOptions value={plan} onChange={setPlan} />
       <PlanLinks />
@@ -31,7 +31,7 @@ const UpgradeSheet = ({ reason, onClose }) => {
 };
 
 /** `reason` is a key of UPGRADE_REASONS. Resolves to whether the user became Pro. */
-const showUpgradeSheet = (reason) =>
-  openOverlay((close) => <UpgradeSheet reason={reason} onClose={close} />);
+const showUpgradeSheet = (reason, message = UPGRADE_REASONS[reason]) =>
+  openOverlay((close) => <UpgradeSheet message={message} onClose={close} />);
 
 export default showUpgradeSheet;

@@ -11,7 +11,9 @@ const usePlanSync = () => {
   useReconciliation(planApi.refreshEntitlement, NO_TABLES);
   useEffect(
     () =>
-      registerErrorHandler("UPGRADE_REQUIRED", ({ details }) => showUpgradeSheet(details.reason)),
+      registerErrorHandler("UPGRADE_REQUIRED", ({ details, userMessage }) =>
+        showUpgradeSheet(details.reason, userMessage),
+      ),
     [],
   );
 };

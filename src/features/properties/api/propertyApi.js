@@ -1,14 +1,37 @@
+import { toInstant, toLocalDate } from "../../../helpers/dates.js";
 import { requireClient } from "../../clients/api/clientRows.js";
 import { insertProperties, readProperty, updatePropertyRow } from "./propertyRows.js";
+
+// "Unit 2" precedes "Unit 10".
+const nameCollator = new Intl.Collator("en", { numeric: true });
 
 const propertyApi = {
   getProperty: ({ database }, id) => readProperty(database, id),
 
-  /** In name order, with the archived ones last. */
-  listProperties: ({ database }, clientId) =>
-    database.getAll("SELECT * FROM properties WHERE clientId = ? ORDER BY isArchived, searchText", [
-      clientId,
-    ]),
+  /** In name order, with the archived ones last. Each has its `nextJobAt` and `feedTitle`, or null. */
+  listProperties: async ({ database, clock }, clientId) => {
+    const properties = await database.getAll(
+      `SELECT *, (SELECT title FROM calendarFeeds WHERE propertyId = properties.id) AS feedTitle, (
+         SELECT min(startAt) FROM jobs
+         WHERE propertyId = properties.id AND startAt >= ? AND status = 'scheduled'
+       ) AS nextJobAt
+       FROM properties WHERE clientId = ?`,
+      [toInstant(toLocalDate(clock.getNow())), clientId],
+    );
+    return properties.sort(
+      (first, second) =>
+        first.isArchived - second.isArchived || nameCollator.compare(first.name, second.name),
+    );
+  },
+
+  /** Resolves to `{ id, startAt }` of the property's latest job that has a photo, or to null. */
+  getLastPhotographedJob: ({ database }, id) =>
+    database.getFirst(
+      `SELECT id, startAt FROM jobs
+       WHERE propertyId = ? AND EXISTS (SELECT 1 FROM photos WHERE jobId = jobs.id)
+       ORDER BY startAt DESC LIMIT 1`,
+      [id],
+    ),
 
   /** `input` has `clientId` and the fields of propertySchema. Resolves to the new id. */
   createProperty: (services, input) =>

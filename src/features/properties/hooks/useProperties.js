@@ -14,3 +14,8 @@ export const useProperty = (id) =>
   useDatabaseQuery(["property", id], (services) => propertyApi.getProperty(services, id), {
     isEnabled: Boolean(id),
   });
+
+export const useLastPhotographedJob = (id) =>
+  useDatabaseQuery(["lastPhotographedJob", id], (services) =>
+    propertyApi.getLastPhotographedJob(services, id),
+  );

@@ -9,10 +9,15 @@ import { readRecurrence } from "./recurrenceRows.js";
 // the values that insertJob takes. A target names an occurrence: `{ jobId }`, or while it is
 // pending `{ recurrenceId, occurrenceDate }` or `{ stayId }`.
 
+// A checkout day that already has a job needs no other. Two days bound it in any time zone.
 const SELECT_TURNOVERS_SQL = `
   SELECT properties.*, stays.id AS stayId, checkoutDate
   FROM stays CROSS JOIN properties ON properties.id = propertyId
-  WHERE isPending AND NOT isMissing`;
+  WHERE isPending AND NOT isMissing AND NOT EXISTS (
+    SELECT 1 FROM jobs WHERE jobs.propertyId = stays.propertyId AND status != 'cancelled'
+      AND startAt BETWEEN unixepoch(checkoutDate, '-2 days') * 1000
+        AND unixepoch(checkoutDate, '+2 days') * 1000
+      AND substr(localStartTime, 1, 10) = checkoutDate)`;
 
 const buildTurnover = ({ stayId, checkoutDate, ...property }) => {
   const values = buildTurnoverValues(property);

@@ -79,8 +79,7 @@ const splitRecurrence = async ({ crypto }, transaction, previousRecurrence, edit
 const removeJob = async (services, transaction, { id, hasContent }) => {
   if (!hasContent) return transaction.deleteRow("jobs", id);
   await applyJobTransition(services, transaction, id, "cancel");
-  const columns = { recurrenceId: null, occurrenceDate: null, timeOffPeriodId: null };
-  return transaction.updateRow("jobs", id, columns);
+  return transaction.updateRow("jobs", id, { recurrenceId: null, occurrenceDate: null });
 };
 
 /** The only writer of an edited recurrence: stores the difference of `editedState` from `state`. */

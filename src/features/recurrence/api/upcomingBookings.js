@@ -48,6 +48,5 @@ export const stopUpcomingBookings = async (services, transaction, owner) => {
   }
   for (const { id } of (await readUpcomingBookings(services, transaction, owner)).jobs) {
     await applyJobTransition(services, transaction, id, "cancel");
-    await transaction.updateRow("jobs", id, { timeOffPeriodId: null });
   }
 };

@@ -4,7 +4,7 @@ import { createDecimalSchema, dateSchema, rejectField } from "../../../helpers/v
 import { MAX_JOB_DURATION_DAYS } from "../../jobs/constants.js";
 import { JOB_FIELDS } from "../../jobs/lib/jobSchema.js";
 import { minuteOfDaySchema } from "../../properties/lib/propertySchema.js";
-import { MAX_MONTH_INTERVAL, MAX_WEEK_INTERVAL } from "../constants.js";
+import { MAX_BOOKING_DATE_COUNT, MAX_MONTH_INTERVAL, MAX_WEEK_INTERVAL } from "../constants.js";
 import { getDurationMinutes } from "./jobTimes.js";
 
 const { startAt, endAt, ...DETAIL_SCHEMAS } = JOB_FIELDS;
@@ -77,3 +77,18 @@ export const patternFieldsSchema = z.object(PATTERN_SCHEMAS).transform(parseInte
 export const bookingSchema = addDurationChecks(
   z.object({ ...DETAIL_SCHEMAS, ...TIME_SCHEMAS, ...PATTERN_SCHEMAS }),
 ).transform(parseInterval);
+
+/** One-off bookings that differ only in their date. */
+export const multiDateBookingSchema = addDurationChecks(
+  z
+    .object({
+      ...DETAIL_SCHEMAS,
+      ...TIME_SCHEMAS,
+      dates: z
+        .array(boundedDateSchema)
+        .min(1, "Tap at least one day.")
+        .max(MAX_BOOKING_DATE_COUNT, `The limit is ${MAX_BOOKING_DATE_COUNT} days at a time.`)
+        .transform((dates) => [...new Set(dates)].sort()),
+    })
+    .omit({ date: true }),
+);

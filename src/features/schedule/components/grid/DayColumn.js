@@ -21,12 +21,13 @@ const CurrentTimeMarker = ({ children }) => {
   );
 };
 
-const DayColumn = ({ date, entries, isToday, isCompact, onPressSlot, onPressEntry }) => {
+const DayColumn = ({ date, entries, isToday, isTimeOff, isCompact, onPressSlot, onPressEntry }) => {
+  const styles = useStyles();
   const blocks = layoutDay(entries, date).map((block) => (
     <EntryBlock key={block.entry.id} block={block} isCompact={isCompact} onPress={onPressEntry} />
   ));
   return (
-    <View style={useStyles().column}>
+    <View style={[styles.column, isTimeOff && styles.timeOffColumn]}>
       {isCompact ? (
         <SlotButton date={date} onPress={onPressSlot} />
       ) : (
@@ -41,6 +42,7 @@ export default DayColumn;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   column: { flex: 1 },
+  timeOffColumn: { backgroundColor: colors.background },
   line: {
     position: "absolute",
     left: 0,

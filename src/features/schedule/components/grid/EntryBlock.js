@@ -3,12 +3,10 @@ import { useTheme } from "../../../../assets/theme/index.js";
 import { AppText, Icon, Row, Touchable } from "../../../../components/index.js";
 import { formatShortDate } from "../../../../helpers/dates.js";
 import { getInitials, joinDetails } from "../../../../helpers/text.js";
-import { JOB_STATUS_CONFIG } from "../../../jobs/constants.js";
-import { formatJobTimeRange } from "../../../jobs/lib/jobText.js";
+import { formatJobTimeRange, formatJobTitle } from "../../../jobs/lib/jobText.js";
 import { PENDING_STATUS_CONFIG } from "../../../recurrence/constants.js";
-import { HOUR_HEIGHT } from "../../constants.js";
+import { ENTRY_STATUS_CONFIG, HOUR_HEIGHT } from "../../constants.js";
 
-const STATUS_CONFIG = { ...JOB_STATUS_CONFIG, ...PENDING_STATUS_CONFIG };
 const STATUS_ICONS = { blocked: "lock-closed", completed: "checkmark", in_progress: "play" };
 const LINE_HEIGHT = 17;
 const MAX_FONT_SCALE = 1.3;
@@ -16,7 +14,7 @@ const VERTICAL_PADDING = 4;
 const BLOCK_GAP = 2;
 
 const BlockText = ({ entry: { status }, style, ...props }) => {
-  const color = useTheme().tones[STATUS_CONFIG[status].tone].text;
+  const color = useTheme().tones[ENTRY_STATUS_CONFIG[status].tone].text;
   return (
     <AppText
       variant="caption"
@@ -31,7 +29,9 @@ const BlockText = ({ entry: { status }, style, ...props }) => {
 const BlockIcons = ({ entry: { status, recurrenceId } }) =>
   [STATUS_ICONS[status], recurrenceId && "repeat"]
     .filter(Boolean)
-    .map((name) => <Icon key={name} name={name} size={13} tone={STATUS_CONFIG[status].tone} />);
+    .map((name) => (
+      <Icon key={name} name={name} size={13} tone={ENTRY_STATUS_CONFIG[status].tone} />
+    ));
 
 // A week column fits about six letters, so each word is shortened on its own line, not broken.
 const listNameLines = (name, isFullWidth) =>
@@ -39,7 +39,7 @@ const listNameLines = (name, isFullWidth) =>
 
 const CompactContent = ({ entry, lineCount, isFullWidth }) => (
   <>
-    {listNameLines(entry.clientName, isFullWidth)
+    {listNameLines(entry.propertyName ?? entry.clientName, isFullWidth)
       .slice(0, Math.max(lineCount - 1, 1))
       .map((text, index) => (
         <BlockText
@@ -67,12 +67,12 @@ const DetailedContent = ({ entry, lineCount, isFullWidth }) => {
     <>
       <Row gap={4}>
         <BlockText entry={entry} variant="label" style={styles.title}>
-          {entry.title}
+          {formatJobTitle(entry)}
         </BlockText>
         <BlockIcons entry={entry} />
         {isFullWidth ? (
           <BlockText entry={entry} variant="captionStrong" style={styles.status}>
-            {STATUS_CONFIG[entry.status].label}
+            {ENTRY_STATUS_CONFIG[entry.status].label}
           </BlockText>
         ) : null}
       </Row>
@@ -89,7 +89,7 @@ const DetailedContent = ({ entry, lineCount, isFullWidth }) => {
 const EntryBlock = ({ block, isCompact, onPress }) => {
   const { entry, startMinute, endMinute, columnIndex, columnCount } = block;
   const { colors, tones } = useTheme();
-  const { label, tone } = STATUS_CONFIG[entry.status];
+  const { label, tone } = ENTRY_STATUS_CONFIG[entry.status];
   const height = ((endMinute - startMinute) / 60) * HOUR_HEIGHT - BLOCK_GAP;
   const frame = {
     top: (startMinute / 60) * HOUR_HEIGHT + BLOCK_GAP / 2,
@@ -109,7 +109,7 @@ const EntryBlock = ({ block, isCompact, onPress }) => {
     <View style={[styles.frame, frame]}>
       <Touchable
         aria-label={[
-          entry.title,
+          formatJobTitle(entry),
           entry.clientName,
           dateText,
           formatJobTimeRange(entry),

@@ -19,7 +19,7 @@ const getFirstWorkingHour = (entries) => {
 };
 
 /** One column for each of `dates`. Paging keeps the scroll position. */
-const TimeGrid = ({ dates, today, entries, onPage, onPressSlot, onPressEntry }) => {
+const TimeGrid = ({ dates, today, timeOffDates, entries, onPage, onPressSlot, onPressEntry }) => {
   const scrollViewRef = useRef(null);
   const hasScrolledRef = useRef(false);
   const { gesture, animatedStyle, getIsSwiping } = useSwipePaging(onPage);
@@ -53,6 +53,7 @@ const TimeGrid = ({ dates, today, entries, onPage, onPressSlot, onPressEntry }) 
                   date={date}
                   entries={entries}
                   isToday={date === today}
+                  isTimeOff={timeOffDates.includes(date)}
                   isCompact={dates.length > 1}
                   onPressSlot={ignoreWhileSwiping(onPressSlot)}
                   onPressEntry={ignoreWhileSwiping(onPressEntry)}

@@ -1,0 +1,60 @@
+import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
+import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
+import {
+  createTestRecurrence,
+  editTestBooking,
+  generateJobsOn,
+  listTestJobs,
+} from "../../../../dev/testing/recurrenceFixtures.js";
+import { createTestServices } from "../../../../dev/testing/testServices.js";
+import propertyApi from "../../properties/api/propertyApi.js";
+import propertyLifecycleApi from "./propertyLifecycleApi.js";
+
+let services;
+let clientId;
+let propertyId;
+beforeEach(async () => {
+  services = await createTestServices({ isPro: true });
+  clientId = await createTestClient(services);
+  propertyId = await propertyApi.createProperty(services, { clientId, name: "Unit 1" });
+});
+
+test("archiving stops only the property's bookings, and lists it last", async () => {
+  for (const name of ["Unit 10", "Unit 2"])
+    await propertyApi.createProperty(services, { clientId, name });
+  await createTestRecurrence(services, { clientId, propertyId });
+  await createTestJob(services, { clientId, propertyId });
+  await createTestRecurrence(services, { clientId, rule: "monthly" });
+
+  await propertyLifecycleApi.setPropertyArchived(services, propertyId, true, {
+    stopsBookings: true,
+  });
+  await generateJobsOn(services, "2027-01-20");
+
+  expect(await listTestJobs(services)).toMatchObject([
+    { propertyId, status: "cancelled" },
+    ...Array(2).fill({ propertyId: null, status: "scheduled" }),
+  ]);
+  const names = (await propertyApi.listProperties(services, clientId)).map(({ name }) => name);
+  expect(names).toEqual(["Unit 2", "Unit 10", "Unit 1"]);
+});
+
+test("rejects deleting a property that only planned occurrences use", async () => {
+  await createTestRecurrence(services, { clientId });
+  const [{ recurrenceId }] = await listTestJobs(services);
+  const setProperty = (id) =>
+    editTestBooking(
+      services,
+      { recurrenceId, occurrenceDate: "2027-03-02" },
+      { propertyId: id },
+      "future",
+    );
+  await setProperty(propertyId);
+  await expect(propertyLifecycleApi.deleteProperty(services, propertyId)).rejects.toMatchObject({
+    code: "PROPERTY_HAS_JOBS",
+  });
+
+  await setProperty(null);
+  await propertyLifecycleApi.deleteProperty(services, propertyId);
+  expect(await propertyApi.getProperty(services, propertyId)).toBeNull();
+});
