@@ -125,6 +125,23 @@ test.each([
   expect(entries).toMatchObject([{ isArchived, client: { notes } }]);
 });
 
+test("the clients under an inactive section are archived", async () => {
+  const { entries } = await previewContent("Name\nAna\nPast clients\nBo\nMonthly\nCy");
+  expect(entries.map(({ isArchived }) => isArchived)).toEqual([false, true, false]);
+});
+
+test("each of a client's rows keeps its door code with its property", async () => {
+  await importContent(
+    "Name,Phone,Property name,Address,Door code,Pets\nAna,5550100101,Loft,,1234,Dog\nAna,5550100101,,2 Oak Ave,9999,Dog",
+  );
+  const [{ id, notes }] = await clientApi.listClients(services);
+  expect(notes).toBe("Pets: Dog");
+  expect(await propertyApi.listProperties(services, id)).toMatchObject([
+    { name: "2 Oak Ave", accessNotes: "Door code: 9999" },
+    { name: "Loft", accessNotes: "Door code: 1234" },
+  ]);
+});
+
 test("clients who share one number are each found again", async () => {
   const rows = Array.from({ length: 40 }, (_, index) => `Tenant ${index},555-010-0101`);
   const text = ["Name,Phone", ...rows].join("\n");

@@ -2,11 +2,14 @@ import { removeDuplicates } from "../../../helpers/arrays.js";
 import { formatExtraValue } from "../../clients/lib/extraValues.js";
 import { isSamePhoneNumber } from "../../contact/lib/phoneNumbers.js";
 import { propertySchema } from "../../properties/lib/propertySchema.js";
+import { NAME_ROLES } from "../constants.js";
 import { extractContactDetails } from "./extractContactDetails.js";
 import formatAddress from "./formatAddress.js";
 import { assignSites, removeRepeatedSites } from "./sites.js";
 import { collapseWhitespace, containsWords } from "./words.js";
 
+// The words before a house number and its street.
+const ADDRESSEE_PATTERN = /^\D+ (?=\d\w* \p{L})/u;
 const PO_BOX_PATTERN = /^P\.? ?O\.? Box\b/i;
 
 // Not only punctuation, and not a phone number, date or timestamp where the name belongs.
@@ -58,12 +61,10 @@ const resolveContactDetails = (contactTexts, countryCode) => {
 
 // QuickBooks starts an address with its addressee.
 const removeAddressee = (address, record) => {
-  const name = [record.company, record.fullName, record.contactName].find(
-    (name) => name && address.startsWith(name) && /^(?:, | \d)/.test(address.slice(name.length)),
-  );
-  // A rental can be named after its street.
-  if (!name || /\d/.test(name)) return address;
-  return removeAddressee(address.slice(name.length).replace(/^,? /, ""), record);
+  const [prefix] = ADDRESSEE_PATTERN.exec(address) ?? [];
+  return prefix && containsWords(NAME_ROLES.map((role) => record[role]).join(" "), prefix)
+    ? address.slice(prefix.length)
+    : address;
 };
 
 // A post office box is no place to work at, so beside another address it is not a property.

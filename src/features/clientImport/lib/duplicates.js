@@ -2,7 +2,7 @@ import { MAX_NOTES_LENGTH } from "../../../helpers/limits.js";
 import { buildMatchKeys, findBestMatch } from "../../clients/lib/clientMatching.js";
 import mergeContactDetails from "../../clients/lib/mergeContactDetails.js";
 import { visitItems } from "./incrementalTasks.js";
-import { assignSites, listSites, removeRepeatedSites } from "./sites.js";
+import { assignMergedSites, listSites } from "./sites.js";
 
 // Bounds a lookup when thousands of rows share a name or a number.
 const MAX_BUCKET_SIZE = 10;
@@ -90,7 +90,7 @@ export function* markDuplicates(entries, { savedIndex, countryCode, areDistinct 
     entry.match = findMatch(entry);
   });
   for (const [{ client }, sites] of sitesByEntry) {
-    Object.assign(client, assignSites(removeRepeatedSites(sites)));
+    Object.assign(client, assignMergedSites(client.notes, sites));
     yield 1;
   }
 }

@@ -106,6 +106,22 @@ test("skips section headings, and keeps clients that have only a name", () => {
   expect(skippedRows.map(({ rowNumber }) => rowNumber)).toEqual([2, 5, 7]);
 });
 
+test("a lone cell after an empty row is a heading only directly above a client", () => {
+  const text = `Name,Phone\nAna,${PHONE}\n\nNorth side,\nBo,${PHONE}\n\nCy,\n\nDi,${PHONE}`;
+  expect(parseClients(text).map(({ name }) => name)).toEqual(["Ana", "Bo", "Cy", "Di"]);
+});
+
+test("a second list beside the first adds nothing to the first's clients", () => {
+  expect(parseClients(`Name,Phone,,Name,Phone\nAna,${PHONE},,Bo,555-010-0102`)).toMatchObject([
+    { name: "Ana", phone: PHONE, notes: null },
+  ]);
+});
+
+test("a second address line that is a whole address becomes a property", () => {
+  const [{ properties }] = parseClients('Name,Address,Address 2\nAna,"1 Elm St, Lodi",9 Shore Rd');
+  expect(properties).toMatchObject([{ address: "1 Elm St, Lodi" }, { address: "9 Shore Rd" }]);
+});
+
 test("several addresses become properties, but a post office box and a respelling do not", () => {
   const headers = "Name,Service address,Billing address";
   const rows = [

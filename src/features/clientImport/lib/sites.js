@@ -4,6 +4,8 @@ import { getStreetLine, isSameAddress } from "../../clients/lib/addresses.js";
 
 // Bounds the comparisons for a client with thousands of sites. Exact repeats are always found.
 const MAX_COMPARED_SITE_COUNT = 10;
+// Not the lines that hold a client's further phones and emails.
+const LABELED_LINE_PATTERN = /^(?!Other |Phone:)[^:\n]+: .+/gm;
 
 /** Merges the sites that differ only in the spelling or completeness of their address. */
 export const removeRepeatedSites = (sites) => {
@@ -34,9 +36,38 @@ export const assignSites = (sites) => ({
       : [],
 });
 
-/** The inverse of assignSites. */
-export const listSites = ({ address, properties }) =>
-  properties?.map((site) => ({
-    name: site.name === getStreetLine(site.address) ? undefined : site.name,
-    address: site.address,
-  })) ?? (address ? [{ address }] : []);
+/** The inverse of assignSites. The notes of a row with one site can be about that site. */
+export const listSites = ({ address, properties, notes }) =>
+  (properties ?? (address ? [{ address }] : [])).map((site, index, sites) => ({
+    name: site.name === getStreetLine(site.address ?? "") ? undefined : site.name,
+    address: site.address ?? "",
+    noteLines: (sites.length === 1 && notes?.match(LABELED_LINE_PATTERN)) || [],
+  }));
+
+/**
+ * The `{ address, properties, notes }` of a client whose rows were merged. A labeled note that
+ * differs between its `sites`, such as a door code, moves from `notes` to each site's access notes.
+ */
+export const assignMergedSites = (notes, sites) => {
+  const distinctSites = removeRepeatedSites(sites);
+  const getLabel = (line) => line.split(":")[0];
+  const allLines = distinctSites.flatMap(({ noteLines }) => noteLines);
+  const lastLines = new Map(allLines.map((line) => [getLabel(line), line]));
+  const siteLabels = new Set(
+    allLines.filter((line) => lastLines.get(getLabel(line)) !== line).map(getLabel),
+  );
+  const siteLines = new Set(allLines.filter((line) => siteLabels.has(getLabel(line))));
+  const { address, properties } = assignSites(distinctSites);
+  return {
+    address,
+    properties: properties.map((property, index) => ({
+      ...property,
+      accessNotes: distinctSites[index].noteLines.filter((line) => siteLines.has(line)).join("\n"),
+    })),
+    notes:
+      notes
+        ?.split("\n")
+        .filter((line) => !siteLines.has(line))
+        .join("\n") || null,
+  };
+};

@@ -1,12 +1,18 @@
 import { confirmAction, showDialog } from "../../../components/index.js";
-import { joinDetails, joinWithAnd, toSingleLine } from "../../../helpers/text.js";
+import { joinWithAnd, toSingleLine } from "../../../helpers/text.js";
 import clientApi from "../api/clientApi.js";
 
 const describeDuplicate = ({ client, isSame, field }) => {
   const fields = joinWithAnd([isSame && "name", field].filter(Boolean));
-  const details = joinDetails(client.phone, client.email, toSingleLine(client.address));
   const name = client.isArchived ? `${client.name}, who is archived,` : client.name;
-  return [`${name} has the same ${fields}.`, details].filter(Boolean).join("\n");
+  return [
+    `${name} has the same ${fields}.`,
+    client.phone,
+    client.email,
+    toSingleLine(client.address),
+  ]
+    .filter(Boolean)
+    .join("\n");
 };
 
 /**

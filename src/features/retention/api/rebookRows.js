@@ -1,5 +1,6 @@
 import { toLocalDate } from "../../../helpers/dates.js";
 import { parseInput } from "../../../helpers/validation.js";
+import { LATEST_PROPERTY_SQL } from "../../recurrence/api/upcomingBookings.js";
 import { computeDueDate, inferInterval, rebookIntervalSchema } from "../lib/rebookIntervals.js";
 import createJobHistorySql from "./createJobHistorySql.js";
 
@@ -23,9 +24,9 @@ export const readRules = async ({ clock }, executor, conditionSql, params) => {
          (${selectLastJobs("id", RULE_JOBS_SQL)}) AS lastJobId,
          (${selectLastJobs("startAt", RULE_JOBS_SQL)}) AS lastJobAt,
          EXISTS (${selectNextJob("1", RULE_JOBS_SQL)}) OR EXISTS (
-           SELECT 1 FROM recurrences CROSS JOIN recurrenceRevisions ON recurrenceId = recurrences.id
+           SELECT 1 FROM recurrences
            WHERE recurrences.clientId = rules.clientId AND coalesce(endDate >= ?, 1)
-             AND (rules.propertyId IS NULL OR changesJson ->> 'propertyId' = rules.propertyId)
+             AND (rules.propertyId IS NULL OR ${LATEST_PROPERTY_SQL} = rules.propertyId)
          ) AS isBooked
        FROM rebookRules AS rules CROSS JOIN clients ON clients.id = rules.clientId
          LEFT JOIN properties ON properties.id = rules.propertyId

@@ -10,6 +10,10 @@ const DueRuleCard = ({ rule, onPress, onMessage, onBook, onSnooze }) => {
   const today = useToday();
   const { lastJobAt, contactedAt } = rule;
   const title = joinDetails(rule.clientName, rule.propertyName);
+  const dueText = joinDetails(
+    `Due ${formatShortDate(rule.dueDate, today)}`,
+    contactedAt > lastJobAt && `Asked ${formatShortDate(contactedAt, today)}`,
+  );
   const buttons = [
     { label: "Later", variant: "secondary", onSelect: onSnooze },
     (rule.phone || rule.email) && {
@@ -25,11 +29,9 @@ const DueRuleCard = ({ rule, onPress, onMessage, onBook, onSnooze }) => {
       <ListRow
         leading={<Avatar name={rule.clientName} />}
         title={title}
-        subtitle={joinDetails(
-          `Due ${formatShortDate(rule.dueDate, today)}`,
-          lastJobAt && `Last visit ${formatShortDate(lastJobAt, today)}`,
-          contactedAt > lastJobAt && `Asked ${formatShortDate(contactedAt, today)}`,
-        )}
+        subtitle={
+          lastJobAt ? `${dueText}\nLast visit ${formatShortDate(lastJobAt, today)}` : dueText
+        }
         onPress={() => onPress(rule.clientId)}
       />
       <Row>

@@ -30,7 +30,7 @@ const RebookSheet = ({ owner, defaultValues, hasRule, onClose }) => {
     <FormSheet
       form={form}
       title="Remind me to book again"
-      subtitle="Shows on Today if nothing is booked by then."
+      subtitle="On Today, if nothing is booked."
       icon="repeat"
       submitLabel="Save"
       onClose={onClose}

@@ -6,6 +6,7 @@ import findHeaderRow from "./findHeaderRow.js";
 import inferColumns from "./inferColumns.js";
 import { SAMPLE_ROW_COUNT, splitSingleColumn } from "./readCsvRows.js";
 import { isExportHeaderRow, readExportedTable } from "./readExportedTable.js";
+import { isInactiveStatus } from "./statuses.js";
 
 const MAX_SECTION_LENGTH = 60;
 const COUNTED_NOUN = "(?:rows?|records?|clients?|customers?|contacts?|results?|items?)";
@@ -40,18 +41,18 @@ const isReportLine = (cells) => {
 
 const isUpperCase = (text) => text === text.toUpperCase() && text !== text.toLowerCase();
 
-// One cell that is worded as a heading, or set like one: in capitals, first in its block of rows.
-const isSectionRow = (cells, nextCells = [], isFirstInBlock) => {
+// One cell that is worded as a heading, or stands like one: directly above a fuller row, and after
+// an empty row or in capitals under the header.
+const isSectionRow = ([previousRow, { rowNumber, cells }, nextRow], isFirstRow) => {
   const index = cells.findIndex(Boolean);
   if (index !== cells.findLastIndex(Boolean)) return false;
   const text = cells[index];
   if (text.endsWith(":") || SECTION_PATTERN.test(text.slice(0, MAX_SECTION_LENGTH))) return true;
-  return (
-    isFirstInBlock &&
-    isUpperCase(text) &&
-    nextCells.filter(Boolean).length > 1 &&
-    !isUpperCase(nextCells[index] ?? "")
-  );
+  if (nextRow?.rowNumber !== rowNumber + 1 || nextRow.cells.filter(Boolean).length < 2)
+    return false;
+  return isFirstRow
+    ? isUpperCase(text) && !isUpperCase(nextRow.cells[index] ?? "")
+    : previousRow.rowNumber < rowNumber - 1;
 };
 
 /**
@@ -68,6 +69,7 @@ export default function* buildTable(fileRows) {
   // A report repeats its title on every page.
   const titleTexts = new Set();
   const tracker = createHeaderTracker(headers);
+  let isInInactiveSection = false;
 
   const isTitleRow = (cells) =>
     headerIndex === -1
@@ -79,7 +81,6 @@ export default function* buildTable(fileRows) {
   yield* visitItems(sourceRows, (row, index) => {
     const { rowNumber, cells } = row;
     const skipRow = (reason) => rows.push({ rowNumber, cells, reason });
-    const isFirstInBlock = dataRows.at(-1)?.rowNumber !== rowNumber - 1;
     if (index < headerIndex) {
       if (hasContactCell(cells)) skipRow("It's above the column headings.");
       else titleTexts.add(cells.join(""));
@@ -91,11 +92,12 @@ export default function* buildTable(fileRows) {
       skipRow("It's a total, date or remark, not a client.");
     } else if (
       isTitleRow(cells) ||
-      isSectionRow(cells, sourceRows[index + 1]?.cells, isFirstInBlock)
+      isSectionRow([sourceRows[index - 1], row, sourceRows[index + 1]], dataRows.length === 0)
     ) {
       skipRow("It looks like a title or a section heading.");
+      isInInactiveSection = isInactiveStatus(cells.join(""));
     } else {
-      row.cells = tracker.alignCells(cells);
+      Object.assign(row, { cells: tracker.alignCells(cells), isInInactiveSection });
       rows.push(row);
       validateRowCount(dataRows.push(row));
     }

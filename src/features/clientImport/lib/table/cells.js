@@ -8,6 +8,8 @@ const AMBIGUOUS_PLACEHOLDER_PATTERN = /^(?:na|nan|nil|null)$/i;
 const CASED_PLACEHOLDER_PATTERN = /^(?:NA|NaN|NULL|null)$/;
 // A ZIP+4 code, an amount, a short id or compact date, or a Unix timestamp.
 const OTHER_NUMBER_PATTERN = /^(?:\d{5}-\d{4}|-?\d+\.\d+|\d{7,8}|1\d{9}|[1-9]\d{12,})$/;
+const STREET_PATTERN =
+  /^\d\S{0,9} .{1,60}(?:\b(?:st|street|ave?|avenue|rd|road|dr|drive|ln|lane|ct|court|blvd|boulevard|way|pl|place|cir|circle|ter|terrace|hwy|highway|pkwy|parkway|trl|trail|close|cres|crescent)|,.{1,40} \d{5})\b|^P\.? ?O\.? Box/i;
 
 // 5.550100101E+09 still has every digit; 5.55E+09 does not, and stays as it is.
 const expandScientificNotation = (text, firstDigit, otherDigits, exponent) =>
@@ -36,3 +38,5 @@ export const detectContactRole = (cell) => {
 };
 
 export const hasContactCell = (cells) => cells.some(detectContactRole);
+
+export const isStreetAddress = (cell) => STREET_PATTERN.test(cell);

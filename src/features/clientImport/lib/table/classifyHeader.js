@@ -11,7 +11,7 @@ const OWNER =
 const SERVICE_SITE = "service|property|jobsite|site|job|physical";
 const MAIN_SITE = "home|billing|billto|bill|invoice|mailing|postal|po";
 const OTHER_SITE =
-  "work|business|office|company|shipping|shipto|ship|delivery|sa|other|alt|alternate|alternative|additional|secondary|second|personal|day|daytime|evening";
+  "work|business|office|company|shipping|shipto|ship|delivery|rental|sa|other|alt|alternate|alternative|additional|secondary|second|personal|day|daytime|evening";
 const SITE = `(?:${SERVICE_SITE}|${MAIN_SITE}|${OTHER_SITE})`;
 const NUMBER = "(?:numbers?|num|nos?|nr|nummer)";
 const MOBILE = "mobile?|mob|cell(?:ular)?|celular|movil|portable|handy|whatsapp|sms|text";

@@ -1,7 +1,8 @@
 import { MAX_NOTES_LENGTH } from "../../../../helpers/limits.js";
 import { COLUMN_ROLE_LABELS, NAME_ROLES, TOO_LONG_REASON } from "../../constants.js";
-import { cleanCell, detectContactRole } from "./cells.js";
+import { cleanCell, detectContactRole, isStreetAddress } from "./cells.js";
 import classifyHeader from "./classifyHeader.js";
+import { isArchivedStatus, isStatusNote } from "./statuses.js";
 
 const NAME_PART_ROLES = [...NAME_ROLES, "middleName", "nameSuffix"];
 const CONTACT_ROLES = ["phone", "email"];
@@ -19,11 +20,6 @@ const ADDRESS_ROLES = [
 const UNKNOWN_HEADER = { rank: 3, addressKey: "1", isUnlabeled: false };
 // Google Contacts puts values that share a label in one cell.
 const MULTIPLE_VALUE_SEPARATOR = ":::";
-const INACTIVE_STATUS_PATTERN =
-  /^(?:archived?|inactive|not.active|do not |former|past|cancell?ed|lost|closed|moved|dropped)(?! due)/i;
-const YES_PATTERN = /^(?:true|t|yes|y|x|1)$/i;
-const NO_PATTERN = /^(?:false|f|no|n|0)$/i;
-const PLAIN_STATUS_PATTERN = /^(?:(?:in|not.)?active|current|archived?)$/i;
 
 const sortByRank = (items) =>
   [...items].sort(
@@ -69,17 +65,15 @@ const readValues = (columns, cells, isName) =>
 const getAddressPart = ({ role, header }) =>
   role === "houseNumber" && /haus|huis/i.test(header) ? "trailingHouseNumber" : role;
 
-// A "yes" means archived under "Archived", and the opposite under "Active" or "Status".
-const isArchivedStatus = ({ column, text }) =>
-  INACTIVE_STATUS_PATTERN.test(text) ||
-  (/(?<!in)active|status/i.test(column.header) ? NO_PATTERN : YES_PATTERN).test(text);
-
-const isStatusNote = ({ text }) =>
-  ![YES_PATTERN, NO_PATTERN, PLAIN_STATUS_PATTERN].some((pattern) => pattern.test(text));
-
 const readAddresses = (columns, cells) => {
   const addresses = [];
   for (const { column, text } of readValues(columns, cells)) {
+    // After a complete address, "Address 2" holds another one, not a second line.
+    const firstLine = column.role === "street" && addresses[0]?.streetLines[0];
+    if (firstLine && /^\d.*,/.test(firstLine) && isStreetAddress(text)) {
+      addresses.push({ streetLines: [text] });
+      continue;
+    }
     text.split(MULTIPLE_VALUE_SEPARATOR).forEach((value, index) => {
       addresses[index] ??= { streetLines: [] };
       if (column.role === "street") addresses[index].streetLines.push(value.trim());
@@ -153,7 +147,7 @@ const createRowReader = (tableColumns) => {
         .map(({ column, text }) =>
           column.isUnlabeled || !column.header ? text : `${column.header}: ${text}`,
         ),
-      isArchived: statuses.some(isArchivedStatus),
+      isArchived: row.isInInactiveSection || statuses.some(isArchivedStatus),
     };
     for (const { column, text } of readValues(nameColumns, cells, true)) {
       // A second name column, such as "Full Name" after "Customer", names the person to ask for.

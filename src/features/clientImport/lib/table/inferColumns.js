@@ -1,7 +1,7 @@
 import { US_STATES } from "../../../profile/constants.js";
 import { NAME_ROLES } from "../../constants.js";
 import { containsWords } from "../words.js";
-import { cleanCell, detectContactRole } from "./cells.js";
+import { cleanCell, detectContactRole, isStreetAddress } from "./cells.js";
 import classifyHeader from "./classifyHeader.js";
 
 const SAMPLE_CELL_COUNT = 40;
@@ -11,8 +11,6 @@ const MIN_MATCHING_SHARE = 0.6;
 const UNRELATED_HEADER_PATTERN =
   /fax|pager|id$|\bid\b|ref|account|acct|tax|vat|abn|ssn|licen[sc]e|card|invoice|order|(?:client|customer|company|job)\W*(?:#|n[ou])|date|day$|amount|total|balance|price|rate|assistant|manager|spouse|emergency|rep$|by$|type|status|source|\bip\b|web/i;
 
-const STREET_PATTERN =
-  /^\d\S{0,9} .{1,60}(?:\b(?:st|street|ave?|avenue|rd|road|dr|drive|ln|lane|ct|court|blvd|boulevard|way|pl|place|cir|circle|ter|terrace|hwy|highway|pkwy|parkway|trl|trail|close|cres|crescent)|,.{1,40} \d{5})\b|^P\.? ?O\.? Box/i;
 const BOOLEAN_PATTERN = /^(?:y|n|yes|no|true|false)$/i;
 const ID_OR_DATE_PATTERN = /^[\d#/.:\s-]+$|^[A-Z]{1,4}-?\d{3,}$/;
 const HEADER_KEYWORD_PATTERNS = {
@@ -24,7 +22,7 @@ const HEADER_KEYWORD_PATTERNS = {
 const CONTENT_TESTS = {
   email: (cell) => detectContactRole(cell) === "email",
   phone: (cell) => detectContactRole(cell) !== null,
-  street: (cell) => STREET_PATTERN.test(cell),
+  street: isStreetAddress,
   postalCode: (cell) => /^(?:\d{5}(?:-\d{4})?|[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z][A-Z\d])$/i.test(cell),
   state: (cell) => Object.hasOwn(US_STATES, cell.toUpperCase()),
 };
@@ -127,6 +125,19 @@ const completeSplitName = (columns) => {
   }
 };
 
+// A name header that recurs after an empty column starts another list, whose people are not these.
+const ignoreAdjacentLists = (columns) => {
+  const nameColumn = findColumn(columns, NAME_ROLES);
+  const startIndex = columns.findIndex(
+    ({ header }, index) =>
+      index > columns.indexOf(nameColumn) &&
+      header &&
+      header === nameColumn?.header &&
+      !columns[index - 1].header,
+  );
+  if (startIndex !== -1) columns.slice(startIndex).forEach((column) => (column.role = "ignored"));
+};
+
 /**
  * Returns `[{ header, role, example }]`. A role comes from the header or, where that does not
  * tell, from the cells. `example` is undefined for an empty column.
@@ -142,6 +153,7 @@ const inferColumns = (headers, rows) => {
   assignRolesByKeyword(columns);
   assignNameRoles(columns);
   completeSplitName(columns);
+  ignoreAdjacentLists(columns);
   const hasNames = Boolean(findColumn(columns, NAME_ROLES));
   return columns.map((column) => {
     const isNotesColumn =
