@@ -55,7 +55,7 @@ const indexesSql = `
     WHERE status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0;
   CREATE INDEX jobsByProperty ON jobs (propertyId, startAt) WHERE propertyId IS NOT NULL;
   CREATE INDEX jobsByTimeOff ON jobs (timeOffPeriodId) WHERE timeOffPeriodId IS NOT NULL;
-  CREATE INDEX jobsForSearch ON jobs (startAt, clientId, searchText);
+  CREATE INDEX jobsForSearch ON jobs (startAt, clientId, propertyId, searchText);
 `;
 
 const UNSTARTED_SQL = "status IN ('scheduled', 'cancelled') AND startedAt IS NULL";
