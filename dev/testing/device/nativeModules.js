@@ -1,6 +1,6 @@
 // Import this before any Expo library, which looks up its native module while it loads.
 import { createHash, randomUUID } from "node:crypto";
-import { NativeModules } from "react-native";
+import { Image, NativeModules } from "react-native";
 import createStore from "../../../src/helpers/createStore.js";
 import clock from "../../../src/services/clock.js";
 import createFakeBilling from "../../fakes/createFakeBilling.js";
@@ -37,6 +37,10 @@ const nativeModules = {
     digest: (algorithm, output, bytes) => output.set(createHash(algorithm).update(bytes).digest()),
   },
   ExpoImageManipulator: { manipulate: createImageContext },
+  ExponentImagePicker: {
+    getCameraPermissionsAsync: mockResult(GRANTED_PERMISSION),
+    requestCameraPermissionsAsync: mockResult(GRANTED_PERMISSION),
+  },
   ExpoKeepAwake: { activate: mockResult(), deactivate: mockResult() },
   ExpoLocalization: {
     getLocales: () => [{ languageCode: "en", regionCode: "US" }],
@@ -88,6 +92,7 @@ for (const functionName of ["requireNativeModule", "requireOptionalNativeModule"
     name in nativeModules ? nativeModules[name] : requireExpoMock(name);
 }
 
+Image.getSize = mockResult(IMAGE_SIZE);
 Object.assign(NativeModules, {
   RNCWebViewModule: {},
   RNCDatePicker: { open: jest.fn() },

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from "../../../helpers/arrays.js";
 import createProgressReporter from "../../../helpers/createProgressReporter.js";
 import { formatTime } from "../../../helpers/dates.js";
 import { AppError } from "../../../helpers/errors.js";
@@ -13,6 +14,8 @@ const PHOTO_ENCODINGS = [
   { maxLongSide: 840, format: "jpeg", quality: 0.6 },
   { maxLongSide: 700, format: "jpeg", quality: 0.55 },
 ];
+// A decoded photo takes 12 MB of native memory.
+const CONCURRENT_PHOTO_COUNT = 3;
 // Leaves room for the markup, and for later photos that are more detailed than the mean.
 const TARGET_DATA_URI_LENGTH = 1.2 * MAX_PART_JPEG_BYTES;
 
@@ -77,25 +80,48 @@ const downscalePhoto = async (services, { sharedFile, takenAt }, encoding) => {
   return dataUri;
 };
 
+/** Encodes `photos` concurrently, awaiting `onStart()` before each. It leaves none running. */
+const downscaleBatch = async (services, photos, { encoding, onStart }) => {
+  const tasks = [];
+  let settlement;
+  try {
+    for (const photo of photos) {
+      await onStart();
+      tasks.push(downscalePhoto(services, photo, encoding));
+      settlement = Promise.allSettled(tasks);
+    }
+  } finally {
+    await settlement;
+  }
+  return Promise.all(tasks);
+};
+
 /**
  * Maps each `sharedFile` to the data URI of a print-size copy, or to null when it is missing.
- * Photos are decoded one at a time to bound native memory. The encoding gets coarser while their
- * mean size would not fit one part.
+ * The encoding gets coarser while photos of the mean size would not fit one part.
  */
 export const downscalePhotos = async (services, photos, progress) => {
   const reportProgress = createProgressReporter(progress);
   const imageUris = {};
+  let startedCount = 0;
   let encodingIndex = 0;
   let remainingLength = TARGET_DATA_URI_LENGTH;
   let sampleLengths = [];
-  for (const [index, photo] of photos.entries()) {
-    await reportProgress(index / (photos.length + 1), `Photo ${index + 1} of ${photos.length}`);
-    const dataUri = await downscalePhoto(services, photo, PHOTO_ENCODINGS[encodingIndex]);
-    imageUris[photo.sharedFile] = dataUri;
-    sampleLengths.push(dataUri?.length ?? 0);
-    remainingLength -= sampleLengths.at(-1);
+  const onStart = () => {
+    const index = startedCount++;
+    return reportProgress(index / (photos.length + 1), `Photo ${index + 1} of ${photos.length}`);
+  };
+
+  for (const batch of splitIntoChunks(photos, CONCURRENT_PHOTO_COUNT)) {
+    const encoding = PHOTO_ENCODINGS[encodingIndex];
+    const dataUris = await downscaleBatch(services, batch, { encoding, onStart });
+    for (const [index, dataUri] of dataUris.entries()) {
+      imageUris[batch[index].sharedFile] = dataUri;
+      sampleLengths.push(dataUri?.length ?? 0);
+      remainingLength -= sampleLengths.at(-1);
+    }
     const meanLength = sumBy(sampleLengths, Number) / sampleLengths.length;
-    const isOverBudget = meanLength * (photos.length - index - 1) > remainingLength;
+    const isOverBudget = meanLength * (photos.length - startedCount) > remainingLength;
     if (isOverBudget && encodingIndex < PHOTO_ENCODINGS.length - 1) {
       encodingIndex++;
       sampleLengths = [];

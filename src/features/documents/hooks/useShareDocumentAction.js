@@ -1,5 +1,11 @@
 import { useState } from "react";
-import { confirmAction, runWithProgress, showToast, useAction } from "../../../components/index.js";
+import {
+  confirmAction,
+  runWithProgress,
+  showDialog,
+  showToast,
+  useAction,
+} from "../../../components/index.js";
 import { estimateApi } from "../../estimates/index.js";
 import { confirmUnevenBlur } from "../../markup/index.js";
 import { photoApi } from "../../photos/index.js";
@@ -24,18 +30,22 @@ const offerToMarkEstimateSent = async (services, id) => {
 const confirmPhotos = async (services, { type, id }) =>
   type !== "report" || confirmUnevenBlur((await photoApi.listJobPhotos(services, id)).pairs);
 
+const showPartDialog = (partNumber, partCount) =>
+  showDialog({
+    title: `Part ${partNumber} of ${partCount}`,
+    message: `To keep its photos sharp, this is ${partCount} files. They count as one PDF.`,
+    choices: [
+      { value: "share", label: `Share part ${partNumber}` },
+      partNumber < partCount && { value: "skip", label: "Skip this part", variant: "secondary" },
+    ].filter(Boolean),
+  });
+
 // Each part needs its own share sheet, which gives no sign of a cancellation.
 const shareParts = async ({ shareSheet }, uris, title) => {
   for (const [index, uri] of uris.entries()) {
-    const isConfirmed =
-      uris.length === 1 ||
-      (await confirmAction({
-        title: `Part ${index + 1} of ${uris.length}`,
-        message: `To keep its photos sharp, this is ${uris.length} files. They count as one PDF.`,
-        confirmLabel: `Share part ${index + 1}`,
-        cancelLabel: "Skip this part",
-      }));
-    if (isConfirmed) await shareSheet.shareFile(uri, { mimeType: "application/pdf", title });
+    const choice = uris.length === 1 ? "share" : await showPartDialog(index + 1, uris.length);
+    if (!choice) return;
+    if (choice === "share") await shareSheet.shareFile(uri, { mimeType: "application/pdf", title });
   }
 };
 
