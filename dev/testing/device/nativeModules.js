@@ -32,6 +32,7 @@ const createImageContext = () => {
 /** Expo's native modules by name. The others, such as FileSystem, keep the mocks that Expo ships. */
 const nativeModules = {
   ExpoSQLite: createSqliteModule(),
+  ExpoCalendar: { getCalendarPermissionsAsync: mockResult({ granted: false }) },
   ExpoCrypto: {
     randomUUID,
     digest: (algorithm, output, bytes) => output.set(createHash(algorithm).update(bytes).digest()),

@@ -7,7 +7,7 @@ import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
 import { TEST_SIGNATURE } from "../../../../dev/testing/signatureFixtures.js";
 import { createTestServices, openTestStorage } from "../../../../dev/testing/testServices.js";
 import createNodeServices from "../../../../dev/node/createNodeServices.js";
-import { DATABASE_NAME } from "../../../database/openStorage.js";
+import { DATABASE_NAME } from "../../../database/databaseRegistry.js";
 import checklistApi from "../../jobs/api/checklistApi.js";
 import jobApi from "../../jobs/api/jobApi.js";
 import markupApi from "../../markup/api/markupApi.js";

@@ -43,7 +43,7 @@ export const listChangedParts = (signedContent, proof, stage) => {
   const currentContent = buildSignedContent(proof, stage);
   return Object.keys(currentContent).filter((part) => {
     const [signedEntries, currentEntries] = [signedContent, currentContent].map((content) =>
-      (content[part] ?? []).map((entry) => JSON.stringify(entry)).sort(),
+      content[part].map((entry) => JSON.stringify(entry)).sort(),
     );
     return stage === "after"
       ? signedEntries.join() !== currentEntries.join()
