@@ -2,6 +2,7 @@ import { readdirSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import JSZip from "jszip";
 import backupApi from "../../src/features/backup/api/backupApi.js";
+import backupDirectoryApi from "../../src/features/backup/api/backupDirectoryApi.js";
 import { MS_PER_DAY } from "../../src/helpers/dates.js";
 import createNodeServices from "../node/createNodeServices.js";
 import { readZipFile } from "../node/readZipFile.js";
@@ -74,3 +75,18 @@ export const editCell = (bytes, table, column, value) =>
     if (!page.columns.includes(column)) throw new Error(`${table} has no column ${column}`);
     page.rows[0][page.columns.indexOf(column)] = value;
   });
+
+export const backUpToDirectory = async (services) =>
+  backupDirectoryApi.createDirectoryBackup(
+    services,
+    await services.externalStorage.pickDirectory(),
+  );
+
+/** Opens the records file at `index`, where 0 is the newest. */
+export const openDirectoryBackup = async (services, directory, index = 0) => {
+  const { recordsFiles, volumes } = await backupDirectoryApi.listBackups(services, directory);
+  return { ...(await backupApi.openBackup(services, recordsFiles[index].uri)), directory, volumes };
+};
+
+export const restoreFromDirectory = async (services, directory, index) =>
+  backupApi.restoreBackup(services, await openDirectoryBackup(services, directory, index));

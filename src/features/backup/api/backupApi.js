@@ -140,7 +140,9 @@ const backupApi = {
       readBackupState(services, ["lastBackupAt", "lastChangeAt"]),
       keyValueStore.setItem("lastChangeAt", now),
     ]);
-    if (lastChangeAt <= lastBackupAt) await keyValueStore.setItem("firstChangeAt", now);
+    // The second case is a clock that was set back.
+    if (lastChangeAt <= lastBackupAt || lastChangeAt > now)
+      await keyValueStore.setItem("firstChangeAt", now);
   },
 
   dismissSetupOffer: (services) => updateBackupState(services, { isSetupOfferDismissed: true }),

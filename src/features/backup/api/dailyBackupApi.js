@@ -62,10 +62,11 @@ const runDueTasks = async (services, progress) => {
 
   if (lastCheckDate !== toLocalDate(now)) {
     let isLowOnSpace = false;
-    // The check has passed by the time that space is needed.
+    // A copy that fails after a passed check must not stop the backup.
     await writeDailyCopy(services, businessId, progress).catch((error) => {
+      if (error.code === "ABORTED" || getIsCorrupt(services)) throw error;
       isLowOnSpace = isLowSpaceError(error);
-      if (!isLowOnSpace) throw error;
+      if (!isLowOnSpace) console.error(error);
     });
     await updateBackupState(services, { lastCheckDate: toLocalDate(now), isLowOnSpace });
   }
