@@ -41,6 +41,30 @@ test("the lock covers an open sheet after 60 s, and the typed text persists", as
   await expect(app.getField("Note")).toHaveValue("Check 1042");
 });
 
+test("a backup that finishes under the lock is shared only after the unlock", async ({
+  app,
+  page,
+}) => {
+  await enableLock(app);
+  await app.tap(/^Backup and restore/);
+  await page.evaluate(() => {
+    const { appState, clock, fileStore } = window.doneslip.deviceServices;
+    const { getFreeBytes } = fileStore;
+    fileStore.getFreeBytes = () => {
+      appState.setState("background");
+      clock.setNow(clock.getNow() + 61_000);
+      appState.setState("active");
+      return getFreeBytes();
+    };
+  });
+  await app.tap("Back up now");
+  await expect(page.getByRole("button")).toHaveText(["Unlock"]);
+  await expect(page.getByText("Backing up")).toHaveCount(0);
+
+  expect(await app.callService("shareSheet.listSharedFiles")).toEqual([]);
+  await app.captureSharedFile(() => unlockApp(app));
+});
+
 test("a launch from a notification renders nothing until it is unlocked", async ({ app, page }) => {
   await enableLock(app);
   await createIssuedAppInvoice(app);

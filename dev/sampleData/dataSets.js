@@ -19,6 +19,7 @@ export const DATA_SETS = {
     photoPairCount: 1,
   },
   month: { ...FULL_TIME_DENSITY, dayCount: 30 },
+  year: { ...FULL_TIME_DENSITY, dayCount: 365 },
   tenYears: { ...FULL_TIME_DENSITY, dayCount: TEN_YEAR_DAY_COUNT },
 };
 

@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { openStorage } from "../../src/database/openStorage.js";
 import { listBackupTables } from "../../src/features/backup/api/tablePages.js";
+import { getIsCorrupt, validateRecords } from "../../src/features/backup/api/validateRecords.js";
 import planApi from "../../src/features/plan/api/planApi.js";
 import profileApi from "../../src/features/profile/api/profileApi.js";
 import { toInstant } from "../../src/helpers/dates.js";
@@ -21,10 +22,17 @@ export const createTestDirectory = () => {
   return directory;
 };
 
-/** Like openStorage, and closes the database after the test. */
+// A row that the app writes and a backup rejects would tell the user that their data is damaged.
+const validateAndClose = async ({ database }) => {
+  const isOpen = await database.getValue("SELECT 1").catch(() => false);
+  if (isOpen && !getIsCorrupt({ database })) await validateRecords(database);
+  await database.close();
+};
+
+/** Like openStorage. After the test, it validates the rows and closes the database. */
 export const openTestStorage = async (deviceServices) => {
   const services = await openStorage(deviceServices);
-  cleanupCallbacks.push(services.database.close);
+  cleanupCallbacks.push(() => validateAndClose(services));
   return services;
 };
 

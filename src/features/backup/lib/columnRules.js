@@ -1,35 +1,43 @@
 // The rules of a stored value that its table does not enforce, as SQL conditions: SQLite checks ten
 // years of rows off the JavaScript thread. They hold for every released schema version.
-import { CURRENCIES } from "../../../helpers/currencies.js";
 import { EXPENSE_CATEGORIES } from "../../expenses/constants.js";
-import { TAX_REGIONS } from "../../profile/lib/taxRegions.js";
-import JSON_SHAPES from "./jsonShapes.js";
+import JSON_SHAPES, { COUNTRY_CODE, CURRENCY } from "./jsonShapes.js";
 
 // The range of a Date, which is within that of exact integers.
 const MAX_MAGNITUDE = 8.64e15;
 
-const buildListSql = (values) => `(${[...values].map((value) => `'${value}'`)})`;
-const createKeyRule = (object) => (column) => `${column} IN ${buildListSql(Object.keys(object))}`;
-const buildDateSql = (value) => `date(${value}, '+0 days') IS ${value}`;
+const createMemberRule = (strings) => (value) =>
+  `${value} IN (${[...strings].map((text) => `'${text}'`)})`;
+const buildDateSql = (value) => `date(${value}, '+0 days') = ${value}`;
 const buildRangeSql = (value) => `${value} BETWEEN -${MAX_MAGNITUDE} AND ${MAX_MAGNITUDE}`;
+const buildColorSql = (value) => `${value} GLOB '#${"[0-9A-Fa-f]".repeat(6)}'`;
 
 const RULES_BY_COLUMN = {
-  "businessProfile.currency": createKeyRule(CURRENCIES),
-  "businessProfile.countryCode": createKeyRule(TAX_REGIONS),
-  "businessProfile.brandColor": (column) => `${column} GLOB '#${"[0-9A-Fa-f]".repeat(6)}'`,
-  "expenses.category": createKeyRule(EXPENSE_CATEGORIES),
+  "businessProfile.currency": createMemberRule(CURRENCY),
+  "businessProfile.countryCode": createMemberRule(COUNTRY_CODE),
+  "businessProfile.brandColor": buildColorSql,
+  "expenses.category": createMemberRule(Object.keys(EXPENSE_CATEGORIES)),
+  "invoices.number": () => "partiesJson IS NOT NULL AND issueDate IS NOT NULL",
+  // The first revision holds the pattern.
+  "recurrenceRevisions.recurrenceId": (id) => `changesJson ->> 'pattern' IS NOT NULL
+    OR effectiveDate > (SELECT MIN(effectiveDate) FROM recurrenceRevisions AS others
+      WHERE others.recurrenceId = ${id})`,
 };
 
 const SCALAR_RULES = {
-  text: (type) => `${type} IS 'text'`,
-  number: (type, value) => `${type} IN ('integer', 'real') AND ${buildRangeSql(value)}`,
-  date: (type, value) => `${type} IS 'text' AND ${buildDateSql(value)}`,
+  any: () => "1",
+  text: (value, type) => `${type} = 'text'`,
+  number: (value, type) => `${type} IN ('integer', 'real') AND ${buildRangeSql(value)}`,
+  positiveInteger: (value, type) => `${type} = 'integer' AND ${value} > 0`,
+  date: buildDateSql,
+  color: buildColorSql,
 };
 
 // `type` and `value` are the SQL of a JSON node's json_type and of its value. CASE keeps SQLite
 // from reading a string as JSON.
 const buildShapeSql = (shape, type, value, depth = 0) => {
-  if (typeof shape === "string") return SCALAR_RULES[shape](type, value);
+  if (typeof shape === "string") return SCALAR_RULES[shape](value, type);
+  if (shape instanceof Set) return createMemberRule(shape)(value);
   if (Array.isArray(shape)) {
     const item = `item${depth}`;
     const itemSql = buildShapeSql(shape[0], `${item}.type`, `${item}.value`, depth + 1);
