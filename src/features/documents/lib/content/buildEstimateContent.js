@@ -1,4 +1,4 @@
-import { formatLongDate, formatShortDate } from "../../../../helpers/dates.js";
+import { formatLongDate } from "../../../../helpers/dates.js";
 import { joinDetails } from "../../../../helpers/text.js";
 import {
   computeEstimateTotals,
@@ -15,6 +15,7 @@ import {
 import { formatPortionLabel } from "../../../pricing/lib/totalRows.js";
 import { splitDescription } from "../../../savedItems/lib/describeItem.js";
 import { buildHowToPaySection } from "./buildInvoiceContent.js";
+import { buildPhoto } from "./buildReportSections.js";
 import { buildClientFact, buildSignatureSection } from "./formatting.js";
 import {
   AMOUNT_COLUMN,
@@ -113,20 +114,6 @@ const buildOptionTotalsSection = (estimate) => {
   };
 };
 
-const buildPhotosSection = (photos) => ({
-  type: "gallery",
-  heading: "Photos",
-  photos: photos.map(({ sharedFile, width, height, role, takenAt, caption }) => ({
-    file: sharedFile,
-    width,
-    height,
-    role,
-    time: formatShortDate(takenAt),
-    caption,
-    placeholder: "Photo unavailable",
-  })),
-});
-
 const buildAcceptanceSection = (estimate) =>
   estimate.signatureFile
     ? buildSignatureSection(SIGNATURE_HEADING, estimate)
@@ -174,7 +161,11 @@ const buildEstimateContent = (estimate, profile, photos) => {
       ...buildLineSections(estimate),
       hasOpenOptions(estimate) ? buildOptionTotalsSection(estimate) : buildTotalsSection(estimate),
       isDepositDue && { ...buildHowToPaySection(profile), heading: "How to pay the deposit" },
-      buildPhotosSection(photos),
+      {
+        type: "gallery",
+        heading: "Photos",
+        photos: photos.map((photo) => buildPhoto(photo, estimate.createdAt)),
+      },
       ...buildTextSections(estimate),
       status !== "declined" && buildAcceptanceSection(estimate),
     ].filter(Boolean),
