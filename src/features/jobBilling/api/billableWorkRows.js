@@ -99,9 +99,7 @@ const assertNoLinkableEstimates = async (transaction, items) => {
 
 /** Inserts a draft with `values`, one result of planInvoices, and resolves to its id. */
 export const insertPlannedInvoice = async (services, transaction, clientId, values) => {
-  // A line that is kept from a replaced invoice can name a deleted job.
-  const jobId = await transaction.getValue("SELECT id FROM jobs WHERE id = ?", [values.jobId]);
-  const invoiceId = await insertInvoice(services, transaction, { ...values, clientId, jobId });
+  const invoiceId = await insertInvoice(services, transaction, { ...values, clientId });
   await postponeDepositDueDates(transaction, { invoiceId });
   return invoiceId;
 };

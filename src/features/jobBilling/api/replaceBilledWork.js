@@ -67,6 +67,10 @@ const replaceBilledWork = async (services, transaction, item, replacedEstimates)
     { ...item, ...(hasOwnNotes && { notes: invoice.notes }) },
     ...remainingItems,
   ]);
+  // A remaining line can name a deleted job.
+  for (const plan of plans) {
+    plan.jobId = await transaction.getValue("SELECT id FROM jobs WHERE id = ?", [plan.jobId]);
+  }
   const replaceInvoice = invoice.status === "draft" ? rewriteDraft : reissueInvoice;
   await replaceInvoice(services, transaction, invoice, plans);
 };

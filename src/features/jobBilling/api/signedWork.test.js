@@ -14,6 +14,7 @@ import {
 import {
   createCompletedTestJob,
   createTestJob,
+  deleteTestJob,
   toTestInstant,
 } from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
@@ -98,6 +99,20 @@ describe("the base charge", () => {
   });
 });
 
+test.each([
+  [10_000, [21_650]],
+  [65_000, [70_363, 70_363]],
+])(
+  "a change order of %i cents shares an invoice only if the tax rounds the same",
+  async (cents, expectedTotals) => {
+    const jobId = await createJob(null);
+    await signEstimate(cents, { jobId, taxPct: 8.25 });
+    await signEstimate(cents, { jobId, taxPct: 8.25, isChangeOrder: true });
+    await jobBillingApi.invoiceJob(services, jobId);
+    expect(await readTotals()).toEqual(expectedTotals);
+  },
+);
+
 describe("a signed revision", () => {
   test.each([
     [120_000, { owedCents: 90_000, creditCents: 0 }],
@@ -166,6 +181,16 @@ describe("a signed revision", () => {
       priceCents: expectedCents,
       agreedCents: 120_000,
     });
+  });
+
+  test("keeps a draft's change order after their job is deleted", async () => {
+    const jobId = await createJob(null);
+    const estimateId = await signEstimate(100_000, { jobId });
+    await signEstimate(5000, { jobId, isChangeOrder: true });
+    await jobBillingApi.invoiceJob(services, jobId);
+    await deleteTestJob(services, jobId);
+    await signRevision(estimateId, 120_000);
+    expect(await readTotals()).toEqual([125_000]);
   });
 
   test("rewrites a draft in place, and its amount off goes with the old lines", async () => {
