@@ -1,7 +1,14 @@
 import dayjs from "dayjs";
-import { getMinDate, getYear, getYearRange, toLocalDate } from "../../../helpers/dates.js";
+import {
+  getMaxDate,
+  getMinDate,
+  getYear,
+  getYearRange,
+  toLocalDate,
+} from "../../../helpers/dates.js";
 
 export const DEFAULT_PERIOD = "recent";
+const MAX_RECENT_MONTH_COUNT = 3;
 
 /** The options of FilterChips. */
 export const listPeriodOptions = (today) => [
@@ -19,6 +26,8 @@ export const getPeriodRange = (period, today, openInvoices) => {
     const [fromDate, toDate] = getYearRange(getYear(today) - 1);
     return { fromDate, toDate };
   }
-  const lastMonthDate = toLocalDate(dayjs(today).subtract(1, "month").startOf("month"));
-  return { fromDate: getMinDate(lastMonthDate, ...openInvoices.map(({ issueDate }) => issueDate)) };
+  const getMonthStart = (monthsAgo) =>
+    toLocalDate(dayjs(today).subtract(monthsAgo, "month").startOf("month"));
+  const firstDate = getMinDate(getMonthStart(1), ...openInvoices.map(({ issueDate }) => issueDate));
+  return { fromDate: getMaxDate(firstDate, getMonthStart(MAX_RECENT_MONTH_COUNT)) };
 };
