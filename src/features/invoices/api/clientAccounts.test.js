@@ -183,6 +183,24 @@ test.each([
   },
 );
 
+test("a removed tip goes to the part of the bill that a returned payment reopened", async () => {
+  const id = await issueInvoice(10_000, { taxPct: 8, tipCents: 2700 });
+  const checkId = await recordTestPayment(services, id, 5400);
+  await recordTestPayment(services, id, 8100);
+  await paymentApi.markReturned(services, checkId, { returnedDate: "2027-01-07" });
+  await invoiceApi.updateInvoice(services, id, { tipCents: 0 });
+  expect(await listIncome()).toEqual([["2027-01-07", 7500, 600, 0]]);
+});
+
+test("an invoice holds no tip once its net paid is 0", async () => {
+  const id = await issueInvoice(10_000, { tipCents: 500 });
+  const checkId = await recordTestPayment(services, id, 10_000);
+  await recordTestPayment(services, id, 500);
+  await recordTestRefund(services, id, 500);
+  await paymentApi.markReturned(services, checkId, { returnedDate: "2027-01-07" });
+  expect(await listIncome()).toEqual([["2027-01-07", 0, 0, 0]]);
+});
+
 test("undoing a return turns a replacement payment into credit", async () => {
   await issueInvoice(20_000);
   const checkId = await payClient(20_000);

@@ -1,7 +1,14 @@
 import { formatShortDate } from "../../../helpers/dates.js";
 import { formatMoney } from "../../../helpers/money.js";
-import { sumBy } from "../../../helpers/numbers.js";
 import { formatHowToPay, formatInvoiceLines } from "../../invoices/lib/clientMessages.js";
+
+const CHANGE_LABELS = {
+  invoice: "Invoiced",
+  payment: "Payments",
+  tip: "Tips",
+  refund: "Refunds",
+  return: "Returned payments",
+};
 
 /** Returns `{ subject, body }`: the statement with its events summed. */
 const buildStatementMessage = (statement, profile) => {
@@ -12,12 +19,11 @@ const buildStatementMessage = (statement, profile) => {
       `${cents < 0 ? "Your credit" : "Balance"} on ${formatShortDate(date, today)}`,
       Math.abs(cents),
     );
-  const sumKind = (kind) => sumBy(events, (event) => (event.kind === kind ? event.amountCents : 0));
-  const changes = {
-    Invoiced: sumKind("invoice"),
-    Payments: sumKind("payment"),
-    "Other changes": closingCents - openingCents - sumKind("invoice") - sumKind("payment"),
-  };
+  const changes = {};
+  for (const { kind, amountCents } of events) {
+    const label = CHANGE_LABELS[kind] ?? "Adjustments";
+    changes[label] = (changes[label] ?? 0) + amountCents;
+  }
 
   const paragraphs = [
     `Hi ${client.name}, here is your statement.`,

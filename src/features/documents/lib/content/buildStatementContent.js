@@ -48,6 +48,7 @@ const buildOpenInvoicesSection = (statement) => {
   const { openInvoices, today, toDate } = statement;
   return {
     type: "table",
+    isKeptTogether: true,
     heading: toDate === today ? "Open invoices" : `Open invoices on ${formatShortDate(today)}`,
     columns: [
       { label: "Invoice" },

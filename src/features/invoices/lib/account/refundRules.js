@@ -24,7 +24,8 @@ const createUnfundedError = ({ id, paidDate }, field) =>
 
 /**
  * Adds `refund`, a payment with a negative amount, or replaces the one with its id. It returns the
- * credit that its invoice shows, and then what was paid. With no invoice it returns any credit.
+ * credit that its invoice shows, and then what was paid. With no invoice it returns the credit
+ * that none shows.
  */
 export const upsertRefund = (previousAccount, refund, isTipRefund) => {
   const { id, invoiceId, amountCents, paidDate } = refund;
@@ -42,7 +43,7 @@ export const upsertRefund = (previousAccount, refund, isTipRefund) => {
     ({ paymentId, refundId }) => paymentId === id || refundId === id,
   );
   const sources = account.payments.filter(
-    (payment) => payment.amountCents > 0 && (!invoiceId || payment.invoiceId === invoiceId),
+    (payment) => payment.amountCents > 0 && payment.invoiceId === invoiceId,
   );
   const paidCents = invoiceId
     ? Math.max(0, sumCents(listAllocations(account, "invoiceId", invoiceId)))

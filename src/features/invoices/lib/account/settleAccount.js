@@ -75,7 +75,10 @@ const settleInvoiceAllocations = (previousAccount, account, invoice, date) => {
   const hasSameRows = changeIndex < 0 && rows.length === previousRows.length;
   if (hasSameRows && previousAccount.invoices.includes(invoice)) return account;
 
-  const allocations = changeIndex < 0 ? rows : splitAllocations(invoice, rows, changeIndex);
+  // When the tip is lowered below what was paid toward it, that money goes to the bill.
+  const isTipLowered = changeIndex < 0 && sumCents(rows, "tipCents") > invoice.tipCents;
+  const startIndex = isTipLowered ? rows.findIndex(({ tipCents }) => tipCents > 0) : changeIndex;
+  const allocations = startIndex < 0 ? rows : splitAllocations(invoice, rows, startIndex);
   // A later payment or a lower total shrinks the write-off, so that it does not turn into credit.
   const payableCents = computePayableCents(account, invoice);
   const balanceWriteOffCents = clampNumber(payableCents, 0, invoice.balanceWriteOffCents);

@@ -12,7 +12,7 @@ const computeTipChange = (allocation, earlierAllocations) => {
     const ownAllocations = earlierAllocations.filter((row) => row.paymentId === paymentId);
     return -sumCents(ownAllocations, "tipCents");
   }
-  const paidTipCents = Math.max(0, sumCents(earlierAllocations, "tipCents"));
+  const paidTipCents = sumCents(earlierAllocations, "tipCents");
   const paidBillCents = isTipRefund ? 0 : Math.max(0, sumCents(earlierAllocations) - paidTipCents);
   return -clampNumber(-amountCents - paidBillCents, 0, paidTipCents);
 };
@@ -35,8 +35,8 @@ const splitAllocations = (invoice, allocations, startIndex) => {
     // What exceeds the part of the bill that is still owed is tip.
     const paidTipCents = clampNumber(
       sumCents(history, "tipCents"),
-      paidCents - (billCents - refundedBillCents),
-      agreedTipCents + sumCents(history, "addedTipCents"),
+      Math.max(0, paidCents - (billCents - refundedBillCents)),
+      Math.max(0, Math.min(paidCents, agreedTipCents + sumCents(history, "addedTipCents"))),
     );
     const coveredCents = clampNumber(paidCents - paidTipCents, 0, billCents);
     const computeShare = (cents) =>
