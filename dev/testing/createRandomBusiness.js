@@ -164,10 +164,8 @@ const WORK_ACTIONS = {
 const createEdgeCases = async (context, clientIds) => {
   const { services } = context;
   const [clientId] = clientIds;
-  for (const invoicePrefix of ["JOB-", "job-"]) {
-    await profileApi.updateProfile(services, { invoicePrefix, nextInvoiceNo: 1 });
-    await createIssuedTestInvoice(services, { clientId });
-  }
+  await profileApi.updateProfile(services, { invoicePrefix: "JOB-", nextInvoiceNo: 1 });
+  await createIssuedTestInvoice(services, { clientId });
   await createTestRecurrence(services, { clientId, rule: "monthly", date: "2027-01-31" });
 
   const jobId = await createTestRecurrence(services, { clientId, rule: null, title: "Deck" });
@@ -244,8 +242,9 @@ const createRandomBusiness = async (services, seed) => {
     for (const { name, input } of steps.splice(0, DAILY_MONEY_STEP_COUNT)) {
       const { table, runAction } = MONEY_ACTIONS[name];
       const id = await pickRecentId(context, table);
-      const datedInput = input?.paidDate
-        ? { ...input, paidDate: addDays(input.paidDate, dayOffset) }
+      const dateField = ["paidDate", "returnedDate"].find((field) => input?.[field]);
+      const datedInput = dateField
+        ? { ...input, [dateField]: addDays(input[dateField], dayOffset) }
         : input;
       await runCountedAction(name, () => runAction(services, id, datedInput));
     }

@@ -32,7 +32,7 @@ const payClient = (...args) =>
 const getInvoice = (id) => invoiceApi.getInvoice(services, id);
 const listBalances = (ids) =>
   Promise.all(ids.map(async (id) => (await getInvoice(id)).balanceCents));
-const getAccount = () => receivableApi.getClientAccount(services, clientId);
+const getAccount = () => invoiceApi.getClientBalance(services, clientId);
 const listIncome = async () => {
   const sql =
     "SELECT date, sum(revenueCents), sum(taxCents), sum(tipCents) FROM incomeEvents GROUP BY date";

@@ -54,7 +54,10 @@ const invoiceApi = {
     const invoice = await invoiceApi.getInvoice(services, invoiceId);
     if (!invoice) return null;
     const context = await readInvoiceContext(services.database, invoice);
-    const { creditCents, debtCents } = await readClientAccount(services.database, invoice.clientId);
+    const { creditCents, debtCents } = await invoiceApi.getClientBalance(
+      services,
+      invoice.clientId,
+    );
     return { ...invoice, ...context, clientCreditCents: creditCents, clientDebtCents: debtCents };
   },
 
@@ -64,10 +67,8 @@ const invoiceApi = {
 
   getSummary: ({ database, clock }) => readInvoiceSummary(database, toLocalDate(clock.getNow())),
 
-  getClientBalance: async ({ database }, clientId) => {
-    const { balanceCents, owedCents, creditCents } = await readClientAccount(database, clientId);
-    return { balanceCents, owedCents, creditCents };
-  },
+  getClientBalance: ({ database, clock }, clientId) =>
+    readClientAccount(database, clientId, toLocalDate(clock.getNow())),
 
   /** A job that is already billed is rejected unless `input.isExtras` is true. */
   createInvoice: (services, input) =>

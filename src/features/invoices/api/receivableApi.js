@@ -1,6 +1,6 @@
 import { toLocalDate } from "../../../helpers/dates.js";
 import { sumBalancesByAge } from "../lib/aging.js";
-import { buildAccountsSql, readClientAccount } from "./balanceQueries.js";
+import { buildAccountsSql } from "./balanceQueries.js";
 import { OPEN_INVOICE_SQL } from "./invoiceQueries.js";
 
 const receivableApi = {
@@ -22,9 +22,6 @@ const receivableApi = {
              ORDER BY firstDueDate NULLS LAST, balanceCents DESC, clientId LIMIT ? OFFSET ?)`,
       [toLocalDate(clock.getNow()), limit, offset],
     ),
-
-  getClientAccount: ({ database, clock }, clientId) =>
-    readClientAccount(database, clientId, toLocalDate(clock.getNow())),
 };
 
 export default receivableApi;

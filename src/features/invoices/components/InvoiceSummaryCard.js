@@ -4,7 +4,6 @@ import { ClientStatusRow } from "../../clients/index.js";
 import { INVOICE_STATUS_CONFIG } from "../constants.js";
 import { describeDates } from "../lib/describeInvoice.js";
 import { getDepositDueCents } from "../lib/jobLines.js";
-import BalanceRow from "./BalanceRow.js";
 
 const InvoiceSummaryCard = ({ invoice, onPressClient }) => {
   const today = useToday();
@@ -38,7 +37,11 @@ const InvoiceSummaryCard = ({ invoice, onPressClient }) => {
       {balanceWriteOffCents > 0 && (
         <AmountRow label="Written off" amountCents={balanceWriteOffCents} />
       )}
-      <BalanceRow balanceCents={balanceCents - creditCents} />
+      {creditCents > 0 ? (
+        <AmountRow label="Credit" amountCents={creditCents} color="successText" isEmphasized />
+      ) : (
+        <AmountRow label="Balance" amountCents={balanceCents} isEmphasized />
+      )}
       {depositDueCents > 0 && (
         <AmountRow label="Deposit due now" amountCents={depositDueCents} isEmphasized />
       )}

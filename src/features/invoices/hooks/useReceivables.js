@@ -1,4 +1,5 @@
 import { useDatabaseQuery, usePagedQuery } from "../../../database/hooks/useDatabaseQuery.js";
+import invoiceApi from "../api/invoiceApi.js";
 import receivableApi from "../api/receivableApi.js";
 
 export const useAgeGroups = () => useDatabaseQuery(["ageGroups"], receivableApi.listAgeGroups);
@@ -8,5 +9,5 @@ export const useClientAccounts = () =>
 
 export const useClientAccount = (clientId) =>
   useDatabaseQuery(["clientAccount", clientId], (services) =>
-    receivableApi.getClientAccount(services, clientId),
+    invoiceApi.getClientBalance(services, clientId),
   );

@@ -2,6 +2,7 @@ import { Fragment, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { Divider, Section, TextButton, useCurrency } from "../../../../components/index.js";
+import { MAX_AMOUNT_CENTS } from "../../../../helpers/limits.js";
 import { formatCount } from "../../../../helpers/text.js";
 import { sumCents } from "../../lib/account/ledger.js";
 import spreadAmount from "../../lib/account/spreadAmount.js";
@@ -36,7 +37,7 @@ const AllocationList = ({ form: { control, setValue }, choices, isEdit }) => {
   const defaultCents = Math.max(sumCents(chosenParts) + debtCents, chosenCents - usedCreditCents);
   const isAmountDerived = !isEdit && typeof amount === "number";
   useEffect(() => {
-    if (isAmountDerived) setValue("amountCents", defaultCents);
+    if (isAmountDerived) setValue("amountCents", Math.min(defaultCents, MAX_AMOUNT_CENTS));
   }, [isAmountDerived, defaultCents, setValue]);
 
   const availableCents = readCents(amount) - debtCents;
