@@ -9,6 +9,7 @@ import profileApi from "../../src/features/profile/api/profileApi.js";
 import savedItemApi from "../../src/features/savedItems/api/savedItemApi.js";
 import signOffApi from "../../src/features/signOff/api/signOffApi.js";
 import templateApi from "../../src/features/templates/api/templateApi.js";
+import timeEntryApi from "../../src/features/timeEntries/api/timeEntryApi.js";
 import vehicleApi from "../../src/features/vehicle/api/vehicleApi.js";
 import { createTestClient } from "./clientFixtures.js";
 import { createSignedTestEstimate } from "./estimateFixtures.js";
@@ -87,12 +88,10 @@ export const createTestBusiness = async (services) => {
     isMonthly: true,
     receipts: [{ uri: await createSmallPhoto(services, 5) }],
   });
-  const createdAt = services.clock.getNow();
-  const rowsByTable = {
-    timeEntries: { id: "hour", jobId, startedAt: createdAt - 3_600_000, endedAt: createdAt },
-  };
-  await services.database.runTransaction(async (transaction) => {
-    for (const [table, row] of Object.entries(rowsByTable)) await transaction.insertRow(table, row);
+  await timeEntryApi.createEntry(services, jobId, {
+    date: "2027-01-06",
+    startMinute: 480,
+    endMinute: 540,
   });
   return { clientId, jobId, photoId, invoiceId, draftInvoiceId, ...scheduleIds };
 };

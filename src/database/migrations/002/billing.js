@@ -1,11 +1,16 @@
-const TABLES_BY_SOURCE_TYPE = { job: "jobs", estimate: "estimates" };
+const TABLES_BY_SOURCE_TYPE = {
+  job: "jobs",
+  estimate: "estimates",
+  timeEntry: "timeEntries",
+  expense: "expenses",
+};
 
 const tablesSql = `
   -- The work that each invoice bills, from the sources of its lines. A "job" row is the job's base
   -- charge, whichever source fills it.
   CREATE TABLE billedSources (
     invoiceId TEXT NOT NULL REFERENCES invoices (id) ON DELETE CASCADE,
-    sourceType TEXT NOT NULL CHECK (sourceType IN ('job', 'estimate')),
+    sourceType TEXT NOT NULL CHECK (sourceType IN ('job', 'estimate', 'timeEntry', 'expense')),
     sourceId TEXT NOT NULL,
     -- False once the invoice is void.
     isLive INTEGER NOT NULL DEFAULT 1

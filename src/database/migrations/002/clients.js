@@ -12,7 +12,9 @@ const tablesSql = `
     -- NULL follows businessProfile.defaultDueDays.
     dueDays INTEGER CHECK (dueDays >= 0),
     reviewRequestedAt INTEGER,
+    -- The one client that takes payments from people who are not saved as clients.
     isWalkIn INTEGER NOT NULL DEFAULT 0,
+    -- What the user chose last time on the sheet that follows completing a job.
     closeoutChoicesJson TEXT NOT NULL DEFAULT '{}' CHECK (json_valid(closeoutChoicesJson)),
     isArchived INTEGER NOT NULL DEFAULT 0,
     createdAt INTEGER NOT NULL
@@ -35,6 +37,7 @@ const tablesSql = `
 const indexesSql = `
   CREATE INDEX clientsBySortName ON clients (isArchived, sortName);
   CREATE INDEX clientsForSearch ON clients (searchText, id);
+  CREATE UNIQUE INDEX walkInClient ON clients (isWalkIn) WHERE isWalkIn;
   CREATE UNIQUE INDEX rebookRulesByOwner ON rebookRules (clientId, coalesce(propertyId, ''));
 `;
 

@@ -22,7 +22,10 @@ const tablesSql = `
     deductibleCents INTEGER NOT NULL,
     -- Not NULL for an expense that is billed to its job's client.
     markupPct REAL CHECK (markupPct >= 0),
+    -- What the client's invoice calls it.
     description TEXT,
+    -- Kept by triggers of billedSources.
+    isInvoiced INTEGER NOT NULL DEFAULT 0,
     searchText TEXT NOT NULL DEFAULT '',
     createdAt INTEGER NOT NULL
   ) STRICT;
@@ -41,6 +44,7 @@ const indexesSql = `
   CREATE INDEX expensesByDate
     ON expenses (date, createdAt, amountCents, category, deductibleCents, searchText, id);
   CREATE INDEX expensesByJob ON expenses (jobId, amountCents);
+  CREATE INDEX unbilledExpenses ON expenses (jobId) WHERE markupPct IS NOT NULL AND isInvoiced = 0;
   CREATE INDEX expensesByPayment ON expenses (paymentId) WHERE paymentId IS NOT NULL;
   CREATE INDEX expensesByRecurrence ON expenses (recurrenceId, date)
     WHERE recurrenceId IS NOT NULL;

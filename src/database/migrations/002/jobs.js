@@ -20,7 +20,7 @@ const tablesSql = `
       CHECK (status IN ('scheduled', 'in_progress', 'completed', 'cancelled')),
     priceCents INTEGER CHECK (priceCents >= 0),
     -- Not NULL for a job that is billed by its time entries.
-    hourlyRateCents INTEGER CHECK (hourlyRateCents >= 0),
+    hourlyRateCents INTEGER CHECK (hourlyRateCents > 0),
     -- The base charge while the job is cancelled.
     cancellationFeeCents INTEGER CHECK (cancellationFeeCents > 0),
     templateId TEXT,
@@ -34,13 +34,16 @@ const tablesSql = `
     completedAt INTEGER,
     -- True while an invoice that is not void bills its base charge. Kept by triggers of billedSources.
     isInvoiced INTEGER NOT NULL DEFAULT 0,
+    -- True while one of its time entries is on no invoice. Kept by triggers, for a partial index.
+    hasUnbilledTime INTEGER NOT NULL DEFAULT 0,
     -- The user marked the job as needing no invoice.
     isInvoiceSkipped INTEGER NOT NULL DEFAULT 0,
     -- The user marked the job as needing no trip.
     isTripSkipped INTEGER NOT NULL DEFAULT 0,
     searchText TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
-    UNIQUE (recurrenceId, occurrenceDate)
+    UNIQUE (recurrenceId, occurrenceDate),
+    CHECK (priceCents IS NULL OR hourlyRateCents IS NULL)
   ) STRICT;
 `;
 
@@ -53,6 +56,9 @@ const indexesSql = `
     WHERE status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0;
   CREATE INDEX uninvoicedJobs ON jobs (startAt, priceCents)
     WHERE status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0;
+  CREATE INDEX unbilledHourlyJobs ON jobs (id) WHERE status = 'completed' AND isInvoiceSkipped = 0
+    AND hourlyRateCents IS NOT NULL AND (isInvoiced = 0 OR hasUnbilledTime = 1);
+  CREATE INDEX unbilledFees ON jobs (id) WHERE cancellationFeeCents IS NOT NULL AND isInvoiced = 0;
   CREATE INDEX jobsByProperty ON jobs (propertyId, startAt) WHERE propertyId IS NOT NULL;
   CREATE INDEX jobsByTimeOff ON jobs (timeOffPeriodId) WHERE timeOffPeriodId IS NOT NULL;
   CREATE INDEX jobsForSearch ON jobs (startAt, clientId, propertyId, searchText);

@@ -10,6 +10,7 @@ const tablesSql = `
     -- The usual title, price, checklist and times of its jobs.
     defaultTitle TEXT,
     defaultPriceCents INTEGER CHECK (defaultPriceCents >= 0),
+    defaultHourlyRateCents INTEGER CHECK (defaultHourlyRateCents > 0),
     defaultTemplateId TEXT,
     defaultStartMinute INTEGER CHECK (defaultStartMinute BETWEEN 0 AND 1439),
     defaultEndMinute INTEGER CHECK (defaultEndMinute BETWEEN defaultStartMinute + 1 AND 1439),

@@ -1,8 +1,13 @@
 import { removeDuplicates } from "../../../helpers/arrays.js";
+import { AppError } from "../../../helpers/errors.js";
+import { MAX_AMOUNT_CENTS } from "../../../helpers/limits.js";
+import { MAX_AMOUNT_MESSAGE } from "../../../helpers/money.js";
 import { foldText } from "../../../helpers/text.js";
 import { parseInput } from "../../../helpers/validation.js";
 import createMonthlyQueries from "../../monthlyList/api/createMonthlyQueries.js";
+import buildInvoiceNameSql from "../../pricing/api/buildInvoiceNameSql.js";
 import tripApi from "../../trips/api/tripApi.js";
+import computeBilledCents from "../lib/computeBilledCents.js";
 import { expenseSchema } from "../lib/expenseSchema.js";
 import { insertDueExpenses, updateExpenseRecurrence } from "./expenseRecurrenceRows.js";
 import { insertExpense, requireExpense, updateExpenseRow } from "./expenseRows.js";
@@ -25,9 +30,18 @@ const monthlyQueries = createMonthlyQueries({
     total(amountCents) FILTER (WHERE ${IS_COVERED_SQL}) AS coveredCents`,
 });
 
+const assertBillableAmount = (expense) => {
+  if (expense.markupPct === null || computeBilledCents(expense) <= MAX_AMOUNT_CENTS) return;
+  throw new AppError("INVALID_INPUT", `markupPct (${expense.markupPct}) exceeds MAX_AMOUNT_CENTS`, {
+    userMessage: `With this markup it's too large. ${MAX_AMOUNT_MESSAGE}`,
+    field: "markupPct",
+  });
+};
+
 /** Updates the expense `storedId`, or creates one when it is null. Resolves to the id. */
 const saveExpense = async (services, storedId, input) => {
   const { receipts, isMonthly, shouldBackfill, ...values } = parseInput(expenseSchema, input);
+  assertBillableAmount(values);
   return storeReceipts(services, receipts ?? [], (fileNames) =>
     services.database.runTransaction(async (transaction) => {
       const previousRow = storedId && (await requireExpense(transaction, storedId));
@@ -45,10 +59,11 @@ const expenseApi = {
   listExpenses: monthlyQueries.listRows,
   getYearSummary: monthlyQueries.getYearSummary,
 
-  /** The row with its `receipts`, `[{ fileName }]`, and its recurrence's `nextDate`; or null. */
+  /** The row with its `receipts`, `[{ fileName }]`, its recurrence's `nextDate` and its `invoiceName`; or null. */
   getExpense: async ({ database }, id) => {
     const row = await database.getFirst(
       `SELECT *, ${RECEIPT_FILES_JSON_SQL} AS receiptFilesJson,
+         ${buildInvoiceNameSql("expenses.id")} AS invoiceName,
          (SELECT nextDate FROM expenseRecurrences WHERE id = recurrenceId) AS nextDate
        FROM expenses WHERE id = ?`,
       [id],

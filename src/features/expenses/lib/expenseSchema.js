@@ -21,6 +21,16 @@ export const expenseSchema = z.object({
     unitPattern: /%\s*$/,
   }),
   jobId: optionalIdSchema,
+  /** Null unless it is billed to the job's client. */
+  markupPct: createDecimalSchema({
+    maxValue: 1000,
+    maxDecimals: 2,
+    emptyValue: 0,
+    unitPattern: /%\s*$/,
+  })
+    .nullable()
+    .default(null),
+  description: createOptionalTextSchema(),
   /** Stored files and picked ones, in order. Without it, the stored receipts stay. */
   receipts: z
     .array(z.union([z.object({ fileName: z.string() }), z.object({ uri: z.string() })]))

@@ -3,7 +3,7 @@ import { listBilledSources, sumLineCentsByJob } from "../lib/jobLines.js";
 
 const EMPTY_INVOICE = { lines: [] };
 
-/** SQL for the id of the invoice, not void, that bills an estimate or a job's base charge. */
+/** SQL for the id of the invoice, not void, that bills a source. A job stands for its base charge. */
 export const buildLiveInvoiceIdSql = (sourceIdSql) =>
   `(SELECT invoiceId FROM billedSources WHERE sourceId = ${sourceIdSql} AND isLive)`;
 
@@ -50,7 +50,7 @@ const assertSourcesUnbilled = async (transaction, sourceEntries) => {
   const { invoiceId, sourceId, name } = conflict;
   const message = `sourceId (${sourceId}) is already billed by invoice "${invoiceId}"`;
   throw new AppError("JOB_ALREADY_INVOICED", message, {
-    userMessage: `"${name}" is already on an invoice.`,
+    userMessage: `${name ? `"${name}"` : "Some of this work"} is already on an invoice.`,
     details: { invoiceId },
   });
 };

@@ -7,6 +7,8 @@ export const SOURCE_FIELDS = {
     .object({
       jobId: z.string().nullish(),
       estimateId: z.string().optional(),
+      timeEntryIds: z.array(z.string()).optional(),
+      expenseIds: z.array(z.string()).optional(),
       isBaseCharge: z.boolean(),
     })
     .optional(),
@@ -21,6 +23,8 @@ export const listBilledSources = ({ lines }) => {
   for (const { source } of lines) {
     if (source?.isBaseCharge && source.jobId) typesById.set(source.jobId, "job");
     if (source?.estimateId) typesById.set(source.estimateId, "estimate");
+    for (const id of source?.timeEntryIds ?? []) typesById.set(id, "timeEntry");
+    for (const id of source?.expenseIds ?? []) typesById.set(id, "expense");
   }
   return typesById;
 };

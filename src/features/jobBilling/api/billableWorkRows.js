@@ -4,13 +4,24 @@ import { buildLiveInvoiceIdSql } from "../../invoices/api/invoiceJobRows.js";
 import { insertInvoice } from "../../invoices/api/invoiceRows.js";
 import { parseInvoiceRow } from "../../invoices/api/invoiceStore.js";
 import { JOB_LOCATION_SQL } from "../../jobs/api/jobLocation.js";
+import { ENTRY_MINUTES_SQL } from "../../jobs/api/timerRows.js";
 import { getDefaultPricing } from "../../pricing/lib/clientDefaults.js";
 import { readProfile } from "../../profile/api/profileRows.js";
-import { buildEstimateWork, isSignedWork, listBillableWork } from "../lib/billableWork.js";
+import {
+  buildEstimateWork,
+  getExtrasPricing,
+  isSignedWork,
+  listBillableWork,
+} from "../lib/billableWork.js";
 import { planInvoices } from "../lib/planInvoices.js";
 import summarizeJobBilling from "../lib/summarizeJobBilling.js";
 import { postponeDepositDueDates } from "./depositDueDates.js";
 import { readLinkableEstimates } from "./estimateLinkRows.js";
+
+/** True for a row of `jobs` whose base charge was billed as time. */
+export const IS_TIME_INVOICED_SQL = `EXISTS (
+  SELECT 1 FROM timeEntries WHERE jobId = jobs.id
+    AND ${buildLiveInvoiceIdSql("timeEntries.id")} = ${buildLiveInvoiceIdSql("jobs.id")})`;
 
 /**
  * The jobs of `jobIds` that exist, in that order, as listBillableWork takes them. `invoiceId` is the
@@ -19,10 +30,11 @@ import { readLinkableEstimates } from "./estimateLinkRows.js";
 export const readBillableJobs = async (executor, jobIds) => {
   if (jobIds.length === 0) return [];
   const params = [JSON.stringify(jobIds)];
-  const [profile, jobs, estimateRows] = await Promise.all([
+  const [profile, jobs, estimateRows, timeEntries, expenses] = await Promise.all([
     readProfile(executor),
     executor.getAll(
       `SELECT jobs.id, clientId, title, startAt, status, priceCents, isInvoiced, ${JOB_LOCATION_SQL},
+         hourlyRateCents, cancellationFeeCents, ${IS_TIME_INVOICED_SQL} AS isTimeInvoiced,
          ${buildLiveInvoiceIdSql("jobs.id")} AS invoiceId, clients.name AS clientName, isTaxExempt
        FROM json_each(?) CROSS JOIN jobs ON jobs.id = value CROSS JOIN clients ON clients.id = clientId`,
       params,
@@ -32,10 +44,24 @@ export const readBillableJobs = async (executor, jobIds) => {
        WHERE signedAt IS NOT NULL ORDER BY signedAt, estimates.rowid`,
       params,
     ),
+    executor.getAll(
+      `SELECT timeEntries.* FROM json_each(?) CROSS JOIN timeEntries ON jobId = value
+       WHERE ${ENTRY_MINUTES_SQL} > 0`,
+      params,
+    ),
+    executor.getAll(
+      `SELECT expenses.id, jobId, amountCents, markupPct, description, isInvoiced
+       FROM json_each(?) CROSS JOIN expenses ON jobId = value
+       WHERE markupPct IS NOT NULL ORDER BY date, expenses.rowid`,
+      params,
+    ),
   ]);
+  const selectJobRows = (rows, { id }) => rows.filter(({ jobId }) => jobId === id);
   return jobs.map(({ isTaxExempt, ...job }) => ({
     ...job,
-    estimates: estimateRows.filter(({ jobId }) => jobId === job.id).map(parseEstimateRow),
+    estimates: selectJobRows(estimateRows, job).map(parseEstimateRow),
+    timeEntries: selectJobRows(timeEntries, job),
+    expenses: selectJobRows(expenses, job),
     defaultPricing: getDefaultPricing(profile, { isTaxExempt }),
   }));
 };
@@ -57,6 +83,7 @@ export const readEstimateWork = async (executor, estimate) => {
 /**
  * The job with its work `items` and the figures of summarizeJobBilling, or null. `isPriceAgreed` is
  * true once its base charge is signed or invoiced. `extrasPricing` is the pricing of added work.
+ * `openInvoices` are its invoices, drafts included, on which something is unpaid.
  */
 export const readJobBilling = async (executor, jobId) => {
   const [[job], invoiceRows] = await Promise.all([
@@ -71,16 +98,14 @@ export const readJobBilling = async (executor, jobId) => {
   const invoices = invoiceRows.map(parseInvoiceRow);
   const items = listBillableWork(job);
   const signedBaseCharge = items.find(({ type }) => type === "estimate");
-  const { taxPct, isTaxIncluded } =
-    invoices.find(({ id }) => id === job.invoiceId) ??
-    signedBaseCharge?.pricing ??
-    job.defaultPricing;
+  const baseInvoice = invoices.find(({ id }) => id === job.invoiceId);
   return {
     ...job,
     items,
     ...summarizeJobBilling(jobId, items, invoices),
     isPriceAgreed: job.isInvoiced || Boolean(signedBaseCharge),
-    extrasPricing: { ...job.defaultPricing, taxPct, isTaxIncluded },
+    extrasPricing: getExtrasPricing(job, baseInvoice ?? signedBaseCharge?.pricing),
+    openInvoices: invoices.filter(({ balanceCents }) => balanceCents > 0),
   };
 };
 

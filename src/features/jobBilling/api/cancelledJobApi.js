@@ -1,10 +1,35 @@
+import { z } from "zod";
 import { toInstant, toLocalDate } from "../../../helpers/dates.js";
+import { createAmountSchema, parseInput } from "../../../helpers/validation.js";
 import { buildLiveInvoiceIdSql } from "../../invoices/api/invoiceJobRows.js";
 import { voidInvoiceRow } from "../../invoices/api/invoiceRows.js";
+import { applyJobTransition, writeCancellationFee } from "../../jobs/api/jobStatusRows.js";
+import { listBillableWork } from "../lib/billableWork.js";
+import { requireBillableJobs } from "./billableWorkRows.js";
+import replaceBilledWork from "./replaceBilledWork.js";
+
+export const cancellationSchema = z.object({ feeCents: createAmountSchema({ emptyValue: 0 }) });
 
 const cancelledJobApi = {
   /**
-   * The invoices of cancelled jobs that hold a payment or bill a signed estimate. A settled one is
+   * Cancels the job, unless it is cancelled, and sets its fee: `input.feeCents`, where 0 is none. On an
+   * invoice, the fee takes the place of the job's base charge, as replaceBilledWork describes.
+   */
+  chargeFee: (services, jobId, input) =>
+    services.database.runTransaction(async (transaction) => {
+      const feeCents = parseInput(cancellationSchema, input).feeCents || null;
+      await applyJobTransition(services, transaction, jobId, "cancel");
+      const [job] = await requireBillableJobs(transaction, [jobId]);
+      if (feeCents === job.cancellationFeeCents) return;
+      await writeCancellationFee(transaction, job, feeCents);
+      if (!feeCents) return;
+      const [feeItem] = listBillableWork({ ...job, cancellationFeeCents: feeCents });
+      const replacedEstimates = job.estimates.filter(({ isChangeOrder }) => !isChangeOrder);
+      await replaceBilledWork(services, transaction, feeItem, replacedEstimates);
+    }),
+
+  /**
+   * The invoices of jobs cancelled without a fee that hold a payment or bill a signed estimate. A settled one is
    * listed only while it holds money for a job that was still ahead.
    */
   listInvoices: ({ database, clock }) =>
@@ -13,6 +38,7 @@ const cancelledJobApi = {
        FROM jobs INDEXED BY cancelledInvoicedJobs
          CROSS JOIN invoices ON invoices.id = ${buildLiveInvoiceIdSql("jobs.id")}
        WHERE jobs.status = 'cancelled' AND isInvoiced = 1 AND +jobId = jobs.id
+         AND cancellationFeeCents IS NULL
          AND (paidCents > 0 OR EXISTS (
            SELECT 1 FROM estimates WHERE jobId = jobs.id AND isInvoiced AND NOT isChangeOrder))
          AND (balanceCents > 0 OR (paidCents > 0 AND writeOffCents = 0 AND endAt > ?))`,

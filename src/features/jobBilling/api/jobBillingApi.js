@@ -4,7 +4,7 @@ import { MAX_DOCUMENT_LINE_COUNT } from "../../../helpers/limits.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { deleteDraftRow } from "../../invoices/api/invoiceRows.js";
 import { MAX_LINE_COUNT_MESSAGE } from "../../pricing/lib/pricingSchema.js";
-import { listUnbilledWork } from "../lib/billableWork.js";
+import { isUnpricedWork, listUnbilledWork } from "../lib/billableWork.js";
 import { insertWorkInvoices, readJobBilling, requireBillableJobs } from "./billableWorkRows.js";
 import {
   countUnbilledJobsByClient,
@@ -20,7 +20,7 @@ const jobIdsSchema = z
 
 const requireUnbilledWork = (job, options) => {
   const { id, status, title, invoiceId } = job;
-  if (status !== "completed") {
+  if (status !== "completed" && !job.cancellationFeeCents) {
     throw new AppError("JOB_NOT_COMPLETED", `Job "${id}" has status "${status}", not "completed"`, {
       userMessage: `"${title}" isn't completed yet.`,
     });
@@ -47,11 +47,14 @@ const jobBillingApi = {
   invoiceJob: (services, jobId) =>
     services.database.runTransaction(async (transaction) => {
       const [job] = await requireBillableJobs(transaction, [jobId]);
-      const items = listUnbilledWork(job).filter((item) => item.type !== "price" || job.priceCents);
-      return insertWorkInvoices(services, transaction, job.clientId, items);
+      const items = listUnbilledWork(job);
+      // Beside materials, a missing price is drafted as a line of zero for the user to fill in.
+      const hasExpense = items.some(({ type }) => type === "expense");
+      const draftedItems = items.filter((item) => hasExpense || !isUnpricedWork(item));
+      return insertWorkInvoices(services, transaction, job.clientId, draftedItems);
     }),
 
-  /** Drafts the unbilled work of one client's completed jobs, and resolves to the drafts' ids. */
+  /** Drafts the unbilled work of one client's finished jobs, and resolves to the drafts' ids. */
   invoiceJobs: (services, jobIds) =>
     services.database.runTransaction(async (transaction) => {
       const jobs = await requireBillableJobs(transaction, parseInput(jobIdsSchema, jobIds));

@@ -219,7 +219,8 @@ describe("work to invoice", () => {
     const scanSteps = planSteps.filter((step) =>
       /^SCAN (jobs|estimates|billedSources)|jobsByClient/.test(step),
     );
-    for (const step of scanSteps) expect(step).toMatch(/uninvoicedJobs|unbilledEstimates/);
+    for (const step of scanSteps)
+      expect(step).toMatch(/uninvoicedJobs|unbilled(Estimates|Fees|HourlyJobs)/);
     expect(planSteps).toContainEqual(expect.stringMatching(/^SEARCH .* uninvoicedJobsByClient/));
   });
 });

@@ -1,22 +1,38 @@
 import { sumBy } from "../../../helpers/numbers.js";
+import { ENTRY_MINUTES_SQL } from "../../jobs/api/timerRows.js";
 import { getWorkPriceCents, isSignedWork, listUnbilledWork } from "../lib/billableWork.js";
-import { readBillableJobs } from "./billableWorkRows.js";
+import { IS_TIME_INVOICED_SQL, readBillableJobs } from "./billableWorkRows.js";
 
 /** The condition of the partial indexes uninvoicedJobs and uninvoicedJobsByClient. */
 export const UNINVOICED_SQL = "status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0";
 
-// Completed jobs with unbilled work other than their own price.
+// A job is finished once it is completed, or cancelled with a fee. These are the finished jobs with
+// unbilled work other than a flat price. `isIndexed` is true for those that UNINVOICED_SQL has too.
 const ITEMIZED_JOBS_SQL = `
-  SELECT DISTINCT jobs.id, jobs.clientId, startAt, jobs.isInvoiced
-  FROM estimates INDEXED BY unbilledEstimates CROSS JOIN jobs ON jobs.id = jobId
-  WHERE estimates.status IN ('accepted', 'converted') AND estimates.isInvoiced = 0
-    AND jobs.status = 'completed' AND NOT isInvoiceSkipped
-    AND (isChangeOrder OR NOT jobs.isInvoiced)`;
+  SELECT id, clientId, startAt, priceCents, ${UNINVOICED_SQL} AS isIndexed FROM (
+    SELECT jobId FROM estimates INDEXED BY unbilledEstimates CROSS JOIN jobs ON jobs.id = jobId
+    WHERE estimates.status IN ('accepted', 'converted') AND estimates.isInvoiced = 0
+      AND (isChangeOrder OR NOT jobs.isInvoiced)
+    UNION
+    SELECT jobId FROM expenses INDEXED BY unbilledExpenses
+    WHERE markupPct IS NOT NULL AND isInvoiced = 0
+    UNION
+    SELECT id FROM jobs INDEXED BY unbilledFees
+    WHERE cancellationFeeCents IS NOT NULL AND isInvoiced = 0
+    UNION
+    SELECT id FROM jobs INDEXED BY unbilledHourlyJobs
+    WHERE status = 'completed' AND isInvoiceSkipped = 0
+      AND hourlyRateCents IS NOT NULL AND (isInvoiced = 0 OR hasUnbilledTime = 1)
+      AND (isInvoiced = 0 OR ${IS_TIME_INVOICED_SQL} AND EXISTS (
+        SELECT 1 FROM timeEntries
+        WHERE jobId = jobs.id AND NOT timeEntries.isInvoiced AND ${ENTRY_MINUTES_SQL} > 0))
+  ) CROSS JOIN jobs ON id = jobId
+  WHERE (status = 'completed' OR cancellationFeeCents IS NOT NULL) AND NOT isInvoiceSkipped`;
 
 const UNBILLED_JOBS_SQL = `(
   SELECT id, clientId, startAt FROM jobs WHERE ${UNINVOICED_SQL}
   UNION ALL
-  SELECT id, clientId, startAt FROM (${ITEMIZED_JOBS_SQL}) WHERE isInvoiced)`;
+  SELECT id, clientId, startAt FROM (${ITEMIZED_JOBS_SQL}) WHERE NOT isIndexed)`;
 
 // `unbilledCents` is null for a job with nothing but a missing price.
 const readUnbilledJobs = async (executor, rows) => {
@@ -25,7 +41,7 @@ const readUnbilledJobs = async (executor, rows) => {
     rows.map(({ id }) => id),
   );
   return jobs.map((job) => {
-    const { estimates, defaultPricing, ...columns } = job;
+    const { estimates, timeEntries, expenses, defaultPricing, ...columns } = job;
     const items = listUnbilledWork(job);
     const estimateNumbers = items.filter(isSignedWork).map(({ number }) => number);
     const isUnpriced = job.priceCents === null && items.every(({ type }) => type === "price");
@@ -37,7 +53,7 @@ const readUnbilledJobs = async (executor, rows) => {
   });
 };
 
-/** A page of the completed jobs that have unbilled work, latest first. `clientId` is optional. */
+/** A page of the finished jobs that have unbilled work, latest first. `clientId` is optional. */
 export const readUnbilledJobPage = async (executor, { clientId, limit, offset = 0 }) =>
   readUnbilledJobs(
     executor,
@@ -68,7 +84,7 @@ export const readUnbilledSummary = async (executor) => {
     executor.getAll(ITEMIZED_JOBS_SQL),
   ]);
   const jobs = await readUnbilledJobs(executor, itemizedRows);
-  const summedJobs = jobs.filter((job) => !job.isInvoiced);
+  const summedJobs = itemizedRows.filter(({ isIndexed }) => isIndexed);
   return {
     jobCount: sums.jobCount - summedJobs.length + jobs.length,
     totalCents:

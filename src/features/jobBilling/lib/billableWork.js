@@ -1,6 +1,9 @@
 import { formatShortDate } from "../../../helpers/dates.js";
+import { sumBy } from "../../../helpers/numbers.js";
 import { AGREED_STATUSES } from "../../estimates/lib/estimateRules.js";
+import computeBilledCents from "../../expenses/lib/computeBilledCents.js";
 import { formatJobTitle } from "../../jobs/lib/jobText.js";
+import { getEntryMinutes } from "../../jobs/lib/timerRules.js";
 import { computeTotals, getPricing } from "../../pricing/lib/computeTotals.js";
 import { getDocumentTerms } from "../../pricing/lib/documentTexts.js";
 import { listChosenLines } from "../../pricing/lib/lineOptions.js";
@@ -52,34 +55,97 @@ export const buildEstimateWork = (estimate, jobDescription) => {
   });
 };
 
-const buildPriceWork = (job, description, pricing) =>
+const buildFixedWork = (job, type, description, unitPriceCents) =>
   createWorkItem({
-    type: "price",
+    type,
     source: { jobId: job.id, isBaseCharge: true },
-    lines: [{ description, qty: 1, unitPriceCents: job.priceCents ?? 0, taxable: true }],
-    pricing,
+    lines: [{ description, qty: 1, unitPriceCents, taxable: true }],
+    pricing: job.defaultPricing,
   });
 
+const buildTimeWork = (job, description, entries, isBaseCharge) =>
+  createWorkItem({
+    type: "time",
+    source: { jobId: job.id, isBaseCharge, timeEntryIds: entries.map(({ id }) => id) },
+    lines: [
+      {
+        description: `Labor\n${description}`,
+        durationMinutes: sumBy(entries, getEntryMinutes),
+        unitPriceCents: job.hourlyRateCents,
+        taxable: true,
+      },
+    ],
+    pricing: job.defaultPricing,
+  });
+
+// The base charge of a job that is not signed for, then any time added since it was billed as time.
+const listOwnCharges = (job, description) => {
+  const entries = job.hourlyRateCents ? job.timeEntries : [];
+  if (entries.length === 0) return [buildFixedWork(job, "price", description, job.priceCents ?? 0)];
+  const addedEntries = entries.filter((entry) => job.isTimeInvoiced && !entry.isInvoiced);
+  const baseEntries = entries.filter((entry) => !addedEntries.includes(entry));
+  return [
+    buildTimeWork(job, description, baseEntries, true),
+    ...(addedEntries.length > 0 ? [buildTimeWork(job, description, addedEntries, false)] : []),
+  ];
+};
+
+// Its line holds neither the cost, the markup nor the vendor.
+const buildExpenseWork = (expense, jobDescription, pricing) =>
+  createWorkItem({
+    type: "expense",
+    source: { jobId: expense.jobId, isBaseCharge: false, expenseIds: [expense.id] },
+    expense,
+    lines: [
+      {
+        description: [expense.description ?? "Materials", jobDescription]
+          .filter(Boolean)
+          .join("\n"),
+        qty: 1,
+        unitPriceCents: computeBilledCents(expense),
+        taxable: true,
+      },
+    ],
+    pricing,
+    isBilled: expense.isInvoiced,
+  });
+
+/** Work that is added to `job` has no discount, and the tax treatment of its base charge. */
+export const getExtrasPricing = (job, { taxPct, isTaxIncluded } = job.defaultPricing) => ({
+  ...job.defaultPricing,
+  taxPct,
+  isTaxIncluded,
+});
+
 /**
- * Every work item of `job`, billed or not: its base charge, then its signed change orders. `job` has
- * its `estimates` in order of signing, and its client's `defaultPricing`. `hasOtherJobs` and
- * `hasAddress` describe it for an invoice of several jobs.
+ * Every work item of `job`, a result of readBillableJobs, billed or not: its base charge, then its
+ * added time, signed change orders and billable expenses. `hasOtherJobs` and `hasAddress` describe
+ * it for an invoice of several jobs.
  */
 export const listBillableWork = (job, { hasOtherJobs = false, hasAddress = false } = {}) => {
   const description = describeJob(job, hasAddress);
+  const lineDetail = (hasOtherJobs || job.propertyName) && description;
   const signedItems = job.estimates
     .filter(({ status }) => AGREED_STATUSES.includes(status))
-    .map((estimate) =>
-      buildEstimateWork(estimate, (hasOtherJobs || job.propertyName) && description),
-    );
-  const changeOrders = signedItems.filter(({ type }) => type === "changeOrder");
-  if (job.status === "cancelled") return changeOrders;
-
-  const baseCharge =
-    signedItems.findLast(({ type }) => type === "estimate") ??
-    buildPriceWork(job, description, job.defaultPricing);
-  return [{ ...baseCharge, isBilled: job.isInvoiced }, ...changeOrders];
+    .map((estimate) => buildEstimateWork(estimate, lineDetail));
+  const listCharges = () => {
+    const { status, cancellationFeeCents: feeCents } = job;
+    if (feeCents) return [buildFixedWork(job, "fee", `Cancellation fee\n${description}`, feeCents)];
+    if (status === "cancelled") return [];
+    const signedCharge = signedItems.findLast(({ type }) => type === "estimate");
+    return signedCharge ? [signedCharge] : listOwnCharges(job, description);
+  };
+  const charges = listCharges();
+  const pricing = getExtrasPricing(job, charges[0]?.pricing);
+  return [
+    ...charges.map((item) => ({ ...item, isBilled: item.source.isBaseCharge && job.isInvoiced })),
+    ...signedItems.filter(({ type }) => type === "changeOrder"),
+    ...job.expenses.map((expense) => buildExpenseWork(expense, lineDetail, pricing)),
+  ];
 };
+
+/** True for the base charge of a job that has no price, or is hourly and has no time. */
+export const isUnpricedWork = ({ type, subtotalCents }) => type === "price" && subtotalCents === 0;
 
 export const listUnbilledWork = (job, options) =>
   listBillableWork(job, options).filter((item) => !item.isBilled);

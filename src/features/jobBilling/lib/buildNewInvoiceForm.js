@@ -1,3 +1,4 @@
+import { isUnpricedWork } from "./billableWork.js";
 import { planInvoices } from "./planInvoices.js";
 
 /**
@@ -6,9 +7,7 @@ import { planInvoices } from "./planInvoices.js";
  * because its own work is drafted from its billable work.
  */
 const buildNewInvoiceForm = ({ clientId, job, pricing = job.extrasPricing }) => {
-  const unpricedItem = job?.items.find(
-    (item) => item.type === "price" && !item.isBilled && item.subtotalCents === 0,
-  );
+  const unpricedItem = job?.items.find((item) => isUnpricedWork(item) && !item.isBilled);
   return {
     firstLineDescription: unpricedItem?.lines[0].description,
     defaultValues: {
@@ -21,7 +20,7 @@ const buildNewInvoiceForm = ({ clientId, job, pricing = job.extrasPricing }) => 
       dueDate: null,
       notes: "",
       terms: null,
-      // Extras start with the signed change orders that are not billed yet.
+      // Extras start with the work that is not billed yet.
       ...(job?.isInvoiced && planInvoices(job.items.filter((item) => !item.isBilled))[0]),
     },
   };

@@ -12,7 +12,8 @@ const UNFINISHED_SCAN_COUNT = 20;
 // CROSS JOIN keeps jobs as the outer loop, so its indexes give the order.
 const SELECT_JOBS_SQL = `
   SELECT jobs.id, clientId, propertyId, title, startAt, endAt, status, priceCents, templateId,
-    recurrenceId, occurrenceDate, timeOffPeriodId, startedAt, isInvoiced, clients.name AS clientName,
+    hourlyRateCents, recurrenceId, occurrenceDate, timeOffPeriodId, startedAt, isInvoiced,
+    clients.name AS clientName,
     clients.phone AS clientPhone, ${JOB_LOCATION_SQL}
   FROM jobs CROSS JOIN clients ON clients.id = jobs.clientId`;
 

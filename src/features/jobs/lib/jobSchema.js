@@ -6,6 +6,7 @@ import {
   notesSchema,
   optionalIdSchema,
 } from "../../../helpers/validation.js";
+import { hourlyRateSchema } from "../../properties/lib/jobPrice.js";
 import { MAX_JOB_DURATION_DAYS, MAX_JOB_DURATION_MS } from "../constants.js";
 
 export const JOB_FIELDS = {
@@ -17,6 +18,7 @@ export const JOB_FIELDS = {
   endAt: z.int("Pick an end time."),
   templateId: optionalIdSchema,
   priceCents: createAmountSchema({ emptyValue: null }),
+  hourlyRateCents: hourlyRateSchema,
 };
 
 export const jobSchema = z
@@ -28,6 +30,7 @@ export const jobSchema = z
   .refine(({ startAt, endAt }) => endAt - startAt <= MAX_JOB_DURATION_MS, {
     path: ["endAt"],
     message: `The limit for one job is ${MAX_JOB_DURATION_DAYS} days.`,
-  });
+  })
+  .transform((job) => (job.hourlyRateCents ? { ...job, priceCents: null } : job));
 
 export const jobNotesSchema = z.object({ notes: notesSchema });
