@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { AppText, Button, QueryBoundary, Screen } from "../../components/index.js";
+import { AppText, Button, QueryBoundary, Screen, SwitchRow } from "../../components/index.js";
 import {
   DocumentPreview,
   isThemeAvailable,
@@ -9,6 +9,7 @@ import {
   useShareDocumentAction,
 } from "../../features/documents/index.js";
 import { FREE_QUOTAS } from "../../features/plan/index.js";
+import { formatCount } from "../../helpers/text.js";
 
 const SCREEN_TITLES = {
   report: "Job report",
@@ -25,16 +26,32 @@ const formatFreePlanNote = ({ type, themeName, remainingPdfCount, isPdfCreated }
   return `${remainingPdfCount} of ${FREE_QUOTAS.pdfs} free PDFs left this month.`;
 };
 
-const LoadedPreview = ({ type, id, preview }) => {
-  const { content, defaultThemeName, isPro, remainingPdfCount } = preview;
+const LoadedPreview = ({ request, preview, onChangeHasReports }) => {
+  const { type } = request;
+  const { content, defaultThemeName, isPro, remainingPdfCount, reportCount } = preview;
   const [themeName, setThemeName] = useState(defaultThemeName);
-  const { run, isPending, isPdfCreated } = useShareDocumentAction({ type, id, themeName, content });
+  const { run, isPending, isPdfCreated } = useShareDocumentAction({
+    ...request,
+    themeName,
+    content,
+  });
 
   return (
     <Screen
       title={SCREEN_TITLES[type]}
       footer={
         <>
+          {reportCount > 0 && (
+            <SwitchRow
+              title={
+                reportCount === 1
+                  ? "Include the job report"
+                  : `Include ${formatCount(reportCount, "job report")}`
+              }
+              value={request.hasReports}
+              onChange={onChangeHasReports}
+            />
+          )}
           <ThemePicker value={themeName} isPro={isPro} onChange={setThemeName} />
           {isPro ? null : (
             <AppText variant="caption" color="textMuted" isCentered>
@@ -52,10 +69,14 @@ const LoadedPreview = ({ type, id, preview }) => {
 
 const DocumentPreviewScreen = ({ route }) => {
   const { type, id } = route.params;
-  const query = useDocumentPreview(type, id);
+  const [hasReports, setHasReports] = useState(false);
+  const request = { type, id, hasReports };
+  const query = useDocumentPreview(request);
   return (
     <QueryBoundary query={query} screenTitle={SCREEN_TITLES[type]}>
-      {(preview) => <LoadedPreview type={type} id={id} preview={preview} />}
+      {(preview) => (
+        <LoadedPreview request={request} preview={preview} onChangeHasReports={setHasReports} />
+      )}
     </QueryBoundary>
   );
 };

@@ -8,6 +8,7 @@ import {
   ScreenScrollView,
 } from "../../components/index.js";
 import {
+  HourlyEarningsSection,
   JobProfitsSection,
   RevenueCard,
   TopClientsSection,
@@ -25,6 +26,7 @@ const InsightsScreen = ({ navigation }) => {
       <RevenueCard months={months} revenueCents={revenueCents} />
       <TopClientsSection clients={topClients} />
       <JobProfitsSection jobs={recentJobs} />
+      <HourlyEarningsSection />
       <RowGroup>
         <ListRow
           icon="calculator"

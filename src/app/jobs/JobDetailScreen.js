@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { MIN_TOUCH_SIZE } from "../../assets/theme/index.js";
 import {
   Button,
   Card,
@@ -9,6 +10,7 @@ import {
   Screen,
   ScreenScrollView,
 } from "../../components/index.js";
+import { useJobCompletion } from "../../features/closeout/index.js";
 import { LinkEstimateBanners } from "../../features/jobBilling/index.js";
 import {
   ChecklistSection,
@@ -23,6 +25,7 @@ import { JobPhotosSection } from "../../features/photos/index.js";
 import { JobProblemsSection } from "../../features/problems/index.js";
 import { RecurrenceSummary, RecurrenceChecklistButton } from "../../features/recurrence/index.js";
 import { JobSignOffSection } from "../../features/signOff/index.js";
+import { OverrunBanner, TimerRow, TrackedTimeRow } from "../../features/timeEntries/index.js";
 import { useTripOffers } from "../../features/trips/index.js";
 import { TurnoverBanner } from "../../features/turnovers/index.js";
 import ROUTES from "../../routes/routeNames.js";
@@ -34,7 +37,7 @@ import useJobMenu from "./useJobMenu.js";
 const isOpenJob = ({ status }) => status === "scheduled" || status === "in_progress";
 
 /** An open job leads with the work, and a closed one with its proof score and documents. */
-const JobDetail = ({ storedJob }) => {
+const JobDetail = ({ storedJob, onComplete }) => {
   const navigation = useNavigation();
   const { items, setItemDone } = useOptimisticChecklist(storedJob);
   const job = { ...storedJob, checklistItems: items };
@@ -55,6 +58,7 @@ const JobDetail = ({ storedJob }) => {
           job={job}
           isOpen={isOpen}
           onOpenReport={openReport}
+          onComplete={onComplete}
           onStart={() => setIsExpanded(false)}
         />
       }
@@ -70,8 +74,12 @@ const JobDetail = ({ storedJob }) => {
             <RecurrenceSummary job={storedJob} />
           </JobClientDetails>
           <Divider />
-          <JobTimeRow job={job} />
+          <View style={styles.timeRow}>
+            {job.status === "in_progress" ? <TimerRow job={storedJob} /> : <JobTimeRow job={job} />}
+          </View>
+          {job.status === "in_progress" ? null : <TrackedTimeRow job={storedJob} />}
         </Card>
+        <OverrunBanner job={storedJob} />
         <TurnoverBanner job={storedJob} />
         <LinkEstimateBanners jobId={job.id} />
         {isOpen ? null : (
@@ -113,13 +121,26 @@ const JobDetail = ({ storedJob }) => {
   );
 };
 
-// The key opens each of the two layouts at its top.
-const JobDetailScreen = ({ route }) => (
-  <QueryBoundary query={useJob(route.params.jobId)} screenTitle="Job">
-    {(job) => <JobDetail key={`${job.id}:${isOpenJob(job)}`} storedJob={job} />}
-  </QueryBoundary>
-);
+const JobDetailScreen = ({ route }) => {
+  const { jobId } = route.params;
+  const { completeJob, closeoutSheet } = useJobCompletion(jobId);
+  // The key opens each of the two layouts at its top.
+  return (
+    <>
+      <QueryBoundary query={useJob(jobId)} screenTitle="Job">
+        {(job) => (
+          <JobDetail key={`${job.id}:${isOpenJob(job)}`} storedJob={job} onComplete={completeJob} />
+        )}
+      </QueryBoundary>
+      {closeoutSheet}
+    </>
+  );
+};
 
 export default JobDetailScreen;
 
-const styles = StyleSheet.create({ topCard: { paddingTop: 8, paddingBottom: 10 } });
+const styles = StyleSheet.create({
+  topCard: { paddingTop: 8, paddingBottom: 10 },
+  // A checklist tap can start the job, and the rows below must not move under the finger.
+  timeRow: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+});

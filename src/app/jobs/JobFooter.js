@@ -3,13 +3,11 @@ import { AppText, ButtonPair, Icon, Row, showToast, useAction } from "../../comp
 import { useJobInvoiceAction } from "../../features/jobBilling/index.js";
 import { describeMissingItems, jobApi, listMissingItems } from "../../features/jobs/index.js";
 import { useCameraButton } from "../../features/photos/index.js";
-import useCompleteJobAction from "./useCompleteJobAction.js";
 
 const MAX_NAMED_ITEM_COUNT = 2;
 
-const OpenJobFooter = ({ job, onStart }) => {
+const OpenJobFooter = ({ job, onStart, onComplete }) => {
   const cameraButton = useCameraButton(job.id);
-  const completeAction = useCompleteJobAction(job.id);
   const startAction = useAction(async (services) => {
     await jobApi.startJob(services, job.id);
     onStart();
@@ -44,7 +42,7 @@ const OpenJobFooter = ({ job, onStart }) => {
           label: "Complete",
           variant: isGated ? "disabled" : "tinted",
           accessibilityHint: isGated ? "Check the must-do items first" : undefined,
-          onPress: completeAction.run,
+          onPress: onComplete,
         }}
       />
     </>
@@ -58,13 +56,13 @@ const ClosedJobFooter = ({ job, onOpenReport }) => {
     showToast("Job restored");
   });
 
+  const invoiceButton = { label, isPending, onPress: run };
+  const restoreButton = { label: "Restore job", onPress: restoreAction.run };
+  if (job.cancellationFeeCents)
+    return <ButtonPair primary={invoiceButton} secondary={restoreButton} />;
   return (
     <ButtonPair
-      primary={
-        job.status === "completed"
-          ? { label, isPending, onPress: run }
-          : { label: "Restore job", onPress: restoreAction.run }
-      }
+      primary={job.status === "completed" ? invoiceButton : restoreButton}
       secondary={{ label: "Report PDF", onPress: onOpenReport }}
     />
   );

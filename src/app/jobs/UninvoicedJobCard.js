@@ -6,15 +6,16 @@ import {
   Avatar,
   Button,
   Card,
-  confirmAction,
   Row,
   RowAmount,
+  showDialog,
   Touchable,
   useAction,
   WrappingRow,
 } from "../../components/index.js";
 import { useJobInvoiceAction } from "../../features/jobBilling/index.js";
 import { formatJobTitle, jobApi } from "../../features/jobs/index.js";
+import { showQuickPaymentSheet } from "../../features/quickPayments/index.js";
 import { formatShortDate } from "../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
 import { useToday } from "../../services/hooks/useClock.js";
@@ -32,14 +33,20 @@ const UninvoicedJobCard = ({ job, onPress, onBillJobs }) => {
       : { label: invoiceAction.label, onPress: invoiceAction.run };
 
   const skipAction = useAction(async (services) => {
-    const isConfirmed = await confirmAction({
+    const saveAnswer = await showDialog({
       title: `No invoice for “${job.title}”?`,
       message:
-        "Use this for work that was free or paid through a platform. Without an invoice it " +
-        "doesn't count as income in Insights or the tax export. Undo it from the job's menu.",
-      confirmLabel: "No invoice needed",
+        "That's only for free work. If you were paid in cash or through a platform, record it, so that it counts as income.",
+      choices: [
+        { value: () => showQuickPaymentSheet(job), label: "I got paid" },
+        {
+          value: () => jobApi.setInvoiceSkipped(services, job.id, true),
+          label: "No invoice needed",
+          variant: "tinted",
+        },
+      ],
     });
-    if (isConfirmed) await jobApi.setInvoiceSkipped(services, job.id, true);
+    await saveAnswer?.();
   });
 
   return (
@@ -56,7 +63,11 @@ const UninvoicedJobCard = ({ job, onPress, onBillJobs }) => {
             {formatJobTitle(job)}
           </AppText>
           <AppText variant="secondary" color="textMuted" numberOfLines={2}>
-            {joinDetails(formatShortDate(job.startAt, today), job.clientName)}
+            {joinDetails(
+              job.cancellationFeeCents && "Cancellation fee",
+              formatShortDate(job.startAt, today),
+              job.clientName,
+            )}
           </AppText>
         </WrappingRow>
       </Touchable>

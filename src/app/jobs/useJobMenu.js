@@ -1,9 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { confirmAction, showActionSheet, useAction } from "../../components/index.js";
+import { showActionSheet, showDialog, useAction } from "../../components/index.js";
+import { showCancellationFeeSheet } from "../../features/jobBilling/index.js";
 import { confirmReopening, jobApi } from "../../features/jobs/index.js";
+import { showQuickPaymentSheet } from "../../features/quickPayments/index.js";
 import { useDeleteJobAction } from "../../features/recurrence/index.js";
 import { showMoveJobSheet } from "../../features/schedule/index.js";
 import { useOpenTemplateEditor } from "../../features/templates/index.js";
+import { showTimeSheet } from "../../features/timeEntries/index.js";
 import ROUTES from "../../routes/routeNames.js";
 
 const getCancellationTexts = ({ recurrenceId }) =>
@@ -22,20 +25,29 @@ const getCancellationTexts = ({ recurrenceId }) =>
       };
 
 const confirmAndCancelJob = async (services, job) => {
-  const { label, ...dialogTexts } = getCancellationTexts(job);
-  const isConfirmed = await confirmAction({
-    ...dialogTexts,
+  const { title, confirmLabel, cancelLabel } = getCancellationTexts(job);
+  const cancelJob = await showDialog({
+    title,
     message: "It stays on your schedule as cancelled, and you can restore it.",
-    isDestructive: true,
+    choices: [
+      { value: () => jobApi.cancelJob(services, job.id), label: confirmLabel, variant: "danger" },
+      { value: () => showCancellationFeeSheet(job), label: "Charge a fee", variant: "tinted" },
+    ],
+    cancelLabel,
   });
-  if (isConfirmed) await jobApi.cancelJob(services, job.id);
+  await cancelJob?.();
 };
 
 const listStatusActions = (services, job) => {
   const { id, status, isInvoiceSkipped } = job;
   return [
-    status === "completed" &&
-      !job.isInvoiced && {
+    status === "cancelled" && {
+      label: job.cancellationFeeCents ? "Change the fee" : "Charge a fee",
+      icon: "pricetag",
+      onPress: () => showCancellationFeeSheet(job),
+    },
+    (status === "completed" || job.cancellationFeeCents) &&
+      (!job.isInvoiced || isInvoiceSkipped) && {
         label: isInvoiceSkipped ? "Needs an invoice" : "No invoice needed",
         icon: isInvoiceSkipped ? "receipt" : "checkmark-done",
         onPress: () => jobApi.setInvoiceSkipped(services, id, !isInvoiceSkipped),
@@ -87,6 +99,8 @@ const useJobMenu = (job) => {
           createLink("Invoice extras", "receipt", ROUTES.INVOICE_EDITOR, { clientId, jobId }),
         createLink("Start trip", "car", ROUTES.TRIP_TRACKER, { jobId }),
         createLink("Add expense", "card", ROUTES.EXPENSE_FORM, { jobId }),
+        { label: "Edit time worked", icon: "stopwatch", onPress: () => showTimeSheet(job) },
+        { label: "Got paid", icon: "cash", onPress: () => showQuickPaymentSheet(job) },
         job.checklistItems.length > 0 && {
           label: "Save checklist as template",
           icon: "copy",

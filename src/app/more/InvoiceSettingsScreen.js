@@ -1,4 +1,5 @@
 import {
+  AmountField,
   Card,
   FieldRow,
   FormScreen,
@@ -42,6 +43,15 @@ const InvoiceSettingsScreen = () => {
           <SwitchField control={control} name="isTaxIncludedByDefault" label="Prices include tax" />
         </Card>
       </Section>
+      <Card>
+        <AmountField
+          control={control}
+          name="hourlyRateCents"
+          label="Your hourly rate"
+          placeholder="Optional"
+          hint="Filled in when you charge a job by the hour."
+        />
+      </Card>
       <Section title="Numbering">
         <Card gap={12}>
           <NumberingFields control={control} />

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import {
-  AmountField,
   Card,
   FieldRow,
   FormScreen,
@@ -12,6 +11,7 @@ import {
   TimeField,
   useValidatedForm,
 } from "../../components/index.js";
+import { JobPriceField } from "../../features/pricing/index.js";
 import {
   buildPropertyFormValues,
   PROPERTY_KINDS,
@@ -57,10 +57,10 @@ const PropertyForm = ({ property }) => {
       <Section title="Usual job">
         <Card gap={12}>
           <TextField control={control} name="defaultTitle" label="Title" placeholder="Optional" />
-          <AmountField
-            control={control}
-            name="defaultPriceCents"
-            label="Price"
+          <JobPriceField
+            form={form}
+            priceName="defaultPriceCents"
+            rateName="defaultHourlyRateCents"
             hint={id ? "Jobs that are already booked keep their own." : null}
           />
           <TemplateField control={control} name="defaultTemplateId" />

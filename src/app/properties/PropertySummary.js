@@ -1,5 +1,6 @@
 import { ListRow, RowGroup, useCurrency } from "../../components/index.js";
 import { useClient } from "../../features/clients/index.js";
+import { formatJobPrice, getDefaultPrice } from "../../features/properties/lib/jobPrice.js";
 import { RebookRuleRow } from "../../features/retention/index.js";
 import { formatTime, toInstant } from "../../helpers/dates.js";
 import { joinDetails, toSingleLine } from "../../helpers/text.js";
@@ -10,12 +11,12 @@ const PropertySummary = ({ property }) => {
   const { openClient } = useRecordNavigation();
   const { formatAmount } = useCurrency();
   const today = useToday();
-  const { clientId, plate, accessNotes, defaultPriceCents, defaultStartMinute } = property;
+  const { clientId, plate, accessNotes, defaultStartMinute } = property;
   const { data: client } = useClient(clientId);
   const address = toSingleLine(property.address ?? client?.address);
   const usualJobText = joinDetails(
     property.defaultTitle,
-    defaultPriceCents !== null && formatAmount(defaultPriceCents),
+    formatJobPrice(getDefaultPrice(property), formatAmount),
     defaultStartMinute !== null && formatTime(toInstant(today, defaultStartMinute)),
   );
 

@@ -9,6 +9,7 @@ import {
 import { useInvoiceSummary } from "../../features/invoices/index.js";
 import { useUninvoicedSummary } from "../../features/jobBilling/index.js";
 import { JobCard, useDayOverview } from "../../features/jobs/index.js";
+import { showQuickPaymentSheet } from "../../features/quickPayments/index.js";
 import {
   BlockedOccurrenceCard,
   buildDayAgenda,
@@ -46,6 +47,7 @@ const TodayScreen = () => {
           icon: "car-outline",
           onPress: () => navigation.navigate(ROUTES.TRIP_TRACKER),
         },
+        { label: "Got paid", icon: "cash-outline", onPress: () => showQuickPaymentSheet() },
         {
           label: "New estimate",
           icon: "document-text-outline",

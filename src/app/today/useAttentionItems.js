@@ -4,6 +4,7 @@ import { useCancelledJobItems } from "../../features/jobBilling/index.js";
 import { useDueAgainItems } from "../../features/retention/index.js";
 import { useDraftInvoiceItems } from "../../features/invoices/index.js";
 import { useBlockedOccurrenceItems } from "../../features/recurrence/index.js";
+import { useOverrunTimerItems } from "../../features/timeEntries/index.js";
 import { useTimeOffItems } from "../../features/timeOff/index.js";
 import { useFeedProblemItems, useMissingStayItems } from "../../features/turnovers/index.js";
 
@@ -19,6 +20,7 @@ const useAttentionItems = () => [
   ...useTimeOffItems(),
 
   // Money
+  ...useOverrunTimerItems(),
   ...useCancelledJobItems(),
   ...useDraftInvoiceItems(),
 

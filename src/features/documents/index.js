@@ -1,5 +1,6 @@
 export { default as documentApi } from "./api/documentApi.js";
 export { default as DocumentPreview } from "./components/DocumentPreview.js";
+export { shareDocument } from "./components/sharePdf.js";
 export { default as ThemePicker } from "./components/ThemePicker.js";
 export { default as useDocumentPreview } from "./hooks/useDocumentPreview.js";
 export { default as useShareDocumentAction } from "./hooks/useShareDocumentAction.js";

@@ -1,4 +1,4 @@
-export { default as CommuteQuestion } from "./components/CommuteQuestion.js";
+export { COMMUTE_QUESTION, default as CommuteQuestion } from "./components/CommuteQuestion.js";
 export { default as LegList } from "./components/LegList.js";
 export { default as MissingTripSettings } from "./components/MissingTripSettings.js";
 export { default as MissingTripsNotice } from "./components/MissingTripsNotice.js";

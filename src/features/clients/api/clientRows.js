@@ -37,7 +37,11 @@ export const buildClientRow = ({ crypto, clock }, values) => ({
 export const updateClientRow = async (transaction, id, changes) => {
   const client = await requireClient(transaction, id);
   const values = parseInput(clientFormSchema, { ...client, ...changes });
-  await transaction.updateRow("clients", id, buildClientColumns(values));
+  await transaction.updateRow("clients", id, {
+    ...buildClientColumns(values),
+    // Renamed, the walk-in client is a person, who must not get the payments of others.
+    isWalkIn: client.isWalkIn && values.name === client.name,
+  });
 };
 
 export const updateClientArchived = async (transaction, id, isArchived) => {

@@ -24,7 +24,7 @@ const confirmUnarchive = ({ name }) =>
   });
 
 /** Its form value is a client id. `onSelect(client)` runs after it changes. */
-const ClientField = ({ control, name, isDisabled, onSelect }) => {
+const ClientField = ({ control, name, placeholder, isDisabled, onSelect }) => {
   const { field, fieldState } = useController({ control, name });
   const { data: selectedClient } = useClient(field.value);
   const [sheet, setSheet] = useState(null);
@@ -46,6 +46,7 @@ const ClientField = ({ control, name, isDisabled, onSelect }) => {
         label="Client"
         icon="person-outline"
         valueText={selectedClient?.name}
+        placeholder={placeholder}
         errorMessage={fieldState.error?.message}
         isDisabled={isDisabled}
         onPress={() => setSheet({ type: "picker" })}

@@ -22,7 +22,7 @@ const requireTheme = async (services, transaction, themeName) => {
   if (themeName !== FREE_THEME_NAME) await requirePro(services, transaction, "themes");
 };
 
-const buildPreview = async (services, { content, photos }) => {
+const buildPreview = async (services, { content, photos, reportCount = 0 }) => {
   const { database } = services;
   const [profile, isPro, remainingPdfCount, graphicUris, thumbnailUris] = await Promise.all([
     readProfile(database),
@@ -33,6 +33,7 @@ const buildPreview = async (services, { content, photos }) => {
   ]);
   return {
     content,
+    reportCount,
     imageUris: { ...graphicUris, ...thumbnailUris },
     defaultThemeName: resolveDefaultTheme(profile, isPro),
     isPro,
@@ -43,6 +44,7 @@ const buildPreview = async (services, { content, photos }) => {
 /**
  * A request is `{ type, id }`, where `type` is "report" (of a job), "invoice", "estimate" or
  * "statement". A statement's `id` is `{ clientId, period }`, and it consumes no quota.
+ * With `hasReports`, an invoice is followed by the reports of its jobs, as one PDF.
  */
 const documentApi = {
   /** Free in every theme. Resolves to null when the record is deleted. */

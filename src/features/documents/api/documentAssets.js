@@ -39,10 +39,16 @@ const readMediaDataUri = async (services, fileName) =>
     ? readDataUri(services, services.mediaStore.getUri(fileName))
     : null;
 
+const listGraphicFiles = ({ logoFile, sections, attachments = [] }) => [
+  logoFile,
+  ...sections.map(({ file }) => file),
+  ...attachments.flatMap(listGraphicFiles),
+];
+
 /** Maps the file names of the logo and the signature in `content` to data URIs. */
-export const readGraphicUris = async (services, { logoFile, sections }) => {
+export const readGraphicUris = async (services, content) => {
   const imageUris = {};
-  for (const fileName of [logoFile, ...sections.map(({ file }) => file)].filter(Boolean)) {
+  for (const fileName of new Set(listGraphicFiles(content).filter(Boolean))) {
     imageUris[fileName] = await readMediaDataUri(services, fileName);
   }
   return imageUris;

@@ -23,6 +23,12 @@ export const printContent = async (services, content, { themeName, photoUris, si
   return uris;
 };
 
+export const readDefaultThemeName = async (services) =>
+  resolveDefaultTheme(
+    await readProfile(services.database),
+    await readIsPro(services, services.database),
+  );
+
 /**
  * Prints another feature's `{ name, title, subtitle, facts, sections }` under the business's
  * letterhead, in its default theme. Every section takes an optional `heading`, and
@@ -34,7 +40,7 @@ export const printContent = async (services, content, { themeName, photoUris, si
  */
 export const printBrandedPdf = async (services, body, { signal } = {}) => {
   const profile = await readProfile(services.database);
-  const themeName = resolveDefaultTheme(profile, await readIsPro(services, services.database));
+  const themeName = await readDefaultThemeName(services);
   const content = { ...body, business: profile, logoFile: profile.logoFile };
   const [uri] = await printContent(services, content, { themeName, signal });
   return uri;

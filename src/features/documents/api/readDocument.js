@@ -25,13 +25,32 @@ const readReport = async (services, jobId) => {
   return {
     content: buildReportContent({ job, photos, problems, signOffs, parties, logoFile }),
     photos: flattenPhotos(photos),
+    pairs: photos.pairs,
   };
 };
 
-const readInvoice = async (services, id) => {
+// `reportCount` counts the reports that the invoice can carry, whether or not it does.
+const readInvoice = async (services, id, hasReports) => {
   const invoice = await invoiceApi.getInvoice(services, id);
+  if (!invoice) return null;
   const profile = await readProfile(services.database);
-  return invoice && { content: buildInvoiceContent(invoice, profile), photos: [] };
+  const jobs = await services.database.getAll(
+    `SELECT id FROM invoiceJobs CROSS JOIN jobs ON id = jobId
+     WHERE invoiceId = ? AND status IN ('in_progress', 'completed') ORDER BY startAt`,
+    [id],
+  );
+  const reports = hasReports
+    ? await Promise.all(jobs.map((job) => readReport(services, job.id)))
+    : [];
+  return {
+    content: {
+      ...buildInvoiceContent(invoice, profile),
+      attachments: reports.map(({ content }) => content),
+    },
+    photos: reports.flatMap(({ photos }) => photos),
+    pairs: reports.flatMap(({ pairs }) => pairs),
+    reportCount: jobs.length,
+  };
 };
 
 const readEstimate = async (services, id) => {
@@ -56,7 +75,8 @@ const READERS = {
   statement: readStatement,
 };
 
-/** Resolves to `{ content, photos }`, or to null when the record is deleted. */
-const readDocument = (services, { type, id }) => READERS[type](services, id);
+/** Resolves to `{ content, photos, pairs? }`, or to null when the record is deleted. */
+const readDocument = (services, { type, id, hasReports }) =>
+  READERS[type](services, id, hasReports);
 
 export default readDocument;

@@ -1,9 +1,11 @@
 import { useDatabaseQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import documentApi from "../api/documentApi.js";
 
-const useDocumentPreview = (type, id) =>
-  useDatabaseQuery(["documentPreview", type, id], (services) =>
-    documentApi.getPreview(services, { type, id }),
+const useDocumentPreview = (request) =>
+  useDatabaseQuery(
+    ["documentPreview", request],
+    (services) => documentApi.getPreview(services, request),
+    { keepsPreviousData: true },
   );
 
 export default useDocumentPreview;

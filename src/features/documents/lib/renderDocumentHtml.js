@@ -36,6 +36,15 @@ const splitIntoParts = (pages) => {
   return parts;
 };
 
+const layOutPages = (content, context, contentHeight) => {
+  const sections = [
+    layOutLetterhead(content, context),
+    ...content.sections.map((section) => layOutSection(section, context)),
+  ].filter(({ blocks }) => blocks.length > 0);
+  const reference = joinDetails(content.title, content.subtitle, content.stamp?.label);
+  return paginateSections(sections, contentHeight).map((page) => ({ ...page, reference }));
+};
+
 /**
  * Renders the self-contained, paginated HTML that is both previewed and printed. Returns its parts,
  * `[{ html, firstPageNumber, lastPageNumber }]`: only a document with many photos has several.
@@ -43,6 +52,7 @@ const splitIntoParts = (pages) => {
  * `content` is `{ name, title, subtitle, stamp?, business, logoFile, facts, sections }`, with every
  * value already formatted. A fact is `{ label, value, detail?, widthRatio? }`, and a section is
  * `{ type, heading?, ... }` as `layOutSection` reads it. An empty section is left out.
+ * `content.attachments` holds further contents, each of which starts on a new page.
  * `imageUris` maps media file names to data URIs, and `fonts` maps weights to base64.
  */
 const renderDocumentHtml = (content, { themeName, imageUris, fonts }) => {
@@ -50,15 +60,9 @@ const renderDocumentHtml = (content, { themeName, imageUris, fonts }) => {
   const theme = THEMES[themeName];
   const page = computePageMetrics(getTaxRegion(business).paperSize, theme);
   const context = { theme, imageUris, contentWidth: page.contentWidth };
-  const sections = [
-    layOutLetterhead(content, context),
-    ...content.sections.map((section) => layOutSection(section, context)),
-  ].filter(({ blocks }) => blocks.length > 0);
-
-  const pages = paginateSections(sections, page.contentHeight).map((pageContent, index) => ({
-    ...pageContent,
-    pageNumber: index + 1,
-  }));
+  const pages = [content, ...(content.attachments ?? [])]
+    .flatMap((source) => layOutPages(source, context, page.contentHeight))
+    .map((pageContent, index) => ({ ...pageContent, pageNumber: index + 1 }));
   const view = {
     name: content.name,
     themeName,
@@ -66,7 +70,6 @@ const renderDocumentHtml = (content, { themeName, imageUris, fonts }) => {
     fonts: theme.fontWeights.map((weight) => ({ weight, base64: fonts[weight] })),
     styleSheet: buildStyleSheet(theme, page, business.brandColor),
     businessName: business.name,
-    reference: joinDetails(content.title, content.subtitle, content.stamp?.label),
     pageCount: pages.length,
   };
   return splitIntoParts(pages).map((partPages) => ({

@@ -100,6 +100,14 @@ const expenseApi = {
     return lastExpenses.slice(0, MAX_VENDOR_COUNT);
   },
 
+  /** The markup of the latest billed expense among the recent ones, or null. */
+  getLastMarkup: ({ database }) =>
+    database.getValue(
+      `SELECT markupPct FROM (SELECT markupPct FROM expenses ORDER BY date DESC, createdAt DESC LIMIT ?)
+       WHERE markupPct IS NOT NULL`,
+      [RECENT_EXPENSE_COUNT],
+    ),
+
   createExpense: (services, input) => saveExpense(services, null, input),
   updateExpense: saveExpense,
 

@@ -25,6 +25,7 @@ const ExpenseCard = ({ expense, onPress }) => {
         formatShortDate(expense.date, today),
         expense.vendor && !expense.isCovered && label,
         expense.recurrenceId && "Monthly",
+        expense.isInvoiced ? "Billed" : expense.jobId && expense.markupPct !== null && "To bill",
         expense.isCovered
           ? "Covered by mileage"
           : expense.deductiblePct < 100 && `${expense.deductiblePct}%\u00a0deductible`,

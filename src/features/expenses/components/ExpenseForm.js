@@ -4,6 +4,7 @@ import { useWatch } from "react-hook-form";
 import {
   AmountField,
   AmountRow,
+  Banner,
   Card,
   DateField,
   FormScreen,
@@ -17,8 +18,8 @@ import {
 import { formatShortDate } from "../../../helpers/dates.js";
 import { formatCount } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
-import { JobField } from "../../jobs/index.js";
 import { confirmRecordDate, useDeleteAction } from "../../monthlyList/index.js";
+import { describeBilledSource } from "../../pricing/lib/describeLine.js";
 import expenseApi from "../api/expenseApi.js";
 import { COMMON_CATEGORIES, EXPENSE_CATEGORIES } from "../constants.js";
 import { useIsCovered } from "../hooks/useExpenses.js";
@@ -26,6 +27,7 @@ import { computeDeduction } from "../lib/computeDeduction.js";
 import { expenseSchema } from "../lib/expenseSchema.js";
 import { advanceMonthlyDates, buildMonthlyRecurrence } from "../lib/monthlyDates.js";
 import CategoryField from "./CategoryField.js";
+import ExpenseJobFields from "./ExpenseJobFields.js";
 import ReceiptField from "./ReceiptField.js";
 import RecentVendorChips from "./RecentVendorChips.js";
 
@@ -82,6 +84,8 @@ const ExpenseForm = ({ expense, draft }) => {
       vendor: expense.vendor ?? "",
       deductiblePct: expense.deductiblePct ?? getDefaultPct(category),
       jobId: expense.jobId ?? null,
+      markupPct: (expense.jobId && expense.markupPct) ?? null,
+      description: expense.description ?? "",
       receipts,
       isMonthly: Boolean(nextDate),
     },
@@ -105,9 +109,11 @@ const ExpenseForm = ({ expense, draft }) => {
     if (draft) reset(draft, { keepDefaultValues: true });
   }, [draft, reset]);
 
+  const billedNotice = describeBilledSource(expense);
   const deleteAction = useDeleteAction(form, {
     title: "Delete this expense?",
-    message: `The ${formatAmount(amountCents)} expense${receipts.length > 0 ? " and its receipt" : ""} will be removed.${nextDate ? " The other months stay." : ""}`,
+    message:
+      `The ${formatAmount(amountCents)} expense${receipts.length > 0 ? " and its receipt" : ""} will be removed.${nextDate ? " The other months stay." : ""} ${billedNotice}`.trim(),
     date: expense.date,
     deleteRecord: (services) => expenseApi.deleteExpense(services, id),
     toastMessage: "Expense deleted",
@@ -129,6 +135,7 @@ const ExpenseForm = ({ expense, draft }) => {
       submitLabel="Save expense"
       summary={<DeductionSummary control={control} />}
     >
+      {billedNotice ? <Banner tone="warning" message={billedNotice} /> : null}
       <Card gap={12}>
         <AmountField
           control={control}
@@ -162,7 +169,7 @@ const ExpenseForm = ({ expense, draft }) => {
             }
           />
         )}
-        <JobField control={control} name="jobId" />
+        <ExpenseJobFields form={form} isBillable={!expense.paymentId} />
         <TextField
           control={control}
           name="deductiblePct"

@@ -14,6 +14,8 @@ export const useExpense = (expenseId) =>
 export const useRecentVendors = () =>
   useDatabaseQuery(["recentVendors"], expenseApi.listRecentVendors);
 
+export const useLastMarkup = () => useDatabaseQuery(["lastMarkup"], expenseApi.getLastMarkup);
+
 export const useJobCosts = (jobId) =>
   useDatabaseQuery(["jobCosts", jobId], (services) => expenseApi.getJobCosts(services, jobId));
 

@@ -2,6 +2,7 @@ import dayjs from "dayjs";
 import { toInstant } from "../../../helpers/dates.js";
 import { sumBy } from "../../../helpers/numbers.js";
 import { MONTH_COUNT, RECENT_JOB_COUNT, TOP_CLIENT_COUNT } from "../constants.js";
+import readHourlyEarnings from "./readHourlyEarnings.js";
 import { HAS_COST_SQL, HAS_PAYMENT_SQL, readJobProfits } from "./readJobProfits.js";
 
 /** "YYYY-MM" keys, oldest first, that end with the month of `instant`. */
@@ -63,6 +64,9 @@ const insightApi = {
     const revenueCents = sumBy(months, (month) => month.revenueCents);
     return { hasPayments, revenueCents, months, topClients, recentJobs };
   },
+
+  getHourlyEarnings: ({ database, clock }) =>
+    readHourlyEarnings(database, toInstant(`${listMonthKeys(clock.getNow())[0]}-01`)),
 
   /** Every job with a payment, an expense or a trip, newest first. */
   listJobProfits: ({ database }, { limit, offset }) =>

@@ -1,5 +1,6 @@
 import { sumBy } from "../../../helpers/numbers.js";
 import { JOB_COST_CENTS_SQL } from "../../expenses/api/expenseSql.js";
+import { ENTRY_MINUTES_SQL } from "../../jobs/api/timerRows.js";
 import { VALUED_TRIPS_SQL } from "../../trips/api/tripValueSql.js";
 import computeJobShareCents from "../lib/computeJobShareCents.js";
 
@@ -8,6 +9,9 @@ export const HAS_PAYMENT_SQL = `
 export const HAS_COST_SQL = `
   (EXISTS (SELECT 1 FROM expenses WHERE jobId = jobs.id)
     OR EXISTS (SELECT 1 FROM trips WHERE jobId = jobs.id))`;
+
+export const TRACKED_MINUTES_SQL = `
+  (SELECT sum(${ENTRY_MINUTES_SQL}) FROM timeEntries WHERE jobId = jobs.id)`;
 
 const INVOICES_JSON_SQL = `
   SELECT json_group_array(json_object(
@@ -25,6 +29,7 @@ const INVOICES_JSON_SQL = `
 export const readJobProfits = async (executor, { conditionSql, fromInstant, limit, offset }) => {
   const rows = await executor.getAll(
     `SELECT id, title, startAt, ${HAS_PAYMENT_SQL} AS hasPayment,
+       clientId, ${TRACKED_MINUTES_SQL} AS minutes,
        (SELECT name FROM clients WHERE clients.id = jobs.clientId) AS clientName,
        (${INVOICES_JSON_SQL}) AS invoicesJson,
        ${JOB_COST_CENTS_SQL} AS costCents,

@@ -67,6 +67,15 @@ export const insertPayment = async (services, transaction, invoiceId, input) => 
   return insertClientPayment(services, transaction, invoice.clientId, { ...input, invoiceId });
 };
 
+/** insertPayment for one or more invoices of a client, which it pays in that order. */
+export const insertInvoicesPayment = async (services, transaction, invoiceIds, input) => {
+  const { paidDate } = parseInput(paymentSchema, input);
+  for (const invoiceId of invoiceIds)
+    await issueInvoiceRow(services, transaction, invoiceId, paidDate);
+  const allocations = invoiceIds.map((invoiceId) => ({ invoiceId }));
+  return insertPayment(services, transaction, invoiceIds.at(-1), { ...input, allocations });
+};
+
 /**
  * Pays an invoice today from its client's credit, oldest first, and returns the cents used, which
  * can be 0. A draft is issued first. `limits` is `{ sourceInvoiceId?, maxCents? }`.

@@ -17,6 +17,10 @@ const writePaymentFee = async (services, transaction, payment, { feeCents, isRed
     await insertExpense(services, transaction, {
       ...values,
       paymentId: payment.id,
+      // It comes off the profit of the job that was paid for.
+      jobId: await transaction.getValue("SELECT jobId FROM invoices WHERE id = ?", [
+        payment.invoiceId,
+      ]),
       category: "fees",
       deductiblePct: 100,
       vendor:

@@ -13,6 +13,7 @@ const BillableJobRow = ({ job, today, isSelected, onToggle }) => (
     title={formatRelativeDate(job.startAt, today)}
     subtitle={joinDetails(
       formatJobTitle(job),
+      job.cancellationFeeCents && "Cancellation fee",
       job.address,
       job.estimateNumbers.length > 0 && `As signed in ${joinWithAnd(job.estimateNumbers)}`,
     )}

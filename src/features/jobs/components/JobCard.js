@@ -1,14 +1,16 @@
 import { memo } from "react";
-import { RecordCard } from "../../../components/index.js";
+import { AppText, RecordCard, useCurrency } from "../../../components/index.js";
 import { formatShortDate, formatTime, toLocalDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
+import { formatJobPrice } from "../../properties/lib/jobPrice.js";
 import { JOB_STATUS_CONFIG } from "../constants.js";
 import { formatJobTitle } from "../lib/jobText.js";
 
 /** A job in a list that spans days. `job` is a row with `clientName`. */
 const JobCard = ({ job, hasClientName = true, onPress }) => {
   const today = useToday();
+  const { formatAmount } = useCurrency();
   const date = formatShortDate(job.startAt, today);
   const isUpcoming = job.status === "scheduled" && toLocalDate(job.startAt) >= today;
   return (
@@ -20,6 +22,13 @@ const JobCard = ({ job, hasClientName = true, onPress }) => {
           : joinDetails(date, formatTime(job.startAt), !job.propertyName && job.address)
       }
       amountCents={job.priceCents}
+      trailing={
+        job.hourlyRateCents ? (
+          <AppText variant="secondary" isTabular>
+            {formatJobPrice(job, formatAmount)}
+          </AppText>
+        ) : null
+      }
       status={JOB_STATUS_CONFIG[job.status]}
       onPress={() => onPress(job.id)}
     />

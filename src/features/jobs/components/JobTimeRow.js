@@ -2,13 +2,11 @@ import { StyleSheet, View } from "react-native";
 import { AppText, IconBox, Row, StatusPill, useCurrency } from "../../../components/index.js";
 import { formatRelativeDate } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
+import { formatJobPrice } from "../../properties/lib/jobPrice.js";
 import { JOB_STATUS_CONFIG } from "../constants.js";
-import { describeJobStart, formatJobTimeRange } from "../lib/jobText.js";
+import { formatJobTimeRange } from "../lib/jobText.js";
 
-/**
- * When the job is, its price and its status. A checklist tap can start the job, so its height does
- * not depend on the status: the rows below must not move under the finger.
- */
+/** When a job that is not in progress is, its price and its status. */
 const JobTimeRow = ({ job }) => {
   const today = useToday();
   const { formatAmount } = useCurrency();
@@ -21,13 +19,15 @@ const JobTimeRow = ({ job }) => {
           <AppText variant="bodyStrong" style={styles.fill}>
             {formatJobTimeRange(job)}
           </AppText>
-          {job.priceCents !== null && <AppText isTabular>{formatAmount(job.priceCents)}</AppText>}
+          <AppText isTabular>
+            {job.cancellationFeeCents
+              ? `${formatAmount(job.cancellationFeeCents)} fee`
+              : formatJobPrice(job, formatAmount)}
+          </AppText>
         </Row>
         <Row gap={4}>
           <AppText variant="secondary" color="textMuted" numberOfLines={1} style={styles.fill}>
-            {job.status === "in_progress"
-              ? describeJobStart(job, today)
-              : formatRelativeDate(job.startAt, today)}
+            {formatRelativeDate(job.startAt, today)}
           </AppText>
           <StatusPill {...JOB_STATUS_CONFIG[job.status]} />
         </Row>

@@ -2,19 +2,17 @@ import {
   addDays,
   getDayBounds,
   MS_PER_DAY,
-  MS_PER_MINUTE,
   toInstant,
   toLocalDate,
 } from "../../../helpers/dates.js";
 import { toSingleLine } from "../../../helpers/text.js";
 import { JOB_ADDRESS_SQL } from "../../jobs/api/jobLocation.js";
+import { MIN_WORK_DURATION_MS } from "../../jobs/constants.js";
 import { readRates } from "../../trips/api/mileageRateApi.js";
 import { INDIRECT_PURPOSES } from "../../trips/constants.js";
 import { findRateForDate } from "../../trips/lib/mileageRates.js";
 import proposeDayLegs from "../lib/proposeDayLegs.js";
 
-// Start and Complete closer together than this were tapped afterwards, not on site.
-const MIN_WORK_DURATION_MS = 10 * MS_PER_MINUTE;
 // How far from its booked time a job is looked for, which bounds the scan of jobsByStart.
 const MAX_WORK_SHIFT_MS = 31 * MS_PER_DAY;
 

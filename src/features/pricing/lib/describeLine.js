@@ -18,10 +18,14 @@ export const formatQuantity = ({ qty, durationMinutes, unit }) => {
   return unit === "hour" ? formatCount(qty, unit) : joinWords(formatNumber(qty), unit);
 };
 
+/** "3 h 20 min × $60.00" */
+export const formatLinePrice = (line, formatAmount) =>
+  `${formatQuantity(line)} × ${formatAmount(line.unitPriceCents)}`;
+
 /** The `title` and `subtitle` of a line's row. `notes` follow its quantity and unit price. */
 export const describeLine = (line, formatAmount, ...notes) => {
   const { title, detail } = splitDescription(line.description);
-  const priceText = `${formatQuantity(line)} × ${formatAmount(line.unitPriceCents)}`;
+  const priceText = formatLinePrice(line, formatAmount);
   return { title, subtitle: [detail, joinDetails(priceText, ...notes)].filter(Boolean).join("\n") };
 };
 

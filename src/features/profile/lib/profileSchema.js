@@ -2,6 +2,7 @@ import { z } from "zod";
 import { CURRENCIES } from "../../../helpers/currencies.js";
 import {
   addressSchema,
+  createAmountSchema,
   createDecimalSchema,
   createOptionalTextSchema,
   createRequiredTextSchema,
@@ -84,6 +85,7 @@ export const invoiceSettingsSchema = numberingSchema.extend({
   defaultTaxPct: percentageSchema,
   isTaxIncludedByDefault: z.boolean(),
   defaultDueDays: createDueDaysSchema(),
+  hourlyRateCents: createAmountSchema({ emptyValue: null, isZeroAllowed: false }),
   defaultTerms: notesSchema,
   paymentInstructions: notesSchema,
   paymentLink: createLinkSchema(

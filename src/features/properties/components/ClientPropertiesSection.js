@@ -8,6 +8,7 @@ import useRecordNavigation from "../../../routes/useRecordNavigation.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { PROPERTY_KINDS } from "../constants.js";
 import { useProperties } from "../hooks/useProperties.js";
+import { formatJobPrice, getDefaultPrice } from "../lib/jobPrice.js";
 import { getCommonKind } from "../lib/propertySchema.js";
 
 const PREVIEW_COUNT = 6;
@@ -47,8 +48,7 @@ const ClientPropertiesSection = ({ clientId }) => {
             tone={property.isArchived ? "neutral" : "primary"}
             title={property.name}
             subtitle={joinDetails(
-              property.plate ??
-                (property.defaultPriceCents !== null && formatAmount(property.defaultPriceCents)),
+              property.plate ?? formatJobPrice(getDefaultPrice(property), formatAmount),
               describeStatus(property, today),
             )}
             onPress={() => openProperty(property.id)}

@@ -1,5 +1,9 @@
 import { createAmountSchema } from "../../../helpers/validation.js";
 
+/** The price fields of a job, which change together. At most one is not null. */
+export const EMPTY_PRICE = { priceCents: null, hourlyRateCents: null };
+export const PRICE_FIELDS = Object.keys(EMPTY_PRICE);
+
 /** Null is a flat price. Empty text is an hourly price that lacks its rate. */
 export const hourlyRateSchema = createAmountSchema({ isZeroAllowed: false })
   .nullable()
@@ -17,6 +21,6 @@ export const getDefaultPrice = ({ defaultPriceCents, defaultHourlyRateCents }) =
   hourlyRateCents: defaultHourlyRateCents,
 });
 
-/** Both price fields of `job`, which change together, or neither when it has no price. */
+/** Both price fields of `job`, or neither when it has no price. */
 export const pickPriceFields = ({ priceCents, hourlyRateCents }) =>
   priceCents === null && !hourlyRateCents ? {} : { priceCents, hourlyRateCents };

@@ -9,6 +9,7 @@ import {
   optionalIdSchema,
 } from "../../../helpers/validation.js";
 import { PROPERTY_KINDS } from "../constants.js";
+import { hourlyRateSchema } from "./jobPrice.js";
 
 export const minuteOfDaySchema = z
   .int("Pick a time.")
@@ -28,6 +29,7 @@ export const propertySchema = z
     accessNotes: notesSchema,
     defaultTitle: createOptionalTextSchema(),
     defaultPriceCents: createAmountSchema({ emptyValue: null }),
+    defaultHourlyRateCents: hourlyRateSchema,
     defaultTemplateId: optionalIdSchema,
     defaultStartMinute: minuteOfDaySchema.nullable().default(null),
     defaultEndMinute: minuteOfDaySchema.nullable().default(null),

@@ -1,5 +1,6 @@
 import { addDays, getMonthDay, getWeekday, isLastDayOfMonth } from "../../../helpers/dates.js";
 import { AppError } from "../../../helpers/errors.js";
+import { PRICE_FIELDS } from "../../properties/lib/jobPrice.js";
 import { DETAIL_FIELDS } from "./bookingSchema.js";
 import { TIME_FIELDS, toInstantRange, toLocalTimes } from "./jobTimes.js";
 import { LAST_WEEK_OF_MONTH } from "./occurrenceDates.js";
@@ -7,9 +8,10 @@ import { resolveValues } from "./revisions.js";
 
 // The job fields of a revision. Those of one group change together.
 const FIELD_GROUPS = [
-  ...DETAIL_FIELDS.filter((field) => field !== "clientId").map((field) =>
+  ...DETAIL_FIELDS.filter((field) => !["clientId", ...PRICE_FIELDS].includes(field)).map((field) =>
     field === "templateId" ? [field, "checklistItems"] : [field],
   ),
+  PRICE_FIELDS,
   TIME_FIELDS,
 ];
 
@@ -23,7 +25,7 @@ export const ONE_OFF_FIELDS = {
 };
 
 const pickFields = (values, fields) =>
-  Object.fromEntries(fields.map((field) => [field, values[field]]));
+  Object.fromEntries(fields.map((field) => [field, values[field] ?? null]));
 
 const hasChangedField = (values, previousValues, fields) =>
   fields.some((field) => values[field] !== previousValues[field]);

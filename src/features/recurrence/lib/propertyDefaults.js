@@ -1,3 +1,4 @@
+import { EMPTY_PRICE, getDefaultPrice, pickPriceFields } from "../../properties/lib/jobPrice.js";
 import { computeEndTime } from "./jobTimes.js";
 
 /**
@@ -8,7 +9,6 @@ export const buildPropertyValues = (property, durationMinutes) => {
   const { defaultStartMinute: startMinute, defaultEndMinute: endMinute } = property;
   const values = {
     title: property.defaultTitle,
-    priceCents: property.defaultPriceCents,
     templateId: property.defaultTemplateId,
     ...(startMinute !== null && {
       startMinute,
@@ -18,7 +18,10 @@ export const buildPropertyValues = (property, durationMinutes) => {
       ),
     }),
   };
-  return Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null));
+  return {
+    ...Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null)),
+    ...pickPriceFields(getDefaultPrice(property)),
+  };
 };
 
 const TURNOVER_START_MINUTE = 11 * 60;
@@ -28,7 +31,7 @@ const TURNOVER_DURATION_MINUTES = 120;
 export const buildTurnoverValues = (property) => ({
   title: "Turnover",
   address: null,
-  priceCents: null,
+  ...EMPTY_PRICE,
   templateId: null,
   startMinute: TURNOVER_START_MINUTE,
   ...computeEndTime(TURNOVER_START_MINUTE, TURNOVER_DURATION_MINUTES),

@@ -1,7 +1,12 @@
 import { toLocalDate } from "../../../helpers/dates.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { LATEST_PROPERTY_SQL } from "../../recurrence/api/upcomingBookings.js";
-import { computeDueDate, inferInterval, rebookIntervalSchema } from "../lib/rebookIntervals.js";
+import {
+  computeDueDate,
+  DEFAULT_INTERVAL,
+  inferInterval,
+  rebookIntervalSchema,
+} from "../lib/rebookIntervals.js";
 import createJobHistorySql from "./createJobHistorySql.js";
 
 // `owner` is `{ clientId }`, or `{ clientId, propertyId }` for one of the client's properties.
@@ -11,27 +16,30 @@ const OWNER_SQL = "clientId = ? AND propertyId IS ?";
 const RULE_JOBS_SQL = `history.clientId = rules.clientId
   AND (rules.propertyId IS NULL OR history.propertyId = rules.propertyId)`;
 
+// A recurrence counts as booked, also when its next job is not generated yet.
+const buildIsBookedSql = (now) => `
+  EXISTS (${createJobHistorySql(now).selectNextJob("1", RULE_JOBS_SQL)}) OR EXISTS (
+    SELECT 1 FROM recurrences
+    WHERE recurrences.clientId = rules.clientId AND coalesce(endDate >= '${toLocalDate(now)}', 1)
+      AND (rules.propertyId IS NULL OR ${LATEST_PROPERTY_SQL} = rules.propertyId))`;
+
 /**
  * The rules that meet `conditionSql`, each with its client, `lastJobId`, `lastJobAt`, `isBooked`
- * and `dueDate`. A recurrence counts as booked, also when its next job is not generated yet.
+ * and `dueDate`.
  */
 export const readRules = async ({ clock }, executor, conditionSql, params) => {
-  const { selectLastJobs, selectNextJob } = createJobHistorySql(clock.getNow());
+  const { selectLastJobs } = createJobHistorySql(clock.getNow());
   const rules = await executor.getAll(
     `SELECT * FROM (
        SELECT rules.*, clients.name AS clientName, phone, email, properties.name AS propertyName,
          clients.isArchived OR coalesce(properties.isArchived, 0) AS isArchived,
          (${selectLastJobs("id", RULE_JOBS_SQL)}) AS lastJobId,
          (${selectLastJobs("startAt", RULE_JOBS_SQL)}) AS lastJobAt,
-         EXISTS (${selectNextJob("1", RULE_JOBS_SQL)}) OR EXISTS (
-           SELECT 1 FROM recurrences
-           WHERE recurrences.clientId = rules.clientId AND coalesce(endDate >= ?, 1)
-             AND (rules.propertyId IS NULL OR ${LATEST_PROPERTY_SQL} = rules.propertyId)
-         ) AS isBooked
+         ${buildIsBookedSql(clock.getNow())} AS isBooked
        FROM rebookRules AS rules CROSS JOIN clients ON clients.id = rules.clientId
          LEFT JOIN properties ON properties.id = rules.propertyId
      ) WHERE ${conditionSql}`,
-    [toLocalDate(clock.getNow()), ...params],
+    params,
   );
   return rules.map((rule) => ({ ...rule, dueDate: computeDueDate(rule) }));
 };
@@ -59,6 +67,24 @@ export const readUsualInterval = async (services, executor, owner) =>
      WHERE clientId = ? AND (propertyId = ? OR propertyId IS NULL) ORDER BY propertyId IS NULL`,
     [owner.clientId, owner.propertyId],
   )) ?? inferInterval(await readRecentJobDates(services, executor, owner));
+
+/**
+ * The reminder to offer after a job: `{ owner, hasRule, interval }`, or null when a next job is booked.
+ * A client's rule also covers its properties that have none.
+ */
+export const readRebookOffer = async (services, executor, { clientId, propertyId }) => {
+  const rule =
+    (await readRule(services, executor, { clientId, propertyId })) ??
+    (await readRule(services, executor, { clientId }));
+  const owner = { clientId, propertyId: rule ? rule.propertyId : propertyId };
+  const isBooked = await executor.getValue(
+    `SELECT ${buildIsBookedSql(services.clock.getNow())} FROM (SELECT ? AS clientId, ? AS propertyId) AS rules`,
+    [clientId, owner.propertyId],
+  );
+  if (isBooked) return null;
+  const interval = (await readUsualInterval(services, executor, owner)) ?? DEFAULT_INTERVAL;
+  return { owner, hasRule: Boolean(rule), interval };
+};
 
 export const buildRuleRow = ({ clock, crypto }, { clientId, propertyId }, input) => ({
   id: crypto.createId(),

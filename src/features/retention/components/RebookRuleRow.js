@@ -3,10 +3,8 @@ import { formatShortDate } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import rebookApi from "../api/rebookApi.js";
 import useRebookRule from "../hooks/useRebookRule.js";
-import { formatInterval } from "../lib/rebookIntervals.js";
+import { DEFAULT_INTERVAL, formatInterval } from "../lib/rebookIntervals.js";
 import RebookSheet from "./RebookSheet.js";
-
-const DEFAULT_INTERVAL = { interval: 3, unit: "month" };
 
 const describeRule = (rule, today) => {
   if (!rule) return "Some weeks or months after a visit";
@@ -23,7 +21,7 @@ const RebookRuleRow = ({ clientId, propertyId }) => {
     const interval = await rebookApi.getUsualInterval(services, owner);
     await openOverlay((close) => (
       <RebookSheet
-        owner={owner}
+        onSave={(values) => rebookApi.setInterval(services, owner, values)}
         defaultValues={interval ?? DEFAULT_INTERVAL}
         hasRule={Boolean(rule)}
         onClose={close}

@@ -6,7 +6,6 @@ import {
   useAction,
   useValidatedForm,
 } from "../../../components/index.js";
-import rebookApi from "../api/rebookApi.js";
 import { rebookIntervalSchema } from "../lib/rebookIntervals.js";
 
 const UNIT_OPTIONS = [
@@ -14,9 +13,10 @@ const UNIT_OPTIONS = [
   { value: "month", label: "Months" },
 ];
 
-const RebookSheet = ({ owner, defaultValues, hasRule, onClose }) => {
+/** `onSave` gets the interval, or null for none. */
+const RebookSheet = ({ defaultValues, hasRule, onSave, onClose }) => {
   const saveInterval = async (services, values) => {
-    await rebookApi.setInterval(services, owner, values);
+    await onSave(values);
     onClose();
   };
   const form = useValidatedForm({

@@ -8,6 +8,8 @@ const MAX_INTERVAL = 104;
 const MAX_INFERRED_WEEK_COUNT = 8;
 const DAYS_PER_MONTH = 365 / 12;
 
+export const DEFAULT_INTERVAL = { interval: 3, unit: "month" };
+
 /** A rebook interval, such as `{ interval: 3, unit: "month" }`. */
 export const rebookIntervalSchema = z.object({
   interval: createDecimalSchema({ minValue: 1, maxValue: MAX_INTERVAL, maxDecimals: 0 }),

@@ -3,6 +3,7 @@ import { addDays, getMinDate, toInstant, toLocalDate } from "../../../helpers/da
 import { foldText, toSingleLine } from "../../../helpers/text.js";
 import { listJobsBetween } from "../../jobs/api/jobQueries.js";
 import { MAX_JOB_DURATION_MS } from "../../jobs/constants.js";
+import { EMPTY_PRICE, formatJobPrice } from "../../properties/lib/jobPrice.js";
 import recurrenceApi from "../../recurrence/api/recurrenceApi.js";
 import { readTimeOffPeriods } from "../../recurrence/api/timeOffRows.js";
 import { getEntryKey } from "../../recurrence/lib/entries.js";
@@ -18,18 +19,20 @@ const listDistinct = (items, getText) => {
 
 const readRecentJobs = (database, clientId) =>
   database.getAll(
-    `SELECT title, address, priceCents, templateId, startAt, endAt FROM jobs
+    `SELECT title, address, priceCents, hourlyRateCents, templateId, startAt, endAt FROM jobs
      ${clientId ? "WHERE clientId = ?" : ""} ORDER BY startAt DESC LIMIT ${RECENT_JOB_COUNT}`,
     clientId ? [clientId] : [],
   );
+
+const getPriceKey = (job) => formatJobPrice(job, String);
 
 // A title that always has one price is a package. Any other price was agreed with its client.
 const removeClientDetails = (jobs) =>
   jobs.map((job) => {
     const hasOnePrice = jobs.every(
-      ({ title, priceCents }) => title !== job.title || priceCents === job.priceCents,
+      (other) => other.title !== job.title || getPriceKey(other) === getPriceKey(job),
     );
-    return { ...job, address: null, priceCents: hasOnePrice ? job.priceCents : null };
+    return { ...job, address: null, ...(!hasOnePrice && EMPTY_PRICE) };
   });
 
 const scheduleApi = {
@@ -98,7 +101,7 @@ const scheduleApi = {
         [clientAddress, ...jobs.map(({ address }) => address)].map(toSingleLine),
         (text) => text,
       ),
-      jobs: listDistinct(jobs, ({ title, priceCents }) => `${title} ${priceCents}`),
+      jobs: listDistinct(jobs, (job) => `${job.title} ${getPriceKey(job)}`),
     };
   },
 };

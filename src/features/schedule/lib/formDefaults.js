@@ -1,5 +1,6 @@
 import { addDays, getMaxDate, getMinuteOfDay, toLocalDate } from "../../../helpers/dates.js";
 import { toSingleLine } from "../../../helpers/text.js";
+import { EMPTY_PRICE } from "../../properties/lib/jobPrice.js";
 import { buildBooking, ONE_OFF_FIELDS } from "../../recurrence/lib/bookings.js";
 import { computeEndTime, TIME_FIELDS } from "../../recurrence/lib/jobTimes.js";
 import { listNextDates } from "../../recurrence/lib/occurrenceDates.js";
@@ -10,7 +11,7 @@ const EARLIEST_START_MINUTE = 7 * 60;
 const LATEST_START_MINUTE = 22 * 60;
 
 /** The fields that picking a property fills in, while they are empty. */
-export const EMPTY_DETAILS = { title: "", templateId: null, priceCents: null };
+export const EMPTY_DETAILS = { title: "", templateId: null, ...EMPTY_PRICE };
 
 /** The fields of a new booking that are only a guess, given the params of its route. */
 export const listPrefilledFields = ({ startAt, estimateId }) => [

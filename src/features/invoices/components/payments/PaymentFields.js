@@ -20,7 +20,14 @@ const METHOD_OPTIONS = Object.entries(PAYMENT_METHOD_LABELS).map(([value, label]
  * The fields of paymentSchema, with `children` after the method. `isCollapsed` puts the date, the
  * fee and the note behind a button.
  */
-const PaymentFields = ({ control, amountHint, hasFee = true, isCollapsed = false, children }) => {
+const PaymentFields = ({
+  control,
+  amountHint,
+  hasFee = true,
+  isCollapsed = false,
+  autoFocus,
+  children,
+}) => {
   const [hasDetails, setHasDetails] = useState(!isCollapsed);
   return (
     <>
@@ -30,6 +37,7 @@ const PaymentFields = ({ control, amountHint, hasFee = true, isCollapsed = false
         label="Amount"
         variant="title"
         hint={amountHint}
+        autoFocus={autoFocus}
       />
       <ChoiceField control={control} name="method" label="Method" options={METHOD_OPTIONS} />
       {children}

@@ -1,8 +1,10 @@
 import { useWatch } from "react-hook-form";
-import { AmountField, Card, TextField, useCurrency } from "../../../../components/index.js";
+import { Card, TextField, useCurrency } from "../../../../components/index.js";
 import { foldText, joinDetails } from "../../../../helpers/text.js";
 import { ClientField, useClient } from "../../../clients/index.js";
+import { JobPriceField } from "../../../pricing/index.js";
 import { PropertyField } from "../../../properties/index.js";
+import { formatJobPrice, pickPriceFields, PRICE_FIELDS } from "../../../properties/lib/jobPrice.js";
 import {
   computeEndTime,
   getDurationMinutes,
@@ -30,9 +32,9 @@ const filterByText = (items, getText, typedText) =>
 const DetailFields = ({ form, isClientFixed, isInvoiced }) => {
   const { control, changeValues, canPrefill, prefillValues, getValues } = form;
   const { formatAmount } = useCurrency();
-  const [clientId, propertyId, title, address, priceCents] = useWatch({
+  const [clientId, propertyId, title, address, priceCents, hourlyRateCents] = useWatch({
     control,
-    name: ["clientId", "propertyId", "title", "address", "priceCents"],
+    name: ["clientId", "propertyId", "title", "address", ...PRICE_FIELDS],
   });
   const { data: suggestions = NO_SUGGESTIONS } = useJobSuggestions(clientId);
   const { data: client } = useClient(clientId);
@@ -55,22 +57,25 @@ const DetailFields = ({ form, isClientFixed, isInvoiced }) => {
     prefillValues({
       ...EMPTY_DETAILS,
       ...details,
+      ...(!PRICE_FIELDS.every(canPrefill) && { priceCents, hourlyRateCents }),
       ...(hasNewTimes && { startMinute, endMinute, endDayOffset }),
     });
   };
 
   const applyJob = (job) => {
-    changeValues({ title: job.title, priceCents: job.priceCents ?? priceCents });
+    changeValues({ title: job.title, ...pickPriceFields(job) });
     prefillValues({ templateId: job.templateId, ...(job.address && { address: job.address }) });
     if (getDurationMinutes(getValues()) === DEFAULT_DURATION_MINUTES) {
       changeValues(computeEndTime(getValues("startMinute"), getDurationMinutes(toLocalTimes(job))));
     }
   };
 
+  const hasOtherPrice = (job) =>
+    Object.entries(pickPriceFields(job)).some(([name, value]) => value !== getValues(name));
   const jobChips = filterByText(suggestions.jobs, (job) => job.title, title)
-    .filter((job) => job.title !== title || (job.priceCents ?? priceCents) !== priceCents)
+    .filter((job) => job.title !== title || hasOtherPrice(job))
     .map((job) => ({
-      label: joinDetails(job.title, job.priceCents !== null && formatAmount(job.priceCents)),
+      label: joinDetails(job.title, formatJobPrice(job, formatAmount)),
       onPress: () => applyJob(job),
     }));
   const addressChips = filterByText(suggestions.addresses, String, address)
@@ -106,10 +111,8 @@ const DetailFields = ({ form, isClientFixed, isInvoiced }) => {
         name="templateId"
         onSelect={(template) => template && prefillValues({ title: template.name })}
       />
-      <AmountField
-        control={control}
-        name="priceCents"
-        label="Price"
+      <JobPriceField
+        form={form}
         hint={isInvoiced ? "This job's invoice keeps its own amount. Edit that separately." : null}
       />
     </Card>

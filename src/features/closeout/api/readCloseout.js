@@ -1,0 +1,27 @@
+import { readClientAccount } from "../../invoices/api/balanceQueries.js";
+import { readJobBilling } from "../../jobBilling/api/billableWorkRows.js";
+import { getJob } from "../../jobs/api/jobQueries.js";
+import { readJobLegs } from "../../missingTrips/api/legQueries.js";
+import { readRebookOffer } from "../../retention/api/rebookRows.js";
+
+// A drive that is being recorded becomes a trip of its own.
+const readLegs = async (executor, jobId) =>
+  (await executor.getValue("SELECT 1 FROM tripRecording")) ? [] : readJobLegs(executor, jobId);
+
+/** What planCloseout needs to know about a job, or null unless the job is completed. */
+const readCloseout = async (services, executor, jobId) => {
+  const job = await getJob({ database: executor }, jobId);
+  if (job?.status !== "completed") return null;
+  // The walk-in client stands for many people, who share neither credit nor bookings.
+  const { isWalkIn, closeoutChoicesJson } = job.client;
+  const [billing, account, legs, rebook] = await Promise.all([
+    readJobBilling(executor, jobId),
+    readClientAccount(executor, job.clientId),
+    readLegs(executor, jobId),
+    isWalkIn ? null : readRebookOffer(services, executor, job),
+  ]);
+  const creditCents = isWalkIn ? 0 : account.creditCents;
+  return { job, billing, creditCents, legs, rebook, choices: JSON.parse(closeoutChoicesJson) };
+};
+
+export default readCloseout;

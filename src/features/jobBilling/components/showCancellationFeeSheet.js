@@ -1,0 +1,48 @@
+import { Banner, FormSheet, openOverlay, useValidatedForm } from "../../../components/index.js";
+import { joinDetails } from "../../../helpers/text.js";
+import { OptionalAmountField } from "../../pricing/index.js";
+import cancelledJobApi, { cancellationSchema } from "../api/cancelledJobApi.js";
+
+const INVOICED_NOTICE =
+  "This job is on an invoice, where the fee takes its place. An issued invoice is voided and replaced. What was paid goes toward the fee, and the rest becomes credit.";
+
+const CancellationFeeSheet = ({ job, onClose }) => {
+  const form = useValidatedForm({
+    schema: cancellationSchema,
+    defaultValues: { feeCents: job.cancellationFeeCents ?? 0 },
+    onSubmit: async (services, values) => {
+      await cancelledJobApi.chargeFee(services, job.id, values);
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      form={form}
+      title="Cancellation fee"
+      subtitle={joinDetails(job.title, job.client.name)}
+      icon="cash"
+      submitLabel={
+        job.status === "cancelled"
+          ? "Save fee"
+          : `${job.recurrenceId ? "Skip" : "Cancel"} and charge`
+      }
+      onClose={onClose}
+    >
+      <OptionalAmountField
+        control={form.control}
+        name="feeCents"
+        label="Fee"
+        variant="title"
+        autoFocus
+        hint={job.isInvoiced ? null : "It's billed like a visit, and waits under To invoice."}
+      />
+      {job.isInvoiced ? <Banner tone="warning" message={INVOICED_NOTICE} /> : null}
+    </FormSheet>
+  );
+};
+
+/** Cancels `job`, a result of jobApi.getJob, with a fee, or changes the fee of a cancelled one. */
+const showCancellationFeeSheet = (job) =>
+  openOverlay((close) => <CancellationFeeSheet job={job} onClose={close} />);
+
+export default showCancellationFeeSheet;

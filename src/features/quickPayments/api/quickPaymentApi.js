@@ -1,0 +1,72 @@
+import { requireRecord } from "../../../helpers/errors.js";
+import { parseInput } from "../../../helpers/validation.js";
+import { buildClientRow } from "../../clients/api/clientRows.js";
+import { readPaymentChoices } from "../../invoices/api/paymentQueries.js";
+import { insertClientPayment, insertInvoicesPayment } from "../../invoices/api/paymentRows.js";
+import { insertWorkInvoices, readJobBilling } from "../../jobBilling/api/billableWorkRows.js";
+import { requireJob } from "../../jobs/api/jobRows.js";
+import readClientDefaults from "../../pricing/api/readClientDefaults.js";
+import { DEFAULT_DESCRIPTION, WALK_IN_NAME } from "../constants.js";
+import { buildSaleWork, listClientTargets, listJobTargets } from "../lib/paymentTargets.js";
+import quickPaymentSchema from "../lib/quickPaymentSchema.js";
+
+const readTargets = async (executor, { clientId, jobId }) => {
+  if (jobId)
+    return listJobTargets(requireRecord(await readJobBilling(executor, jobId), "job", jobId));
+  const { parts = [] } = clientId ? await readPaymentChoices(executor, { clientId }) : {};
+  return listClientTargets(
+    parts.map(({ invoiceId, maxCents, ...part }) => ({
+      ...part,
+      id: invoiceId,
+      balanceCents: maxCents,
+    })),
+  );
+};
+
+// It is created by its first payment, and is still used while it is archived.
+const findOrCreateWalkInClient = async (services, transaction) => {
+  const storedId = await transaction.getValue("SELECT id FROM clients WHERE isWalkIn");
+  if (storedId) return storedId;
+  const row = { ...buildClientRow(services, { name: WALK_IN_NAME }), isWalkIn: true };
+  await transaction.insertRow("clients", row);
+  return row.id;
+};
+
+const quickPaymentApi = {
+  /** What a payment of `{ clientId?, jobId? }` can be for, the likeliest first. */
+  listTargets: ({ database }, payer) => readTargets(database, payer),
+
+  /** Records a payment with the invoices that it needs. Resolves to the ids of its target's invoices. */
+  recordQuickPayment: (services, input) =>
+    services.database.runTransaction(async (transaction) => {
+      const values = parseInput(quickPaymentSchema, input);
+      const job = values.jobId && (await requireJob(transaction, values.jobId));
+      const targets = await readTargets(transaction, values);
+      const targetKey = values.targetKey ?? targets[0].key;
+      const target = requireRecord(
+        targets.find(({ key }) => key === targetKey),
+        "bill",
+        targetKey,
+      );
+      const clientId =
+        job?.clientId ?? values.clientId ?? (await findOrCreateWalkInClient(services, transaction));
+
+      const { pricing } = await readClientDefaults(transaction, clientId);
+      const description = job?.title ?? values.description ?? DEFAULT_DESCRIPTION;
+      // A job that is paid its exact total keeps its own lines.
+      const items =
+        targetKey === "sale" && values.amountCents !== target.dueCents
+          ? [buildSaleWork({ ...values, description }, target.items, pricing)]
+          : target.items;
+      const invoiceIds = [
+        ...target.invoices.map(({ id }) => id),
+        ...(await insertWorkInvoices(services, transaction, clientId, items)),
+      ];
+      if (targetKey === "account")
+        await insertClientPayment(services, transaction, clientId, values);
+      else await insertInvoicesPayment(services, transaction, invoiceIds, values);
+      return invoiceIds;
+    }),
+};
+
+export default quickPaymentApi;

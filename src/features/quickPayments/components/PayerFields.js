@@ -1,0 +1,119 @@
+import { useEffect } from "react";
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+import { Field, FieldRow, RadioRow, RowAmount, TextField } from "../../../components/index.js";
+import { formatShortDate } from "../../../helpers/dates.js";
+import { formatCount, joinDetails } from "../../../helpers/text.js";
+import { useToday } from "../../../services/hooks/useClock.js";
+import { ClientField } from "../../clients/index.js";
+import { useBillableJobs } from "../../jobBilling/index.js";
+import { formatJobTitle, JobField } from "../../jobs/index.js";
+import { DEFAULT_DESCRIPTION, WALK_IN_NAME } from "../constants.js";
+import usePaymentTargets from "../hooks/usePaymentTargets.js";
+
+const MAX_INVOICE_ROW_COUNT = 5;
+const MAX_JOB_ROW_COUNT = 3;
+
+const describeTarget = ({ key, invoices }, hasJob, today) => {
+  if (key === "sale") {
+    return {
+      title: hasJob ? "The job, in full" : "Something else",
+      subtitle: "A paid invoice for exactly this amount",
+    };
+  }
+  if (key === "account")
+    return { title: formatCount(invoices.length, "open invoice"), subtitle: "Oldest first" };
+  if (key === "bill") {
+    return {
+      title: "Toward the job's bill",
+      subtitle: joinDetails(...invoices.map(({ number }) => number), "Any rest stays owed"),
+    };
+  }
+  return {
+    title: invoices[0].number,
+    subtitle: `Due ${formatShortDate(invoices[0].dueDate, today)}`,
+  };
+};
+
+// Paid as something else, such a job would be invoiced a second time.
+const UnbilledJobRows = ({ clientId, onSelect }) => {
+  const today = useToday();
+  const { data: jobs = [] } = useBillableJobs(clientId);
+  return jobs
+    .slice(0, MAX_JOB_ROW_COUNT)
+    .map((job) => (
+      <RadioRow
+        key={job.id}
+        isSelected={false}
+        title={formatJobTitle(job)}
+        subtitle={joinDetails(formatShortDate(job.startAt, today), "Not invoiced yet")}
+        value={job.unbilledCents ? <RowAmount amountCents={job.unbilledCents} /> : null}
+        onPress={() => onSelect(job)}
+      />
+    ));
+};
+
+/** Who paid, and what for. Until it is typed, the amount is what that target owes. */
+const PayerFields = ({ form: { control, getValues, setValue } }) => {
+  const today = useToday();
+  const [clientId, jobId, targetKey] = useWatch({
+    control,
+    name: ["clientId", "jobId", "targetKey"],
+  });
+  const { data: targets = [] } = usePaymentTargets({ clientId, jobId });
+  const selectedTarget = targets.find(({ key }) => key === targetKey) ?? targets[0];
+  const dueCents = selectedTarget?.dueCents;
+  useEffect(() => {
+    const amount = getValues("amountCents");
+    if (amount === "" || typeof amount === "number") setValue("amountCents", dueCents || "");
+  }, [dueCents, getValues, setValue]);
+
+  const selectJob = (job) => {
+    setValue("jobId", job?.id ?? null);
+    setValue("targetKey", null);
+    if (job) setValue("clientId", job.clientId);
+  };
+  const visibleTargets = targets.filter(
+    ({ key }, index) => index <= MAX_INVOICE_ROW_COUNT || key === "sale",
+  );
+
+  return (
+    <>
+      <FieldRow>
+        <ClientField
+          control={control}
+          name="clientId"
+          placeholder={WALK_IN_NAME}
+          onSelect={() => selectJob(null)}
+        />
+        <JobField control={control} name="jobId" onSelect={selectJob} />
+      </FieldRow>
+      {clientId ? (
+        <Field label="For">
+          <View role="radiogroup" aria-label="For">
+            {visibleTargets.map((target) => (
+              <RadioRow
+                key={target.key}
+                isSelected={target === selectedTarget}
+                {...describeTarget(target, Boolean(jobId), today)}
+                value={target.key === "sale" ? null : <RowAmount amountCents={target.dueCents} />}
+                onPress={() => setValue("targetKey", target.key)}
+              />
+            ))}
+            {jobId ? null : <UnbilledJobRows clientId={clientId} onSelect={selectJob} />}
+          </View>
+        </Field>
+      ) : null}
+      {!jobId && !dueCents && (
+        <TextField
+          control={control}
+          name="description"
+          label="What you did"
+          placeholder={DEFAULT_DESCRIPTION}
+        />
+      )}
+    </>
+  );
+};
+
+export default PayerFields;

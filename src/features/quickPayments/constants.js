@@ -1,0 +1,3 @@
+export const WALK_IN_NAME = "Walk-in";
+
+export const DEFAULT_DESCRIPTION = "Services";

@@ -1,0 +1,1 @@
+export { default as showQuickPaymentSheet } from "./components/showQuickPaymentSheet.js";

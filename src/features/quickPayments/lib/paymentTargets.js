@@ -1,0 +1,51 @@
+import { sumDueCents } from "../../closeout/lib/planCloseout.js";
+import {
+  createWorkItem,
+  isSignedWork,
+  isUnpricedWork,
+  listUnbilledWork,
+} from "../../jobBilling/lib/billableWork.js";
+
+// A target is what a payment can be for: `{ key, dueCents, invoices, items }`. It pays the open
+// `invoices`, and new ones for the work `items`. The target "sale" instead makes one invoice for
+// exactly the amount, in the place of its `items`.
+
+const createTarget = (key, invoices, items = []) => ({
+  key,
+  invoices,
+  items,
+  dueCents: sumDueCents(invoices, items),
+});
+
+/** `invoices` are the client's open ones, oldest first. */
+export const listClientTargets = (invoices) => [
+  ...(invoices.length > 1 ? [createTarget("account", invoices)] : []),
+  ...invoices.map((invoice) => createTarget(invoice.id, [invoice])),
+  createTarget("sale", []),
+];
+
+/** `job` is a result of readJobBilling. No sale replaces a total that was signed or invoiced. */
+export const listJobTargets = (job) => {
+  const items = listUnbilledWork(job);
+  const bill = createTarget(
+    "bill",
+    job.openInvoices,
+    items.filter((item) => !isUnpricedWork(item)),
+  );
+  const isTotalFixed = job.openInvoices.length > 0 || items.some(isSignedWork);
+  if (isTotalFixed) return [bill];
+  return [createTarget("sale", [], items), ...(bill.dueCents > 0 ? [bill] : [])];
+};
+
+/** One work item of exactly `amountCents`, tax included, that bills the sources of all `items`. */
+export const buildSaleWork = ({ jobId, description, amountCents }, items, pricing) =>
+  createWorkItem({
+    source: {
+      jobId,
+      isBaseCharge: items.some(({ source }) => source.isBaseCharge),
+      timeEntryIds: items.flatMap(({ source }) => source.timeEntryIds ?? []),
+      expenseIds: items.flatMap(({ source }) => source.expenseIds ?? []),
+    },
+    lines: [{ description, qty: 1, unitPriceCents: amountCents, taxable: true }],
+    pricing: { ...pricing, isTaxIncluded: true },
+  });
