@@ -23,10 +23,11 @@ test("acceptance 2: a must-do item blocks completion until it is checked", async
   await app.tap("Complete");
   // Once beside the button and once in the toast.
   await expect(app.getText("Still to do: Rinse the garage door")).toHaveCount(2);
-  await expect(app.getText("In progress")).toBeVisible();
+  await expect(app.getButton("Time worked")).toBeVisible();
 
   await app.tap("Rinse the garage door", "checkbox");
   await app.tap("Complete");
+  await app.tap("Later");
   await expect(app.getText("Completed")).toBeVisible();
   await expect(app.getButton("Create invoice")).toBeVisible();
 
@@ -38,7 +39,7 @@ test("acceptance 2: a must-do item blocks completion until it is checked", async
   await app.tap("Must do", "switch");
   await app.tap("Add");
   await app.tap("Reopen");
-  await expect(app.getText("In progress")).toBeVisible();
+  await expect(app.getButton("Time worked")).toBeVisible();
 });
 
 test("taps on a 300-item checklist show before they are saved, and all count", async ({
@@ -63,7 +64,7 @@ test("taps on a 300-item checklist show before they are saved, and all count", a
   expect(await app.queryRows("SELECT text FROM checklistItems WHERE isDone")).toEqual(
     [1, 3, 300].map((itemNumber) => ({ text: `Window ${itemNumber}` })),
   );
-  await expect(app.getText("In progress")).toBeVisible();
+  await expect(app.getButton("Time worked")).toBeVisible();
   await expect(app.getText("Checklist · 3 of 300")).toBeVisible();
 });
 
@@ -128,6 +129,7 @@ test("Today leads through the day and keeps an unfinished job in view", async ({
 
   await app.tap("Start job");
   await app.tap("Complete");
+  await app.tap("Later");
   await app.tap("Back");
   await expect(app.getText("Up next · 1:30 PM")).toBeVisible();
   await app.tap("Start job");
@@ -177,6 +179,7 @@ test("jobs that were never started stay on Today, and are then invoiced together
   for (const name of [/Jan 4/, /Jan 5/]) {
     await app.tap(name);
     await app.tap("Complete");
+    await app.tap("Later");
     await app.tap("Back");
   }
   await app.tap("Back");

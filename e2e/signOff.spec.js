@@ -29,11 +29,13 @@ test("a client signs before and after the work, and a later change asks for a ne
   await signAs(app, "Lee Park");
 
   await app.tap("Complete");
+  await app.tap("Later");
   await app.tap(/^Get client sign-off/);
   await signAs(app, "Dana Whitfield");
   await app.callApi("jobApi.reopenJob", jobId);
   await expect(app.getText("Signed by Dana Whitfield")).toBeHidden();
   await app.tap("Complete");
+  await app.tap("Later");
   await expect(app.getText("Signed by Dana Whitfield")).toBeVisible();
   await app.fill("Notes", "Agreed to pay 200 extra");
   await expect(app.getText("The notes changed after signing.")).toBeVisible();

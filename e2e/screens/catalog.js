@@ -24,6 +24,7 @@ const SCENARIOS = {
   ...moneyScenarios,
   ...accountScenarios,
   ...billingScenarios,
+  ...closeoutScenarios,
   ...mileageScenarios,
   ...backupScenarios,
   ...longTextScenarios,

@@ -1,8 +1,8 @@
 import readPdf from "./readPdf.js";
 
-/** Shares the previewed document. Resolves to its `name` and `uri`, and the result of readPdf. */
-const sharePdf = async (app) => {
-  const { name, uri, bytes } = await app.captureSharedFile(() => app.tap("Share PDF"));
+/** Shares a document. Resolves to its `name` and `uri`, and the result of readPdf. */
+const sharePdf = async (app, buttonName = "Share PDF") => {
+  const { name, uri, bytes } = await app.captureSharedFile(() => app.tap(buttonName));
   return { name, uri, ...(await readPdf(bytes)) };
 };
 
