@@ -3,12 +3,15 @@
 // was agreed and knows nothing of invoices.
 import estimateApi from "../../src/features/estimates/api/estimateApi.js";
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
+import cancelledJobApi from "../../src/features/jobBilling/api/cancelledJobApi.js";
 import estimateBillingApi from "../../src/features/jobBilling/api/estimateBillingApi.js";
 import jobBillingApi from "../../src/features/jobBilling/api/jobBillingApi.js";
 import buildNewInvoiceForm from "../../src/features/jobBilling/lib/buildNewInvoiceForm.js";
 import jobApi from "../../src/features/jobs/api/jobApi.js";
 import { computeTotals } from "../../src/features/pricing/lib/computeTotals.js";
+import { createTestTimeEntry, saveTestCloseout } from "./closeoutFixtures.js";
 import { createTestRevision, signTestEstimate } from "./estimateFixtures.js";
+import { createTestExpense } from "./expenseFixtures.js";
 import { buildLine, buildPaymentInput, recordTestPayment } from "./invoiceFixtures.js";
 import { createTestJob, deleteTestJob } from "./jobFixtures.js";
 
@@ -52,9 +55,22 @@ const createQuoteAction = (buildLinks) => (context, job) => {
   );
 };
 
-const scheduleJob = async ({ services, clientId, model }) => {
+const HOURLY_RATE_CENTS = 6_000;
+
+const addTime = async ({ services, pickItem }, job) => {
+  const minutes = pickItem([7, 25, 61]);
+  await createTestTimeEntry(services, job.id, minutes, job.minutes);
+  job.minutes += minutes;
+};
+
+const scheduleJob = async (context) => {
+  const { services, clientId, model, pickItem } = context;
   const label = `Job ${model.jobs.length};`;
-  const job = { id: await createTestJob(services, { clientId, title: label }), label };
+  const hourlyRateCents = pickItem([null, HOURLY_RATE_CENTS]);
+  const id = await createTestJob(services, { clientId, title: label, hourlyRateCents });
+  const job = { id, label, hourlyRateCents, minutes: 0 };
+  // Without time, an hourly job would bill a line with no price.
+  await addTime(context, job);
   model.jobs.push(job);
   return job;
 };
@@ -127,7 +143,27 @@ export const BILLING_ACTIONS = {
     quoteChangeOrder: createQuoteAction((job) => ({ jobId: job.id, isChangeOrder: true })),
     completeJob: createFlagAction(jobApi.completeJob),
     cancelJob: createFlagAction(jobApi.cancelJob, { isCancelled: true }),
-    restoreJob: createFlagAction(jobApi.restoreJob, { isCancelled: false }),
+    restoreJob: createFlagAction(jobApi.restoreJob, { isCancelled: false, feeCents: null }),
+    addTime,
+    addMaterials: async ({ services, model, pickItem }, job) => {
+      const label = `Materials ${model.expenses.length};`;
+      const [markupPct, billedCents] = pickItem([
+        [0, 4_250],
+        [15, 4_888],
+      ]);
+      await createTestExpense(services, { jobId: job.id, description: label, markupPct });
+      model.expenses.push({ label, job, billedCents });
+    },
+    chargeFee: async ({ services, pickItem }, job) => {
+      const feeCents = pickItem([2_500, 4_000]);
+      await cancelledJobApi.chargeFee(services, job.id, { feeCents });
+      Object.assign(job, { isCancelled: true, feeCents });
+    },
+    closeOutJob: async ({ services, pickItem }, { id }) => {
+      await jobApi.completeJob(services, id);
+      await excludeLinkableEstimates(services, [id]);
+      await saveTestCloseout(services, id, { method: pickItem([null, "cash"]) });
+    },
     invoiceJob: async ({ services }, { id }) => {
       await excludeLinkableEstimates(services, [id]);
       await jobBillingApi.invoiceJob(services, id);

@@ -4,7 +4,11 @@ import { parseInvoiceRow } from "../../src/features/invoices/api/invoiceStore.js
 import estimateBillingApi from "../../src/features/jobBilling/api/estimateBillingApi.js";
 import jobBillingApi from "../../src/features/jobBilling/api/jobBillingApi.js";
 import jobApi from "../../src/features/jobs/api/jobApi.js";
-import { computeTotals, getPricing } from "../../src/features/pricing/lib/computeTotals.js";
+import {
+  computeLineCents,
+  computeTotals,
+  getPricing,
+} from "../../src/features/pricing/lib/computeTotals.js";
 import { AppError } from "../../src/helpers/errors.js";
 import { sumBy } from "../../src/helpers/numbers.js";
 import createRandom from "../sampleData/createRandom.js";
@@ -22,6 +26,7 @@ const STEP_COUNT = 90;
 const ACTION_WEIGHTS = {
   signEstimate: 7,
   reviseEstimate: 4,
+  scheduleJob: 2,
   quoteJob: 2,
   completeJob: 2,
   invoiceJob: 2,
@@ -47,6 +52,17 @@ const listLabelledLines = (invoice, { label }) =>
 const countInvoicesWith = (invoices, record) =>
   invoices.filter((invoice) => listLabelledLines(invoice, record).length > 0).length;
 
+const listLines = (invoices, label) =>
+  invoices.flatMap((invoice) => listLabelledLines(invoice, { label }));
+
+const sumBilledMinutes = (invoices, job) =>
+  sumBy(listLines(invoices, `Labor\n${job.label}`), (line) => line.durationMinutes);
+
+const sumBilledCents = (invoices, label) => sumBy(listLines(invoices, label), computeLineCents);
+
+const sumBilledFeeCents = (invoices, job) =>
+  sumBilledCents(invoices, `Cancellation fee\n${job.label}`);
+
 const listJobs = (model) => model.jobs.filter((job) => !job.isDeleted);
 
 const listSignedBaseCharges = (model, job) =>
@@ -65,6 +81,19 @@ const expectBilledAsSigned = async (context) => {
     expect(
       countInvoicesWith(invoices, job) + listSignedBaseCharges(model, job).length,
     ).toBeLessThanOrEqual(1);
+    expect(sumBilledMinutes(invoices, job)).toBeLessThanOrEqual(
+      job.hourlyRateCents ? job.minutes : 0,
+    );
+    // A fee is billed at its current amount, and never beside the job's price or estimate.
+    const billedChargeCount = sumBy([job, ...listSignedBaseCharges(model, job)], (record) =>
+      countInvoicesWith(invoices, record),
+    );
+    expect([0, billedChargeCount === 0 && job.feeCents]).toContain(
+      sumBilledFeeCents(invoices, job),
+    );
+  }
+  for (const { label, billedCents } of model.expenses) {
+    expect([0, billedCents]).toContain(sumBilledCents(invoices, label));
   }
   for (const invoice of invoices) {
     const estimates = model.estimates.filter((estimate) => countInvoicesWith([invoice], estimate));
@@ -85,21 +114,35 @@ const expectBilledAsSigned = async (context) => {
 
 const expectEverythingBillable = async (context) => {
   const { services, model } = context;
-  for (const { id, isCancelled } of listJobs(model)) {
-    if (isCancelled) await jobApi.restoreJob(services, id);
+  for (const { id, isCancelled, feeCents } of listJobs(model)) {
+    if (isCancelled && !feeCents) await jobApi.restoreJob(services, id);
     await excludeLinkableEstimates(services, [id]);
     await jobBillingApi.invoiceJob(services, id);
   }
-  const estimates = model.estimates.filter(isInForce);
+  const replacedByFees = listJobs(model).flatMap((job) =>
+    job.feeCents ? listSignedBaseCharges(model, job) : [],
+  );
+  const estimates = model.estimates.filter(
+    (estimate) => isInForce(estimate) && !replacedByFees.includes(estimate),
+  );
   for (const { id, jobId } of estimates)
     if (!jobId) await estimateBillingApi.convertEstimate(services, id);
 
   const invoices = await expectBilledAsSigned(context);
+  for (const estimate of estimates) expect(countInvoicesWith(invoices, estimate)).toBe(1);
+  for (const job of listJobs(model))
+    expect(sumBilledFeeCents(invoices, job)).toBe(job.feeCents ?? 0);
   const pricedJobs = listJobs(model).filter(
-    (job) => listSignedBaseCharges(model, job).length === 0,
+    (job) => !job.feeCents && listSignedBaseCharges(model, job).length === 0,
   );
-  for (const record of [...estimates, ...pricedJobs])
-    expect(countInvoicesWith(invoices, record)).toBe(1);
+  for (const job of pricedJobs) {
+    expect([countInvoicesWith(invoices, job), sumBilledMinutes(invoices, job)]).toEqual(
+      job.hourlyRateCents ? [0, job.minutes] : [1, 0],
+    );
+  }
+  for (const { label, billedCents } of model.expenses.filter(({ job }) => !job.isDeleted)) {
+    expect(sumBilledCents(invoices, label)).toBe(billedCents);
+  }
   expect(await jobBillingApi.getUninvoicedSummary(services)).toEqual({
     jobCount: 0,
     totalCents: 0,
@@ -113,7 +156,7 @@ test("random quoting and invoicing bills each piece of work once, as it was last
   await fc.assert(
     fc.asyncProperty(fc.noShrink(fc.noBias(fc.nat())), async (seed) => {
       const { pickItem } = createRandom(seed, 0);
-      const model = { jobs: [], estimates: [] };
+      const model = { jobs: [], estimates: [], expenses: [] };
       const context = {
         services,
         clientId: await createTestClient(services, { name: `Client ${seed}` }),

@@ -40,8 +40,9 @@ export const saveTestCloseout = async (services, jobId, values) => {
   return closeoutApi.saveCloseout(services, jobId, { ...values, dueCents });
 };
 
-/** Values with which Save runs every one of its steps. */
+/** The input with which Save runs every one of its steps for createHourlyTestJob. */
 export const FULL_CLOSEOUT = {
+  dueCents: 45_488,
   method: "card",
   feeCents: 300,
   checks: { drive: true, rebook: true },

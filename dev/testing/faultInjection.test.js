@@ -2,12 +2,14 @@ import { cpSync } from "node:fs";
 import { openStorage } from "../../src/database/openStorage.js";
 import backupApi from "../../src/features/backup/api/backupApi.js";
 import { listMediaFiles } from "../../src/features/backup/api/mediaFiles.js";
+import closeoutApi from "../../src/features/closeout/api/closeoutApi.js";
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
 import markupApi from "../../src/features/markup/api/markupApi.js";
 import photoApi from "../../src/features/photos/api/photoApi.js";
 import createNodeServices from "../node/createNodeServices.js";
 import { listDatabaseFiles } from "./backupFixtures.js";
 import { BLUR_ANNOTATIONS, createSmallPhoto, createTestBusiness } from "./businessFixtures.js";
+import { createHourlyTestJob, FULL_CLOSEOUT } from "./closeoutFixtures.js";
 import interceptMethods from "./interceptMethods.js";
 import { recordTestPayment } from "./invoiceFixtures.js";
 import { deleteTestJob, toTestInstant } from "./jobFixtures.js";
@@ -26,6 +28,8 @@ const ACTIONS = {
   issuing: (services, { draftInvoiceId }) => invoiceApi.issueInvoice(services, draftInvoiceId),
   payment: (services, { invoiceId }) =>
     recordTestPayment(services, invoiceId, 90_000, { overpayment: "tip" }),
+  closeout: (services, { hourlyJobId }) =>
+    closeoutApi.saveCloseout(services, hourlyJobId, FULL_CLOSEOUT),
   "job deletion": (services, { jobId }) => deleteTestJob(services, jobId),
 };
 
@@ -54,7 +58,8 @@ const createInitialState = async () => {
   const ids = await createTestBusiness(services);
   const { uri: backupUri } = await backupApi.createBackup(services);
   await photoApi.replacePhoto(services, ids.photoId, { uri: await createSmallPhoto(services, 8) });
-  const context = { ...ids, backupUri, imageUri: await createSmallPhoto(services, 9) };
+  const hourlyJobId = await createHourlyTestJob(services, { address: "9 Elm St" });
+  const context = { ...ids, backupUri, hourlyJobId, imageUri: await createSmallPhoto(services, 9) };
   const data = await readBusinessData(services);
   await services.database.close();
   return { directory, context, data };

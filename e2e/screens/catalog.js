@@ -2,6 +2,7 @@ import backupScenarios from "./backupScenarios.js";
 import accountScenarios from "./accountScenarios.js";
 import clientScenarios from "./clientScenarios.js";
 import billingScenarios from "./billingScenarios.js";
+import closeoutScenarios from "./closeoutScenarios.js";
 import emptyScenarios from "./emptyScenarios.js";
 import longTextScenarios from "./longTextScenarios.js";
 import mileageScenarios from "./mileageScenarios.js";

@@ -95,7 +95,13 @@ export const signEstimateRow = async (
   // A cancelled job lists no estimate, but the invoice of its deposit is still replaced.
   const item =
     (await readEstimateWork(transaction, signedEstimate)) ?? buildEstimateWork(signedEstimate);
-  await replaceBilledWork(services, transaction, item, replacedEstimates);
+  const feeCents = await transaction.getValue(
+    "SELECT cancellationFeeCents FROM jobs WHERE id = ?",
+    [estimate.jobId],
+  );
+  // A fee stays the base charge until the job is restored.
+  if (!feeCents || estimate.isChangeOrder)
+    await replaceBilledWork(services, transaction, item, replacedEstimates);
   if (!estimate.jobId) return;
   await updateScheduledPrice(transaction, signedEstimate, replacedEstimates);
   await copyEstimatePhotos(services, transaction, id, { jobId: estimate.jobId });

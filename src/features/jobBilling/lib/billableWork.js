@@ -81,9 +81,10 @@ const buildTimeWork = (job, description, entries, isBaseCharge) =>
 // The base charge of a job that is not signed for, then any time added since it was billed as time.
 const listOwnCharges = (job, description) => {
   const entries = job.hourlyRateCents ? job.timeEntries : [];
-  if (entries.length === 0) return [buildFixedWork(job, "price", description, job.priceCents ?? 0)];
-  const addedEntries = entries.filter((entry) => job.isTimeInvoiced && !entry.isInvoiced);
-  const baseEntries = entries.filter((entry) => !addedEntries.includes(entry));
+  const baseEntries = entries.filter(({ isInvoiced }) => isInvoiced === job.isTimeInvoiced);
+  const addedEntries = entries.filter(({ isInvoiced }) => job.isTimeInvoiced && !isInvoiced);
+  if (baseEntries.length === 0)
+    return [buildFixedWork(job, "price", description, job.priceCents ?? 0)];
   return [
     buildTimeWork(job, description, baseEntries, true),
     ...(addedEntries.length > 0 ? [buildTimeWork(job, description, addedEntries, false)] : []),

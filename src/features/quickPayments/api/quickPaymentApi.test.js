@@ -1,0 +1,96 @@
+import fc from "fast-check";
+import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
+import { createHourlyTestJob } from "../../../../dev/testing/closeoutFixtures.js";
+import { createSignedTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
+import {
+  buildPaymentInput,
+  createIssuedTestInvoice,
+} from "../../../../dev/testing/invoiceFixtures.js";
+import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
+import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
+import { MAX_AMOUNT_CENTS } from "../../../helpers/limits.js";
+import clientApi from "../../clients/api/clientApi.js";
+import insightApi from "../../insights/api/insightApi.js";
+import invoiceApi from "../../invoices/api/invoiceApi.js";
+import estimateBillingApi from "../../jobBilling/api/estimateBillingApi.js";
+import jobBillingApi from "../../jobBilling/api/jobBillingApi.js";
+import quickPaymentApi from "./quickPaymentApi.js";
+
+let services;
+
+const recordPayment = async (amountCents, overrides) => {
+  const [invoiceId] = await quickPaymentApi.recordQuickPayment(
+    services,
+    buildPaymentInput(amountCents, overrides),
+  );
+  return invoiceApi.getInvoice(services, invoiceId);
+};
+
+beforeEach(async () => {
+  services = await createTestServices({ profile: { defaultTaxPct: 10 } });
+});
+
+test("any amount makes a paid invoice of exactly that amount, for one walk-in client", async () => {
+  expect(await recordPayment(6_000, { paidDate: "2026-12-20" })).toMatchObject({
+    taxCents: 545,
+    issueDate: "2026-12-20",
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.integer({ min: 1, max: MAX_AMOUNT_CENTS }), async (totalCents) => {
+      expect(await recordPayment(totalCents)).toMatchObject({
+        status: "paid",
+        totalCents,
+        creditCents: 0,
+      });
+    }),
+    { numRuns: 15 },
+  );
+  expect((await readAllTables(services)).clients).toMatchObject([{ name: "Walk-in" }]);
+});
+
+test("an archived walk-in client is still used, and a renamed one is not", async () => {
+  const { clientId } = await recordPayment(8_000);
+  await clientApi.setClientArchived(services, clientId, true);
+  expect((await recordPayment(8_000)).clientId).toBe(clientId);
+  await clientApi.updateClient(services, clientId, { name: "Sam Ortiz" });
+  expect((await recordPayment(8_000)).client.name).toBe("Walk-in");
+});
+
+test("a client's open invoices are paid first, oldest first, unless a sale is chosen", async () => {
+  const clientId = await createTestClient(services);
+  for (const issueDate of ["2027-01-04", "2027-01-05"])
+    await createIssuedTestInvoice(services, { clientId, issueDate });
+  await recordPayment(25_000, { clientId });
+  await recordPayment(5_000, { clientId, targetKey: "sale" });
+  await expect(recordPayment(20_000, { clientId })).rejects.toMatchObject({ code: "OVERPAYMENT" });
+  expect((await readAllTables(services)).invoices.map(({ balanceCents }) => balanceCents)).toEqual([
+    0, 19_000, 0,
+  ]);
+});
+
+test("a platform's payment bills all of a job's work, and its fee comes off the job's profit", async () => {
+  const jobId = await createHourlyTestJob(services);
+  await recordPayment(44_000, { jobId, method: "other", feeCents: 6_000 });
+  expect(await jobBillingApi.invoiceJob(services, jobId)).toEqual([]);
+  expect(await insightApi.listJobProfits(services, { limit: 1 })).toMatchObject([
+    { revenueCents: 40_000, costCents: 27_240 },
+  ]);
+});
+
+test("a payment for a signed job keeps the signed total", async () => {
+  const clientId = await createTestClient(services);
+  const jobId = await createTestJob(services, { clientId });
+  const estimateId = await createSignedTestEstimate(services, { clientId });
+  await expect(recordPayment(10_000, { jobId })).rejects.toMatchObject({
+    code: "ESTIMATE_LINK_REQUIRED",
+  });
+  await estimateBillingApi.linkJob(services, estimateId, jobId);
+  expect(await recordPayment(10_000, { jobId })).toMatchObject({
+    totalCents: 44_000,
+    balanceCents: 34_000,
+  });
+  expect(await recordPayment(34_000, { jobId })).toMatchObject({
+    number: "INV-0001",
+    status: "paid",
+  });
+});
