@@ -8,6 +8,7 @@ import planApi from "../../src/features/plan/api/planApi.js";
 import { updateProfileRow } from "../../src/features/profile/api/profileRows.js";
 import { insertDueJobs } from "../../src/features/recurrence/api/generateJobs.js";
 import { toLocalDate } from "../../src/helpers/dates.js";
+import addCloseoutSamples from "./addCloseoutSamples.js";
 import createAccountRecords from "./createAccountRecords.js";
 import addScheduleSamples from "./addScheduleSamples.js";
 import { DATA_SETS } from "./dataSets.js";
@@ -45,6 +46,7 @@ const sampleDataApi = {
     });
     Object.assign(result.ids, await createAccountRecords(services));
     Object.assign(result.ids, await addScheduleSamples(services));
+    Object.assign(result.ids, await addCloseoutSamples(services));
     await addMissingChecksums(services, () => {});
     const now = services.clock.getNow();
     // The daily copy would otherwise start in the middle of a benchmark.

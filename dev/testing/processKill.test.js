@@ -16,6 +16,7 @@ import {
   restoreFromDirectory,
 } from "./backupFixtures.js";
 import { createSmallPhoto } from "./businessFixtures.js";
+import { createHourlyTestJob } from "./closeoutFixtures.js";
 import { copyRecordedFormat } from "./formatFixtures.js";
 import { createIssuedTestInvoice } from "./invoiceFixtures.js";
 import { toTestInstant } from "./jobFixtures.js";
@@ -66,11 +67,13 @@ const closeDevice = async (services) => {
 
 test.each([
   ["payment", "executeScript"],
+  ["closeout", "executeScript"],
   ["restore", "writeBytes"],
 ])("a killed %s is atomic", async (actionName, commitName) => {
   const services = await createBusinessServices();
   const { uri: backupUri } = await backupApi.createBackup(services);
   const invoiceId = await createIssuedTestInvoice(services);
+  const jobId = await createHourlyTestJob(services, { address: "9 Elm St" });
   await replacePhoto(services);
   const { initialData, directory } = await closeDevice(services);
 
@@ -78,6 +81,7 @@ test.each([
     actionName,
     backupUri,
     invoiceId,
+    jobId,
   });
   const [beforeCommit, afterCommit, ...others] = await Promise.all(
     restartedServices.map(readBusinessData),

@@ -3,14 +3,19 @@
 import { openStorage } from "../../src/database/openStorage.js";
 import backupApi from "../../src/features/backup/api/backupApi.js";
 import backupDirectoryApi from "../../src/features/backup/api/backupDirectoryApi.js";
+import closeoutApi from "../../src/features/closeout/api/closeoutApi.js";
 import createNodeServices from "../node/createNodeServices.js";
+import { FULL_CLOSEOUT } from "./closeoutFixtures.js";
 import interceptMethods from "./interceptMethods.js";
 import { recordTestPayment } from "./invoiceFixtures.js";
 
-const { directory, actionName, killIndex, now, invoiceId, backupUri } = JSON.parse(process.argv[2]);
+const { directory, actionName, killIndex, now, invoiceId, jobId, backupUri } = JSON.parse(
+  process.argv[2],
+);
 
 const ACTIONS = {
   payment: (services) => recordTestPayment(services, invoiceId, 90_000, { overpayment: "tip" }),
+  closeout: (services) => closeoutApi.saveCloseout(services, jobId, FULL_CLOSEOUT),
   backup: async (services) =>
     backupDirectoryApi.createDirectoryBackup(
       services,

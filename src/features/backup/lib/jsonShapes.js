@@ -16,7 +16,7 @@ const LINES = [
     "qty?": "number",
     "durationMinutes?": "number",
     "unit?": "text",
-    "source?": {},
+    "source?": { "timeEntryIds?": ["text"], "expenseIds?": ["text"] },
   },
 ];
 
@@ -33,6 +33,7 @@ const JOB_FIELDS = {
   "title?": "text",
   "address?": "text",
   "priceCents?": "number",
+  "hourlyRateCents?": "positiveInteger",
   "startMinute?": "number",
   "endMinute?": "number",
   "endDayOffset?": "number",
