@@ -66,6 +66,8 @@ export const readUnbilledJobPage = async (executor, { clientId, limit, offset = 
 
 /** Resolves to `{ [clientId]: count }`, without the clients that have no such job. */
 export const countUnbilledJobsByClient = async (executor, clientIds) => {
+  // Some SQLite versions find no plan for INDEXED BY under an empty IN list.
+  if (clientIds.length === 0) return {};
   const rows = await executor.getAll(
     `SELECT clientId, count(*) AS jobCount FROM ${UNBILLED_JOBS_SQL}
      WHERE clientId IN (${clientIds.map(() => "?")}) GROUP BY clientId`,
