@@ -16,10 +16,10 @@ import {
   useClient,
   useClientRecordCounts,
 } from "../../features/clients/index.js";
-import { RebookRuleRow } from "../../features/retention/index.js";
 import { ClientBalanceCard } from "../../features/jobBilling/index.js";
 import { ClientJobsSection } from "../../features/jobs/index.js";
 import { ClientPropertiesSection } from "../../features/properties/index.js";
+import { RebookRuleRow, usePropertyDueDates } from "../../features/retention/index.js";
 import ROUTES from "../../routes/routeNames.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
 import ClientDocumentSections from "./ClientDocumentSections.js";
@@ -33,6 +33,7 @@ const ClientDetail = ({ client, counts }) => {
   const { id: clientId, isArchived } = client;
   const { archiveAction, unarchiveAction, deleteAction } = useClientActions(client);
   const mergeAction = useMergeAction(client);
+  const { data: dueDates } = usePropertyDueDates(clientId);
 
   const createRouteAction = (label, routeName) => ({
     label,
@@ -94,7 +95,7 @@ const ClientDetail = ({ client, counts }) => {
           onBillJobs={openJobBilling}
           onOpenStatement={openStatement}
         />
-        <ClientPropertiesSection clientId={clientId} />
+        <ClientPropertiesSection clientId={clientId} dueDates={dueDates} />
         <Section
           title="Details"
           action={{ ...createRouteAction("Edit", ROUTES.CLIENT_FORM), "aria-label": "Edit client" }}

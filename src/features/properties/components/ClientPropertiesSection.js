@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { ListRow, RowGroup, Section, TextButton, useCurrency } from "../../../components/index.js";
-import { formatWeekdayDate } from "../../../helpers/dates.js";
+import { formatShortDate, formatWeekdayDate } from "../../../helpers/dates.js";
 import { joinDetails, toSingleLine } from "../../../helpers/text.js";
 import ROUTES from "../../../routes/routeNames.js";
 import useRecordNavigation from "../../../routes/useRecordNavigation.js";
@@ -13,14 +13,15 @@ import { getCommonKind } from "../lib/propertySchema.js";
 
 const PREVIEW_COUNT = 6;
 
-const describeStatus = ({ isArchived, feedTitle, nextJobAt, address }, today) => {
+const describeStatus = ({ isArchived, feedTitle, nextJobAt, address }, dueDate, today) => {
   if (isArchived) return "Archived";
   if (feedTitle) return `Follows “${feedTitle}”`;
+  if (dueDate) return `Due again ${formatShortDate(dueDate, today)}`;
   return nextJobAt ? `Next visit ${formatWeekdayDate(nextJobAt, today)}` : toSingleLine(address);
 };
 
-/** Renders nothing for a client without properties. */
-const ClientPropertiesSection = ({ clientId }) => {
+/** Renders nothing for a client without properties. `dueDates` is by property id. */
+const ClientPropertiesSection = ({ clientId, dueDates }) => {
   const navigation = useNavigation();
   const { openProperty } = useRecordNavigation();
   const { formatAmount } = useCurrency();
@@ -49,7 +50,7 @@ const ClientPropertiesSection = ({ clientId }) => {
             title={property.name}
             subtitle={joinDetails(
               property.plate ?? formatJobPrice(getDefaultPrice(property), formatAmount),
-              describeStatus(property, today),
+              describeStatus(property, dueDates?.[property.id], today),
             )}
             onPress={() => openProperty(property.id)}
           />

@@ -26,6 +26,13 @@ const updateRule = ({ database }, id, changes) =>
 const rebookApi = {
   getRule: (services, owner) => readRule(services, services.database, owner),
 
+  /** The due dates of the client's properties that have a rule and nothing booked, by property id. */
+  getPropertyDueDates: async (services, clientId) => {
+    const conditionSql = "clientId = ? AND propertyId IS NOT NULL AND NOT isBooked";
+    const rules = await readRules(services, services.database, conditionSql, [clientId]);
+    return Object.fromEntries(rules.map(({ propertyId, dueDate }) => [propertyId, dueDate]));
+  },
+
   getUsualInterval: (services, owner) => readUsualInterval(services, services.database, owner),
 
   /** `input` is `{ interval, unit }`, or null to remove the rule. */

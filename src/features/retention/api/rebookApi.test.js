@@ -106,6 +106,9 @@ test("a property's rule follows only the jobs at that property", async () => {
   expect(await rebookApi.listDueRules(services)).toMatchObject([
     { propertyName: "Unit 1", dueDate: "2027-01-01" },
   ]);
+  expect(await rebookApi.getPropertyDueDates(services, clientId)).toEqual({
+    [propertyId]: "2027-01-01",
+  });
 });
 
 test("booking again proposes the rule's interval, or else the usual one", async () => {

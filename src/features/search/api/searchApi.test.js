@@ -87,7 +87,9 @@ test.each(["guest van", "abc 123", "ABC123"])(
     await createTestJob(services, { clientId, propertyId, title: "Detail" });
     await createTestJob(services, { clientId, title: "Windows" });
     expect(await listTitles("clients", query)).toEqual(["Ana"]);
-    expect(await listTitles("jobs", query)).toEqual(["Detail"]);
+    expect(await searchApi.listMatches(services, { type: "jobs", query, limit: 10 })).toMatchObject(
+      [{ title: "Detail", propertyName: "Guest van" }],
+    );
   },
 );
 

@@ -7,6 +7,7 @@ import {
 } from "../../../helpers/searchText.js";
 import { buildClientCondition, buildRelevanceOrder } from "../../clients/api/clientSearch.js";
 import buildExpenseSearch from "../../expenses/api/buildExpenseSearch.js";
+import { JOB_PROPERTY_NAME_SQL } from "../../jobs/api/jobLocation.js";
 import { buildNearestJobsClauses } from "../../jobs/api/jobQueries.js";
 
 const NOON_MINUTE_OF_DAY = 12 * 60;
@@ -42,8 +43,23 @@ const buildJobSearch = (search) => {
     toInstant(search.today, NOON_MINUTE_OF_DAY),
     search,
   );
-  const columns = ["id", "title", "address", "startAt", "status", "priceCents", "clientName"];
-  return { sql: buildJsonArraySql(columns, `SELECT * FROM jobs ${sql}`), params };
+  const columns = [
+    "id",
+    "title",
+    "propertyName",
+    "startAt",
+    "status",
+    "priceCents",
+    "hourlyRateCents",
+    "clientName",
+  ];
+  return {
+    sql: buildJsonArraySql(
+      columns,
+      `SELECT *, ${JOB_PROPERTY_NAME_SQL} AS propertyName FROM jobs ${sql}`,
+    ),
+    params,
+  };
 };
 
 const buildDocumentSearch = (table, columns, { query, terms, limit, offset }) => {
