@@ -197,8 +197,8 @@ test("a failed flattening saves nothing, keeps the annotations, and a retry reac
   await expect(app.getText("The After photo isn't blurred")).toBeVisible();
   const { bytes } = await app.captureSharedFile(() => app.tap("Share anyway"));
   const image = await decodeImage(bytes);
-  // The 4:3 Before spans the image's width, at its top.
-  const plateY = (PLATE_Y * image.width * 0.75) / image.height;
+  // The 4:3 Before spans the image's width, under its 84 px label.
+  const plateY = (84 + PLATE_Y * image.width * 0.75) / image.height;
   expect(measureEdgeContrast(image, [0.6, plateY], 0.9), "the blurred plate").toBeLessThan(12);
   expect(measureEdgeContrast(image, [0.1, plateY], 0.4), "the other plate").toBeGreaterThan(100);
 });

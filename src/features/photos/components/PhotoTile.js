@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { createThemedStyles, RADII } from "../../../assets/theme/index.js";
-import { AppText, Icon, Touchable } from "../../../components/index.js";
+import { AppText, Icon, Row, Touchable } from "../../../components/index.js";
 import { MediaImage } from "../../media/index.js";
 import { MISSING_PHOTO_MESSAGE, PHOTO_ROLE_LABELS } from "../constants.js";
 import { describePhoto } from "../lib/photoLabels.js";
@@ -33,24 +33,16 @@ const PhotoTile = ({ photo, role, number, onPress }) => {
           missingMessage={MISSING_PHOTO_MESSAGE}
           style={styles.image}
         />
-        {isExtra ? null : (
-          <View style={[styles.badge, styles.roleBadge]}>
-            <AppText variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.4}>
-              {roleLabel}
-            </AppText>
-          </View>
-        )}
-        {photo.markedFile ? (
-          <View style={[styles.badge, styles.markupBadge]}>
-            <Icon name="brush" size={12} color="onPrimary" />
-          </View>
-        ) : null}
       </View>
-      {photo.caption ? (
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
-          {photo.caption}
-        </AppText>
-      ) : null}
+      <Row gap={4}>
+        {isExtra ? null : <AppText variant="captionStrong">{roleLabel}</AppText>}
+        {photo.markedFile ? <Icon name="brush" size={12} color="textMuted" /> : null}
+        {photo.caption ? (
+          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.caption}>
+            {photo.caption}
+          </AppText>
+        ) : null}
+      </Row>
     </Touchable>
   );
 };
@@ -71,7 +63,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.inputBackground,
   },
   image: { flex: 1, backgroundColor: colors.border },
-  badge: { position: "absolute", borderRadius: RADII.pill, backgroundColor: colors.photoLabel },
-  roleBadge: { top: 8, left: 8, paddingHorizontal: 9, paddingVertical: 4 },
-  markupBadge: { bottom: 6, right: 6, padding: 6 },
+  caption: { flex: 1 },
 }));

@@ -1,9 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { RADII, useTheme } from "../../../assets/theme/index.js";
 import {
-  Banner,
+  AppText,
   confirmAction,
+  Icon,
   ListRow,
+  Row,
   RowGroup,
   Section,
   TextButton,
@@ -29,6 +33,24 @@ const WaiverButton = () => {
       />
       {isOpen ? <WaiverSheet waiverText={waiverText} onClose={() => setIsOpen(false)} /> : null}
     </>
+  );
+};
+
+// One height in both states, because a tap on the checklist below it can switch them.
+const ChangeStatus = ({ signOff, onSignAgain }) => {
+  const changesText = describeChanges(signOff);
+  const tone = changesText ? "warning" : "success";
+  const { background, text } = useTheme().tones[tone];
+  return (
+    <Row style={[styles.status, { backgroundColor: background }]}>
+      <Icon name={changesText ? "warning" : "shield-checkmark"} size={18} tone={tone} />
+      <AppText variant="secondary" style={[styles.statusText, { color: text }]}>
+        {changesText ?? "No change recorded since signing."}
+      </AppText>
+      {changesText && onSignAgain ? (
+        <TextButton label="Sign again" color="text" onPress={onSignAgain} />
+      ) : null}
+    </Row>
   );
 };
 
@@ -64,19 +86,18 @@ const JobSignOffSection = ({ job, stage }) => {
       </RowGroup>
     ) : null;
   }
-  const changesText = describeChanges(signOff);
   return (
     <Section title={heading} action={{ label: "Remove", onPress: deleteAction.run }}>
-      {changesText ? (
-        <Banner
-          tone="warning"
-          message={changesText}
-          action={canSign ? { label: "Sign again", onPress: openSignaturePad } : null}
-        />
-      ) : null}
-      <SignatureCard record={signOff} />
+      <SignatureCard record={signOff}>
+        <ChangeStatus signOff={signOff} onSignAgain={canSign ? openSignaturePad : null} />
+      </SignatureCard>
     </Section>
   );
 };
 
 export default memo(JobSignOffSection);
+
+const styles = StyleSheet.create({
+  status: { minHeight: 56, paddingHorizontal: 12, borderRadius: RADII.field },
+  statusText: { flex: 1 },
+});
