@@ -69,7 +69,7 @@ const JobClientDetails = ({ job, isExpanded, onToggle, confirmDirections, childr
   // On site, the door code matters more than the address.
   const summaryProps =
     job.status === "in_progress" && accessNotes
-      ? { icon: "key-outline", text: toSingleLine(accessNotes), color: "text" }
+      ? { icon: "key-outline", text: joinDetails(...accessNotes.split("\n")), color: "text" }
       : { icon: "location-outline", text: toSingleLine(joinDetails(property?.plate, address)) };
   const summary = isExpanded ? null : (
     <DetailLine {...summaryProps} numberOfLines={2} selectable={false} />
