@@ -61,7 +61,14 @@ test("a weekly recurrence is created, skipped once, moved, extended on resume an
   await app.openTab("Schedule");
   await app.navigate("JobForm", { clientId });
   await app.fill("Title", "Pool care");
+  await app.tap("Monthly", "radio");
+  await app.tap("The first Thursday", "radio");
+  await app.fill("Months between visits", "3");
+  await expect(app.getText("Next: Apr 1 · Jul 1 · Oct 7 · Jan 6, 2028")).toBeVisible();
   await app.tap("Weekly", "radio");
+  await app.tap("Monday", "checkbox");
+  await expect(app.getText("Every Mon and Thu")).toBeVisible();
+  await app.tap("Monday", "checkbox");
   await expect(app.getText("Next: Jan 14 · Jan 21 · Jan 28 · Feb 4")).toBeVisible();
   await app.tap("Save job");
   await expect(app.getByRole("heading", "Pool care")).toBeVisible();

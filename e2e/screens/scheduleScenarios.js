@@ -29,6 +29,12 @@ const planning = {
       { propertyId },
       (app) => app.tap(/January 16/, "checkbox"),
     ],
+    "weekly-form": [
+      ROUTES.JOB_FORM,
+      { propertyId },
+      (app) => app.tap("Every few weeks", "radio"),
+      (app) => app.tap("Monday", "checkbox"),
+    ],
     "monthly-form": [ROUTES.JOB_FORM, { propertyId }, (app) => app.tap("Monthly", "radio")],
     "scope-dialog": [
       ROUTES.JOB_FORM,

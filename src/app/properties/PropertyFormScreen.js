@@ -20,6 +20,7 @@ import {
   propertySchema,
   useProperty,
 } from "../../features/properties/index.js";
+import { submitPropertyEdit } from "../../features/schedule/index.js";
 import { TemplateField } from "../../features/templates/index.js";
 import ROUTES from "../../routes/routeNames.js";
 
@@ -33,8 +34,7 @@ const PropertyForm = ({ property }) => {
     defaultValues: buildPropertyFormValues(property),
     onSubmit: async (services, values) => {
       if (id) {
-        await propertyApi.updateProperty(services, id, values);
-        navigation.goBack();
+        if (await submitPropertyEdit(services, id, values)) navigation.goBack();
       } else {
         const propertyId = await propertyApi.createProperty(services, { ...values, clientId });
         navigation.replace(ROUTES.PROPERTY_DETAIL, { propertyId });
@@ -61,7 +61,6 @@ const PropertyForm = ({ property }) => {
             form={form}
             priceName="defaultPriceCents"
             rateName="defaultHourlyRateCents"
-            hint={id ? "Jobs that are already booked keep their own." : null}
           />
           <TemplateField control={control} name="defaultTemplateId" />
           <FieldRow>

@@ -1,5 +1,6 @@
 import { ListRow, RowGroup, useCurrency } from "../../components/index.js";
 import { useClient } from "../../features/clients/index.js";
+import { PROPERTY_KINDS } from "../../features/properties/index.js";
 import { formatJobPrice, getDefaultPrice } from "../../features/properties/lib/jobPrice.js";
 import { RebookRuleRow } from "../../features/retention/index.js";
 import { formatTime, toInstant } from "../../helpers/dates.js";
@@ -22,9 +23,12 @@ const PropertySummary = ({ property }) => {
 
   return (
     <RowGroup>
+      <ListRow
+        icon={PROPERTY_KINDS[property.kind].icon}
+        title={property.name}
+        subtitle={joinDetails(plate, address)}
+      />
       <ListRow icon="person" title={client?.name} onPress={() => openClient(clientId)} />
-      {plate ? <ListRow icon="car" title={plate} /> : null}
-      {address ? <ListRow icon="location" title={address} /> : null}
       {accessNotes ? (
         <ListRow icon="key" tone="warning" title={accessNotes} subtitle="Only you see this" />
       ) : null}

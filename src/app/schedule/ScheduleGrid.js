@@ -1,5 +1,5 @@
-import { TextButton, QueryBoundary, useCurrency } from "../../components/index.js";
-import findTimeOffPeriodId from "../../features/recurrence/lib/findTimeOffPeriodId.js";
+import { QueryBoundary, TextButton, useCurrency } from "../../components/index.js";
+import { findTimeOffPeriodId } from "../../features/recurrence/index.js";
 import {
   filterEntriesByDate,
   listWeekDates,

@@ -13,7 +13,7 @@ import {
   useAction,
 } from "../../components/index.js";
 import { formatJobTitle } from "../../features/jobs/index.js";
-import { getEntryTarget } from "../../features/recurrence/lib/entries.js";
+import { getEntryTarget } from "../../features/recurrence/index.js";
 import { ClientMessageRow, groupEntries, showMoveJobSheet } from "../../features/schedule/index.js";
 import {
   countUnnotifiedClients,

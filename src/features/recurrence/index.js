@@ -1,9 +1,7 @@
 export { default as bookingApi } from "./api/bookingApi.js";
-export { default as recurrenceApi } from "./api/recurrenceApi.js";
 export { default as BlockedOccurrenceCard } from "./components/BlockedOccurrenceCard.js";
 export { default as RecurrenceChecklistButton } from "./components/RecurrenceChecklistButton.js";
 export { default as RecurrenceSummary } from "./components/RecurrenceSummary.js";
-export { PENDING_STATUS_CONFIG } from "./constants.js";
 export { default as useBlockedOccurrenceItems } from "./hooks/useBlockedOccurrenceItems.js";
 export { default as useBlockedOccurrences } from "./hooks/useBlockedOccurrences.js";
 export { default as useBooking } from "./hooks/useBooking.js";
@@ -11,3 +9,5 @@ export { default as useDeleteJobAction } from "./hooks/useDeleteJobAction.js";
 export { default as usePendingOccurrenceMenu } from "./hooks/usePendingOccurrenceMenu.js";
 export { default as useRecurrenceGeneration } from "./hooks/useRecurrenceGeneration.js";
 export { default as buildDayAgenda } from "./lib/buildDayAgenda.js";
+export { getEntryTarget } from "./lib/entries.js";
+export { default as findTimeOffPeriodId } from "./lib/findTimeOffPeriodId.js";

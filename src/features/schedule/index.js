@@ -2,6 +2,7 @@ export { default as batchBookingApi } from "./api/batchBookingApi.js";
 export { default as BookingForm } from "./components/form/BookingForm.js";
 export { default as MultiDateBookingForm } from "./components/form/MultiDateBookingForm.js";
 export { default as submitBookingEdit } from "./components/form/submitBookingEdit.js";
+export { default as submitPropertyEdit } from "./components/form/submitPropertyEdit.js";
 export { default as TimeGrid } from "./components/grid/TimeGrid.js";
 export { default as WeekStrip } from "./components/grid/WeekStrip.js";
 export { default as DaySection } from "./components/list/DaySection.js";

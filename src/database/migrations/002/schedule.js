@@ -11,7 +11,11 @@ const tablesSql = `
   CREATE TABLE recurrenceRevisions (
     recurrenceId TEXT NOT NULL REFERENCES recurrences (id) ON DELETE CASCADE,
     effectiveDate TEXT NOT NULL CHECK (effectiveDate IS date(effectiveDate)),
-    changesJson TEXT NOT NULL CHECK (json_valid(changesJson)),
+    changesJson TEXT NOT NULL CHECK (
+      changesJson ->> '$.pattern.rule' IN ('weekly', 'nweekly', 'monthly')
+      AND changesJson ->> '$.pattern.interval' BETWEEN 1 AND 52
+      AND changesJson ->> 'endDayOffset' BETWEEN 0 AND 30
+    ),
     PRIMARY KEY (recurrenceId, effectiveDate)
   ) STRICT;
 

@@ -1,9 +1,16 @@
+import { toInstant, toLocalDate } from "../../../helpers/dates.js";
 import { AppError } from "../../../helpers/errors.js";
-import { requireProperty } from "../../properties/api/propertyRows.js";
+import { parseInput } from "../../../helpers/validation.js";
+import { updateJobAndDueDates } from "../../jobBilling/api/depositDueDates.js";
+import { requireProperty, updatePropertyRow } from "../../properties/api/propertyRows.js";
+import { propertySchema } from "../../properties/lib/propertySchema.js";
 import {
   readUpcomingBookings,
   stopUpcomingBookings,
 } from "../../recurrence/api/upcomingBookings.js";
+import { buildJobChanges, selectChanges } from "../../recurrence/lib/bookings.js";
+import { getDurationMinutes, toLocalTimes } from "../../recurrence/lib/jobTimes.js";
+import { buildPropertyValues } from "../../recurrence/lib/propertyDefaults.js";
 
 const readOwner = async (executor, propertyId) => ({
   propertyId,
@@ -20,7 +27,38 @@ const readIsReferenced = async (executor, { propertyId, clientId }) =>
     ),
   );
 
+/** `[job, fields]` for each upcoming one-off job, if `changes` sets a new usual value. */
+const planJobChanges = async ({ clock }, executor, id, changes) => {
+  const property = await requireProperty(executor, id);
+  const editedProperty = parseInput(propertySchema, { ...property, ...changes });
+  const jobs = await executor.getAll(
+    `SELECT * FROM jobs WHERE propertyId = ? AND startAt >= ? AND +recurrenceId IS NULL
+       AND status IN ('scheduled', 'cancelled') AND startedAt IS NULL AND NOT isInvoiced`,
+    [id, toInstant(toLocalDate(clock.getNow()))],
+  );
+  return jobs.flatMap((job) => {
+    const getValues = (source) =>
+      buildPropertyValues(source, getDurationMinutes(toLocalTimes(job)));
+    const entries = Object.entries(
+      selectChanges(getValues(editedProperty), getValues(property)),
+    ).filter(([, value]) => value !== undefined);
+    return entries.length > 0 ? [[job, Object.fromEntries(entries)]] : [];
+  });
+};
+
 const propertyLifecycleApi = {
+  countOutdatedJobs: async (services, id, changes) =>
+    (await planJobChanges(services, services.database, id, changes)).length,
+
+  /** Like propertyApi.updateProperty, and gives its upcoming jobs each usual value that is new. */
+  updatePropertyAndJobs: (services, id, changes) =>
+    services.database.runTransaction(async (transaction) => {
+      for (const [job, fields] of await planJobChanges(services, transaction, id, changes)) {
+        await updateJobAndDueDates(services, transaction, job.id, buildJobChanges(job, fields));
+      }
+      await updatePropertyRow(transaction, id, changes);
+    }),
+
   /** Resolves to `{ hasJobs, hasUpcomingBookings }`. */
   getUsage: async (services, id) => {
     const owner = await readOwner(services.database, id);

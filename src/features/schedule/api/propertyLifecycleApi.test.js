@@ -7,6 +7,7 @@ import {
   listTestJobs,
 } from "../../../../dev/testing/recurrenceFixtures.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
+import jobApi from "../../jobs/api/jobApi.js";
 import propertyApi from "../../properties/api/propertyApi.js";
 import propertyLifecycleApi from "./propertyLifecycleApi.js";
 
@@ -57,4 +58,25 @@ test("rejects deleting a property that only planned occurrences use", async () =
   await setProperty(null);
   await propertyLifecycleApi.deleteProperty(services, propertyId);
   expect(await propertyApi.getProperty(services, propertyId)).toBeNull();
+});
+
+test("a new usual price and start reach upcoming jobs, which keep their other values", async () => {
+  await jobApi.startJob(services, await createTestJob(services, { clientId, propertyId }));
+  await createTestJob(services, { clientId, propertyId });
+  const changes = { defaultPriceCents: 9_500, defaultStartMinute: 15 * 60 };
+  const countOutdatedJobs = (values) =>
+    propertyLifecycleApi.countOutdatedJobs(services, propertyId, values);
+  expect(await countOutdatedJobs({ accessNotes: "Door 4411" })).toBe(0);
+  expect(await countOutdatedJobs(changes)).toBe(1);
+
+  await propertyLifecycleApi.updatePropertyAndJobs(services, propertyId, changes);
+  expect(await listTestJobs(services)).toMatchObject([
+    { start: "01-07 13:30", priceCents: 22_500 },
+    {
+      start: "01-07 15:00",
+      localEndTime: "2027-01-07T16:30",
+      priceCents: 9_500,
+      title: "Driveway wash",
+    },
+  ]);
 });

@@ -1,8 +1,8 @@
-import { View } from "react-native";
-import { Field, RadioRow } from "../../../../components/index.js";
+import { Chip } from "../../../../components/index.js";
 import { removeDuplicates } from "../../../../helpers/arrays.js";
 import { buildPattern, listWeeksOfMonth } from "../../../recurrence/lib/bookings.js";
 import { describeMonthlyDay } from "../../../recurrence/lib/describePattern.js";
+import ChipField from "./ChipField.js";
 
 /** Every way in which a monthly rule can describe the `date` of `fields`. */
 const MonthlyDayField = ({ fields, onChange }) => {
@@ -13,18 +13,22 @@ const MonthlyDayField = ({ fields, onChange }) => {
   ];
 
   return (
-    <Field label="On">
-      <View role="radiogroup" aria-label="Day of the month">
-        {removeDuplicates(options, getLabel).map((values) => (
-          <RadioRow
-            key={getLabel(values)}
-            title={getLabel(values)}
-            isSelected={getLabel(values) === getLabel()}
+    <ChipField label="On" role="radiogroup">
+      {removeDuplicates(options, getLabel).map((values) => {
+        const label = getLabel(values);
+        const isSelected = label === getLabel(fields);
+        return (
+          <Chip
+            key={label}
+            role="radio"
+            aria-checked={isSelected}
+            label={label}
+            isSelected={isSelected}
             onPress={() => onChange(values)}
           />
-        ))}
-      </View>
-    </Field>
+        );
+      })}
+    </ChipField>
   );
 };
 

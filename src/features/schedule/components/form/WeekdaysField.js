@@ -1,7 +1,7 @@
-import { StyleSheet, View } from "react-native";
-import { Chip, Field } from "../../../../components/index.js";
+import { Chip } from "../../../../components/index.js";
 import { getWeekday, listWeekdays, WEEKDAY_NAMES } from "../../../../helpers/dates.js";
 import { listNextDates } from "../../../recurrence/lib/occurrenceDates.js";
+import ChipField from "./ChipField.js";
 
 /** The weekday of `date` is always one of them, so clearing it moves `date` to the next. */
 const WeekdaysField = ({ date, extraWeekdays, onChange }) => {
@@ -23,26 +23,20 @@ const WeekdaysField = ({ date, extraWeekdays, onChange }) => {
   };
 
   return (
-    <Field label="On">
-      <View role="group" aria-label="Weekdays" style={styles.chips}>
-        {listWeekdays().map((weekday) => (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            aria-label={WEEKDAY_NAMES[weekday]}
-            aria-checked={weekdays.includes(weekday)}
-            label={WEEKDAY_NAMES[weekday].slice(0, 3)}
-            isSelected={weekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
-        ))}
-      </View>
-    </Field>
+    <ChipField label="On">
+      {listWeekdays().map((weekday) => (
+        <Chip
+          key={weekday}
+          role="checkbox"
+          aria-label={WEEKDAY_NAMES[weekday]}
+          aria-checked={weekdays.includes(weekday)}
+          label={WEEKDAY_NAMES[weekday].slice(0, 3)}
+          isSelected={weekdays.includes(weekday)}
+          onPress={() => toggleWeekday(weekday)}
+        />
+      ))}
+    </ChipField>
   );
 };
 
 export default WeekdaysField;
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
-});

@@ -1,11 +1,10 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import {
   ButtonPair,
   CheckboxRow,
   Chip,
   confirmAction,
-  Field,
   openOverlay,
   pickDate,
   Sheet,
@@ -25,6 +24,7 @@ import { getEntryTarget } from "../../../recurrence/lib/entries.js";
 import { toInstantRange } from "../../../recurrence/lib/jobTimes.js";
 import batchBookingApi from "../../api/batchBookingApi.js";
 import { getMovedTimes } from "../../lib/moveSchema.js";
+import ChipField from "../form/ChipField.js";
 import ConflictWarnings from "../form/ConflictWarnings.js";
 import showClientMessages from "./showClientMessages.js";
 
@@ -36,23 +36,21 @@ const NewDateField = ({ firstDate, value, onChange }) => {
     addDays(firstDate, index),
   );
   return (
-    <Field label="Move to, at the same times">
-      <View style={styles.chips}>
-        {[...new Set([...dates, value])].map((date) => (
-          <Chip
-            key={date}
-            aria-pressed={date === value}
-            label={formatWeekdayDate(date, today)}
-            isSelected={date === value}
-            onPress={() => onChange(date)}
-          />
-        ))}
+    <ChipField label="Move to, at the same times">
+      {[...new Set([...dates, value])].map((date) => (
         <Chip
-          label="Another day"
-          onPress={async () => onChange((await pickDate("Move to", value)) ?? value)}
+          key={date}
+          aria-pressed={date === value}
+          label={formatWeekdayDate(date, today)}
+          isSelected={date === value}
+          onPress={() => onChange(date)}
         />
-      </View>
-    </Field>
+      ))}
+      <Chip
+        label="Another day"
+        onPress={async () => onChange((await pickDate("Move to", value)) ?? value)}
+      />
+    </ChipField>
   );
 };
 
@@ -149,7 +147,3 @@ const moveOrSkipDay = async (date, entries) => {
 };
 
 export default moveOrSkipDay;
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
-});
