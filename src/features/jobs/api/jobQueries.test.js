@@ -89,6 +89,7 @@ test("Today and the job screen read only bounded index ranges and partial indexe
   const explainQuery = async (sql, params) => {
     const rows = await services.database.getAll(`EXPLAIN QUERY PLAN ${sql}`, params);
     planSteps.push(...rows.map((row) => row.detail));
+    return [];
   };
   const explainServices = {
     database: { getAll: explainQuery, getFirst: explainQuery, getValue: explainQuery },
