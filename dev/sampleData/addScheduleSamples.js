@@ -43,9 +43,8 @@ const STAYS = [
 ];
 const TIME_OFF_DAY_OFFSETS = [18, 22];
 
-/** Resolves to the feed's id. Each earlier job of the property gets a stay too. */
-const followSampleCalendar = async (services, propertyId, today) => {
-  const { calendar, database } = services;
+/** Gives the fake phone the host's calendar, and access to it. Returns its id. */
+export const subscribeToSampleCalendar = ({ calendar, permissions }, today) => {
   const previousCalendar = calendar
     .getState()
     .calendars.find(({ title }) => title === CALENDAR_TITLE);
@@ -55,9 +54,15 @@ const followSampleCalendar = async (services, propertyId, today) => {
     const [startDate, endDate] = dayOffsets.map((dayOffset) => addDays(today, dayOffset));
     calendar.addStayAsHost(calendarId, { title, startDate, endDate });
   }
-  services.permissions.setStatus("calendar", "granted");
+  permissions.setStatus("calendar", "granted");
+  return calendarId;
+};
+
+/** Resolves to the feed's id. Each earlier job of the property gets a stay too. */
+const followSampleCalendar = async (services, propertyId, today) => {
+  const calendarId = subscribeToSampleCalendar(services, today);
   const feedId = await calendarFeedApi.followCalendar(services, { propertyId, calendarId });
-  await database.runTransaction((transaction) =>
+  await services.database.runTransaction((transaction) =>
     transaction.run(
       `INSERT INTO stays (id, propertyId, feedId, checkInDate, checkoutDate, jobId, isPending, createdAt)
        SELECT 'stay-' || id, propertyId, ?, date(localStartTime, '-2 days'), date(localStartTime), id, 0, createdAt
