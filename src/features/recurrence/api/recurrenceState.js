@@ -28,13 +28,15 @@ export const readRecurrenceState = async ({ clock }, executor, occurrence, newDa
   const { id, recurrenceId, occurrenceDate } = occurrence;
   const today = toLocalDate(clock.getNow());
   const date = toLocalDate(occurrence.startAt);
-  const fromDate = getMinDate(today, date, newDate);
+  // Past jobs are locked, so they matter only where a new pattern can claim their dates.
+  const fromDate = newDate ? getMinDate(today, date, newDate) : today;
   const rows = await executor.getAll(
     `SELECT *, ${HAS_CONTENT_SQL} AS hasContent FROM jobs WHERE rowid IN (
        SELECT rowid FROM jobs WHERE recurrenceId = ? AND occurrenceDate >= ?
-       UNION SELECT rowid FROM jobs WHERE +recurrenceId = ? AND startAt >= ?
-     ) ORDER BY startAt`,
-    [recurrenceId, fromDate, recurrenceId, toInstant(fromDate)],
+       UNION ALL SELECT rowid FROM jobs WHERE +recurrenceId = ? AND startAt >= ?
+       UNION ALL SELECT rowid FROM jobs WHERE id = ?
+     ) ORDER BY +startAt`,
+    [recurrenceId, fromDate, recurrenceId, toInstant(fromDate), id],
   );
   const jobs = rows.map((row) => {
     const times = toLocalTimes(row);
