@@ -144,6 +144,7 @@ test("an occurrence's checklist and a client's new address carry on to the next 
   );
   await app.tap("Start job");
   await app.tap("Dust", "checkbox");
+  await app.tap("Show details");
   await expect(app.getText("Every Thursday")).toBeVisible();
   await expect(app.getButton("Use this list for future visits")).toBeHidden();
   await app.tap("Add item");

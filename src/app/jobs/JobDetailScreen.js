@@ -71,7 +71,7 @@ const JobDetail = ({ storedJob, onComplete }) => {
             isExpanded={isExpanded}
             onToggle={() => setIsExpanded(!isExpanded)}
           >
-            <RecurrenceSummary job={storedJob} />
+            {isOpen ? <RecurrenceSummary job={storedJob} /> : null}
           </JobClientDetails>
           <Divider />
           <View style={styles.timeRow}>
@@ -86,6 +86,7 @@ const JobDetail = ({ storedJob, onComplete }) => {
           <>
             <Card>
               <ProofScore job={job} />
+              <RecurrenceSummary job={storedJob} />
               <Button
                 label="Book again"
                 icon="calendar-outline"

@@ -16,9 +16,13 @@ export const describeJobDeletion = ({ title, checklistItems, photoCount, notes }
   return `“${title}” is deleted for good${contents}. Any invoices, estimates, trips and expenses stay.`;
 };
 
+// A no-break space keeps each date of a list on one line.
+const formatDates = (dates, maxCount, today) =>
+  dates.slice(0, maxCount).map((date) => formatShortDate(date, today).replaceAll(" ", "\u00A0"));
+
 const describeDates = (dates, today) => {
   const otherCount = dates.length - MAX_NAMED_DATE_COUNT;
-  const texts = dates.slice(0, MAX_NAMED_DATE_COUNT).map((date) => formatShortDate(date, today));
+  const texts = formatDates(dates, MAX_NAMED_DATE_COUNT, today);
   return joinWithAnd(otherCount > 0 ? [...texts, `${otherCount} more`] : texts);
 };
 
@@ -39,7 +43,7 @@ export const describeRecurrence = ({ pattern, hasEarlierPattern, endDate }, date
 export const describeNextDates = ({ nextDates }, today) =>
   nextDates.length === 0
     ? "No more visits after this one."
-    : `Next: ${joinDetails(...nextDates.slice(0, SHOWN_NEXT_DATE_COUNT).map((date) => formatShortDate(date, today)))}`;
+    : `Next: ${joinDetails(...formatDates(nextDates, SHOWN_NEXT_DATE_COUNT, today))}`;
 
 /** One sentence for each kind of job that the edit removes or does not reach. */
 export const listEditEffects = ({ deletedDates, cancelledDates, lockedJobCount }, today) =>
