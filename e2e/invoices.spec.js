@@ -103,9 +103,9 @@ test("a job with no price opens the editor, which totals as the user types", asy
   await app.tap("Create invoice");
 
   await expect(app.getField("Description")).toHaveValue("Driveway wash (Jan 7, 2027)");
-  await app.fill("Unit price", "12.345");
+  await app.fill("Unit price", "12.34567");
   await app.tap("Add another");
-  await expect(app.getText("Use at most 2 decimal places.")).toBeVisible();
+  await expect(app.getText("Use at most 4 decimal places.")).toBeVisible();
   await app.fill("Unit price", "100");
   await app.tap("Add another");
   await expect(app.getField("Description")).toHaveValue("");

@@ -49,6 +49,9 @@ const indexesSql = `
   CREATE TRIGGER billedSources_void AFTER UPDATE OF isLive ON billedSources
     WHEN NOT NEW.isLive AND NEW.sourceType = 'estimate'
     BEGIN UPDATE estimates SET hasVoidInvoice = 1 WHERE id = NEW.sourceId; END;
+  CREATE TRIGGER billedSources_rebill AFTER INSERT ON billedSources
+    WHEN NEW.isLive AND NEW.sourceType = 'estimate'
+    BEGIN UPDATE estimates SET hasVoidInvoice = 0 WHERE id = NEW.sourceId AND hasVoidInvoice; END;
 `;
 
 // Version 1 links a whole invoice to its estimate or job. Its first line, and any line with a

@@ -62,7 +62,7 @@ const useInvoiceActions = (invoice) => {
 
   const deleteDraft = async (services) => {
     const estimateNotice = invoice.estimates
-      .map(({ number }) => ` ${number} stays signed, and can be converted again.`)
+      .map(({ number }) => ` ${number} goes back to accepted.`)
       .join("");
     const isConfirmed = await confirmDeletion({
       title: `Delete this ${formatAmount(invoice.totalCents)} draft?`,
