@@ -27,18 +27,18 @@ test("breaks between words and keeps typed line breaks", () => {
 });
 
 test("wraps at spaces, and inside text that has none", () => {
-  expect(wrapText("Crack was already there", LABEL_TEXT, 70)).toEqual([
+  expect(wrapText("Crack was already there", 70, LABEL_TEXT)).toEqual([
     "Crack was",
     "already there",
   ]);
-  expect(wrapText("裂缝原来就有", LABEL_TEXT, 40)).toEqual(["裂缝原来", "就有"]);
+  expect(wrapText("裂缝原来就有", 40, LABEL_TEXT)).toEqual(["裂缝原来", "就有"]);
 });
 
 test("every line fits, and no character is lost", () => {
   const textArbitrary = fc.oneof(fc.lorem({ maxCount: 20 }), fc.string({ unit: "binary" }));
   fc.assert(
     fc.property(textArbitrary, fc.integer({ min: 14, max: 300 }), (text, maxWidth) => {
-      const lines = wrapText(text, LABEL_TEXT, maxWidth);
+      const lines = wrapText(text, maxWidth, LABEL_TEXT);
       for (const line of lines)
         expect(estimateTextWidth(line, LABEL_TEXT)).toBeLessThanOrEqual(maxWidth);
       expect(lines.join("").replace(/\s/g, "")).toBe(text.replace(/\s/g, ""));
