@@ -154,7 +154,7 @@ test("an estimate with no job keeps its line order and tax rate, and links to a 
 }) => {
   await app.launch();
   const clientId = await createAppClient(app);
-  await app.tap("New estimate");
+  await app.tap("Estimate");
   await app.selectOption("Client", TEST_CLIENT.name);
   await addDocumentLine(app, { description: "Boards", unitPrice: "100" });
   await addDocumentLine(app, { description: "Labor", unitPrice: "65" });

@@ -138,7 +138,7 @@ test("Today leads through the day and keeps an unfinished job in view", async ({
 
   await app.setTime("2027-01-08T08:00");
   await expect(app.getText("No jobs today")).toBeVisible();
-  await expect(app.getButton(/^Driveway wash.*In progress/)).toBeVisible();
+  await expect(app.getButton("1 job not completed Driveway wash")).toBeVisible();
   await expect(app.getButton("1 to invoice $140.00")).toBeVisible();
 });
 
@@ -174,8 +174,8 @@ test("jobs that were never started stay on Today, and are then invoiced together
   for (const date of ["2027-01-04", "2027-01-05", "2027-01-06"]) {
     await createAppJob(app, { clientId, startAt: toTestInstant("10:00", date) });
   }
-  await expect(app.getText("Not completed · 3")).toBeVisible();
-  await app.tap("See all jobs not completed");
+  await expect(app.getText("3 jobs not completed")).toBeVisible();
+  await app.tap(/^3 jobs not completed/);
   for (const name of [/Jan 4/, /Jan 5/]) {
     await app.tap(name);
     await app.tap("Complete");
@@ -183,7 +183,7 @@ test("jobs that were never started stay on Today, and are then invoiced together
     await app.tap("Back");
   }
   await app.tap("Back");
-  await expect(app.getText("Not completed · 1")).toBeVisible();
+  await expect(app.getText("1 job not completed")).toBeVisible();
 
   await app.tap("2 to invoice $450.00");
   await app.getButton("Invoice 2 visits").first().click();

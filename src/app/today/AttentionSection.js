@@ -1,11 +1,11 @@
 import { ListRow, RowGroup, Section } from "../../components/index.js";
 import useAttentionItems from "./useAttentionItems.js";
 
-const AttentionSection = () => {
+/** It follows `children`, the day's work, unless the day is empty or an item is critical. */
+const AttentionSection = ({ isDayEmpty, children }) => {
   const items = useAttentionItems();
-  if (items.length === 0) return null;
-
-  return (
+  const isFirst = isDayEmpty || items[0]?.tone === "danger";
+  const section = items.length > 0 && (
     <Section title="Needs you">
       <RowGroup>
         {items.map(({ key, ...props }) => (
@@ -13,6 +13,14 @@ const AttentionSection = () => {
         ))}
       </RowGroup>
     </Section>
+  );
+
+  return (
+    <>
+      {isFirst ? section : null}
+      {children}
+      {isFirst ? null : section}
+    </>
   );
 };
 

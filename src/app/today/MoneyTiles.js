@@ -7,29 +7,26 @@ import ROUTES from "../../routes/routeNames.js";
 
 const Tile = ({ icon, iconColor, count, label, amountCents, onPress }) => {
   const { formatAmount } = useCurrency();
+  if (count === 0) return null;
   return (
     <Card gap={2} onPress={onPress} style={styles.tile}>
       <Row gap={5}>
-        <Icon name={icon} size={16} color={count > 0 ? iconColor : "textMuted"} />
+        <Icon name={icon} size={16} color={iconColor} />
         <AppText variant="secondary" color="textMuted">
           {`${formatNumber(count)} ${label}`}
         </AppText>
       </Row>
-      <AppText variant="subtitle" color={count > 0 ? "text" : "textMuted"} isTabular>
-        {formatAmount(amountCents)}
+      <AppText variant="subtitle" isTabular>
+        {amountCents > 0 ? formatAmount(amountCents) : "No price yet"}
       </AppText>
     </Card>
   );
 };
 
-const MoneyTiles = ({
-  invoiceSummary,
-  uninvoiced = { jobCount: 0, totalCents: 0 },
-  isHiddenWhenZero,
-}) => {
+const MoneyTiles = ({ invoiceSummary, uninvoiced = { jobCount: 0, totalCents: 0 } }) => {
   const navigation = useNavigation();
   const { overdueCount = 0, overdueCents = 0 } = invoiceSummary ?? {};
-  if (isHiddenWhenZero && overdueCount + uninvoiced.jobCount === 0) return null;
+  if (overdueCount + uninvoiced.jobCount === 0) return null;
 
   return (
     <View style={styles.tiles}>

@@ -9,7 +9,6 @@ import {
 import { useInvoiceSummary } from "../../features/invoices/index.js";
 import { useUninvoicedSummary } from "../../features/jobBilling/index.js";
 import { JobCard, useDayOverview } from "../../features/jobs/index.js";
-import { showQuickPaymentSheet } from "../../features/quickPayments/index.js";
 import {
   BlockedOccurrenceCard,
   buildDayAgenda,
@@ -23,7 +22,6 @@ import DayJobsSection from "./DayJobsSection.js";
 import MoneyTiles from "./MoneyTiles.js";
 import QuickActions from "./QuickActions.js";
 import TodayHero from "./TodayHero.js";
-import UnfinishedJobsSection from "./UnfinishedJobsSection.js";
 
 const TodayScreen = () => {
   const { openJob } = useRecordNavigation();
@@ -41,24 +39,18 @@ const TodayScreen = () => {
       title="No jobs today"
       message="Add a job to get its checklist, photos and invoice in one place."
       actions={[
-        { label: "Add job", icon: "add", onPress: () => navigation.navigate(ROUTES.JOB_FORM) },
         {
-          label: "Start trip",
-          icon: "car-outline",
-          onPress: () => navigation.navigate(ROUTES.TRIP_TRACKER),
-        },
-        { label: "Got paid", icon: "cash-outline", onPress: () => showQuickPaymentSheet() },
-        {
-          label: "New estimate",
-          icon: "document-text-outline",
-          onPress: () => navigation.navigate(ROUTES.ESTIMATE_EDITOR),
+          label: "Add job",
+          "aria-label": "Add job for today",
+          icon: "add",
+          onPress: () => navigation.navigate(ROUTES.JOB_FORM),
         },
       ]}
     />
   );
 
-  const renderOverview = ({ jobs, unfinishedJobs, unfinishedJobCount, nextJob }) => {
-    // Rendering sooner would flash "0 overdue" or "No jobs today".
+  const renderOverview = ({ jobs, nextJob }) => {
+    // Rendering sooner would flash "No jobs today", or move the quick actions.
     if (invoiceQuery.isPending || uninvoicedQuery.isPending || blockedQuery.isPending) return null;
     const { blockedOccurrences, isEmpty, hasWork, isNextBlocked, nextEntry } = buildDayAgenda(
       { jobs, nextJob },
@@ -72,19 +64,15 @@ const TodayScreen = () => {
           nextJob={nextEntry}
           hasBlockedOccurrence={blockedOccurrences.length > 0}
         />
-        <MoneyTiles
-          invoiceSummary={invoiceQuery.data}
-          uninvoiced={uninvoicedQuery.data}
-          isHiddenWhenZero={isEmpty}
-        />
-        {isEmpty ? null : <QuickActions />}
-        <AttentionSection />
-        <UnfinishedJobsSection jobs={unfinishedJobs} jobCount={unfinishedJobCount} />
-        {isEmpty ? (
-          emptyState
-        ) : (
-          <DayJobsSection date={today} jobs={jobs} blockedOccurrences={blockedOccurrences} />
-        )}
+        <MoneyTiles invoiceSummary={invoiceQuery.data} uninvoiced={uninvoicedQuery.data} />
+        <QuickActions />
+        <AttentionSection isDayEmpty={isEmpty}>
+          {isEmpty ? (
+            emptyState
+          ) : (
+            <DayJobsSection date={today} jobs={jobs} blockedOccurrences={blockedOccurrences} />
+          )}
+        </AttentionSection>
         {nextEntry && !hasWork ? (
           <Section title="Next job">
             {isNextBlocked ? (

@@ -1,6 +1,7 @@
 import { useBackupItems } from "../../features/backup/index.js";
 import { useFollowUpItems } from "../../features/estimates/index.js";
 import { useCancelledJobItems } from "../../features/jobBilling/index.js";
+import { useUnfinishedJobItems } from "../../features/jobs/index.js";
 import { useDueAgainItems } from "../../features/retention/index.js";
 import { useDraftInvoiceItems } from "../../features/invoices/index.js";
 import { useBlockedOccurrenceItems } from "../../features/recurrence/index.js";
@@ -18,6 +19,7 @@ const useAttentionItems = () => [
   ...useFeedProblemItems(),
   ...useBlockedOccurrenceItems(),
   ...useTimeOffItems(),
+  ...useUnfinishedJobItems(),
 
   // Money
   ...useOverrunTimerItems(),

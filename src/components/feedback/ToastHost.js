@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import {
@@ -10,7 +11,8 @@ import {
 import AppText from "../primitives/AppText.js";
 import Icon from "../primitives/Icon.js";
 
-const HEADER_CLEARANCE = 60;
+// Clears a footer with its summary line, or the tab bar with a floating button.
+const BOTTOM_CLEARANCE = 140;
 
 const ToastMessage = ({ icon, color, message }) => {
   const styles = useStyles();
@@ -41,19 +43,21 @@ const TOAST_RENDERERS = {
 
 // Touches pass through, so a toast never blocks the control under it.
 const ToastHost = () => (
-  <View pointerEvents="none" style={useStyles().host}>
+  <KeyboardStickyView pointerEvents="none" style={useStyles().host}>
     <Toast
       config={TOAST_RENDERERS}
       swipeable={false}
-      topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE}
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_CLEARANCE}
     />
-  </View>
+  </KeyboardStickyView>
 );
 
 export default ToastHost;
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  host: { position: "absolute", top: 0, left: 0, right: 0 },
+  host: { position: "absolute", bottom: 0, left: 0, right: 0 },
   toast: {
     flexDirection: "row",
     alignItems: "center",

@@ -16,6 +16,7 @@ export { default as useDayOverview } from "./hooks/useDayOverview.js";
 export { default as useInitialTemplate } from "./hooks/useInitialTemplate.js";
 export { default as useJob } from "./hooks/useJob.js";
 export { default as useOptimisticChecklist } from "./hooks/useOptimisticChecklist.js";
+export { default as useUnfinishedJobItems } from "./hooks/useUnfinishedJobItems.js";
 export { default as useUnfinishedJobs } from "./hooks/useUnfinishedJobs.js";
 export { describeMissingItems, listMissingItems } from "./lib/completionGate.js";
 export { findFeaturedJob } from "./lib/featuredJob.js";
