@@ -10,7 +10,8 @@ const EVENTS_SQL = `
   WITH request (client, fromDate) AS (VALUES (?, ?)),
   money AS MATERIALIZED (
     SELECT date, kind, paymentId, method, payments.createdAt, payments.rowid AS rowNo,
-      max(allocation.sequenceNo) AS sequenceNo, group_concat(number, ', ') AS number,
+      max(allocation.sequenceNo) AS sequenceNo,
+        group_concat(number, ', ' ORDER BY issuedAt, invoices.sequenceNo) AS number,
       count(number) AS invoiceCount, sum(allocation.amountCents) AS cashCents,
       sum(iif(number IS NULL, 0, allocation.amountCents)) AS allocatedCents,
       sum(addedTipCents) AS tipCents, sum(allocation.writeOffCents) AS writeOffCents

@@ -19,7 +19,8 @@ export const PAYMENT_GROUPS_SQL = `
 /** The rows of payments.csv. The client's name is the one on the invoice, where there is one. */
 export const PAYMENT_RECORDS_SQL = `
   SELECT date, kind, method, paidDate, note, payments.amountCents AS paymentCents,
-    coalesce(group_concat(paid.number, ', '), own.number) AS number,
+    coalesce(group_concat(paid.number, ', ' ORDER BY paid.issuedAt, paid.sequenceNo), own.number)
+      AS number,
     coalesce(min(paid.partiesJson ->> '$.client.name'), own.partiesJson ->> '$.client.name',
       (SELECT name FROM clients WHERE id = payments.clientId)) AS clientName,
     sum(event.amountCents) AS amountCents, sum(iif(paid.id IS NULL, 0, event.amountCents)) AS allocatedCents,

@@ -83,7 +83,10 @@ const computeRemovedTipCents = (account, invoiceId, allocations) => {
   const invoice = findById(account.invoices, invoiceId);
   if (!invoice || invoice.status === "void") return 0;
   const refundedCents = sumRefundedTipCents(listAllocations(account, "invoiceId", invoiceId));
-  return clampNumber(invoice.tipCents - refundedCents, 0, sumCents(allocations, "addedTipCents"));
+  // A larger cut would overpay the invoice, and so trim the allocations of earlier days.
+  const reopenedCents = computePayableCents(account, invoice) + sumCents(allocations);
+  const maxCents = Math.min(invoice.tipCents - refundedCents, reopenedCents);
+  return clampNumber(maxCents, 0, sumCents(allocations, "addedTipCents"));
 };
 
 /** Reverses all of `payment` on `returnedDate`. Its credit cannot have been used after that date. */
