@@ -74,7 +74,7 @@ test("a typed distance fills its route, and a dismissed job can be brought back"
 
   await app.tap("I didn't drive to Elm owner 04");
   await expect(app.getButton("Log 4 trips")).toBeVisible();
-  await app.chooseMenuAction("Jobs you didn't drive to");
+  await app.chooseMenuAction("Drives you left out");
   await app.tap(/^Elm owner 04/);
   await app.tap(/^Drive back From Oak/, "checkbox");
   await app.tap("Log 2 trips");

@@ -2,6 +2,7 @@ import { updateExpenseRecurrence } from "../../src/features/expenses/api/expense
 import { insertExpense } from "../../src/features/expenses/api/expenseRows.js";
 import { replaceReceiptRows } from "../../src/features/expenses/api/receiptFiles.js";
 import { updateProfileRow } from "../../src/features/profile/api/profileRows.js";
+import { RETURN_PURPOSE } from "../../src/features/trips/constants.js";
 import { addDays, getYear, toLocalDate } from "../../src/helpers/dates.js";
 import { RECEIPT_EXPENSE } from "./images/artwork.js";
 import { RECEIPT_FILE } from "./images/sampleMedia.js";
@@ -23,10 +24,19 @@ const insertOdometerReadings = async (transaction, currentYear) => {
   }
 };
 
-/** Adds days without trips, the vehicle, a set-aside, a monthly expense and a two-page receipt. */
+const insertReturnTrips = (transaction, today) =>
+  transaction.run(
+    `INSERT INTO trips (id, jobId, date, miles, source, createdAt, origin, destination, purpose)
+     SELECT trips.id || '-return', jobId, date, miles, 'manual', max(startAt) + 1, destination, origin, ?
+     FROM trips JOIN jobs ON jobs.id = jobId WHERE date < ? GROUP BY date`,
+    [RETURN_PURPOSE, today],
+  );
+
+/** Adds drives back, unlogged days, the vehicle, a set-aside, a monthly expense and a two-page receipt. */
 const applyMileageSamples = async (services, transaction) => {
   const today = toLocalDate(services.clock.getNow());
   const firstDate = await transaction.getValue("SELECT min(date) FROM trips");
+  await insertReturnTrips(transaction, today);
   await transaction.run("DELETE FROM trips WHERE date IN (SELECT value FROM json_each(?))", [
     JSON.stringify(UNLOGGED_DAYS_AGO.map((daysAgo) => addDays(today, -daysAgo))),
   ]);

@@ -50,15 +50,15 @@ const ClientJobList = ({ clientId, propertyId }) => {
   );
 };
 
-const UninvoicedJobList = () => {
+const UninvoicedJobList = ({ year }) => {
   const { openJob, openJobBilling } = useRecordNavigation();
   const renderUninvoicedJob = useCallback(
     ({ item }) => <UninvoicedJobCard job={item} onPress={openJob} onBillJobs={openJobBilling} />,
     [openJob, openJobBilling],
   );
   const { formatAmount } = useCurrency();
-  const query = useUninvoicedJobs();
-  const { data: summary } = useUninvoicedSummary();
+  const query = useUninvoicedJobs(year);
+  const { data: summary } = useUninvoicedSummary(year);
 
   const header = summary?.jobCount > 0 && (
     <HeroCard
@@ -69,7 +69,7 @@ const UninvoicedJobList = () => {
   );
 
   return (
-    <Screen title="To invoice">
+    <Screen title={joinDetails("To invoice", year)}>
       <PagedList
         query={query}
         header={header}
@@ -114,7 +114,7 @@ const UnfinishedJobList = () => {
 
 const LISTS_BY_FILTER = { uninvoiced: UninvoicedJobList, unfinished: UnfinishedJobList };
 
-/** Its params are `{ clientId, propertyId? }` or `{ filter }`, a key of LISTS_BY_FILTER. */
+/** Its params are `{ clientId, propertyId? }` or `{ filter, year? }`, with a key of LISTS_BY_FILTER. */
 const JobListScreen = ({ route: { params } }) => {
   const JobList = LISTS_BY_FILTER[params.filter] ?? ClientJobList;
   return <JobList {...params} />;

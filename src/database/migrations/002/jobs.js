@@ -40,6 +40,7 @@ const tablesSql = `
     isInvoiceSkipped INTEGER NOT NULL DEFAULT 0,
     -- The user marked the job as needing no trip.
     isTripSkipped INTEGER NOT NULL DEFAULT 0,
+    isReturnTripSkipped INTEGER NOT NULL DEFAULT 0,
     searchText TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
     UNIQUE (recurrenceId, occurrenceDate),

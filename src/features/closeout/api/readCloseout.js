@@ -1,3 +1,4 @@
+import { toLocalDate } from "../../../helpers/dates.js";
 import { readClientAccount } from "../../invoices/api/balanceQueries.js";
 import { readJobBilling } from "../../jobBilling/api/billableWorkRows.js";
 import { getJob } from "../../jobs/api/jobQueries.js";
@@ -5,8 +6,10 @@ import { readJobLegs } from "../../missingTrips/api/legQueries.js";
 import { readRebookOffer } from "../../retention/api/rebookRows.js";
 
 // A drive that is being recorded becomes a trip of its own.
-const readLegs = async (executor, jobId) =>
-  (await executor.getValue("SELECT 1 FROM tripRecording")) ? [] : readJobLegs(executor, jobId);
+const readLegs = async ({ clock }, executor, jobId) =>
+  (await executor.getValue("SELECT 1 FROM tripRecording"))
+    ? []
+    : readJobLegs(executor, jobId, toLocalDate(clock.getNow()));
 
 /** What planCloseout needs to know about a job, or null unless the job is completed. */
 const readCloseout = async (services, executor, jobId) => {
@@ -17,7 +20,7 @@ const readCloseout = async (services, executor, jobId) => {
   const [billing, account, legs, rebook] = await Promise.all([
     readJobBilling(executor, jobId),
     readClientAccount(executor, job.clientId),
-    readLegs(executor, jobId),
+    readLegs(services, executor, jobId),
     isWalkIn ? null : readRebookOffer(services, executor, job),
   ]);
   const creditCents = isWalkIn ? 0 : account.creditCents;

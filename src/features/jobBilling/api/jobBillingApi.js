@@ -79,7 +79,7 @@ const jobBillingApi = {
   listBillableJobs: ({ database }, clientId) =>
     readUnbilledJobPage(database, { clientId, limit: MAX_DOCUMENT_LINE_COUNT }),
 
-  /** A page of every client's. `clientJobCount` counts those of the row's client. */
+  /** A page of every client's, of `page.year` if given. `clientJobCount` counts those of the row's client. */
   listUninvoicedJobs: async ({ database }, page) => {
     const jobs = await readUnbilledJobPage(database, page);
     const counts = await countUnbilledJobsByClient(
@@ -89,7 +89,7 @@ const jobBillingApi = {
     return jobs.map((job) => ({ ...job, clientJobCount: counts[job.clientId] }));
   },
 
-  getUninvoicedSummary: ({ database }) => readUnbilledSummary(database),
+  getUninvoicedSummary: ({ database }, year) => readUnbilledSummary(database, year),
 };
 
 export default jobBillingApi;

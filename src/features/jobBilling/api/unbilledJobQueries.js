@@ -1,10 +1,11 @@
+import { getDayBounds, getYearRange, toInstant } from "../../../helpers/dates.js";
 import { sumBy } from "../../../helpers/numbers.js";
 import { ENTRY_MINUTES_SQL } from "../../jobs/api/timerRows.js";
 import { getWorkPriceCents, isSignedWork, listUnbilledWork } from "../lib/billableWork.js";
 import { IS_TIME_INVOICED_SQL, readBillableJobs } from "./billableWorkRows.js";
 
 /** The condition of the partial indexes uninvoicedJobs and uninvoicedJobsByClient. */
-export const UNINVOICED_SQL = "status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0";
+const UNINVOICED_SQL = "status = 'completed' AND isInvoiced = 0 AND isInvoiceSkipped = 0";
 
 // A job is finished once it is completed, or cancelled with a fee. These are the finished jobs with
 // unbilled work other than a flat price. `isIndexed` is true for those that UNINVOICED_SQL has too.
@@ -34,6 +35,15 @@ const UNBILLED_JOBS_SQL = `(
   UNION ALL
   SELECT id, clientId, startAt FROM (${ITEMIZED_JOBS_SQL}) WHERE NOT isIndexed)`;
 
+const IN_YEAR_SQL = "startAt >= ? AND startAt < ?";
+
+// The parameters of IN_YEAR_SQL. Without a `year`, it is true for every job.
+const getYearBounds = (year) => {
+  if (!year) return [Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER];
+  const [fromDate, toDate] = getYearRange(year);
+  return [toInstant(fromDate), getDayBounds(toDate)[1]];
+};
+
 // `unbilledCents` is null for a job with nothing but a missing price.
 const readUnbilledJobs = async (executor, rows) => {
   const jobs = await readBillableJobs(
@@ -53,14 +63,14 @@ const readUnbilledJobs = async (executor, rows) => {
   });
 };
 
-/** A page of the finished jobs that have unbilled work, latest first. `clientId` is optional. */
-export const readUnbilledJobPage = async (executor, { clientId, limit, offset = 0 }) =>
+/** A page of the finished jobs that have unbilled work, latest first. Its filters are optional. */
+export const readUnbilledJobPage = async (executor, { clientId, year, limit, offset = 0 }) =>
   readUnbilledJobs(
     executor,
     await executor.getAll(
-      `SELECT id, startAt FROM ${UNBILLED_JOBS_SQL} ${clientId ? "WHERE clientId = ?" : ""}
-       ORDER BY startAt DESC LIMIT ? OFFSET ?`,
-      [...(clientId ? [clientId] : []), limit, offset],
+      `SELECT id, startAt FROM ${UNBILLED_JOBS_SQL} WHERE ${IN_YEAR_SQL}
+       ${clientId ? "AND clientId = ?" : ""} ORDER BY startAt DESC LIMIT ? OFFSET ?`,
+      [...getYearBounds(year), ...(clientId ? [clientId] : []), limit, offset],
     ),
   );
 
@@ -77,13 +87,15 @@ export const countUnbilledJobsByClient = async (executor, clientIds) => {
 };
 
 /** Resolves to `{ jobCount, totalCents }`. Jobs that bill only their price are summed in the index. */
-export const readUnbilledSummary = async (executor) => {
+export const readUnbilledSummary = async (executor, year) => {
+  const bounds = getYearBounds(year);
   const [sums, itemizedRows] = await Promise.all([
     executor.getFirst(
       `SELECT count(*) AS jobCount, coalesce(sum(priceCents), 0) AS totalCents
-       FROM jobs WHERE ${UNINVOICED_SQL}`,
+       FROM jobs WHERE ${UNINVOICED_SQL} AND ${IN_YEAR_SQL}`,
+      bounds,
     ),
-    executor.getAll(ITEMIZED_JOBS_SQL),
+    executor.getAll(`${ITEMIZED_JOBS_SQL} AND ${IN_YEAR_SQL}`, bounds),
   ]);
   const jobs = await readUnbilledJobs(executor, itemizedRows);
   const summedJobs = itemizedRows.filter(({ isIndexed }) => isIndexed);

@@ -1,6 +1,9 @@
 import { usePagedQuery } from "../../../database/hooks/useDatabaseQuery.js";
 import jobBillingApi from "../api/jobBillingApi.js";
 
-const useUninvoicedJobs = () => usePagedQuery(["uninvoicedJobs"], jobBillingApi.listUninvoicedJobs);
+const useUninvoicedJobs = (year) =>
+  usePagedQuery(["uninvoicedJobs", year], (services, page) =>
+    jobBillingApi.listUninvoicedJobs(services, { ...page, year }),
+  );
 
 export default useUninvoicedJobs;

@@ -17,26 +17,39 @@ const getDateRange = ({ clock }, year) => {
   return year ? getYearRange(year) : [addDays(today, -RECENT_DAY_COUNT), today];
 };
 
+const updateJobs = ({ database }, jobIds, values) =>
+  database.runTransaction(async (transaction) => {
+    for (const id of jobIds) await transaction.updateRow("jobs", id, values);
+  });
+
 /** Without a `year`, a list covers the last 365 days. */
 const missingTripApi = {
-  listLegs: (services, year) => readMissingLegs(services.database, getDateRange(services, year)),
+  listLegs: (services, year) =>
+    readMissingLegs(
+      services.database,
+      getDateRange(services, year),
+      toLocalDate(services.clock.getNow()),
+    ),
 
   logLegs: (services, legs) =>
     services.database.runTransaction((transaction) => insertLegTrips(services, transaction, legs)),
 
-  /** The latest jobs marked "I didn't drive". */
+  /** The latest jobs whose drive there or back is marked "I didn't drive". */
   listSkippedJobs: (services, year) =>
     services.database.getAll(
-      `SELECT id, title, startAt, (SELECT name FROM clients WHERE clients.id = clientId) AS clientName
-       FROM jobs WHERE isTripSkipped AND startAt BETWEEN ? AND ? ORDER BY startAt DESC LIMIT ?`,
+      `SELECT id, title, startAt, isTripSkipped,
+         (SELECT name FROM clients WHERE clients.id = clientId) AS clientName
+       FROM jobs WHERE (isTripSkipped OR isReturnTripSkipped) AND startAt BETWEEN ? AND ?
+       ORDER BY startAt DESC LIMIT ?`,
       [...getStartBounds(getDateRange(services, year)), MAX_SKIPPED_JOB_COUNT],
     ),
 
-  /** A skipped job is no stop of its day's route. */
-  setTripSkipped: ({ database }, jobIds, isTripSkipped) =>
-    database.runTransaction(async (transaction) => {
-      for (const id of jobIds) await transaction.updateRow("jobs", id, { isTripSkipped });
-    }),
+  /** A skipped job is not in its day's route. False also undoes skipReturnTrip. */
+  setTripSkipped: (services, jobIds, isTripSkipped) =>
+    updateJobs(services, jobIds, { isTripSkipped, isReturnTripSkipped: false }),
+
+  /** Removes only the drive back from `jobIds`. */
+  skipReturnTrip: (services, jobIds) => updateJobs(services, jobIds, { isReturnTripSkipped: true }),
 
   /** `commutePolicy` "exclude" leaves out each day's first and last legs. */
   updateSettings: ({ database }, input) =>

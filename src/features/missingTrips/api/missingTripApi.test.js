@@ -44,8 +44,36 @@ test("a day is one route in job order, and jobs at one address share a leg", asy
   expect(sumLegs(legs).jobCount).toBe(3);
   expect(await listLegs(2027)).toEqual([]);
   expect(formatLegs(await readJobLegs(services.database, jobIds[2]))).toBe("A>B B>Shop");
+});
+
+test("today has no drive back while a job is open, and an earlier day has one", async () => {
+  const [jobId] = await createDayJobs(["A"]);
   await createTestJob(services, { clientId, startAt: toTestInstant("20:00", DATE) });
-  expect(formatLegs(await readJobLegs(services.database, jobIds[2]))).toBe("A>B");
+  expect(formatLegs(await readJobLegs(services.database, jobId, DATE))).toBe("Shop>A");
+  expect(formatLegs(await listLegs())).toBe("Shop>A A>Shop");
+  services.clock.setNow(toTestInstant("18:00", DATE));
+  expect(formatLegs(await listLegs())).toBe("Shop>A");
+});
+
+test("a missing drive back alone is proposed until it is skipped, commuting or logged", async () => {
+  const jobIds = await createDayJobs(["A", "B"]);
+  const logTrip = (values) =>
+    createTestTrip(services, { date: DATE, origin: null, destination: null, ...values });
+  for (const jobId of jobIds) await logTrip({ jobId });
+  await logTrip({ jobId: jobIds[0], purpose: RETURN_PURPOSE });
+  expect(formatLegs(await listLegs())).toBe("B>Shop");
+
+  await missingTripApi.skipReturnTrip(services, [jobIds[1]]);
+  expect(await listLegs()).toEqual([]);
+  expect(await missingTripApi.listSkippedJobs(services)).toMatchObject([{ id: jobIds[1] }]);
+  await missingTripApi.setTripSkipped(services, [jobIds[1]], false);
+  await missingTripApi.updateSettings(services, { commutePolicy: "exclude" });
+  expect(await listLegs()).toEqual([]);
+
+  await missingTripApi.updateSettings(services, { commutePolicy: "include" });
+  expect(formatLegs(await listLegs())).toBe("B>Shop");
+  await logTrip({ destination: "Shop" });
+  expect(await listLegs()).toEqual([]);
 });
 
 test.each([

@@ -39,8 +39,9 @@ const LegList = ({ proposedLegs, ...screenProps }) => {
   const checkedLegs = legs.filter(({ isChecked }) => isChecked);
   const { miles, valueCents } = sumLegs(checkedLegs);
 
-  const skipAction = useAction(async (services, jobIds) => {
-    await missingTripApi.setTripSkipped(services, jobIds, true);
+  const skipAction = useAction(async (services, { jobIds, isReturn }) => {
+    if (isReturn) await missingTripApi.skipReturnTrip(services, jobIds);
+    else await missingTripApi.setTripSkipped(services, jobIds, true);
     showToast("Left out. The menu brings it back.");
   });
 

@@ -59,14 +59,12 @@ const LegRow = ({ onCheck, onChangeDistance, onSkip, unit, ...leg }) => {
           </View>
         </Touchable>
       </WrappingRow>
-      {leg.isReturn ? null : (
-        <TextButton
-          label="I didn't drive"
-          aria-label={`I didn't drive to ${title}`}
-          onPress={() => onSkip(leg.jobIds)}
-          style={styles.skipButton}
-        />
-      )}
+      <TextButton
+        label="I didn't drive"
+        aria-label={`I didn't drive ${leg.isReturn ? `back from ${leg.origin}` : `to ${title}`}`}
+        onPress={() => onSkip(leg)}
+        style={styles.skipButton}
+      />
     </Field>
   );
 };

@@ -4,7 +4,7 @@ import ROUTES from "../../../routes/routeNames.js";
 import useMissingLegs from "../hooks/useMissingLegs.js";
 import MissingTripsRow from "./MissingTripsRow.js";
 
-/** Renders nothing while every recent job has its trip. */
+/** Renders nothing while every recent drive is logged. */
 const MissingTripsNotice = () => {
   const navigation = useNavigation();
   const { data: legs = [] } = useMissingLegs();

@@ -13,7 +13,11 @@ const MissingTripsRow = ({ legs, onPress }) => {
   return (
     <ListRow
       icon="car"
-      title={`${formatCount(jobCount, "job has", "jobs have")} no trip`}
+      title={
+        jobCount > 0
+          ? `${formatCount(jobCount, "job has", "jobs have")} no trip`
+          : `${formatCount(legs.length, "day has", "days have")} no drive back`
+      }
       subtitle={
         miles > 0 ? prefix + formatDistance(miles, unit) + suffix : "Add the drives to your log"
       }

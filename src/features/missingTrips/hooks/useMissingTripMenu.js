@@ -13,11 +13,11 @@ const useMissingTripMenu = (year) => {
 
   const showSkippedJobs = (services, jobs) =>
     showActionSheet({
-      title: "Jobs you didn't drive to",
-      subtitle: "Tap one to bring its drive back",
-      actions: jobs.map(({ id, title, clientName, startAt }) => ({
+      title: "Drives you left out",
+      subtitle: "Tap one to list it again",
+      actions: jobs.map(({ id, title, clientName, startAt, isTripSkipped }) => ({
         label: joinDetails(clientName, formatShortDateTime(startAt, today)),
-        subtitle: title,
+        subtitle: isTripSkipped ? title : "The drive back",
         icon: "arrow-undo",
         onPress: () => missingTripApi.setTripSkipped(services, [id], false),
       })),
@@ -29,7 +29,7 @@ const useMissingTripMenu = (year) => {
       title: "Missing trips",
       actions: [
         skippedJobs.length > 0 && {
-          label: "Jobs you didn't drive to",
+          label: "Drives you left out",
           icon: "arrow-undo",
           onPress: () => showSkippedJobs(services, skippedJobs),
         },

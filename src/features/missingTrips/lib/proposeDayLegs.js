@@ -43,7 +43,7 @@ const buildLegs = (jobs, base) => {
     });
   }
   const lastLeg = legs.at(-1);
-  if (!lastLeg) return [];
+  if (!lastLeg || jobs.at(-1).isReturnTripSkipped) return legs;
   const { jobId, jobIds } = lastLeg;
   const returnLeg = { ...start, ...continueFrom(lastLeg), jobId, jobIds, purpose: RETURN_PURPOSE };
   return [...legs, { ...returnLeg, id: `${jobId}-return`, isCommute: true, isReturn: true }];
@@ -51,7 +51,7 @@ const buildLegs = (jobs, base) => {
 
 /**
  * The legs of one day that its logged `trips` do not cover: from `base` to each of its completed
- * `jobs` in order, and back. It is empty once every job has the drive to it.
+ * `jobs` in order, and back.
  */
 const proposeDayLegs = ({ jobs, trips, base, commutePolicy }) => {
   const unusedTrips = new Set(trips);
@@ -66,14 +66,13 @@ const proposeDayLegs = ({ jobs, trips, base, commutePolicy }) => {
     return trip ? skipLoggedPart({ ...leg, ...continueFrom(trip) }) : leg;
   };
 
-  const legs = COVERAGE_TESTS.reduce(
+  return COVERAGE_TESTS.reduce(
     (openLegs, isCovered) => openLegs.filter((leg) => !takeTrip((trip) => isCovered(trip, leg))),
     buildLegs(jobs, base),
   )
     .filter(({ hasTrip, isCommute }) => !hasTrip && !(isCommute && commutePolicy === "exclude"))
     .map((leg) => (leg.originKey === base.addressKey ? leg : skipLoggedPart(leg)))
     .filter(({ origin, originKey, destinationKey }) => origin && originKey !== destinationKey);
-  return legs.some(({ isReturn }) => !isReturn) ? legs : [];
 };
 
 export default proposeDayLegs;

@@ -1,11 +1,14 @@
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
+import { createSignedTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
 import {
   createIssuedTestInvoice,
   createTestInvoice,
   recordTestPayment,
 } from "../../../../dev/testing/invoiceFixtures.js";
+import { toTestInstant } from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import invoiceApi from "../../invoices/api/invoiceApi.js";
+import estimateBillingApi from "../../jobBilling/api/estimateBillingApi.js";
 import profileApi from "../../profile/api/profileApi.js";
 import reminderApi from "./reminderApi.js";
 
@@ -122,4 +125,22 @@ test("a reminder names every overdue invoice, and asks for nothing that credit c
   await expect(reminderApi.sendReminder(services, ids[1], "phone")).rejects.toMatchObject({
     code: "NOTHING_OWED",
   });
+});
+
+test("a reminder asks for the unpaid deposit until the rest is due", async () => {
+  const estimateId = await createSignedTestEstimate(services, { depositValue: 30 });
+  const invoiceId = await estimateBillingApi.convertEstimate(services, estimateId);
+  const sendReminder = async () => {
+    await reminderApi.sendReminder(services, invoiceId, "phone");
+    return decodeURIComponent(services.linking.listOpenedUrls().at(-1));
+  };
+
+  await recordTestPayment(services, invoiceId, 2_000);
+  expect(await sendReminder()).toContain(
+    "the deposit on invoice INV-0001 is due today. The amount due is $100.00.",
+  );
+  services.clock.setNow(toTestInstant("09:00", "2027-01-22"));
+  expect(await sendReminder()).toContain(
+    "that invoice INV-0001 was due on Jan 21. The balance is $380.00.",
+  );
 });

@@ -1,7 +1,10 @@
 import fc from "fast-check";
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import { createTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
-import { createIssuedTestInvoice } from "../../../../dev/testing/invoiceFixtures.js";
+import {
+  createIssuedTestInvoice,
+  recordTestPayment,
+} from "../../../../dev/testing/invoiceFixtures.js";
 import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
 import createNodeServices from "../../../../dev/node/createNodeServices.js";
 import { copyRecordedFormat } from "../../../../dev/testing/formatFixtures.js";
@@ -161,4 +164,12 @@ test("pages jobs by their distance from today, in both directions", async () => 
     ),
   );
   expect(pages.flat().map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test("an overpaid invoice has its credit", async () => {
+  const invoiceId = await createIssuedTestInvoice(services);
+  await recordTestPayment(services, invoiceId, 25_000, { overpayment: "credit" });
+  expect(
+    await searchApi.listMatches(services, { type: "invoices", query: "461", limit: 9 }),
+  ).toMatchObject([{ id: invoiceId, creditCents: 5_000 }]);
 });

@@ -15,6 +15,7 @@ const DOCUMENT_COLUMNS = ["id", "number", "status", "totalCents", "clientName"];
 const DOCUMENT_NOUNS = { invoices: ["invoices"], estimates: ["estimates", "quotes"] };
 const COMPUTED_COLUMNS = {
   clientName: "(SELECT name FROM clients WHERE clients.id = clientId)",
+  creditCents: "(SELECT creditCents FROM invoiceListItems AS item WHERE item.id = matches.id)",
   isArchived: "json(iif(isArchived, 'true', 'false'))",
 };
 
@@ -22,7 +23,7 @@ const hasDigit = (text) => /\d/.test(text);
 
 const buildJsonArraySql = (columns, rowsSql) => {
   const pairs = columns.map((name) => `'${name}', ${COMPUTED_COLUMNS[name] ?? name}`);
-  return `(SELECT json_group_array(json_object(${pairs})) FROM (${rowsSql}))`;
+  return `(SELECT json_group_array(json_object(${pairs})) FROM (${rowsSql}) AS matches)`;
 };
 
 const buildClientSearch = ({ query, limit, offset }) => {
@@ -119,6 +120,7 @@ export const SEARCH_BUILDERS = {
         "writeOffCents",
         "balanceWriteOffCents",
         "balanceCents",
+        "creditCents",
         "issueDate",
         "dueDate",
       ],

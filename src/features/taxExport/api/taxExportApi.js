@@ -1,6 +1,6 @@
-import { getDayBounds, getYearRange, toInstant } from "../../../helpers/dates.js";
+import { getYearRange, toLocalDate } from "../../../helpers/dates.js";
 import { parseInput } from "../../../helpers/validation.js";
-import { UNINVOICED_SQL } from "../../jobBilling/api/unbilledJobQueries.js";
+import { readUnbilledSummary } from "../../jobBilling/api/unbilledJobQueries.js";
 import { readMissingLegs } from "../../missingTrips/api/legQueries.js";
 import { updateProfileRow } from "../../profile/api/profileRows.js";
 import { setAsideSchema } from "../lib/setAsideSchema.js";
@@ -19,15 +19,12 @@ const taxExportApi = {
       clock.getNow(),
     );
     const summary = await readTaxSummary(database, parseInput(taxYearSchema, year ?? defaultYear));
-    const [fromDate, toDate] = getYearRange(summary.year);
+    const today = toLocalDate(clock.getNow());
     return {
       ...summary,
       years,
-      missingLegs: await readMissingLegs(database, [fromDate, toDate]),
-      uninvoicedJobCount: await database.getValue(
-        `SELECT count(*) FROM jobs WHERE ${UNINVOICED_SQL} AND startAt >= ? AND startAt < ?`,
-        [toInstant(fromDate), getDayBounds(toDate)[1]],
-      ),
+      missingLegs: await readMissingLegs(database, getYearRange(summary.year), today),
+      uninvoicedJobCount: (await readUnbilledSummary(database, summary.year)).jobCount,
     };
   },
 

@@ -11,6 +11,7 @@ import { createTestServices } from "../../../../dev/testing/testServices.js";
 import { createTestTrip } from "../../../../dev/testing/tripFixtures.js";
 import { addDays, toInstant, toLocalDate } from "../../../helpers/dates.js";
 import { sumBy } from "../../../helpers/numbers.js";
+import jobBillingApi from "../../jobBilling/api/jobBillingApi.js";
 import reconcileReminders from "../../reminders/api/reconcileReminders.js";
 import mileageRateApi from "../../trips/api/mileageRateApi.js";
 import vehicleApi from "../../vehicle/api/vehicleApi.js";
@@ -123,6 +124,9 @@ test("the summary counts only its own year's jobs without a trip or an invoice",
     uninvoicedJobCount: 0,
     missingLegs: [],
   });
+  const listJobs = (year) => jobBillingApi.listUninvoicedJobs(services, { year, limit: 9 });
+  expect(await listJobs(2026)).toHaveLength(1);
+  expect(await listJobs(2027)).toEqual([]);
 });
 
 describe("the vehicle", () => {

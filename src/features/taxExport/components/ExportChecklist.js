@@ -30,8 +30,8 @@ const ExportChecklist = ({ summary }) => {
         key="income"
         icon="cash"
         title={`${formatCount(uninvoicedJobCount, "job has", "jobs have")} no income`}
-        subtitle="Completed, never invoiced"
-        onPress={() => navigation.navigate(ROUTES.JOB_LIST, { filter: "uninvoiced" })}
+        subtitle="Done, not yet invoiced"
+        onPress={() => navigation.navigate(ROUTES.JOB_LIST, { filter: "uninvoiced", year })}
       />
     ),
     mileage.isRateMissing && (
