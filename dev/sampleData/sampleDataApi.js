@@ -2,6 +2,7 @@ import { buildDatabase, SCHEMA_VERSION } from "../../src/database/migrateDatabas
 import backupApi from "../../src/features/backup/api/backupApi.js";
 import { updateBackupState } from "../../src/features/backup/api/backupState.js";
 import { addMissingChecksums } from "../../src/features/backup/api/mediaFiles.js";
+import { runOperation } from "../../src/features/backup/api/operationQueue.js";
 import recoveryApi from "../../src/features/backup/api/recoveryApi.js";
 import replaceAllData from "../../src/features/backup/api/replaceAllData.js";
 import planApi from "../../src/features/plan/api/planApi.js";
@@ -38,7 +39,7 @@ const sampleDataApi = {
         }),
       );
     };
-    await replaceAllData(services, { fillStorage });
+    await runOperation(() => replaceAllData(services, { fillStorage }));
     // replaceAllData keeps the previous data's document numbers when they are higher.
     await services.database.runTransaction(async (transaction) => {
       await updateProfileRow(transaction, result.counters);

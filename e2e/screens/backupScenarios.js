@@ -12,6 +12,12 @@ const backUpToDirectory = async (app) =>
 
 const openLastYear = (app) => app.tap("2026", "radio");
 
+// It replaces the navigator, so it belongs in a scenario's last state.
+const showRecovery = async (app) => {
+  await app.callApi("sampleDataApi.corruptDatabase");
+  await app.getButton("Not now").waitFor();
+};
+
 const backups = {
   arrange: async (app) => {
     await launchWithDemoData(app);
@@ -59,14 +65,13 @@ const recovery = {
     today: [ROUTES.TODAY],
     photos: [ROUTES.RECOVERED_PHOTOS, {}, (app) => app.tap("Photo 2", "checkbox")],
     "photos-menu": [ROUTES.RECOVERED_PHOTOS, {}, "More actions"],
-    // Last, because it replaces the navigator.
-    damaged: [
-      ROUTES.TODAY,
-      {},
-      (app) => app.callApi("sampleDataApi.corruptDatabase"),
-      (app) => app.getButton("Not now").waitFor(),
-    ],
+    damaged: [ROUTES.TODAY, {}, showRecovery],
   }),
 };
 
-export default { backups, recovery };
+const recoveryWithoutCopy = {
+  arrange: (app) => app.launch(),
+  listStates: () => ({ "options-menu": [ROUTES.TODAY, {}, showRecovery, "Other options"] }),
+};
+
+export default { backups, recovery, recoveryWithoutCopy };

@@ -55,8 +55,8 @@ const StorageScreen = () => {
         ) : (
           <>
             <AppText variant="secondary" color="textMuted">
-              Once a month is {RECENT_MONTH_COUNT} months old, tap it to save its photos as a ZIP
-              and free their space.
+              Tap a month to save its photos as a ZIP and free their space. This month and the{" "}
+              {RECENT_MONTH_COUNT} before it always stay.
             </AppText>
             <RowGroup>
               {months.map((month) => (

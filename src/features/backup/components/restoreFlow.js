@@ -90,7 +90,10 @@ const chooseRecordsFile = (recordsFiles) =>
     actions: recordsFiles.map((file, index) => ({
       key: file.name,
       label: formatLongDate(file.date),
-      subtitle: index === 0 ? "The latest" : null,
+      subtitle:
+        index === 0
+          ? "The latest"
+          : recordsFiles[index - 1].date === file.date && "Earlier that day",
       icon: "archive",
       onPress: () => file,
     })),
