@@ -85,6 +85,36 @@ test("a truncated backup is rejected, and an intact one replaces the data", asyn
   await expect(app.getText("No jobs today")).toBeVisible();
 });
 
+test("a full phone backs up its records alone, and a cancelled restore says so", async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await openBackupScreen(app);
+  await page.evaluate(() => {
+    const freeByteCounts = [1e9, 1e6];
+    window.doneslip.deviceServices.fileStore.getFreeBytes = async () =>
+      freeByteCounts.shift() ?? 1e9;
+  });
+  await app.tap("Back up now");
+  const { bytes } = await app.captureSharedFile(() => app.tap("Back up records only"));
+  await app.tap("Yes, it's saved");
+  await expect(app.getText(/^Records only, without photos/)).toBeVisible();
+
+  await createAppJob(app);
+  await chooseBackup(app, toZipFile(bytes));
+  await expect(app.getText(/It holds no photos/)).toBeVisible();
+  // The restore waits here until the next tap.
+  await page.evaluate(() => {
+    window.doneslip.deviceServices.fileStore.getFreeBytes = () =>
+      new Promise((resolve) => window.addEventListener("pointerup", () => resolve(1e9)));
+  });
+  await app.tap("Replace and restore");
+  await app.tap("Cancel");
+  await expect(app.getText("Restore cancelled. Nothing was changed.")).toBeVisible();
+  expect(await app.queryRows("SELECT id FROM jobs")).toHaveLength(1);
+});
+
 test("Today asks for a backup after 7 days of unsaved changes", async ({ app }) => {
   await app.launch();
   await createAppJob(app);

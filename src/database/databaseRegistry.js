@@ -1,4 +1,4 @@
-// The registry is a directory of empty files named `<sequenceNo>_<databaseName>`. The highest
+// The registry is a directory of marker files named `<sequenceNo>_<databaseName>`. The highest
 // sequenceNo is the active database, and 0 is one that is still being built. Creating a file is
 // atomic, and needs no readable database.
 import { getRegistryUri, getStagingUri } from "./storagePaths.js";
@@ -16,7 +16,7 @@ const getEntryUri = (services, { sequenceNo, databaseName }) =>
 const writeEntry = async (services, entry) => {
   const { fileStore } = services;
   await fileStore.createDirectory(getRegistryUri(services));
-  await fileStore.writeBytes(getEntryUri(services, entry), new Uint8Array());
+  await fileStore.writeBytes(getEntryUri(services, entry), Uint8Array.of(0));
 };
 
 /** Resolves to `{ active, previous, inactiveEntries }`. `previous` is the last verified database. */

@@ -41,38 +41,40 @@ const BackupScreen = ({ navigation }) => {
         <Button label="Back up now" icon="shield-checkmark-outline" onPress={backupAction.run} />
       }
     >
-      {status ? (
-        <ScreenScrollView>
-          <HeroCard
-            label="Last saved backup"
-            title={status.lastBackupAt ? formatLongDate(status.lastBackupAt) : "None yet"}
-            detail={describeStatus(status)}
-          />
-          <BackupMethodsSection status={status} />
-          <Section title="Replace what's on this phone">
-            <RowGroup>
-              <ListRow
-                icon="refresh"
-                title="Restore from a backup"
-                subtitle="One ZIP file. You'll see what's in it before anything changes."
-                onPress={restoreFile}
-              />
-              <ListRow
-                icon="folder-open"
-                title="Restore from a folder"
-                subtitle="The latest backup in it, or an earlier one."
-                onPress={restoreDirectory}
-              />
-              <ListRow
-                icon="trash"
-                tone="danger"
-                title="Delete all data"
-                onPress={deleteAction.run}
-              />
-            </RowGroup>
-          </Section>
-        </ScreenScrollView>
-      ) : null}
+      <ScreenScrollView>
+        {status ? (
+          <>
+            <HeroCard
+              label="Last saved backup"
+              title={status.lastBackupAt ? formatLongDate(status.lastBackupAt) : "None yet"}
+              detail={describeStatus(status)}
+            />
+            <BackupMethodsSection status={status} />
+          </>
+        ) : null}
+        <Section title="Replace what's on this phone">
+          <RowGroup>
+            <ListRow
+              icon="refresh"
+              title="Restore from a backup"
+              subtitle="One ZIP file. You'll see what's in it before anything changes."
+              onPress={restoreFile}
+            />
+            <ListRow
+              icon="folder-open"
+              title="Restore from a folder"
+              subtitle="The latest backup in it, or an earlier one."
+              onPress={restoreDirectory}
+            />
+            <ListRow
+              icon="trash"
+              tone="danger"
+              title="Delete all data"
+              onPress={deleteAction.run}
+            />
+          </RowGroup>
+        </Section>
+      </ScreenScrollView>
     </Screen>
   );
 };

@@ -1,6 +1,6 @@
 import { deleteInactiveDatabases } from "../../../database/databaseRegistry.js";
 import { SCHEMA_VERSION } from "../../../database/migrateDatabase.js";
-import { getDailyCopiesUri } from "../../../database/storagePaths.js";
+import { findMediaDirectoryUri, getDailyCopiesUri } from "../../../database/storagePaths.js";
 import { UPGRADE_COPY_NAME } from "../../../database/upgradeDatabase.js";
 import { readChunks } from "../../../helpers/bytes.js";
 import { computeCrc32 } from "../../../helpers/checksums.js";
@@ -57,16 +57,16 @@ const writeBackup = async (services, progress, isRecordsOnly) => {
 };
 
 const deleteAllData = async (services) => {
-  const { fileStore, mediaStore, sqlite } = services;
+  const { fileStore, sqlite } = services;
   const deleteReplacedData = async () => {
-    await fileStore.deleteDirectory(mediaStore.getUri(""));
+    await fileStore.deleteDirectory(await findMediaDirectoryUri(services));
     await sqlite.deleteDatabase(UPGRADE_COPY_NAME);
     await deleteInactiveDatabases(services, { keepsPrevious: false });
   };
   // These go first, because no later launch would know to delete them.
   await fileStore.deleteDirectory(getDailyCopiesUri(services));
   await clearBackupState(services);
-  await replaceAllData(services);
+  await replaceAllData(services, { keepsPhotos: false });
   // storeShots drops the camera files that have no job. The next launch deletes whatever remains.
   await Promise.allSettled([
     deleteTemporaryFiles(services),
@@ -75,7 +75,7 @@ const deleteAllData = async (services) => {
   ]);
 };
 
-// `progress` is the argument of a runWithProgress task. The three functions of a restore also take
+// `progress` is the argument of a runWithProgress task. Restoring and deleting also take
 // device services whose database did not open.
 const backupApi = {
   /** Resolves to `{ uri, createdAt, isRecordsOnly, missingFileCount, missingFileLabels }`. */

@@ -56,7 +56,7 @@ const recoveryApi = {
   /** Replaces a corrupt database with an empty one. Its photos become recovered photos. */
   resetDatabase: (services) =>
     runOperation(async () => {
-      await replaceAllData(services);
+      await replaceAllData(services, { keepsPhotos: true });
       await clearBackupState(services);
     }),
 };

@@ -25,6 +25,9 @@ import { UPGRADE_COPY_NAME } from "../../../database/upgradeDatabase.js";
 import photoApi from "../../photos/api/photoApi.js";
 import planApi from "../../plan/api/planApi.js";
 import profileApi from "../../profile/api/profileApi.js";
+import defineLocationTask from "../../trips/api/defineLocationTask.js";
+import tripRecordingApi from "../../trips/api/tripRecordingApi.js";
+import { describeDataLoss } from "../lib/backupText.js";
 import backupApi from "./backupApi.js";
 import dailyBackupApi from "./dailyBackupApi.js";
 import recoveredPhotoApi from "./recoveredPhotoApi.js";
@@ -170,6 +173,29 @@ test("deleting all data leaves no copy on the phone, and does not touch the back
   expect(listDatabaseFiles(services)).toHaveLength(1);
   expect((await backupApi.getBackupStatus(services)).backupDirectory).toBeNull();
   expect(await profileApi.getProfile(await restartApp(services))).toBeNull();
+});
+
+test.each([
+  ["starting over keeps", recoveryApi.resetDatabase, (name) => name.endsWith(".jpg")],
+  ["deleting all data erases", backupApi.deleteAllData, () => false],
+])("%s the photos of a database that does not open", async (label, replaceData, isKept) => {
+  const expectedFiles = (await listMediaFiles(services)).filter(isKept);
+  const deviceServices = await quitApp(services);
+  overwriteDatabase(DATABASE_NAME, "not a database");
+  await replaceData(deviceServices);
+
+  const restarted = await restartApp(deviceServices);
+  expect((await recoveredPhotoApi.listPhotos(restarted)).sort()).toEqual(expectedFiles);
+  expect(await listMediaFiles(restarted)).toEqual(expectedFiles);
+});
+
+test("the warning before data is replaced names a trip that is being recorded", async () => {
+  defineLocationTask(services);
+  await tripRecordingApi.startRecording(services);
+  await backupApi.markBackupSaved(services, services.clock.getNow());
+  expect(describeDataLoss(await backupApi.getBackupStatus(services))).toBe(
+    "The trip you're recording will be erased.",
+  );
 });
 
 test("the next invoice number outlives Delete all data, for its own business only", async () => {

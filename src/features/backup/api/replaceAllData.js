@@ -24,10 +24,11 @@ const createEmptySchema = ({ database }) => migrateDatabase(database);
 
 /**
  * Switches to a new database that `fillStorage` writes, as for replaceStorage, and that inherits
- * the retained state. If the old one is corrupt, its newer photos become recovered photos.
+ * the retained state. With `keepsPhotos`, by default in a recovery, the photos that it does not name
+ * become recovered photos.
  */
 const replaceAllData = async (services, options = {}) => {
-  const { fillStorage = createEmptySchema, isDailyCopy, progress = {} } = options;
+  const { fillStorage = createEmptySchema, isDailyCopy, keepsPhotos, progress = {} } = options;
   let state;
 
   const beforeSwitch = async (database, previousExecutor) => {
@@ -37,7 +38,8 @@ const replaceAllData = async (services, options = {}) => {
     await database.runTransaction(async (transaction) => {
       await applyRetainedState(transaction, state, { isDailyCopy });
       await clearCalendarLinks(transaction);
-      if (isDailyCopy || getIsCorrupt(services)) await insertRecoveredPhotos(services, transaction);
+      if (keepsPhotos ?? (isDailyCopy || getIsCorrupt(services)))
+        await insertRecoveredPhotos(services, transaction);
     });
   };
   const replaceData = () => replaceStorage(services, { fillStorage, beforeSwitch });
