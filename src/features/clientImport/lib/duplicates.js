@@ -1,8 +1,6 @@
-import { MAX_NOTES_LENGTH } from "../../../helpers/limits.js";
 import { buildMatchKeys, findBestMatch } from "../../clients/lib/clientMatching.js";
-import mergeContactDetails from "../../clients/lib/mergeContactDetails.js";
 import { visitItems } from "./incrementalTasks.js";
-import { assignMergedSites, listSites } from "./sites.js";
+import { createClientMerger } from "./sites.js";
 
 // Bounds a lookup when thousands of rows share a name or a number.
 const MAX_BUCKET_SIZE = 10;
@@ -61,15 +59,10 @@ export function* indexClients(clients, countryCode) {
  */
 export function* markDuplicates(entries, { savedIndex, countryCode, areDistinct }) {
   const fileIndex = createClientIndex(countryCode);
-  // Some apps export one row for each property of a client.
-  const sitesByEntry = new Map();
+  const merger = createClientMerger(countryCode);
 
   const mergeEntries = (original, { client }) => {
-    const details = mergeContactDetails(original.client, client, countryCode);
-    if (details.notes?.length > MAX_NOTES_LENGTH) return false;
-    if (!sitesByEntry.has(original)) sitesByEntry.set(original, listSites(original.client));
-    sitesByEntry.get(original).push(...listSites(client));
-    Object.assign(original.client, details).address ??= client.address;
+    if (!merger.mergeClient(original.client, client)) return false;
     original.keys = buildMatchKeys(original.client, countryCode);
     fileIndex.addItem(original);
     return true;
@@ -89,10 +82,7 @@ export function* markDuplicates(entries, { savedIndex, countryCode, areDistinct 
     entry.keys = buildMatchKeys(entry.client, countryCode);
     entry.match = findMatch(entry);
   });
-  for (const [{ client }, sites] of sitesByEntry) {
-    Object.assign(client, assignMergedSites(client.notes, sites));
-    yield 1;
-  }
+  yield* merger.assignSites();
 }
 
 export const isImportable = ({ match }) => match === null || match.type === "similar";

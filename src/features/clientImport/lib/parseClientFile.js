@@ -4,11 +4,18 @@ import { buildClientValues, parseClientValues } from "./clientValues.js";
 import { createFileError } from "./fileErrors.js";
 import { runTaskSync, visitItems } from "./incrementalTasks.js";
 import { readTextTable } from "./readClientFile.js";
+import { createClientMerger } from "./sites.js";
 import createRowReader from "./table/createRowReader.js";
 import { buildExcerpt } from "./words.js";
 
 export const hasNameColumn = ({ columns }) =>
   columns === null || columns.some(({ role }) => NAME_ROLES.includes(role));
+
+// A client's further properties can follow its row, with the name and contact cells left empty.
+const isContinuation = (record) =>
+  record.contactTexts.length === 0 &&
+  NAME_ROLES.every((role) => !record[role]) &&
+  record.addresses.some(({ streetLines, propertyName }) => streetLines[0] || propertyName);
 
 /**
  * The task that returns `entries`, `[{ rowNumber, client, isArchived }]`, and `skippedRows`,
@@ -16,8 +23,7 @@ export const hasNameColumn = ({ columns }) =>
  */
 export function* convertRows({ columns, rows }, countryCode) {
   const readRow = columns ? createRowReader(columns) : (row) => row;
-  const convertRow = (row) => {
-    const { record, values, reason } = row.reason ? row : readRow(row);
+  const convertRow = ({ record, values, reason }) => {
     if (reason) return { reason };
     return values
       ? parseClientValues(values, clientFormSchema)
@@ -25,16 +31,29 @@ export function* convertRows({ columns, rows }, countryCode) {
   };
   const entries = [];
   const skippedRows = [];
+  const merger = createClientMerger(countryCode);
+  let lastClientRowNumber;
+
+  const mergeContinuation = (rowNumber, record) => {
+    if (!columns || rowNumber !== lastClientRowNumber + 1 || !isContinuation(record)) return false;
+    const target = entries.at(-1).client;
+    const { client } = convertRow({ record: { ...record, fullName: target.name } });
+    return client && merger.mergeClient(target, client);
+  };
+
   yield* visitItems(rows, (row) => {
     const { rowNumber, cells } = row;
-    const { client, isArchived, reason } = convertRow(row);
-    if (client) {
-      entries.push({ rowNumber, client, isArchived });
+    const content = row.reason ? row : readRow(row);
+    const { client, isArchived, reason } = convertRow(content);
+    if (client) entries.push({ rowNumber, client, isArchived });
+    if (client || (content.record && mergeContinuation(rowNumber, content.record))) {
+      lastClientRowNumber = rowNumber;
     } else {
       const excerpt = buildExcerpt(cells.filter(Boolean).join(", "));
       skippedRows.push({ rowNumber, reason, excerpt });
     }
   });
+  yield* merger.assignSites();
   return { entries, skippedRows };
 }
 

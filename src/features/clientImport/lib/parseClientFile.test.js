@@ -267,3 +267,51 @@ describe("vCard", () => {
     });
   });
 });
+
+test.each([
+  ["Austin", "San Marcos", "12 Elm St, Austin", null],
+  ["Weekly", "Every Other Week", "12 Elm St", "Weekly"],
+  ["Has a dog", "Key under mat", "12 Elm St", "Has a dog"],
+  ["Cash", "Venmo", "12 Elm St", "Cash"],
+])(
+  "without headers, state or ZIP, classifies %j after the street",
+  (first, second, address, notes) => {
+    const text = `Ana Diaz,${PHONE},12 Elm St,${first}\nBo Lee,555-010-0102,9 Oak Ave,${second}`;
+    expect(parseClients(text)[0]).toMatchObject({ address, notes });
+  },
+);
+
+test("rows with only an address become properties of the client directly above", () => {
+  const { clients, skippedRows } = parseClientFile(
+    [
+      "Name,Phone,Address,Door code",
+      `Ana,${PHONE},12 Elm St,1111`,
+      ",,9 Oak Ave,2222",
+      ",,4 Bay Rd,",
+      "Bo,555-010-0102,7 Pine St,",
+      ",555-010-0103,8 Pine St,",
+      ",,10 Pine St,",
+    ].join("\n"),
+  );
+  expect(clients).toMatchObject([
+    {
+      name: "Ana",
+      notes: null,
+      properties: [
+        { address: "12 Elm St", accessNotes: "Door code: 1111" },
+        { address: "9 Oak Ave", accessNotes: "Door code: 2222" },
+        { address: "4 Bay Rd" },
+      ],
+    },
+    { name: "Bo", address: "7 Pine St" },
+  ]);
+  expect(skippedRows.map(({ rowNumber }) => rowNumber)).toEqual([6, 7]);
+});
+
+test("a Property column holds names beside an address column, or else addresses", () => {
+  expect(parseClients("Host,Property,Address\nAna,Lake House,9 Shore Rd")).toMatchObject([
+    { name: "Ana", properties: [{ name: "Lake House", address: "9 Shore Rd" }] },
+  ]);
+  const [client] = parseClients("Host,Property\nAna,9 Shore Rd");
+  expect([client.address, client.properties]).toEqual(["9 Shore Rd", undefined]);
+});

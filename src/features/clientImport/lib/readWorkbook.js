@@ -5,8 +5,10 @@ import { sumBy } from "../../../helpers/numbers.js";
 import { listZipEntries, readZipEntry } from "../../../helpers/zip/readZipArchive.js";
 import { MAX_NON_CLIENT_ROW_COUNT, MAX_WORKBOOK_XML_BYTES } from "../constants.js";
 import { createFileError, validateColumnCount, validateRowCount } from "./fileErrors.js";
+import { readPaddedStyles, restoreLeadingZeros } from "./leadingZeros.js";
 
 const WORKBOOK_ENTRY_NAME = "xl/workbook.xml";
+const STYLES_ENTRY_NAME = "xl/styles.xml";
 const DATA_ENTRY_PATTERN = /^xl\/(?:worksheets\/|_rels\/)?(?!calcChain)[^/]+\.(?:xml|rels)$/;
 // The start tag of a cell that is not empty.
 const CELL_REFERENCE_PATTERN = / r="([A-Z]+)(\d+)"[^>/]*>\s*<[^/]/g;
@@ -16,12 +18,18 @@ const getColumnNumber = (letters) =>
   [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 
 // The library fills the grid up to the last cell, so one distant cell could exhaust memory.
-const validateSheetSize = (bytes) => {
-  const xml = new TextDecoder().decode(bytes);
+const validateSheetSize = (xml) => {
   for (const [, letters, rowNumber] of xml.matchAll(CELL_REFERENCE_PATTERN)) {
     if (letters.length > 1) validateColumnCount(getColumnNumber(letters));
     validateRowCount(rowNumber - MAX_NON_CLIENT_ROW_COUNT);
   }
+};
+
+const prepareSheet = (bytes, paddedStyles) => {
+  const xml = new TextDecoder().decode(bytes);
+  validateSheetSize(xml);
+  if (paddedStyles.size === 0) return bytes;
+  return new TextEncoder().encode(restoreLeadingZeros(xml, paddedStyles));
 };
 
 const listDataEntries = async (reader) => {
@@ -52,11 +60,17 @@ const buildUncompressedCopy = async (bytes, reportProgress) => {
     read: async (offset, length) => bytes.subarray(offset, offset + length),
   };
   const entries = await listDataEntries(reader);
+  const stylesEntry = entries.find(({ name }) => name === STYLES_ENTRY_NAME);
+  const paddedStyles = readPaddedStyles(
+    stylesEntry ? new TextDecoder().decode(await readZipEntry(reader, stylesEntry)) : "",
+  );
   const archive = new JSZip();
   for (const [index, entry] of entries.entries()) {
     const content = await readZipEntry(reader, entry);
-    if (entry.name.startsWith("xl/worksheets/")) validateSheetSize(content);
-    archive.file(entry.name, content, { createFolders: false });
+    const isSheet = entry.name.startsWith("xl/worksheets/");
+    archive.file(entry.name, isSheet ? prepareSheet(content, paddedStyles) : content, {
+      createFolders: false,
+    });
     await reportProgress((index + 1) / entries.length);
   }
   return archive.generateAsync({ type: "uint8array", compression: "STORE" });

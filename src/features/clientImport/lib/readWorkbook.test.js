@@ -120,3 +120,29 @@ test.each([
     userMessage: expect.stringMatching(pattern),
   });
 });
+
+test("keeps the leading zeros that a cell's number format shows", async () => {
+  const grid = [
+    ["Name", "Phone", "Notes", "Rate notes"],
+    ["Ana", 412345678, 412, 85],
+  ];
+  const archive = await JSZip.loadAsync(await buildWorkbook({ Clients: grid }));
+  const sheetName = "xl/worksheets/sheet1.xml";
+  const sheetXml = (await archive.file(sheetName).async("string"))
+    .replace(/r="B\d"/g, '$& s="1"')
+    .replace('r="C2"', '$& s="2" t="n"')
+    .replace('r="D2"', '$& s="3"');
+  const formatsXml = ["0000\\ 000\\ 000", "0000", "0.00"].map(
+    (code, index) => `<numFmt numFmtId="${164 + index}" formatCode="${code}"/>`,
+  );
+  const stylesXml = [0, 164, 165, 166].map((id) => `<xf numFmtId="${id}"/>`);
+  archive
+    .file(sheetName, sheetXml)
+    .file(
+      "xl/styles.xml",
+      `<styleSheet><numFmts>${formatsXml.join("")}</numFmts><cellXfs>${stylesXml.join("")}</cellXfs></styleSheet>`,
+    );
+  expect(await readClients(await archive.generateAsync({ type: "nodebuffer" }))).toMatchObject([
+    { phone: "0412345678", notes: "0412\nRate notes: 85" },
+  ]);
+});

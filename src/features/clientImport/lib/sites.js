@@ -1,4 +1,6 @@
+import { MAX_NOTES_LENGTH } from "../../../helpers/limits.js";
 import { getStreetLine, isSameAddress } from "../../clients/lib/addresses.js";
+import mergeContactDetails from "../../clients/lib/mergeContactDetails.js";
 
 // A site is `{ name?, address }`.
 
@@ -37,18 +39,18 @@ export const assignSites = (sites) => ({
 });
 
 /** The inverse of assignSites. The notes of a row with one site can be about that site. */
-export const listSites = ({ address, properties, notes }) =>
+const listSites = ({ address, properties, notes }) =>
   (properties ?? (address ? [{ address }] : [])).map((site, index, sites) => ({
     name: site.name === getStreetLine(site.address ?? "") ? undefined : site.name,
     address: site.address ?? "",
-    noteLines: (sites.length === 1 && notes?.match(LABELED_LINE_PATTERN)) || [],
+    noteLines: (sites.length === 1 ? notes : site.accessNotes)?.match(LABELED_LINE_PATTERN) ?? [],
   }));
 
 /**
  * The `{ address, properties, notes }` of a client whose rows were merged. A labeled note that
  * differs between its `sites`, such as a door code, moves from `notes` to each site's access notes.
  */
-export const assignMergedSites = (notes, sites) => {
+const assignMergedSites = (notes, sites) => {
   const distinctSites = removeRepeatedSites(sites);
   const getLabel = (line) => line.split(":")[0];
   const allLines = distinctSites.flatMap(({ noteLines }) => noteLines);
@@ -69,5 +71,27 @@ export const assignMergedSites = (notes, sites) => {
         ?.split("\n")
         .filter((line) => !siteLines.has(line))
         .join("\n") || null,
+  };
+};
+
+/** Merges the rows of a client that has one for each property. Run the `assignSites` task last. */
+export const createClientMerger = (countryCode) => {
+  const sitesByClient = new Map();
+  return {
+    /** Changes `target` in place. Returns false, with nothing changed, if its notes would overflow. */
+    mergeClient: (target, source) => {
+      const details = mergeContactDetails(target, source, countryCode);
+      if (details.notes?.length > MAX_NOTES_LENGTH) return false;
+      if (!sitesByClient.has(target)) sitesByClient.set(target, listSites(target));
+      sitesByClient.get(target).push(...listSites(source));
+      Object.assign(target, details).address ??= source.address;
+      return true;
+    },
+    *assignSites() {
+      for (const [client, sites] of sitesByClient) {
+        Object.assign(client, assignMergedSites(client.notes, sites));
+        yield 1;
+      }
+    },
   };
 };

@@ -1,6 +1,6 @@
 import { validateRowCount } from "../fileErrors.js";
 import { visitItems } from "../incrementalTasks.js";
-import { hasContactCell } from "./cells.js";
+import { hasContactCell, isGroupLabel } from "./cells.js";
 import createHeaderTracker from "./createHeaderTracker.js";
 import findHeaderRow from "./findHeaderRow.js";
 import inferColumns from "./inferColumns.js";
@@ -8,7 +8,6 @@ import { SAMPLE_ROW_COUNT, splitSingleColumn } from "./readCsvRows.js";
 import { isExportHeaderRow, readExportedTable } from "./readExportedTable.js";
 import { isInactiveStatus } from "./statuses.js";
 
-const MAX_SECTION_LENGTH = 60;
 const COUNTED_NOUN = "(?:rows?|records?|clients?|customers?|contacts?|results?|items?)";
 const TOTAL_PATTERN = new RegExp(
   `^(?:(?:grand |sub-?)?totals?|sum|count)(?: ${COUNTED_NOUN})?[\\s:\\d,.()]*(?:${COUNTED_NOUN}\\)?)?$`,
@@ -23,9 +22,6 @@ const REMARK_PATTERN = new RegExp(
   ].join("|"),
   "i",
 );
-// The words by which people group a list: "Every other week", "Mondays", "Past clients".
-const SECTION_PATTERN =
-  /^(?:(?:(?:bi|semi)?-?(?:week|month|fortnight|quarter|year)(?:s|ly)?|(?:mon|tues|wednes|thurs|fri|satur|sun)days?|daily|every|other|one|time|off|on|call|as|needed|(?:in)?active|archived|former|past|current|regulars?|residential|commercial|seasonal|leads|clients|customers|\d)\b\W*)+$/i;
 
 // A total, timestamp or page number that a report prints around its rows.
 const isReportLine = (cells) => {
@@ -47,7 +43,7 @@ const isSectionRow = ([previousRow, { rowNumber, cells }, nextRow], isFirstRow) 
   const index = cells.findIndex(Boolean);
   if (index !== cells.findLastIndex(Boolean)) return false;
   const text = cells[index];
-  if (text.endsWith(":") || SECTION_PATTERN.test(text.slice(0, MAX_SECTION_LENGTH))) return true;
+  if (text.endsWith(":") || isGroupLabel(text)) return true;
   if (nextRow?.rowNumber !== rowNumber + 1 || nextRow.cells.filter(Boolean).length < 2)
     return false;
   return isFirstRow

@@ -10,6 +10,10 @@ const CASED_PLACEHOLDER_PATTERN = /^(?:NA|NaN|NULL|null)$/;
 const OTHER_NUMBER_PATTERN = /^(?:\d{5}-\d{4}|-?\d+\.\d+|\d{7,8}|1\d{9}|[1-9]\d{12,})$/;
 const STREET_PATTERN =
   /^\d\S{0,9} .{1,60}(?:\b(?:st|street|ave?|avenue|rd|road|dr|drive|ln|lane|ct|court|blvd|boulevard|way|pl|place|cir|circle|ter|terrace|hwy|highway|pkwy|parkway|trl|trail|close|cres|crescent)|,.{1,40} \d{5})\b|^P\.? ?O\.? Box/i;
+const MAX_GROUP_LABEL_LENGTH = 60;
+// The words by which people group a list: "Every other week", "Mondays", "Past clients".
+const GROUP_LABEL_PATTERN =
+  /^(?:(?:(?:bi|semi)?-?(?:week|month|fortnight|quarter|year)(?:s|ly)?|(?:mon|tues|wednes|thurs|fri|satur|sun)days?|daily|every|other|one|time|off|on|call|as|needed|(?:in)?active|archived|former|past|current|regulars?|residential|commercial|seasonal|leads|clients|customers|\d)\b\W*)+$/i;
 
 // 5.550100101E+09 still has every digit; 5.55E+09 does not, and stays as it is.
 const expandScientificNotation = (text, firstDigit, otherDigits, exponent) =>
@@ -40,3 +44,6 @@ export const detectContactRole = (cell) => {
 export const hasContactCell = (cells) => cells.some(detectContactRole);
 
 export const isStreetAddress = (cell) => STREET_PATTERN.test(cell);
+
+export const isGroupLabel = (cell) =>
+  GROUP_LABEL_PATTERN.test(cell.slice(0, MAX_GROUP_LABEL_LENGTH));

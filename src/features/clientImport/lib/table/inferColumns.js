@@ -1,7 +1,7 @@
 import { US_STATES } from "../../../profile/constants.js";
 import { NAME_ROLES } from "../../constants.js";
 import { containsWords } from "../words.js";
-import { cleanCell, detectContactRole, isStreetAddress } from "./cells.js";
+import { cleanCell, detectContactRole, isGroupLabel, isStreetAddress } from "./cells.js";
 import classifyHeader from "./classifyHeader.js";
 
 const SAMPLE_CELL_COUNT = 40;
@@ -13,10 +13,15 @@ const UNRELATED_HEADER_PATTERN =
 
 const BOOLEAN_PATTERN = /^(?:y|n|yes|no|true|false)$/i;
 const ID_OR_DATE_PATTERN = /^[\d#/.:\s-]+$|^[A-Z]{1,4}-?\d{3,}$/;
+// Up to three capitalized words, and not a way to pay.
+const CITY_PATTERN =
+  /^(?!(?:Cash|Check|Card|Venmo|Zelle|PayPal)\b)\p{Lu}[\p{L}.'-]+(?: \p{Lu}[\p{L}.'-]+){0,2}$/u;
 const HEADER_KEYWORD_PATTERNS = {
   firstName: /\bfirst name\b/i,
   lastName: /\b(?:last |sur)name\b/i,
   street: /\baddress\b/i,
+  // Its cells can be addresses, which assignRolesByContent has claimed by now.
+  propertyName: /^(?:property|listing|rental)$/i,
 };
 
 const CONTENT_TESTS = {
@@ -31,6 +36,7 @@ const isText = (cell) =>
   !BOOLEAN_PATTERN.test(cell) &&
   !/^(?:mrs?|ms|dr|\S*\d)\.?$/i.test(cell);
 const isSingleWord = (cell) => isText(cell) && !cell.includes(" ");
+const isCityName = (cell) => CITY_PATTERN.test(cell) && !isGroupLabel(cell);
 
 const isMostly = (column, testCell) =>
   column?.samples.length > 0 &&
@@ -82,8 +88,12 @@ const assignRolesByContent = (columns) => {
       .slice(index + 1, index + 3)
       .some(({ role }) => role === "state" || role === "postalCode");
     const isCandidate = isUnassigned(column) && !findColumn(columns, ["city"]);
-    if (isCandidate && isAfterStreet && isBeforeRegion && isMostly(column, isText))
-      column.role = "city";
+    if (!isCandidate || !isAfterStreet || !isMostly(column, isText)) return;
+    const completesStreet =
+      !column.header &&
+      isMostly(column, isCityName) &&
+      !isMostly(columns[index - 1], (cell) => cell.includes(","));
+    if (isBeforeRegion || completesStreet) column.role = "city";
   });
 };
 
