@@ -37,6 +37,9 @@ export const parseSearchTerms = (query) => {
     : words.slice(0, MAX_SEARCH_TERM_COUNT);
 };
 
+/** The first of `terms`, as one that matches only at the start of a word. Such matches rank first. */
+export const toWordStartTerms = (terms) => terms.slice(0, 1).map((term) => ` ${term}`);
+
 export const isPrefixOf = (term, word) => term.length >= MIN_PREFIX_LENGTH && word.startsWith(term);
 
 // A condition is `{ sql, params }`.
@@ -47,6 +50,7 @@ export const joinConditions = (operator, conditions) => ({
 
 /** Holds when `columnSql` contains `term`, or the word that `term` abbreviates or spells out. */
 export const buildTextCondition = (columnSql, term) => {
+  if (term.startsWith(" ")) return { sql: `(instr(' ' || ${columnSql}, ?))`, params: [term] };
   const synonyms = [...ADDRESS_ABBREVIATIONS].flatMap(([word, abbreviation]) => {
     if (term === abbreviation) return word.includes(term) ? [] : word;
     return isPrefixOf(term, word) ? abbreviation : [];

@@ -3,6 +3,7 @@ import {
   buildTextCondition,
   isPrefixOf,
   splitSearchWords,
+  toWordStartTerms,
 } from "../../../helpers/searchText.js";
 import { EXPENSE_CATEGORIES } from "../constants.js";
 import { IS_COVERED_SQL, RECEIPT_COUNT_SQL } from "./expenseSql.js";
@@ -24,11 +25,11 @@ const CATEGORY_WORDS = Object.entries(EXPENSE_CATEGORIES).flatMap(([category, { 
 // A term has no punctuation, so "42.50" arrives as its cents.
 const listTermConditions = (term) => [
   buildTextCondition("searchText", term),
-  ...CATEGORY_WORDS.filter(({ word }) => isPrefixOf(term, word)).map(({ category }) => ({
+  ...CATEGORY_WORDS.filter(({ word }) => isPrefixOf(term.trim(), word)).map(({ category }) => ({
     sql: "category = ?",
     params: [category],
   })),
-  ...(/^\d+$/.test(term)
+  ...(/^ ?\d+$/.test(term)
     ? [{ sql: "? IN (amountCents, amountCents / 100)", params: [Number(term)] }]
     : []),
 ];
@@ -40,13 +41,14 @@ const buildExpenseSearch = ({ terms, limit, offset }) => {
     terms.filter((term, index) => index === 0 || term !== "and"),
     listTermConditions,
   );
+  const rank = buildAllTermsCondition(toWordStartTerms(terms), listTermConditions);
   return {
     sql: `(
       SELECT json_group_array(json_object(${CARD_COLUMNS.map((name) => `'${name}', ${name}`)},
         'isCovered', ${IS_COVERED_SQL}, 'receiptCount', ${RECEIPT_COUNT_SQL}))
       FROM (SELECT * FROM expenses WHERE ${condition.sql}
-            ORDER BY date DESC, createdAt DESC LIMIT ? OFFSET ?) AS expenses)`,
-    params: [...condition.params, limit, offset],
+            ORDER BY NOT ${rank.sql}, date DESC, createdAt DESC LIMIT ? OFFSET ?) AS expenses)`,
+    params: [...condition.params, ...rank.params, limit, offset],
   };
 };
 

@@ -1,5 +1,9 @@
 import { getDayBounds } from "../../../helpers/dates.js";
-import { buildTermCondition, parseSearchTerms } from "../../../helpers/searchText.js";
+import {
+  buildTermCondition,
+  parseSearchTerms,
+  toWordStartTerms,
+} from "../../../helpers/searchText.js";
 import { MAX_JOB_DURATION_MS } from "../constants.js";
 import { isRunningOvernight } from "../lib/featuredJob.js";
 import { readChecklistItems } from "./checklistRows.js";
@@ -78,27 +82,36 @@ export const listUnfinishedJobs = ({ database }, { date, limit, offset = 0 }) =>
 
 /**
  * `{ sql, params }` from WHERE to OFFSET: a page of the jobs that match `query`, nearest to `instant`
- * first. One index scan runs in each direction, and stops once it could fill the page.
+ * first, with matches at the start of a word before the others. Each index scan stops once it could
+ * fill the page, and only a scan that stopped so is repeated for those better matches.
  */
 export const buildNearestJobsClauses = (
   instant,
   { clientId, propertyId, query = "", limit, offset = 0 },
 ) => {
-  const condition = buildTermCondition(parseSearchTerms(query));
-  const buildScanSql = (operator, direction) => `SELECT * FROM (
-    SELECT rowid FROM jobs
-    WHERE startAt ${operator} ? AND ${condition.sql} ${clientId ? `AND ${buildOwnerSql(propertyId)}` : ""}
-    ORDER BY startAt ${direction}, rowid LIMIT ?)`;
-  const scanParams = [
+  const terms = parseSearchTerms(query);
+  const condition = buildTermCondition(terms);
+  const rank = buildTermCondition(toWordStartTerms(terms));
+  const buildScanSql = (operator, direction) => {
+    const selectRows = ({ sql }) => `SELECT rowid FROM jobs
+      WHERE startAt ${operator} ? AND ${sql} ${clientId ? `AND ${buildOwnerSql(propertyId)}` : ""}
+      ORDER BY startAt ${direction}, rowid`;
+    return `SELECT * FROM (
+      WITH matches AS MATERIALIZED (${selectRows(condition)} LIMIT ?)
+      SELECT * FROM matches UNION ALL SELECT * FROM (
+        ${selectRows(rank)} LIMIT (SELECT iif(COUNT(*) = ?, COUNT(*), 0) FROM matches)))`;
+  };
+  const scanParams = [condition, rank].flatMap(({ params }) => [
     instant,
-    ...condition.params,
+    ...params,
     ...(clientId ? [propertyId ?? clientId] : []),
     offset + limit,
-  ];
+  ]);
   return {
     sql: `WHERE jobs.rowid IN (${buildScanSql(">=", "ASC")} UNION ALL ${buildScanSql("<", "DESC")})
-      ORDER BY abs(startAt - ?), jobs.rowid LIMIT ? OFFSET ?`,
-    params: [...scanParams, ...scanParams, instant, limit, offset],
+      ORDER BY (SELECT NOT ${rank.sql} FROM jobs AS ranked WHERE ranked.rowid = jobs.rowid),
+        abs(startAt - ?), jobs.rowid LIMIT ? OFFSET ?`,
+    params: [...scanParams, ...scanParams, ...rank.params, instant, limit, offset],
   };
 };
 

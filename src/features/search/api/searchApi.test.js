@@ -5,6 +5,7 @@ import {
   createIssuedTestInvoice,
   recordTestPayment,
 } from "../../../../dev/testing/invoiceFixtures.js";
+import { createTestExpense } from "../../../../dev/testing/expenseFixtures.js";
 import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
 import createNodeServices from "../../../../dev/node/createNodeServices.js";
 import { copyRecordedFormat } from "../../../../dev/testing/formatFixtures.js";
@@ -73,6 +74,30 @@ test("a term matches inside one word, and at the start of a word first", async (
   await clientApi.createClient(services, { name: "Kim Lee", address: "4 Annadale Rd" });
   expect(await listTitles("clients", "anna")).toEqual(["Zoe Annable", "Kim Lee", "Hanna Wolf"]);
 });
+
+test.each(["jobs", "invoices", "estimates", "expenses"])(
+  "%s that match at the start of a word come first, on any page",
+  async (type) => {
+    for (const [index, name] of ["Zoe Annable", "Hanna Wolf", "Joanna Li"].entries()) {
+      const clientId = await clientApi.createClient(services, { name });
+      services.clock.setNow(toTestInstant(`1${index}:00`));
+      await createTestJob(services, { clientId, startAt: toTestInstant(`1${8 - index}:00`) });
+      await createIssuedTestInvoice(services, { clientId });
+      await createTestEstimate(services, { clientId });
+      await createTestExpense(services, { vendor: name });
+    }
+    const pages = await Promise.all(
+      [0, 1, 2, 3].map((offset) =>
+        searchApi.listMatches(services, { type, query: "anna", limit: 1, offset }),
+      ),
+    );
+    expect(pages.flat().map(({ clientName, vendor }) => clientName ?? vendor)).toEqual([
+      "Zoe Annable",
+      "Joanna Li",
+      "Hanna Wolf",
+    ]);
+  },
+);
 
 test("digits in a client's name find its invoices, after the invoices with that number", async () => {
   const clientId = await createTestClient(services, { name: "Century 14 Realty" });

@@ -4,6 +4,7 @@ import {
   buildRelatedCondition,
   buildTextCondition,
   isPrefixOf,
+  toWordStartTerms,
 } from "../../../helpers/searchText.js";
 import { buildClientCondition, buildRelevanceOrder } from "../../clients/api/clientSearch.js";
 import buildExpenseSearch from "../../expenses/api/buildExpenseSearch.js";
@@ -68,17 +69,8 @@ const buildDocumentSearch = (table, columns, { query, terms, limit, offset }) =>
   const splitTerms = terms
     .flatMap((term) => term.match(/\d+|\D+/g))
     .filter((term) => !DOCUMENT_NOUNS[table].some((noun) => isPrefixOf(term, noun)));
-  const numberTerm = splitTerms.findLast(hasDigit);
-  // For "46", INV-0046 comes before INV-0146 and INV-0460, and these before matches by client.
-  const order = numberTerm
-    ? {
-        sql: "searchText NOT LIKE ?, iif(instr(searchText, ?), printf('%40s', searchText), '~'), createdAt DESC",
-        params: [`%${numberTerm}`, numberTerm],
-      }
-    : { sql: "createdAt DESC", params: [] };
   // Digits can be in a client's name, but do not mean every client with them in a phone or ZIP code.
-  // The number is tested first, because its prefix matches every row.
-  const condition = buildAllTermsCondition(splitTerms.toReversed(), (term) => [
+  const listConditions = (term) => [
     buildTextCondition("searchText", term),
     buildRelatedCondition(
       "clientId",
@@ -86,7 +78,18 @@ const buildDocumentSearch = (table, columns, { query, terms, limit, offset }) =>
       term,
       hasDigit(term) ? "sortName" : "searchText",
     ),
-  ]);
+  ];
+  // The number is tested first, because its prefix matches every row.
+  const condition = buildAllTermsCondition(splitTerms.toReversed(), listConditions);
+  const rank = buildAllTermsCondition(toWordStartTerms(splitTerms), listConditions);
+  const numberTerm = splitTerms.findLast(hasDigit);
+  // For "46", INV-0046 comes before INV-0146 and INV-0460, and these before matches by client.
+  const order = numberTerm
+    ? {
+        sql: "searchText NOT LIKE ?, iif(instr(searchText, ?), printf('%40s', searchText), '~'), createdAt DESC",
+        params: [`%${numberTerm}`, numberTerm],
+      }
+    : { sql: `NOT ${rank.sql}, createdAt DESC`, params: rank.params };
   // A complete number names one document, which the unique index finds without a scan.
   const exactSql = `SELECT rowid FROM ${table} WHERE number IN (?, upper(?))`;
   const exactParams = [query, query];
