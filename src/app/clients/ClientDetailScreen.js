@@ -30,7 +30,9 @@ const MAX_HEADER_NAME_LENGTH = 20;
 const ClientDetail = ({ client, counts }) => {
   const { openJobBilling, openStatement } = useRecordNavigation();
   const navigation = useNavigation();
-  const { id: clientId, isArchived } = client;
+  const { id: clientId, isArchived, isWalkIn } = client;
+  // The walk-in client stands for many people, so nothing is booked for it.
+  const isBookable = !isArchived && !isWalkIn;
   const { archiveAction, unarchiveAction, deleteAction } = useClientActions(client);
   const mergeAction = useMergeAction(client);
   const { data: dueDates } = usePropertyDueDates(clientId);
@@ -44,12 +46,16 @@ const ClientDetail = ({ client, counts }) => {
       title: client.name,
       actions: [
         { ...createRouteAction("Edit client", ROUTES.CLIENT_FORM), icon: "create" },
-        { label: "Merge with another client", icon: "git-merge", onPress: mergeAction.run },
-        !isArchived && {
+        !isWalkIn && {
+          label: "Merge with another client",
+          icon: "git-merge",
+          onPress: mergeAction.run,
+        },
+        isBookable && {
           ...createRouteAction("Add visits", ROUTES.MULTI_DATE_JOB_FORM),
           icon: "calendar",
         },
-        !isArchived && {
+        isBookable && {
           ...createRouteAction("Add another address or a vehicle", ROUTES.PROPERTY_FORM),
           icon: "home",
         },
@@ -73,7 +79,7 @@ const ClientDetail = ({ client, counts }) => {
             onPress={unarchiveAction.run}
           />
         ) : (
-          <Button icon="add" {...createRouteAction("Add job", ROUTES.JOB_FORM)} />
+          isBookable && <Button icon="add" {...createRouteAction("Add job", ROUTES.JOB_FORM)} />
         )
       }
     >
@@ -101,7 +107,7 @@ const ClientDetail = ({ client, counts }) => {
           action={{ ...createRouteAction("Edit", ROUTES.CLIENT_FORM), "aria-label": "Edit client" }}
         >
           <ClientDetailsCard client={client}>
-            <RebookRuleRow clientId={clientId} />
+            {!isWalkIn && <RebookRuleRow clientId={clientId} />}
           </ClientDetailsCard>
         </Section>
         {counts.jobCount > 0 && <ClientJobsSection clientId={clientId} />}

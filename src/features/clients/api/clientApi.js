@@ -21,12 +21,15 @@ const readRecordCounts = (executor, id) =>
 const clientApi = {
   getClient: ({ database }, id) => readClient(database, id),
 
-  /** In name order, with the best matches of `query` first. An `isArchived` of null lists all. */
+  /**
+   * The regular clients in name order, with the best matches of `query` first. An `isArchived` of
+   * null lists all.
+   */
   listClients: ({ database }, { limit = -1, offset = 0, query = "", isArchived = false } = {}) => {
     const condition = buildClientCondition(query);
     const order = buildRelevanceOrder(query);
     return database.getAll(
-      `SELECT * FROM clients WHERE isArchived BETWEEN ? AND ? AND ${condition.sql}
+      `SELECT * FROM clients WHERE isArchived BETWEEN ? AND ? AND NOT isWalkIn AND ${condition.sql}
        ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
       [isArchived ?? 0, isArchived ?? 1, ...condition.params, ...order.params, limit, offset],
     );

@@ -2,13 +2,13 @@ import { buildSearchText, joinConditions } from "../../../helpers/searchText.js"
 import { readProfile } from "../../profile/api/profileRows.js";
 import { buildMatchKeys, findBestMatch } from "../lib/clientMatching.js";
 
-/** The clients that meet `condition`, with the fields that buildMatchKeys reads. */
+/** The regular clients that meet `condition`, with the fields that buildMatchKeys reads. */
 export const readComparableClients = async (executor, { sql, params } = { sql: "1" }) => {
   const rows = await executor.getAll(
     `SELECT id, name, phone, email, address, notes, isArchived,
        (SELECT json_group_array(json_object('address', address)) FROM properties
         WHERE clientId = clients.id) AS properties
-     FROM clients WHERE rowid IN (SELECT rowid FROM clients WHERE ${sql})`,
+     FROM clients WHERE NOT isWalkIn AND rowid IN (SELECT rowid FROM clients WHERE ${sql})`,
     params,
   );
   for (const row of rows) row.properties = JSON.parse(row.properties);

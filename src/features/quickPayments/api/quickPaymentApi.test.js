@@ -48,6 +48,12 @@ test("any amount makes a paid invoice of exactly that amount, for one walk-in cl
   expect((await readAllTables(services)).clients).toMatchObject([{ name: "Walk-in" }]);
 });
 
+test("the walk-in client is neither an option of a picker nor a duplicate", async () => {
+  await recordPayment(8_000);
+  expect(await clientApi.listClients(services, { query: "walk", isArchived: null })).toEqual([]);
+  expect(await clientApi.findDuplicate(services, { name: "Walk-in" })).toBeNull();
+});
+
 test("an archived walk-in client is still used, and a renamed one is not", async () => {
   const { clientId } = await recordPayment(8_000);
   await clientApi.setClientArchived(services, clientId, true);
