@@ -1,4 +1,5 @@
 import { buildClientCondition, buildRelevanceOrder } from "../../clients/api/clientSearch.js";
+import includePendingOccurrences from "../../recurrence/api/includePendingOccurrences.js";
 import createJobHistorySql from "../../retention/api/createJobHistorySql.js";
 import { CLIENT_BALANCE_SQL, CLIENT_BALANCES_SQL } from "../../invoices/api/balanceQueries.js";
 
@@ -33,7 +34,8 @@ const clientOverviewApi = {
    * A page of clients with `balanceCents`, `lastJobAt` and `nextJobAt`. `sort` is "name", "balance"
    * (highest first) or "lastJob" (latest first). Clients without that value follow in name order.
    */
-  listClients: ({ database, clock }, options) => {
+  listClients: async (services, options) => {
+    const { database, clock } = services;
     const { limit, offset = 0, query = "", isArchived = false, sort = "name" } = options;
     const history = createJobHistorySql(clock.getNow());
     const condition = buildClientCondition(query);
@@ -48,7 +50,7 @@ const clientOverviewApi = {
         };
       },
     );
-    return database.getAll(
+    const clients = await database.getAll(
       `SELECT id, name, phone, email, address, isArchived, ${CLIENT_BALANCE_SQL} AS balanceCents,
          (${history.selectLastJobs("startAt", CLIENT_JOBS_SQL)}) AS lastJobAt,
          (${history.selectNextJob("startAt", CLIENT_JOBS_SQL)}) AS nextJobAt
@@ -56,6 +58,7 @@ const clientOverviewApi = {
          CROSS JOIN clients USING (id)`,
       [...groups.flatMap(({ params }) => params), limit, offset],
     );
+    return includePendingOccurrences(services, database, clients);
   },
 };
 
