@@ -26,7 +26,7 @@ const PropertySummary = ({ property }) => {
       <ListRow
         icon={PROPERTY_KINDS[property.kind].icon}
         title={property.name}
-        subtitle={joinDetails(plate, address)}
+        subtitle={joinDetails(plate, address !== property.name && address)}
       />
       <ListRow icon="person" title={client?.name} onPress={() => openClient(clientId)} />
       {accessNotes ? (

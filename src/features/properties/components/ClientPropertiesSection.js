@@ -13,11 +13,12 @@ import { getCommonKind } from "../lib/propertySchema.js";
 
 const PREVIEW_COUNT = 6;
 
-const describeStatus = ({ isArchived, feedTitle, nextJobAt, address }, dueDate, today) => {
+const describeStatus = ({ name, isArchived, feedTitle, nextJobAt, address }, dueDate, today) => {
   if (isArchived) return "Archived";
   if (feedTitle) return `Follows “${feedTitle}”`;
   if (dueDate) return `Due again ${formatShortDate(dueDate, today)}`;
-  return nextJobAt ? `Next visit ${formatWeekdayDate(nextJobAt, today)}` : toSingleLine(address);
+  if (nextJobAt) return `Next visit ${formatWeekdayDate(nextJobAt, today)}`;
+  return address === name ? null : toSingleLine(address);
 };
 
 /** Renders nothing for a client without properties. `dueDates` is by property id. */

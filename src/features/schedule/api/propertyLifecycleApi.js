@@ -27,7 +27,10 @@ const readIsReferenced = async (executor, { propertyId, clientId }) =>
     ),
   );
 
-/** `[job, fields]` for each upcoming one-off job, if `changes` sets a new usual value. */
+/**
+ * `[job, fields]` for each upcoming one-off job, if `changes` sets a new usual value. A job that
+ * overrides the previous usual value keeps its own.
+ */
 const planJobChanges = async ({ clock }, executor, id, changes) => {
   const property = await requireProperty(executor, id);
   const editedProperty = parseInput(propertySchema, { ...property, ...changes });
@@ -37,11 +40,12 @@ const planJobChanges = async ({ clock }, executor, id, changes) => {
     [id, toInstant(toLocalDate(clock.getNow()))],
   );
   return jobs.flatMap((job) => {
-    const getValues = (source) =>
-      buildPropertyValues(source, getDurationMinutes(toLocalTimes(job)));
+    const times = toLocalTimes(job);
+    const getValues = (source) => buildPropertyValues(source, getDurationMinutes(times));
+    const overriddenValues = selectChanges(getValues(property), { ...job, ...times });
     const entries = Object.entries(
       selectChanges(getValues(editedProperty), getValues(property)),
-    ).filter(([, value]) => value !== undefined);
+    ).filter(([field, value]) => value !== undefined && overriddenValues[field] === undefined);
     return entries.length > 0 ? [[job, Object.fromEntries(entries)]] : [];
   });
 };

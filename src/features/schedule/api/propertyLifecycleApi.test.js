@@ -80,3 +80,16 @@ test("a new usual price and start reach upcoming jobs, which keep their other va
     },
   ]);
 });
+
+test("a job with its own price keeps it when the usual price changes", async () => {
+  await propertyApi.updateProperty(services, propertyId, { defaultPriceCents: 9_500 });
+  for (const priceCents of [9_500, 40_000])
+    await createTestJob(services, { clientId, propertyId, priceCents });
+  const changes = { defaultPriceCents: 11_000 };
+  expect(await propertyLifecycleApi.countOutdatedJobs(services, propertyId, changes)).toBe(1);
+  await propertyLifecycleApi.updatePropertyAndJobs(services, propertyId, changes);
+  expect(await listTestJobs(services)).toMatchObject([
+    { priceCents: 11_000 },
+    { priceCents: 40_000 },
+  ]);
+});

@@ -11,7 +11,7 @@ const submitPropertyEdit = async (services, id, values) => {
     (await showDialog({
       title: `Change ${formatCount(jobCount, "upcoming visit")} too?`,
       message:
-        "Only what you changed in the usual job applies. Repeating, started and invoiced visits stay as they are.",
+        "Only what you changed in the usual job applies, and a visit keeps a price or time of its own. Repeating, started and invoiced visits stay as they are.",
       choices: [
         { value: true, label: "Change upcoming visits" },
         { value: false, label: "Only new visits", variant: "tinted" },
