@@ -41,6 +41,8 @@ const tablesSql = `
     -- The user marked the job as needing no trip.
     isTripSkipped INTEGER NOT NULL DEFAULT 0,
     isReturnTripSkipped INTEGER NOT NULL DEFAULT 0,
+    -- Skipped before it was generated. It consumes the job quota when it is restored.
+    isQuotaDeferred INTEGER NOT NULL DEFAULT 0,
     searchText TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
     UNIQUE (recurrenceId, occurrenceDate),

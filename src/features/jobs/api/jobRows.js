@@ -72,17 +72,18 @@ const requireNoClientDocuments = async (executor, job) => {
 /**
  * Validates `values` with jobSchema, consumes the job quota and resolves to the new id. `values`
  * may also hold `recurrenceId`, `occurrenceDate`, and `checklistItems` to use instead of the
- * template's.
+ * template's. With `isSkipped`, the job is cancelled and consumes the quota only when restored.
  */
-export const insertJob = async (services, transaction, values) => {
+export const insertJob = async (services, transaction, values, { isSkipped } = {}) => {
   const columns = await parseJobColumns(transaction, values);
-  await consumeMonthlyQuota(services, transaction, "jobs");
+  if (!isSkipped) await consumeMonthlyQuota(services, transaction, "jobs");
   const jobId = services.crypto.createId();
   await transaction.insertRow("jobs", {
     id: jobId,
     ...columns,
     recurrenceId: values.recurrenceId,
     occurrenceDate: values.occurrenceDate,
+    ...(isSkipped && { status: "cancelled", isQuotaDeferred: true }),
     createdAt: services.clock.getNow(),
   });
   const items = await readInitialItems(transaction, values);

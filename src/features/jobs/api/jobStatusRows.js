@@ -1,4 +1,5 @@
 import { AppError } from "../../../helpers/errors.js";
+import { consumeMonthlyQuota } from "../../plan/api/quotas.js";
 import { JOB_STATUS_CONFIG } from "../constants.js";
 import { describeMissingItems, listMissingItems } from "../lib/completionGate.js";
 import { readChecklistItems } from "./checklistRows.js";
@@ -67,6 +68,10 @@ export const applyJobTransition = async (services, transaction, id, transitionNa
     });
   }
   if (to === "completed") await requireNoMissingItems(transaction, id);
+  if (job.isQuotaDeferred && to !== status) {
+    await consumeMonthlyQuota(services, transaction, "jobs");
+    await transaction.updateRow("jobs", id, { isQuotaDeferred: false });
+  }
   if (job.cancellationFeeCents) await writeCancellationFee(transaction, job, null);
   await updateTimer(services, transaction, id);
 

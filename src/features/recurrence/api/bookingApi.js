@@ -16,7 +16,12 @@ import {
 } from "./bookingRows.js";
 import { copyChecklistToRecurrence } from "./copiedChecklists.js";
 import { insertDueJobs } from "./generateJobs.js";
-import { excludeOccurrence, readOccurrence } from "./occurrenceRows.js";
+import {
+  excludeOccurrence,
+  readOccurrence,
+  requireOccurrence,
+  skipOccurrence,
+} from "./occurrenceRows.js";
 import { readRecurrenceState, writeRecurrenceState } from "./recurrenceState.js";
 import { readTimeOffPeriods } from "./timeOffRows.js";
 
@@ -106,8 +111,7 @@ const bookingApi = {
   updateBooking: (services, target, input, scope = "single") =>
     services.database.runTransaction(async (transaction) => {
       const booking = parseInput(bookingSchema, input);
-      const occurrence = await readOccurrence(transaction, target);
-      requireRecord(occurrence, "job", target.jobId);
+      const occurrence = await requireOccurrence(transaction, target);
 
       let summary = null;
       if (occurrence.recurrenceId && scope === "future") {
@@ -128,6 +132,11 @@ const bookingApi = {
       requireRecord(job.recurrenceId, "series", job.recurrenceId);
       return copyChecklistToRecurrence(services, transaction, job);
     }),
+
+  skipBooking: (services, target) =>
+    services.database.runTransaction(async (transaction) =>
+      skipOccurrence(services, transaction, await requireOccurrence(transaction, target)),
+    ),
 
   /** Always deletes the target itself. */
   deleteBooking: (services, target, scope = "single") =>

@@ -1,4 +1,6 @@
+import { requireRecord } from "../../../helpers/errors.js";
 import { insertJob } from "../../jobs/api/jobRows.js";
+import { applyJobTransition } from "../../jobs/api/jobStatusRows.js";
 import { buildOccurrence } from "../lib/bookings.js";
 import { toInstantRange } from "../lib/jobTimes.js";
 import { buildTurnoverValues } from "../lib/propertyDefaults.js";
@@ -54,14 +56,23 @@ export const readOccurrence = async (executor, { jobId, recurrenceId, occurrence
   return isPending ? buildOccurrence(recurrence, occurrenceDate) : null;
 };
 
-/** Gives a pending `occurrence` its job. Resolves to the job's id. */
-export const insertOccurrenceJob = async (services, transaction, occurrence) => {
-  const jobId = await insertJob(services, transaction, occurrence);
+export const requireOccurrence = async (executor, target) =>
+  requireRecord(await readOccurrence(executor, target), "job", target.jobId);
+
+/** Gives a pending `occurrence` its job. Resolves to the job's id. `options` is insertJob's. */
+export const insertOccurrenceJob = async (services, transaction, occurrence, options) => {
+  const jobId = await insertJob(services, transaction, occurrence, options);
   if (occurrence.stayId) {
     await transaction.updateRow("stays", occurrence.stayId, { jobId, isPending: false });
   }
   return jobId;
 };
+
+/** Cancels its job. A pending `occurrence` becomes a cancelled job, so that it can be restored. */
+export const skipOccurrence = (services, transaction, occurrence) =>
+  occurrence.id
+    ? applyJobTransition(services, transaction, occurrence.id, "cancel")
+    : insertOccurrenceJob(services, transaction, occurrence, { isSkipped: true });
 
 /** Keeps `occurrence` from being generated, or generated again once its job is gone. */
 export const excludeOccurrence = async (transaction, { recurrenceId, occurrenceDate, stayId }) => {

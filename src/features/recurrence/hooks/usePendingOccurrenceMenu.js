@@ -27,16 +27,33 @@ const usePendingOccurrenceMenu = () => {
     const dateText = formatShortDate(occurrenceDate, today);
     const isBlocked = occurrence.status === "blocked";
 
-    const confirmAndDeleteBooking = async (scope, resultMessage, dialog) => {
-      if (!(await confirmAction({ ...dialog, isDestructive: true }))) return;
-      const summary = await bookingApi.deleteBooking(services, target, scope);
-      showToast(describeEditResult(services, resultMessage, summary));
+    const confirmAndSkip = async () => {
+      const isConfirmed = await confirmAction({
+        title: `Skip ${dateText}?`,
+        message: "It stays on your schedule as cancelled, and you can restore it.",
+        confirmLabel: "Skip visit",
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      await bookingApi.skipBooking(services, target);
+      showToast("Visit skipped");
+    };
+
+    const confirmAndEndRecurrence = async () => {
+      const isConfirmed = await confirmAction({
+        title: "End this series?",
+        message: `This removes “${title}” on ${dateText} and the visits after it.`,
+        confirmLabel: "End series",
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      const summary = await bookingApi.deleteBooking(services, target, "future");
+      showToast(describeEditResult(services, "Series ended", summary));
     };
 
     return showActionSheet({
       title,
       subtitle: joinDetails(formatRelativeDate(startAt, today), formatTime(startAt), clientName),
-
       actions: [
         isBlocked && {
           label: "Unlock with Pro",
@@ -55,23 +72,13 @@ const usePendingOccurrenceMenu = () => {
         {
           label: "Skip this visit",
           icon: "play-skip-forward",
-          onPress: () =>
-            confirmAndDeleteBooking("single", "Visit skipped", {
-              title: `Skip ${dateText}?`,
-              message: `The other “${title}” visits stay as they are.`,
-              confirmLabel: "Skip visit",
-            }),
+          onPress: confirmAndSkip,
         },
         recurrenceId && {
           label: "End the series here",
           icon: "trash",
           isDestructive: true,
-          onPress: () =>
-            confirmAndDeleteBooking("future", "Series ended", {
-              title: "End this series?",
-              message: `This removes “${title}” on ${dateText} and the visits after it.`,
-              confirmLabel: "End series",
-            }),
+          onPress: confirmAndEndRecurrence,
         },
       ],
     });

@@ -1,10 +1,8 @@
-import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
-import { applyJobTransition } from "../../jobs/api/jobStatusRows.js";
 import { createUpgradeError, readRemainingMonthlyQuota } from "../../plan/api/quotas.js";
 import { FREE_QUOTAS } from "../../plan/constants.js";
 import { insertBooking, updateOccurrence } from "../../recurrence/api/bookingRows.js";
-import { excludeOccurrence, readOccurrence } from "../../recurrence/api/occurrenceRows.js";
+import { requireOccurrence, skipOccurrence } from "../../recurrence/api/occurrenceRows.js";
 import { multiDateBookingSchema } from "../../recurrence/lib/bookingSchema.js";
 import { getMovedTimes, moveSchema } from "../lib/moveSchema.js";
 
@@ -21,11 +19,7 @@ const requireJobQuota = async (services, executor, jobCount) => {
 };
 
 const requireOccurrences = (executor, targets) =>
-  Promise.all(
-    targets.map(async (target) =>
-      requireRecord(await readOccurrence(executor, target), "job", target.jobId),
-    ),
-  );
+  Promise.all(targets.map((target) => requireOccurrence(executor, target)));
 
 /** Each method changes all of its jobs or none. `targets` are as for bookingApi. */
 const batchBookingApi = {
@@ -49,12 +43,10 @@ const batchBookingApi = {
       }
     }),
 
-  /** Cancels each job, and excludes each pending occurrence. */
   skipBookings: (services, targets) =>
     services.database.runTransaction(async (transaction) => {
       for (const occurrence of await requireOccurrences(transaction, targets)) {
-        if (occurrence.id) await applyJobTransition(services, transaction, occurrence.id, "cancel");
-        else await excludeOccurrence(transaction, occurrence);
+        await skipOccurrence(services, transaction, occurrence);
       }
     }),
 };

@@ -9,6 +9,9 @@ import {
 } from "../../../../dev/testing/recurrenceFixtures.js";
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
 import { addDays, MS_PER_MINUTE } from "../../../helpers/dates.js";
+import jobApi from "../../jobs/api/jobApi.js";
+import { FREE_QUOTAS } from "../../plan/constants.js";
+import bookingApi from "../../recurrence/api/bookingApi.js";
 import batchBookingApi from "./batchBookingApi.js";
 
 let services;
@@ -57,4 +60,31 @@ test("a move keeps the duration, and a moved pending occurrence is not generated
   });
   await generateJobsOn(services, "2027-01-20");
   expect((await listJobDays(services)).slice(4)).toEqual(["02-02", "02-11", "02-16"]);
+});
+
+test("a skipped pending occurrence can be restored, and consumes the quota only then", async () => {
+  const readJobCount = () => services.database.getValue("SELECT jobsCreated FROM usageCounters");
+  await createTestRecurrence(services, { clientId });
+  const [{ recurrenceId }] = await listTestJobs(services);
+  const targets = ["2027-03-02", "2027-03-09"].map((occurrenceDate) => ({
+    recurrenceId,
+    occurrenceDate,
+  }));
+  const jobCount = await readJobCount();
+  await batchBookingApi.skipBookings(services, targets);
+  await bookingApi.skipBooking(services, targets[0]);
+  const [firstJob, secondJob] = (await listTestJobs(services)).slice(jobCount);
+  expect(firstJob).toMatchObject({ start: "03-02 09:00", status: "cancelled" });
+  expect(await readJobCount()).toBe(jobCount);
+
+  await jobApi.restoreJob(services, firstJob.id);
+  await bookingApi.skipBooking(services, targets[0]);
+  await jobApi.restoreJob(services, firstJob.id);
+  expect((await jobApi.getJob(services, firstJob.id)).status).toBe("scheduled");
+  expect(await readJobCount()).toBe(jobCount + 1);
+
+  while ((await readJobCount()) < FREE_QUOTAS.jobs) await createTestJob(services, { clientId });
+  await expect(jobApi.restoreJob(services, secondJob.id)).rejects.toMatchObject({
+    code: "UPGRADE_REQUIRED",
+  });
 });

@@ -84,9 +84,7 @@ const DaySheet = ({ date, entries, onClose }) => {
   const skipAction = useAction(async (services) => {
     const isConfirmed = await confirmAction({
       title: `Skip ${countText}?`,
-      message: selectedEntries.every(({ jobId }) => jobId)
-        ? "Skipped jobs stay on your schedule as cancelled, and you can restore them."
-        : "Jobs stay on your schedule as cancelled. Planned and locked visits are removed.",
+      message: "Skipped jobs stay on your schedule as cancelled, and you can restore them.",
       confirmLabel: `Skip ${countText}`,
       isDestructive: true,
     });
