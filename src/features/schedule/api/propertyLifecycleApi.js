@@ -41,11 +41,13 @@ const planJobChanges = async ({ clock }, executor, id, changes) => {
   );
   return jobs.flatMap((job) => {
     const times = toLocalTimes(job);
-    const getValues = (source) => buildPropertyValues(source, getDurationMinutes(times));
-    const overriddenValues = selectChanges(getValues(property), { ...job, ...times });
-    const entries = Object.entries(
-      selectChanges(getValues(editedProperty), getValues(property)),
-    ).filter(([field, value]) => value !== undefined && overriddenValues[field] === undefined);
+    const previousValues = buildPropertyValues(property, getDurationMinutes(times));
+    const values = buildPropertyValues(editedProperty, getDurationMinutes(times));
+    const jobValues = selectChanges({ ...job, ...times }, previousValues);
+    const isOverridden = (field) => field in previousValues && field in jobValues;
+    const entries = Object.entries(selectChanges(values, previousValues)).filter(
+      ([field]) => field in values && !isOverridden(field),
+    );
     return entries.length > 0 ? [[job, Object.fromEntries(entries)]] : [];
   });
 };

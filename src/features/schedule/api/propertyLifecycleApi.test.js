@@ -93,3 +93,11 @@ test("a job with its own price keeps it when the usual price changes", async () 
     { priceCents: 40_000 },
   ]);
 });
+
+test("removing a usual value changes no job", async () => {
+  const values = { defaultTitle: "Driveway wash", defaultPriceCents: 22_500 };
+  await propertyApi.updateProperty(services, propertyId, values);
+  await createTestJob(services, { clientId, propertyId });
+  const changes = { defaultTitle: "", defaultPriceCents: "" };
+  expect(await propertyLifecycleApi.countOutdatedJobs(services, propertyId, changes)).toBe(0);
+});
