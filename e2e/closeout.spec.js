@@ -96,7 +96,7 @@ test("a cancellation fee waits to be invoiced, and Got paid settles it", async (
   await app.chooseMenuAction("Cancel job");
   await app.tap("Charge a fee");
   await app.fill("Fee", "40");
-  await app.tap("Cancel and charge");
+  await app.tap("Charge fee");
   await expect(app.getButton("Create invoice")).toBeVisible();
   await app.tap("Back");
   await app.tap("1 to invoice $40.00");

@@ -6,7 +6,7 @@ import { showQuickPaymentSheet } from "../../features/quickPayments/index.js";
 import { useDeleteJobAction } from "../../features/recurrence/index.js";
 import { showMoveJobSheet } from "../../features/schedule/index.js";
 import { useOpenTemplateEditor } from "../../features/templates/index.js";
-import { showTimeSheet } from "../../features/timeEntries/index.js";
+import { confirmAndUndoStart, showTimeSheet } from "../../features/timeEntries/index.js";
 import ROUTES from "../../routes/routeNames.js";
 
 const getCancellationTexts = ({ recurrenceId }) =>
@@ -60,7 +60,7 @@ const listStatusActions = (services, job) => {
     status === "in_progress" && {
       label: "Mark as not started",
       icon: "arrow-undo",
-      onPress: () => jobApi.restoreJob(services, id),
+      onPress: () => confirmAndUndoStart(services, id),
     },
     (status === "scheduled" || status === "in_progress") && {
       label: getCancellationTexts(job).label,

@@ -1,4 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { ButtonPair, Sheet } from "../../../components/index.js";
 import { joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../routes/routeNames.js";
@@ -18,6 +20,8 @@ const CloseoutSheet = ({ initialCloseout, onClose }) => {
   const closeout = (isFetchedAfterMount && data) || initialCloseout;
   const { job } = closeout;
   const { form, plan, editAction } = useCloseoutForm(closeout, onClose);
+  // Unchecking a row can hide others, and a sheet that shrank would move under the finger.
+  const [minHeight, setMinHeight] = useState(0);
   const isSent = plan.send?.isChecked || plan.report?.isChecked;
 
   return (
@@ -35,17 +39,25 @@ const CloseoutSheet = ({ initialCloseout, onClose }) => {
           secondary={{ label: "Later", onPress: onClose }}
         />
       }
+      hasUnsavedChanges={form.isDirty}
       onClose={onClose}
     >
-      <OverrunBanner job={job} />
-      <BillSection {...{ job, form, plan }} onEdit={editAction.run} />
-      {plan.dueCents > 0 && <PaymentSection form={form} dueCents={plan.dueCents} />}
-      <FollowUpRows {...{ job, form, plan }} />
-      {plan.send ? (
-        <MissingContactRow onPress={() => navigation.navigate(ROUTES.BUSINESS_PROFILE)} />
-      ) : null}
+      <View
+        style={[styles.content, { minHeight }]}
+        onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
+      >
+        <OverrunBanner job={job} />
+        <BillSection {...{ job, form, plan }} onEdit={editAction.run} />
+        {plan.dueCents > 0 && <PaymentSection form={form} dueCents={plan.dueCents} />}
+        <FollowUpRows {...{ job, form, plan }} />
+        {plan.send ? (
+          <MissingContactRow onPress={() => navigation.navigate(ROUTES.BUSINESS_PROFILE)} />
+        ) : null}
+      </View>
     </Sheet>
   );
 };
 
 export default CloseoutSheet;
+
+const styles = StyleSheet.create({ content: { gap: 12 } });

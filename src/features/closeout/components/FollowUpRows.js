@@ -1,9 +1,12 @@
+import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { openOverlay, Row, TextButton, useAction } from "../../../components/index.js";
+import { openOverlay, useAction } from "../../../components/index.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
+import ROUTES from "../../../routes/routeNames.js";
 import { RebookSheet } from "../../retention/index.js";
 import { formatInterval } from "../../retention/lib/rebookIntervals.js";
+import { useSignOffs } from "../../signOff/index.js";
 import {
   DistanceField,
   formatDistance,
@@ -36,6 +39,28 @@ const LegRow = ({ form, row }) => {
   );
 };
 
+const ReportRow = ({ job, form, row, isAttached }) => {
+  const navigation = useNavigation();
+  const isSigned = Boolean(useSignOffs(job.id).data?.after);
+  const signAction = {
+    label: "Sign-off",
+    "aria-label": "Get client sign-off",
+    onPress: () => navigation.navigate(ROUTES.JOB_SIGN_OFF, { jobId: job.id }),
+  };
+  return (
+    <CloseoutRow
+      {...{ form, row }}
+      title={`Send the job report${isAttached ? " with it" : ""}`}
+      subtitle={joinDetails(
+        job.photoCount > 0 ? formatCount(job.photoCount, "photo") : "No photos",
+        isSigned && "Signed",
+        row.isReady && "Ready to send",
+      )}
+      action={isSigned ? null : signAction}
+    />
+  );
+};
+
 const RebookRow = ({ form, row }) => {
   const selectInterval = (interval) => {
     form.setValue("rebookInterval", interval);
@@ -47,16 +72,16 @@ const RebookRow = ({ form, row }) => {
     )),
   );
   return (
-    <Row gap={0}>
-      <View style={styles.fill}>
-        <CloseoutRow
-          {...{ form, row }}
-          title="Remind me to book again"
-          subtitle={`In ${formatInterval(row.interval)}`}
-        />
-      </View>
-      <TextButton label="Change" aria-label="Change when to book again" onPress={editAction.run} />
-    </Row>
+    <CloseoutRow
+      {...{ form, row }}
+      title="Remind me to book again"
+      subtitle={`In ${formatInterval(row.interval)}`}
+      action={{
+        label: "Change",
+        "aria-label": "Change when to book again",
+        onPress: editAction.run,
+      }}
+    />
   );
 };
 
@@ -71,17 +96,7 @@ const FollowUpRows = ({ job, form, plan: { legRows, send, report, rebook, dueCen
       {send ? (
         <CloseoutRow form={form} row={send} title={`Send the ${isPaid ? "receipt" : "invoice"}`} />
       ) : null}
-      {report ? (
-        <CloseoutRow
-          form={form}
-          row={report}
-          title={`Send the job report${send?.isChecked ? " with it" : ""}`}
-          subtitle={joinDetails(
-            formatCount(job.photoCount, "photo"),
-            report.isReady && "Ready to send",
-          )}
-        />
-      ) : null}
+      {report ? <ReportRow {...{ job, form }} row={report} isAttached={send?.isChecked} /> : null}
       {rebook ? <RebookRow form={form} row={rebook} /> : null}
     </View>
   );
@@ -89,4 +104,4 @@ const FollowUpRows = ({ job, form, plan: { legRows, send, report, rebook, dueCen
 
 export default FollowUpRows;
 
-const styles = StyleSheet.create({ rows: { marginTop: -6 }, fill: { flex: 1 } });
+const styles = StyleSheet.create({ rows: { marginTop: -6 } });

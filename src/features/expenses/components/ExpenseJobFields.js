@@ -1,5 +1,5 @@
 import { useWatch } from "react-hook-form";
-import { FieldRow, SwitchRow, TextField, useCurrency } from "../../../components/index.js";
+import { SwitchRow, TextField, useCurrency } from "../../../components/index.js";
 import { JobField } from "../../jobs/index.js";
 import { PercentageField } from "../../pricing/index.js";
 import { useLastMarkup } from "../hooks/useExpenses.js";
@@ -37,7 +37,7 @@ const ExpenseJobFields = ({ form: { control, setValue }, isBillable }) => {
         />
       ) : null}
       {isBilled ? (
-        <FieldRow>
+        <>
           <TextField
             control={control}
             name="description"
@@ -45,7 +45,7 @@ const ExpenseJobFields = ({ form: { control, setValue }, isBillable }) => {
             placeholder="Materials"
           />
           <PercentageField control={control} name="markupPct" label="Markup" />
-        </FieldRow>
+        </>
       ) : null}
     </>
   );

@@ -49,7 +49,7 @@ const HourlyEarningsSection = () => {
         )}
       </RowGroup>
       <AppText variant="secondary" color="textMuted">
-        {`After expenses and mileage, from your last ${formatCount(earnings.jobCount, "paid job")} with tracked time.`}
+        {`After expenses and mileage. From the latest paid jobs with tracked time: ${describeJobs(earnings)}.`}
       </AppText>
     </Section>
   );

@@ -21,11 +21,7 @@ const CancellationFeeSheet = ({ job, onClose }) => {
       title="Cancellation fee"
       subtitle={joinDetails(job.title, job.client.name)}
       icon="cash"
-      submitLabel={
-        job.status === "cancelled"
-          ? "Save fee"
-          : `${job.recurrenceId ? "Skip" : "Cancel"} and charge`
-      }
+      submitLabel={job.cancellationFeeCents ? "Save fee" : "Charge fee"}
       onClose={onClose}
     >
       <OptionalAmountField

@@ -11,10 +11,16 @@ import { formatJobTitle, JobField } from "../../jobs/index.js";
 import { DEFAULT_DESCRIPTION, WALK_IN_NAME } from "../constants.js";
 import usePaymentTargets from "../hooks/usePaymentTargets.js";
 
-const MAX_INVOICE_ROW_COUNT = 5;
+const MAX_INVOICE_ROW_COUNT = 7;
 const MAX_JOB_ROW_COUNT = 3;
 
-const describeTarget = ({ key, invoices }, hasJob, today) => {
+const describeTarget = ({ key, invoices, items }, hasJob, today) => {
+  if (key === "sale" && hasJob && items.length === 0) {
+    return {
+      title: "Something extra",
+      subtitle: "Nothing is owed for this job, so this makes another invoice",
+    };
+  }
   if (key === "sale") {
     return {
       title: hasJob ? "The job, in full" : "Something else",
@@ -73,8 +79,14 @@ const PayerFields = ({ form: { control, getValues, setValue } }) => {
     setValue("targetKey", null);
     if (job) setValue("clientId", job.clientId);
   };
-  const visibleTargets = targets.filter(
-    ({ key }, index) => index <= MAX_INVOICE_ROW_COUNT || key === "sale",
+  const renderTarget = (target) => (
+    <RadioRow
+      key={target.key}
+      isSelected={target === selectedTarget}
+      {...describeTarget(target, Boolean(jobId), today)}
+      value={target.key === "sale" ? null : <RowAmount amountCents={target.dueCents} />}
+      onPress={() => setValue("targetKey", target.key)}
+    />
   );
 
   return (
@@ -91,16 +103,9 @@ const PayerFields = ({ form: { control, getValues, setValue } }) => {
       {clientId ? (
         <Field label="For">
           <View role="radiogroup" aria-label="For">
-            {visibleTargets.map((target) => (
-              <RadioRow
-                key={target.key}
-                isSelected={target === selectedTarget}
-                {...describeTarget(target, Boolean(jobId), today)}
-                value={target.key === "sale" ? null : <RowAmount amountCents={target.dueCents} />}
-                onPress={() => setValue("targetKey", target.key)}
-              />
-            ))}
+            {targets.slice(0, -1).slice(0, MAX_INVOICE_ROW_COUNT).map(renderTarget)}
             {jobId ? null : <UnbilledJobRows clientId={clientId} onSelect={selectJob} />}
+            {targets.slice(-1).map(renderTarget)}
           </View>
         </Field>
       ) : null}
