@@ -156,6 +156,7 @@ test("an occurrence's checklist and a client's new address carry on to the next 
   await expect(app.getText("Checklist · 3 of 3")).toBeVisible();
   await app.tap("Complete");
   await app.tap("Later");
+  await app.tap("Show details");
   await expect(app.getText("Every Thursday · Next visit Jan 14")).toBeVisible();
 
   await app.tap(new RegExp(`^${TEST_CLIENT.name}`));

@@ -37,9 +37,13 @@ const useCloseoutForm = (closeout, onClose) => {
     const savedPlan = planCloseout(closeout, values);
     const legs = savedPlan.legRows.filter(({ isChecked }) => isChecked).map(({ leg }) => leg);
     const input = { ...values, dueCents: savedPlan.dueCents };
-    if (!profile.commutePolicy && legs.some(({ isCommute }) => isCommute)) {
+    if (
+      !(profile.commutePolicy ?? input.commutePolicy) &&
+      legs.some(({ isCommute }) => isCommute)
+    ) {
       input.commutePolicy = await showDialog(COMMUTE_QUESTION);
       if (!input.commutePolicy) return;
+      form.setValue("commutePolicy", input.commutePolicy);
     }
     const dates = [
       ...legs.map(({ date }) => date),
@@ -51,8 +55,9 @@ const useCloseoutForm = (closeout, onClose) => {
       const invoiceIds = await closeoutApi.saveCloseout(services, jobId, answeredInput);
       onClose();
       showToast(describeResult(values, savedPlan));
-      for (const request of listDocumentRequests(savedPlan, jobId, invoiceIds))
-        await shareDocument(services, request);
+      for (const request of listDocumentRequests(savedPlan, jobId, invoiceIds)) {
+        if (!(await shareDocument(services, request))) break;
+      }
     });
   };
 

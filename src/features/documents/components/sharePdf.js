@@ -42,9 +42,10 @@ export const createPdfWithProgress = async (services, request) => {
   );
 };
 
-/** Makes the document's PDF in the default theme and shares it, with no preview. */
+/** Shares a document in the default theme, with no preview. False if the user backs out. */
 export const shareDocument = async (services, request) => {
   const themeName = await readDefaultThemeName(services);
   const uris = await createPdfWithProgress(services, { ...request, themeName });
   if (uris) await shareParts(services, uris);
+  return Boolean(uris);
 };

@@ -10,13 +10,23 @@ import { buildLiveInvoiceIdSql } from "../../invoices/api/invoiceJobRows.js";
 import { insertPayment } from "../../invoices/api/paymentRows.js";
 import { requireJob } from "../../jobs/api/jobRows.js";
 import { storeSignature } from "../../signatures/api/signatureFiles.js";
-import { insertWorkInvoices, readEstimateWork } from "./billableWorkRows.js";
+import { listUnbilledWork } from "../lib/billableWork.js";
+import { planInvoices } from "../lib/planInvoices.js";
+import { insertWorkInvoices, readBillableJobs, readEstimateWork } from "./billableWorkRows.js";
 import {
   assertPriceNotAgreed,
   linkEstimateJob,
   readLinkableEstimates,
 } from "./estimateLinkRows.js";
 import { readPriceChange, signEstimateRow } from "./signEstimateRow.js";
+
+// Once the job is done, its materials go on the estimate's invoice too, if they can share it.
+const addJobMaterials = async (executor, { jobId, jobStatus }, item) => {
+  if (jobStatus !== "completed") return [item];
+  const [job] = await readBillableJobs(executor, [jobId]);
+  const items = [item, ...listUnbilledWork(job).filter(({ type }) => type === "expense")];
+  return planInvoices(items).length === 1 ? items : [item];
+};
 
 const insertEstimateInvoice = async (services, transaction, estimate) => {
   if (!isEstimateUnbilled(estimate)) assertEstimateStatus(estimate, ["accepted"]);
@@ -33,7 +43,8 @@ const insertEstimateInvoice = async (services, transaction, estimate) => {
       },
     );
   }
-  return (await insertWorkInvoices(services, transaction, estimate.clientId, [item]))[0];
+  const items = await addJobMaterials(transaction, estimate, item);
+  return (await insertWorkInvoices(services, transaction, estimate.clientId, items))[0];
 };
 
 const readEstimateContext = (executor, { id, jobId, isChangeOrder, revisedEstimateId }) =>

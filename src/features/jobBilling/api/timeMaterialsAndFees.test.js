@@ -98,6 +98,17 @@ test.each([
   expect(await jobBillingApi.invoiceJob(services, jobId)).toEqual([]);
 });
 
+test("converting the estimate of a completed job bills its materials too", async () => {
+  const clientId = await createTestClient(services);
+  const jobId = await createHourlyTestJob(services, { clientId });
+  const invoiceId = await estimateBillingApi.convertEstimate(
+    services,
+    await createSignedTestEstimate(services, { clientId, jobId }),
+  );
+  expect((await invoiceApi.getInvoice(services, invoiceId)).totalCents).toBe(40_000 + 25_488);
+  await expectUnbilledCents(0);
+});
+
 test("a fee is invoiced with the client's visits, and blocks restoring its job until that is void", async () => {
   const clientId = await createTestClient(services);
   const jobId = await createTestJob(services, { clientId });
