@@ -6,9 +6,16 @@ const MAX_NAMED_DATE_COUNT = 5;
 const SHOWN_NEXT_DATE_COUNT = 4;
 
 /** Names what is deleted with `job`, a result of jobApi.getJob. */
-export const describeJobDeletion = ({ title, checklistItems, photoCount, notes }) => {
+export const describeJobDeletion = ({
+  title,
+  checklistItems,
+  photoCount,
+  notes,
+  hasUnbilledTime,
+}) => {
   const parts = [
     checklistItems.length > 0 && "checklist",
+    hasUnbilledTime && "tracked time",
     notes && "notes",
     photoCount > 0 && formatCount(photoCount, "photo"),
   ].filter(Boolean);
