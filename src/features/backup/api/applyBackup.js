@@ -12,12 +12,13 @@ import restoreRecords from "./restoreRecords.js";
 // Rows with their indexes. A migration holds the rows twice.
 const DATABASE_BYTES_PER_JSON_BYTE = 3;
 
-const buildRestoredState = ({ manifest, directory }) => ({
+const buildRestoredState = ({ manifest, directory }, now) => ({
   lastBackupAt: manifest.createdAt,
   lastChangeAt: manifest.createdAt,
   isLastBackupRecordsOnly: manifest.isRecordsOnly && !directory,
   lastCheckDate: null,
-  ...(directory && { backupDirectory: directory, lastDirectoryRun: null }),
+  // No automatic run today: it would store an earlier backup as the latest, and expire a newer one.
+  ...(directory && { backupDirectory: directory, lastDirectoryRun: { endedAt: now } }),
 });
 
 /** Replaces all data with an opened backup and its `reader`, or rejects with nothing changed. */
@@ -44,7 +45,9 @@ const applyBackup = async (services, backup, progress) => {
 
   // A daily copy is on this phone, so it is not a saved backup. The state only drives reminders.
   if (!isDailyCopy)
-    await updateBackupState(services, buildRestoredState(backup)).catch(console.error);
+    await updateBackupState(services, buildRestoredState(backup, services.clock.getNow())).catch(
+      console.error,
+    );
   return missingFiles;
 };
 

@@ -59,9 +59,12 @@ test("a run adds only the new photos, as an ordinary ZIP, and each dated backup 
   expect(await readRestoredData(2)).toEqual(firstData);
 });
 
-test("a restored phone goes on in the same directory without copying its photos again", async () => {
+test("automatic runs resume in the same directory on the day after a restore, with no new volume", async () => {
   const target = await createEmptyServices();
   await restoreFromDirectory(target, directory);
+  await dailyBackupApi.runDailyTasks(target);
+  expect((await listBackups()).recordsFiles).toHaveLength(1);
+  advanceDays(target, 1);
   await dailyBackupApi.runDailyTasks(target);
   const { recordsFiles, volumes } = await listBackups();
   expect([recordsFiles.length, volumes.length]).toEqual([2, 1]);
