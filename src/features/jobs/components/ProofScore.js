@@ -52,7 +52,9 @@ const ProofScore = ({ job }) => {
           {isReady ? "Ready to send" : `Proof score: ${READY_PROOF_SCORE - score} more to send`}
         </AppText>
         <AppText variant="secondary" color="textMuted">
-          {isReady ? "Your proof is strong enough for the report." : missingText}
+          {isReady
+            ? "Your proof is strong enough for the report."
+            : missingText || "The rest is work you couldn't do."}
         </AppText>
       </View>
     </Row>

@@ -4,15 +4,15 @@ const MIN_PROOF_NOTES_LENGTH = 20;
 const CHECKLIST_POINTS = 40;
 const PHOTO_COUNT_LABELS = ["Add 3 photos", "Add 2 more photos", "Add a third photo"];
 
-const computeChecklistPoints = (checklistItems) => {
+const computeChecklistPoints = (checklistItems, isCounted) => {
   if (checklistItems.length === 0) return 0;
-  const doneCount = checklistItems.filter((item) => item.isDone).length;
-  return Math.floor((CHECKLIST_POINTS * doneCount) / checklistItems.length);
+  const itemCount = checklistItems.filter(isCounted).length;
+  return Math.floor((CHECKLIST_POINTS * itemCount) / checklistItems.length);
 };
 
 /**
  * Returns `{ score, isReady, missingParts: [{ label, points }] }`.
- * The score and the missing points always sum to 100.
+ * The missing points are those that can still be earned, which excludes skipped items.
  */
 export const computeProofScore = ({
   checklistItems,
@@ -22,10 +22,14 @@ export const computeProofScore = ({
   status,
 }) => {
   const notesLength = Array.from(notes?.trim() ?? "").length;
+  const maxChecklistPoints =
+    checklistItems.length === 0
+      ? CHECKLIST_POINTS
+      : computeChecklistPoints(checklistItems, (item) => !item.skipReason);
   const missingParts = [
     {
       label: checklistItems.length === 0 ? "Add a checklist" : "Finish the checklist",
-      points: CHECKLIST_POINTS - computeChecklistPoints(checklistItems),
+      points: maxChecklistPoints - computeChecklistPoints(checklistItems, (item) => item.isDone),
     },
     { label: "Add a before/after pair", points: completePairCount > 0 ? 0 : 30 },
     {
@@ -39,6 +43,7 @@ export const computeProofScore = ({
     { label: "Complete", points: status === "completed" ? 0 : 10 },
   ].filter((part) => part.points > 0);
 
-  const score = missingParts.reduce((remainder, part) => remainder - part.points, 100);
+  const maxScore = 100 - CHECKLIST_POINTS + maxChecklistPoints;
+  const score = missingParts.reduce((remainder, part) => remainder - part.points, maxScore);
   return { score, isReady: score >= READY_PROOF_SCORE, missingParts };
 };

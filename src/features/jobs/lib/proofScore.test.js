@@ -80,3 +80,10 @@ test("checking an item never lowers the score, and every missing part has a labe
     }),
   );
 });
+
+test("a skipped item earns no points, and offers none", () => {
+  const checklistItems = [...buildItems(2, 3), { isDone: false, skipReason: "Gate locked" }];
+  const { score, missingParts } = computeProofScore({ ...EMPTY_JOB, checklistItems });
+  expect(score).toBe(20);
+  expect(missingParts[0]).toEqual({ label: "Finish the checklist", points: 10 });
+});
