@@ -6,7 +6,6 @@ export { default as TemplateField } from "./components/TemplateField.js";
 export { default as TemplateForm } from "./components/TemplateForm.js";
 export { default as TemplateSheet } from "./components/TemplateSheet.js";
 export { default as useOpenTemplateEditor } from "./hooks/useOpenTemplateEditor.js";
-export { default as useTemplate } from "./hooks/useTemplate.js";
 export { default as useTemplates } from "./hooks/useTemplates.js";
 export { listHeadings } from "./lib/headings.js";
 export { buildTemplateOption, describeTemplate } from "./lib/templateText.js";

@@ -60,7 +60,7 @@ export const buildMatchKeys = (client, countryCode) => {
  * - They are the same client when they have one name, and share a detail or have none to compare.
  * - They are possibly the same when they share a phone or an email, or a surname and an address.
  */
-export const compareClients = (left, right, countryCode) => {
+const compareClients = (left, right, countryCode) => {
   const field = left.details.find((detail) =>
     includesDetail(right.details, detail, countryCode),
   )?.field;

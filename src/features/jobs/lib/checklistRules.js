@@ -19,7 +19,7 @@ export const toReusableItem = ({ text, heading = null, isRequired = false, isCus
 });
 
 /** The `items` that `existingItems` lacks. An existing item without a heading matches by text. */
-export const listAbsentItems = (items, existingItems) =>
+const listAbsentItems = (items, existingItems) =>
   items.filter(
     (item) =>
       !existingItems.some(

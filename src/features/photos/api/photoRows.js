@@ -6,7 +6,7 @@ export const ARCHIVE_NAME_SQL = `(SELECT archiveName FROM archivedPhotoFiles AS 
   WHERE photoId = photos.id AND archived.fileName = originalFile)`;
 
 /** `sharedFile` is the only file of a photo that may leave the app: it carries the blur. */
-export const SELECT_PHOTOS_SQL = `SELECT *, ${ARCHIVE_NAME_SQL} AS archiveName,
+const SELECT_PHOTOS_SQL = `SELECT *, ${ARCHIVE_NAME_SQL} AS archiveName,
   iif(${ARCHIVE_NAME_SQL} IS NULL, COALESCE(markedFile, originalFile), thumbnailFile) AS sharedFile
   FROM photos`;
 
@@ -65,7 +65,7 @@ export const requirePhotoQuota = async (services, executor, { jobId, estimateId 
 };
 
 /** The other photo's index when `pairId` names an existing pair, and otherwise the next index. */
-export const readSortIndex = async (transaction, { jobId, estimateId, pairId, role }) => {
+const readSortIndex = async (transaction, { jobId, estimateId, pairId, role }) => {
   const pairedPhotos = await transaction.getAll(
     "SELECT jobId, role, sortIndex FROM photos WHERE pairId = ?",
     [pairId],

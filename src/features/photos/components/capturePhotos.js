@@ -33,9 +33,9 @@ export const capturePhotos = async (services, target, source) => {
 export const storeShots = (services, options) =>
   shotApi.storeShots(services, options).catch((error) => {
     if (!error.userMessage) console.error(error);
-    const isDamaged = error.code === "INVALID_IMAGE";
+    const isInvalidImage = error.code === "INVALID_IMAGE";
     showToast(
-      isDamaged
+      isInvalidImage
         ? "A photo from the camera is damaged. Take it again."
         : "A photo is waiting to be saved. Free up some space, then reopen Doneslip.",
       "error",
