@@ -76,6 +76,8 @@ test("a job made hourly is timed across a restart, and a double tap on Save bill
 
   await app.navigate(ROUTES.JOB_DETAIL, { jobId });
   await app.tap("Complete");
+  await app.tap("Later");
+  await app.chooseMenuAction("Finish the paperwork");
   await expect(app.getByRole("checkbox", /3 h 30 min × \$60\.00/)).toBeChecked();
   await app.tap("Edit invoice");
   await app.fill("Tip", "5");

@@ -9,7 +9,15 @@ import { ADD_ON_LINES, JOB_TYPES, TEMPLATE } from "./catalog.js";
 import { CHANGE_ORDER_LINES, OPTION_LINES } from "./estimateOptions.js";
 import { RECEIPT_EXPENSE } from "./images/artwork.js";
 import { RECEIPT_FILE } from "./images/sampleMedia.js";
-import { addClient, addExpense, addJob, addPhotoPair, addSignOff, addTrip } from "./workRecords.js";
+import {
+  addClient,
+  addEstimatePhoto,
+  addExpense,
+  addJob,
+  addPhotoPair,
+  addSignOff,
+  addTrip,
+} from "./workRecords.js";
 
 export const WEEKLY_JOB = { jobType: JOB_TYPES.walkway, startMinute: 8 * 60 };
 const BILLED_JOB_START_MINUTE = 18 * 60;
@@ -153,6 +161,7 @@ export const addFeaturedRecords = (day) => {
   };
   addRecords(INVOICES, addBilledJob);
   addRecords(ESTIMATES, addEstimate);
+  if (ids.optionsEstimateId) addEstimatePhoto(day, ids.optionsEstimateId, "driveway");
   addRecords(JOBS, addJob);
   return ids;
 };

@@ -90,6 +90,16 @@ export const addPhotoPair = (
   return [addPhoto("before", job.startAt), addPhoto("after", job.endAt)][0];
 };
 
+export const addEstimatePhoto = ({ addRow, createId, date }, estimateId, sceneName) =>
+  addRow("photos", {
+    id: createId(),
+    estimateId,
+    role: "extra",
+    ...getPhotoColumns(sceneName, "before", true),
+    takenAt: toInstant(date, 9 * 60),
+    sortIndex: 0,
+  });
+
 export const addSignOff = ({ addRow }, job, client) =>
   addRow("jobSignOffs", {
     jobId: job.id,

@@ -60,13 +60,7 @@ export const expectConsistentPayments = ({ payments, paymentAllocations }) => {
 
 /** `tables` is the result of readAllTables. */
 export const expectConsistentTables = (tables) => {
-  const {
-    invoices,
-    paymentAllocations,
-    invoiceWriteOffs,
-
-    invoiceStatusCounts,
-  } = tables;
+  const { invoices, paymentAllocations, invoiceWriteOffs, invoiceStatusCounts } = tables;
   const numbers = invoices.map(({ number }) => number).filter(Boolean);
   expect(new Set(numbers).size).toBe(numbers.length);
   for (const invoice of invoices) {

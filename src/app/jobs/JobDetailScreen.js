@@ -42,7 +42,7 @@ const JobDetail = ({ storedJob, onComplete }) => {
   const { items, setItemDone } = useOptimisticChecklist(storedJob);
   const job = { ...storedJob, checklistItems: items };
   const isOpen = isOpenJob(job);
-  const openMenu = useJobMenu(job);
+  const openMenu = useJobMenu(job, onComplete);
   const { offerTripStart } = useTripOffers(job.id, job.status);
   const openReport = () =>
     navigation.navigate(ROUTES.DOCUMENT_PREVIEW, { type: "report", id: job.id });

@@ -71,7 +71,7 @@ const listStatusActions = (services, job) => {
 };
 
 /** Returns the function that opens the job's menu. */
-const useJobMenu = (job) => {
+const useJobMenu = (job, onCloseOut) => {
   const navigation = useNavigation();
   const openTemplateEditor = useOpenTemplateEditor();
   const deleteAction = useDeleteJobAction(job, { onDeleted: navigation.goBack });
@@ -87,6 +87,11 @@ const useJobMenu = (job) => {
     showActionSheet({
       title: job.title,
       actions: [
+        job.status === "completed" && {
+          label: "Finish the paperwork",
+          icon: "checkmark-done",
+          onPress: onCloseOut,
+        },
         createLink("Edit job", "create", ROUTES.JOB_FORM, { jobId }),
         (job.status === "scheduled" || job.status === "in_progress" || job.timeOffPeriodId) && {
           label: "Move",

@@ -1,8 +1,8 @@
 import { Section, useCurrency } from "../../components/index.js";
+import { sumJobPrices } from "../../features/properties/index.js";
 import { BlockedOccurrenceCard } from "../../features/recurrence/index.js";
 import { useTurnoverFlags } from "../../features/turnovers/index.js";
 import { formatWeekdayDate } from "../../helpers/dates.js";
-import { sumBy } from "../../helpers/numbers.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
 import DayJobCard from "./DayJobCard.js";
@@ -13,7 +13,7 @@ const DayJobsSection = ({ date, jobs, blockedOccurrences }) => {
   const { formatAmount } = useCurrency();
   const flags = useTurnoverFlags(date, date);
   const activeJobs = jobs.filter((job) => job.status !== "cancelled");
-  const totalCents = sumBy(activeJobs, (job) => job.priceCents ?? 0);
+  const totalCents = sumJobPrices(jobs);
   const entries = [...jobs, ...blockedOccurrences].sort(
     (first, second) => first.startAt - second.startAt,
   );

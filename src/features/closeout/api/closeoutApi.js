@@ -61,7 +61,7 @@ const insertTrips = async (services, transaction, { values, plan }) => {
   const parseMiles = (field) => parseInput(z.object({ [field]: milesSchema }), values)[field];
   const legs = plan.legRows
     .filter(({ isChecked }) => isChecked)
-    .map(({ key, leg }) => ({ ...leg, miles: leg.miles ?? parseMiles(`${key}Miles`) }));
+    .map(({ milesKey, leg }) => ({ ...leg, miles: leg.miles ?? parseMiles(`${milesKey}Miles`) }));
   await insertLegTrips(services, transaction, legs);
 };
 

@@ -151,3 +151,13 @@ test("an invoice with its report consumes one PDF, and Save works once the quota
   });
   expect((await invoiceApi.getInvoice(services, id)).number).toBe("INV-0002");
 });
+
+test("a distance typed for the drive also fills the same drive back", async () => {
+  const jobId = await createCompletedTestJob(services, { clientId });
+  await saveTestCloseout(services, jobId, {
+    checks: { drive: true, driveBack: true },
+    driveMiles: "6.2",
+    commutePolicy: "include",
+  });
+  expect((await readAllTables(services)).trips).toMatchObject([{ miles: 6.2 }, { miles: 6.2 }]);
+});

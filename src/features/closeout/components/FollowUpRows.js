@@ -21,14 +21,16 @@ const LegRow = ({ form, row }) => {
   const endpointText = isReturn
     ? `to ${formatShortAddress(destination)}`
     : `from ${formatShortAddress(origin)}`;
+  const unknownText =
+    row.milesKey && row.milesKey !== row.key ? "The same distance" : `Enter the ${unit.pluralName}`;
   return (
     <>
       <CloseoutRow
         {...{ form, row }}
         title={isReturn ? "Log the drive back" : "Log the drive"}
-        subtitle={`${miles === null ? `Enter the ${unit.pluralName}` : formatDistance(miles, unit)} ${endpointText}`}
+        subtitle={`${miles === null ? unknownText : formatDistance(miles, unit)} ${endpointText}`}
       />
-      {row.isChecked && miles === null ? (
+      {row.milesKey === row.key && miles === null ? (
         <DistanceField
           control={form.control}
           name={`${row.key}Miles`}

@@ -8,8 +8,9 @@ import CloseoutSheet from "../components/CloseoutSheet.js";
 import { planCloseout } from "../lib/planCloseout.js";
 
 /**
- * `completeJob()` completes the job, or names its open must-do items. Render `closeoutSheet` in the
- * screen: it then keeps its state while the invoice editor or the profile covers it.
+ * `completeJob()` completes the job, or names its open must-do items. For a completed job it only
+ * opens the sheet. Render `closeoutSheet` in the screen: it then keeps its state while the invoice
+ * editor or the profile covers it.
  */
 const useJobCompletion = (jobId) => {
   const { formatAmount } = useCurrency();

@@ -51,12 +51,24 @@ const planBill = ({ job, billing, creditCents, choices }, priceCents, createRow)
   };
 };
 
+// `milesKey` is the key of the row whose typed distance applies: the first checked one of its route.
+const planLegs = ({ legs, choices }, createRow) => {
+  const rows = legs.map((leg) => {
+    const key = leg.isReturn ? "driveBack" : "drive";
+    return createRow(key, leg.miles !== null && (choices[key] ?? !leg.isReturn), { leg });
+  });
+  return rows.map((row) => ({
+    ...row,
+    milesKey: rows.find((other) => other.isChecked && other.leg.routeKey === row.leg.routeKey)?.key,
+  }));
+};
+
 /**
  * What the sheet shows, and Save writes, for `closeout`, a result of readCloseout, and the `values` of
  * closeoutSchema. A row is `{ key, isChecked }`, or null when it does not apply.
  */
 export const planCloseout = (closeout, { priceCents, checks = {}, rebookInterval } = {}) => {
-  const { job, choices, legs, rebook } = closeout;
+  const { job, choices, rebook } = closeout;
   const createRow = (key, isCheckedByDefault, fields) => ({
     ...fields,
     key,
@@ -67,10 +79,7 @@ export const planCloseout = (closeout, { priceCents, checks = {}, rebookInterval
   const hasReport = job.photoCount > 0 || job.checklistItems.length > 0 || Boolean(job.notes);
   const { isReady } = computeProofScore(job);
   const rows = {
-    legRows: legs.map((leg) => {
-      const key = leg.isReturn ? "driveBack" : "drive";
-      return createRow(key, leg.miles !== null && (choices[key] ?? !leg.isReturn), { leg });
-    }),
+    legRows: planLegs(closeout, createRow),
     send: isBilled ? createRow("send", choices.send ?? true) : null,
     report: hasReport ? createRow("report", choices.report ?? isReady, { isReady }) : null,
     rebook:

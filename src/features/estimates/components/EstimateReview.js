@@ -18,7 +18,11 @@ import { computeLineCents } from "../../pricing/lib/computeTotals.js";
 import { describeLine } from "../../pricing/lib/describeLine.js";
 import { groupLinesByOption } from "../../pricing/lib/lineOptions.js";
 import { splitDescription } from "../../savedItems/lib/describeItem.js";
-import { getEstimateKindLabel, getSelectionError } from "../lib/estimateRules.js";
+import {
+  getEstimateKindLabel,
+  listDepositDueRows,
+  getSelectionError,
+} from "../lib/estimateRules.js";
 import PriceChangeRows from "./PriceChangeRows.js";
 
 const CONTROLS_BY_OPTION_TYPE = {
@@ -56,7 +60,7 @@ const ReviewRow = ({ line, onPress }) => {
 
 /** The screen that the client reads before signing. `onToggleOption` receives a line's index. */
 const EstimateReview = ({ estimate, onToggleOption, onContinue }) => {
-  const { lines, totalCents, depositCents } = estimate;
+  const { lines, totalCents } = estimate;
   const selectionError = getSelectionError(lines);
   const footer = (
     <>
@@ -97,9 +101,9 @@ const EstimateReview = ({ estimate, onToggleOption, onContinue }) => {
         {estimate.discountValue > 0 || estimate.taxPct > 0 || estimate.depositValue > 0 ? (
           <Card gap={6}>
             <TotalRows document={estimate} />
-            {estimate.depositValue > 0 && (
-              <AmountRow label="Deposit, due now" amountCents={depositCents} />
-            )}
+            {listDepositDueRows(estimate).map((row) => (
+              <AmountRow key={row.label} {...row} />
+            ))}
           </Card>
         ) : null}
         <EstimatePhotosSection estimateId={estimate.id} isReadOnly />

@@ -129,3 +129,10 @@ export const assertSameClient = (job, clientId) => {
     field: "clientId",
   });
 };
+
+/** What signing asks for. `replacedPaidCents`, paid on the invoice that it replaces, counts. */
+export const listDepositDueRows = ({ depositCents, replacedPaidCents }) =>
+  [
+    { label: "Already paid", amountCents: replacedPaidCents },
+    { label: "Deposit, due now", amountCents: depositCents - replacedPaidCents },
+  ].filter(({ amountCents }) => amountCents > 0);

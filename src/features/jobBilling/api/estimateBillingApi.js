@@ -51,14 +51,14 @@ const readEstimateContext = (executor, { id, jobId, isChangeOrder, revisedEstima
   executor.getFirst(
     `SELECT (SELECT number FROM estimates WHERE id = ?) AS revisedNumber,
        (SELECT id FROM estimates WHERE revisedEstimateId = ? AND signedAt IS NOT NULL) AS successorId,
-       (SELECT number FROM invoices
-        WHERE id = coalesce(${buildLiveInvoiceIdSql("?")}, ${buildLiveInvoiceIdSql("?")}))
-         AS replacedInvoiceNumber,
+       replaced.number AS replacedInvoiceNumber, coalesce(replaced.paidCents, 0) AS replacedPaidCents,
        (SELECT number FROM billedSources CROSS JOIN invoices ON id = invoiceId
         WHERE sourceId = ? AND NOT isLive ORDER BY billedSources.rowid DESC) AS voidInvoiceNumber,
        EXISTS (SELECT 1 FROM photos WHERE estimateId = ?) AS hasPhotos,
-       EXISTS (SELECT 1 FROM estimateJobExclusions WHERE estimateId = ?) AS hasJobExclusions`,
-    [revisedEstimateId, id, isChangeOrder ? null : jobId, revisedEstimateId, id, id, id],
+       EXISTS (SELECT 1 FROM estimateJobExclusions WHERE estimateId = ?) AS hasJobExclusions
+     FROM (SELECT 1) LEFT JOIN invoices AS replaced
+       ON replaced.id = coalesce(${buildLiveInvoiceIdSql("?")}, ${buildLiveInvoiceIdSql("?")})`,
+    [revisedEstimateId, id, id, id, id, isChangeOrder ? null : jobId, revisedEstimateId],
   );
 
 const estimateBillingApi = {

@@ -19,9 +19,10 @@ import {
 } from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import estimateApi from "../../estimates/api/estimateApi.js";
-import { listPriceChangeRows } from "../../estimates/lib/estimateRules.js";
+import { listDepositDueRows, listPriceChangeRows } from "../../estimates/lib/estimateRules.js";
 import invoiceApi from "../../invoices/api/invoiceApi.js";
 import jobApi from "../../jobs/api/jobApi.js";
+import { formatJobPrice } from "../../properties/lib/jobPrice.js";
 import profileApi from "../../profile/api/profileApi.js";
 import taxExportApi from "../../taxExport/api/taxExportApi.js";
 import cancelledJobApi from "./cancelledJobApi.js";
@@ -254,4 +255,23 @@ test("a cancelled job's deposit invoice is listed until the job is rebooked or t
   await cancelledJobApi.voidToCredit(services, invoiceId);
   expect(await cancelledJobApi.listInvoices(services)).toEqual([]);
   expect(await readBalance()).toMatchObject({ owedCents: 0, creditCents: 30_000 });
+});
+
+test("a revision asks only for the part of its deposit that is unpaid", async () => {
+  const estimateId = await signEstimate(100_000, { depositValue: 30 });
+  await recordDeposit(estimateId, 30_000);
+  const id = await createTestRevision(services, estimateId, { lines: [buildLine(120_000)] });
+  expect(listDepositDueRows(await estimateBillingApi.getEstimateDetail(services, id))).toEqual([
+    { label: "Already paid", amountCents: 30_000 },
+    { label: "Deposit, due now", amountCents: 6_000 },
+  ]);
+});
+
+test("a job shows its signed price until the estimate is declined", async () => {
+  const jobId = await createJob(40_000);
+  const estimateId = await signEstimate(65_000, { jobId });
+  const readPrice = async () => formatJobPrice(await jobApi.getJob(services, jobId), String);
+  expect(await readPrice()).toBe("65000");
+  await estimateApi.declineEstimate(services, estimateId);
+  expect(await readPrice()).toBe("40000");
 });

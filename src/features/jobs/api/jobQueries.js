@@ -13,11 +13,17 @@ const UNFINISHED_PREVIEW_COUNT = 2;
 // Enough to reach past all of yesterday's open jobs.
 const UNFINISHED_SCAN_COUNT = 20;
 
+/** The result column `signedPriceCents`. The unary plus keeps SQLite on the index estimatesByJob. */
+export const SIGNED_PRICE_SQL = `(
+  SELECT subtotalCents - discountCents FROM estimates
+  WHERE jobId = jobs.id AND NOT isChangeOrder AND +estimates.status IN ('accepted', 'converted')
+  ORDER BY signedAt DESC) AS signedPriceCents`;
+
 // CROSS JOIN keeps jobs as the outer loop, so its indexes give the order.
 const SELECT_JOBS_SQL = `
   SELECT jobs.id, clientId, propertyId, title, startAt, endAt, status, priceCents, templateId,
     hourlyRateCents, recurrenceId, occurrenceDate, timeOffPeriodId, startedAt, isInvoiced,
-    clients.name AS clientName,
+    ${SIGNED_PRICE_SQL}, clients.name AS clientName,
     clients.phone AS clientPhone, ${JOB_LOCATION_SQL}
   FROM jobs CROSS JOIN clients ON clients.id = jobs.clientId`;
 
@@ -27,14 +33,14 @@ const UNFINISHED_SQL = `status IN ('scheduled', 'in_progress')
 
 /**
  * The row with its resolved `address`, plus the typed `customAddress`,
- * `client`, `property` (or null), `propertyName`,
+ * `client`, `property` (or null), `propertyName`, `signedPriceCents`,
  * `checklistItems`, `photoCount` and `completePairCount`. Null for a deleted job.
  */
 export const getJob = async ({ database }, id) => {
   // Queued together, so no transaction runs between them.
   const [job, location, client, property, checklistItems] = await Promise.all([
     database.getFirst(
-      `SELECT jobs.*, photoCount, completePairCount FROM jobs, (
+      `SELECT jobs.*, photoCount, completePairCount, ${SIGNED_PRICE_SQL} FROM jobs, (
          SELECT COUNT(*) AS photoCount, COUNT(pairId) - COUNT(DISTINCT pairId) AS completePairCount
          FROM photos WHERE jobId = ?
        ) WHERE id = ?`,

@@ -3,7 +3,7 @@ import { AppText, RecordCard, useCurrency } from "../../../components/index.js";
 import { formatShortDate, formatTime, toLocalDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
-import { formatJobPrice } from "../../properties/lib/jobPrice.js";
+import { formatJobPrice, getEffectivePrice } from "../../properties/lib/jobPrice.js";
 import { JOB_STATUS_CONFIG } from "../constants.js";
 import { formatJobTitle } from "../lib/jobText.js";
 
@@ -13,6 +13,7 @@ const JobCard = ({ job, hasClientName = true, onPress }) => {
   const { formatAmount } = useCurrency();
   const date = formatShortDate(job.startAt, today);
   const isUpcoming = job.status === "scheduled" && toLocalDate(job.startAt) >= today;
+  const { priceCents, hourlyRateCents } = getEffectivePrice(job);
   return (
     <RecordCard
       title={formatJobTitle(job)}
@@ -21,9 +22,9 @@ const JobCard = ({ job, hasClientName = true, onPress }) => {
           ? joinDetails(date, isUpcoming && formatTime(job.startAt), job.clientName)
           : joinDetails(date, formatTime(job.startAt), !job.propertyName && job.address)
       }
-      amountCents={job.priceCents}
+      amountCents={priceCents}
       trailing={
-        job.hourlyRateCents ? (
+        hourlyRateCents ? (
           <AppText variant="secondary" isTabular>
             {formatJobPrice(job, formatAmount)}
           </AppText>

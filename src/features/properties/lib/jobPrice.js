@@ -1,3 +1,4 @@
+import { sumBy } from "../../../helpers/numbers.js";
 import { createAmountSchema } from "../../../helpers/validation.js";
 
 /** The price fields of a job, which change together. At most one is not null. */
@@ -9,8 +10,19 @@ export const hourlyRateSchema = createAmountSchema({ isZeroAllowed: false })
   .nullable()
   .default(null);
 
+/** The price fields to show. A signed estimate replaces the job's own price. */
+export const getEffectivePrice = ({ signedPriceCents = null, priceCents, hourlyRateCents }) =>
+  signedPriceCents === null
+    ? { priceCents, hourlyRateCents }
+    : { ...EMPTY_PRICE, priceCents: signedPriceCents };
+
+/** The sum of the flat prices of those `jobs` that are not cancelled. */
+export const sumJobPrices = (jobs) =>
+  sumBy(jobs, (job) => (job.status === "cancelled" ? 0 : (getEffectivePrice(job).priceCents ?? 0)));
+
 /** "$200.00", "$60.00/h", or null for a job with no price. */
-export const formatJobPrice = ({ priceCents, hourlyRateCents }, formatAmount) => {
+export const formatJobPrice = (job, formatAmount) => {
+  const { priceCents, hourlyRateCents } = getEffectivePrice(job);
   if (hourlyRateCents) return `${formatAmount(hourlyRateCents)}/h`;
   return priceCents === null ? null : formatAmount(priceCents);
 };

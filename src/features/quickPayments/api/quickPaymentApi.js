@@ -10,9 +10,11 @@ import { DEFAULT_DESCRIPTION, WALK_IN_NAME } from "../constants.js";
 import { buildSaleWork, listClientTargets, listJobTargets } from "../lib/paymentTargets.js";
 import quickPaymentSchema from "../lib/quickPaymentSchema.js";
 
-const readTargets = async (executor, { clientId, jobId }) => {
-  if (jobId)
-    return listJobTargets(requireRecord(await readJobBilling(executor, jobId), "job", jobId));
+const readTargets = async ({ clock }, executor, { clientId, jobId }) => {
+  if (jobId) {
+    const job = requireRecord(await readJobBilling(executor, jobId), "job", jobId);
+    return listJobTargets(job, clock.getNow());
+  }
   const { parts = [] } = clientId ? await readPaymentChoices(executor, { clientId }) : {};
   return listClientTargets(
     parts.map(({ invoiceId, maxCents, ...part }) => ({
@@ -34,14 +36,14 @@ const findOrCreateWalkInClient = async (services, transaction) => {
 
 const quickPaymentApi = {
   /** What a payment of `{ clientId?, jobId? }` can be for, the likeliest first. */
-  listTargets: ({ database }, payer) => readTargets(database, payer),
+  listTargets: (services, payer) => readTargets(services, services.database, payer),
 
   /** Records a payment with the invoices that it needs. Resolves to the ids of its target's invoices. */
   recordQuickPayment: (services, input) =>
     services.database.runTransaction(async (transaction) => {
       const values = parseInput(quickPaymentSchema, input);
       const job = values.jobId && (await requireJob(transaction, values.jobId));
-      const targets = await readTargets(transaction, values);
+      const targets = await readTargets(services, transaction, values);
       const targetKey = values.targetKey ?? targets[0].key;
       const target = requireRecord(
         targets.find(({ key }) => key === targetKey),
@@ -51,6 +53,11 @@ const quickPaymentApi = {
       const clientId =
         job?.clientId ?? values.clientId ?? (await findOrCreateWalkInClient(services, transaction));
 
+      if (targetKey === "advance") {
+        const payment = { ...values, allocations: [], overpayment: "credit" };
+        await insertClientPayment(services, transaction, clientId, payment);
+        return [];
+      }
       const { pricing } = await readClientDefaults(transaction, clientId);
       const description = job?.title ?? values.description ?? DEFAULT_DESCRIPTION;
       // A job that is paid its exact total keeps its own lines.

@@ -1,12 +1,17 @@
 import fc from "fast-check";
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
-import { createHourlyTestJob } from "../../../../dev/testing/closeoutFixtures.js";
+import {
+  createHourlyTestJob,
+  createTestTimeEntry,
+  HOURLY_JOB,
+  readTestPlan,
+} from "../../../../dev/testing/closeoutFixtures.js";
 import { createSignedTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
 import {
   buildPaymentInput,
   createIssuedTestInvoice,
 } from "../../../../dev/testing/invoiceFixtures.js";
-import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
+import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
 import { MAX_AMOUNT_CENTS } from "../../../helpers/limits.js";
 import clientApi from "../../clients/api/clientApi.js";
@@ -14,6 +19,7 @@ import insightApi from "../../insights/api/insightApi.js";
 import invoiceApi from "../../invoices/api/invoiceApi.js";
 import estimateBillingApi from "../../jobBilling/api/estimateBillingApi.js";
 import jobBillingApi from "../../jobBilling/api/jobBillingApi.js";
+import jobApi from "../../jobs/api/jobApi.js";
 import quickPaymentApi from "./quickPaymentApi.js";
 
 let services;
@@ -99,4 +105,28 @@ test("a payment for a signed job keeps the signed total", async () => {
     number: "INV-0001",
     status: "paid",
   });
+});
+
+test("a part payment for a job that is ahead is credit, and keeps the job's price", async () => {
+  const jobId = await createTestJob(services, {
+    priceCents: 100_000,
+    startAt: toTestInstant("15:00"),
+  });
+  await quickPaymentApi.recordQuickPayment(services, buildPaymentInput(30_000, { jobId }));
+  await jobApi.completeJob(services, jobId);
+  expect(await readTestPlan(services, jobId)).toMatchObject({
+    credit: { cents: 30_000 },
+    dueCents: 80_000,
+  });
+});
+
+test("an hourly job that is paid in full while its timer runs bills no more time", async () => {
+  const jobId = await createTestJob(services, HOURLY_JOB);
+  await createTestTimeEntry(services, jobId, 60);
+  await jobApi.startJob(services, jobId);
+  services.clock.setNow(toTestInstant("10:00"));
+  await recordPayment(13_200, { jobId, targetKey: "sale" });
+  await jobApi.completeJob(services, jobId);
+  expect(await jobBillingApi.invoiceJob(services, jobId)).toEqual([]);
+  expect(await jobBillingApi.getUninvoicedSummary(services)).toMatchObject({ jobCount: 0 });
 });

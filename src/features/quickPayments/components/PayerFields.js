@@ -27,6 +27,8 @@ const describeTarget = ({ key, invoices, items }, hasJob, today) => {
       subtitle: "A paid invoice for exactly this amount",
     };
   }
+  if (key === "advance")
+    return { title: "In advance", subtitle: "Kept as credit until the job is billed" };
   if (key === "account")
     return { title: formatCount(invoices.length, "open invoice"), subtitle: "Oldest first" };
   if (key === "bill") {
@@ -84,7 +86,11 @@ const PayerFields = ({ form: { control, getValues, setValue } }) => {
       key={target.key}
       isSelected={target === selectedTarget}
       {...describeTarget(target, Boolean(jobId), today)}
-      value={target.key === "sale" ? null : <RowAmount amountCents={target.dueCents} />}
+      value={
+        ["sale", "advance"].includes(target.key) ? null : (
+          <RowAmount amountCents={target.dueCents} />
+        )
+      }
       onPress={() => setValue("targetKey", target.key)}
     />
   );

@@ -8,7 +8,7 @@ import {
 
 // A target is what a payment can be for: `{ key, dueCents, invoices, items }`. It pays the open
 // `invoices`, and new ones for the work `items`. The target "sale" instead makes one invoice for
-// exactly the amount, in the place of its `items`.
+// exactly the amount, in the place of its `items`, and "advance" keeps the amount as credit.
 
 const createTarget = (key, invoices, items = []) => ({
   key,
@@ -25,7 +25,7 @@ export const listClientTargets = (invoices) => [
 ];
 
 /** `job` is a result of readJobBilling. No sale replaces a total that was signed or invoiced. */
-export const listJobTargets = (job) => {
+export const listJobTargets = (job, now) => {
   const items = listUnbilledWork(job);
   const bill = createTarget(
     "bill",
@@ -34,6 +34,13 @@ export const listJobTargets = (job) => {
   );
   const isTotalFixed = job.openInvoices.length > 0 || items.some(isSignedWork);
   if (isTotalFixed) return [bill];
+  const isUnfinished =
+    job.status === "in_progress" || (job.status === "scheduled" && job.startAt > now);
+  if (isUnfinished && !job.isInvoiced) {
+    // The sale is a flat price, so time that is tracked later is not billed on top of it.
+    const flatItems = listUnbilledWork({ ...job, timeEntries: [] });
+    return [{ ...bill, key: "advance", items: [] }, createTarget("sale", [], flatItems)];
+  }
   return [createTarget("sale", [], items), ...(bill.dueCents > 0 ? [bill] : [])];
 };
 

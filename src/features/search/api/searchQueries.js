@@ -9,7 +9,7 @@ import {
 import { buildClientCondition, buildRelevanceOrder } from "../../clients/api/clientSearch.js";
 import buildExpenseSearch from "../../expenses/api/buildExpenseSearch.js";
 import { JOB_PROPERTY_NAME_SQL } from "../../jobs/api/jobLocation.js";
-import { buildNearestJobsClauses } from "../../jobs/api/jobQueries.js";
+import { buildNearestJobsClauses, SIGNED_PRICE_SQL } from "../../jobs/api/jobQueries.js";
 
 const NOON_MINUTE_OF_DAY = 12 * 60;
 const DOCUMENT_COLUMNS = ["id", "number", "status", "totalCents", "clientName"];
@@ -52,13 +52,14 @@ const buildJobSearch = (search) => {
     "startAt",
     "status",
     "priceCents",
+    "signedPriceCents",
     "hourlyRateCents",
     "clientName",
   ];
   return {
     sql: buildJsonArraySql(
       columns,
-      `SELECT *, ${JOB_PROPERTY_NAME_SQL} AS propertyName FROM jobs ${sql}`,
+      `SELECT *, ${JOB_PROPERTY_NAME_SQL} AS propertyName, ${SIGNED_PRICE_SQL} FROM jobs ${sql}`,
     ),
     params,
   };

@@ -5,15 +5,17 @@ import { sumBalancesByAge } from "../../invoices/lib/aging.js";
 import { getPeriodRange } from "../lib/statementPeriods.js";
 
 // Each term gives `amountCents` as the change of what the client owes. A tip that a payment added is
-// an event of that payment's date, so it is not part of the invoice's own amount.
+// an event of that payment's date, so it is not part of the invoice's own amount. A void sorts by its
+// invoice's issuedAt, before any replacement, so that no balance counts the same work twice.
 const EVENTS_SQL = `
   WITH request (client, fromDate) AS (VALUES (?, ?)),
   money AS MATERIALIZED (
     SELECT date, kind, paymentId, method, payments.createdAt, payments.rowid AS rowNo,
       max(allocation.sequenceNo) AS sequenceNo,
-        group_concat(number, ', ' ORDER BY issuedAt, invoices.sequenceNo) AS number,
+      group_concat(number, ', ' ORDER BY issuedAt, invoices.sequenceNo) AS number,
       count(number) AS invoiceCount, sum(allocation.amountCents) AS cashCents,
       sum(iif(number IS NULL, 0, allocation.amountCents)) AS allocatedCents,
+      min(number) FILTER (WHERE addedTipCents) AS tipNumber,
       sum(addedTipCents) AS tipCents, sum(allocation.writeOffCents) AS writeOffCents
     FROM request CROSS JOIN paymentAllocations AS allocation CROSS JOIN payments ON payments.id = paymentId
       LEFT JOIN invoices ON invoices.id = allocation.invoiceId
@@ -27,16 +29,18 @@ const EVENTS_SQL = `
     UNION ALL SELECT date, 2, 'writeOff', id, number, issuedAt, sequenceNo, -amountCents
     FROM request CROSS JOIN invoiceWriteOffs CROSS JOIN invoices ON id = invoiceId
     WHERE clientId = client AND date >= fromDate
-    UNION ALL SELECT voidDate, 3, 'voidInvoice', id, number, issuedAt, sequenceNo, writeOffCents - totalCents
+    UNION ALL SELECT voidDate, 0, 'voidInvoice', id, number, issuedAt, sequenceNo, writeOffCents - totalCents
     FROM request CROSS JOIN invoices WHERE clientId = client AND voidDate >= fromDate
   )
-  SELECT date, rank, issuedAt AS createdAt, 0 AS rowNo, sequenceNo, 0 AS partNo, kind, amountCents,
-    invoiceId, NULL AS paymentId, NULL AS method, number, 1 AS invoiceCount, 0 AS allocatedCents
+  SELECT date, rank, issuedAt AS createdAt, 0 AS rowNo, sequenceNo, kind = 'voidInvoice' AS partNo,
+    kind, amountCents, invoiceId, NULL AS paymentId, NULL AS method, number, 1 AS invoiceCount,
+    0 AS allocatedCents
   FROM charges
   UNION ALL
   SELECT date, 1, createdAt, rowNo, sequenceNo, key, coalesce(value, kind),
     CASE value WHEN 'tip' THEN tipCents WHEN 'refundWriteOff' THEN -writeOffCents ELSE -cashCents END AS cents,
-    NULL, paymentId, method, number, invoiceCount, allocatedCents
+    NULL, paymentId, method, iif(value = 'tip', tipNumber, number),
+    iif(value = 'tip', 1, invoiceCount), allocatedCents
   FROM money CROSS JOIN json_each('["tip", null, "refundWriteOff"]')
   WHERE cents != 0 OR (value IS NULL AND kind = 'credit' AND allocatedCents > 0)
   ORDER BY date, rank, createdAt, rowNo, sequenceNo, partNo`;

@@ -1,12 +1,19 @@
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import { printTestDocument } from "../../../../dev/testing/documentFixtures.js";
 import {
+  createSignedTestEstimate,
+  createTestRevision,
+  signTestEstimate,
+} from "../../../../dev/testing/estimateFixtures.js";
+import {
   buildLine,
+  buildPaymentInput,
   createIssuedTestInvoice,
   recordTestPayment,
 } from "../../../../dev/testing/invoiceFixtures.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import paymentApi from "../../invoices/api/paymentApi.js";
+import estimateBillingApi from "../../jobBilling/api/estimateBillingApi.js";
 import statementApi from "./statementApi.js";
 
 let services;
@@ -76,4 +83,26 @@ test("the PDFs of both invoices tell of the one payment", async () => {
   expect(await printText(invoiceIds[1])).toContain(
     "From one $250.00 payment on December 20, 2026 January 7, 2027 $50.00",
   );
+});
+
+test("a void precedes its replacement, and a tip names only its own invoice", async () => {
+  const estimateId = await createSignedTestEstimate(services, { clientId, depositValue: 25 });
+  await estimateBillingApi.recordDeposit(services, estimateId, buildPaymentInput(10_000));
+  await signTestEstimate(services, await createTestRevision(services, estimateId));
+  await paymentApi.recordClientPayment(
+    services,
+    clientId,
+    buildPaymentInput(56_000, { overpayment: "tip" }),
+  );
+
+  const { events } = await statementApi.getStatement(services, { clientId, period: "all" });
+  expect(events.filter(({ invoiceId }) => invoiceId).slice(2)).toMatchObject([
+    { kind: "invoice", number: "INV-0003", balanceCents: 65_000 },
+    { kind: "voidInvoice", number: "INV-0003" },
+    { kind: "invoice", number: "INV-0004", balanceCents: 65_000 },
+  ]);
+  expect(events.slice(-2)).toMatchObject([
+    { kind: "tip", number: "INV-0004", invoiceCount: 1 },
+    { kind: "payment", number: "INV-0002, INV-0004", balanceCents: 0 },
+  ]);
 });

@@ -16,8 +16,8 @@ import {
   formatTime,
   toLocalDate,
 } from "../../../../helpers/dates.js";
-import { sumBy } from "../../../../helpers/numbers.js";
 import { joinDetails } from "../../../../helpers/text.js";
+import { sumJobPrices } from "../../../properties/index.js";
 import { formatJobTitle } from "../../../jobs/index.js";
 import { ENTRY_STATUS_CONFIG } from "../../constants.js";
 import useDayAction from "../../hooks/useDayAction.js";
@@ -55,9 +55,7 @@ const EntryRow = ({ entry, date, flag, onPress }) => {
 /** `flags` holds StatusPill props by entry id, which replace the status of an upcoming entry. */
 const DaySection = ({ date, today, entries, flags, onPressEntry }) => {
   const { formatAmount } = useCurrency();
-  const totalCents = sumBy(entries, ({ status, priceCents }) =>
-    status === "cancelled" ? 0 : (priceCents ?? 0),
-  );
+  const totalCents = sumJobPrices(entries);
   return (
     <Section
       title={joinDetails(
