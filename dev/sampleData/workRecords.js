@@ -81,6 +81,7 @@ export const addPhotoPair = (
     addRow("photos", {
       id: createId(),
       jobId: job.id,
+      estimateId: null,
       pairId,
       role,
       ...getPhotoColumns(sceneName, role, hasMarkup && role === "before"),
@@ -93,7 +94,9 @@ export const addPhotoPair = (
 export const addEstimatePhoto = ({ addRow, createId, date }, estimateId, sceneName) =>
   addRow("photos", {
     id: createId(),
+    jobId: null,
     estimateId,
+    pairId: null,
     role: "extra",
     ...getPhotoColumns(sceneName, "before", true),
     takenAt: toInstant(date, 9 * 60),

@@ -26,6 +26,8 @@ const STEP_COUNT = 90;
 const ACTION_WEIGHTS = {
   signEstimate: 7,
   reviseEstimate: 4,
+  linkExistingJob: 3,
+  quoteWithoutJob: 2,
   scheduleJob: 2,
   quoteJob: 2,
   completeJob: 2,

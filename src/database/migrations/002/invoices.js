@@ -24,6 +24,8 @@ const tablesSql = `
     discountValue REAL NOT NULL CHECK (discountValue >= 0),
     taxPct REAL NOT NULL CHECK (taxPct BETWEEN 0 AND 100),
     isTaxIncluded INTEGER NOT NULL DEFAULT 0,
+    -- Created for the exact amount of one payment.
+    isSale INTEGER NOT NULL DEFAULT 0,
     subtotalCents INTEGER NOT NULL,
     discountCents INTEGER NOT NULL,
     taxCents INTEGER NOT NULL,

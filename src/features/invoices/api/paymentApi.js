@@ -12,6 +12,7 @@ import {
   undoReturn,
 } from "../lib/account/paymentRules.js";
 import { assertRefundsFunded, upsertRefund } from "../lib/account/refundRules.js";
+import { editSale, voidSale } from "../lib/account/saleRules.js";
 import { assertNotVoid } from "../lib/invoiceStatus.js";
 import { assertNotFuture, paymentSchema, returnSchema } from "../lib/paymentSchema.js";
 import { readAccount, writeAccount } from "./accountStore.js";
@@ -105,17 +106,20 @@ const paymentApi = {
       const settledAccount = await saveAccount(
         isRefund
           ? upsertRefund(account, nextPayment, options.isTipRefund)
-          : editPayment(account, nextPayment, options),
+          : editPayment(editSale(account, payment, nextPayment), nextPayment, options),
       );
       assertRefundsFunded(account, settledAccount, isRedated ? "paidDate" : "amountCents");
       if (!isRefund)
         await writePaymentFee(services, transaction, nextPayment, { feeCents, isRedated });
     }),
 
-  /** Deletes a payment or a refund, with its allocations and its fee. */
+  /** Deletes a payment or a refund, with its allocations and its fee, and voids its sale. */
   deletePayment: (services, paymentId) =>
     runPaymentTransaction(services, paymentId, async ({ account, payment, saveAccount }) =>
-      assertRefundsFunded(account, await saveAccount(removePayment(account, payment))),
+      assertRefundsFunded(
+        account,
+        await saveAccount(removePayment(voidSale(account, payment), payment)),
+      ),
     ),
 
   /** Reverses a payment on `input.returnedDate`. Its refunds and its fee stay. */

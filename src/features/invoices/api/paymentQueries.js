@@ -1,6 +1,7 @@
 import { requireClient } from "../../clients/api/clientRows.js";
 import { findById } from "../lib/account/ledger.js";
 import listPaymentChoices from "../lib/account/listPaymentChoices.js";
+import { findSale } from "../lib/account/saleRules.js";
 import { readAccount } from "./accountStore.js";
 import { SUGGESTED_METHOD_SQL } from "./invoiceQueries.js";
 
@@ -29,8 +30,10 @@ export const readPayment = async (executor, paymentId) => {
 /** What the payment sheet starts from, for a new payment or for an edit of `paymentId`. */
 export const readPaymentChoices = async (executor, { clientId, paymentId }) => {
   const account = await readAccount(executor, { clientId, paymentId });
+  const payment = findById(account.payments, paymentId);
   return {
-    ...listPaymentChoices(account, findById(account.payments, paymentId)),
+    ...listPaymentChoices(account, payment),
+    saleNumber: findSale(account, payment)?.number,
     currency: account.currency,
     clientName: (await requireClient(executor, clientId)).name,
     suggestedMethod: await executor.getValue(`SELECT ${SUGGESTED_METHOD_SQL}`, [clientId]),

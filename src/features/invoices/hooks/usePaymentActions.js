@@ -25,12 +25,13 @@ const listInvoiceRows = (allocations) =>
     (row) => row.invoiceId,
   );
 
-const describeDeletion = ({ allocations, feeCents }, formatAmount) => {
+const describeDeletion = ({ allocations, feeCents }, saleNumber, formatAmount) => {
   const rows = listInvoiceRows(allocations);
   const invoiceText = rows.length === 1 ? rows[0].number : formatCount(rows.length, "invoice");
   const tipCents = sumCents(allocations, "addedTipCents");
   return [
     `It comes ${rows.length > 0 ? `off ${invoiceText} and ` : ""}out of your income totals.`,
+    saleNumber && "That invoice was made for it, and is voided.",
     tipCents > 0 && `Its ${formatAmount(tipCents)} tip goes with it.`,
     feeCents > 0 && `Its ${formatAmount(feeCents)} fee is deleted too.`,
   ]
@@ -42,12 +43,16 @@ const describeDeletion = ({ allocations, feeCents }, formatAmount) => {
 const usePaymentActions = (payment) => {
   const navigation = useNavigation();
   const { formatAmount } = useCurrency();
-  const { id, amountCents, creditCents, returnedDate, allocations } = payment;
+  const { id, clientId, amountCents, creditCents, returnedDate, allocations } = payment;
   const noun = amountCents < 0 ? "refund" : "payment";
   const title = `${formatAmount(Math.abs(amountCents))} ${noun}`;
 
   const deletePayment = async (services) => {
-    const message = describeDeletion(payment, formatAmount);
+    const { saleNumber } = await paymentApi.getPaymentChoices(services, {
+      clientId,
+      paymentId: id,
+    });
+    const message = describeDeletion(payment, saleNumber, formatAmount);
     if (!(await confirmDeletion({ title: `Delete this ${title}?`, message }))) return;
     if (!(await confirmExportedYearChange(services, listPaymentDates(payment)))) return;
     await paymentApi.deletePayment(services, id);

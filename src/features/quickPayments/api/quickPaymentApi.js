@@ -34,6 +34,15 @@ const findOrCreateWalkInClient = async (services, transaction) => {
   return row.id;
 };
 
+const insertSale = async (services, transaction, { clientId, job, ...values }, items) => {
+  const { pricing } = await readClientDefaults(transaction, clientId);
+  const description = job?.title ?? values.description ?? DEFAULT_DESCRIPTION;
+  const item = buildSaleWork({ ...values, description }, items, pricing);
+  const [invoiceId] = await insertWorkInvoices(services, transaction, clientId, [item]);
+  await transaction.updateRow("invoices", invoiceId, { isSale: true });
+  return invoiceId;
+};
+
 const quickPaymentApi = {
   /** What a payment of `{ clientId?, jobId? }` can be for, the likeliest first. */
   listTargets: (services, payer) => readTargets(services, services.database, payer),
@@ -58,17 +67,12 @@ const quickPaymentApi = {
         await insertClientPayment(services, transaction, clientId, payment);
         return [];
       }
-      const { pricing } = await readClientDefaults(transaction, clientId);
-      const description = job?.title ?? values.description ?? DEFAULT_DESCRIPTION;
       // A job that is paid its exact total keeps its own lines.
-      const items =
+      const draftIds =
         targetKey === "sale" && values.amountCents !== target.dueCents
-          ? [buildSaleWork({ ...values, description }, target.items, pricing)]
-          : target.items;
-      const invoiceIds = [
-        ...target.invoices.map(({ id }) => id),
-        ...(await insertWorkInvoices(services, transaction, clientId, items)),
-      ];
+          ? [await insertSale(services, transaction, { ...values, clientId, job }, target.items)]
+          : await insertWorkInvoices(services, transaction, clientId, target.items);
+      const invoiceIds = [...target.invoices.map(({ id }) => id), ...draftIds];
       if (targetKey === "account")
         await insertClientPayment(services, transaction, clientId, values);
       else await insertInvoicesPayment(services, transaction, invoiceIds, values);

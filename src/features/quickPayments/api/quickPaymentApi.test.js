@@ -12,11 +12,13 @@ import {
   createIssuedTestInvoice,
 } from "../../../../dev/testing/invoiceFixtures.js";
 import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
+import { expectConsistentTables } from "../../../../dev/testing/moneyAssertions.js";
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
 import { MAX_AMOUNT_CENTS } from "../../../helpers/limits.js";
 import clientApi from "../../clients/api/clientApi.js";
 import insightApi from "../../insights/api/insightApi.js";
 import invoiceApi from "../../invoices/api/invoiceApi.js";
+import paymentApi from "../../invoices/api/paymentApi.js";
 import estimateBillingApi from "../../jobBilling/api/estimateBillingApi.js";
 import jobBillingApi from "../../jobBilling/api/jobBillingApi.js";
 import jobApi from "../../jobs/api/jobApi.js";
@@ -93,7 +95,7 @@ test("a payment for a signed job keeps the signed total", async () => {
   const clientId = await createTestClient(services);
   const jobId = await createTestJob(services, { clientId });
   const estimateId = await createSignedTestEstimate(services, { clientId });
-  await expect(recordPayment(10_000, { jobId })).rejects.toMatchObject({
+  await expect(recordPayment(10_000, { jobId, targetKey: "sale" })).rejects.toMatchObject({
     code: "ESTIMATE_LINK_REQUIRED",
   });
   await estimateBillingApi.linkJob(services, estimateId, jobId);
@@ -129,4 +131,43 @@ test("an hourly job that is paid in full while its timer runs bills no more time
   await jobApi.completeJob(services, jobId);
   expect(await jobBillingApi.invoiceJob(services, jobId)).toEqual([]);
   expect(await jobBillingApi.getUninvoicedSummary(services)).toMatchObject({ jobCount: 0 });
+});
+
+describe("a sale", () => {
+  test("takes the corrected amount and date of its payment, until it has another event", async () => {
+    const {
+      id,
+      payments: [{ paymentId }],
+    } = await recordPayment(80_000);
+    const editPayment = async (changes) => {
+      await paymentApi.updatePayment(services, paymentId, changes);
+      expectConsistentTables(await readAllTables(services));
+      return invoiceApi.getInvoice(services, id);
+    };
+
+    expect(await editPayment({ amountCents: 6_000 })).toMatchObject({
+      status: "paid",
+      totalCents: 6_000,
+      taxCents: 545,
+    });
+    expect(await editPayment({ amountCents: 8_000, paidDate: "2026-12-20" })).toMatchObject({
+      totalCents: 8_000,
+      creditCents: 0,
+      issueDate: "2026-12-20",
+    });
+    await paymentApi.recordRefund(services, id, buildPaymentInput(500));
+    expect(await editPayment({ amountCents: 7_000 })).toMatchObject({ totalCents: 8_000 });
+  });
+
+  test("is voided with its deleted payment, and its job can be billed again", async () => {
+    const jobId = await createHourlyTestJob(services);
+    const { id, payments } = await recordPayment(4_400, { jobId });
+    await paymentApi.deletePayment(services, payments[0].paymentId);
+    expectConsistentTables(await readAllTables(services));
+    expect(await invoiceApi.getInvoice(services, id)).toMatchObject({ status: "void" });
+    expect(await jobBillingApi.getUninvoicedSummary(services)).toEqual({
+      jobCount: 1,
+      totalCents: 45_488,
+    });
+  });
 });

@@ -103,12 +103,14 @@ export const showEditPaymentSheet = async (services, paymentId) => {
   const isRefund = payment.amountCents < 0;
   const amountCents = Math.abs(payment.amountCents);
   const isTipRefund = allocations.some((row) => row.isTipRefund);
-  const { parts, debtCents, currency } = await paymentApi.getPaymentChoices(services, {
+  const { parts, debtCents, currency, saleNumber } = await paymentApi.getPaymentChoices(services, {
     clientId,
     paymentId,
   });
   const hasChoice =
-    !isRefund && (parts.length > 1 || parts.some((part) => part.amountCents !== null));
+    !isRefund &&
+    !saleNumber &&
+    (parts.length > 1 || parts.some((part) => part.amountCents !== null));
   const invoice = isRefund && (await invoiceApi.getInvoice(services, payment.invoiceId));
   // Without `allocations`, the API leaves each later event of the payment as it is.
   const isUnchanged = (input) =>
@@ -119,7 +121,9 @@ export const showEditPaymentSheet = async (services, paymentId) => {
     isEdit: true,
     isRefund,
     subtitle: payment.clientName,
-    amountHint: debtCents > 0 && `${formatMoney(debtCents, currency)} of it went to a refund.`,
+    amountHint: saleNumber
+      ? `${saleNumber} was made for this payment, and changes with it.`
+      : debtCents > 0 && `${formatMoney(debtCents, currency)} of it went to a refund.`,
     defaultValues: {
       amountCents,
       method,
