@@ -132,7 +132,7 @@ export const BILLING_ACTIONS = {
   none: {
     scheduleJob,
     quoteWithoutJob: createQuoteAction(() => ({ jobId: null, isChangeOrder: false })),
-    invoiceVisits: async ({ services, clientId }) => {
+    invoiceCompletedJobs: async ({ services, clientId }) => {
       const jobIds = (await jobBillingApi.listBillableJobs(services, clientId)).map(({ id }) => id);
       await excludeLinkableEstimates(services, jobIds);
       await jobBillingApi.invoiceJobs(services, jobIds);

@@ -12,6 +12,17 @@ export const removeDuplicates = (items, getKey) => {
   return items.filter((item, index) => keys.indexOf(keys[index]) === index);
 };
 
+/** `[key, items]` for each distinct `getKey(item)`, in the order of their first items. */
+export const groupBy = (items, getKey) => {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return [...groups];
+};
+
 export const splitIntoChunks = (items, chunkSize) =>
   Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
     items.slice(index * chunkSize, (index + 1) * chunkSize),

@@ -12,6 +12,7 @@ import {
   EstimateNotice,
   EstimateSummaryCard,
   getEstimateKindLabel,
+  isDepositRequested,
   PriceChangeRows,
 } from "../../features/estimates/index.js";
 import { HowToPaySection } from "../../features/invoices/index.js";
@@ -58,9 +59,7 @@ const EstimateDetail = ({ estimate }) => {
         )}
         <EstimatePhotosSection estimateId={estimate.id} isReadOnly={Boolean(estimate.signedAt)} />
         <DocumentTextSections document={estimate} />
-        {estimate.depositCents > 0 && ["draft", "sent", "accepted"].includes(estimate.status) && (
-          <HowToPaySection />
-        )}
+        {isDepositRequested(estimate) && <HowToPaySection />}
         {estimate.signatureFile ? (
           <Section title="Signature">
             <SignatureCard record={estimate} />

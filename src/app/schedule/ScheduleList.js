@@ -1,8 +1,9 @@
 import { useMemo, useState } from "react";
 import { EmptyState, PagedList, TextButton } from "../../components/index.js";
-import { DaySection, groupEntries, useAgenda } from "../../features/schedule/index.js";
+import { DaySection, useAgenda } from "../../features/schedule/index.js";
 import { TimeOffSection } from "../../features/timeOff/index.js";
 import { useTurnoverFlags } from "../../features/turnovers/index.js";
+import { groupBy } from "../../helpers/arrays.js";
 import {
   addDays,
   countDaysBetween,
@@ -15,7 +16,7 @@ const PAGE_DAY_COUNT = 30;
 
 /** One section for each day with entries, and one for each time off in place of what it skipped. */
 const listSections = ({ entries, timeOffPeriods }, fromDate) => {
-  const days = groupEntries(
+  const days = groupBy(
     entries.filter((entry) => !entry.timeOffPeriodId),
     ({ startAt }) => getMaxDate(toLocalDate(startAt), fromDate),
   );

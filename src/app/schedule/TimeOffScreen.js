@@ -14,7 +14,7 @@ import {
 } from "../../components/index.js";
 import { formatJobTitle } from "../../features/jobs/index.js";
 import { getEntryTarget } from "../../features/recurrence/index.js";
-import { ClientMessageRow, groupEntries, showMoveJobSheet } from "../../features/schedule/index.js";
+import { ClientMessageRow, showMoveJobSheet } from "../../features/schedule/index.js";
 import {
   countUnnotifiedClients,
   describeTimeOff,
@@ -22,6 +22,7 @@ import {
   timeOffApi,
   useTimeOffPeriod,
 } from "../../features/timeOff/index.js";
+import { groupBy } from "../../helpers/arrays.js";
 import { formatDateRange, formatWeekdayDate } from "../../helpers/dates.js";
 import { joinDetails } from "../../helpers/text.js";
 import { useToday } from "../../services/hooks/useClock.js";
@@ -80,17 +81,15 @@ const TimeOffDetail = ({ period }) => {
               }
             >
               <RowGroup>
-                {groupEntries(entries, (entry) => entry.clientId).map(
-                  ([clientId, clientEntries]) => (
-                    <ClientMessageRow
-                      key={clientId}
-                      entries={clientEntries}
-                      messageType="skipped"
-                      isNotified={clientEntries.every(({ isNotified }) => isNotified)}
-                      onNotified={notifyAction.run}
-                    />
-                  ),
-                )}
+                {groupBy(entries, (entry) => entry.clientId).map(([clientId, clientEntries]) => (
+                  <ClientMessageRow
+                    key={clientId}
+                    entries={clientEntries}
+                    messageType="skipped"
+                    isNotified={clientEntries.every(({ isNotified }) => isNotified)}
+                    onNotified={notifyAction.run}
+                  />
+                ))}
               </RowGroup>
             </Section>
             <Section title="Skipped visits">

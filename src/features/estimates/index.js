@@ -13,7 +13,6 @@ export { default as useEstimate } from "./hooks/useEstimate.js";
 export { default as useFollowUpItems } from "./hooks/useFollowUpItems.js";
 export {
   buildDuplicateValues,
-  buildEstimateJobValues,
   buildNewEstimateValues,
   buildRevisionValues,
 } from "./lib/estimateFormValues.js";
@@ -21,6 +20,7 @@ export {
   computeEstimateTotals,
   describeScope,
   getEstimateKindLabel,
+  isDepositRequested,
   listPriceChangeRows,
   needsReview,
 } from "./lib/estimateRules.js";

@@ -1,4 +1,3 @@
-export { default as expenseApi } from "./api/expenseApi.js";
 export { default as recoverExpenseDraft } from "./api/recoverExpenseDraft.js";
 export { default as ExpenseCard } from "./components/ExpenseCard.js";
 export { default as ExpenseForm } from "./components/ExpenseForm.js";

@@ -1,4 +1,3 @@
-export { default as insightApi } from "./api/insightApi.js";
 export { default as HourlyEarningsSection } from "./components/HourlyEarningsSection.js";
 export { default as JobProfitRow } from "./components/JobProfitRow.js";
 export { default as JobProfitsSection } from "./components/JobProfitsSection.js";

@@ -15,7 +15,6 @@ export { default as useDayAction } from "./hooks/useDayAction.js";
 export { default as useNewBooking } from "./hooks/useNewBooking.js";
 export { default as usePropertyActions } from "./hooks/usePropertyActions.js";
 export { DEFAULT_START_MINUTE, listPrefilledFields } from "./lib/formDefaults.js";
-export { default as groupEntries } from "./lib/groupEntries.js";
 export { filterEntriesByDate } from "./lib/layoutDay.js";
 export { default as summarizeEntries } from "./lib/summarizeEntries.js";
 export { listWeekDates } from "./lib/weeks.js";

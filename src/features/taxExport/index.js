@@ -1,4 +1,3 @@
-export { default as taxExportApi } from "./api/taxExportApi.js";
 export { default as ArchiveContents } from "./components/ArchiveContents.js";
 export { default as ExportChecklist } from "./components/ExportChecklist.js";
 export { default as SalesTaxSection } from "./components/SalesTaxSection.js";

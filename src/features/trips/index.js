@@ -6,7 +6,6 @@ export { default as EditTripForm } from "./components/EditTripForm.js";
 export { default as LiveTrip } from "./components/LiveTrip.js";
 export { default as MileageRateRows } from "./components/MileageRateRows.js";
 export { showMileageRateSheet } from "./components/MileageRateSheet.js";
-export { default as MissingRateBanner } from "./components/MissingRateBanner.js";
 export { default as RecordedTripForm } from "./components/RecordedTripForm.js";
 export { default as TripCard } from "./components/TripCard.js";
 export { default as TripForm } from "./components/TripForm.js";

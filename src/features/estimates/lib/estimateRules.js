@@ -136,3 +136,7 @@ export const listDepositDueRows = ({ depositCents, replacedPaidCents }) =>
     { label: "Already paid", amountCents: replacedPaidCents },
     { label: "Deposit, due now", amountCents: depositCents - replacedPaidCents },
   ].filter(({ amountCents }) => amountCents > 0);
+
+/** Once there is an invoice, that asks for the deposit or already holds it. */
+export const isDepositRequested = ({ depositCents, status, replacedInvoiceNumber }) =>
+  depositCents > 0 && [...OPEN_STATUSES, "accepted"].includes(status) && !replacedInvoiceNumber;

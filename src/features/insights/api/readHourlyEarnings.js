@@ -1,4 +1,5 @@
 import Big from "big.js";
+import { groupBy } from "../../../helpers/arrays.js";
 import { MS_PER_MINUTE } from "../../../helpers/dates.js";
 import { roundCents } from "../../../helpers/money.js";
 import { sumBy } from "../../../helpers/numbers.js";
@@ -21,16 +22,10 @@ const summarizeJobs = (jobs) => {
   return { jobCount: jobs.length, minutes, hourlyCents };
 };
 
-const groupJobs = (jobs, getKey, nameField) => {
-  const jobsByKey = new Map();
-  for (const job of jobs) {
-    const key = getKey(job);
-    jobsByKey.set(key, [...(jobsByKey.get(key) ?? []), job]);
-  }
-  return [...jobsByKey]
+const groupJobs = (jobs, getKey, nameField) =>
+  groupBy(jobs, getKey)
     .map(([key, group]) => ({ key, name: group[0][nameField], ...summarizeJobs(group) }))
     .sort((first, second) => second.hourlyCents - first.hourlyCents);
-};
 
 /**
  * Profit per tracked hour of the latest paid jobs since `fromInstant`, as `{ jobCount, minutes,

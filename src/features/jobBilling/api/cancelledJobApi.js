@@ -13,7 +13,7 @@ export const cancellationSchema = z.object({ feeCents: createAmountSchema({ empt
 const cancelledJobApi = {
   /**
    * Cancels the job, unless it is cancelled, and sets its fee: `input.feeCents`, where 0 is none. On an
-   * invoice, the fee takes the place of the job's base charge, as replaceBilledWork describes.
+   * invoice, the fee replaces the job's base charge, as replaceBilledWork describes.
    */
   chargeFee: (services, jobId, input) =>
     services.database.runTransaction(async (transaction) => {

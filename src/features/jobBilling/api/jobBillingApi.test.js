@@ -60,7 +60,7 @@ describe("one job", () => {
     expect(lines[0].description).toMatch(/^x🧹{99} \(Jan 6, 2027\)$/u);
   });
 
-  test("removing the visit's line from the draft frees the job", async () => {
+  test("removing a job's line from the draft makes it billable again", async () => {
     const invoiceId = await invoiceJob(januaryJobId);
     await invoiceApi.updateInvoice(services, invoiceId, { lines: [buildLine(3000)] });
     expect(await listBillableJobIds()).toContain(januaryJobId);

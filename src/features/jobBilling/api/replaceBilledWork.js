@@ -36,7 +36,7 @@ const reissueInvoice = async (services, transaction, invoice, plans) => {
 };
 
 /**
- * Puts the work `item` of a new signature or fee in the place of the work that it supersedes, if an
+ * Substitutes the work `item` of a new signature or fee for the work that it supersedes, if an
  * invoice bills that: `replacedEstimates`, and the job's base charge when `item` is the new one. An
  * issued invoice is voided and replaced, and its money pays the replacement or becomes credit.
  */

@@ -153,7 +153,7 @@ describe("a signed revision", () => {
     expect(await readIncome(2028)).toMatchObject({ taxCents: -3000, grossReceiptsCents: 3000 });
   });
 
-  test("keeps the invoice's other visits, added lines and tip", async () => {
+  test("keeps the invoice's other jobs, added lines and tip", async () => {
     const jobIds = [await createJob(40_000), await createJob(10_000)];
     const estimateId = await signEstimate(65_000, { jobId: jobIds[0] });
     const [invoiceId] = await jobBillingApi.invoiceJobs(services, jobIds);

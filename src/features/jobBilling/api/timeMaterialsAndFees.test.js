@@ -109,7 +109,7 @@ test("converting the estimate of a completed job bills its materials too", async
   await expectUnbilledCents(0);
 });
 
-test("a fee is invoiced with the client's visits, and blocks restoring its job until that is void", async () => {
+test("a fee is invoiced with the client's jobs, and blocks restoring its job until that is void", async () => {
   const clientId = await createTestClient(services);
   const jobId = await createTestJob(services, { clientId });
   await createCompletedTestJob(services, { clientId, startAt: toTestInstant("08:00") });

@@ -1,16 +1,10 @@
+import { groupBy } from "../../../helpers/arrays.js";
 import { formatMonth } from "../../../helpers/dates.js";
 
 // The selection of jobs to bill together is held as `clearedIds`, the jobs that are left out.
 
 /** Returns `[[monthLabel, jobs]]` in the order of `jobs`. */
-export const groupJobsByMonth = (jobs) => {
-  const jobsByMonth = new Map();
-  for (const job of jobs) {
-    const monthLabel = formatMonth(job.startAt);
-    jobsByMonth.set(monthLabel, [...(jobsByMonth.get(monthLabel) ?? []), job]);
-  }
-  return [...jobsByMonth];
-};
+export const groupJobsByMonth = (jobs) => groupBy(jobs, ({ startAt }) => formatMonth(startAt));
 
 // A group is cleared when all of it is selected, and selected otherwise.
 export const toggleJobIds = (clearedIds, jobIds) =>

@@ -1,3 +1,4 @@
+import { groupBy } from "../../../helpers/arrays.js";
 import { addDays, getDayBounds, MS_PER_DAY, toInstant } from "../../../helpers/dates.js";
 import { toSingleLine } from "../../../helpers/text.js";
 import { JOB_ADDRESS_SQL } from "../../jobs/api/jobLocation.js";
@@ -73,7 +74,6 @@ export const getStartBounds = ([fromDate, toDate]) => [
 
 /** Resolves to `[{ date, jobs, trips }]` of the days of JOBS_SQL, newest first. */
 const readIncompleteDays = async (executor, dateRange, commutePolicy) => {
-  const daysByDate = {};
   const jobs = await executor.getAll(JOBS_SQL, [
     JSON.stringify(INDIRECT_PURPOSES),
     ...getStartBounds(dateRange),
@@ -81,13 +81,14 @@ const readIncompleteDays = async (executor, dateRange, commutePolicy) => {
     commutePolicy,
     RETURN_PURPOSE,
   ]);
-  for (const job of jobs)
-    (daysByDate[job.date] ??= { date: job.date, jobs: [], trips: [] }).jobs.push(job);
-  const days = Object.values(daysByDate);
-  if (days.length === 0) return days;
-  const trips = await executor.getAll(TRIPS_SQL, [JSON.stringify(days.map(({ date }) => date))]);
-  for (const trip of trips) daysByDate[trip.date].trips.push(trip);
-  return days;
+  const days = groupBy(jobs, ({ date }) => date);
+  const trips = await executor.getAll(TRIPS_SQL, [JSON.stringify(days.map(([date]) => date))]);
+  const tripsByDate = new Map(groupBy(trips, ({ date }) => date));
+  return days.map(([date, dayJobs]) => ({
+    date,
+    jobs: dayJobs,
+    trips: tripsByDate.get(date) ?? [],
+  }));
 };
 
 const readHasOpenJobs = (executor, date) =>

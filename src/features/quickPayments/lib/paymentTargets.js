@@ -8,7 +8,7 @@ import {
 
 // A target is what a payment can be for: `{ key, dueCents, invoices, items }`. It pays the open
 // `invoices`, and new ones for the work `items`. The target "sale" instead makes one invoice for
-// exactly the amount, in the place of its `items`, and "advance" keeps the amount as credit.
+// exactly the amount, which replaces its `items`, and "advance" keeps the amount as credit.
 
 const createTarget = (key, invoices, items = []) => ({
   key,

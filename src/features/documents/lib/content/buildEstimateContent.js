@@ -4,6 +4,7 @@ import {
   computeEstimateTotals,
   getEstimateKindLabel,
   getTotalLabel,
+  isDepositRequested,
   isEstimateSigned,
   listPriceChangeRows,
 } from "../../../estimates/lib/estimateRules.js";
@@ -127,11 +128,6 @@ const buildAcceptanceSection = (estimate) =>
 const buildEstimateContent = (estimate, profile, photos) => {
   const { number, parties, status, validUntilDate, depositCents } = estimate;
   const title = estimate.isChangeOrder ? "Change order" : "Estimate";
-  // Once there is an invoice, it asks for the deposit or already holds it.
-  const isDepositDue =
-    depositCents > 0 &&
-    ["draft", "sent", "accepted"].includes(status) &&
-    !estimate.replacedInvoiceNumber;
 
   return {
     name: joinDetails(title, number, parties.client.name),
@@ -160,7 +156,10 @@ const buildEstimateContent = (estimate, profile, photos) => {
     sections: [
       ...buildLineSections(estimate),
       hasOpenOptions(estimate) ? buildOptionTotalsSection(estimate) : buildTotalsSection(estimate),
-      isDepositDue && { ...buildHowToPaySection(profile), heading: "How to pay the deposit" },
+      isDepositRequested(estimate) && {
+        ...buildHowToPaySection(profile),
+        heading: "How to pay the deposit",
+      },
       {
         type: "gallery",
         heading: "Photos",

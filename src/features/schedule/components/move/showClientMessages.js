@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { Button, openOverlay, Sheet } from "../../../../components/index.js";
-import groupEntries from "../../lib/groupEntries.js";
+import { groupBy } from "../../../../helpers/arrays.js";
 import ClientMessageRow from "./ClientMessageRow.js";
 
 const ClientMessagesSheet = ({ title, entries, messageType, onClose }) => {
@@ -16,7 +16,7 @@ const ClientMessagesSheet = ({ title, entries, messageType, onClose }) => {
       onClose={onClose}
     >
       <View>
-        {groupEntries(entries, (entry) => entry.clientId).map(([clientId, clientEntries]) => (
+        {groupBy(entries, (entry) => entry.clientId).map(([clientId, clientEntries]) => (
           <ClientMessageRow
             key={clientId}
             entries={clientEntries}
