@@ -19,6 +19,8 @@ const tablesSql = `
     skipReason TEXT CHECK (skipReason IS NULL OR NOT isDone),
     -- Added or edited on the job itself, so a change of template keeps it.
     isCustom INTEGER NOT NULL DEFAULT 0,
+    -- The template's text of an edited item, so that the template does not add the item again.
+    templateText TEXT,
     sortIndex INTEGER NOT NULL
   ) STRICT;
 `;

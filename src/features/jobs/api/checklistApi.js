@@ -65,6 +65,10 @@ const checklistApi = {
   updateItem: ({ database }, id, input) =>
     database.runTransaction(async (transaction) => {
       const job = await requireItemJob(transaction, id);
+      await transaction.run(
+        "UPDATE checklistItems SET templateText = text WHERE id = ? AND NOT isCustom",
+        [id],
+      );
       await transaction.updateRow("checklistItems", id, parseCustomItem(input));
       await reopenJobIfGated(transaction, job.id);
     }),

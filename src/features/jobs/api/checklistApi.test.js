@@ -162,3 +162,20 @@ test("a repeat of a job has its edited template and its own items", async () => 
     { text: "Feed the cat", isCustom: true },
   ]);
 });
+
+test("a renamed item replaces its template item in a repeat of the job", async () => {
+  await setIsPro(services, true);
+  const template = { name: "Home", items: [{ text: "Mop" }] };
+  const templateId = await templateApi.createTemplate(services, template);
+  const jobId = await createTestJob(services, { templateId });
+  const [{ id }] = (await getJob(jobId)).checklistItems;
+  for (const text of ["Mop twice", "Steam mop"])
+    await checklistApi.updateItem(services, id, { text });
+  template.items.push({ text: "Dust" });
+  await templateApi.updateTemplate(services, templateId, template);
+
+  expect(await readRebookedItems(services.database, await getJob(jobId))).toMatchObject([
+    { text: "Dust" },
+    { text: "Steam mop" },
+  ]);
+});

@@ -7,8 +7,8 @@ import { listMissingItems } from "../lib/completionGate.js";
 
 export const readChecklistItems = (executor, jobId) =>
   executor.getAll(
-    `SELECT id, text, heading, isRequired, isDone, skipReason, isCustom, sortIndex FROM checklistItems
-     WHERE jobId = ? ORDER BY sortIndex`,
+    `SELECT id, text, heading, isRequired, isDone, skipReason, isCustom, templateText, sortIndex
+     FROM checklistItems WHERE jobId = ? ORDER BY sortIndex`,
     [jobId],
   );
 

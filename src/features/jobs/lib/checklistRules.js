@@ -11,11 +11,18 @@ export const describeSkip = ({ skipReason }) => skipReason && `Couldn't do: ${sk
 export const isOpenItem = ({ isDone, skipReason }) => !isDone && !skipReason;
 
 /** A job's item without its progress, for another job or a recurrence. */
-export const toReusableItem = ({ text, heading = null, isRequired = false, isCustom = false }) => ({
+export const toReusableItem = ({
+  text,
+  heading = null,
+  isRequired = false,
+  isCustom = false,
+  templateText,
+}) => ({
   text,
   heading,
   isRequired,
   isCustom,
+  templateText,
 });
 
 /** The `items` that `existingItems` lacks. An existing item without a heading matches by text. */
@@ -23,7 +30,8 @@ const listAbsentItems = (items, existingItems) =>
   items.filter(
     (item) =>
       !existingItems.some(
-        ({ text, heading }) => text === item.text && (!heading || heading === item.heading),
+        ({ text, templateText, heading }) =>
+          [text, templateText].includes(item.text) && (!heading || heading === item.heading),
       ),
   );
 
