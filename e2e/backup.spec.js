@@ -125,3 +125,16 @@ test("Today asks for a backup after 7 days of unsaved changes", async ({ app }) 
   await app.tap("Yes, it's saved");
   await expect(app.getText("Time for a backup")).toBeHidden();
 });
+
+test("on iOS, a backup can ignore the reported free space", async ({ app, page }) => {
+  await app.launch();
+  await app.callService("deviceState.updateState", { platform: "ios" });
+  await app.reload();
+  await openBackupScreen(app);
+  await page.evaluate(() => {
+    window.doneslip.deviceServices.fileStore.getFreeBytes = async () => 1e6;
+  });
+  await app.tap("Back up now");
+  const { name } = await app.captureSharedFile(() => app.tap("Try anyway"));
+  expect(name).toBe("Doneslip backup 2027-01-07.zip");
+});

@@ -1,4 +1,5 @@
 import { createIssuedAppInvoice } from "../dev/testing/invoiceFixtures.js";
+import { createAppJob } from "../dev/testing/jobFixtures.js";
 import { expect, test } from "./support/test.js";
 
 const enableLock = async (app) => {
@@ -63,6 +64,23 @@ test("a backup that finishes under the lock is shared only after the unlock", as
 
   expect(await app.callService("shareSheet.listSharedFiles")).toEqual([]);
   await app.captureSharedFile(() => unlockApp(app));
+});
+
+test("the viewfinder is unmounted under the lock, and returns after the unlock", async ({
+  app,
+  page,
+}) => {
+  await enableLock(app);
+  await app.navigate("JobDetail", { jobId: await createAppJob(app) });
+  await app.tap("Take Befores");
+  // Unlike a role, this selector also finds a covered element.
+  const viewfinder = page.locator("[aria-label^=Viewfinder]");
+  await expect(viewfinder).toBeVisible();
+  await simulateBackground(app, 61);
+  await expect(app.getButton("Unlock")).toBeVisible();
+  await expect(viewfinder).toHaveCount(0);
+  await unlockApp(app);
+  await expect(viewfinder).toBeVisible();
 });
 
 test("a launch from a notification renders nothing until it is unlocked", async ({ app, page }) => {

@@ -13,6 +13,8 @@ const openTaxExport = async (app) => {
 
 const captureArchive = async (app, buttonName) => {
   const { bytes, ...file } = await app.captureSharedFile(() => app.tap(buttonName));
+  await app.tap("Yes, it's saved");
+  await expect.poll(() => app.callService("fileStore.getFileSize", file.uri)).toBeNull();
   const archive = await readTaxArchive(bytes);
   return { ...file, ...archive, summaryText: (await readPdf(archive.files["summary.pdf"])).text };
 };

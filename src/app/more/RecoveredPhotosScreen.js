@@ -23,11 +23,10 @@ import {
 import {
   recoveredPhotoApi,
   runLargeTask,
-  shareArchive,
   useRecoveredPhotos,
 } from "../../features/backup/index.js";
 import { JobPickerSheet } from "../../features/jobs/index.js";
-import { MediaImage } from "../../features/media/index.js";
+import { MediaImage, shareArchive } from "../../features/media/index.js";
 import { formatCount } from "../../helpers/text.js";
 
 const TITLE = "Recovered photos";

@@ -1,5 +1,5 @@
 export { default as recoveredPhotoApi } from "./api/recoveredPhotoApi.js";
-export { runLargeTask, shareArchive } from "./components/archiveDialogs.js";
+export { runLargeTask } from "./components/archiveDialogs.js";
 export { backUpNow } from "./components/backupFlow.js";
 export { default as BackupMethodsSection } from "./components/BackupMethodsSection.js";
 export { RecoveryGate } from "./components/RecoveryGate.js";

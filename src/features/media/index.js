@@ -1,3 +1,4 @@
+export { default as shareArchive } from "./components/shareArchive.js";
 export { importImage, RECEIPT_ENCODING } from "./api/importImage.js";
 export {
   createTemporaryUri,

@@ -116,12 +116,14 @@ test.each([
   expect(await readRestoredData(1)).toEqual(firstData);
 });
 
-test("a damaged volume is named, and rejects the restore", async () => {
+test("a damaged volume is named, and rejects the restore until it is moved away", async () => {
   const [volume] = (await listBackups()).volumes;
   await editFile(volume, (bytes) => bytes.map((byte, index) => (index === 150 ? ~byte : byte)));
   await expect(readRestoredData()).rejects.toMatchObject({
-    userMessage: expect.stringContaining(volume.name),
+    userMessage: expect.stringContaining(`“${volume.name}” is damaged. Move it out of the folder`),
   });
+  await services.fileStore.deleteFile(volume.uri);
+  expect(await readRestoredData()).toEqual({ ...firstData, media: {} });
 });
 
 test("another business leaves the directory untouched, and does not adopt it", async () => {

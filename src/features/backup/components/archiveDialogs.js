@@ -1,4 +1,4 @@
-import { confirmAction, runWithProgress, showDialog } from "../../../components/index.js";
+import { runWithProgress, showDialog } from "../../../components/index.js";
 import { createAbortError } from "../../../helpers/errors.js";
 import { isLowSpaceError } from "../../../helpers/requireFreeSpace.js";
 import { formatCount } from "../../../helpers/text.js";
@@ -42,18 +42,6 @@ export const showMissingFiles = async ({ missingFileCount, missingFileLabels }, 
     message: `${lines.map((line) => `• ${line}`).join("\n")}\n\n${conclusion}`,
     cancelLabel: "Continue",
   });
-};
-
-/** Shares a ZIP and asks `question`. Resolves to whether it was saved, and deletes it if so. */
-export const shareArchive = async ({ shareSheet, fileStore }, uri, title, question) => {
-  await shareSheet.shareFile(uri, { mimeType: "application/zip", title });
-  const isSaved = await confirmAction({
-    confirmLabel: "Yes, it's saved",
-    cancelLabel: "Not yet",
-    ...question,
-  });
-  if (isSaved) await fileStore.deleteFile(uri);
-  return isSaved;
 };
 
 /** Shows an expected failure in a dialog: its message holds steps, which a toast hides too soon. */

@@ -1,12 +1,8 @@
 import { showDialog, showToast } from "../../../components/index.js";
+import { shareArchive } from "../../media/index.js";
 import backupApi from "../api/backupApi.js";
 import backupDirectoryApi from "../api/backupDirectoryApi.js";
-import {
-  runLargeTask,
-  shareArchive,
-  showFailureDialog,
-  showMissingFiles,
-} from "./archiveDialogs.js";
+import { runLargeTask, showFailureDialog, showMissingFiles } from "./archiveDialogs.js";
 
 const RECORDS_ONLY_ALTERNATIVE = {
   label: "Back up records only",

@@ -1,8 +1,9 @@
 import { confirmAction, showToast, useAction } from "../../../components/index.js";
 import { formatMonth } from "../../../helpers/dates.js";
 import { formatCount } from "../../../helpers/text.js";
+import { shareArchive } from "../../media/index.js";
 import storageApi from "../api/storageApi.js";
-import { runLargeTask, shareArchive, showMissingFiles } from "../components/archiveDialogs.js";
+import { runLargeTask, showMissingFiles } from "../components/archiveDialogs.js";
 
 /** `run(month)` saves a month of storageApi.getUsage as a ZIP, and then removes its photos. */
 const useRemovePhotosAction = () =>

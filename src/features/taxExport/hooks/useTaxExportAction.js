@@ -1,5 +1,6 @@
 import { runWithProgress, showDialog, useAction } from "../../../components/index.js";
 import { formatCount } from "../../../helpers/text.js";
+import { shareArchive } from "../../media/index.js";
 import { showMileageRateSheet } from "../../trips/index.js";
 import taxExportApi from "../api/taxExportApi.js";
 
@@ -32,9 +33,9 @@ const useTaxExportAction = () =>
         cancelLabel: "Continue",
       });
     }
-    await services.shareSheet.shareFile(uri, {
-      mimeType: "application/zip",
-      title: `Tax export ${summary.year}`,
+    await shareArchive(services, uri, `Tax export ${summary.year}`, {
+      title: "Did you save or send the export?",
+      message: "Doneslip then deletes its own copy. You can export again at any time.",
     });
   });
 
