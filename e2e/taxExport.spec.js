@@ -120,6 +120,7 @@ test("a year with no mileage rate warns before the export, and takes the rate th
   await app.page.getByRole("dialog").getByRole("button", { name: "Enter rate" }).click();
   await app.fill("Rate per mile", "0.70");
   await app.tap("Save rate");
+  await app.tap("Change 2027");
   await expect(app.getText("No rate for 2027 yet")).toBeHidden();
 
   const rated = await captureArchive(app, "Export 2027");
