@@ -2,7 +2,7 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
-// A module is evaluated when it is first used, which keeps large libraries out of the launch.
+// A library's named imports are evaluated when first used. For src/, see babel.config.cjs.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

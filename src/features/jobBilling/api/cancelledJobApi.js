@@ -1,14 +1,12 @@
-import { z } from "zod";
 import { toInstant, toLocalDate } from "../../../helpers/dates.js";
-import { createAmountSchema, parseInput } from "../../../helpers/validation.js";
+import { parseInput } from "../../../helpers/validation.js";
 import { buildLiveInvoiceIdSql } from "../../invoices/api/invoiceJobRows.js";
 import { voidInvoiceRow } from "../../invoices/api/invoiceRows.js";
 import { applyJobTransition, writeCancellationFee } from "../../jobs/api/jobStatusRows.js";
 import { listBillableWork } from "../lib/billableWork.js";
+import { cancellationSchema } from "../lib/billingSchemas.js";
 import { requireBillableJobs } from "./billableWorkRows.js";
 import replaceBilledWork from "./replaceBilledWork.js";
-
-export const cancellationSchema = z.object({ feeCents: createAmountSchema({ emptyValue: 0 }) });
 
 const cancelledJobApi = {
   /**

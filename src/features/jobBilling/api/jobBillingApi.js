@@ -1,22 +1,15 @@
-import { z } from "zod";
 import { AppError } from "../../../helpers/errors.js";
 import { MAX_DOCUMENT_LINE_COUNT } from "../../../helpers/limits.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { deleteDraftRow } from "../../invoices/api/invoiceRows.js";
-import { MAX_LINE_COUNT_MESSAGE } from "../../pricing/lib/pricingSchema.js";
 import { isUnpricedWork, listUnbilledWork } from "../lib/billableWork.js";
+import { jobIdsSchema } from "../lib/billingSchemas.js";
 import { insertWorkInvoices, readJobBilling, requireBillableJobs } from "./billableWorkRows.js";
 import {
   countUnbilledJobsByClient,
   readUnbilledJobPage,
   readUnbilledSummary,
 } from "./unbilledJobQueries.js";
-
-const jobIdsSchema = z
-  .array(z.string())
-  .min(1, "Pick at least one visit.")
-  .max(MAX_DOCUMENT_LINE_COUNT, MAX_LINE_COUNT_MESSAGE)
-  .transform((jobIds) => [...new Set(jobIds)]);
 
 const requireUnbilledWork = (job, options) => {
   const { id, status, title, invoiceId } = job;

@@ -1,7 +1,8 @@
 import { Banner, FormSheet, openOverlay, useValidatedForm } from "../../../components/index.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { OptionalAmountField } from "../../pricing/index.js";
-import cancelledJobApi, { cancellationSchema } from "../api/cancelledJobApi.js";
+import cancelledJobApi from "../api/cancelledJobApi.js";
+import { cancellationSchema } from "../lib/billingSchemas.js";
 
 const INVOICED_NOTICE =
   "This job is on an invoice, where the fee takes its place. An issued invoice is voided and replaced. What was paid goes toward the fee, and the rest becomes credit.";
