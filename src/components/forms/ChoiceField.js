@@ -6,41 +6,55 @@ import AppText from "../primitives/AppText.js";
 import Touchable from "../primitives/Touchable.js";
 import Field from "./Field.js";
 
-/** A grid of a few `options`, `[{ value, label }]`, all visible at once. */
-const ChoiceField = ({ control, name, label, hint, options, columnCount = 3, onSelect }) => {
+// Memoized, because a field also renders twice during each submission.
+const ChoiceGrid = memo(function ChoiceGrid({
+  label,
+  options,
+  columnCount = 3,
+  value,
+  onChange,
+  onSelect,
+}) {
   const styles = useStyles();
-  const { field, fieldState } = useController({ control, name });
   // Just too wide for one more column; flexGrow distributes the remainder.
   const flexBasis = `${100 / (columnCount + 1) + 1}%`;
 
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <View role="radiogroup" aria-label={label} style={styles.grid}>
-        {options.map((option) => {
-          const isSelected = option.value === field.value;
-          return (
-            <Touchable
-              key={String(option.value)}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => {
-                field.onChange(option.value);
-                onSelect?.(option.value);
-              }}
-              style={[styles.choice, { flexBasis }, isSelected && styles.selectedChoice]}
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => {
+              onChange(option.value);
+              onSelect?.(option.value);
+            }}
+            style={[styles.choice, { flexBasis }, isSelected && styles.selectedChoice]}
+          >
+            <AppText
+              variant="bodyStrong"
+              color={isSelected ? "primaryText" : "text"}
+              isCentered
+              maxFontSizeMultiplier={1.4}
             >
-              <AppText
-                variant="bodyStrong"
-                color={isSelected ? "primaryText" : "text"}
-                isCentered
-                maxFontSizeMultiplier={1.4}
-              >
-                {option.label}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </View>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+});
+
+/** A grid of a few `options`, `[{ value, label }]`, all visible at once. */
+const ChoiceField = ({ control, name, label, hint, ...gridProps }) => {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
+      <ChoiceGrid label={label} {...gridProps} value={field.value} onChange={field.onChange} />
     </Field>
   );
 };

@@ -30,15 +30,18 @@ const useValidatedForm = ({ schema, defaultValues, onSubmit }) => {
   // An invalid picker cannot take focus, and may be scrolled out of view.
   const announceErrors = () => showToast("Not saved yet. Check the fields marked in red.", "error");
 
-  const { run, isPending } = useAction(async (services) => {
+  const submitAction = useAction(async (services) => {
     await waitForFieldTask(form.control);
     await form.handleSubmit((values) => submitValues(services, values), announceErrors)();
   });
 
   return {
     ...form,
-    submit: run,
-    isPending,
+    submit: submitAction.run,
+    // A getter, so that a form that never reads it does not render when it is submitted.
+    get isPending() {
+      return submitAction.isPending;
+    },
     isDirty: form.formState.isDirty,
     /** Current inside `onSubmit`, before the render that updates `isPending`. */
     getIsSubmitting: () => isSubmittingRef.current,

@@ -1,16 +1,16 @@
 import { StyleSheet, Text } from "react-native";
-import { TEXT_STYLES, useTheme } from "../../assets/theme/index.js";
+import { createThemedStyles, TEXT_STYLES } from "../../assets/theme/index.js";
 
 /** `variant` is a key of TEXT_STYLES and `color` a key of the theme's colors. */
 const AppText = ({ variant = "body", color = "text", isTabular, isCentered, style, ...props }) => {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={2}
       style={[
         styles.text,
         styles[variant],
-        { color: colors[color] },
+        colorStyles[color],
         isTabular && styles.tabular,
         isCentered && styles.centered,
         style,
@@ -21,6 +21,10 @@ const AppText = ({ variant = "body", color = "text", isTabular, isCentered, styl
 };
 
 export default AppText;
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,

@@ -1,6 +1,5 @@
-import { useState } from "react";
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
+import Animated, { cubicBezier } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, RADII } from "../../assets/theme/index.js";
 import { useInvoiceSummary } from "../../features/invoices/index.js";
@@ -8,29 +7,27 @@ import { ActiveTripBar } from "../../features/trips/index.js";
 import ROUTES from "../../routes/routeNames.js";
 import TabButton from "./TabButton.js";
 
-const PILL_SPRING = { duration: 280, dampingRatio: 0.8 };
+const PILL_TRANSITION = {
+  transitionProperty: "transform",
+  transitionDuration: 280,
+  transitionTimingFunction: cubicBezier(0.3, 1.15, 0.5, 1),
+};
 
 const TabBar = ({ state, navigation }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const overdueCount = useInvoiceSummary().data?.overdueCount;
-  const [listWidth, setListWidth] = useState(0);
-  const tabWidth = listWidth / state.routes.length;
-  const pillOffset = state.index * tabWidth;
-  const pillAnimation = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(pillOffset, PILL_SPRING) }],
-  }));
+  const pillFrame = {
+    width: `${100 / state.routes.length}%`,
+    transform: [{ translateX: `${100 * state.index}%` }],
+  };
 
   return (
     <>
       <ActiveTripBar />
       <View style={[styles.bar, { paddingBottom: insets.bottom + 6 }]}>
-        <View
-          role="tablist"
-          onLayout={({ nativeEvent }) => setListWidth((width) => nativeEvent.layout.width || width)}
-          style={styles.list}
-        >
-          <Animated.View style={[styles.pill, { width: tabWidth }, pillAnimation]} />
+        <View role="tablist" style={styles.list}>
+          <Animated.View style={[styles.pill, pillFrame, PILL_TRANSITION]} />
           {state.routes.map(({ key, name }, index) => (
             <TabButton
               key={key}

@@ -1,5 +1,5 @@
 import { PixelRatio, StyleSheet, View } from "react-native";
-import { useTheme } from "../../../../assets/theme/index.js";
+import { createThemedStyles, useTheme } from "../../../../assets/theme/index.js";
 import { AppText, Icon, Row, Touchable } from "../../../../components/index.js";
 import { formatShortDate } from "../../../../helpers/dates.js";
 import { getInitials, joinDetails } from "../../../../helpers/text.js";
@@ -14,24 +14,25 @@ const VERTICAL_PADDING = 4;
 const BLOCK_GAP = 2;
 
 const BlockText = ({ entry: { status }, style, ...props }) => {
-  const color = useTheme().tones[ENTRY_STATUS_CONFIG[status].tone].text;
+  const toneStyle = useToneStyles()[ENTRY_STATUS_CONFIG[status].tone];
   return (
     <AppText
       variant="caption"
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[{ color }, status === "cancelled" && styles.cancelled, style]}
+      style={[toneStyle, status === "cancelled" && styles.cancelled, style]}
       {...props}
     />
   );
 };
 
-const BlockIcons = ({ entry: { status, recurrenceId } }) =>
-  [STATUS_ICONS[status], recurrenceId && "repeat"]
-    .filter(Boolean)
-    .map((name) => (
-      <Icon key={name} name={name} size={13} tone={ENTRY_STATUS_CONFIG[status].tone} />
-    ));
+const listIconNames = ({ status, recurrenceId }) =>
+  [STATUS_ICONS[status], recurrenceId && "repeat"].filter(Boolean);
+
+const BlockIcons = ({ entry }) =>
+  listIconNames(entry).map((name) => (
+    <Icon key={name} name={name} size={13} tone={ENTRY_STATUS_CONFIG[entry.status].tone} />
+  ));
 
 // A week column fits about six letters, so each word is shortened on its own line, not broken.
 const listNameLines = (name, isFullWidth) =>
@@ -51,9 +52,11 @@ const CompactContent = ({ entry, lineCount, isFullWidth }) => (
           {text}
         </BlockText>
       ))}
-    <Row gap={2} style={styles.icons}>
-      <BlockIcons entry={entry} />
-    </Row>
+    {listIconNames(entry).length > 0 && (
+      <View style={styles.icons}>
+        <BlockIcons entry={entry} />
+      </View>
+    )}
   </>
 );
 
@@ -130,6 +133,10 @@ const EntryBlock = ({ block, isCompact, onPress }) => {
 
 export default EntryBlock;
 
+const useToneStyles = createThemedStyles(({ tones }) =>
+  Object.fromEntries(Object.entries(tones).map(([name, { text }]) => [name, { color: text }])),
+);
+
 const styles = StyleSheet.create({
   frame: { position: "absolute", paddingRight: BLOCK_GAP },
   block: {
@@ -142,7 +149,7 @@ const styles = StyleSheet.create({
   compactBlock: { paddingLeft: 3, paddingRight: 0 },
   pending: { borderWidth: 1, borderStyle: "dashed" },
   cancelled: { textDecorationLine: "line-through" },
-  icons: { flexWrap: "wrap", marginTop: 1 },
+  icons: { flexDirection: "row", flexWrap: "wrap", gap: 2, marginTop: 1 },
   title: { flex: 1 },
   status: { textDecorationLine: "none" },
 });

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { Fragment, memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { createThemedStyles } from "../../../../assets/theme/index.js";
 import { AppText } from "../../../../components/index.js";
@@ -10,7 +10,8 @@ const HourLines = () => {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {HOURS.map((hour) => (
-        <View key={hour} style={styles.row}>
+        <Fragment key={hour}>
+          <View style={styles.line} />
           <AppText
             variant="caption"
             color="textMuted"
@@ -19,8 +20,7 @@ const HourLines = () => {
           >
             {formatHour(hour)}
           </AppText>
-          <View style={styles.line} />
-        </View>
+        </Fragment>
       ))}
     </View>
   );
@@ -29,7 +29,17 @@ const HourLines = () => {
 export default memo(HourLines);
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { height: HOUR_HEIGHT, flexDirection: "row", alignItems: "flex-start" },
-  label: { width: HOUR_LABEL_WIDTH, marginTop: -8, paddingRight: 6, textAlign: "right" },
-  line: { flex: 1, height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
+  line: {
+    height: StyleSheet.hairlineWidth,
+    marginBottom: -StyleSheet.hairlineWidth,
+    marginLeft: HOUR_LABEL_WIDTH,
+    backgroundColor: colors.border,
+  },
+  label: {
+    top: -8,
+    width: HOUR_LABEL_WIDTH,
+    height: HOUR_HEIGHT,
+    paddingRight: 6,
+    textAlign: "right",
+  },
 }));

@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { memo } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "../../../../assets/theme/index.js";
 import { AppText, Touchable } from "../../../../components/index.js";
@@ -6,7 +7,7 @@ import { formatLongWeekdayDate } from "../../../../helpers/dates.js";
 import { HOUR_LABEL_WIDTH } from "../../constants.js";
 import { filterEntriesByDate } from "../../lib/layoutDay.js";
 
-const DayButton = ({ date, isToday, isHighlighted, hasDot, onPress }) => {
+const DayButton = memo(function DayButton({ date, isToday, isHighlighted, hasDot, onPress }) {
   const styles = useStyles();
   const day = dayjs(date);
   const numberColor = isToday ? "primaryText" : "text";
@@ -31,7 +32,7 @@ const DayButton = ({ date, isToday, isHighlighted, hasDot, onPress }) => {
       <View style={[styles.dot, !hasDot && styles.hidden]} />
     </Touchable>
   );
-};
+});
 
 /** The column headings of the week view, or with `selectedDate` the day picker of the day view. */
 const WeekStrip = ({ dates, today, selectedDate, entries, onSelect }) => {
