@@ -1,4 +1,4 @@
-import { Mutex } from "async-mutex";
+import { Semaphore } from "async-mutex";
 import createEmitter from "../helpers/createEmitter.js";
 import createStore from "../helpers/createStore.js";
 import createExecutor from "./createExecutor.js";
@@ -24,13 +24,16 @@ const FOREIGN_KEY_SUSPENSION = {
   afterSql: "PRAGMA foreign_keys = ON;",
 };
 
+const MAX_CONCURRENT_READ_COUNT = 16;
+
 /**
- * Serializes all access to one connection. Reads wait in the same queue as transactions, so they
- * never see uncommitted rows. Inside `runTransaction`, use only its `transaction` argument: a call
- * on the database itself would deadlock.
+ * Orders all access to one connection. Consecutive reads overlap, but wait in the same queue as
+ * transactions, so they never see uncommitted rows. Inside `runTransaction`, use only its
+ * `transaction` argument: a call on the database itself would deadlock.
  */
 const createDatabase = (initialConnection) => {
-  const queue = new Mutex();
+  const queue = new Semaphore(MAX_CONCURRENT_READ_COUNT);
+  const runWithWriteLock = (callback) => queue.runExclusive(callback, MAX_CONCURRENT_READ_COUNT);
   const commitEmitter = createEmitter();
   const corruptionStore = createStore({ isCorrupt: false });
   let activeConnection = initialConnection;
@@ -62,7 +65,7 @@ const createDatabase = (initialConnection) => {
 
   const runTransaction = async (callback, { isSilent = false, ...pragmas } = {}) => {
     const changedTables = new Set();
-    const result = await queue.runExclusive(() =>
+    const result = await runWithWriteLock(() =>
       executeTransaction(callback, (table) => changedTables.add(table), pragmas),
     );
     if (changedTables.size > 0 && !isSilent) commitEmitter.emit(changedTables);
@@ -103,7 +106,7 @@ const createDatabase = (initialConnection) => {
      */
     replaceConnection: async (nextConnection, beforeSwitch) => {
       const tables = await listTables(createExecutor(nextConnection));
-      await queue.runExclusive(async () => {
+      await runWithWriteLock(async () => {
         await beforeSwitch(reader);
         // A corrupt database can fail to close.
         await activeConnection.close().catch(() => {});
@@ -112,7 +115,7 @@ const createDatabase = (initialConnection) => {
       });
       commitEmitter.emit(new Set(tables));
     },
-    close: () => queue.runExclusive(() => activeConnection.close()),
+    close: () => runWithWriteLock(() => activeConnection.close()),
   };
 };
 

@@ -54,6 +54,14 @@ describe.each([
     );
   });
 
+  test("overlapping calls of one statement each return their own rows", async () => {
+    await connection.run("INSERT INTO items (id) VALUES (1), (2), (3)", []);
+    const listIds = async (minId) =>
+      (await connection.getAll("SELECT id FROM items WHERE id >= ?", [minId])).map(({ id }) => id);
+    await listIds(1);
+    expect(await Promise.all([1, 2, 3].map(listIds))).toEqual([[1, 2, 3], [2, 3], [3]]);
+  });
+
   test("binds only the bytes that a subarray covers", async () => {
     const bytes = Uint8Array.of(1, 2, 3, 4).subarray(1, 3);
     const [{ value }] = await connection.getAll("SELECT ? AS id, ? AS value", [1, bytes]);

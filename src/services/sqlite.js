@@ -6,21 +6,21 @@ const FILE_SUFFIXES = ["", "-wal", "-shm", "-journal"];
 
 /**
  * Reuses prepared statements, which saves two of a query's five native calls. A statement has one
- * cursor, so calls must not overlap: createDatabase's queue ensures that.
+ * cursor, so it leaves the map while it runs, and an overlapping call prepares its own.
  */
 const createCachedReader = (connection) => {
-  const statementsBySql = new Map();
+  const idleStatements = new Map();
   return async (sql, params) => {
-    if (!statementsBySql.has(sql)) {
-      if (statementsBySql.size === MAX_CACHED_STATEMENT_COUNT)
-        return connection.getAllAsync(sql, params);
-      statementsBySql.set(sql, await connection.prepareAsync(sql));
-    }
-    const statement = statementsBySql.get(sql);
+    const idleStatement = idleStatements.get(sql);
+    idleStatements.delete(sql);
+    const statement = idleStatement ?? (await connection.prepareAsync(sql));
     try {
-      return await (await statement.executeAsync(params)).getAllAsync();
+      const rows = await (await statement.executeAsync(params)).getAllAsync();
+      if (idleStatements.has(sql) || idleStatements.size === MAX_CACHED_STATEMENT_COUNT)
+        await statement.finalizeAsync();
+      else idleStatements.set(sql, statement);
+      return rows;
     } catch (error) {
-      statementsBySql.delete(sql);
       // Finalizing reports the statement's error a second time.
       await statement.finalizeAsync().catch(() => {});
       throw error;

@@ -32,6 +32,7 @@ import ROUTES from "../../routes/routeNames.js";
 import JobCostsSection from "./JobCostsSection.js";
 import JobDocumentsSection from "./JobDocumentsSection.js";
 import JobFooter from "./JobFooter.js";
+import useAreSectionsPending from "./useAreSectionsPending.js";
 import useJobMenu from "./useJobMenu.js";
 
 const isOpenJob = ({ status }) => status === "scheduled" || status === "in_progress";
@@ -125,10 +126,12 @@ const JobDetail = ({ storedJob, onComplete }) => {
 const JobDetailScreen = ({ route }) => {
   const { jobId } = route.params;
   const { completeJob, closeoutSheet } = useJobCompletion(jobId);
+  const query = useJob(jobId);
+  const areSectionsPending = useAreSectionsPending(jobId);
   // The key opens each of the two layouts at its top.
   return (
     <>
-      <QueryBoundary query={useJob(jobId)} screenTitle="Job">
+      <QueryBoundary query={query} isPending={areSectionsPending} screenTitle="Job">
         {(job) => (
           <JobDetail key={`${job.id}:${isOpenJob(job)}`} storedJob={job} onComplete={completeJob} />
         )}

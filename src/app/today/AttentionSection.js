@@ -1,9 +1,7 @@
 import { ListRow, RowGroup, Section } from "../../components/index.js";
-import useAttentionItems from "./useAttentionItems.js";
 
 /** It follows `children`, the day's work, unless the day is empty or an item is critical. */
-const AttentionSection = ({ isDayEmpty, children }) => {
-  const items = useAttentionItems();
+const AttentionSection = ({ items, isDayEmpty, children }) => {
   const isFirst = isDayEmpty || items[0]?.tone === "danger";
   const section = items.length > 0 && (
     <Section title="Needs you">

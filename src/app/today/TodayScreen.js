@@ -22,6 +22,7 @@ import DayJobsSection from "./DayJobsSection.js";
 import MoneyTiles from "./MoneyTiles.js";
 import QuickActions from "./QuickActions.js";
 import TodayHero from "./TodayHero.js";
+import useAttentionItems from "./useAttentionItems.js";
 
 const TodayScreen = () => {
   const { openJob } = useRecordNavigation();
@@ -31,6 +32,7 @@ const TodayScreen = () => {
   const invoiceQuery = useInvoiceSummary();
   const uninvoicedQuery = useUninvoicedSummary();
   const blockedQuery = useBlockedOccurrences(today);
+  const attentionItems = useAttentionItems();
   const allBlockedOccurrences = blockedQuery.data ?? [];
 
   const emptyState = (
@@ -66,7 +68,7 @@ const TodayScreen = () => {
         />
         <MoneyTiles invoiceSummary={invoiceQuery.data} uninvoiced={uninvoicedQuery.data} />
         <QuickActions />
-        <AttentionSection isDayEmpty={isEmpty}>
+        <AttentionSection items={attentionItems} isDayEmpty={isEmpty}>
           {isEmpty ? (
             emptyState
           ) : (

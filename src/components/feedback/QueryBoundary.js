@@ -25,9 +25,10 @@ const QueryFallback = ({ query, isInline }) => {
  * Renders `children(data)` once `query` has data, and otherwise its loading, error or deleted
  * (null) state. Pass `screenTitle` when `children` renders the Screen itself, so that those states
  * have a header too. `isInline` is for a parent that already has the screen margin.
+ * `isPending` extends the loading state, for other queries that `children` reads.
  */
-const QueryBoundary = ({ query, screenTitle, isInline, children }) => {
-  if (query.data !== undefined && query.data !== null) return children(query.data);
+const QueryBoundary = ({ query, screenTitle, isInline, isPending, children }) => {
+  if (query.data !== undefined && query.data !== null && !isPending) return children(query.data);
   const fallback = <QueryFallback query={query} isInline={isInline} />;
   return screenTitle ? <Screen title={screenTitle}>{fallback}</Screen> : fallback;
 };

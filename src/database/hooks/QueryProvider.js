@@ -1,7 +1,11 @@
-import { QueryCache, QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { notifyManager, QueryCache, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 import { useToday } from "../../services/hooks/useClock.js";
 import { useServices } from "../../services/hooks/useServices.js";
+import waitForQueries from "./waitForQueries.js";
+
+// The longest time for which a slow query delays the results of the others.
+const BATCH_TIMEOUT_MS = 150;
 
 const createQueryClient = () =>
   new QueryClient({
@@ -17,6 +21,20 @@ const createQueryClient = () =>
     },
   });
 
+// Queries that load together render together. Otherwise each result would render and lay out the
+// screen again, and move the sections below it.
+const batchQueryResults = (queryClient) => {
+  const callbacks = [];
+  const flushCallbacks = async () => {
+    await waitForQueries(queryClient, BATCH_TIMEOUT_MS);
+    callbacks.splice(0).forEach((callback) => callback());
+  };
+  notifyManager.setScheduler((callback) => {
+    if (callbacks.length === 0) setTimeout(flushCallbacks);
+    callbacks.push(callback);
+  });
+};
+
 // invalidateQueries alone would not restart a first fetch that began before the change.
 const refreshQueries = async (queryClient) => {
   await queryClient.cancelQueries();
@@ -30,6 +48,7 @@ const QueryProvider = ({ children }) => {
   const today = useToday();
   const refreshedDate = useRef(today);
 
+  useEffect(() => batchQueryResults(queryClient), [queryClient]);
   useEffect(
     () => database.subscribeToCommits(() => refreshQueries(queryClient)),
     [database, queryClient],

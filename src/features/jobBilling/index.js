@@ -14,6 +14,7 @@ export { default as useEstimateDetail } from "./hooks/useEstimateDetail.js";
 export { default as useInvoiceActions } from "./hooks/useInvoiceActions.js";
 export { default as useJobBilling } from "./hooks/useJobBilling.js";
 export { useJobInvoiceAction, useJobsInvoiceAction } from "./hooks/useJobInvoiceAction.js";
+export { default as useLinkableEstimates } from "./hooks/useLinkableEstimates.js";
 export { default as useUninvoicedJobs } from "./hooks/useUninvoicedJobs.js";
 export { default as useUninvoicedSummary } from "./hooks/useUninvoicedSummary.js";
 export { groupJobsByMonth, toggleJobIds } from "./lib/jobSelection.js";

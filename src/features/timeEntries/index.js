@@ -4,4 +4,4 @@ export { default as OverrunBanner } from "./components/OverrunBanner.js";
 export { default as showTimeSheet } from "./components/showTimeSheet.js";
 export { default as TimerRow } from "./components/TimerRow.js";
 export { default as TrackedTimeRow } from "./components/TrackedTimeRow.js";
-export { useOverrunTimerItems } from "./hooks/useTimeEntries.js";
+export { useOverrunTimerItems, useTimeEntries } from "./hooks/useTimeEntries.js";

@@ -36,15 +36,17 @@ const invoiceApi = {
     const invoice = await readInvoice(database, invoiceId);
     if (!invoice) return null;
     const today = toLocalDate(clock.getNow());
+    const [creditCents, depositCents, client] = await Promise.all([
+      database.getValue("SELECT creditCents FROM invoiceListItems WHERE id = ?", [invoiceId]),
+      readDepositCents(database, invoiceId),
+      requireClient(database, invoice.clientId),
+    ]);
     return {
       ...invoice,
       ...(invoice.status === "draft" && (await readDraftPreview(database, invoice, today))),
-      creditCents: await database.getValue(
-        "SELECT creditCents FROM invoiceListItems WHERE id = ?",
-        [invoiceId],
-      ),
-      depositCents: await readDepositCents(database, invoiceId),
-      client: await requireClient(database, invoice.clientId),
+      creditCents,
+      depositCents,
+      client,
       displayStatus: getDisplayStatus(invoice, today),
     };
   },
@@ -53,11 +55,10 @@ const invoiceApi = {
   getInvoiceDetail: async (services, invoiceId) => {
     const invoice = await invoiceApi.getInvoice(services, invoiceId);
     if (!invoice) return null;
-    const context = await readInvoiceContext(services.database, invoice);
-    const { creditCents, debtCents } = await invoiceApi.getClientBalance(
-      services,
-      invoice.clientId,
-    );
+    const [context, { creditCents, debtCents }] = await Promise.all([
+      readInvoiceContext(services.database, invoice),
+      invoiceApi.getClientBalance(services, invoice.clientId),
+    ]);
     return { ...invoice, ...context, clientCreditCents: creditCents, clientDebtCents: debtCents };
   },
 

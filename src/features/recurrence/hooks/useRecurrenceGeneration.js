@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import startReconciliation from "../../../database/startReconciliation.js";
+import useReconciliation from "../../../database/hooks/useReconciliation.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { useServices } from "../../../services/hooks/useServices.js";
 import recurrenceApi from "../api/recurrenceApi.js";
@@ -13,10 +13,7 @@ const useRecurrenceGeneration = () => {
   const today = useToday();
 
   // A change of `today` restarts the reconciliation, which runs it at midnight.
-  useEffect(
-    () => startReconciliation(services, recurrenceApi.generateJobs, SOURCE_TABLES),
-    [services, today],
-  );
+  useReconciliation(recurrenceApi.generateJobs, SOURCE_TABLES, today);
   useEffect(() => {
     services.backgroundTasks
       .registerTask(RECURRENCE_TASK_NAME, RECURRENCE_TASK_INTERVAL_MINUTES)
