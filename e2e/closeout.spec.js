@@ -104,6 +104,9 @@ test("a cancellation fee waits to be invoiced, and Got paid settles it", async (
   await app.tap("1 to invoice $40.00");
   await app.tap("Not needed");
   await app.tap("I got paid");
+  await app.selectOption("Client", "Walk-in");
+  await expect(app.getField("Amount")).toHaveValue("");
+  await app.selectOption("Job", /^Driveway wash/);
   await expect(app.getField("Amount")).toHaveValue("40.00");
   await app.tap("Save payment");
   await expect(app.getText("Nothing to invoice")).toBeVisible();

@@ -9,6 +9,7 @@ import jobBillingApi from "../../src/features/jobBilling/api/jobBillingApi.js";
 import buildNewInvoiceForm from "../../src/features/jobBilling/lib/buildNewInvoiceForm.js";
 import jobApi from "../../src/features/jobs/api/jobApi.js";
 import { computeTotals } from "../../src/features/pricing/lib/computeTotals.js";
+import quickPaymentApi from "../../src/features/quickPayments/api/quickPaymentApi.js";
 import { createTestTimeEntry, saveTestCloseout } from "./closeoutFixtures.js";
 import { createTestRevision, signTestEstimate } from "./estimateFixtures.js";
 import { createTestExpense } from "./expenseFixtures.js";
@@ -163,6 +164,11 @@ export const BILLING_ACTIONS = {
       await jobApi.completeJob(services, id);
       await excludeLinkableEstimates(services, [id]);
       await saveTestCloseout(services, id, { method: pickItem([null, "cash"]) });
+    },
+    recordQuickPayment: async ({ services }, { id: jobId }) => {
+      await excludeLinkableEstimates(services, [jobId]);
+      const [{ dueCents }] = await quickPaymentApi.listTargets(services, { jobId });
+      await quickPaymentApi.recordQuickPayment(services, buildPaymentInput(dueCents, { jobId }));
     },
     invoiceJob: async ({ services }, { id }) => {
       await excludeLinkableEstimates(services, [id]);

@@ -23,20 +23,23 @@ const confirmUnarchive = ({ name }) =>
     confirmLabel: "Unarchive",
   });
 
-/** Its form value is a client id. `onSelect(client)` runs after it changes. */
-const ClientField = ({ control, name, placeholder, isDisabled, onSelect }) => {
+/**
+ * Its form value is a client id. `onSelect(client)` runs after it changes. `emptyLabel` names the
+ * value null, and makes it an option.
+ */
+const ClientField = ({ control, name, emptyLabel, isDisabled, onSelect }) => {
   const { field, fieldState } = useController({ control, name });
   const { data: selectedClient } = useClient(field.value);
   const [sheet, setSheet] = useState(null);
 
   const closeSheet = () => setSheet(null);
   const { run: selectClient } = useAction(async (services, client) => {
-    if (client.isArchived) {
+    if (client?.isArchived) {
       if (!(await confirmUnarchive(client))) return;
       await clientApi.setClientArchived(services, client.id, false);
     }
     closeSheet();
-    field.onChange(client.id);
+    field.onChange(client?.id ?? null);
     onSelect?.(client);
   });
 
@@ -46,7 +49,7 @@ const ClientField = ({ control, name, placeholder, isDisabled, onSelect }) => {
         label="Client"
         icon="person-outline"
         valueText={selectedClient?.name}
-        placeholder={placeholder}
+        placeholder={emptyLabel}
         errorMessage={fieldState.error?.message}
         isDisabled={isDisabled}
         onPress={() => setSheet({ type: "picker" })}
@@ -54,6 +57,7 @@ const ClientField = ({ control, name, placeholder, isDisabled, onSelect }) => {
       {sheet?.type === "picker" && (
         <ClientPickerSheet
           selectedClientId={field.value}
+          emptyLabel={emptyLabel}
           onSelect={selectClient}
           onRequestCreate={(query) => setSheet({ type: "form", query })}
           onClose={closeSheet}

@@ -20,6 +20,7 @@ const ClientPickerSheet = ({
   title = "Client",
   selectedClientId,
   excludedClientId,
+  emptyLabel,
   onSelect,
   onRequestCreate,
   onClose,
@@ -35,6 +36,13 @@ const ClientPickerSheet = ({
   const renderClients = (clients) => (
     <>
       <View role="radiogroup" aria-label="Client">
+        {emptyLabel && !query ? (
+          <RadioRow
+            isSelected={!selectedClientId}
+            title={emptyLabel}
+            onPress={() => onSelect(null)}
+          />
+        ) : null}
         {clients
           .slice(0, limit)
           .filter(({ id }) => id !== excludedClientId)

@@ -1,6 +1,8 @@
+import { toLocalDate } from "../../../helpers/dates.js";
 import { requireRecord } from "../../../helpers/errors.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { buildClientRow } from "../../clients/api/clientRows.js";
+import { readInvoicePage } from "../../invoices/api/invoiceQueries.js";
 import { readPaymentChoices } from "../../invoices/api/paymentQueries.js";
 import { insertClientPayment, insertInvoicesPayment } from "../../invoices/api/paymentRows.js";
 import { insertWorkInvoices, readJobBilling } from "../../jobBilling/api/billableWorkRows.js";
@@ -15,13 +17,15 @@ const readTargets = async ({ clock }, executor, { clientId, jobId }) => {
     const job = requireRecord(await readJobBilling(executor, jobId), "job", jobId);
     return listJobTargets(job, clock.getNow());
   }
-  const { parts = [] } = clientId ? await readPaymentChoices(executor, { clientId }) : {};
+  if (!clientId) return listClientTargets([], []);
+  const { parts } = await readPaymentChoices(executor, { clientId });
   return listClientTargets(
     parts.map(({ invoiceId, maxCents, ...part }) => ({
       ...part,
       id: invoiceId,
       balanceCents: maxCents,
     })),
+    await readInvoicePage(executor, toLocalDate(clock.getNow()), { clientId, filter: "draft" }),
   );
 };
 

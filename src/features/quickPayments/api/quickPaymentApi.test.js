@@ -171,3 +171,12 @@ describe("a sale", () => {
     });
   });
 });
+
+test("a client's draft is paid before a new invoice is made", async () => {
+  const clientId = await createTestClient(services);
+  const [id] = await jobBillingApi.invoiceJob(
+    services,
+    await createHourlyTestJob(services, { clientId }),
+  );
+  expect(await recordPayment(50_037, { clientId })).toMatchObject({ id, status: "paid" });
+});

@@ -37,6 +37,7 @@ const describeTarget = ({ key, invoices, items }, hasJob, today) => {
       subtitle: joinDetails(...invoices.map(({ number }) => number), "Any rest stays owed"),
     };
   }
+  if (!invoices[0].number) return { title: "Draft invoice", subtitle: "Saving issues it" };
   return {
     title: invoices[0].number,
     subtitle: `Due ${formatShortDate(invoices[0].dueDate, today)}`,
@@ -101,7 +102,7 @@ const PayerFields = ({ form: { control, getValues, setValue } }) => {
         <ClientField
           control={control}
           name="clientId"
-          placeholder={WALK_IN_NAME}
+          emptyLabel={WALK_IN_NAME}
           onSelect={() => selectJob(null)}
         />
         <JobField control={control} name="jobId" onSelect={selectJob} />

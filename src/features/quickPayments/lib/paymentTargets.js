@@ -18,9 +18,9 @@ const createTarget = (key, invoices, items = []) => ({
 });
 
 /** `invoices` are the client's open ones, oldest first. */
-export const listClientTargets = (invoices) => [
+export const listClientTargets = (invoices, drafts) => [
   ...(invoices.length > 1 ? [createTarget("account", invoices)] : []),
-  ...invoices.map((invoice) => createTarget(invoice.id, [invoice])),
+  ...[...invoices, ...drafts].map((invoice) => createTarget(invoice.id, [invoice])),
   createTarget("sale", []),
 ];
 

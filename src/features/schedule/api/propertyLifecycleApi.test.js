@@ -101,3 +101,13 @@ test("removing a usual value changes no job", async () => {
   const changes = { defaultTitle: "", defaultPriceCents: "" };
   expect(await propertyLifecycleApi.countOutdatedJobs(services, propertyId, changes)).toBe(0);
 });
+
+test("a usual hourly rate replaces the flat price of upcoming jobs", async () => {
+  await propertyApi.updateProperty(services, propertyId, { defaultPriceCents: 22_500 });
+  await createTestJob(services, { clientId, propertyId });
+  const changes = { defaultPriceCents: null, defaultHourlyRateCents: 6_000 };
+  await propertyLifecycleApi.updatePropertyAndJobs(services, propertyId, changes);
+  expect(await listTestJobs(services)).toMatchObject([
+    { priceCents: null, hourlyRateCents: 6_000 },
+  ]);
+});
