@@ -6,7 +6,7 @@ import useJob from "../hooks/useJob.js";
 import JobPickerSheet from "./JobPickerSheet.js";
 
 /** Its form value is a job id or null. `onSelect` gets the row, with `clientName`, or null. */
-const JobField = ({ control, name, onSelect, ...props }) => {
+const JobField = ({ control, name, hasClientName = true, onSelect, ...props }) => {
   const { field, fieldState } = useController({ control, name });
   const { data: selectedJob } = useJob(field.value);
   const [isOpen, setIsOpen] = useState(false);
@@ -23,7 +23,11 @@ const JobField = ({ control, name, onSelect, ...props }) => {
         label="Job"
         icon="briefcase-outline"
         placeholder="No job"
-        valueText={selectedJob ? joinDetails(selectedJob.title, selectedJob.client.name) : null}
+        valueText={
+          selectedJob
+            ? joinDetails(selectedJob.title, hasClientName && selectedJob.client.name)
+            : null
+        }
         errorMessage={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
         {...props}

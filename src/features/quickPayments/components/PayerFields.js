@@ -105,7 +105,7 @@ const PayerFields = ({ form: { control, getValues, setValue } }) => {
           emptyLabel={WALK_IN_NAME}
           onSelect={() => selectJob(null)}
         />
-        <JobField control={control} name="jobId" onSelect={selectJob} />
+        <JobField control={control} name="jobId" hasClientName={false} onSelect={selectJob} />
       </FieldRow>
       {clientId ? (
         <Field label="For">
