@@ -75,6 +75,12 @@ export const linkEstimateJob = async (services, transaction, estimateId, jobId) 
   const job = await requireJob(transaction, jobId);
   assertSameClient(job, estimate.clientId);
   await assertPriceNotAgreed(transaction, job);
+  if (job.cancellationFeeCents) {
+    const message = `Job "${jobId}" has cancellationFeeCents (${job.cancellationFeeCents})`;
+    throw new AppError("INVALID_STATUS", message, {
+      userMessage: "That job is cancelled with a fee. Restore it first.",
+    });
+  }
 
   const movedRows = await transaction.getAll(
     "SELECT id FROM estimates WHERE id = ? OR revisedEstimateId = ? OR jobId = ?",

@@ -275,3 +275,11 @@ test("a job shows its signed price until the estimate is declined", async () => 
   await estimateApi.declineEstimate(services, estimateId);
   expect(await readPrice()).toBe("40000");
 });
+
+test("rejects linking an estimate to a job whose base charge is a fee", async () => {
+  const jobId = await createTestJob(services, { clientId });
+  await cancelledJobApi.chargeFee(services, jobId, { feeCents: 4_000 });
+  await expect(
+    estimateBillingApi.linkJob(services, await signEstimate(50_000), jobId),
+  ).rejects.toMatchObject({ code: "INVALID_STATUS" });
+});
