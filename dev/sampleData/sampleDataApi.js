@@ -10,6 +10,7 @@ import { updateProfileRow } from "../../src/features/profile/api/profileRows.js"
 import { insertDueJobs } from "../../src/features/recurrence/api/generateJobs.js";
 import { toLocalDate } from "../../src/helpers/dates.js";
 import addCloseoutSamples from "./addCloseoutSamples.js";
+import addEstimateRevision from "./addEstimateRevision.js";
 import createAccountRecords from "./createAccountRecords.js";
 import addScheduleSamples from "./addScheduleSamples.js";
 import { DATA_SETS } from "./dataSets.js";
@@ -48,6 +49,7 @@ const sampleDataApi = {
     Object.assign(result.ids, await createAccountRecords(services));
     Object.assign(result.ids, await addScheduleSamples(services));
     Object.assign(result.ids, await addCloseoutSamples(services));
+    await addEstimateRevision(services, result.ids.acceptedEstimateId);
     await addMissingChecksums(services, () => {});
     const now = services.clock.getNow();
     // The daily copy would otherwise start in the middle of a benchmark.
