@@ -9,8 +9,12 @@ const createDeviceProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ROOTS,
   testMatch: ["**/*.device.test.js"],
-  // As Metro does, compile @gorhom/bottom-sheet from its source, which holds worklets.
-  moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
+  moduleNameMapper: {
+    // As Metro does, compile @gorhom/bottom-sheet from its source, which holds worklets.
+    "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+    // jest-expo stubs only Metro's default asset types.
+    "\\.woff2$": "<rootDir>/src/assets/images/icon.png",
+  },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace("|expo|", "|expo|@gorhom|"),
   ),

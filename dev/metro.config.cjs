@@ -6,6 +6,6 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.resolve(__dirname, "..")];
 config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
-config.resolver.assetExts.push("wasm");
+config.resolver.assetExts = [...releaseConfig.resolver.assetExts, "wasm"];
 
 module.exports = config;

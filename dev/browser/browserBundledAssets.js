@@ -1,8 +1,8 @@
 import resolveFontUri from "../../src/services/resolveFontUri.js";
 
 const browserBundledAssets = {
-  readFontBase64: async (weight) => {
-    const response = await fetch(await resolveFontUri(weight));
+  readFontBase64: async (weight, options) => {
+    const response = await fetch(await resolveFontUri(weight, options));
     return (await response.bytes()).toBase64();
   },
 };

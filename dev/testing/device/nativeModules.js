@@ -32,6 +32,7 @@ const createImageContext = () => {
 /** Expo's native modules by name. The others, such as FileSystem, keep the mocks that Expo ships. */
 const nativeModules = {
   ExpoSQLite: createSqliteModule(),
+  ExpoAsset: { downloadAsync: async (url, hash, extension) => createCacheFile(extension).uri },
   ExpoCalendar: { getCalendarPermissionsAsync: mockResult({ granted: false }) },
   ExpoCrypto: {
     randomUUID,

@@ -81,7 +81,7 @@ export const ROUTE_CASES = {
   [ROUTES.REMINDER_SETTINGS]: createCase("14 days"),
   [ROUTES.TRIP_TRACKER]: createCase("Finding GPS"),
   [ROUTES.TRIP_FORM]: createCase(/Driveway wash/, "tripId"),
-  [ROUTES.MISSING_TRIPS]: createCase("No missing trips"),
+  [ROUTES.MISSING_TRIPS]: createCase("Are your first and last drives commuting?"),
   [ROUTES.MILEAGE_RATES]: createCase("Your rate"),
   [ROUTES.EXPENSE_FORM]: createCase(/Driveway wash/, "expenseId"),
   [ROUTES.JOB_PROFITS]: createCase("Driveway wash"),

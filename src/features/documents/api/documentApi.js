@@ -12,7 +12,12 @@ import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js"
 import { FREE_THEME_NAME } from "../constants.js";
 import buildPlaceholderContent from "../lib/content/buildPlaceholderContent.js";
 import { isThemeAvailable, resolveDefaultTheme, THEMES } from "../lib/themes/index.js";
-import { downscalePhotos, readGraphicUris, readThumbnailUris } from "./documentAssets.js";
+import {
+  downscalePhotos,
+  readGraphicUris,
+  readPreviewFonts,
+  readThumbnailUris,
+} from "./documentAssets.js";
 import { printContent } from "./printContent.js";
 import readDocument from "./readDocument.js";
 
@@ -24,17 +29,19 @@ const requireTheme = async (services, transaction, themeName) => {
 
 const buildPreview = async (services, { content, photos, reportCount = 0 }) => {
   const { database } = services;
-  const [profile, isPro, remainingPdfCount, graphicUris, thumbnailUris] = await Promise.all([
+  const [profile, isPro, remainingPdfCount, graphicUris, thumbnailUris, fonts] = await Promise.all([
     readProfile(database),
     readIsPro(services, database),
     readRemainingMonthlyQuota(services, database, "pdfs"),
     readGraphicUris(services, content),
     readThumbnailUris(services, photos),
+    readPreviewFonts(services, content),
   ]);
   return {
     content,
     reportCount,
     imageUris: { ...graphicUris, ...thumbnailUris },
+    fonts,
     defaultThemeName: resolveDefaultTheme(profile, isPro),
     isPro,
     remainingPdfCount,

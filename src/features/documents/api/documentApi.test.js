@@ -1,3 +1,4 @@
+import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import { createIssuedTestInvoice } from "../../../../dev/testing/invoiceFixtures.js";
 import { createTestServices, setIsPro } from "../../../../dev/testing/testServices.js";
 import { toInstant } from "../../../helpers/dates.js";
@@ -38,6 +39,17 @@ test("rejects the sixth PDF of a month before printing, and still previews it", 
   services.clock.setNow(toInstant("2027-02-01"));
   await createPdf();
   expect(await readPdfCount()).toBe(1);
+});
+
+test("a preview embeds font subsets only while they cover its text", async () => {
+  const readFontLength = async (name) => {
+    const clientId = await createTestClient(services, { name });
+    const id = await createIssuedTestInvoice(services, { clientId });
+    return (await documentApi.getPreview(services, { type: "invoice", id })).fonts[400].length;
+  };
+  const fullLength = (await services.bundledAssets.readFontBase64(400)).length;
+  expect(await readFontLength("Łukasz Muñoz")).toBeLessThan(fullLength / 5);
+  expect(await readFontLength("Ольга Nguyễn")).toBe(fullLength);
 });
 
 test("concurrent calls cannot exceed the quota", async () => {

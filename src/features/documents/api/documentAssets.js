@@ -4,10 +4,13 @@ import { formatTime } from "../../../helpers/dates.js";
 import { AppError } from "../../../helpers/errors.js";
 import { sumBy } from "../../../helpers/numbers.js";
 import { MAX_PART_JPEG_BYTES } from "../constants.js";
+import { THEMES } from "../lib/themes/index.js";
 
 // Neither platform's print web view loads local files, so every asset is inlined as base64.
 
 const MIME_TYPES = { jpg: "image/jpeg", png: "image/png", svg: "image/svg+xml" };
+// A character that the Latin subsets of the fonts can lack.
+const NON_LATIN_PATTERN = /[^\u0020-\u00ff\u2009\u202f–—‘’“”•…€™−]/;
 // From about 270 to 190 dpi at the printed size. Past the last, a document is split into parts.
 const PHOTO_ENCODINGS = [
   { maxLongSide: 1000, format: "jpeg", quality: 0.7 },
@@ -23,12 +26,18 @@ const readDataUri = async ({ fileStore }, uri) =>
   `data:${MIME_TYPES[uri.split(".").pop()]};base64,${await fileStore.readBase64(uri)}`;
 
 /** Maps each of `weights` to the base64 of that Inter font. */
-export const readFonts = async ({ bundledAssets }, weights) =>
+export const readFonts = async ({ bundledAssets }, weights, options) =>
   Object.fromEntries(
     await Promise.all(
-      weights.map(async (weight) => [weight, await bundledAssets.readFontBase64(weight)]),
+      weights.map(async (weight) => [weight, await bundledAssets.readFontBase64(weight, options)]),
     ),
   );
+
+/** The fonts of every theme. They are most of a preview's HTML, unless subsets cover `content`. */
+export const readPreviewFonts = (services, content) =>
+  readFonts(services, [...new Set(Object.values(THEMES).flatMap((theme) => theme.fontWeights))], {
+    isLatinSubset: !NON_LATIN_PATTERN.test(JSON.stringify(content)),
+  });
 
 const hasMediaFile = async ({ fileStore, mediaStore }, fileName) =>
   (await fileStore.getFileSize(mediaStore.getUri(fileName))) > 0;
