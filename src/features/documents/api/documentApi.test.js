@@ -48,8 +48,8 @@ test("a preview embeds font subsets only while they cover its text", async () =>
     return (await documentApi.getPreview(services, { type: "invoice", id })).fonts[400].length;
   };
   const fullLength = (await services.bundledAssets.readFontBase64(400)).length;
-  expect(await readFontLength("Łukasz Muñoz")).toBeLessThan(fullLength / 5);
-  expect(await readFontLength("Ольга Nguyễn")).toBe(fullLength);
+  expect(await readFontLength("Zoë O’Muñoz")).toBeLessThan(fullLength / 5);
+  expect(await readFontLength("Łukasz Nguyễn")).toBe(fullLength);
 });
 
 test("concurrent calls cannot exceed the quota", async () => {
