@@ -64,16 +64,19 @@ const PhotoCamera = ({ jobId, problemId, initialRole, jobPhotos }) => {
     (step.isFinished && "finished") ||
     (cameraStatus === "denied" && "denied") ||
     (hasFailed && "failed");
+  // A finished shot sets the run, which would discard a change made in the meantime.
+  const isShooting = shutterAction.isPending;
   const canAdvance = Boolean(step.before || step.replacedPhotoId);
   const forwardAction = canAdvance
     ? {
         label: step.replacedPhotoId ? "Keep" : "Skip",
+        disabled: isShooting,
         onPress: () => setRun(advanceRun(run, step)),
       }
     : { label: "Done", variant: "primary", onPress: navigation.goBack };
   const hasLibrary = step.openPairIds?.length !== 0;
   // Leaving would stop the camera before it returns the photo.
-  useDeferredRemoval(shutterAction.isPending);
+  useDeferredRemoval(isShooting);
 
   const footer = (
     <>
@@ -87,7 +90,8 @@ const PhotoCamera = ({ jobId, problemId, initialRole, jobPhotos }) => {
       <ShutterBar
         step={step}
         previousPhoto={flattenPhotos(jobPhotos).find(({ id }) => id === step.previousPhotoId)}
-        isDisabled={!isReady || shutterAction.isPending}
+        isDisabled={!isReady || isShooting}
+        isBackDisabled={isShooting}
         forwardAction={forwardAction}
         onShoot={shutterAction.run}
         onBack={() => setRun(rewindRun(run, step))}
@@ -101,6 +105,7 @@ const PhotoCamera = ({ jobId, problemId, initialRole, jobPhotos }) => {
               aria-checked={role === run.role}
               label={label}
               isSelected={role === run.role}
+              disabled={isShooting}
               onPress={() => role !== run.role && setRun(switchRole(run, role, jobPhotos.pairs))}
             />
           ))}

@@ -9,7 +9,15 @@ const SHUTTER_SIZE = 76;
  * The shutter between Back and `forwardAction`, which is `{ label, onPress }`. `previousPhoto` is
  * absent until the previous shot has been stored.
  */
-const ShutterBar = ({ step, previousPhoto, isDisabled, forwardAction, onShoot, onBack }) => {
+const ShutterBar = ({
+  step,
+  previousPhoto,
+  isDisabled,
+  isBackDisabled,
+  forwardAction,
+  onShoot,
+  onBack,
+}) => {
   const styles = useStyles();
   const backLabel = step.previousPhotoId ? "Retake" : "Back";
 
@@ -17,7 +25,12 @@ const ShutterBar = ({ step, previousPhoto, isDisabled, forwardAction, onShoot, o
     <Row>
       <View style={styles.side}>
         {step.canGoBack ? (
-          <Touchable aria-label={backLabel} onPress={onBack} style={styles.backButton}>
+          <Touchable
+            aria-label={backLabel}
+            disabled={isBackDisabled}
+            onPress={onBack}
+            style={styles.backButton}
+          >
             {previousPhoto ? (
               <MediaImage fileName={previousPhoto.thumbnailFile} style={styles.thumbnail} />
             ) : (
