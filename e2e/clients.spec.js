@@ -81,7 +81,7 @@ test("merging or deleting a client opened from its job leaves no removed record 
   await app.tap("Clients");
   await app.tap(CLIENT_CARD_NAME);
   await app.tap(/Driveway wash/);
-  await app.tap(/Maple Court Rentals.*Scheduled/);
+  await app.tap("Maple Court Rentals");
   await app.chooseMenuAction("Merge with another client");
   await app.tap("Marcus Bell", "radio");
   await app.tap("Merge as Marcus Bell");
@@ -93,7 +93,7 @@ test("merging or deleting a client opened from its job leaves no removed record 
   );
 
   await app.navigate("JobDetail", { jobId });
-  await app.tap(/Marcus Bell.*Scheduled/);
+  await app.tap("Marcus Bell");
   await app.chooseMenuAction("Delete client");
   await app.tap("Delete");
   await expect(app.getText("No clients yet")).toBeVisible();

@@ -8,6 +8,7 @@ const KEYBOARD_CLEARANCE = 130;
 /** A screen's scrolling column of cards. It keeps the focused input above the keyboard. */
 const ScreenScrollView = ({ hasFloatingButton, ...props }) => (
   <KeyboardAwareScrollView
+    tabIndex={0}
     bottomOffset={KEYBOARD_CLEARANCE}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={[styles.content, hasFloatingButton && styles.floatingButtonClearance]}

@@ -39,6 +39,7 @@ const PagedList = ({
 
   return (
     <FlashList
+      tabIndex={0}
       data={data}
       renderItem={renderCell}
       keyExtractor={(item) => (item === HEADER_ITEM ? item : keyExtractor(item))}

@@ -48,7 +48,7 @@ const LiveTrip = ({ recording }) => {
 
   return (
     <Screen title="Trip" footer={footer}>
-      <ScreenScrollView tabIndex={0}>
+      <ScreenScrollView>
         <Card gap={4} style={styles.counter}>
           <StatusPill label={label} tone={tone} />
           <AppText variant="figure" isTabular maxFontSizeMultiplier={1} style={styles.miles}>
