@@ -130,3 +130,26 @@ test("a new installation reaches a proven, invoiced and paid job by taps alone",
     await expect(app.getButton("Zelle Jan 7 $150.00")).toBeVisible();
   });
 });
+
+test("tap budget: the first job, from a new installation to paid", async ({ app }) => {
+  await app.launch({ profile: null });
+  const tapCount = await app.countTaps(async () => {
+    await app.fill("Business name", BUSINESS_NAME);
+    await app.tap("Get started");
+    await app.tap("Add job");
+    await app.openPicker("Client");
+    await app.tap("Add client");
+    await app.fill("Name", CLIENT_NAME);
+    await app.tap("Save client");
+    await app.fill("Title", "Driveway wash");
+    await app.fill("Price", "200");
+    await app.tap("Save job");
+    await app.tap("Complete");
+    await app.tap("Cash", "radio");
+    await app.captureSharedFile(() => app.tap("Save and send"));
+  });
+  expect(await app.queryRows("SELECT status, totalCents FROM invoices")).toEqual([
+    { status: "paid", totalCents: 20_000 },
+  ]);
+  expect(tapCount).toBeLessThanOrEqual(13);
+});
