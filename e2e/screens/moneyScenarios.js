@@ -57,7 +57,7 @@ const estimates = {
   }),
 };
 
-const ledger = {
+const costs = {
   arrange: (app) => launchWithDemoData(app, LATE_YEAR_DATE),
   listStates: ({ expenseId, tripId }) => ({
     expenses: [ROUTES.MONEY, { segment: "expenses" }],
@@ -91,4 +91,4 @@ const trip = {
   }),
 };
 
-export default { invoices, estimates, ledger, trip };
+export default { invoices, estimates, costs, trip };

@@ -62,7 +62,8 @@ export default class AppDriver {
   async countTaps(runSteps) {
     const counter = await this.page.evaluateHandle(() => {
       const state = { tapCount: 0 };
-      window.addEventListener("pointerdown", () => state.tapCount++, { capture: true });
+      // Not on the window, where Playwright stops the events of an attempt that it retries.
+      document.addEventListener("pointerdown", () => state.tapCount++, { capture: true });
       return state;
     });
     const previousFillCount = this.fillCount;

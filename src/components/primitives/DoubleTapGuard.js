@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import createEmitter from "../../helpers/createEmitter.js";
 
@@ -24,17 +24,21 @@ export const blockSecondTap = () => {
  * closes above its screen's Save. This keeps the second tap of a double tap from pressing it.
  */
 export const DoubleTapGuard = () => {
+  const layerRef = useRef(null);
   const originRef = useRef(null);
   const [position, setPosition] = useState(null);
 
-  // A layout effect ends with the ref. An overlay that unmounts with the whole app emits later.
-  useLayoutEffect(
+  // Measuring is asynchronous, so after a tap it could finish later than the second tap.
+  const measureOrigin = () =>
+    layerRef.current?.measure((x, y, width, height, pageX, pageY) => {
+      originRef.current = { pageX, pageY };
+    });
+  useEffect(
     () =>
-      blockEmitter.subscribe(({ pageX, pageY }) =>
-        originRef.current.measure((x, y, width, height, originX, originY) =>
-          setPosition({ left: pageX - originX, top: pageY - originY }),
-        ),
-      ),
+      blockEmitter.subscribe(({ pageX, pageY }) => {
+        const origin = originRef.current;
+        if (origin) setPosition({ left: pageX - origin.pageX, top: pageY - origin.pageY });
+      }),
     [],
   );
   useEffect(() => {
@@ -44,7 +48,12 @@ export const DoubleTapGuard = () => {
   }, [position]);
 
   return (
-    <View ref={originRef} collapsable={false} style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View
+      ref={layerRef}
+      onLayout={measureOrigin}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, styles.layer]}
+    >
       {position ? <View collapsable={false} style={[styles.blockedArea, position]} /> : null}
     </View>
   );
