@@ -78,6 +78,23 @@ export const buildAllTermsCondition = (terms, listConditions) =>
     terms.map((term) => joinConditions("OR", listConditions(term))),
   );
 
+/**
+ * A query of the rowids that can be among the first `rowCount` matches of `condition`, once those that
+ * meet `rank` are moved to the front. `buildScan(condition)` is a query of rowids in index order. Each
+ * scan stops at `rowCount`, and the second runs only if the first stopped so.
+ */
+export const buildRankedCandidates = (buildScan, { condition, rank, rowCount }) => {
+  const scan = buildScan(condition);
+  const rankedScan = buildScan(joinConditions("AND", [condition, rank]));
+  return {
+    sql: `SELECT * FROM (
+      WITH candidates AS MATERIALIZED (${scan.sql} LIMIT ?)
+      SELECT * FROM candidates UNION ALL SELECT * FROM (
+        ${rankedScan.sql} LIMIT (SELECT iif(COUNT(*) = ?, COUNT(*), 0) FROM candidates)))`,
+    params: [...scan.params, rowCount, ...rankedScan.params, rowCount],
+  };
+};
+
 /** Holds when `columnSql` matches every term of `query`. */
 export const buildSearchCondition = (columnSql, query) =>
   buildAllTermsCondition(parseSearchTerms(query), (term) => [buildTextCondition(columnSql, term)]);

@@ -1,5 +1,6 @@
 import {
   buildAllTermsCondition,
+  buildRankedCandidates,
   buildTextCondition,
   isPrefixOf,
   splitSearchWords,
@@ -42,13 +43,20 @@ const buildExpenseSearch = ({ terms, limit, offset }) => {
     listTermConditions,
   );
   const rank = buildAllTermsCondition(toWordStartTerms(terms), listTermConditions);
+  const candidates = buildRankedCandidates(
+    ({ sql, params }) => ({
+      sql: `SELECT rowid FROM expenses WHERE ${sql} ORDER BY date DESC, createdAt DESC`,
+      params,
+    }),
+    { condition, rank, rowCount: offset + limit },
+  );
   return {
     sql: `(
       SELECT json_group_array(json_object(${CARD_COLUMNS.map((name) => `'${name}', ${name}`)},
         'isCovered', ${IS_COVERED_SQL}, 'receiptCount', ${RECEIPT_COUNT_SQL}))
-      FROM (SELECT * FROM expenses WHERE ${condition.sql}
+      FROM (SELECT * FROM expenses WHERE rowid IN (${candidates.sql})
             ORDER BY NOT ${rank.sql}, date DESC, createdAt DESC LIMIT ? OFFSET ?) AS expenses)`,
-    params: [...condition.params, ...rank.params, limit, offset],
+    params: [...candidates.params, ...rank.params, limit, offset],
   };
 };
 

@@ -1,5 +1,6 @@
 import { getDayBounds } from "../../../helpers/dates.js";
 import {
+  buildRankedCandidates,
   buildTermCondition,
   parseSearchTerms,
   toWordStartTerms,
@@ -88,8 +89,7 @@ export const listUnfinishedJobs = ({ database }, { date, limit, offset = 0 }) =>
 
 /**
  * `{ sql, params }` from WHERE to OFFSET: a page of the jobs that match `query`, nearest to `instant`
- * first, with matches at the start of a word before the others. Each index scan stops once it could
- * fill the page, and only a scan that stopped so is repeated for those better matches.
+ * first, with matches at the start of a word before the others.
  */
 export const buildNearestJobsClauses = (
   instant,
@@ -98,26 +98,25 @@ export const buildNearestJobsClauses = (
   const terms = parseSearchTerms(query);
   const condition = buildTermCondition(terms);
   const rank = buildTermCondition(toWordStartTerms(terms));
-  const buildScanSql = (operator, direction) => {
-    const selectRows = ({ sql }) => `SELECT rowid FROM jobs
-      WHERE startAt ${operator} ? AND ${sql} ${clientId ? `AND ${buildOwnerSql(propertyId)}` : ""}
-      ORDER BY startAt ${direction}, rowid`;
-    return `SELECT * FROM (
-      WITH matches AS MATERIALIZED (${selectRows(condition)} LIMIT ?)
-      SELECT * FROM matches UNION ALL SELECT * FROM (
-        ${selectRows(rank)} LIMIT (SELECT iif(COUNT(*) = ?, COUNT(*), 0) FROM matches)))`;
-  };
-  const scanParams = [condition, rank].flatMap(({ params }) => [
-    instant,
-    ...params,
-    ...(clientId ? [propertyId ?? clientId] : []),
-    offset + limit,
-  ]);
+  const [laterJobs, earlierJobs] = [
+    [">=", "ASC"],
+    ["<", "DESC"],
+  ].map(([operator, direction]) =>
+    buildRankedCandidates(
+      ({ sql, params }) => ({
+        sql: `SELECT rowid FROM jobs
+          WHERE startAt ${operator} ? AND ${sql} ${clientId ? `AND ${buildOwnerSql(propertyId)}` : ""}
+          ORDER BY startAt ${direction}, rowid`,
+        params: [instant, ...params, ...(clientId ? [propertyId ?? clientId] : [])],
+      }),
+      { condition, rank, rowCount: offset + limit },
+    ),
+  );
   return {
-    sql: `WHERE jobs.rowid IN (${buildScanSql(">=", "ASC")} UNION ALL ${buildScanSql("<", "DESC")})
+    sql: `WHERE jobs.rowid IN (${laterJobs.sql} UNION ALL ${earlierJobs.sql})
       ORDER BY (SELECT NOT ${rank.sql} FROM jobs AS ranked WHERE ranked.rowid = jobs.rowid),
         abs(startAt - ?), jobs.rowid LIMIT ? OFFSET ?`,
-    params: [...scanParams, ...scanParams, ...rank.params, instant, limit, offset],
+    params: [...laterJobs.params, ...earlierJobs.params, ...rank.params, instant, limit, offset],
   };
 };
 

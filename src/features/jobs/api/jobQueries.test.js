@@ -84,6 +84,13 @@ test("listNearestJobs orders by distance from now, and filters by text and clien
   expect(await findTitles({ clientId })).toEqual(["Next week", "Old patio"]);
 });
 
+test("a full page of nearest jobs holds only jobs that match every term", async () => {
+  await createJob("Patio seal", MIDNIGHT + MS_PER_DAY);
+  await createJob("Patio wash", MIDNIGHT + 2 * MS_PER_DAY);
+  const jobs = await jobApi.listNearestJobs(services, { query: "patio wash", limit: 1 });
+  expect(listTitles(jobs)).toEqual(["Patio wash"]);
+});
+
 test("Today and the job screen read only bounded index ranges and partial indexes", async () => {
   const planSteps = [];
   const explainQuery = async (sql, params) => {

@@ -1,6 +1,7 @@
 import { toInstant } from "../../../helpers/dates.js";
 import {
   buildAllTermsCondition,
+  buildRankedCandidates,
   buildRelatedCondition,
   buildTextCondition,
   isPrefixOf,
@@ -91,21 +92,34 @@ const buildDocumentSearch = (table, columns, { query, terms, limit, offset }) =>
         params: [`%${numberTerm}`, numberTerm],
       }
     : { sql: `NOT ${rank.sql}, createdAt DESC`, params: rank.params };
+  const buildScan = ({ sql, params }) => ({
+    sql: `SELECT rowid FROM ${table} WHERE ${sql} ORDER BY createdAt DESC`,
+    params,
+  });
   // A complete number names one document, which the unique index finds without a scan.
   const exactSql = `SELECT rowid FROM ${table} WHERE number IN (?, upper(?))`;
   const exactParams = [query, query];
+  const candidates = numberTerm
+    ? {
+        sql: `${exactSql} UNION ALL SELECT * FROM (
+          SELECT rowid FROM ${table} WHERE ${condition.sql}
+          ORDER BY ${order.sql} LIMIT iif(EXISTS (${exactSql}), 0, ?))`,
+        params: [
+          ...exactParams,
+          ...condition.params,
+          ...order.params,
+          ...exactParams,
+          offset + limit,
+        ],
+      }
+    : buildRankedCandidates(buildScan, { condition, rank, rowCount: offset + limit });
   return {
     sql: buildJsonArraySql(
       [...DOCUMENT_COLUMNS, ...columns],
-      `SELECT * FROM ${table} WHERE rowid IN (${exactSql} UNION ALL SELECT * FROM (
-         SELECT rowid FROM ${table} WHERE ${condition.sql}
-         ORDER BY ${order.sql} LIMIT iif(EXISTS (${exactSql}), 0, ?)
-       )) ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
+      `SELECT * FROM ${table} WHERE rowid IN (${candidates.sql})
+       ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
     ),
-    params: [
-      ...[...exactParams, ...condition.params, ...order.params, ...exactParams, offset + limit],
-      ...[...order.params, limit, offset],
-    ],
+    params: [...candidates.params, ...order.params, limit, offset],
   };
 };
 
