@@ -38,14 +38,17 @@ const clientImportApi = {
     return { tables, ...(await clientImportApi.previewTable(services, tables[0], progress)) };
   },
 
-  /** Resolves to `{ table, entries, skippedRows }`. Call it again after changing a column's role. */
-  previewTable: async ({ database }, table, progress = {}) => {
+  /**
+   * Resolves to `{ table, entries, skippedRows, savedIndex }`. After changing a column's role, call it
+   * again with that `savedIndex` as `previousIndex`.
+   */
+  previewTable: async ({ database }, table, progress = {}, previousIndex) => {
     const { countryCode } = await readProfile(database);
     const preview = await runTask(convertRows(table, countryCode), progress, [0.25, 0.75]);
-    const savedIndex = await indexSavedClients(database, progress, [0.75, 0.8]);
+    const savedIndex = previousIndex ?? (await indexSavedClients(database, progress, [0.75, 0.8]));
     const options = { savedIndex, countryCode, areDistinct: table.format === "export" };
     await runTask(markDuplicates(preview.entries, options), progress, [0.8, 1]);
-    return { table, ...preview };
+    return { table, savedIndex, ...preview };
   },
 
   /**
