@@ -1,4 +1,4 @@
-import { Fragment, memo } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { createThemedStyles } from "../../../../assets/theme/index.js";
 import { AppText } from "../../../../components/index.js";
@@ -10,8 +10,7 @@ const HourLines = () => {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {HOURS.map((hour) => (
-        <Fragment key={hour}>
-          <View style={styles.line} />
+        <View key={hour} style={styles.row}>
           <AppText
             variant="caption"
             color="textMuted"
@@ -20,7 +19,8 @@ const HourLines = () => {
           >
             {formatHour(hour)}
           </AppText>
-        </Fragment>
+          <View style={styles.line} />
+        </View>
       ))}
     </View>
   );
@@ -29,17 +29,7 @@ const HourLines = () => {
 export default memo(HourLines);
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  line: {
-    height: StyleSheet.hairlineWidth,
-    marginBottom: -StyleSheet.hairlineWidth,
-    marginLeft: HOUR_LABEL_WIDTH,
-    backgroundColor: colors.border,
-  },
-  label: {
-    top: -8,
-    width: HOUR_LABEL_WIDTH,
-    height: HOUR_HEIGHT,
-    paddingRight: 6,
-    textAlign: "right",
-  },
+  row: { height: HOUR_HEIGHT, flexDirection: "row", alignItems: "flex-start" },
+  label: { width: HOUR_LABEL_WIDTH, marginTop: -8, paddingRight: 6, textAlign: "right" },
+  line: { flex: 1, height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
 }));
