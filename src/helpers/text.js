@@ -24,8 +24,11 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
 export const joinWithAnd = (parts) =>
   [parts.slice(0, -1).join(", "), parts.at(-1)].filter(Boolean).join(" and ");
 
+/** The non-blank lines, without a comma that ends one. */
+export const splitAddressLines = (text) => text.split(/,?\s*\n\s*/).filter(Boolean);
+
 /** Joins the lines of an address with commas. Null stays null. */
-export const toSingleLine = (text) => text?.replace(/,?\s*\n\s*/g, ", ") ?? null;
+export const toSingleLine = (text) => (text && splitAddressLines(text).join(", ")) ?? null;
 
 export const getInitials = (name) =>
   name

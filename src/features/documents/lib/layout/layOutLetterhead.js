@@ -1,7 +1,6 @@
 import { sumBy } from "../../../../helpers/numbers.js";
-import { getInitials, joinDetails } from "../../../../helpers/text.js";
+import { getInitials, joinDetails, toSingleLine } from "../../../../helpers/text.js";
 import { formatRegistrationNumbers } from "../../../profile/lib/documentConventions.js";
-import { joinLines } from "../content/formatting.js";
 import { LETTERHEAD_TEMPLATE } from "../templates.js";
 import createBlock from "./createBlock.js";
 import { BODY_TEXT, FACT_GAP, FACT_VALUE_TEXT } from "./metrics.js";
@@ -36,7 +35,7 @@ const layOutLetterhead = (content, context) => {
   const facts = content.facts.map((fact) => ({ widthRatio: 1, ...fact }));
   const contactLines = [
     joinDetails(business.phone, business.email),
-    joinLines(business.address),
+    toSingleLine(business.address),
     formatRegistrationNumbers(business),
   ].filter(Boolean);
 
