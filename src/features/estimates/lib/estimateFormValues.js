@@ -3,15 +3,20 @@ import { isEstimateSigned } from "./estimateRules.js";
 import { getEstimateValues } from "./estimateSchema.js";
 import suggestJobTitle from "./suggestJobTitle.js";
 
+const listJobLines = ({ title, priceCents, hourlyRateCents }) => {
+  const unitPriceCents = hourlyRateCents ?? priceCents;
+  const unit = hourlyRateCents ? "hour" : undefined;
+  return unitPriceCents
+    ? [{ description: title, qty: 1, unit, unitPriceCents, taxable: true }]
+    : [];
+};
+
 /** The initial values of a new estimate, for `job` if there is one. A change order starts empty. */
 export const buildNewEstimateValues = ({ clientId, job, isChangeOrder = false, pricing }) => ({
   clientId: job?.clientId ?? clientId ?? "",
   jobId: job?.id ?? null,
   isChangeOrder,
-  lines:
-    job?.priceCents && !isChangeOrder
-      ? [{ description: job.title, qty: 1, unitPriceCents: job.priceCents, taxable: true }]
-      : [],
+  lines: job && !isChangeOrder ? listJobLines(job) : [],
   ...pricing,
   depositType: "pct",
   depositValue: 0,
