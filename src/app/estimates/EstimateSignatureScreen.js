@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, QueryBoundary, TextButton, useCurrency } from "../../components/index.js";
 import {
-  computeEstimateTotals,
+  applySelection,
   describeScope,
   EstimateReview,
   getEstimateKindLabel,
@@ -10,7 +10,7 @@ import {
   needsReview,
 } from "../../features/estimates/index.js";
 import { estimateBillingApi, useEstimateDetail } from "../../features/jobBilling/index.js";
-import { listChosenIndexes, selectOptions, toggleOption } from "../../features/pricing/index.js";
+import { listChosenIndexes, toggleOption } from "../../features/pricing/index.js";
 import { SignatureScreen } from "../../features/signatures/index.js";
 
 const TITLE = "Sign to accept";
@@ -31,18 +31,15 @@ const EstimateSignature = ({ storedEstimate }) => {
     listChosenIndexes(storedEstimate.lines),
   );
   const [isReviewing, setIsReviewing] = useState(() => needsReview(storedEstimate));
-  const lines = selectOptions(storedEstimate.lines, selectedIndexes);
-  const estimate = {
-    ...storedEstimate,
-    lines,
-    ...computeEstimateTotals({ ...storedEstimate, lines }),
-  };
+  const estimate = applySelection(storedEstimate, selectedIndexes);
 
   if (isReviewing) {
     return (
       <EstimateReview
         estimate={estimate}
-        onToggleOption={(index) => setSelectedIndexes(toggleOption(lines, selectedIndexes, index))}
+        onToggleOption={(index) =>
+          setSelectedIndexes(toggleOption(estimate.lines, selectedIndexes, index))
+        }
         onContinue={() => setIsReviewing(false)}
       />
     );

@@ -17,7 +17,7 @@ export {
   buildRevisionValues,
 } from "./lib/estimateFormValues.js";
 export {
-  computeEstimateTotals,
+  applySelection,
   describeScope,
   getEstimateKindLabel,
   isDepositRequested,

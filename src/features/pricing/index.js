@@ -12,9 +12,4 @@ export { default as TermsField } from "./components/TermsField.js";
 export { default as TotalRows } from "./components/TotalRows.js";
 export { default as useFormTotals } from "./hooks/useFormTotals.js";
 export { default as useDefaultPricing } from "./hooks/useDefaultPricing.js";
-export {
-  listChosenIndexes,
-  listChosenLines,
-  selectOptions,
-  toggleOption,
-} from "./lib/lineOptions.js";
+export { listChosenIndexes, listChosenLines, toggleOption } from "./lib/lineOptions.js";

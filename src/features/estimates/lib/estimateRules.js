@@ -2,7 +2,7 @@ import { AppError } from "../../../helpers/errors.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { computePortionCents, computeTotals } from "../../pricing/lib/computeTotals.js";
 import { getDocumentTerms } from "../../pricing/lib/documentTexts.js";
-import { hasOptions, listChosenLines } from "../../pricing/lib/lineOptions.js";
+import { hasOptions, listChosenLines, selectOptions } from "../../pricing/lib/lineOptions.js";
 import { splitDescription } from "../../savedItems/lib/describeItem.js";
 
 const NUMBER_PREFIX = "EST-";
@@ -66,6 +66,12 @@ export const computeEstimateTotals = (estimate) => {
     ...totals,
     depositCents: computePortionCents(totals.totalCents, depositType, depositValue),
   };
+};
+
+/** `estimate` with only the options at `selectedIndexes` selected, and the totals of those. */
+export const applySelection = (estimate, selectedIndexes) => {
+  const nextEstimate = { ...estimate, lines: selectOptions(estimate.lines, selectedIndexes) };
+  return { ...nextEstimate, ...computeEstimateTotals(nextEstimate) };
 };
 
 /** The earlier total, the difference and the new total of a revision or change order, or []. */

@@ -69,7 +69,10 @@ const estimateBillingApi = {
     return {
       ...estimate,
       ...(await readEstimateContext(services.database, estimate)),
-      ...(!isEstimateSigned(estimate) && (await readPriceChange(services.database, estimate))),
+      // Once it is signed, the job's invoice is its own.
+      ...(isEstimateSigned(estimate)
+        ? { replacedPaidCents: 0 }
+        : await readPriceChange(services.database, estimate)),
     };
   },
 

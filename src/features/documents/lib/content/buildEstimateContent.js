@@ -1,17 +1,20 @@
 import { formatLongDate } from "../../../../helpers/dates.js";
-import { joinDetails } from "../../../../helpers/text.js";
+import { joinDetails, joinWithAnd } from "../../../../helpers/text.js";
 import {
-  computeEstimateTotals,
+  applySelection,
   getEstimateKindLabel,
   getTotalLabel,
   isDepositRequested,
   isEstimateSigned,
+  listDepositDueRows,
   listPriceChangeRows,
 } from "../../../estimates/lib/estimateRules.js";
 import {
   groupLinesByOption,
   hasOptions,
+  listChosenIndexes,
   listChosenLines,
+  toggleOption,
 } from "../../../pricing/lib/lineOptions.js";
 import { formatPortionLabel } from "../../../pricing/lib/totalRows.js";
 import { splitDescription } from "../../../savedItems/lib/describeItem.js";
@@ -48,16 +51,18 @@ const buildLineSections = (estimate) =>
       }))
     : [buildLinesSection({ ...estimate, lines: listChosenLines(estimate.lines) })];
 
-const listDepositRows = ({ depositCents, depositType, depositValue, totalCents }) =>
-  depositCents === 0
-    ? []
-    : [
-        {
-          label: formatPortionLabel("Deposit", depositType, depositValue),
-          amountCents: depositCents,
-        },
-        { label: "Remaining after deposit", amountCents: totalCents - depositCents },
-      ];
+// What was paid on the invoice that an unsigned revision replaces counts toward its deposit.
+const listDepositRows = (estimate) => {
+  const { depositCents, depositType, depositValue, replacedPaidCents } = estimate;
+  if (replacedPaidCents > 0) return listDepositDueRows(estimate);
+  const label = formatPortionLabel("Deposit", depositType, depositValue);
+  return depositCents > 0 ? [{ label, amountCents: depositCents }] : [];
+};
+
+const listRemainderRows = ({ depositCents, replacedPaidCents, totalCents }) =>
+  depositCents > replacedPaidCents
+    ? [{ label: "Remaining after deposit", amountCents: totalCents - depositCents }]
+    : [];
 
 const formatRows = (estimate, rows) =>
   rows.map(({ label, amountCents }) => buildAmountRow(estimate, label, amountCents));
@@ -70,37 +75,51 @@ const buildTotalsSection = (estimate) => {
     highlight: { ...totalRows.at(-1), label: getTotalLabel(estimate) },
     trailingRows: formatRows(estimate, [
       ...listDepositRows(estimate),
+      ...listRemainderRows(estimate),
       ...listPriceChangeRows(estimate),
     ]),
   };
 };
 
-// The whole total with each choice, and what each add-on adds to it, after the discount and tax.
+// The whole total with each choice, and how each add-on changes it, after the discount and tax. A
+// revision's totals count the add-ons that the client chose before.
 const buildOptionTotalsSection = (estimate) => {
-  const priceWithOption = (option) => {
-    const lines = estimate.lines.map((line) => ({ ...line, isSelected: line === option }));
-    return { ...estimate, ...computeEstimateTotals({ ...estimate, lines }) };
+  const chosenIndexes = listChosenIndexes(estimate.lines);
+  const priceToggledOption = (option) => {
+    const indexes = toggleOption(estimate.lines, chosenIndexes, estimate.lines.indexOf(option));
+    return applySelection(estimate, indexes);
   };
   const getTitle = (option) => splitDescription(option.description).title;
   const listOptions = (type) => estimate.lines.filter(({ optionType }) => optionType === type);
 
   const buildTotalRow = (choice) => {
-    const pricedEstimate = priceWithOption(choice);
+    const pricedEstimate = choice ? priceToggledOption(choice) : estimate;
     const subtotalRows = buildTotalRows(pricedEstimate).slice(0, -1);
     const detail = [
       subtotalRows.length > 1 ? subtotalRows : [],
-      formatRows(estimate, listDepositRows(pricedEstimate).slice(0, 1)),
+      formatRows(estimate, listDepositRows(pricedEstimate)),
       formatRows(estimate, listPriceChangeRows(pricedEstimate)),
     ]
       .map((rows) => joinDetails(...rows.map(({ label, amount }) => `${label} ${amount}`)))
       .filter(Boolean)
       .join("\n");
-    const label = choice ? `With ${getTitle(choice)}` : "Without add-ons";
+    const titles = listChosenLines(pricedEstimate.lines)
+      .filter((line) => line.optionType)
+      .map(getTitle);
+    const label = titles.length > 0 ? `With ${joinWithAnd(titles)}` : "Without add-ons";
     return { cells: [label, formatAmount(estimate, pricedEstimate.totalCents)], detail };
   };
   const buildAddOnRow = (addOn) => {
-    const addedCents = priceWithOption(addOn).totalCents - priceWithOption().totalCents;
-    return { cells: [`Add ${getTitle(addOn)}`, `+${formatAmount(estimate, addedCents)}`] };
+    const amountText = formatAmount(
+      estimate,
+      priceToggledOption(addOn).totalCents - estimate.totalCents,
+    );
+    const title = getTitle(addOn);
+    return {
+      cells: addOn.isSelected
+        ? [`Leave out ${title}`, amountText]
+        : [`Add ${title}`, `+${amountText}`],
+    };
   };
   const choiceRows = listOptions("choice").map(buildTotalRow);
   return {
