@@ -76,7 +76,12 @@ const BillSection = ({ job, form, plan, onEdit }) => {
   );
 
   return (
-    <Section title="Bill" action={isBilled ? { label: "Edit invoice", onPress: onEdit } : null}>
+    <Section
+      title="Bill"
+      action={
+        isBilled ? { label: plan.isLocked ? "Add extras" : "Edit invoice", onPress: onEdit } : null
+      }
+    >
       {needsPrice && job.hourlyRateCents ? (
         <Banner
           message="This job is hourly, and has no time yet."

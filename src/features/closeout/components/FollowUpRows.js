@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { openOverlay, useAction } from "../../../components/index.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../routes/routeNames.js";
+import { partAmountSchema } from "../../invoices/lib/paymentSchema.js";
 import { RebookSheet } from "../../retention/index.js";
 import { formatInterval } from "../../retention/lib/rebookIntervals.js";
 import { useSignOffs } from "../../signOff/index.js";
@@ -89,7 +90,9 @@ const RebookRow = ({ form, row }) => {
 
 /** The drives, the documents to send and the next booking. */
 const FollowUpRows = ({ job, form, plan: { legRows, send, report, rebook, dueCents } }) => {
-  const isPaid = Boolean(useWatch({ control: form.control, name: "method" })) || dueCents === 0;
+  const [method, amount] = useWatch({ control: form.control, name: ["method", "amountCents"] });
+  const paidCents = method ? (partAmountSchema.safeParse(amount).data ?? dueCents) : 0;
+  const isPaid = paidCents >= dueCents;
   return (
     <View style={styles.rows}>
       {legRows.map((row) => (

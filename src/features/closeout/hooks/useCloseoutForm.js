@@ -79,6 +79,10 @@ const useCloseoutForm = (closeout, onClose) => {
       ...Object.fromEntries(keys.map((key) => [key, isChecked])),
     });
   const editAction = useAction(async (services) => {
+    if (plan.isLocked) {
+      navigation.navigate(ROUTES.INVOICE_EDITOR, { jobId });
+      return;
+    }
     const invoiceIds = await closeoutApi.draftBill(services, jobId, {
       priceCents,
       checks,

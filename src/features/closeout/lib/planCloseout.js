@@ -45,6 +45,8 @@ const planBill = ({ job, billing, creditCents, choices }, priceCents, createRow)
     billRows: [...invoiceRows, ...workRows],
     invoices,
     items,
+    // A payment locks an invoice's lines.
+    isLocked: items.length === 0 && invoices.every(({ paidCents }) => paidCents > 0),
     addedTaxCents: sumDueCents([], items) - sumBy(items, getWorkPriceCents),
     credit,
     dueCents: billCents - (isChecked(credit) ? credit.cents : 0),
