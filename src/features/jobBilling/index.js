@@ -1,4 +1,5 @@
 export { linkEstimateJob } from "./api/estimateLinkRows.js";
+export { default as cancelledJobApi } from "./api/cancelledJobApi.js";
 export { default as estimateBillingApi } from "./api/estimateBillingApi.js";
 export { default as BillableJobRow } from "./components/BillableJobRow.js";
 export { default as ClientBalanceCard } from "./components/ClientBalanceCard.js";

@@ -62,6 +62,27 @@ test("a revision prints the earlier total, the difference and the new total", as
   );
 });
 
+test("a revision counts the add-ons chosen before, and the deposit that is already paid", async () => {
+  const id = await createTestEstimate(services, { lines: OPTION_LINES, depositValue: 30 });
+  await signTestEstimate(services, id, [1, 3]);
+  await recordTestPayment(services, await estimateBillingApi.convertEstimate(services, id), 15_000);
+  expect(await printText("estimate", await createTestRevision(services, id))).toMatch(
+    /With Wash and seal and Gutters .*?Already paid \$150\.00 · Deposit, due now \$3\.00 .*?New total \$510\.00 .*Leave out Gutters −\$90\.00/,
+  );
+  const revisionId = await createTestRevision(services, id, { lines: [buildLine(60_000)] });
+  expect(await printText("estimate", revisionId)).toContain(
+    "Already paid $150.00 Deposit, due now $30.00 Remaining after deposit $420.00",
+  );
+});
+
+test("an overdue invoice asks for its whole balance, not for the deposit", async () => {
+  const id = await createSignedTestEstimate(services, { depositValue: 30 });
+  const invoiceId = await estimateBillingApi.convertEstimate(services, id);
+  await invoiceApi.issueInvoice(services, invoiceId);
+  await invoiceApi.updateInvoice(services, invoiceId, { dueDate: "2027-01-06" });
+  expect(await printText("invoice", invoiceId)).toContain("Total $400.00 Balance due $400.00");
+});
+
 test("an estimate and its invoice ask for the deposit until it is paid, and say how to pay", async () => {
   const id = await createSignedTestEstimate(services, { depositValue: 30 });
   expect(await printText("estimate", id)).toContain("How to pay the deposit Zelle 555-0100");

@@ -9,6 +9,7 @@ import {
 } from "../../../../dev/testing/invoiceFixtures.js";
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
 import { toInstant } from "../../../helpers/dates.js";
+import jobBillingApi from "../../jobBilling/api/jobBillingApi.js";
 import profileApi from "../../profile/api/profileApi.js";
 import listOverpaymentChoices from "../lib/listOverpaymentChoices.js";
 import invoiceApi from "./invoiceApi.js";
@@ -242,7 +243,7 @@ test("a duplicate is a draft with the lines, and without the tip, dates or payme
     notes: "Thanks",
   });
   await recordTestPayment(services, id, 5000);
-  expect(await getInvoice(await invoiceApi.duplicateInvoice(services, id))).toMatchObject({
+  expect(await getInvoice(await jobBillingApi.duplicateInvoice(services, id))).toMatchObject({
     status: "draft",
     balanceCents: 10_800,
     dueDate: "2027-01-21",

@@ -6,13 +6,14 @@ import readClientDefaults from "../../pricing/api/readClientDefaults.js";
 import { applyInvoiceEdit, getInvoiceValues, isPricingLocked } from "../lib/invoiceEditRules.js";
 import { invoiceSchema } from "../lib/invoiceSchema.js";
 import { assertVoidable, getDisplayStatus, getDraftDueDate } from "../lib/invoiceStatus.js";
-import { readDepositCents } from "./invoiceJobRows.js";
 import { assertNotFuture } from "../lib/paymentSchema.js";
 import { readClientAccount } from "./balanceQueries.js";
+import { readDepositDueCents } from "./invoiceJobRows.js";
 import { readInvoiceContext, readInvoicePage, readInvoiceSummary } from "./invoiceQueries.js";
 import {
   insertInvoice,
   issueInvoiceRow,
+  undoInvoiceWriteOff,
   voidInvoiceRow,
   writeInvoiceChanges,
   writeOffInvoiceRow,
@@ -36,16 +37,16 @@ const invoiceApi = {
     const invoice = await readInvoice(database, invoiceId);
     if (!invoice) return null;
     const today = toLocalDate(clock.getNow());
-    const [creditCents, depositCents, client] = await Promise.all([
+    const [creditCents, depositDueCents, client] = await Promise.all([
       database.getValue("SELECT creditCents FROM invoiceListItems WHERE id = ?", [invoiceId]),
-      readDepositCents(database, invoiceId),
+      readDepositDueCents(database, invoice, today),
       requireClient(database, invoice.clientId),
     ]);
     return {
       ...invoice,
       ...(invoice.status === "draft" && (await readDraftPreview(database, invoice, today))),
       creditCents,
-      depositCents,
+      depositDueCents,
       client,
       displayStatus: getDisplayStatus(invoice, today),
     };
@@ -74,16 +75,6 @@ const invoiceApi = {
   /** A job that is already billed is rejected unless `input.isExtras` is true. */
   createInvoice: (services, input) =>
     services.database.runTransaction((transaction) => insertInvoice(services, transaction, input)),
-
-  /** Resolves to a new draft with the same client, lines and notes. It bills no job and has no tip. */
-  duplicateInvoice: (services, invoiceId) =>
-    services.database.runTransaction(async (transaction) => {
-      const { tipCents, issueDate, dueDate, ...values } = getInvoiceValues(
-        await requireInvoice(transaction, invoiceId),
-      );
-      const lines = values.lines.map(({ source, ...line }) => line);
-      return insertInvoice(services, transaction, { ...values, lines });
-    }),
 
   /** Omitted fields keep their values. A null `dueDate` returns a draft to the default terms. */
   updateInvoice: (services, invoiceId, input) =>
@@ -132,13 +123,10 @@ const invoiceApi = {
       writeOffInvoiceRow(services, transaction, invoiceId),
     ),
 
-  /** Reverses writeOffBalance today. The write-offs of refunds stay. */
   undoWriteOff: (services, invoiceId) =>
-    services.database.runTransaction(async (transaction) => {
-      const invoice = await requireInvoice(transaction, invoiceId);
-      if (invoice.balanceWriteOffCents === 0) return;
-      await writeInvoiceChanges(services, transaction, invoice, { balanceWriteOffCents: 0 });
-    }),
+    services.database.runTransaction((transaction) =>
+      undoInvoiceWriteOff(services, transaction, invoiceId),
+    ),
 };
 
 export default invoiceApi;

@@ -1,4 +1,6 @@
 import { AppError, requireRecord } from "../../../helpers/errors.js";
+import { clampNumber } from "../../../helpers/numbers.js";
+import { getDisplayStatus } from "../lib/invoiceStatus.js";
 import { listBilledSources, sumLineCentsByJob } from "../lib/jobLines.js";
 
 const EMPTY_INVOICE = { lines: [] };
@@ -7,15 +9,22 @@ const EMPTY_INVOICE = { lines: [] };
 export const buildLiveInvoiceIdSql = (sourceIdSql) =>
   `(SELECT invoiceId FROM billedSources WHERE sourceId = ${sourceIdSql} AND isLive)`;
 
-/** The deposits of the invoice's estimates whose work is still ahead. */
-export const readDepositCents = (executor, invoiceId) =>
-  executor.getValue(
+/**
+ * What is unpaid of the deposits of the invoice's estimates whose work is still ahead. It is 0 for
+ * an overdue invoice, whose whole balance is due.
+ */
+export const readDepositDueCents = async (executor, invoice, today) => {
+  const { id, totalCents, balanceCents } = invoice;
+  if (balanceCents === 0 || getDisplayStatus(invoice, today) === "overdue") return 0;
+  const depositCents = await executor.getValue(
     `SELECT coalesce(sum(depositCents), 0)
      FROM billedSources CROSS JOIN estimates ON estimates.id = sourceId
        LEFT JOIN jobs ON jobs.id = estimates.jobId
      WHERE invoiceId = ? AND jobs.status IS NOT 'completed'`,
-    [invoiceId],
+    [id],
   );
+  return clampNumber(depositCents - (totalCents - balanceCents), 0, balanceCents);
+};
 
 const listAddedEntries = (previousMap, map) => [...map].filter(([key]) => !previousMap.has(key));
 

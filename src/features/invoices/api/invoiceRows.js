@@ -118,6 +118,13 @@ export const writeOffInvoiceRow = async (services, transaction, invoiceId) => {
   await writeInvoiceChanges(services, transaction, invoice, { balanceWriteOffCents });
 };
 
+/** Reverses writeOffInvoiceRow today. The write-offs of refunds stay. */
+export const undoInvoiceWriteOff = async (services, transaction, invoiceId) => {
+  const invoice = await requireInvoice(transaction, invoiceId);
+  if (invoice.balanceWriteOffCents === 0) return;
+  await writeInvoiceChanges(services, transaction, invoice, { balanceWriteOffCents: 0 });
+};
+
 export const deleteDraftRow = async (transaction, invoiceId) => {
   const invoice = await requireInvoice(transaction, invoiceId);
   if (invoice.status !== "draft") {

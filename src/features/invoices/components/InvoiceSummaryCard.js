@@ -3,7 +3,6 @@ import { useToday } from "../../../services/hooks/useClock.js";
 import { ClientStatusRow } from "../../clients/index.js";
 import { INVOICE_STATUS_CONFIG } from "../constants.js";
 import { describeDates } from "../lib/describeInvoice.js";
-import { getDepositDueCents } from "../lib/jobLines.js";
 
 const InvoiceSummaryCard = ({ invoice, onPressClient }) => {
   const today = useToday();
@@ -11,7 +10,6 @@ const InvoiceSummaryCard = ({ invoice, onPressClient }) => {
     invoice;
   const unpaidCents = balanceCents + balanceWriteOffCents;
   const refundedCents = invoice.writeOffCents - balanceWriteOffCents;
-  const depositDueCents = getDepositDueCents(invoice);
 
   return (
     <Card gap={8}>
@@ -42,8 +40,8 @@ const InvoiceSummaryCard = ({ invoice, onPressClient }) => {
       ) : (
         <AmountRow label="Balance" amountCents={balanceCents} isEmphasized />
       )}
-      {depositDueCents > 0 && (
-        <AmountRow label="Deposit due now" amountCents={depositDueCents} isEmphasized />
+      {invoice.depositDueCents > 0 && (
+        <AmountRow label="Deposit due now" amountCents={invoice.depositDueCents} isEmphasized />
       )}
     </Card>
   );

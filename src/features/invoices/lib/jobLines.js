@@ -29,6 +29,9 @@ export const listBilledSources = ({ lines }) => {
   return typesById;
 };
 
+/** The sourceIds of one line, or of one work item. */
+export const listLineSourceIds = (line) => [...listBilledSources({ lines: [line] }).keys()];
+
 /** A Map of line amounts by job id. */
 export const sumLineCentsByJob = (invoice) => {
   const centsByJobId = new Map(invoice.jobId ? [[invoice.jobId, 0]] : []);
@@ -44,7 +47,3 @@ export const markBaseCharge = ({ jobId, isExtras, lines }) =>
   jobId && !isExtras && !lines.some((line) => line.source)
     ? [{ ...lines[0], source: { jobId, isBaseCharge: true } }, ...lines.slice(1)]
     : lines;
-
-/** What is still unpaid of the invoice's `depositCents`. */
-export const getDepositDueCents = ({ depositCents, totalCents, balanceCents }) =>
-  Math.max(0, Math.min(balanceCents, depositCents - (totalCents - balanceCents)));

@@ -6,6 +6,7 @@ import { applyJobTransition, writeCancellationFee } from "../../jobs/api/jobStat
 import { listBillableWork } from "../lib/billableWork.js";
 import { cancellationSchema } from "../lib/billingSchemas.js";
 import { requireBillableJobs } from "./billableWorkRows.js";
+import { reinstateJobInvoice } from "./depositDueDates.js";
 import replaceBilledWork from "./replaceBilledWork.js";
 
 const cancelledJobApi = {
@@ -24,6 +25,13 @@ const cancelledJobApi = {
       const [feeItem] = listBillableWork({ ...job, cancellationFeeCents: feeCents });
       const replacedEstimates = job.estimates.filter(({ isChangeOrder }) => !isChangeOrder);
       await replaceBilledWork(services, transaction, feeItem, replacedEstimates);
+    }),
+
+  /** jobApi.restoreJob, plus its effect on the job's invoice. */
+  restoreJob: (services, jobId) =>
+    services.database.runTransaction(async (transaction) => {
+      await applyJobTransition(services, transaction, jobId, "restore");
+      await reinstateJobInvoice(services, transaction, jobId);
     }),
 
   /**

@@ -1,4 +1,6 @@
 import { addDays, toLocalDate } from "../../../helpers/dates.js";
+import { buildLiveInvoiceIdSql } from "../../invoices/api/invoiceJobRows.js";
+import { undoInvoiceWriteOff } from "../../invoices/api/invoiceRows.js";
 import { requireInvoice, writeInvoice } from "../../invoices/api/invoiceStore.js";
 import { updateJobRow } from "../../jobs/api/jobRows.js";
 import readClientDefaults from "../../pricing/api/readClientDefaults.js";
@@ -26,6 +28,16 @@ export const postponeDepositDueDates = async (transaction, { jobId, invoiceId })
     if (invoice.status === "paid" || dueDate <= invoice.dueDate) continue;
     await writeInvoice(transaction, invoice, { ...invoice, dueDate, hasCustomDueDate: true });
   }
+};
+
+/**
+ * For a job that is booked again. Keeping its deposit wrote off the rest of its invoice, which is
+ * now owed again, after the job.
+ */
+export const reinstateJobInvoice = async (services, transaction, jobId) => {
+  const invoiceId = await transaction.getValue(`SELECT ${buildLiveInvoiceIdSql("?")}`, [jobId]);
+  if (invoiceId) await undoInvoiceWriteOff(services, transaction, invoiceId);
+  await postponeDepositDueDates(transaction, { jobId });
 };
 
 /** updateJobRow, plus its effect on the job's invoices. Use it whenever `values` can move the job. */

@@ -8,7 +8,7 @@ import {
 import { requireInvoice, writeInvoice } from "../../invoices/api/invoiceStore.js";
 import { requireJob } from "../../jobs/api/jobRows.js";
 import { copyEstimatePhotos } from "../../photos/api/photoRows.js";
-import { postponeDepositDueDates } from "./depositDueDates.js";
+import { reinstateJobInvoice } from "./depositDueDates.js";
 
 // The unary plus keeps SQLite off the index of estimates by status.
 const IS_AGREED_SQL = "+estimates.status IN ('accepted', 'converted')";
@@ -93,5 +93,5 @@ export const linkEstimateJob = async (services, transaction, estimateId, jobId) 
     if (movedEstimate.invoiceId) await moveInvoiceLines(transaction, movedEstimate, jobId);
     await copyEstimatePhotos(services, transaction, id, { jobId });
   }
-  await postponeDepositDueDates(transaction, { jobId });
+  await reinstateJobInvoice(services, transaction, jobId);
 };

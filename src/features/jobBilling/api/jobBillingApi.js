@@ -2,9 +2,11 @@ import { AppError } from "../../../helpers/errors.js";
 import { MAX_DOCUMENT_LINE_COUNT } from "../../../helpers/limits.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { deleteDraftRow } from "../../invoices/api/invoiceRows.js";
+import { requireInvoice } from "../../invoices/api/invoiceStore.js";
 import { isUnpricedWork, listUnbilledWork } from "../lib/billableWork.js";
 import { jobIdsSchema } from "../lib/billingSchemas.js";
 import { insertWorkInvoices, readJobBilling, requireBillableJobs } from "./billableWorkRows.js";
+import insertInvoiceCopy from "./insertInvoiceCopy.js";
 import {
   countUnbilledJobsByClient,
   readUnbilledJobPage,
@@ -60,6 +62,12 @@ const jobBillingApi = {
         .flatMap((job) => requireUnbilledWork(job, options));
       return insertWorkInvoices(services, transaction, jobs[0].clientId, items);
     }),
+
+  /** Resolves to the id of a new draft: see insertInvoiceCopy. */
+  duplicateInvoice: (services, invoiceId) =>
+    services.database.runTransaction(async (transaction) =>
+      insertInvoiceCopy(services, transaction, await requireInvoice(transaction, invoiceId)),
+    ),
 
   /** Deletes a draft, whose work can then be billed again. */
   deleteInvoice: ({ database }, invoiceId) =>

@@ -4,7 +4,7 @@ import { buildLiveInvoiceIdSql } from "../../invoices/api/invoiceJobRows.js";
 import { issueInvoiceRow, voidInvoiceRow } from "../../invoices/api/invoiceRows.js";
 import { requireInvoice, writeInvoice } from "../../invoices/api/invoiceStore.js";
 import { applyClientCredit } from "../../invoices/api/paymentRows.js";
-import { listBilledSources } from "../../invoices/lib/jobLines.js";
+import { listBilledSources, listLineSourceIds } from "../../invoices/lib/jobLines.js";
 import { listRemainingWork, planInvoices } from "../lib/planInvoices.js";
 import { insertPlannedInvoice } from "./billableWorkRows.js";
 import { postponeDepositDueDates } from "./depositDueDates.js";
@@ -54,7 +54,7 @@ const replaceBilledWork = async (services, transaction, item, replacedEstimates)
 
   const invoice = await requireInvoice(transaction, invoiceId);
   const billedEstimates = replacedEstimates.filter(({ id }) => listBilledSources(invoice).has(id));
-  const isReplaced = (line) => sourceIds.some((id) => listBilledSources({ lines: [line] }).has(id));
+  const isReplaced = (line) => listLineSourceIds(line).some((id) => sourceIds.includes(id));
   const remainingItems = listRemainingWork(
     invoice,
     isReplaced,

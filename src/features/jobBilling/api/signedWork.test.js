@@ -224,7 +224,7 @@ describe("options", () => {
     );
     expect(invoice).toMatchObject({
       totalCents: 51_000,
-      depositCents: 5100,
+      depositDueCents: 5100,
       lines: [{ description: "Wash and seal" }, { description: "Gutters" }],
     });
   });

@@ -32,7 +32,7 @@ const useInvoiceActions = (invoice) => {
   const { id: invoiceId, jobId, status, balanceWriteOffCents } = invoice;
 
   const duplicateInvoice = async (services) => {
-    const draftId = await invoiceApi.duplicateInvoice(services, invoiceId);
+    const draftId = await jobBillingApi.duplicateInvoice(services, invoiceId);
     navigation.push(ROUTES.INVOICE_DETAIL, { invoiceId: draftId });
     showToast("Copied to a new draft");
   };
@@ -84,7 +84,12 @@ const useInvoiceActions = (invoice) => {
           icon: "create",
           onPress: () => navigation.navigate(ROUTES.INVOICE_EDITOR, { invoiceId }),
         },
-        { label: "Duplicate invoice", icon: "copy", onPress: () => duplicateInvoice(services) },
+        {
+          label: "Duplicate invoice",
+          subtitle: status === "void" ? "A new draft that takes its place" : null,
+          icon: "copy",
+          onPress: () => duplicateInvoice(services),
+        },
         jobId &&
           status !== "void" &&
           isPricingLocked(invoice) && {

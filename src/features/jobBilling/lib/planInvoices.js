@@ -36,15 +36,20 @@ const canJoinGroup = (group, item) => {
   );
 };
 
+/** The job of an invoice with `lines`, or null when they name none or several. */
+export const findOnlyJobId = (lines) => {
+  const jobIds = listDistinct(lines.map((line) => line.source?.jobId));
+  return jobIds.length === 1 ? jobIds[0] : null;
+};
+
 const buildInvoiceValues = (items) => {
   const lines = listLines(items);
-  const jobIds = listDistinct(lines.map((line) => line.source?.jobId));
   const joinTexts = (field) =>
     listDistinct(items.map((item) => item[field]))
       .join("\n\n")
       .slice(0, MAX_NOTES_LENGTH) || null;
   return {
-    jobId: jobIds.length === 1 ? jobIds[0] : null,
+    jobId: findOnlyJobId(lines),
     lines,
     ...items[0].pricing,
     notes: joinTexts("notes"),

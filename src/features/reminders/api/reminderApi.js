@@ -5,10 +5,9 @@ import { parseInput } from "../../../helpers/validation.js";
 import { requireClient } from "../../clients/api/clientRows.js";
 import contactApi from "../../contact/api/contactApi.js";
 import { readClientAccount, readOpenInvoices } from "../../invoices/api/balanceQueries.js";
-import { readDepositCents } from "../../invoices/api/invoiceJobRows.js";
+import { readDepositDueCents } from "../../invoices/api/invoiceJobRows.js";
 import { requireInvoice } from "../../invoices/api/invoiceStore.js";
 import { isInvoiceOpen } from "../../invoices/lib/invoiceStatus.js";
-import { getDepositDueCents } from "../../invoices/lib/jobLines.js";
 import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js";
 import { MAX_REMINDER_DAY_COUNT } from "../constants.js";
 import buildReminderMessage from "../lib/buildReminderMessage.js";
@@ -36,14 +35,12 @@ const updateReminderDays = ({ database }, getNextDays) =>
   });
 
 // A reminder names its invoice and the client's other overdue ones, and deducts their credit.
-// Until the rest falls due, it asks only for an unpaid deposit.
+// While a deposit is due, it asks only for that.
 const readReminder = async (executor, invoiceId, today) => {
   const invoice = await requireInvoice(executor, invoiceId);
   const { clientId } = invoice;
   const { creditCents } = await readClientAccount(executor, clientId, today);
-  const depositCents = await readDepositCents(executor, invoiceId);
-  const depositDueCents =
-    invoice.dueDate > today ? getDepositDueCents({ ...invoice, depositCents }) : 0;
+  const depositDueCents = await readDepositDueCents(executor, invoice, today);
   const deposit = depositDueCents > 0 && {
     balanceCents: depositDueCents,
     dueDate: today,

@@ -7,7 +7,6 @@ import {
   getEventCents,
 } from "../../../invoices/lib/describePaymentEvent.js";
 import { getSettlementStatus, isFullyRefunded } from "../../../invoices/lib/invoiceStatus.js";
-import { getDepositDueCents } from "../../../invoices/lib/jobLines.js";
 import { buildQrSvg } from "../../../invoices/lib/paymentQrCode.js";
 import { getInvoiceTitle } from "../../../profile/lib/documentConventions.js";
 import { buildClientFact } from "./formatting.js";
@@ -33,12 +32,12 @@ const getStamp = (invoice) =>
   STAMPS[isFullyRefunded(invoice) ? "refunded" : getSettlementStatus(invoice)] ?? null;
 
 const buildDueFacts = (invoice) => {
-  const depositCents = getDepositDueCents(invoice);
+  const { depositDueCents } = invoice;
   const dueText = formatLongDate(invoice.dueDate);
-  return depositCents > 0
+  return depositDueCents > 0
     ? [
-        depositCents < invoice.balanceCents && { label: "Rest due", value: dueText },
-        buildAmountFact(invoice, "Due now", depositCents),
+        depositDueCents < invoice.balanceCents && { label: "Rest due", value: dueText },
+        buildAmountFact(invoice, "Due now", depositDueCents),
       ].filter(Boolean)
     : [
         { label: "Due", value: dueText },
@@ -77,18 +76,18 @@ const buildTotalsSection = (invoice) => {
           ...listRowsIfNonzero("Refunded, not owed", balanceWriteOffCents - writeOffCents),
           ...listRowsIfNonzero("Written off", -balanceWriteOffCents),
         ];
-  const depositCents = getDepositDueCents(invoice);
+  const { depositDueCents } = invoice;
   return {
     type: "totals",
     rows: [...buildTotalRows(invoice), ...settlementRows],
     highlight:
-      depositCents > 0
-        ? buildAmountRow(invoice, "Deposit due now", depositCents)
+      depositDueCents > 0
+        ? buildAmountRow(invoice, "Deposit due now", depositDueCents)
         : buildAmountRow(invoice, "Balance due", Math.max(0, invoice.balanceCents)),
     trailingRows: [
       ...listRowsIfNonzero(
         `Rest due ${formatLongDate(invoice.dueDate)}`,
-        depositCents && invoice.balanceCents - depositCents,
+        depositDueCents && invoice.balanceCents - depositDueCents,
       ),
       ...listRowsIfNonzero("Credit on your account", creditCents),
     ],

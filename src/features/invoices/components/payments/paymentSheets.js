@@ -27,16 +27,18 @@ export const listPaymentDates = (payment) => [
 
 export const showInvoicePaymentSheet = async (services, invoiceId) => {
   const invoice = await invoiceApi.getInvoiceDetail(services, invoiceId);
-  const { balanceCents, clientDebtCents, payments, parties } = invoice;
+  const { balanceCents, depositDueCents, clientDebtCents, payments, parties } = invoice;
   const { currency } = parties.business;
   return showSheet({
     subtitle: joinDetails(
       `Balance ${formatMoney(balanceCents, currency)}`,
       invoice.status === "draft" && "Saving issues the invoice",
     ),
-    amountHint: describeDebt(clientDebtCents, currency),
+    amountHint:
+      describeDebt(clientDebtCents, currency) ||
+      (depositDueCents > 0 && `The deposit due now is ${formatMoney(depositDueCents, currency)}.`),
     defaultValues: {
-      amountCents: balanceCents + clientDebtCents || "",
+      amountCents: (depositDueCents || balanceCents) + clientDebtCents || "",
       method: payments.at(-1)?.method ?? invoice.suggestedMethod,
     },
     changedDates: [invoice.draftIssueDate],

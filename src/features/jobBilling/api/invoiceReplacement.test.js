@@ -1,0 +1,108 @@
+import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
+import { createHourlyTestJob, readTestPlan } from "../../../../dev/testing/closeoutFixtures.js";
+import { createSignedTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
+import { buildLine, buildPaymentInput } from "../../../../dev/testing/invoiceFixtures.js";
+import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
+import { createTestServices } from "../../../../dev/testing/testServices.js";
+import estimateApi from "../../estimates/api/estimateApi.js";
+import invoiceApi from "../../invoices/api/invoiceApi.js";
+import jobApi from "../../jobs/api/jobApi.js";
+import cancelledJobApi from "./cancelledJobApi.js";
+import estimateBillingApi from "./estimateBillingApi.js";
+import jobBillingApi from "./jobBillingApi.js";
+
+let services;
+let clientId;
+beforeEach(async () => {
+  services = await createTestServices();
+  clientId = await createTestClient(services);
+});
+
+const voidInvoice = async (invoiceId) => {
+  await invoiceApi.issueInvoice(services, invoiceId);
+  await invoiceApi.voidInvoice(services, invoiceId);
+};
+const duplicateInvoice = async (invoiceId) =>
+  invoiceApi.getInvoice(services, await jobBillingApi.duplicateInvoice(services, invoiceId));
+const listSources = ({ lines }) => lines.map(({ source }) => source).filter(Boolean);
+
+describe("a duplicate", () => {
+  test("of a void invoice bills its work once, with the added lines and the discount", async () => {
+    const jobId = await createHourlyTestJob(services, { clientId });
+    const [invoiceId] = await jobBillingApi.invoiceJob(services, jobId);
+    const { lines } = await invoiceApi.getInvoice(services, invoiceId);
+    await invoiceApi.updateInvoice(services, invoiceId, {
+      lines: [...lines, buildLine(4_512)],
+      discountValue: 10,
+    });
+    const separateCopy = await duplicateInvoice(invoiceId);
+    expect([separateCopy.jobId, listSources(separateCopy)]).toEqual([null, []]);
+
+    await voidInvoice(invoiceId);
+    expect(await duplicateInvoice(invoiceId)).toMatchObject({ jobId, totalCents: 45_000 });
+    expect(await jobBillingApi.invoiceJob(services, jobId)).toEqual([]);
+    expect(listSources(await duplicateInvoice(invoiceId))).toEqual([]);
+  });
+
+  test("of a void invoice bills its estimate, on the job that was linked since", async () => {
+    const estimateId = await createSignedTestEstimate(services, { clientId });
+    const invoiceId = await estimateBillingApi.convertEstimate(services, estimateId);
+    await voidInvoice(invoiceId);
+    const jobId = await createTestJob(services, { clientId });
+    await estimateBillingApi.linkJob(services, estimateId, jobId);
+    const copy = await duplicateInvoice(invoiceId);
+    expect(copy.jobId).toBe(jobId);
+    expect(await estimateApi.getEstimate(services, estimateId)).toMatchObject({
+      invoiceId: copy.id,
+      isJobInvoiced: true,
+    });
+  });
+
+  test("of a void fee leaves the price of the restored job unbilled", async () => {
+    const jobId = await createTestJob(services, { clientId });
+    await cancelledJobApi.chargeFee(services, jobId, { feeCents: 2_500 });
+    const [invoiceId] = await jobBillingApi.invoiceJob(services, jobId);
+    await voidInvoice(invoiceId);
+    await cancelledJobApi.restoreJob(services, jobId);
+    expect(listSources(await duplicateInvoice(invoiceId))).toEqual([]);
+  });
+});
+
+const JOB_TIMES = {
+  startAt: toTestInstant("09:00", "2027-03-01"),
+  endAt: toTestInstant("11:00", "2027-03-01"),
+};
+
+test.each([
+  ["restored", ({ jobId }) => cancelledJobApi.restoreJob(services, jobId)],
+  [
+    "scheduled again",
+    async ({ estimateId }) => {
+      const jobId = await createTestJob(services, { clientId, ...JOB_TIMES });
+      await estimateBillingApi.linkJob(services, estimateId, jobId);
+    },
+  ],
+])("the rest after a kept deposit is owed once the job is %s", async (_, rebookJob) => {
+  const jobId = await createTestJob(services, { clientId, ...JOB_TIMES });
+  const estimateId = await createSignedTestEstimate(services, {
+    clientId,
+    jobId,
+    depositValue: 25,
+  });
+  const invoiceId = await estimateBillingApi.recordDeposit(
+    services,
+    estimateId,
+    buildPaymentInput(10_000),
+  );
+  await jobApi.cancelJob(services, jobId);
+  await invoiceApi.writeOffBalance(services, invoiceId);
+
+  await rebookJob({ jobId, estimateId });
+  const invoice = await invoiceApi.getInvoice(services, invoiceId);
+  expect(invoice).toMatchObject({ balanceCents: 30_000, dueDate: "2027-03-15" });
+  await jobApi.completeJob(services, invoice.jobId);
+  expect(await readTestPlan(services, invoice.jobId)).toMatchObject({
+    dueCents: 30_000,
+    isLocked: true,
+  });
+});
