@@ -9,6 +9,7 @@ import {
 } from "../../photos/api/photoFiles.js";
 import { readPhoto, updatePhotoRow } from "../../photos/api/photoRows.js";
 import { annotationsSchema } from "../lib/annotationSchema.js";
+import parseAnnotations from "../lib/parseAnnotations.js";
 import { createBlurTexture } from "./blurTexture.js";
 
 const markupApi = {
@@ -21,7 +22,7 @@ const markupApi = {
       const textureUri = trackUri(await createBlurTexture(services, originalUri));
       return {
         photo,
-        annotations: JSON.parse(photo.annotationsJson) ?? [],
+        annotations: parseAnnotations(photo),
         blurTextureUri: `data:image/png;base64,${await services.fileStore.readBase64(textureUri)}`,
       };
     }),

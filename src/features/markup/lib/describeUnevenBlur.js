@@ -1,7 +1,8 @@
 import { getPhotoName } from "../../photos/lib/photoLabels.js";
 import { isBlur } from "./annotationGeometry.js";
+import parseAnnotations from "./parseAnnotations.js";
 
-const hasBlur = ({ annotationsJson }) => (JSON.parse(annotationsJson) ?? []).some(isBlur);
+const hasBlur = (photo) => parseAnnotations(photo).some(isBlur);
 
 /**
  * `{ title, message }` that names the unblurred photo of each pair with a blur in only one photo, or

@@ -2,6 +2,11 @@ import { showActionSheet, showPermissionDialog } from "../../../components/index
 import { runWithPendingTarget } from "../api/pendingCapture.js";
 import removeTransparency from "./removeTransparency.js";
 
+export const CAMERA_DENIED_TEXTS = {
+  title: "Camera is off for Doneslip",
+  message: "Allow the camera in Settings to take photos, or choose them from your library.",
+};
+
 /** Resolves to "camera", "library", or null when the user cancels. */
 export const chooseImageSource = (title) =>
   showActionSheet({
@@ -16,10 +21,7 @@ const openPicker = async (services, source, selectionLimit) => {
   const { imagePicker } = services;
   if (source === "library") return imagePicker.pickPhotos(selectionLimit);
   if (await imagePicker.requestCameraPermission()) return imagePicker.capturePhoto();
-  await showPermissionDialog(services, {
-    title: "Camera is off for Doneslip",
-    message: "Allow the camera in Settings to take photos, or choose them from your library.",
-  });
+  await showPermissionDialog(services, CAMERA_DENIED_TEXTS);
   return [];
 };
 

@@ -1,5 +1,6 @@
 import { joinWithAnd } from "../../../helpers/text.js";
 import { isBlur } from "../../markup/lib/annotationGeometry.js";
+import parseAnnotations from "../../markup/lib/parseAnnotations.js";
 
 // A job's "proof" is `{ checklistItems, notes, problems, photos }`. A signature's stage is "before"
 // or "after" the work.
@@ -17,7 +18,7 @@ const buildPhotoEntry = (photo, stage) => [
   photo.originalFile,
   photo.role,
   photo.caption,
-  (JSON.parse(photo.annotationsJson) ?? []).filter((annotation) => !isBlur(annotation)),
+  parseAnnotations(photo).filter((annotation) => !isBlur(annotation)),
   // Matching a Before with its After is part of the work.
   stage === "after" ? photo.pairId : null,
 ];

@@ -1,5 +1,6 @@
 import { EmptyState, ScreenScrollView, useAction } from "../../../../components/index.js";
 import { formatCount } from "../../../../helpers/text.js";
+import { CAMERA_DENIED_TEXTS } from "../../../media/index.js";
 
 const describeEnd = ({ pairIndex, skippedCount }) => {
   if (skippedCount > 0) {
@@ -20,8 +21,7 @@ const CameraMessage = ({ name, step, onOpenLibrary, onRetry }) => {
   const propsByName = {
     finished: { icon: "checkmark", ...describeEnd(step) },
     denied: {
-      title: "Camera is off for Doneslip",
-      message: "Allow the camera in Settings to take photos, or choose them from your library.",
+      ...CAMERA_DENIED_TEXTS,
       actions: [{ label: "Open Settings", onPress: settingsAction.run }, libraryButton],
     },
     failed: {
