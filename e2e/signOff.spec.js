@@ -38,7 +38,7 @@ test("a client signs before and after the work, and a later change asks for a ne
   await app.tap("Later");
   await expect(app.getText("Signed by Dana Whitfield")).toBeVisible();
   await app.fill("Notes", "Agreed to pay 200 extra");
-  await expect(app.getText("The notes changed after signing.")).toBeVisible();
+  await expect(app.getText("The notes changed after signing.")).toBeInViewport();
   await app.tap("Sign again");
   await signAs(app, "Dana Whitfield");
   await expect(app.getText(/changed after signing/)).toBeHidden();

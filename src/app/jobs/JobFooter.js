@@ -1,10 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { AppText, ButtonPair, Icon, Row, showToast, useAction } from "../../components/index.js";
+import {
+  AppText,
+  ButtonPair,
+  Icon,
+  Row,
+  showToast,
+  TextButton,
+  useAction,
+} from "../../components/index.js";
 import { useJobInvoiceAction } from "../../features/jobBilling/index.js";
 import { describeMissingItems, jobApi, listMissingItems } from "../../features/jobs/index.js";
 import { useCameraButton } from "../../features/photos/index.js";
+import { useOutdatedSignOff } from "../../features/signOff/index.js";
+import ROUTES from "../../routes/routeNames.js";
 
 const MAX_NAMED_ITEM_COUNT = 2;
+
+const FooterNotice = ({ icon, text, action }) => (
+  <Row gap={6}>
+    <Icon name={icon} size={14} color="warningText" />
+    <AppText
+      variant="label"
+      color="warningText"
+      numberOfLines={action ? undefined : 2}
+      maxFontSizeMultiplier={1.4}
+      style={styles.noticeText}
+    >
+      {text}
+    </AppText>
+    {action ? <TextButton {...action} /> : null}
+  </Row>
+);
+
+// The footer is in view wherever the change is made, and moves no row when it grows.
+const SignAgainNotice = ({ job }) => {
+  const navigation = useNavigation();
+  const signOff = useOutdatedSignOff(job);
+  if (!signOff) return null;
+  const onPress = () =>
+    navigation.navigate(ROUTES.JOB_SIGN_OFF, { jobId: job.id, stage: signOff.stage });
+  return (
+    <FooterNotice
+      icon="warning"
+      text={signOff.changesText}
+      action={{ label: "Sign again", onPress }}
+    />
+  );
+};
 
 const OpenJobFooter = ({ job, onStart, onComplete }) => {
   const cameraButton = useCameraButton(job.id);
@@ -18,18 +61,10 @@ const OpenJobFooter = ({ job, onStart, onComplete }) => {
   return (
     <>
       {isGated ? (
-        <Row gap={6}>
-          <Icon name="lock-closed" size={14} color="warningText" />
-          <AppText
-            variant="label"
-            color="warningText"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-            style={styles.missingItems}
-          >
-            {describeMissingItems(missingItems, MAX_NAMED_ITEM_COUNT)}
-          </AppText>
-        </Row>
+        <FooterNotice
+          icon="lock-closed"
+          text={describeMissingItems(missingItems, MAX_NAMED_ITEM_COUNT)}
+        />
       ) : null}
       <ButtonPair
         primary={
@@ -69,11 +104,15 @@ const ClosedJobFooter = ({ job, onOpenReport }) => {
 };
 
 /** Start, then the camera, then the invoice: the right-hand button is always the next step. */
-const JobFooter = ({ isOpen, ...props }) =>
-  isOpen ? <OpenJobFooter {...props} /> : <ClosedJobFooter {...props} />;
+const JobFooter = ({ isOpen, ...props }) => (
+  <>
+    <SignAgainNotice job={props.job} />
+    {isOpen ? <OpenJobFooter {...props} /> : <ClosedJobFooter {...props} />}
+  </>
+);
 
 export default JobFooter;
 
 const styles = StyleSheet.create({
-  missingItems: { flex: 1 },
+  noticeText: { flex: 1 },
 });

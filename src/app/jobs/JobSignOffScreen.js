@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { AppText, Button, QueryBoundary, Screen } from "../../components/index.js";
-import { useJob } from "../../features/jobs/index.js";
+import { formatJobTitle, useJob } from "../../features/jobs/index.js";
 import { SignatureScreen } from "../../features/signatures/index.js";
-import { ProofReview, signOffApi } from "../../features/signOff/index.js";
+import { ProofReview, signOffApi, useDefaultSignerName } from "../../features/signOff/index.js";
 
 const STAGE_PROPS = {
   before: {
@@ -23,6 +23,7 @@ const JobSignOffScreen = ({ route }) => {
   const { jobId, stage = "after" } = route.params;
   const { title, statement, storeSignature } = STAGE_PROPS[stage];
   const jobQuery = useJob(jobId);
+  const signerQuery = useDefaultSignerName(jobId);
   const [isReviewed, setIsReviewed] = useState(false);
 
   if (!isReviewed) {
@@ -37,16 +38,16 @@ const JobSignOffScreen = ({ route }) => {
     );
   }
   return (
-    <QueryBoundary query={jobQuery} screenTitle={title}>
+    <QueryBoundary query={jobQuery} isPending={signerQuery.isPending} screenTitle={title}>
       {(job) => (
         <SignatureScreen
           title={title}
           statement={statement}
-          defaultSignerName={job.client.name}
+          defaultSignerName={signerQuery.data ?? ""}
           onSubmit={(services, signature) => storeSignature(services, jobId, signature)}
         >
           <AppText variant="subtitle" isCentered numberOfLines={2}>
-            {job.title}
+            {formatJobTitle(job)}
           </AppText>
         </SignatureScreen>
       )}

@@ -1,4 +1,4 @@
 export { default as signOffApi } from "./api/signOffApi.js";
 export { default as JobSignOffSection } from "./components/JobSignOffSection.js";
 export { default as ProofReview } from "./components/ProofReview.js";
-export { useSignOffs } from "./hooks/useSignOffs.js";
+export { useDefaultSignerName, useOutdatedSignOff, useSignOffs } from "./hooks/useSignOffs.js";

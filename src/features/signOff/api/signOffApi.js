@@ -6,9 +6,15 @@ import { readOwnerPhotos } from "../../photos/api/photoRows.js";
 import { readProblems } from "../../problems/api/problemApi.js";
 import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js";
 import { storeSignature } from "../../signatures/api/signatureFiles.js";
-import { SIGN_OFF_STAGES } from "../constants.js";
+import { SIGNABLE_STAGES } from "../constants.js";
 import { buildSignedContent, listChangedParts, selectShownProof } from "../lib/signedContent.js";
 import { waiverSchema } from "../lib/waiverSchema.js";
+
+const RECENT_JOB_COUNT = 30;
+const STATUS_MESSAGES = {
+  before: "This job is over, so it can't be signed before work.",
+  after: "Complete the job before the client signs it off.",
+};
 
 const readProof = async (executor, jobId) => {
   const [checklistItems, notes, problems, photos] = await Promise.all([
@@ -29,6 +35,22 @@ export const replaceSignOffRow = async (transaction, row) => {
   await deleteSignOffRow(transaction, row.jobId, row.stage);
   await transaction.insertRow("jobSignOffs", { ...row, contentJson: JSON.stringify(content) });
 };
+
+const signStage = (services, { jobId, stage }, input) =>
+  storeSignature(services, input, async (transaction, signatureColumns) => {
+    const { status } = await requireJob(transaction, jobId);
+    if (SIGNABLE_STAGES[status] !== stage) {
+      throw new AppError(
+        "INVALID_STATUS",
+        `Job status (${status}) does not allow stage (${stage})`,
+        {
+          userMessage: STATUS_MESSAGES[stage],
+        },
+      );
+    }
+    const waiverText = stage === "before" ? (await readProfile(transaction)).waiverText : null;
+    await replaceSignOffRow(transaction, { jobId, stage, waiverText, ...signatureColumns });
+  });
 
 /** A signature's `input` is `{ signerName, strokes }`. It replaces an earlier one of its stage. */
 const signOffApi = {
@@ -53,38 +75,29 @@ const signOffApi = {
   getShownProof: async ({ database }, jobId, stage) =>
     selectShownProof(await readProof(database, jobId), stage),
 
+  /**
+   * The likeliest signer: the latest of this job, else of the client's recent jobs, else the client.
+   * The walk-in client is another person on each job.
+   */
+  getDefaultSignerName: ({ database }, jobId) =>
+    database.getValue(
+      `SELECT coalesce(
+         (SELECT signerName FROM jobSignOffs WHERE jobId = jobs.id ORDER BY signedAt DESC),
+         iif(isWalkIn, '', NULL),
+         (SELECT signerName FROM jobSignOffs WHERE jobId IN (
+            SELECT id FROM jobs AS earlier WHERE clientId = clients.id AND startAt <= jobs.startAt
+            ORDER BY startAt DESC LIMIT ${RECENT_JOB_COUNT})
+          ORDER BY signedAt DESC),
+         name)
+       FROM jobs CROSS JOIN clients ON clients.id = clientId WHERE jobs.id = ?`,
+      [jobId],
+    ),
+
   /** Stores a copy of the profile's waiver text with the signature. */
   signBeforeWork: (services, jobId, input) =>
-    storeSignature(services, input, async (transaction, signatureColumns) => {
-      const { status } = await requireJob(transaction, jobId);
-      if (!SIGN_OFF_STAGES.before.statuses.includes(status)) {
-        throw new AppError(
-          "INVALID_STATUS",
-          `Job status (${status}) must be "scheduled" or "in_progress"`,
-          {
-            userMessage: "This job is over, so it can't be signed before work.",
-          },
-        );
-      }
-      const { waiverText } = await readProfile(transaction);
-      await replaceSignOffRow(transaction, {
-        jobId,
-        stage: "before",
-        waiverText,
-        ...signatureColumns,
-      });
-    }),
+    signStage(services, { jobId, stage: "before" }, input),
 
-  signOffJob: (services, jobId, input) =>
-    storeSignature(services, input, async (transaction, signatureColumns) => {
-      const { status } = await requireJob(transaction, jobId);
-      if (status !== "completed") {
-        throw new AppError("JOB_NOT_COMPLETED", `Job status (${status}) must be "completed"`, {
-          userMessage: "Complete the job before the client signs it off.",
-        });
-      }
-      await replaceSignOffRow(transaction, { jobId, stage: "after", ...signatureColumns });
-    }),
+  signOffJob: (services, jobId, input) => signStage(services, { jobId, stage: "after" }, input),
 
   deleteSignOff: ({ database }, jobId, stage = "after") =>
     database.runTransaction((transaction) => deleteSignOffRow(transaction, jobId, stage)),

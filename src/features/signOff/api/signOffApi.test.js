@@ -1,3 +1,4 @@
+import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import {
   createCompletedTestJob,
   createTestJob,
@@ -25,7 +26,7 @@ const createSignedJob = async () => {
 test("rejects a job that is not completed, and leaves no file", async () => {
   const jobId = await createTestJob(services);
   await expect(signOffApi.signOffJob(services, jobId, TEST_SIGNATURE)).rejects.toMatchObject({
-    code: "JOB_NOT_COMPLETED",
+    code: "INVALID_STATUS",
   });
   expect(await listMediaFiles(services)).toEqual([]);
 });
@@ -37,6 +38,25 @@ test("a second sign-off replaces the first and its file", async () => {
   expect(signerName).toBe("Lee Park");
   expect(await listMediaFiles(services)).toEqual([signatureFile]);
   expect((await readSignature(services, signatureFile)).pathData).toMatch(/^M58 80Q/);
+});
+
+test("the default signer is the client's latest signer, and never another walk-in customer", async () => {
+  const clientId = await createTestClient(services, { name: "Ace Plumbing" });
+  const signedJobId = await createTestJob(services, { clientId });
+  const nextJobId = await createTestJob(services, { clientId });
+  const listSignerNames = () =>
+    Promise.all(
+      [signedJobId, nextJobId].map((id) => signOffApi.getDefaultSignerName(services, id)),
+    );
+  expect(await listSignerNames()).toEqual(["Ace Plumbing", "Ace Plumbing"]);
+
+  await signOffApi.signBeforeWork(services, signedJobId, { ...TEST_SIGNATURE, signerName: "Dave" });
+  expect(await listSignerNames()).toEqual(["Dave", "Dave"]);
+
+  await services.database.runTransaction((transaction) =>
+    transaction.updateRow("clients", clientId, { isWalkIn: true }),
+  );
+  expect(await listSignerNames()).toEqual(["Dave", ""]);
 });
 
 test("reopening the job keeps its sign-off", async () => {

@@ -1,13 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useState } from "react";
-import { StyleSheet } from "react-native";
-import { RADII, useTheme } from "../../../assets/theme/index.js";
 import {
-  AppText,
+  Banner,
   confirmAction,
-  Icon,
   ListRow,
-  Row,
   RowGroup,
   Section,
   TextButton,
@@ -17,7 +13,7 @@ import ROUTES from "../../../routes/routeNames.js";
 import { useProfile } from "../../profile/index.js";
 import { SignatureCard } from "../../signatures/index.js";
 import signOffApi from "../api/signOffApi.js";
-import { SIGN_OFF_STAGES } from "../constants.js";
+import { SIGN_OFF_STAGES, SIGNABLE_STAGES } from "../constants.js";
 import { useSignOffs } from "../hooks/useSignOffs.js";
 import { describeChanges, isSignOffShown } from "../lib/signedContent.js";
 import WaiverSheet from "./WaiverSheet.js";
@@ -36,31 +32,13 @@ const WaiverButton = () => {
   );
 };
 
-// One height in both states, because a tap on the checklist below it can switch them.
-const ChangeStatus = ({ signOff, onSignAgain }) => {
-  const changesText = describeChanges(signOff);
-  const tone = changesText ? "warning" : "success";
-  const { background, text } = useTheme().tones[tone];
-  return (
-    <Row style={[styles.status, { backgroundColor: background }]}>
-      <Icon name={changesText ? "warning" : "shield-checkmark"} size={18} tone={tone} />
-      <AppText variant="secondary" style={[styles.statusText, { color: text }]}>
-        {changesText ?? "No change recorded since signing."}
-      </AppText>
-      {changesText && onSignAgain ? (
-        <TextButton label="Sign again" color="text" onPress={onSignAgain} />
-      ) : null}
-    </Row>
-  );
-};
-
 /** The job's signature of `stage`, or one row that asks for it while it can be given. */
 const JobSignOffSection = ({ job, stage }) => {
   const navigation = useNavigation();
-  const { heading, prompt, statuses } = SIGN_OFF_STAGES[stage];
+  const { heading, prompt } = SIGN_OFF_STAGES[stage];
   const { data: signOffs } = useSignOffs(job.id);
   const signOff = signOffs?.[stage];
-  const canSign = statuses.includes(job.status);
+  const canSign = SIGNABLE_STAGES[job.status] === stage;
   const openSignaturePad = () => navigation.navigate(ROUTES.JOB_SIGN_OFF, { jobId: job.id, stage });
 
   const deleteAction = useAction(async (services) => {
@@ -86,18 +64,14 @@ const JobSignOffSection = ({ job, stage }) => {
       </RowGroup>
     ) : null;
   }
+  // While it can be signed again, the job's footer has this notice.
+  const changesText = !canSign && describeChanges(signOff);
   return (
     <Section title={heading} action={{ label: "Remove", onPress: deleteAction.run }}>
-      <SignatureCard record={signOff}>
-        <ChangeStatus signOff={signOff} onSignAgain={canSign ? openSignaturePad : null} />
-      </SignatureCard>
+      {changesText ? <Banner tone="warning" icon="warning" message={changesText} /> : null}
+      <SignatureCard record={signOff} />
     </Section>
   );
 };
 
 export default memo(JobSignOffSection);
-
-const styles = StyleSheet.create({
-  status: { minHeight: 56, paddingHorizontal: 12, borderRadius: RADII.field },
-  statusText: { flex: 1 },
-});

@@ -6,7 +6,7 @@ import useSignature from "../hooks/useSignature.js";
 import StrokePath from "./StrokePath.js";
 
 /** `record` is any row with `signatureFile`, `signerName` and `signedAt`. */
-const SignatureCard = ({ record: { signatureFile, signerName, signedAt }, children }) => {
+const SignatureCard = ({ record: { signatureFile, signerName, signedAt } }) => {
   const { data: signature, isError } = useSignature(signatureFile);
 
   return (
@@ -30,7 +30,6 @@ const SignatureCard = ({ record: { signatureFile, signerName, signedAt }, childr
           {formatLongDateTime(signedAt)}
         </AppText>
       </View>
-      {children}
     </Card>
   );
 };
