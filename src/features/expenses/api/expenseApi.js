@@ -89,10 +89,11 @@ const expenseApi = {
     return { expenses, trips, costCents };
   },
 
-  /** Resolves to `{ vendor, category, deductiblePct }` of each recent vendor's last expense. */
+  /** Resolves to `{ vendor, category, deductiblePct }` of each recent vendor, less processing fees. */
   listRecentVendors: async ({ database }) => {
     const expenses = await database.getAll(
-      "SELECT vendor, category, deductiblePct FROM expenses ORDER BY date DESC, createdAt DESC LIMIT ?",
+      `SELECT vendor, category, deductiblePct FROM expenses WHERE paymentId IS NULL
+       ORDER BY date DESC, createdAt DESC LIMIT ?`,
       [RECENT_EXPENSE_COUNT],
     );
     const vendorExpenses = expenses.filter(({ vendor }) => vendor);

@@ -1,15 +1,18 @@
-import { useEffect } from "react";
+import { useCallback, useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { Field, FieldRow, RadioRow, RowAmount, TextField } from "../../../components/index.js";
+import { Field, FieldRow, RadioRow, RowAmount, useCurrency } from "../../../components/index.js";
 import { formatShortDate } from "../../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { ClientField } from "../../clients/index.js";
 import { useBillableJobs } from "../../jobBilling/index.js";
 import { formatJobTitle, JobField } from "../../jobs/index.js";
-import { DEFAULT_DESCRIPTION, WALK_IN_NAME } from "../constants.js";
+import { WALK_IN_NAME } from "../constants.js";
 import usePaymentTargets from "../hooks/usePaymentTargets.js";
+import { findDefaultTarget } from "../lib/paymentTargets.js";
+import quickPaymentSchema from "../lib/quickPaymentSchema.js";
+import SaleDescriptionField from "./SaleDescriptionField.js";
 
 const MAX_INVOICE_ROW_COUNT = 7;
 const MAX_JOB_ROW_COUNT = 3;
@@ -34,7 +37,10 @@ const describeTarget = ({ key, invoices, items }, hasJob, today) => {
   if (key === "bill") {
     return {
       title: "Toward the job's bill",
-      subtitle: joinDetails(...invoices.map(({ number }) => number), "Any rest stays owed"),
+      subtitle: joinDetails(
+        ...invoices.map(({ number }) => number),
+        "Less stays owed, more can be a tip",
+      ),
     };
   }
   if (!invoices[0].number) return { title: "Draft invoice", subtitle: "Saving issues it" };
@@ -63,19 +69,27 @@ const UnbilledJobRows = ({ clientId, onSelect }) => {
 };
 
 /** Who paid, and what for. Until it is typed, the amount is what that target owes. */
-const PayerFields = ({ form: { control, getValues, setValue } }) => {
+const PayerFields = ({ form }) => {
+  const { control, getValues, setValue } = form;
   const today = useToday();
-  const [clientId, jobId, targetKey] = useWatch({
+  const { formatAmount } = useCurrency();
+  const [clientId, jobId, targetKey, amount] = useWatch({
     control,
-    name: ["clientId", "jobId", "targetKey"],
+    name: ["clientId", "jobId", "targetKey", "amountCents"],
   });
   const { data: targets = [] } = usePaymentTargets({ clientId, jobId });
-  const selectedTarget = targets.find(({ key }) => key === targetKey) ?? targets[0];
-  const dueCents = selectedTarget?.dueCents;
-  useEffect(() => {
-    const amount = getValues("amountCents");
-    if (amount === "" || typeof amount === "number") setValue("amountCents", dueCents || "");
-  }, [dueCents, getValues, setValue]);
+  const selectedTarget =
+    targets.find(({ key }) => key === targetKey) ??
+    findDefaultTarget(targets, quickPaymentSchema.shape.amountCents.safeParse(amount).data);
+  const { dueCents, creditCents } = selectedTarget ?? {};
+  const prefillAmount = useCallback(
+    (cents) => {
+      const value = getValues("amountCents");
+      if (value === "" || typeof value === "number") setValue("amountCents", cents || "");
+    },
+    [getValues, setValue],
+  );
+  useEffect(() => prefillAmount(dueCents), [dueCents, prefillAmount]);
 
   const selectJob = (job) => {
     setValue("jobId", job?.id ?? null);
@@ -108,7 +122,10 @@ const PayerFields = ({ form: { control, getValues, setValue } }) => {
         <JobField control={control} name="jobId" hasClientName={false} onSelect={selectJob} />
       </FieldRow>
       {clientId ? (
-        <Field label="For">
+        <Field
+          label="For"
+          hint={creditCents > 0 ? `Their credit covers ${formatAmount(creditCents)}.` : null}
+        >
           <View role="radiogroup" aria-label="For">
             {targets.slice(0, -1).slice(0, MAX_INVOICE_ROW_COUNT).map(renderTarget)}
             {jobId ? null : <UnbilledJobRows clientId={clientId} onSelect={selectJob} />}
@@ -116,13 +133,8 @@ const PayerFields = ({ form: { control, getValues, setValue } }) => {
           </View>
         </Field>
       ) : null}
-      {!jobId && !dueCents && (
-        <TextField
-          control={control}
-          name="description"
-          label="What you did"
-          placeholder={DEFAULT_DESCRIPTION}
-        />
+      {!jobId && !dueCents && !creditCents && (
+        <SaleDescriptionField form={form} onSelectSale={prefillAmount} />
       )}
     </>
   );

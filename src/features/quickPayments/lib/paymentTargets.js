@@ -6,32 +6,34 @@ import {
   listUnbilledWork,
 } from "../../jobBilling/lib/billableWork.js";
 
-// A target is what a payment can be for: `{ key, dueCents, invoices, items }`. It pays the open
-// `invoices`, and new ones for the work `items`. The target "sale" instead makes one invoice for
-// exactly the amount, which replaces its `items`, and "advance" keeps the amount as credit.
+// A target is what a payment can be for: `{ key, dueCents, creditCents, invoices, items }`. It pays
+// the open `invoices`, and new ones for the work `items`, after `creditCents` of the client's credit.
+// The target "sale" instead makes one invoice for exactly the amount, which replaces its `items`, and
+// "advance" keeps the amount as credit.
 
-const createTarget = (key, invoices, items = []) => ({
-  key,
-  invoices,
-  items,
-  dueCents: sumDueCents(invoices, items),
-});
+const createTarget = (key, { invoices = [], items = [], clientCreditCents = 0 } = {}) => {
+  const billCents = sumDueCents(invoices, items);
+  const creditCents = Math.min(clientCreditCents, billCents);
+  return { key, invoices, items, creditCents, dueCents: billCents - creditCents };
+};
 
 /** `invoices` are the client's open ones, oldest first. */
-export const listClientTargets = (invoices, drafts) => [
-  ...(invoices.length > 1 ? [createTarget("account", invoices)] : []),
-  ...[...invoices, ...drafts].map((invoice) => createTarget(invoice.id, [invoice])),
-  createTarget("sale", []),
+export const listClientTargets = (invoices, drafts, clientCreditCents) => [
+  ...(invoices.length > 1 ? [createTarget("account", { invoices, clientCreditCents })] : []),
+  ...[...invoices, ...drafts].map((invoice) =>
+    createTarget(invoice.id, { invoices: [invoice], clientCreditCents }),
+  ),
+  createTarget("sale"),
 ];
 
 /** `job` is a result of readJobBilling. No sale replaces a total that was signed or invoiced. */
-export const listJobTargets = (job, now) => {
+export const listJobTargets = (job, now, clientCreditCents) => {
   const items = listUnbilledWork(job);
-  const bill = createTarget(
-    "bill",
-    job.openInvoices,
-    items.filter((item) => !isUnpricedWork(item)),
-  );
+  const bill = createTarget("bill", {
+    invoices: job.openInvoices,
+    items: items.filter((item) => !isUnpricedWork(item)),
+    clientCreditCents,
+  });
   const isTotalFixed = job.openInvoices.length > 0 || items.some(isSignedWork);
   if (isTotalFixed) return [bill];
   const isUnfinished =
@@ -39,10 +41,20 @@ export const listJobTargets = (job, now) => {
   if (isUnfinished && !job.isInvoiced) {
     // The sale is a flat price, so time that is tracked later is not billed on top of it.
     const flatItems = listUnbilledWork({ ...job, timeEntries: [] });
-    return [{ ...bill, key: "advance", items: [] }, createTarget("sale", [], flatItems)];
+    return [{ ...bill, key: "advance", items: [] }, createTarget("sale", { items: flatItems })];
   }
-  return [createTarget("sale", [], items), ...(bill.dueCents > 0 ? [bill] : [])];
+  return [createTarget("sale", { items }), ...(bill.items.length > 0 ? [bill] : [])];
 };
+
+/**
+ * The target of a payment for which none is chosen. A job's bill precedes its sale where that would
+ * tax a tip as part of the price, or leave an advance unused.
+ */
+export const findDefaultTarget = (targets, amountCents) =>
+  targets.find(
+    ({ key, creditCents, dueCents }) =>
+      key === "bill" && (creditCents > 0 || amountCents > dueCents),
+  ) ?? targets[0];
 
 /** One work item of exactly `amountCents`, tax included, that bills the sources of all `items`. */
 export const buildSaleWork = ({ jobId, description, amountCents }, items, pricing) =>
