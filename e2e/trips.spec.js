@@ -64,6 +64,13 @@ test("a trip gets its missing rate, a return trip and a repeat", async ({ app })
   await app.tap("Delete trip");
   await app.tap("Delete");
   await expect(app.getText("24.0 mi · $12.00")).toBeVisible();
+
+  await app.tap("Add trip by hand");
+  await app.fill("From", "home");
+  await app.fill("To", "418 Maple Ct.");
+  await expect(app.getField("Miles")).toHaveValue("12");
+  await app.fill("To", "Harbor Hardware");
+  await expect(app.getField("Miles")).toHaveValue("");
 });
 
 test("a drive to a job persists across a killed app and is saved with its route", async ({

@@ -1,18 +1,15 @@
 import { StyleSheet, View } from "react-native";
-import { AppText, ListRow, RowGroup, StatusPill, useCurrency } from "../../../components/index.js";
+import { AppText, ListRow, RowGroup, StatusPill } from "../../../components/index.js";
 import { formatShortDate, getYear } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { NO_RATE_STATUS } from "../constants.js";
-import useDistanceUnit from "../hooks/useDistanceUnit.js";
-import { formatRate, listYearRates } from "../lib/mileageRates.js";
+import useRateFormatter from "../hooks/useRateFormatter.js";
+import { listYearRates } from "../lib/mileageRates.js";
 import { showMileageRateSheet } from "./MileageRateSheet.js";
 
 const YearRow = ({ year, yearRates }) => {
-  const { symbol } = useCurrency();
-  const unit = useDistanceUnit();
   const [firstRate, changedRate] = yearRates;
-  const formatPrice = ({ ratePerMile }) => symbol + formatRate(ratePerMile, unit);
-
+  const formatPrice = useRateFormatter();
   return (
     <ListRow
       title={String(year)}
@@ -21,14 +18,14 @@ const YearRow = ({ year, yearRates }) => {
         <View style={styles.rates}>
           {firstRate ? (
             <AppText variant="bodyStrong" isTabular>
-              {formatPrice(firstRate)}
+              {formatPrice(firstRate.ratePerMile)}
             </AppText>
           ) : (
             <StatusPill {...NO_RATE_STATUS} />
           )}
           {changedRate ? (
             <AppText variant="secondary" color="textMuted">
-              {`${formatPrice(changedRate)} from ${formatShortDate(changedRate.effectiveDate, firstRate.effectiveDate)}`}
+              {`${formatPrice(changedRate.ratePerMile)} from ${formatShortDate(changedRate.effectiveDate, firstRate.effectiveDate)}`}
             </AppText>
           ) : null}
         </View>

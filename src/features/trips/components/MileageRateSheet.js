@@ -18,6 +18,7 @@ import { confirmExportedYearChange } from "../../exportHistory/index.js";
 import { getTaxRegion, useProfile } from "../../profile/index.js";
 import mileageRateApi from "../api/mileageRateApi.js";
 import useDistanceUnit from "../hooks/useDistanceUnit.js";
+import useRateFormatter from "../hooks/useRateFormatter.js";
 import { formatRate, isRateUnusual, listYearRates } from "../lib/mileageRates.js";
 import { createYearRatesSchema } from "../lib/yearRatesSchema.js";
 
@@ -38,8 +39,7 @@ const MileageRateSheet = ({ year, yearRates: [firstRate, changedRate] = [], onCl
   const profile = useProfile();
   const region = getTaxRegion(profile);
   const unit = useDistanceUnit();
-  const { symbol } = useCurrency();
-  const formatPrice = (ratePerMile) => symbol + formatRate(ratePerMile, unit);
+  const formatPrice = useRateFormatter();
 
   const confirmRates = async (values, rates) => {
     const unusualRate = [values.ratePerMile, values.changedRatePerMile].find((ratePerMile) =>

@@ -9,7 +9,6 @@ import {
   FormScreen,
   showToast,
   useAction,
-  useCurrency,
   useValidatedForm,
 } from "../../../components/index.js";
 import { getYear } from "../../../helpers/dates.js";
@@ -17,8 +16,10 @@ import { toSingleLine } from "../../../helpers/text.js";
 import { confirmRecordDate, useDeleteAction } from "../../monthlyList/index.js";
 import tripApi from "../api/tripApi.js";
 import useDistanceUnit from "../hooks/useDistanceUnit.js";
+import useKnownDistance from "../hooks/useKnownDistance.js";
 import useMileageRates from "../hooks/useMileageRates.js";
-import { computeTripValueCents, findRateForDate, formatRate } from "../lib/mileageRates.js";
+import useRateFormatter from "../hooks/useRateFormatter.js";
+import { computeTripValueCents, findRateForDate } from "../lib/mileageRates.js";
 import { applyDateChange } from "../lib/tripDefaults.js";
 import { getTripSchema } from "../lib/tripSchema.js";
 import DistanceField from "./DistanceField.js";
@@ -28,14 +29,14 @@ import TripRouteFields from "./TripRouteFields.js";
 
 /** The live value of the distance in a trip form. */
 const TripValueSummary = ({ control, ratePerMile }) => {
-  const { symbol } = useCurrency();
+  const formatPrice = useRateFormatter();
   const unit = useDistanceUnit();
   const { data: miles = 0 } = getTripSchema(unit).shape.miles.safeParse(
     useWatch({ control, name: "miles" }),
   );
   return (
     <AmountRow
-      label={`Value at ${symbol}${formatRate(ratePerMile, unit)} a ${unit.name}`}
+      label={`Value at ${formatPrice(ratePerMile)} a ${unit.name}`}
       amountCents={computeTripValueCents(miles, ratePerMile)}
     />
   );
@@ -84,6 +85,9 @@ const TripForm = ({
   const deleteAction = useDeleteAction(form, { ...deletion, onDone });
   const date = useWatch({ control, name: "date" });
   const rate = rates && findRateForDate(rates, date);
+  // A trip that already has a distance has real endpoints, not defaults.
+  const hasDefaults = trip.miles === undefined;
+  useKnownDistance(form, { isEnabled: hasDefaults });
 
   useEffect(
     () =>
@@ -140,8 +144,7 @@ const TripForm = ({
           control={control}
           name="date"
           label="Date"
-          // A trip that already has a distance has real endpoints, not defaults.
-          onSelect={(nextDate) => trip.miles === undefined && followDateAction.run(nextDate, date)}
+          onSelect={(nextDate) => hasDefaults && followDateAction.run(nextDate, date)}
         />
       </Card>
       {rate === null ? <MissingRateBanner year={getYear(date)} /> : null}

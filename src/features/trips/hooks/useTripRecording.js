@@ -4,14 +4,14 @@ import { useCurrentMinute } from "../../../services/hooks/useClock.js";
 import useIsScreenFocused from "../../../services/hooks/useIsScreenFocused.js";
 import { useServices } from "../../../services/hooks/useServices.js";
 import { getRecordingSession } from "../api/recordingSession.js";
-import tripRecordingApi from "../api/tripRecordingApi.js";
 import { getRecordingStatus } from "../lib/recordingStatus.js";
+import useStoredRecording from "./useStoredRecording.js";
 
 /** The query of the current recording. It is the only query that a new fix refetches. */
 export const useTripRecording = () => {
   const services = useServices();
   const isFocused = useIsScreenFocused();
-  const query = useDatabaseQuery(["tripRecording"], tripRecordingApi.getRecording);
+  const query = useStoredRecording();
   const { refetch } = query;
 
   useEffect(() => {
