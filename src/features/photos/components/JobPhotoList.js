@@ -11,10 +11,7 @@ const getRowType = ({ pair }) => (pair ? "pair" : "extras");
 /** Every photo of a job, virtualized. `jobPhotos` is as from photoApi.listJobPhotos. */
 const JobPhotoList = ({ jobId, jobPhotos }) => {
   const { openPair, openPhoto } = useRecordNavigation();
-  const rows = useMemo(() => {
-    const { pairRows, extraRows } = buildGridRows(jobPhotos);
-    return [...pairRows, ...extraRows];
-  }, [jobPhotos]);
+  const rows = useMemo(() => buildGridRows(jobPhotos), [jobPhotos]);
 
   return (
     <PagedList

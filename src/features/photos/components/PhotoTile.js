@@ -35,7 +35,7 @@ const PhotoTile = ({ photo, role, number, onPress }) => {
         />
       </View>
       <Row gap={4}>
-        {isExtra ? null : <AppText variant="captionStrong">{roleLabel}</AppText>}
+        {isExtra ? null : <AppText variant="captionStrong">{`${roleLabel} ${number}`}</AppText>}
         {photo.markedFile ? <Icon name="brush" size={12} color="textMuted" /> : null}
         {photo.caption ? (
           <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.caption}>

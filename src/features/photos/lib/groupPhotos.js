@@ -26,11 +26,11 @@ export const listPairingCandidates = (photo, pairs) =>
   });
 
 /** Grid rows: `{ id, number, pair }` and `{ id, number, extras }`, numbered from 1 by type. */
-export const buildGridRows = ({ pairs, extras }) => ({
-  pairRows: pairs.map((pair, index) => ({ id: pair.pairId, number: index + 1, pair })),
-  extraRows: extras.flatMap(({ id }, index) =>
+export const buildGridRows = ({ pairs, extras }) => [
+  ...pairs.map((pair, index) => ({ id: pair.pairId, number: index + 1, pair })),
+  ...extras.flatMap(({ id }, index) =>
     index % EXTRAS_PER_ROW === 0
       ? [{ id, number: index + 1, extras: extras.slice(index, index + EXTRAS_PER_ROW) }]
       : [],
   ),
-});
+];
