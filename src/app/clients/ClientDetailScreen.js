@@ -19,7 +19,7 @@ import {
 import { ClientBalanceCard } from "../../features/jobBilling/index.js";
 import { ClientJobsSection } from "../../features/jobs/index.js";
 import { ClientPropertiesSection } from "../../features/properties/index.js";
-import { RebookRuleRow, usePropertyDueDates } from "../../features/retention/index.js";
+import { RebookRuleRow, usePropertySchedules } from "../../features/retention/index.js";
 import ROUTES from "../../routes/routeNames.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
 import ClientDocumentSections from "./ClientDocumentSections.js";
@@ -35,7 +35,7 @@ const ClientDetail = ({ client, counts }) => {
   const isBookable = !isArchived && !isWalkIn;
   const { archiveAction, unarchiveAction, deleteAction } = useClientActions(client);
   const mergeAction = useMergeAction(client);
-  const { data: dueDates } = usePropertyDueDates(clientId);
+  const { data: schedules } = usePropertySchedules(clientId);
 
   const createRouteAction = (label, routeName) => ({
     label,
@@ -101,7 +101,7 @@ const ClientDetail = ({ client, counts }) => {
           onBillJobs={openJobBilling}
           onOpenStatement={openStatement}
         />
-        <ClientPropertiesSection clientId={clientId} dueDates={dueDates} />
+        <ClientPropertiesSection clientId={clientId} schedules={schedules} />
         <Section
           title="Details"
           action={{ ...createRouteAction("Edit", ROUTES.CLIENT_FORM), "aria-label": "Edit client" }}

@@ -4,4 +4,4 @@ export { default as RebookSheet } from "./components/RebookSheet.js";
 export { default as ReviewRequestCard } from "./components/ReviewRequestCard.js";
 export { default as useDueAgainItems } from "./hooks/useDueAgainItems.js";
 export { default as useDueRules } from "./hooks/useDueRules.js";
-export { default as usePropertyDueDates } from "./hooks/usePropertyDueDates.js";
+export { default as usePropertySchedules } from "./hooks/usePropertySchedules.js";

@@ -1,5 +1,5 @@
 import { buildClientCondition, buildRelevanceOrder } from "../../clients/api/clientSearch.js";
-import includePendingOccurrences from "../../recurrence/api/includePendingOccurrences.js";
+import createNextStartFinder from "../../recurrence/api/createNextStartFinder.js";
 import createJobHistorySql from "../../retention/api/createJobHistorySql.js";
 import { CLIENT_BALANCE_SQL, CLIENT_BALANCES_SQL } from "../../invoices/api/balanceQueries.js";
 
@@ -58,7 +58,11 @@ const clientOverviewApi = {
          CROSS JOIN clients USING (id)`,
       [...groups.flatMap(({ params }) => params), limit, offset],
     );
-    return includePendingOccurrences(services, database, clients);
+    const findNextStartAt = await createNextStartFinder(services, database);
+    return clients.map((client) => ({
+      ...client,
+      nextJobAt: findNextStartAt({ clientId: client.id, nextJobAt: client.nextJobAt }),
+    }));
   },
 };
 

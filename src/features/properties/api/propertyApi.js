@@ -1,4 +1,3 @@
-import { toInstant, toLocalDate } from "../../../helpers/dates.js";
 import { requireClient } from "../../clients/api/clientRows.js";
 import { insertProperties, readProperty, updatePropertyRow } from "./propertyRows.js";
 
@@ -8,15 +7,12 @@ const nameCollator = new Intl.Collator("en", { numeric: true });
 const propertyApi = {
   getProperty: ({ database }, id) => readProperty(database, id),
 
-  /** In name order, with the archived ones last. Each has its `nextJobAt` and `feedTitle`, or null. */
-  listProperties: async ({ database, clock }, clientId) => {
+  /** In name order, with the archived ones last. Each has its `feedTitle`, or null. */
+  listProperties: async ({ database }, clientId) => {
     const properties = await database.getAll(
-      `SELECT *, (SELECT title FROM calendarFeeds WHERE propertyId = properties.id) AS feedTitle, (
-         SELECT min(startAt) FROM jobs
-         WHERE propertyId = properties.id AND startAt >= ? AND status = 'scheduled'
-       ) AS nextJobAt
+      `SELECT *, (SELECT title FROM calendarFeeds WHERE propertyId = properties.id) AS feedTitle
        FROM properties WHERE clientId = ?`,
-      [toInstant(toLocalDate(clock.getNow())), clientId],
+      [clientId],
     );
     return properties.sort(
       (first, second) =>

@@ -13,16 +13,20 @@ import { getCommonKind } from "../lib/propertySchema.js";
 
 const PREVIEW_COUNT = 6;
 
-const describeStatus = ({ name, isArchived, feedTitle, nextJobAt, address }, dueDate, today) => {
+const describeStatus = (
+  { name, isArchived, feedTitle, address },
+  { nextJobAt, dueDate } = {},
+  today,
+) => {
   if (isArchived) return "Archived";
   if (feedTitle) return `Follows “${feedTitle}”`;
-  if (dueDate) return `Due again ${formatShortDate(dueDate, today)}`;
   if (nextJobAt) return `Next visit ${formatWeekdayDate(nextJobAt, today)}`;
+  if (dueDate) return `Due again ${formatShortDate(dueDate, today)}`;
   return address === name ? null : toSingleLine(address);
 };
 
-/** Renders nothing for a client without properties. `dueDates` is by property id. */
-const ClientPropertiesSection = ({ clientId, dueDates }) => {
+/** Renders nothing for a client without properties. `schedules` holds `{ nextJobAt, dueDate }` by property id. */
+const ClientPropertiesSection = ({ clientId, schedules }) => {
   const navigation = useNavigation();
   const { openProperty } = useRecordNavigation();
   const { formatAmount } = useCurrency();
@@ -51,7 +55,7 @@ const ClientPropertiesSection = ({ clientId, dueDates }) => {
             title={property.name}
             subtitle={joinDetails(
               property.plate ?? formatJobPrice(getDefaultPrice(property), formatAmount),
-              describeStatus(property, dueDates?.[property.id], today),
+              describeStatus(property, schedules?.[property.id], today),
             )}
             onPress={() => openProperty(property.id)}
           />

@@ -14,6 +14,16 @@ import { readTimeOffPeriods } from "./timeOffRows.js";
 const compareOccurrences = (first, second) =>
   first.startAt - second.startAt || (first.id < second.id ? -1 : 1);
 
+/** What determines the pending occurrences from `today` on. `turnovers` ends at `toDate`. */
+export const readGenerationSources = async (executor, today, toDate) => {
+  const [recurrences, turnovers, timeOffPeriods] = await Promise.all([
+    readActiveRecurrences(executor, today),
+    readPendingTurnovers(executor, today, toDate),
+    readTimeOffPeriods(executor, today),
+  ]);
+  return { recurrences, turnovers, timeOffPeriods };
+};
+
 /**
  * The pending occurrences that are due, and those from `fromDate` to `toDate`, in start order. Their
  * `status` is "cancelled" in time off, "due" within the job quota, "blocked" past it, or "planned".
@@ -21,11 +31,11 @@ const compareOccurrences = (first, second) =>
 const planGeneration = async (services, executor, { fromDate, toDate } = {}) => {
   const today = toLocalDate(services.clock.getNow());
   const lastDueDate = addDays(today, GENERATION_DAY_COUNT);
-  const [recurrences, turnovers, timeOffPeriods] = await Promise.all([
-    readActiveRecurrences(executor, today),
-    readPendingTurnovers(executor, today, getMaxDate(lastDueDate, toDate)),
-    readTimeOffPeriods(executor, today),
-  ]);
+  const { recurrences, turnovers, timeOffPeriods } = await readGenerationSources(
+    executor,
+    today,
+    getMaxDate(lastDueDate, toDate),
+  );
   const listOccurrences = (recurrence) => {
     const listDates = (...range) =>
       listPendingDates(recurrence, recurrence.generatedDates, ...range);

@@ -4,7 +4,7 @@ import { endRecurrenceBefore } from "./bookingRows.js";
 
 // `owner` is `{ clientId }`, or `{ clientId, propertyId }` for one of the client's properties.
 
-export const LATEST_PROPERTY_SQL = `(
+const LATEST_PROPERTY_SQL = `(
   SELECT changesJson ->> 'propertyId' FROM recurrenceRevisions
   WHERE recurrenceId = recurrences.id AND changesJson -> 'propertyId' IS NOT NULL
   ORDER BY effectiveDate DESC LIMIT 1)`;

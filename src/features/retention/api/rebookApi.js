@@ -6,6 +6,7 @@ import { readProfile } from "../../profile/api/profileRows.js";
 import { buildRebookMessage } from "../lib/retentionMessages.js";
 import { addInterval, rebookIntervalSchema } from "../lib/rebookIntervals.js";
 import {
+  readNextJobTimes,
   readRecentJobDates,
   readRule,
   readRules,
@@ -26,11 +27,20 @@ const updateRule = ({ database }, id, changes) =>
 const rebookApi = {
   getRule: (services, owner) => readRule(services, services.database, owner),
 
-  /** The due dates of the client's properties that have a rule and nothing booked, by property id. */
-  getPropertyDueDates: async (services, clientId) => {
-    const conditionSql = "clientId = ? AND propertyId IS NOT NULL AND NOT isBooked";
-    const rules = await readRules(services, services.database, conditionSql, [clientId]);
-    return Object.fromEntries(rules.map(({ propertyId, dueDate }) => [propertyId, dueDate]));
+  /** `{ nextJobAt, dueDate }` by the id of each of the client's properties. Either can be null. */
+  getPropertySchedules: async (services, clientId) => {
+    const ownersSql = "SELECT clientId, id AS propertyId FROM properties WHERE clientId = ?";
+    const [owners, rules] = await Promise.all([
+      readNextJobTimes(services, services.database, ownersSql, [clientId]),
+      readRules(services, services.database, "clientId = ? AND propertyId IS NOT NULL", [clientId]),
+    ]);
+    const getDueDate = (id) => rules.find(({ propertyId }) => propertyId === id)?.dueDate ?? null;
+    return Object.fromEntries(
+      owners.map(({ propertyId, nextJobAt }) => [
+        propertyId,
+        { nextJobAt, dueDate: getDueDate(propertyId) },
+      ]),
+    );
   },
 
   getUsualInterval: (services, owner) => readUsualInterval(services, services.database, owner),
@@ -44,10 +54,10 @@ const rebookApi = {
   /** The rules that are due and have nothing booked, longest overdue first. */
   listDueRules: async (services) => {
     const now = services.clock.getNow();
-    const conditionSql = `NOT isArchived AND ${CAN_BE_DUE_SQL} AND NOT isBooked`;
+    const conditionSql = `NOT isArchived AND ${CAN_BE_DUE_SQL} AND nextJobAt IS NULL`;
     const today = toLocalDate(now);
     return (await readRules(services, services.database, conditionSql, [now]))
-      .filter(({ dueDate }) => dueDate <= today)
+      .filter(({ dueDate, nextJobAt }) => dueDate <= today && !nextJobAt)
       .sort((left, right) => Date.parse(left.dueDate) - Date.parse(right.dueDate));
   },
 

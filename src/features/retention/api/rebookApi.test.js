@@ -71,6 +71,16 @@ describe("a client that is due", () => {
     expect(await listDueDatesOn("2027-02-20")).toEqual([]);
   });
 
+  test("is listed when its recurrence has no occurrence before its end date", async () => {
+    await createTestRecurrence(services, {
+      clientId,
+      date: "2027-01-07",
+      rule: "monthly",
+      endDate: "2027-02-06",
+    });
+    expect(await listDueDatesOn("2027-01-20")).toEqual(["2027-01-14"]);
+  });
+
   test("leaves the list when archived", async () => {
     await clientApi.setClientArchived(services, clientId, true);
     expect(await listDueDatesOn("2027-01-07")).toEqual([]);
@@ -106,8 +116,24 @@ test("a property's rule follows only the jobs at that property", async () => {
   expect(await rebookApi.listDueRules(services)).toMatchObject([
     { propertyName: "Unit 1", dueDate: "2027-01-01" },
   ]);
-  expect(await rebookApi.getPropertyDueDates(services, clientId)).toEqual({
-    [propertyId]: "2027-01-01",
+  expect(await rebookApi.getPropertySchedules(services, clientId)).toEqual({
+    [propertyId]: { nextJobAt: null, dueDate: "2027-01-01" },
+  });
+});
+
+test("a property's next job can be a pending occurrence", async () => {
+  const propertyId = await propertyApi.createProperty(services, { clientId, name: "Unit 1" });
+  await createTestRecurrence(services, {
+    clientId,
+    propertyId,
+    date: "2027-01-07",
+    startMinute: 9 * 60,
+    rule: "monthly",
+    interval: 2,
+  });
+  services.clock.setNow(toTestInstant("09:00", "2027-01-08"));
+  expect(await rebookApi.getPropertySchedules(services, clientId)).toEqual({
+    [propertyId]: { nextJobAt: toTestInstant("09:00", "2027-03-07"), dueDate: null },
   });
 });
 

@@ -1,6 +1,6 @@
 import { toLocalDate } from "../../../helpers/dates.js";
 import { parseInput } from "../../../helpers/validation.js";
-import { LATEST_PROPERTY_SQL } from "../../recurrence/api/upcomingBookings.js";
+import createNextStartFinder from "../../recurrence/api/createNextStartFinder.js";
 import {
   computeDueDate,
   DEFAULT_INTERVAL,
@@ -16,32 +16,52 @@ const OWNER_SQL = "clientId = ? AND propertyId IS ?";
 const RULE_JOBS_SQL = `history.clientId = rules.clientId
   AND (rules.propertyId IS NULL OR history.propertyId = rules.propertyId)`;
 
-// A recurrence counts as booked, also when its next job is not generated yet.
-const buildIsBookedSql = (now) => `
-  EXISTS (${createJobHistorySql(now).selectNextJob("1", RULE_JOBS_SQL)}) OR EXISTS (
+// `canHavePending` is a necessary condition, so that most reads need no pending occurrences.
+const buildBookingColumnsSql = (now) => `
+  (${createJobHistorySql(now).selectNextJob("startAt", RULE_JOBS_SQL)}) AS nextJobAt,
+  EXISTS (
     SELECT 1 FROM recurrences
     WHERE recurrences.clientId = rules.clientId AND coalesce(endDate >= '${toLocalDate(now)}', 1)
-      AND (rules.propertyId IS NULL OR ${LATEST_PROPERTY_SQL} = rules.propertyId))`;
+    UNION ALL SELECT 1 FROM properties JOIN calendarFeeds ON calendarFeeds.propertyId = properties.id
+    WHERE properties.clientId = rules.clientId
+  ) AS canHavePending`;
+
+/** `owners` have the columns of buildBookingColumnsSql. Their `nextJobAt` then counts pending occurrences too. */
+const includePendingOccurrences = async (services, executor, owners) => {
+  if (!owners.some(({ canHavePending }) => canHavePending)) return owners;
+  const findNextStartAt = await createNextStartFinder(services, executor);
+  return owners.map((owner) => ({ ...owner, nextJobAt: findNextStartAt(owner) }));
+};
+
+/** The owners that `ownersSql` selects, each with the `nextJobAt` of its next job or pending occurrence. */
+export const readNextJobTimes = async (services, executor, ownersSql, params) => {
+  const sql = `SELECT *, ${buildBookingColumnsSql(services.clock.getNow())} FROM (${ownersSql}) AS rules`;
+  return includePendingOccurrences(services, executor, await executor.getAll(sql, params));
+};
 
 /**
- * The rules that meet `conditionSql`, each with its client, `lastJobId`, `lastJobAt`, `isBooked`
+ * The rules that meet `conditionSql`, each with its client, `lastJobId`, `lastJobAt`, `nextJobAt`
  * and `dueDate`.
  */
-export const readRules = async ({ clock }, executor, conditionSql, params) => {
-  const { selectLastJobs } = createJobHistorySql(clock.getNow());
+export const readRules = async (services, executor, conditionSql, params) => {
+  const now = services.clock.getNow();
+  const { selectLastJobs } = createJobHistorySql(now);
   const rules = await executor.getAll(
     `SELECT * FROM (
        SELECT rules.*, clients.name AS clientName, phone, email, properties.name AS propertyName,
          clients.isArchived OR coalesce(properties.isArchived, 0) AS isArchived,
          (${selectLastJobs("id", RULE_JOBS_SQL)}) AS lastJobId,
          (${selectLastJobs("startAt", RULE_JOBS_SQL)}) AS lastJobAt,
-         ${buildIsBookedSql(clock.getNow())} AS isBooked
+         ${buildBookingColumnsSql(now)}
        FROM rebookRules AS rules CROSS JOIN clients ON clients.id = rules.clientId
          LEFT JOIN properties ON properties.id = rules.propertyId
      ) WHERE ${conditionSql}`,
     params,
   );
-  return rules.map((rule) => ({ ...rule, dueDate: computeDueDate(rule) }));
+  return (await includePendingOccurrences(services, executor, rules)).map((rule) => ({
+    ...rule,
+    dueDate: computeDueDate(rule),
+  }));
 };
 
 export const readRule = async (services, executor, { clientId, propertyId }) =>
@@ -77,11 +97,13 @@ export const readRebookOffer = async (services, executor, { clientId, propertyId
     (await readRule(services, executor, { clientId, propertyId })) ??
     (await readRule(services, executor, { clientId }));
   const owner = { clientId, propertyId: rule ? rule.propertyId : propertyId };
-  const isBooked = await executor.getValue(
-    `SELECT ${buildIsBookedSql(services.clock.getNow())} FROM (SELECT ? AS clientId, ? AS propertyId) AS rules`,
+  const [{ nextJobAt }] = await readNextJobTimes(
+    services,
+    executor,
+    "SELECT ? AS clientId, ? AS propertyId",
     [clientId, owner.propertyId],
   );
-  if (isBooked) return null;
+  if (nextJobAt) return null;
   const interval = (await readUsualInterval(services, executor, owner)) ?? DEFAULT_INTERVAL;
   return { owner, hasRule: Boolean(rule), interval };
 };

@@ -8,7 +8,7 @@ import RebookSheet from "./RebookSheet.js";
 
 const describeRule = (rule, today) => {
   if (!rule) return "Some weeks or months after a visit";
-  if (rule.isBooked) return "The next visit is booked";
+  if (rule.nextJobAt) return "The next visit is booked";
   return `Due ${rule.dueDate < today ? "since" : "on"} ${formatShortDate(rule.dueDate, today)}`;
 };
 
