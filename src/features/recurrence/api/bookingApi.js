@@ -21,6 +21,7 @@ import {
   readOccurrence,
   requireOccurrence,
   skipOccurrence,
+  unlinkReassignedStays,
 } from "./occurrenceRows.js";
 import { readRecurrenceState, writeRecurrenceState } from "./recurrenceState.js";
 import { readTimeOffPeriods } from "./timeOffRows.js";
@@ -121,7 +122,9 @@ const bookingApi = {
         if (booking.rule && !occurrence.recurrenceId)
           await repeatJob(services, transaction, jobId, booking);
       }
-      if (booking.rule) await insertDueJobs(services, transaction);
+      const isReassigned = booking.propertyId !== occurrence.propertyId;
+      if (isReassigned) await unlinkReassignedStays(transaction, occurrence.propertyId);
+      if (booking.rule || isReassigned) await insertDueJobs(services, transaction);
       return summary;
     }),
 
@@ -133,6 +136,7 @@ const bookingApi = {
       return copyChecklistToRecurrence(services, transaction, job);
     }),
 
+  /** Resolves to the id of the cancelled job. */
   skipBooking: (services, target) =>
     services.database.runTransaction(async (transaction) =>
       skipOccurrence(services, transaction, await requireOccurrence(transaction, target)),

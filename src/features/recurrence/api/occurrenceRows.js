@@ -68,11 +68,29 @@ export const insertOccurrenceJob = async (services, transaction, occurrence, opt
   return jobId;
 };
 
-/** Cancels its job. A pending `occurrence` becomes a cancelled job, so that it can be restored. */
-export const skipOccurrence = (services, transaction, occurrence) =>
-  occurrence.id
-    ? applyJobTransition(services, transaction, occurrence.id, "cancel")
-    : insertOccurrenceJob(services, transaction, occurrence, { isSkipped: true });
+/**
+ * Unlinks the stays of `propertyId` whose jobs have left that property. Each is pending again,
+ * unless its event is missing.
+ */
+export const unlinkReassignedStays = async (transaction, propertyId) => {
+  const conditionSql = `propertyId = ? AND EXISTS (
+    SELECT 1 FROM jobs WHERE id = jobId AND jobs.propertyId IS NOT stays.propertyId)`;
+  await transaction.run(`DELETE FROM stays WHERE isMissing AND ${conditionSql}`, [propertyId]);
+  await transaction.run(`UPDATE stays SET jobId = NULL, isPending = 1 WHERE ${conditionSql}`, [
+    propertyId,
+  ]);
+};
+
+/**
+ * Cancels its job, and resolves to the job's id. A pending `occurrence` becomes a cancelled job, so
+ * that it can be restored.
+ */
+export const skipOccurrence = async (services, transaction, occurrence) => {
+  if (!occurrence.id)
+    return insertOccurrenceJob(services, transaction, occurrence, { isSkipped: true });
+  await applyJobTransition(services, transaction, occurrence.id, "cancel");
+  return occurrence.id;
+};
 
 /** Keeps `occurrence` from being generated, or generated again once its job is gone. */
 export const excludeOccurrence = async (transaction, { recurrenceId, occurrenceDate, stayId }) => {

@@ -1,4 +1,3 @@
-import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import {
   createTestJob,
   deleteTestJob,
@@ -14,10 +13,9 @@ import {
   readAllTables,
   setIsPro,
 } from "../../../../dev/testing/testServices.js";
-import { addDays, toInstant } from "../../../helpers/dates.js";
+import { createTestRental } from "../../../../dev/testing/turnoverFixtures.js";
+import { addDays } from "../../../helpers/dates.js";
 import backupApi from "../../backup/api/backupApi.js";
-import jobApi from "../../jobs/api/jobApi.js";
-import propertyApi from "../../properties/api/propertyApi.js";
 import recurrenceApi from "../../recurrence/api/recurrenceApi.js";
 import timeOffApi from "../../timeOff/api/timeOffApi.js";
 import calendarFeedApi from "./calendarFeedApi.js";
@@ -28,29 +26,15 @@ let calendar;
 let calendarId;
 let clientId;
 let propertyId;
+let addStay;
+let followCalendar;
 beforeEach(async () => {
   services = await createTestServices();
   ({ calendar } = services);
-  await calendar.requestPermission();
-  calendarId = calendar.subscribeAsUser("Airbnb");
-  clientId = await createTestClient(services);
-  const usualJob = { defaultPriceCents: 9_500, defaultStartMinute: 10 * 60 };
-  propertyId = await propertyApi.createProperty(services, {
-    clientId,
-    name: "Unit 1",
-    ...usualJob,
-  });
+  ({ calendarId, clientId, propertyId, addStay, followCalendar } =
+    await createTestRental(services));
 });
 
-// A `day` is "MM-DD" in 2027.
-const addStay = (checkInDay, checkoutDay, title = "Reserved", id = calendarId) =>
-  calendar.addStayAsHost(id, {
-    title,
-    startDate: `2027-${checkInDay}`,
-    endDate: `2027-${checkoutDay}`,
-  });
-const followCalendar = (values) =>
-  calendarFeedApi.followCalendar(services, { propertyId, calendarId, ...values });
 const syncFeeds = () => calendarFeedApi.syncFeeds(services);
 
 describe.each(["ios", "android"])("with the all-day events of %s", (platform) => {
@@ -111,54 +95,6 @@ test("a checkout that two calendars show, or that the user has booked, gets one 
     { start: "01-15 15:00" },
   ]);
 });
-
-test("a moved stay moves its job, also when its event has a new id", async () => {
-  const eventIds = [addStay("01-08", "01-10"), addStay("01-12", "01-14")];
-  await followCalendar();
-  const [firstJob, secondJob] = await listTestJobs(services);
-  calendar.updateStayAsHost(eventIds[0], { startDate: "2027-01-20", endDate: "2027-01-22" });
-  calendar.deleteEventAsUser(eventIds[1]);
-  addStay("01-12", "01-16");
-  await syncFeeds();
-  expect(await listTestJobs(services)).toMatchObject([
-    { id: secondJob.id, start: "01-16 10:00" },
-    { id: firstJob.id, start: "01-22 10:00" },
-  ]);
-});
-
-test("a stay that is extended after its job has started gets a second job", async () => {
-  const eventId = addStay("01-04", "01-07");
-  await followCalendar();
-  await jobApi.startJob(services, (await listTestJobs(services))[0].id);
-  calendar.updateStayAsHost(eventId, { endDate: "2027-01-09" });
-  await syncFeeds();
-  await syncFeeds();
-  expect(await listJobDays(services)).toEqual(["01-07", "01-09"]);
-});
-
-test.each([
-  [true, "scheduled"],
-  [false, "cancelled"],
-])(
-  "only a future stay that disappears is put to the user (keepsJob: %s)",
-  async (keepsJob, status) => {
-    const eventIds = [addStay("01-05", "01-08"), addStay("01-12", "01-14")];
-    addStay("03-01", "03-03");
-    await followCalendar();
-    services.clock.setNow(toInstant("2027-01-08", 9 * 60));
-    eventIds.forEach(calendar.deleteEventAsUser);
-    const { jobs } = await readAllTables(services);
-    await syncFeeds();
-    expect((await readAllTables(services)).jobs).toEqual(jobs);
-    const stays = await turnoverApi.listMissingStays(services);
-    expect(stays).toMatchObject([{ checkoutDate: "2027-01-14" }]);
-
-    await turnoverApi.resolveMissingStay(services, stays[0].id, { keepsJob });
-    await syncFeeds();
-    expect(await turnoverApi.listMissingStays(services)).toEqual([]);
-    expect(await listTestJobs(services)).toMatchObject([{ status: "scheduled" }, { status }]);
-  },
-);
 
 test.each([
   ["denied", () => services.permissions.setStatus("calendar", "denied")],

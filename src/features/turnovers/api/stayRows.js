@@ -50,10 +50,11 @@ export const writeStays = async (services, transaction, { propertyId, readings, 
   const ownReadings = readings.filter(({ feed }) => feed.propertyId === propertyId);
   const stays = await transaction.getAll(
     `SELECT stays.*, isPending OR status = 'scheduled' OR timeOffPeriodId IS NOT NULL AS isOpen,
-       startedAt IS NOT NULL OR status IN ('in_progress', 'completed') AS isStarted
+       startedAt IS NOT NULL OR status IN ('in_progress', 'completed') OR cancellationFeeCents IS NOT NULL
+         OR (status = 'cancelled' AND timeOffPeriodId IS NULL AND checkoutDate <= ?) AS isDateFixed
      FROM stays LEFT JOIN jobs ON jobs.id = jobId
      WHERE stays.propertyId = ? AND checkoutDate >= ? ORDER BY checkoutDate`,
-    [propertyId, addDays(today, -STAY_HISTORY_DAY_COUNT)],
+    [today, propertyId, addDays(today, -STAY_HISTORY_DAY_COUNT)],
   );
   const { matches, newEvents, absentStays } = planStayChanges({
     stays,

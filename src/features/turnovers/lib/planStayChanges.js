@@ -6,7 +6,7 @@ const MATCHERS = [
   (stay, event) =>
     isSameFeed(stay, event) &&
     stay.eventId === event.eventId &&
-    (!stay.isStarted || hasSameCheckout(stay, event)),
+    (!stay.isDateFixed || hasSameCheckout(stay, event)),
   hasSameCheckout,
   (stay, event) =>
     stay.isOpen &&
@@ -18,7 +18,8 @@ const MATCHERS = [
 /**
  * Compares one property's stored `stays` with the `events` of its feeds, which are
  * `{ feedId, eventId, checkInDate, checkoutDate }`. A stay also has `isOpen` while its turnover is
- * still to do, and `isStarted`. `readFeedIds` are the feeds that had any event at all.
+ * still to do, and `isDateFixed` once its job has started, has a fee, or is cancelled on a checkout
+ * day that has come. `readFeedIds` are the feeds that had any event at all.
  *
  * Returns `matches` of `[stay, event]`, `newEvents`, and the future `absentStays` with no event.
  */
