@@ -1,5 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { confirmAction, showActionSheet, showToast, useAction } from "../../../components/index.js";
+import {
+  confirmAction,
+  showActionSheet,
+  showDialog,
+  showToast,
+  useAction,
+} from "../../../components/index.js";
 import {
   formatRelativeDate,
   formatShortDate,
@@ -8,7 +14,8 @@ import {
 } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../routes/routeNames.js";
-import { formatJobTitle } from "../../jobs/index.js";
+import { showCancellationFeeSheet } from "../../jobBilling/index.js";
+import { formatJobTitle, jobApi } from "../../jobs/index.js";
 import { FREE_QUOTAS, showUpgradeSheet } from "../../plan/index.js";
 import bookingApi from "../api/bookingApi.js";
 import { GENERATION_DAY_COUNT } from "../constants.js";
@@ -28,14 +35,18 @@ const usePendingOccurrenceMenu = () => {
     const isBlocked = occurrence.status === "blocked";
 
     const confirmAndSkip = async () => {
-      const isConfirmed = await confirmAction({
+      const hasFee = await showDialog({
         title: `Skip ${dateText}?`,
         message: "It stays on your schedule as cancelled, and you can restore it.",
-        confirmLabel: "Skip visit",
-        isDestructive: true,
+        choices: [
+          { value: false, label: "Skip visit", variant: "danger" },
+          { value: true, label: "Skip and charge a fee", variant: "tinted" },
+        ],
+        cancelLabel: "Keep visit",
       });
-      if (!isConfirmed) return;
-      await bookingApi.skipBooking(services, target);
+      if (hasFee === null) return;
+      const jobId = await bookingApi.skipBooking(services, target);
+      if (hasFee) await showCancellationFeeSheet(await jobApi.getJob(services, jobId));
       showToast("Visit skipped");
     };
 
