@@ -43,6 +43,16 @@ test("picking a property fills in the job, which shows only that property's code
   expect(await listJobs(app)).toMatchObject([
     { title: "Turnover", priceCents: 9_500, address: null, startAt: toTestInstant("11:30") },
   ]);
+
+  await app.callApi("propertyApi.createProperty", {
+    clientId,
+    name: "Unit 3",
+    defaultPriceCents: 14_000,
+  });
+  await app.chooseMenuAction("Edit job");
+  await app.selectOption("Property", /Unit 3/);
+  await expect(app.getField("Price")).toHaveValue("140.00");
+  await expect(app.getField("Title")).toHaveValue("Turnover");
 });
 
 test("tap budget: ten turnovers at one property on scattered dates", async ({ app }) => {

@@ -41,9 +41,12 @@ const PropertyForm = ({ property }) => {
       }
     },
   });
-  const { control, setValue } = form;
+  const { control, getValues, setValue } = form;
   const [kind, ...minutes] = useWatch({ control, name: ["kind", ...TIME_FIELDS] });
   const { noun } = PROPERTY_KINDS[kind];
+  const prefillTitle = (template) => {
+    if (template && !getValues("defaultTitle")) setValue("defaultTitle", template.name);
+  };
   const clearTimes = () =>
     TIME_FIELDS.forEach((name) =>
       setValue(name, null, { shouldDirty: true, shouldValidate: true }),
@@ -62,7 +65,7 @@ const PropertyForm = ({ property }) => {
             priceName="defaultPriceCents"
             rateName="defaultHourlyRateCents"
           />
-          <TemplateField control={control} name="defaultTemplateId" />
+          <TemplateField control={control} name="defaultTemplateId" onSelect={prefillTitle} />
           <FieldRow>
             <TimeField
               control={control}

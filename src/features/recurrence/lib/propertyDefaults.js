@@ -1,15 +1,18 @@
 import { EMPTY_PRICE, getDefaultPrice, pickPriceFields } from "../../properties/lib/jobPrice.js";
 import { computeEndTime } from "./jobTimes.js";
 
-/**
- * The booking fields for which `property` has a usual value. A usual start without an end lasts
- * `durationMinutes`.
- */
+/** The title, template and price fields for which `property` has a usual value. */
+export const buildPropertyDetails = (property) => ({
+  ...(property.defaultTitle && { title: property.defaultTitle }),
+  ...(property.defaultTemplateId && { templateId: property.defaultTemplateId }),
+  ...pickPriceFields(getDefaultPrice(property)),
+});
+
+/** buildPropertyDetails with the usual times. A usual start without an end lasts `durationMinutes`. */
 export const buildPropertyValues = (property, durationMinutes) => {
   const { defaultStartMinute: startMinute, defaultEndMinute: endMinute } = property;
-  const values = {
-    title: property.defaultTitle,
-    templateId: property.defaultTemplateId,
+  return {
+    ...buildPropertyDetails(property),
     ...(startMinute !== null && {
       startMinute,
       ...computeEndTime(
@@ -17,10 +20,6 @@ export const buildPropertyValues = (property, durationMinutes) => {
         endMinute === null ? durationMinutes : endMinute - startMinute,
       ),
     }),
-  };
-  return {
-    ...Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null)),
-    ...pickPriceFields(getDefaultPrice(property)),
   };
 };
 

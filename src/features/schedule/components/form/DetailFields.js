@@ -8,7 +8,6 @@ import { formatJobPrice, pickPriceFields, PRICE_FIELDS } from "../../../properti
 import {
   computeEndTime,
   getDurationMinutes,
-  TIME_FIELDS,
   toLocalTimes,
 } from "../../../recurrence/lib/jobTimes.js";
 import { buildPropertyValues } from "../../../recurrence/lib/propertyDefaults.js";
@@ -30,9 +29,10 @@ const filterByText = (items, getText, typedText) =>
     : items.filter((item) => foldText(getText(item)).includes(foldText(typedText ?? "").trim()));
 
 const DetailFields = ({ form, isClientFixed, isInvoiced }) => {
-  const { control, changeValues, canPrefill, prefillValues, getValues } = form;
+  const { control, changeValues, prefillValues, getValues } = form;
   const { formatAmount } = useCurrency();
-  const [clientId, propertyId, title, address, priceCents, hourlyRateCents] = useWatch({
+  // The chips depend on the price fields too.
+  const [clientId, propertyId, title, address] = useWatch({
     control,
     name: ["clientId", "propertyId", "title", "address", ...PRICE_FIELDS],
   });
@@ -49,16 +49,10 @@ const DetailFields = ({ form, isClientFixed, isInvoiced }) => {
   const applyProperty = (property) => {
     changeValues({ address: getDefaultAddress({ client, property }) });
     if (!property) return;
-    const { startMinute, endMinute, endDayOffset, ...details } = buildPropertyValues(
-      property,
-      DEFAULT_DURATION_MINUTES,
-    );
-    const hasNewTimes = startMinute !== undefined && TIME_FIELDS.every(canPrefill);
     prefillValues({
       ...EMPTY_DETAILS,
-      ...details,
-      ...(!PRICE_FIELDS.every(canPrefill) && { priceCents, hourlyRateCents }),
-      ...(hasNewTimes && { startMinute, endMinute, endDayOffset }),
+      title,
+      ...buildPropertyValues(property, DEFAULT_DURATION_MINUTES),
     });
   };
 
