@@ -53,7 +53,7 @@ const updateFutureOccurrences = async (services, transaction, occurrence, bookin
  * resolves to the result of summarizeState, and one to a single job to null.
  */
 const bookingApi = {
-  /** Resolves to `{ booking, recurrenceId, summary, isLocked, isInvoiced }`, or to null. */
+  /** Resolves to `{ booking, recurrenceId, summary, isLocked, isInvoiced, isPriceSigned }`, or to null. */
   getBooking: async (services, target) => {
     const { database } = services;
     const occurrence = await readOccurrence(database, target);
@@ -74,6 +74,7 @@ const bookingApi = {
       summary: state && summarizeState(state),
       isLocked: Boolean(state?.anchor.isLocked),
       isInvoiced: Boolean(occurrence.isInvoiced),
+      isPriceSigned: Number.isInteger(occurrence.signedPriceCents),
     };
   },
 

@@ -1,4 +1,5 @@
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
+import { createSignedTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
 import { createTestJob } from "../../../../dev/testing/jobFixtures.js";
 import {
   buildBookingInput,
@@ -84,4 +85,12 @@ test("editing the title of a job in the repeated hour keeps its instants", async
   const jobId = await createTestJob(services, { startAt });
   await editTestBooking(services, { jobId }, { title: "Night clean" });
   expect(await listTestJobs(services)).toMatchObject([{ title: "Night clean", startAt }]);
+});
+
+test("reports whether a signed estimate sets the price", async () => {
+  const clientId = await createTestClient(services);
+  const jobId = await createTestJob(services, { clientId });
+  expect(await bookingApi.getBooking(services, { jobId })).toMatchObject({ isPriceSigned: false });
+  await createSignedTestEstimate(services, { clientId, jobId });
+  expect(await bookingApi.getBooking(services, { jobId })).toMatchObject({ isPriceSigned: true });
 });

@@ -1,4 +1,5 @@
 import { requireRecord } from "../../../helpers/errors.js";
+import { SIGNED_PRICE_SQL } from "../../jobs/api/jobQueries.js";
 import { insertJob } from "../../jobs/api/jobRows.js";
 import { applyJobTransition } from "../../jobs/api/jobStatusRows.js";
 import { buildOccurrence } from "../lib/bookings.js";
@@ -41,7 +42,8 @@ export const readPendingTurnovers = async (executor, fromDate, toDate) => {
 /** Resolves to the job's row, to the pending occurrence (which has no `id`), or to null. */
 export const readOccurrence = async (executor, { jobId, recurrenceId, occurrenceDate, stayId }) => {
   const job = await executor.getFirst(
-    `SELECT * FROM jobs WHERE id = COALESCE(?, (SELECT jobId FROM stays WHERE id = ?))
+    `SELECT *, ${SIGNED_PRICE_SQL} FROM jobs
+     WHERE id = COALESCE(?, (SELECT jobId FROM stays WHERE id = ?))
        OR (recurrenceId = ? AND occurrenceDate = ?)`,
     [jobId, stayId, recurrenceId, occurrenceDate],
   );

@@ -28,7 +28,7 @@ const filterByText = (items, getText, typedText) =>
     ? items
     : items.filter((item) => foldText(getText(item)).includes(foldText(typedText ?? "").trim()));
 
-const DetailFields = ({ form, isClientFixed, isInvoiced }) => {
+const DetailFields = ({ form, isClientFixed, priceHint }) => {
   const { control, changeValues, prefillValues, getValues } = form;
   const { formatAmount } = useCurrency();
   // The chips depend on the price fields too.
@@ -105,10 +105,7 @@ const DetailFields = ({ form, isClientFixed, isInvoiced }) => {
         name="templateId"
         onSelect={(template) => template && prefillValues({ title: template.name })}
       />
-      <JobPriceField
-        form={form}
-        hint={isInvoiced ? "This job's invoice keeps its own amount. Edit that separately." : null}
-      />
+      <JobPriceField form={form} hint={priceHint} />
     </Card>
   );
 };
