@@ -3,6 +3,7 @@ import { useController } from "react-hook-form";
 import { PickerButton } from "../../../components/index.js";
 import { joinDetails } from "../../../helpers/text.js";
 import useJob from "../hooks/useJob.js";
+import { formatJobTitle } from "../lib/jobText.js";
 import JobPickerSheet from "./JobPickerSheet.js";
 
 /** Its form value is a job id or null. `onSelect` gets the row, with `clientName`, or null. */
@@ -25,7 +26,7 @@ const JobField = ({ control, name, hasClientName = true, onSelect, ...props }) =
         placeholder="No job"
         valueText={
           selectedJob
-            ? joinDetails(selectedJob.title, hasClientName && selectedJob.client.name)
+            ? joinDetails(formatJobTitle(selectedJob), hasClientName && selectedJob.client.name)
             : null
         }
         errorMessage={fieldState.error?.message}

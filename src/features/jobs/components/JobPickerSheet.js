@@ -12,6 +12,7 @@ import { formatRelativeDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import useJobOptions from "../hooks/useJobOptions.js";
+import { formatJobTitle } from "../lib/jobText.js";
 
 const PAGE_SIZE = 15;
 // As many as fit above the keyboard, because each keystroke renders them.
@@ -28,7 +29,7 @@ const JobPickerSheet = ({ selectedJobId, onSelect, onClose }) => {
     <RadioRow
       key={job?.id ?? "none"}
       isSelected={(job?.id ?? null) === selectedJobId}
-      title={job?.title ?? "No job"}
+      title={job ? formatJobTitle(job) : "No job"}
       subtitle={job ? joinDetails(formatRelativeDate(job.startAt, today), job.clientName) : null}
       onPress={() => onSelect(job)}
     />

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { formatCount } from "../../../helpers/text.js";
 import ROUTES from "../../../routes/routeNames.js";
 import { useToday } from "../../../services/hooks/useClock.js";
+import { formatJobTitle } from "../lib/jobText.js";
 import useDayOverview from "./useDayOverview.js";
 
 /** Until it is completed, a job is on no list to invoice. */
@@ -14,7 +15,7 @@ const useUnfinishedJobItems = () => {
       key: "unfinishedJobs",
       icon: "briefcase",
       title: `${formatCount(unfinishedJobCount, "job")} not completed`,
-      subtitle: [...new Set(unfinishedJobs.map(({ title }) => title))].join(", "),
+      subtitle: [...new Set(unfinishedJobs.map(formatJobTitle))].join(", "),
       onPress: () =>
         unfinishedJobCount === 1
           ? navigation.navigate(ROUTES.JOB_DETAIL, { jobId: unfinishedJobs[0].id })
