@@ -13,9 +13,13 @@ const JOB = {
 test("fills an edited template with one client's jobs, and keeps their text literal", async () => {
   const services = await createTestServices();
   await messageApi.updateTemplates(services, { moved: "{client}: {job}, {when}" });
-  const jobs = [JOB, { ...JOB, startAt: toTestInstant("14:00", "2027-01-16") }];
+  const jobs = [
+    JOB,
+    { ...JOB, startAt: toTestInstant("13:30", "2027-01-09") },
+    { ...JOB, startAt: toTestInstant("14:00", "2027-01-16") },
+  ];
   expect((await messageApi.getTexts(services, jobs)).moved).toBe(
-    "A&B $& {job}: Turnover (Unit 1), Sat, Jan 9 at 11:00 AM and Sat, Jan 16 at 2:00 PM",
+    "A&B $& {job}: Turnover (Unit 1), Sat, Jan 9 at 11:00 AM and 1:30 PM and Sat, Jan 16 at 2:00 PM",
   );
 });
 

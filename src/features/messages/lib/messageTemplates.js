@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { groupBy } from "../../../helpers/arrays.js";
 import { formatTime, formatWeekdayDate } from "../../../helpers/dates.js";
 import { joinWithAnd } from "../../../helpers/text.js";
 import { createOptionalTextSchema } from "../../../helpers/validation.js";
@@ -21,17 +22,20 @@ export const messageTemplatesSchema = z.object(
   Object.fromEntries(Object.keys(MESSAGE_TYPES).map((type) => [type, templateSchema])),
 );
 
+const joinDistinct = (items, formatItem) => joinWithAnd([...new Set(items.map(formatItem))]);
+
 /** `jobs` are one client's, each with `clientName`, `title`, `propertyName` and `startAt`. */
 export const renderMessage = (template, { businessName, jobs, today }) => {
-  const describeJobs = (describeJob) => joinWithAnd([...new Set(jobs.map(describeJob))]);
   const values = {
     client: jobs[0].clientName,
     business: businessName,
-    job: describeJobs(({ title, propertyName }) =>
+    job: joinDistinct(jobs, ({ title, propertyName }) =>
       propertyName ? `${title} (${propertyName})` : title,
     ),
-    when: describeJobs(
-      ({ startAt }) => `${formatWeekdayDate(startAt, today)} at ${formatTime(startAt)}`,
+    when: joinDistinct(
+      groupBy(jobs, ({ startAt }) => formatWeekdayDate(startAt, today)),
+      ([dateText, dayJobs]) =>
+        `${dateText} at ${joinDistinct(dayJobs, ({ startAt }) => formatTime(startAt))}`,
     ),
   };
   return template.replace(PLACEHOLDER_PATTERN, (placeholder, name) => values[name]);

@@ -105,4 +105,6 @@ test("a void precedes its replacement, and a tip names only its own invoice", as
     { kind: "tip", number: "INV-0004", invoiceCount: 1 },
     { kind: "payment", number: "INV-0002, INV-0004", balanceCents: 0 },
   ]);
+  await statementApi.sendStatement(services, { clientId }, "phone");
+  expect(decodeURIComponent(services.linking.listOpenedUrls()[0])).toContain("Voided: −$400.00");
 });

@@ -4,6 +4,7 @@ import { formatHowToPay, formatInvoiceLines } from "../../invoices/lib/clientMes
 
 const CHANGE_LABELS = {
   invoice: "Invoiced",
+  voidInvoice: "Voided",
   payment: "Payments",
   tip: "Tips",
   refund: "Refunds",
