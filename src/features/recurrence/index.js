@@ -1,4 +1,5 @@
 export { default as bookingApi } from "./api/bookingApi.js";
+export { default as askToStopBookings } from "./components/askToStopBookings.js";
 export { default as BlockedOccurrenceCard } from "./components/BlockedOccurrenceCard.js";
 export { default as RecurrenceChecklistButton } from "./components/RecurrenceChecklistButton.js";
 export { default as RecurrenceSummary } from "./components/RecurrenceSummary.js";

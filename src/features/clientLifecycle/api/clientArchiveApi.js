@@ -1,22 +1,12 @@
 import { updateClientArchived } from "../../clients/api/clientRows.js";
 import {
-  readUpcomingBookings,
+  countUpcomingBookings,
   stopUpcomingBookings,
 } from "../../recurrence/api/upcomingBookings.js";
 
 const clientArchiveApi = {
-  /** A job counts as one-off unless its recurrence is counted. */
-  countUpcomingBookings: async (services, clientId) => {
-    const { recurrences, jobs, feeds } = await readUpcomingBookings(services, services.database, {
-      clientId,
-    });
-    const isOneOff = (job) => !recurrences.some(({ id }) => id === job.recurrenceId);
-    return {
-      recurrenceCount: recurrences.length,
-      oneOffJobCount: jobs.filter(isOneOff).length,
-      feedCount: feeds.length,
-    };
-  },
+  countUpcomingBookings: (services, clientId) =>
+    countUpcomingBookings(services, services.database, { clientId }),
 
   archiveClientAndEndBookings: (services, clientId) =>
     services.database.runTransaction(async (transaction) => {

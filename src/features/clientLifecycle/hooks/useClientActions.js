@@ -1,29 +1,14 @@
 import { confirmDeletion, showDialog, showToast, useAction } from "../../../components/index.js";
 import { clientApi, describeBlockingRecords, describeClientDeletion } from "../../clients/index.js";
-import { formatCount, joinWithAnd } from "../../../helpers/text.js";
+import { askToStopBookings } from "../../recurrence/index.js";
 import clientArchiveApi from "../api/clientArchiveApi.js";
 import useCloseRecordScreens from "./useCloseRecordScreens.js";
 
 const archiveClient = async (services, client) => {
   const counts = await clientArchiveApi.countUpcomingBookings(services, client.id);
-  const bookingTexts = [
-    counts.recurrenceCount > 0 && formatCount(counts.recurrenceCount, "repeating job"),
-    counts.oneOffJobCount > 0 && formatCount(counts.oneOffJobCount, "upcoming one-time job"),
-    counts.feedCount > 0 && formatCount(counts.feedCount, "followed calendar"),
-  ].filter(Boolean);
-  const choice =
-    bookingTexts.length === 0
-      ? "keep"
-      : await showDialog({
-          title: "Stop their upcoming visits too?",
-          message: `${client.name} has ${joinWithAnd(bookingTexts)}. If you only archive, their visits stay booked.`,
-          choices: [
-            { value: "end", label: "Archive and stop visits" },
-            { value: "keep", label: "Archive only", variant: "tinted" },
-          ],
-        });
-  if (choice === null) return;
-  if (choice === "end") await clientArchiveApi.archiveClientAndEndBookings(services, client.id);
+  const stopsBookings = await askToStopBookings(client.name, counts);
+  if (stopsBookings === null) return;
+  if (stopsBookings) await clientArchiveApi.archiveClientAndEndBookings(services, client.id);
   else await clientApi.setClientArchived(services, client.id, true);
 };
 

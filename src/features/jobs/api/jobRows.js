@@ -48,7 +48,7 @@ const parseJobColumns = async (executor, values, previousJob) => {
 };
 
 // A deleted template gives no items rather than an error, so that generation continues.
-const readInitialItems = async (executor, { checklistItems, templateId }) =>
+export const readInitialItems = async (executor, { checklistItems, templateId }) =>
   checklistItems ?? (await readTemplate(executor, templateId))?.items ?? [];
 
 // A document names its client, so it would contradict a job that moved to another client.

@@ -1,9 +1,7 @@
-import { addDays, getMaxDate, toLocalDate } from "../../../helpers/dates.js";
-import { PREVIEW_DATE_COUNT } from "../constants.js";
+import { getMaxDate, toLocalDate } from "../../../helpers/dates.js";
 import { buildOccurrence } from "../lib/bookings.js";
 import findTimeOffPeriodId from "../lib/findTimeOffPeriodId.js";
-import { getPeriodDayCount } from "../lib/occurrenceDates.js";
-import { getLatestPattern, listPendingDates, resolveValues } from "../lib/revisions.js";
+import { getPreviewEndDate, listPendingDates, resolveValues } from "../lib/revisions.js";
 import { readGenerationSources } from "./generateJobs.js";
 
 const MAX_DATE = "9999-12-31";
@@ -27,13 +25,9 @@ const createNextStartFinder = async ({ clock }, executor) => {
       !findTimeOffPeriodId(timeOffPeriods, date);
 
     const listFirstOccurrence = (recurrence) => {
-      const pattern = getLatestPattern(recurrence);
       const toDate = nextJobAt
         ? toLocalDate(nextJobAt)
-        : addDays(
-            getMaxDate(today, pattern.startDate, timeOffPeriods.at(-1)?.endDate),
-            PREVIEW_DATE_COUNT * getPeriodDayCount(pattern),
-          );
+        : getPreviewEndDate(recurrence, getMaxDate(today, timeOffPeriods.at(-1)?.endDate));
       const firstDate = listPendingDates(recurrence, recurrence.generatedDates, today, toDate).find(
         (date) => isMatch(resolveValues(recurrence, date), date),
       );

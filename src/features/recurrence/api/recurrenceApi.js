@@ -1,4 +1,4 @@
-import { readTemplate } from "../../templates/api/templateRows.js";
+import { readInitialItems } from "../../jobs/api/jobRows.js";
 import { resolveValues } from "../lib/revisions.js";
 import { insertDueJobs, readPendingOccurrences } from "./generateJobs.js";
 import { readRecurrence } from "./recurrenceRows.js";
@@ -16,8 +16,7 @@ const recurrenceApi = {
   getChecklist: async ({ database }, id, date) => {
     const recurrence = await readRecurrence(database, id, date);
     if (!recurrence || (recurrence.endDate !== null && recurrence.endDate <= date)) return null;
-    const { checklistItems, templateId } = resolveValues(recurrence, date);
-    return checklistItems ?? (await readTemplate(database, templateId))?.items ?? [];
+    return readInitialItems(database, resolveValues(recurrence, date));
   },
 
   /**

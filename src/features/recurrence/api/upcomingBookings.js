@@ -10,7 +10,7 @@ const LATEST_PROPERTY_SQL = `(
   ORDER BY effectiveDate DESC LIMIT 1)`;
 
 /** Resolves to the `recurrences`, `jobs` and calendar `feeds` that give `owner` work from today on. */
-export const readUpcomingBookings = async ({ clock }, executor, { clientId, propertyId }) => {
+const readUpcomingBookings = async ({ clock }, executor, { clientId, propertyId }) => {
   const today = toLocalDate(clock.getNow());
   const readRows = (sql, propertySql, ...params) =>
     executor.getAll(`${sql} AND clientId = ? AND (? IS NULL OR ${propertySql} = ?)`, [
@@ -33,6 +33,17 @@ export const readUpcomingBookings = async ({ clock }, executor, { clientId, prop
       "SELECT calendarFeeds.id FROM properties, calendarFeeds WHERE propertyId = properties.id",
       "propertyId",
     ),
+  };
+};
+
+/** A job counts as one-off unless its recurrence is counted. */
+export const countUpcomingBookings = async (services, executor, owner) => {
+  const { recurrences, jobs, feeds } = await readUpcomingBookings(services, executor, owner);
+  const isOneOff = (job) => !recurrences.some(({ id }) => id === job.recurrenceId);
+  return {
+    recurrenceCount: recurrences.length,
+    oneOffJobCount: jobs.filter(isOneOff).length,
+    feedCount: feeds.length,
   };
 };
 

@@ -1,5 +1,11 @@
 // A schedule entry is a job's list row, or a pending occurrence, which has no `jobId`.
 
+/** The entries of `jobs` and pending `occurrences`, in start order. */
+export const mergeEntries = (jobs, occurrences) =>
+  [...jobs.map((job) => ({ ...job, jobId: job.id })), ...occurrences].sort(
+    (first, second) => first.startAt - second.startAt,
+  );
+
 /** The target of bookingApi that names `entry`. */
 export const getEntryTarget = ({ jobId, stayId, recurrenceId, occurrenceDate }) => {
   if (jobId) return { jobId };

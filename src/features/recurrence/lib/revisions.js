@@ -1,5 +1,6 @@
 import { addDays, getMaxDate, getMinDate } from "../../../helpers/dates.js";
-import { listOccurrenceDates } from "./occurrenceDates.js";
+import { PREVIEW_DATE_COUNT } from "../constants.js";
+import { getPeriodDayCount, listOccurrenceDates } from "./occurrenceDates.js";
 
 // A recurrence is `{ id, clientId, endDate, revisions, exceptionDates }`. `revisions` is
 // `[{ effectiveDate, changes }]` in date order, and the first has the `pattern` and every job field.
@@ -50,6 +51,15 @@ export const getLatestPattern = (recurrence) =>
     .findLast(
       ({ startDate }, index) => index === 0 || startDate <= (recurrence.endDate ?? startDate),
     );
+
+/** The end of a range from `fromDate` that spans PREVIEW_DATE_COUNT periods of the latest pattern. */
+export const getPreviewEndDate = (recurrence, fromDate) => {
+  const pattern = getLatestPattern(recurrence);
+  return addDays(
+    getMaxDate(fromDate, pattern.startDate),
+    PREVIEW_DATE_COUNT * getPeriodDayCount(pattern),
+  );
+};
 
 /** The dates of each pattern while it is in force, exceptions included. */
 export const listRecurrenceDates = (recurrence, fromDate, toDate) =>

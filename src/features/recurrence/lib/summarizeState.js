@@ -1,8 +1,7 @@
 import { addDays, getMaxDate } from "../../../helpers/dates.js";
 import { PREVIEW_DATE_COUNT } from "../constants.js";
 import findTimeOffPeriodId from "./findTimeOffPeriodId.js";
-import { getPeriodDayCount } from "./occurrenceDates.js";
-import { getLatestPattern, listPendingDates } from "./revisions.js";
+import { getLatestPattern, getPreviewEndDate, listPendingDates } from "./revisions.js";
 
 /**
  * What the user is told of a `state` of recurrenceEdits.js: the `nextDates` after the anchor,
@@ -16,10 +15,7 @@ const summarizeState = (
   const pattern = getLatestPattern(recurrence);
   const keptJobs = jobs.filter((job) => !job.isRemoved);
   const fromDate = getMaxDate(today, addDays(anchor.isLocked ? anchor.date : date, 1));
-  const toDate = addDays(
-    getMaxDate(fromDate, pattern.startDate),
-    PREVIEW_DATE_COUNT * getPeriodDayCount(pattern),
-  );
+  const toDate = getPreviewEndDate(recurrence, fromDate);
   const generatedDates = keptJobs.map((job) => job.occurrenceDate);
   const pendingDates = listPendingDates(recurrence, generatedDates, fromDate, toDate).filter(
     (pendingDate) => !findTimeOffPeriodId(timeOffPeriods, pendingDate),

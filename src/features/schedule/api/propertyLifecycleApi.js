@@ -5,7 +5,7 @@ import { updateJobAndDueDates } from "../../jobBilling/api/depositDueDates.js";
 import { requireProperty, updatePropertyRow } from "../../properties/api/propertyRows.js";
 import { propertySchema } from "../../properties/lib/propertySchema.js";
 import {
-  readUpcomingBookings,
+  countUpcomingBookings,
   stopUpcomingBookings,
 } from "../../recurrence/api/upcomingBookings.js";
 import { buildJobChanges, selectChanges } from "../../recurrence/lib/bookings.js";
@@ -65,13 +65,12 @@ const propertyLifecycleApi = {
       await updatePropertyRow(transaction, id, changes);
     }),
 
-  /** Resolves to `{ hasJobs, hasUpcomingBookings }`. */
+  /** Resolves to `{ hasJobs, bookingCounts }`. */
   getUsage: async (services, id) => {
     const owner = await readOwner(services.database, id);
-    const bookings = await readUpcomingBookings(services, services.database, owner);
     return {
       hasJobs: await readIsReferenced(services.database, owner),
-      hasUpcomingBookings: Object.values(bookings).flat().length > 0,
+      bookingCounts: await countUpcomingBookings(services, services.database, owner),
     };
   },
 

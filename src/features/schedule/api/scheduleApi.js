@@ -6,7 +6,7 @@ import { MAX_JOB_DURATION_MS } from "../../jobs/constants.js";
 import { EMPTY_PRICE, formatJobPrice } from "../../properties/lib/jobPrice.js";
 import recurrenceApi from "../../recurrence/api/recurrenceApi.js";
 import { readTimeOffPeriods } from "../../recurrence/api/timeOffRows.js";
-import { getEntryKey } from "../../recurrence/lib/entries.js";
+import { getEntryKey, mergeEntries } from "../../recurrence/lib/entries.js";
 import findTimeOffPeriodId from "../../recurrence/lib/findTimeOffPeriodId.js";
 
 const RECENT_JOB_COUNT = 100;
@@ -46,9 +46,9 @@ const scheduleApi = {
         toLocalDate(rangeEnd - 1),
       ),
     ]);
-    return [...jobs.map((job) => ({ ...job, jobId: job.id })), ...occurrences]
-      .filter(({ startAt, endAt }) => startAt < rangeEnd && endAt > rangeStart)
-      .sort((first, second) => first.startAt - second.startAt);
+    return mergeEntries(jobs, occurrences).filter(
+      ({ startAt, endAt }) => startAt < rangeEnd && endAt > rangeStart,
+    );
   },
 
   /** Resolves to the `entries` and the `timeOffPeriods` between two dates, both included. */

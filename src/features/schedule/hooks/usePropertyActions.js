@@ -1,24 +1,10 @@
-import {
-  confirmAction,
-  confirmDeletion,
-  showDialog,
-  showToast,
-  useAction,
-} from "../../../components/index.js";
+import { confirmAction, confirmDeletion, showToast, useAction } from "../../../components/index.js";
+import { askToStopBookings } from "../../recurrence/index.js";
 import propertyLifecycleApi from "../api/propertyLifecycleApi.js";
 
 const archiveProperty = async (services, { id, name }) => {
-  const { hasUpcomingBookings } = await propertyLifecycleApi.getUsage(services, id);
-  const stopsBookings =
-    hasUpcomingBookings &&
-    (await showDialog({
-      title: "Stop its upcoming visits too?",
-      message: `If you only archive ${name}, its visits stay booked and its calendars still add more.`,
-      choices: [
-        { value: true, label: "Archive and stop visits" },
-        { value: false, label: "Archive only", variant: "tinted" },
-      ],
-    }));
+  const { bookingCounts } = await propertyLifecycleApi.getUsage(services, id);
+  const stopsBookings = await askToStopBookings(name, bookingCounts);
   if (stopsBookings === null) return;
   await propertyLifecycleApi.setPropertyArchived(services, id, true, { stopsBookings });
 };

@@ -10,6 +10,7 @@ import { parseInput } from "../../../helpers/validation.js";
 import { listJobsBetween } from "../../jobs/api/jobQueries.js";
 import { insertDueJobs, readPendingOccurrences } from "../../recurrence/api/generateJobs.js";
 import { readTimeOffPeriods, setJobTimeOff } from "../../recurrence/api/timeOffRows.js";
+import { mergeEntries } from "../../recurrence/lib/entries.js";
 import findTimeOffPeriodId from "../../recurrence/lib/findTimeOffPeriodId.js";
 import { timeOffSchema } from "../lib/timeOffSchema.js";
 
@@ -66,10 +67,9 @@ const addSkippedEntries = async (services, { notifiedKeysJson, ...period }) => {
     readPendingOccurrences(services, services.database, fromDate, period.endDate),
   ]);
   const notifiedKeys = JSON.parse(notifiedKeysJson);
-  const entries = [...jobs.map((job) => ({ ...job, jobId: job.id })), ...occurrences]
+  const entries = mergeEntries(jobs, occurrences)
     .filter(({ timeOffPeriodId }) => timeOffPeriodId === period.id)
-    .map((entry) => ({ ...entry, isNotified: notifiedKeys.includes(entry.id) }))
-    .sort((first, second) => first.startAt - second.startAt);
+    .map((entry) => ({ ...entry, isNotified: notifiedKeys.includes(entry.id) }));
   return { ...period, entries };
 };
 

@@ -8,6 +8,10 @@ import { listStayEvents } from "../lib/eventKinds.js";
 import planStayChanges from "../lib/planStayChanges.js";
 import { checkFeeds, readFeedEvents } from "./feedEvents.js";
 
+/** For a row of `stays`: its turnover is still to do, so not started, skipped or deleted. */
+export const IS_OPEN_SQL = `(isPending OR EXISTS (
+  SELECT 1 FROM jobs WHERE id = jobId AND (status = 'scheduled' OR timeOffPeriodId IS NOT NULL)))`;
+
 /** Resolves to `{ feed, events }` for each of `feeds` that can be read and is not empty. */
 export const readFeeds = async (services, feeds) => {
   const readings = [];
@@ -49,7 +53,7 @@ export const writeStays = async (services, transaction, { propertyId, readings, 
   const today = toLocalDate(now);
   const ownReadings = readings.filter(({ feed }) => feed.propertyId === propertyId);
   const stays = await transaction.getAll(
-    `SELECT stays.*, isPending OR status = 'scheduled' OR timeOffPeriodId IS NOT NULL AS isOpen,
+    `SELECT stays.*, ${IS_OPEN_SQL} AS isOpen,
        startedAt IS NOT NULL OR status IN ('in_progress', 'completed') OR cancellationFeeCents IS NOT NULL
          OR (status = 'cancelled' AND timeOffPeriodId IS NULL AND checkoutDate <= ?) AS isDateFixed
      FROM stays LEFT JOIN jobs ON jobs.id = jobId

@@ -2,10 +2,9 @@ import { addDays, MS_PER_HOUR, toLocalDate } from "../../../helpers/dates.js";
 import { applyJobTransition } from "../../jobs/api/jobStatusRows.js";
 import { insertOccurrenceJob, readOccurrence } from "../../recurrence/api/occurrenceRows.js";
 import { RECENT_CHANGE_HOUR_COUNT, STAY_HISTORY_DAY_COUNT } from "../constants.js";
+import { IS_OPEN_SQL } from "./stayRows.js";
 
-// A stay whose job the user has started, cancelled or deleted needs no decision.
-const IS_UNDECIDED_SQL = `stays.isMissing AND (isPending OR EXISTS (
-  SELECT 1 FROM jobs WHERE id = jobId AND (status = 'scheduled' OR timeOffPeriodId IS NOT NULL)))`;
+const IS_UNDECIDED_SQL = `stays.isMissing AND ${IS_OPEN_SQL}`;
 
 const readStays = ({ database, clock }, conditionSql, params) => {
   const minChangedAt = clock.getNow() - RECENT_CHANGE_HOUR_COUNT * MS_PER_HOUR;
