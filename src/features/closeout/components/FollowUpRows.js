@@ -2,8 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { openOverlay, useAction } from "../../../components/index.js";
+import { formatShortDate } from "../../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../../helpers/text.js";
 import ROUTES from "../../../routes/routeNames.js";
+import { useToday } from "../../../services/hooks/useClock.js";
 import { partAmountSchema } from "../../invoices/lib/paymentSchema.js";
 import { RebookSheet } from "../../retention/index.js";
 import { formatInterval } from "../../retention/lib/rebookIntervals.js";
@@ -18,7 +20,8 @@ import CloseoutRow from "./CloseoutRow.js";
 
 const LegRow = ({ form, row }) => {
   const unit = useDistanceUnit();
-  const { miles, origin, destination, isReturn } = row.leg;
+  const today = useToday();
+  const { date, miles, origin, destination, isReturn } = row.leg;
   const endpointText = isReturn
     ? `to ${formatShortAddress(destination)}`
     : `from ${formatShortAddress(origin)}`;
@@ -29,7 +32,10 @@ const LegRow = ({ form, row }) => {
       <CloseoutRow
         {...{ form, row }}
         title={isReturn ? "Log the drive back" : "Log the drive"}
-        subtitle={`${miles === null ? unknownText : formatDistance(miles, unit)} ${endpointText}`}
+        subtitle={joinDetails(
+          date !== today && formatShortDate(date, today),
+          `${miles === null ? unknownText : formatDistance(miles, unit)} ${endpointText}`,
+        )}
       />
       {row.milesKey === row.key && miles === null ? (
         <DistanceField
