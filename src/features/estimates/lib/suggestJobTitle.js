@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from "../../../helpers/limits.js";
 import { computeLineCents } from "../../pricing/lib/computeTotals.js";
+import { splitDescription } from "../../savedItems/lib/describeItem.js";
 
 // Words that name a type of cost, not the work.
 const COST_WORD_PATTERN =
@@ -7,7 +8,8 @@ const COST_WORD_PATTERN =
 
 const isDescriptive = (title) => /\p{L}{2}/u.test(title.replace(COST_WORD_PATTERN, ""));
 
-const getLineTitle = (line) => line?.description.split("\n")[0].slice(0, MAX_NAME_LENGTH) ?? "";
+const getLineTitle = (line) =>
+  splitDescription(line?.description ?? "").title.slice(0, MAX_NAME_LENGTH);
 
 /**
  * The first line, or else the largest, if it describes the work. Otherwise "": a minor line such as

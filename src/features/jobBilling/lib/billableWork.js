@@ -8,6 +8,7 @@ import { computeTotals, getPricing } from "../../pricing/lib/computeTotals.js";
 import { getDocumentTerms } from "../../pricing/lib/documentTexts.js";
 import { listChosenLines } from "../../pricing/lib/lineOptions.js";
 import { MAX_DESCRIPTION_LENGTH } from "../../savedItems/lib/savedItemSchema.js";
+import formatShortAddress from "../../trips/lib/formatShortAddress.js";
 
 /**
  * A work item is billed whole, and once. It has a `type`, the `source` of its `lines`, its `pricing`
@@ -28,7 +29,7 @@ export const getWorkPriceCents = (item) => item.subtotalCents - item.discountCen
 
 // `hasAddress` adds the street of a job with no property, to tell its places apart.
 const describeJob = (job, hasAddress) => {
-  const street = hasAddress && !job.propertyName && job.address?.split(/[,\n]/)[0].trim();
+  const street = hasAddress && !job.propertyName && formatShortAddress(job.address);
   const title = [formatJobTitle(job), street].filter(Boolean).join(", ");
   return `${title} (${formatShortDate(job.startAt)})`;
 };
