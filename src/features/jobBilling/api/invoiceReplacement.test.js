@@ -1,7 +1,15 @@
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
 import { createHourlyTestJob, readTestPlan } from "../../../../dev/testing/closeoutFixtures.js";
-import { createSignedTestEstimate } from "../../../../dev/testing/estimateFixtures.js";
-import { buildLine, buildPaymentInput } from "../../../../dev/testing/invoiceFixtures.js";
+import {
+  createSignedTestEstimate,
+  createTestRevision,
+  signTestEstimate,
+} from "../../../../dev/testing/estimateFixtures.js";
+import {
+  buildLine,
+  buildPaymentInput,
+  recordTestRefund,
+} from "../../../../dev/testing/invoiceFixtures.js";
 import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import estimateApi from "../../estimates/api/estimateApi.js";
@@ -65,6 +73,31 @@ describe("a duplicate", () => {
     await voidInvoice(invoiceId);
     await cancelledJobApi.restoreJob(services, jobId);
     expect(listSources(await duplicateInvoice(invoiceId))).toEqual([]);
+  });
+});
+
+describe("the credit that a lower revision leaves", () => {
+  const signRevision = async (estimateId, cents) => {
+    const id = await createTestRevision(services, estimateId, { lines: [buildLine(cents)] });
+    await signTestEstimate(services, id);
+    return estimateApi.getEstimate(services, id);
+  };
+  let revision;
+  beforeEach(async () => {
+    const estimateId = await createSignedTestEstimate(services, { clientId, depositValue: 50 });
+    await estimateBillingApi.recordDeposit(services, estimateId, buildPaymentInput(20_000));
+    revision = await signRevision(estimateId, 15_000);
+  });
+
+  test("shows on the replacement, whose refund returns it first", async () => {
+    const getInvoice = () => invoiceApi.getInvoiceDetail(services, revision.invoiceId);
+    expect(await getInvoice()).toMatchObject({ creditCents: 5_000 });
+    await recordTestRefund(services, revision.invoiceId, 5_000);
+    expect(await getInvoice()).toMatchObject({ paidCents: 15_000, clientCreditCents: 0 });
+  });
+
+  test("pays a later, higher revision", async () => {
+    expect(await signRevision(revision.id, 30_000)).toMatchObject({ invoiceBalanceCents: 10_000 });
   });
 });
 

@@ -3,6 +3,7 @@ import { sumBy } from "../../../helpers/numbers.js";
 import { buildLiveInvoiceIdSql } from "../../invoices/api/invoiceJobRows.js";
 import { issueInvoiceRow, voidInvoiceRow } from "../../invoices/api/invoiceRows.js";
 import { requireInvoice, writeInvoice } from "../../invoices/api/invoiceStore.js";
+import moveInvoiceCredit from "../../invoices/api/moveInvoiceCredit.js";
 import { applyClientCredit } from "../../invoices/api/paymentRows.js";
 import { listBilledSources, listLineSourceIds } from "../../invoices/lib/jobLines.js";
 import { listRemainingWork, planInvoices } from "../lib/planInvoices.js";
@@ -21,18 +22,21 @@ const reissueInvoice = async (services, transaction, invoice, plans) => {
   const isDueLater = invoice.dueDate > toLocalDate(services.clock.getNow());
   await voidInvoiceRow(services, transaction, invoice.id);
   let unappliedCents = invoice.paidCents;
+  const invoiceIds = [];
   for (const plan of plans) {
     const invoiceId = await insertPlannedInvoice(services, transaction, invoice.clientId, {
       ...plan,
       tipCents: plan === plans[0] ? invoice.tipCents : 0,
       dueDate: invoice.hasCustomDueDate && isDueLater ? invoice.dueDate : null,
     });
+    invoiceIds.push(invoiceId);
     await issueInvoiceRow(services, transaction, invoiceId);
     // First the invoice's own payments, then its part of any that paid several invoices.
     const applyCredit = (limits) => applyClientCredit(services, transaction, invoiceId, limits);
     unappliedCents -= await applyCredit({ sourceInvoiceId: invoice.id });
     if (unappliedCents > 0) unappliedCents -= await applyCredit({ maxCents: unappliedCents });
   }
+  await moveInvoiceCredit(services, transaction, invoice, invoiceIds[0]);
 };
 
 /**
