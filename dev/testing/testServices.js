@@ -8,6 +8,7 @@ import planApi from "../../src/features/plan/api/planApi.js";
 import profileApi from "../../src/features/profile/api/profileApi.js";
 import { toInstant } from "../../src/helpers/dates.js";
 import createNodeServices from "../node/createNodeServices.js";
+import expectDerivedTables from "./expectDerivedTables.js";
 import { TEST_DATE, TEST_PROFILE } from "./testData.js";
 
 const cleanupCallbacks = [];
@@ -25,7 +26,10 @@ export const createTestDirectory = () => {
 // A row that the app writes and a backup rejects would tell the user that their data is damaged.
 const validateAndClose = async ({ database }) => {
   const isOpen = await database.getValue("SELECT 1").catch(() => false);
-  if (isOpen && !getIsCorrupt({ database })) await validateRecords(database);
+  if (isOpen && !getIsCorrupt({ database })) {
+    await validateRecords(database);
+    await expectDerivedTables(database);
+  }
   await database.close();
 };
 
@@ -54,7 +58,8 @@ export const createTestServices = async ({ profile = {}, isPro = false } = {}) =
 export const readAllTables = async ({ database }) => {
   const tables = await database.getAll(
     `SELECT name FROM sqlite_schema
-     WHERE type = 'table' AND name NOT LIKE 'sqlite%' AND name != 'mediaCleanupQueue'`,
+     WHERE type = 'table' AND name NOT LIKE 'sqlite%'
+       AND name NOT IN ('mediaCleanupQueue', 'clientLookupWords')`,
   );
   const rowsByTable = {};
   for (const { name } of tables) rowsByTable[name] = await database.getAll(`SELECT * FROM ${name}`);

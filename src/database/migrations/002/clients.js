@@ -8,6 +8,8 @@ const tablesSql = `
     notes TEXT,
     sortName TEXT NOT NULL,
     searchText TEXT NOT NULL,
+    -- The words under which a possible duplicate finds it.
+    lookupText TEXT NOT NULL DEFAULT '',
     isTaxExempt INTEGER NOT NULL DEFAULT 0,
     -- NULL follows businessProfile.defaultDueDays.
     dueDays INTEGER CHECK (dueDays >= 0),
@@ -35,8 +37,8 @@ const tablesSql = `
 `;
 
 const indexesSql = `
-  CREATE INDEX clientsBySortName ON clients (isArchived, sortName);
-  CREATE INDEX clientsForSearch ON clients (searchText, id);
+  -- It covers the search.
+  CREATE INDEX clientsBySortName ON clients (isArchived, sortName, searchText, id);
   CREATE UNIQUE INDEX walkInClient ON clients (isWalkIn) WHERE isWalkIn;
   CREATE UNIQUE INDEX rebookRulesByOwner ON rebookRules (clientId, coalesce(propertyId, ''));
 `;

@@ -8,6 +8,7 @@ import invoices from "./invoices.js";
 import jobs from "./jobs.js";
 import media from "./media.js";
 import payments from "./payments.js";
+import photoUsage from "./photoUsage.js";
 import profile from "./profile.js";
 import proof from "./proof.js";
 import properties from "./properties.js";
@@ -15,6 +16,7 @@ import schedule from "./schedule.js";
 import searchText from "./searchText.js";
 import timeEntries from "./timeEntries.js";
 import trips from "./trips.js";
+import wordIndexes from "./wordIndexes.js";
 
 const SCHEMA_PARTS = [
   profile,
@@ -25,14 +27,17 @@ const SCHEMA_PARTS = [
   checklists,
   timeEntries,
   estimates,
+  // A backup has this order. Restoring file sizes after the photos would sum each job again.
+  media,
   proof,
   invoices,
   payments,
   billing,
   trips,
   expenses,
-  media,
   searchText,
+  wordIndexes,
+  photoUsage,
 ];
 
 const migrateToVersion2 = (transaction, reportProgress) =>

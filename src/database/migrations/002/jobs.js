@@ -64,6 +64,12 @@ const indexesSql = `
   CREATE INDEX unbilledFees ON jobs (id) WHERE cancellationFeeCents IS NOT NULL AND isInvoiced = 0;
   CREATE INDEX jobsByProperty ON jobs (propertyId, startAt) WHERE propertyId IS NOT NULL;
   CREATE INDEX jobsByTimeOff ON jobs (timeOffPeriodId) WHERE timeOffPeriodId IS NOT NULL;
+  -- Its first column must equal WORKED_AT_SQL of the missing trips.
+  CREATE INDEX drivenJobs ON jobs (
+    iif(completedAt - startedAt >= 600000, startedAt, min(startAt, completedAt)),
+    startAt, startedAt, completedAt, isReturnTripSkipped, id
+  ) WHERE status = 'completed' AND isTripSkipped = 0;
+  CREATE INDEX jobsWithSkippedTrips ON jobs (startAt) WHERE isTripSkipped OR isReturnTripSkipped;
   CREATE INDEX jobsForSearch ON jobs (startAt, clientId, propertyId, searchText);
 `;
 

@@ -60,6 +60,8 @@ const tablesSql = `
 
 const indexesSql = `
   CREATE INDEX paymentsByClient ON payments (clientId, paidDate, createdAt);
+  CREATE INDEX paymentsByDate ON payments (paidDate);
+  CREATE INDEX returnedPayments ON payments (returnedDate) WHERE returnedDate IS NOT NULL;
   CREATE INDEX paymentsByInvoice ON payments (invoiceId, creditCents);
   CREATE INDEX paymentCreditsByClient ON payments (clientId, creditCents) WHERE creditCents != 0;
 
@@ -69,7 +71,7 @@ const indexesSql = `
   CREATE INDEX allocationsByRefund ON paymentAllocations (refundId) WHERE refundId IS NOT NULL;
   -- It covers the sums of Insights and of the tax periods.
   CREATE INDEX allocationsByDate
-    ON paymentAllocations (date, amountCents, taxCents, tipCents, taxableCents, clientId);
+    ON paymentAllocations (date, kind, amountCents, taxCents, tipCents, taxableCents, clientId);
 
   CREATE INDEX writeOffsByDate ON invoiceWriteOffs (date);
 

@@ -14,54 +14,48 @@ import writePhotoArchive from "./writePhotoArchive.js";
 
 const IS_ARCHIVED_SQL = `${ARCHIVE_NAME_SQL} IS NOT NULL`;
 const IS_FINISHED_SQL = "jobs.status IN ('completed', 'cancelled')";
-const MONTH_PHOTOS_SQL = "jobs JOIN photos ON jobId = jobs.id WHERE startAt >= ? AND startAt < ?";
 
-// Resolves to `byteCount` and the aggregates `columnsSql` of the rows of `filesSql`, each with a
-// fileName. A file of version 1 has no stored size until it has checksums.
-const measureFiles = async (
-  { database, fileStore, mediaStore },
-  { filesSql, columnsSql },
-  params,
-) => {
-  const { unmeasuredJson, ...usage } = await database.getFirst(
-    `SELECT ${columnsSql}, TOTAL(byteCount) AS byteCount,
-       json_group_array(fileName) FILTER (WHERE byteCount IS NULL) AS unmeasuredJson
-     FROM (${filesSql}) LEFT JOIN mediaFiles USING (fileName) WHERE fileName IS NOT NULL`,
-    params,
-  );
-  for (const fileName of JSON.parse(unmeasuredJson)) {
+const MONTH_USAGE_SQL = `
+  SELECT value ->> 0 AS monthKey, (
+    SELECT json_object('photoCount', sum(photoCount), 'archivedCount', sum(archivedCount),
+      'finishedCount', total(photoCount - archivedCount) FILTER (WHERE ${IS_FINISHED_SQL}),
+      'byteCount', total(byteCount), 'unmeasuredNames', group_concat(unmeasuredNames))
+    FROM jobs CROSS JOIN jobPhotoUsage ON jobId = jobs.id
+    WHERE startAt >= value ->> 1 AND startAt < value ->> 2) AS usageJson
+  FROM json_each(?)`;
+
+const RECEIPT_USAGE_SQL = `
+  SELECT count(*) AS fileCount, total(byteCount) AS byteCount,
+    group_concat(receiptFile) FILTER (WHERE byteCount IS NULL) AS unmeasuredNames
+  FROM expenses CROSS JOIN expenseReceipts ON expenseId = expenses.id
+    LEFT JOIN mediaFiles ON fileName = receiptFile
+  WHERE date BETWEEN ? AND ?`;
+
+// A file of version 1 has no stored size until it has checksums.
+const addUnmeasuredFiles = async ({ fileStore, mediaStore }, { unmeasuredNames, ...usage }) => {
+  for (const fileName of unmeasuredNames?.split(",") ?? []) {
     usage.byteCount += await fileStore.getFileSize(mediaStore.getUri(fileName));
   }
   return usage;
 };
 
-// Only a thumbnail's row carries its photo's flags, so that each photo counts once.
-const PHOTO_USAGE = {
-  filesSql: `WITH monthPhotos AS MATERIALIZED (
-      SELECT originalFile, markedFile, thumbnailFile, ${IS_ARCHIVED_SQL} AS isArchived,
-        ${IS_FINISHED_SQL} AS isFinished FROM ${MONTH_PHOTOS_SQL})
-    SELECT thumbnailFile AS fileName, isArchived, isFinished FROM monthPhotos
-    UNION ALL SELECT originalFile, NULL, NULL FROM monthPhotos WHERE NOT isArchived
-    UNION ALL SELECT markedFile, NULL, NULL FROM monthPhotos WHERE NOT isArchived`,
-  columnsSql: `COUNT(isArchived) AS photoCount, TOTAL(isArchived) AS archivedCount,
-    TOTAL(isFinished AND NOT isArchived) AS finishedCount`,
+const readMonths = async (services, year) => {
+  const bounds = listMonthKeys(year).map((monthKey) => [monthKey, ...getMonthBounds(monthKey)]);
+  const rows = await services.database.getAll(MONTH_USAGE_SQL, [JSON.stringify(bounds)]);
+  const months = rows.flatMap(({ monthKey, usageJson }) => {
+    const { finishedCount, ...usage } = JSON.parse(usageJson);
+    if (!usage.photoCount) return [];
+    const removableCount = isArchivableMonth(monthKey, services.clock.getNow()) ? finishedCount : 0;
+    return { monthKey, ...usage, removableCount };
+  });
+  return Promise.all(months.map((month) => addUnmeasuredFiles(services, month)));
 };
 
-const RECEIPT_USAGE = {
-  filesSql: `SELECT receiptFile AS fileName
-    FROM expenses JOIN expenseReceipts ON expenseId = expenses.id WHERE date BETWEEN ? AND ?`,
-  columnsSql: "COUNT(*) AS fileCount",
-};
-
-const readMonthUsage = async (services, monthKey) => {
-  const { finishedCount, ...usage } = await measureFiles(
+const readReceipts = async (services, year) =>
+  addUnmeasuredFiles(
     services,
-    PHOTO_USAGE,
-    getMonthBounds(monthKey),
+    await services.database.getFirst(RECEIPT_USAGE_SQL, getYearRange(year)),
   );
-  const removableCount = isArchivableMonth(monthKey, services.clock.getNow()) ? finishedCount : 0;
-  return { monthKey, ...usage, removableCount };
-};
 
 const listYears = async ({ database, clock }) => {
   const firstRecord = await database.getFirst(
@@ -79,17 +73,14 @@ const storageApi = {
    * `year` with photos: `{ monthKey, photoCount, archivedCount, removableCount, byteCount }`.
    */
   getUsage: async (services, year) => {
-    const months = await Promise.all(
-      listMonthKeys(year).map((monthKey) => readMonthUsage(services, monthKey)),
-    );
-    return {
-      year,
-      years: await listYears(services),
-      months: months.filter(({ photoCount }) => photoCount > 0),
-      receipts: await measureFiles(services, RECEIPT_USAGE, getYearRange(year)),
-      recordBytes: await readDatabaseBytes(services.database),
-      freeBytes: await services.fileStore.getFreeBytes(),
-    };
+    const [years, months, receipts, recordBytes, freeBytes] = await Promise.all([
+      listYears(services),
+      readMonths(services, year),
+      readReceipts(services, year),
+      readDatabaseBytes(services.database),
+      services.fileStore.getFreeBytes(),
+    ]);
+    return { year, years, months, receipts, recordBytes, freeBytes };
   },
 
   /** Writes the photos of a month's finished jobs. Resolves to the argument of removePhotos. */
@@ -97,7 +88,8 @@ const storageApi = {
     const photos = await services.database.getAll(
       `SELECT photos.*, title, startAt,
          (SELECT name FROM clients WHERE id = jobs.clientId) AS clientName
-       FROM ${MONTH_PHOTOS_SQL} AND ${IS_FINISHED_SQL} AND NOT ${IS_ARCHIVED_SQL}
+       FROM jobs JOIN photos ON jobId = jobs.id
+       WHERE startAt >= ? AND startAt < ? AND ${IS_FINISHED_SQL} AND NOT ${IS_ARCHIVED_SQL}
        ORDER BY startAt, jobId, sortIndex, role DESC`,
       getMonthBounds(monthKey),
     );

@@ -1,4 +1,5 @@
 import { requireRecord } from "../../../helpers/errors.js";
+import { buildLookupText } from "../../../helpers/lookupText.js";
 import { buildSearchText } from "../../../helpers/searchText.js";
 import { foldText } from "../../../helpers/text.js";
 import { parseInput } from "../../../helpers/validation.js";
@@ -24,6 +25,11 @@ export const buildClientColumns = (values) => ({
   searchText: buildSearchText(
     ...["name", ...CONTACT_FIELDS].flatMap((field) => listFieldValues(values, field)),
   ),
+  lookupText: buildLookupText({
+    name: values.name,
+    phones: listFieldValues(values, "phone"),
+    emails: listFieldValues(values, "email"),
+  }),
 });
 
 /** A new row from `values` that clientSchema has validated. */
