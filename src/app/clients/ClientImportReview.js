@@ -42,7 +42,7 @@ const ClientImportReview = ({ file, onChooseFile }) => {
   const previewAction = useAction(async (services, table) =>
     setPreview(
       await runWithProgress("Updating the list", (progress) =>
-        clientImportApi.previewTable(services, table, progress, preview.savedIndex),
+        clientImportApi.previewTable(services, table, progress),
       ),
     ),
   );

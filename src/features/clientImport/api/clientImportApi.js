@@ -1,9 +1,9 @@
 import createProgressReporter from "../../../helpers/createProgressReporter.js";
-import { readComparableClients } from "../../clients/api/clientMatches.js";
+import { readMatchCandidates } from "../../clients/api/clientMatches.js";
 import { buildClientRow } from "../../clients/api/clientRows.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import { insertProperties } from "../../properties/api/propertyRows.js";
-import { indexClients, markDuplicates } from "../lib/duplicates.js";
+import { assignMatchKeys, indexClients, markDuplicates } from "../lib/duplicates.js";
 import { validateByteCount } from "../lib/fileErrors.js";
 import { runTask } from "../lib/incrementalTasks.js";
 import { convertRows } from "../lib/parseClientFile.js";
@@ -11,10 +11,16 @@ import { readFileTables } from "../lib/readClientFile.js";
 
 const INSERT_BATCH_SIZE = 500;
 
-const indexSavedClients = async (executor, progress, progressRange) => {
-  const { countryCode } = await readProfile(executor);
-  const task = indexClients(await readComparableClients(executor), countryCode);
-  return runTask(task, progress, progressRange);
+/** Resolves to the index of the saved clients that can match one of `entries`. */
+const indexSavedClients = async (executor, entries, progress, progressRange) => {
+  const [{ countryCode }, clients] = await Promise.all([
+    readProfile(executor),
+    readMatchCandidates(
+      executor,
+      entries.map(({ keys }) => keys),
+    ),
+  ]);
+  return runTask(indexClients(clients, countryCode), progress, progressRange);
 };
 
 const insertEntries = async (services, transaction, entries) => {
@@ -38,17 +44,19 @@ const clientImportApi = {
     return { tables, ...(await clientImportApi.previewTable(services, tables[0], progress)) };
   },
 
-  /**
-   * Resolves to `{ table, entries, skippedRows, savedIndex }`. After changing a column's role, call it
-   * again with that `savedIndex` as `previousIndex`.
-   */
-  previewTable: async ({ database }, table, progress = {}, previousIndex) => {
+  /** Resolves to `{ table, entries, skippedRows }`. Call it again after changing a column's role. */
+  previewTable: async ({ database }, table, progress = {}) => {
     const { countryCode } = await readProfile(database);
-    const preview = await runTask(convertRows(table, countryCode), progress, [0.25, 0.75]);
-    const savedIndex = previousIndex ?? (await indexSavedClients(database, progress, [0.75, 0.8]));
+    const { entries, skippedRows } = await runTask(
+      convertRows(table, countryCode),
+      progress,
+      [0.25, 0.75],
+    );
+    await runTask(assignMatchKeys(entries, countryCode), progress, [0.75, 0.85]);
+    const savedIndex = await indexSavedClients(database, entries, progress, [0.85, 0.9]);
     const options = { savedIndex, countryCode, areDistinct: table.format === "export" };
-    await runTask(markDuplicates(preview.entries, options), progress, [0.8, 1]);
-    return { table, savedIndex, ...preview };
+    await runTask(markDuplicates(entries, options), progress, [0.9, 1]);
+    return { table, entries, skippedRows };
   },
 
   /**
@@ -57,7 +65,7 @@ const clientImportApi = {
    */
   importClients: (services, entries, progress = {}) =>
     services.database.runTransaction(async (transaction) => {
-      const savedIndex = await indexSavedClients(transaction, progress, [0, 0]);
+      const savedIndex = await indexSavedClients(transaction, entries, progress, [0, 0]);
       const reportProgress = createProgressReporter(progress);
       let addedCount = 0;
       for (let offset = 0; offset < entries.length; offset += INSERT_BATCH_SIZE) {

@@ -49,8 +49,12 @@ export function* indexClients(clients, countryCode) {
   return index;
 }
 
+/** The task that gives each of `entries` its `keys`. */
+export const assignMatchKeys = (entries, countryCode) =>
+  visitItems(entries, (entry) => (entry.keys = buildMatchKeys(entry.client, countryCode)));
+
 /**
- * The task that gives each of `entries` its `keys`, and a `match`:
+ * The task that gives each of `entries`, which have `keys`, a `match`:
  * - null for a new client;
  * - `{ type: "saved" }` when `savedIndex` has it;
  * - `{ type: "repeated" }` when it is merged into an earlier entry;
@@ -78,10 +82,7 @@ export function* markDuplicates(entries, { savedIndex, countryCode, areDistinct 
     return match && { type: "similar", name: match.item.client.name, field: match.field ?? "name" };
   };
 
-  yield* visitItems(entries, (entry) => {
-    entry.keys = buildMatchKeys(entry.client, countryCode);
-    entry.match = findMatch(entry);
-  });
+  yield* visitItems(entries, (entry) => (entry.match = findMatch(entry)));
   yield* merger.assignSites();
 }
 

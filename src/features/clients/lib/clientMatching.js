@@ -1,4 +1,4 @@
-import { splitSearchWords } from "../../../helpers/searchText.js";
+import { splitNameWords } from "../../../helpers/lookupText.js";
 import {
   findPhoneNumbers,
   getPhoneKey,
@@ -37,7 +37,7 @@ export const includesDetail = (details, { field, value, key }, countryCode) =>
 
 /** What compareClients reads: `{ name, surname, details }`. `client.properties` is optional. */
 export const buildMatchKeys = (client, countryCode) => {
-  const words = splitSearchWords(client.name.replace(/[,-]/g, " "));
+  const words = splitNameWords(client.name);
   const details = [];
   for (const field of CONTACT_FIELDS) {
     for (const text of listFieldValues(client, field))
