@@ -2,6 +2,8 @@ import ADDRESS_ABBREVIATIONS from "./addressAbbreviations.js";
 import { foldText } from "./text.js";
 
 const MAX_SEARCH_TERM_COUNT = 12;
+// SQLite rejects a GLOB pattern of more than 50,000 bytes.
+const MAX_PATTERN_LENGTH = 10_000;
 // From this length, a word that is still being typed stands for the whole word.
 const MIN_PREFIX_LENGTH = 3;
 const PHONE_QUERY_PATTERN = /^(?:\+\d+|\d{7,})$/;
@@ -42,67 +44,111 @@ export const toWordStartTerms = (terms) => terms.slice(0, 1).map((term) => ` ${t
 
 export const isPrefixOf = (term, word) => term.length >= MIN_PREFIX_LENGTH && word.startsWith(term);
 
-// A condition is `{ sql, params }`.
-export const joinConditions = (operator, conditions) => ({
-  sql: `(${conditions.map(({ sql }) => sql).join(` ${operator} `) || "1"})`,
-  params: conditions.flatMap(({ params }) => params),
+// A condition is `{ sql, params, guard? }`. Its guard is a cheap condition that reads no row of the
+// searched table, and fails only when no row can match.
+const TRUE_CONDITION = { sql: "1", params: [] };
+
+const joinExpressions = (operator, expressions) => ({
+  sql: `(${expressions.map(({ sql }) => sql).join(` ${operator} `) || "1"})`,
+  params: expressions.flatMap(({ params }) => params),
 });
+
+export const joinConditions = (operator, conditions) => ({
+  ...joinExpressions(operator, conditions),
+  guard: joinExpressions(
+    operator,
+    conditions.map(({ guard = TRUE_CONDITION }) => guard),
+  ),
+});
+
+// GLOB takes half the time of instr, and a term has no wildcard. A pattern that is only a parameter
+// would make SQLite prepare the statement again for each value.
+const buildSubstringCondition = (columnSql, text) => ({
+  sql: `${columnSql} GLOB '*' || ? || '*'`,
+  params: [text.slice(0, MAX_PATTERN_LENGTH)],
+});
+
+// A space in `text` is a word boundary. The first test saves most rows the concatenation.
+const buildBoundaryCondition = (columnSql, text) =>
+  joinExpressions("AND", [
+    buildSubstringCondition(columnSql, text.trim()),
+    buildSubstringCondition(`' ' || ${columnSql} || ' '`, text),
+  ]);
 
 /** Holds when `columnSql` contains `term`, or the word that `term` abbreviates or spells out. */
 export const buildTextCondition = (columnSql, term) => {
-  if (term.startsWith(" ")) return { sql: `(instr(' ' || ${columnSql}, ?))`, params: [term] };
+  if (term.startsWith(" ")) return buildBoundaryCondition(columnSql, term);
   const synonyms = [...ADDRESS_ABBREVIATIONS].flatMap(([word, abbreviation]) => {
     if (term === abbreviation) return word.includes(term) ? [] : word;
     return isPrefixOf(term, word) ? abbreviation : [];
   });
-  return joinConditions("OR", [
-    { sql: `instr(${columnSql}, ?)`, params: [term] },
-    ...synonyms.map((word) => ({
-      sql: `instr(' ' || ${columnSql} || ' ', ?)`,
-      params: [` ${word} `],
-    })),
+  return joinExpressions("OR", [
+    buildSubstringCondition(columnSql, term),
+    ...synonyms.map((word) => buildBoundaryCondition(columnSql, ` ${word} `)),
   ]);
 };
 
-/** Holds when `idSql` is among the rows of `selectSql` whose `columnSql` matches `term`. */
-export const buildRelatedCondition = (idSql, selectSql, term, columnSql = "searchText") => {
-  const { sql, params } = buildTextCondition(columnSql, term);
-  // The unary + keeps the planner on the outer table's covering index, which also gives the order.
-  return { sql: `+${idSql} IN (${selectSql} WHERE ${sql})`, params };
+/** buildTextCondition for `searchText` of `table`, guarded by that table's rows in searchWords. */
+export const buildIndexedTextCondition = (table, term) => {
+  const { sql, params } = buildTextCondition("word", term.replace(/\d/g, "0"));
+  return {
+    ...buildTextCondition("searchText", term),
+    guard: {
+      sql: `EXISTS (SELECT 1 FROM searchWords WHERE tableName = '${table}' AND ${sql})`,
+      params,
+    },
+  };
 };
+
+/** Holds when `idSql` is among the rows of `selectSql` whose `searchText` matches `term`. */
+export const buildRelatedCondition = (idSql, selectSql, term) => {
+  const { sql, params } = buildTextCondition("searchText", term);
+  const rowsSql = `(${selectSql} WHERE ${sql})`;
+  // The unary + keeps the planner on the outer table's covering index, which also gives the order.
+  return { sql: `+${idSql} IN ${rowsSql}`, params, guard: { sql: `EXISTS ${rowsSql}`, params } };
+};
+
+export const hasDigit = (text) => /\d/.test(text);
+
+// A number or a long word matches fewer rows, so the terms after it are seldom tested.
+const compareSelectivity = (left, right) =>
+  hasDigit(right) - hasDigit(left) || right.length - left.length;
 
 /** Holds when, for each of `terms`, one of `listConditions(term)` does. */
 export const buildAllTermsCondition = (terms, listConditions) =>
   joinConditions(
     "AND",
-    terms.map((term) => joinConditions("OR", listConditions(term))),
+    [...terms].sort(compareSelectivity).map((term) => joinConditions("OR", listConditions(term))),
   );
+
+/** With a bare parameter as its LIMIT, SQLite would prepare a search again at each keystroke. */
+export const PAGE_SQL = "LIMIT +? OFFSET ?";
 
 /**
  * A query of the rowids that can be among the first `rowCount` matches of `condition`, once those that
  * meet `rank` are moved to the front. `buildScan(condition)` is a query of rowids in index order. Each
- * scan stops at `rowCount`, and the second runs only if the first stopped so.
+ * scan stops at `rowCount`, and the second runs only if the first stopped so. Neither runs if
+ * its guard fails.
  */
 export const buildRankedCandidates = (buildScan, { condition, rank, rowCount }) => {
   const scan = buildScan(condition);
   const rankedScan = buildScan(joinConditions("AND", [condition, rank]));
   return {
     sql: `SELECT * FROM (
-      WITH candidates AS MATERIALIZED (${scan.sql} LIMIT ?)
-      SELECT * FROM candidates UNION ALL SELECT * FROM (
-        ${rankedScan.sql} LIMIT (SELECT iif(COUNT(*) = ?, COUNT(*), 0) FROM candidates)))`,
-    params: [...scan.params, rowCount, ...rankedScan.params, rowCount],
+      WITH candidates AS MATERIALIZED (${scan.sql} LIMIT iif(${condition.guard.sql}, ?, 0))
+      SELECT * FROM candidates UNION ALL SELECT * FROM (${rankedScan.sql}
+        LIMIT (SELECT iif(COUNT(*) = ? AND ${rank.guard.sql}, COUNT(*), 0) FROM candidates)))`,
+    params: [
+      ...scan.params,
+      ...condition.guard.params,
+      rowCount,
+      ...rankedScan.params,
+      rowCount,
+      ...rank.guard.params,
+    ],
   };
 };
 
 /** Holds when `columnSql` matches every term of `query`. */
 export const buildSearchCondition = (columnSql, query) =>
   buildAllTermsCondition(parseSearchTerms(query), (term) => [buildTextCondition(columnSql, term)]);
-
-/** For a row of `jobs`: each term must match the job, its client or its property. */
-export const buildTermCondition = (terms) =>
-  buildAllTermsCondition(terms, (term) => [
-    buildTextCondition("searchText", term),
-    buildRelatedCondition("clientId", "SELECT id FROM clients", term),
-    buildRelatedCondition("propertyId", "SELECT id FROM properties", term),
-  ]);

@@ -1,8 +1,10 @@
+import { MAX_AMOUNT_CENTS } from "../../../helpers/limits.js";
 import {
   buildAllTermsCondition,
+  buildIndexedTextCondition,
   buildRankedCandidates,
-  buildTextCondition,
   isPrefixOf,
+  PAGE_SQL,
   splitSearchWords,
   toWordStartTerms,
 } from "../../../helpers/searchText.js";
@@ -25,12 +27,12 @@ const CATEGORY_WORDS = Object.entries(EXPENSE_CATEGORIES).flatMap(([category, { 
 
 // A term has no punctuation, so "42.50" arrives as its cents.
 const listTermConditions = (term) => [
-  buildTextCondition("searchText", term),
+  buildIndexedTextCondition("expenses", term),
   ...CATEGORY_WORDS.filter(({ word }) => isPrefixOf(term.trim(), word)).map(({ category }) => ({
     sql: "category = ?",
     params: [category],
   })),
-  ...(/^ ?\d+$/.test(term)
+  ...(/^ ?\d+$/.test(term) && Number(term) <= MAX_AMOUNT_CENTS
     ? [{ sql: "? IN (amountCents, amountCents / 100)", params: [Number(term)] }]
     : []),
 ];
@@ -55,7 +57,7 @@ const buildExpenseSearch = ({ terms, limit, offset }) => {
       SELECT json_group_array(json_object(${CARD_COLUMNS.map((name) => `'${name}', ${name}`)},
         'isCovered', ${IS_COVERED_SQL}, 'receiptCount', ${RECEIPT_COUNT_SQL}))
       FROM (SELECT * FROM expenses WHERE rowid IN (${candidates.sql})
-            ORDER BY NOT ${rank.sql}, date DESC, createdAt DESC LIMIT ? OFFSET ?) AS expenses)`,
+            ORDER BY NOT ${rank.sql}, date DESC, createdAt DESC ${PAGE_SQL}) AS expenses)`,
     params: [...candidates.params, ...rank.params, limit, offset],
   };
 };

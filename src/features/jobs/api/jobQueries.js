@@ -1,10 +1,14 @@
 import { getDayBounds } from "../../../helpers/dates.js";
 import {
+  buildAllTermsCondition,
+  buildIndexedTextCondition,
   buildRankedCandidates,
-  buildTermCondition,
+  buildRelatedCondition,
+  PAGE_SQL,
   parseSearchTerms,
   toWordStartTerms,
 } from "../../../helpers/searchText.js";
+import createClientMatcher from "../../clients/api/createClientMatcher.js";
 import { MAX_JOB_DURATION_MS } from "../constants.js";
 import { isRunningOvernight } from "../lib/featuredJob.js";
 import { readChecklistItems } from "./checklistRows.js";
@@ -89,15 +93,21 @@ export const listUnfinishedJobs = ({ database }, { date, limit, offset = 0 }) =>
 
 /**
  * `{ sql, params }` from WHERE to OFFSET: a page of the jobs that match `query`, nearest to `instant`
- * first, with matches at the start of a word before the others.
+ * first, with matches at the start of a word before the others. Each term must match the job, its
+ * client or its property.
  */
 export const buildNearestJobsClauses = (
   instant,
-  { clientId, propertyId, query = "", limit, offset = 0 },
+  { clientId, propertyId, query = "", limit, offset = 0, clientMatcher },
 ) => {
+  const listConditions = (term) => [
+    buildIndexedTextCondition("jobs", term),
+    clientMatcher.buildCondition(term),
+    buildRelatedCondition("propertyId", "SELECT id FROM properties", term),
+  ];
   const terms = parseSearchTerms(query);
-  const condition = buildTermCondition(terms);
-  const rank = buildTermCondition(toWordStartTerms(terms));
+  const condition = buildAllTermsCondition(terms, listConditions);
+  const rank = buildAllTermsCondition(toWordStartTerms(terms), listConditions);
   const [laterJobs, earlierJobs] = [
     [">=", "ASC"],
     ["<", "DESC"],
@@ -115,15 +125,18 @@ export const buildNearestJobsClauses = (
   return {
     sql: `WHERE jobs.rowid IN (${laterJobs.sql} UNION ALL ${earlierJobs.sql})
       ORDER BY (SELECT NOT ${rank.sql} FROM jobs AS ranked WHERE ranked.rowid = jobs.rowid),
-        abs(startAt - ?), jobs.rowid LIMIT ? OFFSET ?`,
+        abs(startAt - ?), jobs.rowid ${PAGE_SQL}`,
     params: [...laterJobs.params, ...earlierJobs.params, ...rank.params, instant, limit, offset],
   };
 };
 
 /** The jobs that start nearest to now, nearest first. `query` matches title, address and client. */
 export const listNearestJobs = ({ database, clock }, options) => {
-  const { sql, params } = buildNearestJobsClauses(clock.getNow(), options);
-  return database.getAll(`${SELECT_JOBS_SQL} ${sql}`, params);
+  const clientMatcher = createClientMatcher();
+  const { sql, params } = buildNearestJobsClauses(clock.getNow(), { ...options, clientMatcher });
+  return database.getAll(
+    ...clientMatcher.buildStatement({ sql: `${SELECT_JOBS_SQL} ${sql}`, params }),
+  );
 };
 
 export const countClientJobs = ({ database }, clientId, propertyId) =>

@@ -1,16 +1,20 @@
 import { toLocalDate } from "../../../helpers/dates.js";
 import { parseSearchTerms } from "../../../helpers/searchText.js";
+import createClientMatcher from "../../clients/api/createClientMatcher.js";
 import { SEARCH_BUILDERS } from "./searchQueries.js";
 
 // One statement, so SQLite scans every type on its own thread while the keystroke is drawn.
 const readMatchGroups = async ({ database, clock }, types, { query, limit, offset = 0 }) => {
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return types.map((type) => ({ type, records: [] }));
-  const search = { query, terms, today: toLocalDate(clock.getNow()), limit, offset };
+  const clientMatcher = createClientMatcher();
+  const search = { query, terms, today: toLocalDate(clock.getNow()), limit, offset, clientMatcher };
   const expressions = types.map((type) => ({ type, ...SEARCH_BUILDERS[type](search) }));
   const jsonByType = await database.getFirst(
-    `SELECT ${expressions.map(({ type, sql }) => `${sql} AS ${type}`)}`,
-    expressions.flatMap(({ params }) => params),
+    ...clientMatcher.buildStatement({
+      sql: `SELECT ${expressions.map(({ type, sql }) => `${sql} AS ${type}`)}`,
+      params: expressions.flatMap(({ params }) => params),
+    }),
   );
   return types.map((type) => ({ type, records: JSON.parse(jsonByType[type]) }));
 };

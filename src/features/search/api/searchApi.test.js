@@ -11,6 +11,7 @@ import createNodeServices from "../../../../dev/node/createNodeServices.js";
 import { copyRecordedFormat } from "../../../../dev/testing/formatFixtures.js";
 import { createTestServices, openTestStorage } from "../../../../dev/testing/testServices.js";
 import clientApi from "../../clients/api/clientApi.js";
+import { buildClientRow } from "../../clients/api/clientRows.js";
 import profileApi from "../../profile/api/profileApi.js";
 import propertyApi from "../../properties/api/propertyApi.js";
 import searchApi from "./searchApi.js";
@@ -47,6 +48,7 @@ test.each([
   ["quote #1", ["EST-0001"]],
   ["est 1", ["EST-0001"]],
   ["% _ '", []],
+  ["* ? [a-z]x", []],
   ["gutter", []],
 ])("finds %j", async (query, expectedTitles) => {
   const groups = await searchApi.listMatchGroups(services, { query, limit: 10 });
@@ -98,6 +100,16 @@ test.each(["jobs", "invoices", "estimates", "expenses"])(
     ]);
   },
 );
+
+test("a term that hundreds of clients match finds the records of the last of them", async () => {
+  const rows = Array.from({ length: 250 }, () => buildClientRow(services, { name: "Ann Quill" }));
+  await services.database.runTransaction((transaction) => transaction.insertRows("clients", rows));
+  const clientId = await clientApi.createClient(services, { name: "Zed Quill" });
+  await createTestJob(services, { clientId, title: "Windows" });
+  await createIssuedTestInvoice(services, { clientId });
+  expect(await listTitles("jobs", "quill")).toEqual(["Windows"]);
+  expect(await listTitles("invoices", "quill")).toEqual(["INV-0461"]);
+});
 
 test("digits in a client's name find its invoices, after the invoices with that number", async () => {
   const clientId = await createTestClient(services, { name: "Century 14 Realty" });

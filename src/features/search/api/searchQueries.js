@@ -1,10 +1,11 @@
 import { toInstant } from "../../../helpers/dates.js";
 import {
   buildAllTermsCondition,
+  buildIndexedTextCondition,
   buildRankedCandidates,
-  buildRelatedCondition,
-  buildTextCondition,
+  hasDigit,
   isPrefixOf,
+  PAGE_SQL,
   toWordStartTerms,
 } from "../../../helpers/searchText.js";
 import { buildClientCondition, buildRelevanceOrder } from "../../clients/api/clientSearch.js";
@@ -21,8 +22,6 @@ const COMPUTED_COLUMNS = {
   isArchived: "json(iif(isArchived, 'true', 'false'))",
 };
 
-const hasDigit = (text) => /\d/.test(text);
-
 const buildJsonArraySql = (columns, rowsSql) => {
   const pairs = columns.map((name) => `'${name}', ${COMPUTED_COLUMNS[name] ?? name}`);
   return `(SELECT json_group_array(json_object(${pairs})) FROM (${rowsSql}) AS matches)`;
@@ -34,7 +33,7 @@ const buildClientSearch = ({ query, limit, offset }) => {
   return {
     sql: buildJsonArraySql(
       ["id", "name", "phone", "email", "address", "isArchived"],
-      `SELECT * FROM clients WHERE ${condition.sql} ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
+      `SELECT * FROM clients WHERE ${condition.sql} ORDER BY ${order.sql} ${PAGE_SQL}`,
     ),
     params: [...condition.params, ...order.params, limit, offset],
   };
@@ -66,23 +65,17 @@ const buildJobSearch = (search) => {
   };
 };
 
-const buildDocumentSearch = (table, columns, { query, terms, limit, offset }) => {
+const buildDocumentSearch = (table, columns, { query, terms, limit, offset, clientMatcher }) => {
   // "inv46" becomes "inv" and "46". The name of the document type matches every row.
   const splitTerms = terms
     .flatMap((term) => term.match(/\d+|\D+/g))
     .filter((term) => !DOCUMENT_NOUNS[table].some((noun) => isPrefixOf(term, noun)));
   // Digits can be in a client's name, but do not mean every client with them in a phone or ZIP code.
   const listConditions = (term) => [
-    buildTextCondition("searchText", term),
-    buildRelatedCondition(
-      "clientId",
-      "SELECT id FROM clients",
-      term,
-      hasDigit(term) ? "sortName" : "searchText",
-    ),
+    buildIndexedTextCondition(table, term),
+    clientMatcher.buildCondition(term, hasDigit(term) ? "sortName" : "searchText"),
   ];
-  // The number is tested first, because its prefix matches every row.
-  const condition = buildAllTermsCondition(splitTerms.toReversed(), listConditions);
+  const condition = buildAllTermsCondition(splitTerms, listConditions);
   const rank = buildAllTermsCondition(toWordStartTerms(splitTerms), listConditions);
   const numberTerm = splitTerms.findLast(hasDigit);
   // For "46", INV-0046 comes before INV-0146 and INV-0460, and these before matches by client.
@@ -103,12 +96,13 @@ const buildDocumentSearch = (table, columns, { query, terms, limit, offset }) =>
     ? {
         sql: `${exactSql} UNION ALL SELECT * FROM (
           SELECT rowid FROM ${table} WHERE ${condition.sql}
-          ORDER BY ${order.sql} LIMIT iif(EXISTS (${exactSql}), 0, ?))`,
+          ORDER BY ${order.sql} LIMIT iif(EXISTS (${exactSql}) OR NOT ${condition.guard.sql}, 0, ?))`,
         params: [
           ...exactParams,
           ...condition.params,
           ...order.params,
           ...exactParams,
+          ...condition.guard.params,
           offset + limit,
         ],
       }
@@ -117,15 +111,15 @@ const buildDocumentSearch = (table, columns, { query, terms, limit, offset }) =>
     sql: buildJsonArraySql(
       [...DOCUMENT_COLUMNS, ...columns],
       `SELECT * FROM ${table} WHERE rowid IN (${candidates.sql})
-       ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
+       ORDER BY ${order.sql} ${PAGE_SQL}`,
     ),
     params: [...candidates.params, ...order.params, limit, offset],
   };
 };
 
 /**
- * By record type: a function from `{ query, terms, today, limit, offset }` to `{ sql, params }`,
- * an SQL expression whose value is one page of matches as a JSON array.
+ * By record type: a function from `{ query, terms, today, limit, offset, clientMatcher }` to
+ * `{ sql, params }`, an SQL expression whose value is one page of matches as a JSON array.
  */
 export const SEARCH_BUILDERS = {
   clients: buildClientSearch,
