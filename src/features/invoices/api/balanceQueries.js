@@ -45,7 +45,8 @@ export const readClientAccount = (executor, clientId, today) =>
 /** The client's open invoices, by due date. */
 export const readOpenInvoices = (executor, clientId) =>
   executor.getAll(
-    `SELECT id, number, issueDate, dueDate, totalCents, balanceCents FROM invoices
+    `SELECT id, number, issueDate, dueDate, totalCents, balanceCents
+     FROM invoices INDEXED BY invoiceBalancesByClient
      WHERE clientId = ? AND ${HAS_BALANCE_SQL} ORDER BY dueDate, issuedAt, sequenceNo`,
     [clientId],
   );

@@ -8,11 +8,14 @@ import {
 import { TEST_DATE } from "../../../../dev/testing/testData.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import { createTestTrip } from "../../../../dev/testing/tripFixtures.js";
+import { addDays, toInstant } from "../../../helpers/dates.js";
 import jobApi from "../../jobs/api/jobApi.js";
+import { KNOWN_MILES_SQL } from "../../trips/api/knownDistances.js";
 import tripApi from "../../trips/api/tripApi.js";
 import { RETURN_PURPOSE } from "../../trips/constants.js";
 import { sumLegs } from "../lib/legTotals.js";
-import { KNOWN_MILES_SQL, readJobLegs } from "./legQueries.js";
+import { JOBS_SQL } from "./incompleteDays.js";
+import { readJobLegs } from "./legQueries.js";
 import missingTripApi from "./missingTripApi.js";
 
 const DATE = "2026-12-31";
@@ -44,6 +47,23 @@ test("a day is one route in job order, and jobs at one address share a leg", asy
   expect(sumLegs(legs).jobCount).toBe(3);
   expect(await listLegs(2027)).toEqual([]);
   expect(formatLegs(await readJobLegs(services.database, jobIds[2]))).toBe("A>B B>Shop");
+});
+
+test.each(["2026-03-08", "2026-11-01"])(
+  "%s, when the clocks change, ends at midnight",
+  async (date) => {
+    const nextDate = addDays(date, 1);
+    for (const startAt of [toInstant(date, 23 * 60 + 30), toInstant(nextDate)])
+      await createCompletedTestJob(services, { clientId, address: "A", startAt });
+    expect((await listLegs()).map((leg) => leg.date)).toEqual([nextDate, nextDate, date, date]);
+  },
+);
+
+test("each day's jobs are read as one range of the index drivenJobs", async () => {
+  const params = JOBS_SQL.match(/\?/g).map(() => null);
+  const plan = await services.database.getAll(`EXPLAIN QUERY PLAN ${JOBS_SQL}`, params);
+  const ranges = plan.filter(({ detail }) => detail.endsWith("drivenJobs (<expr>>? AND <expr><?)"));
+  expect(ranges).toHaveLength(3);
 });
 
 test("today has no drive back while a job is open, and an earlier day has one", async () => {

@@ -5,16 +5,34 @@ export const INVOICE_TOTALS_SQL = `
   SELECT count(*) AS invoiceCount, coalesce(sum(totalCents - tipCents), 0) AS billedCents
   FROM invoices WHERE issueDate BETWEEN ? AND ?`;
 
-/** Sums by month and method. `paymentCount` counts the events that moved money. */
-export const PAYMENT_GROUPS_SQL = `
-  SELECT CAST(substr(date, 6, 2) AS INTEGER) AS month, method,
-    count(DISTINCT kind || paymentId) FILTER (WHERE kind NOT IN ('credit', 'void')) AS paymentCount,
-    sum(iif(kind = 'payment', event.amountCents, 0)) AS receivedCents,
-    sum(iif(kind = 'refund', event.amountCents, 0)) AS refundCents,
-    sum(iif(kind = 'return', event.amountCents, 0)) AS returnedCents,
-    sum(taxCents) AS taxCents, sum(tipCents) AS tipCents, sum(taxableCents) AS taxableCents
+/** The result column `month` of a row with a `date`. January is 1. */
+export const MONTH_SQL = "CAST(substr(date, 6, 2) AS INTEGER) AS month";
+
+const INCOME_SUMS_SQL = `
+  sum(iif(kind = 'payment', event.amountCents, 0)) AS receivedCents,
+  sum(iif(kind = 'refund', event.amountCents, 0)) AS refundCents,
+  sum(iif(kind = 'return', event.amountCents, 0)) AS returnedCents,
+  sum(taxCents) AS taxCents, sum(tipCents) AS tipCents, sum(taxableCents) AS taxableCents`;
+
+/** The inner groups are in the order of the index allocationsByDate, so only they are sorted. */
+export const MONTHLY_INCOME_SQL = `
+  SELECT ${MONTH_SQL}, ${INCOME_SUMS_SQL} FROM (
+    SELECT date, kind, sum(amountCents) AS amountCents, sum(taxCents) AS taxCents,
+      sum(tipCents) AS tipCents, sum(taxableCents) AS taxableCents
+    FROM incomeEvents WHERE date BETWEEN ? AND ? GROUP BY date, kind
+  ) AS event GROUP BY month`;
+
+/** The count of the events that moved money: payments, refunds and returned payments. */
+export const PAYMENT_COUNT_SQL = `
+  SELECT (SELECT count(*) FROM payments WHERE paidDate BETWEEN fromDate AND toDate)
+    + (SELECT count(*) FROM payments WHERE returnedDate BETWEEN fromDate AND toDate) AS paymentCount
+  FROM (SELECT ? AS fromDate, ? AS toDate)`;
+
+export const INCOME_BY_METHOD_SQL = `
+  SELECT method, ${INCOME_SUMS_SQL},
+    count(DISTINCT kind || paymentId) FILTER (WHERE kind NOT IN ('credit', 'void')) AS paymentCount
   FROM incomeEvents AS event CROSS JOIN payments ON id = paymentId
-  WHERE date BETWEEN ? AND ? GROUP BY month, method`;
+  WHERE date BETWEEN ? AND ? GROUP BY method HAVING paymentCount > 0`;
 
 /** The rows of payments.csv. The client's name is the one on the invoice, where there is one. */
 export const PAYMENT_RECORDS_SQL = `

@@ -18,14 +18,13 @@ const taxExportApi = {
       await readRecordedYears(database),
       clock.getNow(),
     );
-    const summary = await readTaxSummary(database, parseInput(taxYearSchema, year ?? defaultYear));
-    const today = toLocalDate(clock.getNow());
-    return {
-      ...summary,
-      years,
-      missingLegs: await readMissingLegs(database, getYearRange(summary.year), today),
-      uninvoicedJobCount: (await readUnbilledSummary(database, summary.year)).jobCount,
-    };
+    const taxYear = parseInput(taxYearSchema, year ?? defaultYear);
+    const [summary, missingLegs, { jobCount }] = await Promise.all([
+      readTaxSummary(database, taxYear),
+      readMissingLegs(database, getYearRange(taxYear), toLocalDate(clock.getNow())),
+      readUnbilledSummary(database, taxYear),
+    ]);
+    return { ...summary, years, missingLegs, uninvoicedJobCount: jobCount };
   },
 
   /** A reminder asks for the notification permission. Resolves to `{ isPermissionMissing }`. */

@@ -7,8 +7,15 @@ import {
   VALUE_CENTS_SQL,
 } from "../../trips/api/tripValueSql.js";
 import { readVehicleYear } from "../../vehicle/api/vehicleApi.js";
-import { computeTaxSummary } from "../lib/computeTaxSummary.js";
-import { INVOICE_TOTALS_SQL, PAYMENT_GROUPS_SQL, PAYMENT_RECORDS_SQL } from "./incomeQueries.js";
+import { computeTaxSummary, summarizeMethods } from "../lib/computeTaxSummary.js";
+import {
+  INCOME_BY_METHOD_SQL,
+  INVOICE_TOTALS_SQL,
+  MONTH_SQL,
+  MONTHLY_INCOME_SQL,
+  PAYMENT_COUNT_SQL,
+  PAYMENT_RECORDS_SQL,
+} from "./incomeQueries.js";
 
 const DATE_COLUMNS = {
   invoices: "issueDate",
@@ -34,8 +41,6 @@ export const readRecordedYears = async (executor) => {
   return rows.map(({ year }) => Number(year));
 };
 
-const MONTH_SQL = "CAST(substr(date, 6, 2) AS INTEGER) AS month";
-
 const EXPENSE_GROUPS_SQL = `
   SELECT ${MONTH_SQL}, category, count(*) AS expenseCount, sum(${RECEIPT_COUNT_SQL}) AS receiptCount,
     sum(amountCents) AS amountCents, sum(deductibleCents) AS deductibleCents
@@ -51,27 +56,37 @@ const YEAR_PERIODS_SQL = `
       LEFT JOIN ${RATE_PERIODS_SQL} ON effectiveDate BETWEEN firstYearDate AND lastYearDate
     )`;
 
+// One index range for each month of each period, where GROUP BY would sort the trips.
+const MONTH_TRIPS_SQL = `trips WHERE date
+  BETWEEN max(fromDate, printf('%.4s-%02d-01', fromDate, value))
+  AND min(toDate, printf('%.4s-%02d-31', fromDate, value))`;
+
 const TRIP_GROUPS_SQL = `${YEAR_PERIODS_SQL}
-  SELECT periods.*, ${MONTH_SQL}, count(*) AS tripCount, ${TOTAL_MILES_SQL} AS miles,
-    total(${VALUE_CENTS_SQL}) AS valueCents
-  FROM periods CROSS JOIN trips ON date BETWEEN fromDate AND toDate
-  GROUP BY fromDate, month ORDER BY fromDate, month`;
+  SELECT periods.*, value AS month, (SELECT count(*) FROM ${MONTH_TRIPS_SQL}) AS tripCount,
+    (SELECT ${TOTAL_MILES_SQL} FROM ${MONTH_TRIPS_SQL}) AS miles,
+    (SELECT total(${VALUE_CENTS_SQL}) FROM ${MONTH_TRIPS_SQL}) AS valueCents
+  FROM periods CROSS JOIN json_each('[1,2,3,4,5,6,7,8,9,10,11,12]')
+  WHERE (SELECT 1 FROM ${MONTH_TRIPS_SQL}) ORDER BY fromDate, month`;
 
 /** The result of computeTaxSummary, with `invoiceCount`. */
 export const readTaxSummary = async (executor, year) => {
   const dateRange = getYearRange(year);
-  return {
-    ...(await executor.getFirst(INVOICE_TOTALS_SQL, dateRange)),
-    ...computeTaxSummary({
-      year,
-      profile: await readProfile(executor),
-      vehicle: await readVehicleYear(executor, year),
-      paymentGroups: await executor.getAll(PAYMENT_GROUPS_SQL, dateRange),
-      expenseGroups: await executor.getAll(EXPENSE_GROUPS_SQL, dateRange),
-      tripGroups: await executor.getAll(TRIP_GROUPS_SQL, dateRange),
-    }),
-  };
+  const [invoiceTotals, profile, vehicle, paymentCount, paymentGroups, expenseGroups, tripGroups] =
+    await Promise.all([
+      executor.getFirst(INVOICE_TOTALS_SQL, dateRange),
+      readProfile(executor),
+      readVehicleYear(executor, year),
+      executor.getValue(PAYMENT_COUNT_SQL, dateRange),
+      executor.getAll(MONTHLY_INCOME_SQL, dateRange),
+      executor.getAll(EXPENSE_GROUPS_SQL, dateRange),
+      executor.getAll(TRIP_GROUPS_SQL, dateRange),
+    ]);
+  const sums = { paymentCount, paymentGroups, expenseGroups, tripGroups };
+  return { ...invoiceTotals, ...computeTaxSummary({ year, profile, vehicle, ...sums }) };
 };
+
+export const readIncomeByMethod = async (executor, year) =>
+  summarizeMethods(await executor.getAll(INCOME_BY_METHOD_SQL, getYearRange(year)));
 
 // The name as it was at issue, which is the one on the invoice's PDF.
 const INVOICE_CLIENT_SQL = "partiesJson ->> '$.client.name' AS clientName";

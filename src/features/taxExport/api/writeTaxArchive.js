@@ -14,7 +14,7 @@ import { CSV_COLUMN_BUILDERS } from "../lib/csv/csvColumns.js";
 import { encodeCsv } from "../lib/csv/encodeCsv.js";
 import { getExportedFigures } from "../lib/exportedFigures.js";
 import buildSummaryContent from "../lib/summary/buildSummaryContent.js";
-import { readTaxRecords, readTaxSummary } from "./taxYearQueries.js";
+import { readIncomeByMethod, readTaxRecords, readTaxSummary } from "./taxYearQueries.js";
 
 // The fraction of the progress bar at which each phase starts.
 const PHASE_STARTS = { csv: 0.1, pdf: 0.2, receipts: 0.35 };
@@ -41,10 +41,11 @@ const inspectReceipts = async ({ fileStore, mediaStore }, expense, expenseIndex)
 
 const readTaxYear = async (services, year, reportProgress) => {
   // One transaction, so the summary and the rows describe the same moment.
-  const { profile, summary, records } = await services.database.runTransaction(
+  const { profile, summary, methods, records } = await services.database.runTransaction(
     async (transaction) => ({
       profile: await readProfile(transaction),
       summary: await readTaxSummary(transaction, year),
+      methods: await readIncomeByMethod(transaction, year),
       records: await readTaxRecords(transaction, year),
     }),
   );
@@ -59,6 +60,7 @@ const readTaxYear = async (services, year, reportProgress) => {
     region: getTaxRegion(profile),
     unit: getDistanceUnit(profile),
     summary,
+    methods,
     records: { ...records, expenses },
     missingReceiptCount: sumBy(expenses, (expense) => expense.missingReceiptCount),
   };

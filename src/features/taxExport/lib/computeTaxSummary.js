@@ -12,7 +12,6 @@ import {
 } from "./taxPeriods.js";
 
 const PAYMENT_FIELDS = [
-  "paymentCount",
   "receivedCents",
   "refundCents",
   "returnedCents",
@@ -33,15 +32,12 @@ const sumIncome = (paymentGroups) => {
   return { ...totals, netCents, grossReceiptsCents: netCents - totals.taxCents };
 };
 
-const summarizeIncome = (paymentGroups) => ({
-  ...sumIncome(paymentGroups),
-  methods: Object.entries(PAYMENT_METHOD_LABELS)
-    .map(([method, label]) => ({
-      label,
-      ...sumIncome(paymentGroups.filter((group) => group.method === method)),
-    }))
-    .filter(({ paymentCount }) => paymentCount > 0),
-});
+/** The income of each of `methodGroups`, with its `label` and `paymentCount`, in the labels' order. */
+export const summarizeMethods = (methodGroups) =>
+  Object.entries(PAYMENT_METHOD_LABELS).flatMap(([method, label]) => {
+    const group = methodGroups.find((methodGroup) => methodGroup.method === method);
+    return group ? { ...sumIncome([group]), label, paymentCount: group.paymentCount } : [];
+  });
 
 const summarizeMileage = (tripGroups) => ({
   ...sumFields(tripGroups, TRIP_FIELDS),
@@ -82,13 +78,13 @@ const summarizeRange = (range, { paymentGroups, deductedGroups, tripGroups }) =>
 };
 
 /**
- * Every figure of a tax year, from monthly sums of payments by method, of expenses by category and
+ * Every figure of a tax year, from monthly sums of payments, of expenses by category and
  * of trips by rate period. `coveredExpenses` are not part of `expenses` and are not deducted.
  */
-export const computeTaxSummary = ({ year, profile, vehicle, ...sums }) => {
+export const computeTaxSummary = ({ year, profile, vehicle, paymentCount, ...sums }) => {
   const { paymentGroups, expenseGroups, tripGroups } = sums;
   const { setAsidePct } = profile;
-  const income = summarizeIncome(paymentGroups);
+  const income = { ...sumIncome(paymentGroups), paymentCount };
   const mileage = summarizeMileage(tripGroups);
   const isCovered = ({ category }) => isCoveredByMileage(category, mileage);
   const deductedGroups = expenseGroups.filter((group) => !isCovered(group));

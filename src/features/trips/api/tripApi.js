@@ -7,14 +7,15 @@ import { requireJob } from "../../jobs/api/jobRows.js";
 import createMonthlyQueries from "../../monthlyList/api/createMonthlyQueries.js";
 import { buildJobTripValues, buildTripSuggestions } from "../lib/tripDefaults.js";
 import { insertTrip, parseTripInput } from "./tripRows.js";
-import { TOTAL_MILES_SQL, VALUED_TRIPS_SQL } from "./tripValueSql.js";
+import { RANGE_TRIPS_SQL, TOTAL_MILES_SQL, VALUED_TRIPS_SQL } from "./tripValueSql.js";
 
 const monthlyQueries = createMonthlyQueries({
   table: "trips",
   sourceSql: VALUED_TRIPS_SQL,
+  totalsSourceSql: RANGE_TRIPS_SQL,
   columnsSql: "id, jobId, date, miles, valueCents, source, origin, destination, purpose",
-  totalsSql: `count(*) AS tripCount, count(*) - count(valueCents) AS unratedCount,
-    max(date) FILTER (WHERE valueCents IS NULL) AS unratedDate,
+  totalsSql: `count(*) AS tripCount, total(isUnrated) AS unratedCount,
+    max(date) FILTER (WHERE isUnrated) AS unratedDate,
     ${TOTAL_MILES_SQL} AS miles, coalesce(sum(valueCents), 0) AS valueCents`,
 });
 

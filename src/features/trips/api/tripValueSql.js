@@ -32,14 +32,22 @@ export const RATE_PERIODS_SQL = `(
 export const VALUE_CENTS_SQL =
   "(CAST(round(miles * ratePerMile * 100000) AS INTEGER) + 500) / 1000";
 
+const buildValuedTripsSql = (periodsSql) => `(
+  SELECT trips.*, ${VALUE_CENTS_SQL} AS valueCents, ratePerMile IS NULL AS isUnrated
+  FROM trips LEFT JOIN ${periodsSql} ON date BETWEEN effectiveDate AND lastDate
+) AS valuedTrips`;
+
 /**
  * A subquery of the trips with `valueCents`, which is NULL when the date has no rate. It is not
  * stored, so a new rate rewrites no trip.
  */
-export const VALUED_TRIPS_SQL = `(
-  SELECT trips.*, ${VALUE_CENTS_SQL} AS valueCents
-  FROM trips LEFT JOIN ${RATE_PERIODS_SQL} ON date BETWEEN effectiveDate AND lastDate
-) AS valuedTrips`;
+export const VALUED_TRIPS_SQL = buildValuedTripsSql(RATE_PERIODS_SQL);
+
+/** VALUED_TRIPS_SQL for the table `dateRange`, which compares each trip with fewer periods. */
+export const RANGE_TRIPS_SQL = buildValuedTripsSql(`(
+  WITH periods AS MATERIALIZED (SELECT ratePeriods.* FROM dateRange, ${RATE_PERIODS_SQL}
+    WHERE lastDate >= fromDate AND effectiveDate <= toDate)
+  SELECT * FROM periods)`);
 
 /** A subquery of the years that have a mileage deduction, as text. */
 export const MILEAGE_YEARS_SQL = `(

@@ -37,7 +37,7 @@ export const defineQuarterTable = ({ region, summary: { income, quarters } }) =>
   };
 };
 
-export const defineMethodTable = ({ summary: { income } }) => {
+export const defineMethodTable = ({ methods, summary: { income } }) => {
   const buildRow = ({
     label,
     paymentCount,
@@ -49,7 +49,7 @@ export const defineMethodTable = ({ summary: { income } }) => {
   return {
     heading: `Payments by method${income.returnedCents ? ", less returned payments" : ""}`,
     columns: { Method: null, Entries: 60, Received: 120, Refunded: 120, "Net received": 110 },
-    rows: income.methods.map(buildRow),
+    rows: methods.map(buildRow),
     totalRow: buildRow({ ...income, label: "All methods" }),
   };
 };
