@@ -10,7 +10,7 @@ import SplashScreenDismissal from "./app/shell/SplashScreenDismissal.js";
 import StorageProvider from "./app/shell/StorageProvider.js";
 import FONT_ASSETS from "./assets/theme/fontAssets.js";
 import { ThemeProvider } from "./assets/theme/index.js";
-import { ErrorBoundary, ToastHost } from "./components/index.js";
+import { ErrorBoundary } from "./components/index.js";
 import { RecoveryGate } from "./features/backup/index.js";
 import { AppLockGate } from "./features/lock/index.js";
 import { applyDateConventions } from "./helpers/dates.js";
@@ -39,7 +39,6 @@ const App = ({ services, navigationRef }) => {
                         <RecoveryGate>
                           <RootNavigator navigationRef={navigationRef} />
                         </RecoveryGate>
-                        <ToastHost />
                       </AppLockGate>
                     </>
                   ) : null}

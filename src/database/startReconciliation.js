@@ -14,13 +14,13 @@ const startReconciliation = (services, reconcile, tables) => {
     timeoutId = null;
     return reconcile(services);
   };
-  const scheduleRun = () => {
+  const scheduleRun = (delayMs = START_DELAY_MS) => {
     timeoutId ??= setTimeout(() => {
       lastRun = lastRun.then(startRun).catch(console.error);
-    }, START_DELAY_MS);
+    }, delayMs);
   };
 
-  scheduleRun();
+  scheduleRun(0);
   const unsubscribers = [
     services.appState.subscribe((state) => state === "active" && scheduleRun()),
     services.database.subscribeToCommits((changedTables) => {

@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import OnboardingScreen from "../app/onboarding/OnboardingScreen.js";
+import AfterFirstScreen from "../app/shell/AfterFirstScreen.js";
 import BackgroundEffects from "../app/shell/BackgroundEffects.js";
 import { useTheme } from "../assets/theme/index.js";
 import { OverlayProvider } from "../components/index.js";
@@ -54,7 +55,11 @@ const RootNavigator = ({ navigationRef }) => {
             <Stack.Screen name={ROUTES.ONBOARDING} component={OnboardingScreen} />
           )}
         </Stack.Navigator>
-        {hasProfile ? <BackgroundEffects /> : null}
+        {hasProfile ? (
+          <AfterFirstScreen>
+            <BackgroundEffects />
+          </AfterFirstScreen>
+        ) : null}
       </OverlayProvider>
     </NavigationContainer>
   );

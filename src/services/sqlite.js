@@ -1,25 +1,34 @@
 import { backupDatabaseAsync, deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
 const MAX_CACHED_STATEMENT_COUNT = 200;
+// A statement keeps its bound values in memory, and a bulk insert has megabytes of them.
+const MAX_CACHED_PARAMETER_COUNT = 100;
 // expo-sqlite deletes only the file that it is given. After a crash, the others hold rows too.
 const FILE_SUFFIXES = ["", "-wal", "-shm", "-journal"];
 
 /**
- * Reuses prepared statements, which saves two of a query's five native calls. A statement has one
- * cursor, so it leaves the map while it runs, and an overlapping call prepares its own.
+ * Reuses the most recent prepared statements, which saves two native calls of each. A statement has
+ * one cursor, so it leaves the map while it runs, and an overlapping call prepares its own.
  */
-const createCachedReader = (connection) => {
+const createStatementRunner = (connection) => {
   const idleStatements = new Map();
-  return async (sql, params) => {
-    const idleStatement = idleStatements.get(sql);
+  const takeStatement = (sql) => {
+    const statement = idleStatements.get(sql);
     idleStatements.delete(sql);
-    const statement = idleStatement ?? (await connection.prepareAsync(sql));
+    return statement;
+  };
+
+  return async (sql, params) => {
+    const statement = takeStatement(sql) ?? (await connection.prepareAsync(sql));
     try {
-      const rows = await (await statement.executeAsync(params)).getAllAsync();
-      if (idleStatements.has(sql) || idleStatements.size === MAX_CACHED_STATEMENT_COUNT)
+      const result = await statement.executeAsync(params);
+      const rows = await result.getAllAsync();
+      if (idleStatements.size >= MAX_CACHED_STATEMENT_COUNT)
+        await takeStatement(idleStatements.keys().next().value).finalizeAsync();
+      if (idleStatements.has(sql) || params.length > MAX_CACHED_PARAMETER_COUNT)
         await statement.finalizeAsync();
       else idleStatements.set(sql, statement);
-      return rows;
+      return { rows, changeCount: result.changes };
     } catch (error) {
       // Finalizing reports the statement's error a second time.
       await statement.finalizeAsync().catch(() => {});
@@ -39,10 +48,11 @@ const runWithDatabase = async (databaseName, callback) => {
 const sqlite = {
   openConnection: async (databaseName) => {
     const connection = await openDatabase(databaseName);
+    const runStatement = createStatementRunner(connection);
     return {
       executeScript: (sql) => connection.execAsync(sql),
-      getAll: createCachedReader(connection),
-      run: async (sql, params) => (await connection.runAsync(sql, params)).changes,
+      getAll: async (sql, params) => (await runStatement(sql, params)).rows,
+      run: async (sql, params) => (await runStatement(sql, params)).changeCount,
       close: () => connection.closeAsync(),
     };
   },

@@ -5,6 +5,7 @@ import { MIN_TOUCH_SIZE } from "../../assets/theme/index.js";
 import {
   Button,
   Card,
+  DeferredChildren,
   Divider,
   QueryBoundary,
   Screen,
@@ -64,7 +65,7 @@ const JobDetail = ({ storedJob, onComplete }) => {
         />
       }
     >
-      <ScreenScrollView>
+      <ScreenScrollView hasInputs>
         <Card gap={8} style={styles.topCard}>
           <JobClientDetails
             job={job}
@@ -83,8 +84,8 @@ const JobDetail = ({ storedJob, onComplete }) => {
         <OverrunBanner job={storedJob} />
         <TurnoverBanner job={storedJob} />
         <LinkEstimateBanners jobId={job.id} />
-        {isOpen ? null : (
-          <>
+        <DeferredChildren initialCount={2}>
+          {isOpen ? null : (
             <Card>
               <ProofScore job={job} />
               <RecurrenceSummary job={storedJob} />
@@ -96,28 +97,28 @@ const JobDetail = ({ storedJob, onComplete }) => {
                 onPress={() => navigation.navigate(ROUTES.JOB_FORM, { copyJobId: job.id })}
               />
             </Card>
-            <JobDocumentsSection jobId={job.id} />
-            <JobSignOffSection job={storedJob} stage="after" />
-          </>
-        )}
-        <JobPhotosSection jobId={job.id} hasCameraButton={job.status === "in_progress"} />
-        <ChecklistSection job={job} onSetDone={setItemDone}>
-          {job.recurrenceId ? <RecurrenceChecklistButton job={storedJob} /> : null}
-        </ChecklistSection>
-        <JobProblemsSection job={storedJob} />
-        <JobSignOffSection job={storedJob} stage="before" />
-        <JobNotesSection jobId={job.id} notes={job.notes} />
-        {isOpen ? (
-          <>
-            <JobSignOffSection job={storedJob} stage="after" />
-            <Card>
-              <ProofScore job={job} />
-              <Button label="Report PDF" variant="secondary" isCompact onPress={openReport} />
-            </Card>
-            <JobDocumentsSection jobId={job.id} />
-          </>
-        ) : null}
-        <JobCostsSection jobId={job.id} />
+          )}
+          {isOpen ? null : <JobDocumentsSection jobId={job.id} />}
+          {isOpen ? null : <JobSignOffSection job={storedJob} stage="after" />}
+          <JobPhotosSection jobId={job.id} hasCameraButton={job.status === "in_progress"} />
+          <ChecklistSection job={job} onSetDone={setItemDone}>
+            {job.recurrenceId ? <RecurrenceChecklistButton job={storedJob} /> : null}
+          </ChecklistSection>
+          <JobProblemsSection job={storedJob} />
+          <JobSignOffSection job={storedJob} stage="before" />
+          <JobNotesSection jobId={job.id} notes={job.notes} />
+          {isOpen ? (
+            <>
+              <JobSignOffSection job={storedJob} stage="after" />
+              <Card>
+                <ProofScore job={job} />
+                <Button label="Report PDF" variant="secondary" isCompact onPress={openReport} />
+              </Card>
+              <JobDocumentsSection jobId={job.id} />
+            </>
+          ) : null}
+          <JobCostsSection jobId={job.id} />
+        </DeferredChildren>
       </ScreenScrollView>
     </Screen>
   );

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from "react-native";
+import { SCREEN_MARGIN } from "../../assets/theme/index.js";
 import { Screen, SegmentedControl } from "../../components/index.js";
 import { EstimateList } from "../../features/estimates/index.js";
 import { ExpenseList } from "../../features/expenses/index.js";
@@ -16,13 +18,6 @@ const SEGMENTS = [
 // The selection lives in the route's params, so another screen can open a segment or a filter.
 const MoneyScreen = ({ navigation, route }) => {
   const { segment = "invoices", filter = "all" } = route.params ?? {};
-  const header = (
-    <SegmentedControl
-      options={SEGMENTS}
-      value={segment}
-      onChange={(value) => navigation.setParams({ segment: value })}
-    />
-  );
 
   return (
     <Screen
@@ -36,18 +31,26 @@ const MoneyScreen = ({ navigation, route }) => {
         },
       ]}
     >
+      <View style={styles.toolbar}>
+        <SegmentedControl
+          options={SEGMENTS}
+          value={segment}
+          onChange={(value) => navigation.setParams({ segment: value })}
+        />
+      </View>
       {segment === "invoices" && (
         <InvoiceList
-          header={header}
           filter={filter}
           onFilterChange={(value) => navigation.setParams({ filter: value })}
         />
       )}
-      {segment === "estimates" && <EstimateList header={header} />}
-      {segment === "expenses" && <ExpenseList header={header} />}
-      {segment === "trips" && <TripList header={header} notice={<MissingTripsNotice />} />}
+      {segment === "estimates" && <EstimateList />}
+      {segment === "expenses" && <ExpenseList />}
+      {segment === "trips" && <TripList notice={<MissingTripsNotice />} />}
     </Screen>
   );
 };
 
 export default MoneyScreen;
+
+const styles = StyleSheet.create({ toolbar: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 10 } });

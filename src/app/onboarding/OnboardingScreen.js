@@ -1,6 +1,5 @@
 import { useState } from "react";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafeAreaView } from "react-native-safe-area-context";
 import { createThemedStyles } from "../../assets/theme/index.js";
 import {
   Button,
@@ -9,6 +8,7 @@ import {
   Row,
   ScreenScrollView,
   TextButton,
+  ToastSlot,
   useValidatedForm,
 } from "../../components/index.js";
 import { useRestoreActions } from "../../features/backup/index.js";
@@ -31,7 +31,6 @@ const buildDefaultValues = () => {
 // Once the profile exists, RootNavigator replaces this screen with the tabs.
 const OnboardingScreen = () => {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { restoreFile, restoreDirectory } = useRestoreActions();
   const [defaultValues] = useState(buildDefaultValues);
   const form = useValidatedForm({
@@ -42,7 +41,7 @@ const OnboardingScreen = () => {
 
   return (
     <SafeAreaView edges={["top"]} style={styles.screen}>
-      <ScreenScrollView>
+      <ScreenScrollView hasInputs>
         <Row style={styles.restoreRow}>
           <TextButton
             label="Restore from a folder"
@@ -61,11 +60,10 @@ const OnboardingScreen = () => {
           <RegionFields form={form} />
         </Card>
       </ScreenScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <Footer>
-          <Button label="Get started" isPending={form.isPending} onPress={form.submit} />
-        </Footer>
-      </KeyboardStickyView>
+      <ToastSlot isSticky />
+      <Footer isSticky>
+        <Button label="Get started" isPending={form.isPending} onPress={form.submit} />
+      </Footer>
     </SafeAreaView>
   );
 };

@@ -1,4 +1,3 @@
-import { ToastHost } from "../../components/index.js";
 import { RecoveryScreen } from "../../features/backup/index.js";
 import SplashScreenDismissal from "./SplashScreenDismissal.js";
 
@@ -6,7 +5,6 @@ const StorageErrorScreen = ({ error, onRetry }) => (
   <>
     <SplashScreenDismissal />
     <RecoveryScreen error={error} onClose={onRetry} />
-    <ToastHost />
   </>
 );
 

@@ -1,9 +1,10 @@
 import { ListRow, RowGroup, Section } from "../../components/index.js";
+import useAttentionItems from "./useAttentionItems.js";
 
-/** It follows `children`, the day's work, unless the day is empty or an item is critical. */
-const AttentionSection = ({ items, isDayEmpty, children }) => {
-  const isFirst = isDayEmpty || items[0]?.tone === "danger";
-  const section = items.length > 0 && (
+const AttentionSection = () => {
+  const items = useAttentionItems();
+  if (items.length === 0) return null;
+  return (
     <Section title="Needs you">
       <RowGroup>
         {items.map(({ key, ...props }) => (
@@ -11,14 +12,6 @@ const AttentionSection = ({ items, isDayEmpty, children }) => {
         ))}
       </RowGroup>
     </Section>
-  );
-
-  return (
-    <>
-      {isFirst ? section : null}
-      {children}
-      {isFirst ? null : section}
-    </>
   );
 };
 

@@ -1,17 +1,15 @@
 import { Section, useCurrency } from "../../components/index.js";
 import { sumJobPrices } from "../../features/properties/index.js";
 import { BlockedOccurrenceCard } from "../../features/recurrence/index.js";
-import { useTurnoverFlags } from "../../features/turnovers/index.js";
 import { formatWeekdayDate } from "../../helpers/dates.js";
 import { formatCount, joinDetails } from "../../helpers/text.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
 import DayJobCard from "./DayJobCard.js";
 
 /** The day in start order. Its count and total leave out cancelled jobs and blocked occurrences. */
-const DayJobsSection = ({ date, jobs, blockedOccurrences }) => {
+const DayJobsSection = ({ date, jobs, blockedOccurrences, flags }) => {
   const { openJob } = useRecordNavigation();
   const { formatAmount } = useCurrency();
-  const flags = useTurnoverFlags(date, date);
   const activeJobs = jobs.filter((job) => job.status !== "cancelled");
   const totalCents = sumJobPrices(jobs);
   const entries = [...jobs, ...blockedOccurrences].sort(

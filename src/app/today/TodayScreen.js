@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import {
+  DeferredChildren,
   EmptyState,
   QueryBoundary,
   Screen,
   ScreenScrollView,
   Section,
 } from "../../components/index.js";
+import { useBackupItems } from "../../features/backup/index.js";
 import { useInvoiceSummary } from "../../features/invoices/index.js";
 import { useUninvoicedSummary } from "../../features/jobBilling/index.js";
 import { JobCard, useDayOverview } from "../../features/jobs/index.js";
@@ -14,6 +16,7 @@ import {
   buildDayAgenda,
   useBlockedOccurrences,
 } from "../../features/recurrence/index.js";
+import { useTurnoverFlags } from "../../features/turnovers/index.js";
 import ROUTES from "../../routes/routeNames.js";
 import useRecordNavigation from "../../routes/useRecordNavigation.js";
 import { useToday } from "../../services/hooks/useClock.js";
@@ -22,7 +25,6 @@ import DayJobsSection from "./DayJobsSection.js";
 import MoneyTiles from "./MoneyTiles.js";
 import QuickActions from "./QuickActions.js";
 import TodayHero from "./TodayHero.js";
-import useAttentionItems from "./useAttentionItems.js";
 
 const TodayScreen = () => {
   const { openJob } = useRecordNavigation();
@@ -32,8 +34,15 @@ const TodayScreen = () => {
   const invoiceQuery = useInvoiceSummary();
   const uninvoicedQuery = useUninvoicedSummary();
   const blockedQuery = useBlockedOccurrences(today);
-  const attentionItems = useAttentionItems();
+  const isDataAtRisk = useBackupItems()[0]?.tone === "danger";
+  const turnoverFlags = useTurnoverFlags(today, today);
   const allBlockedOccurrences = blockedQuery.data ?? [];
+  // Rendering sooner would flash "No jobs today", or move the quick actions.
+  const isPending = [
+    invoiceQuery.isPending,
+    uninvoicedQuery.isPending,
+    blockedQuery.isPending,
+  ].includes(true);
 
   const emptyState = (
     <EmptyState
@@ -52,13 +61,12 @@ const TodayScreen = () => {
   );
 
   const renderOverview = ({ jobs, nextJob }) => {
-    // Rendering sooner would flash "No jobs today", or move the quick actions.
-    if (invoiceQuery.isPending || uninvoicedQuery.isPending || blockedQuery.isPending) return null;
     const { blockedOccurrences, isEmpty, hasWork, isNextBlocked, nextEntry } = buildDayAgenda(
       { jobs, nextJob },
       allBlockedOccurrences,
       today,
     );
+    const isAttentionFirst = isEmpty || isDataAtRisk;
     return (
       <ScreenScrollView>
         <TodayHero
@@ -68,13 +76,22 @@ const TodayScreen = () => {
         />
         <MoneyTiles invoiceSummary={invoiceQuery.data} uninvoiced={uninvoicedQuery.data} />
         <QuickActions />
-        <AttentionSection items={attentionItems} isDayEmpty={isEmpty}>
-          {isEmpty ? (
-            emptyState
-          ) : (
-            <DayJobsSection date={today} jobs={jobs} blockedOccurrences={blockedOccurrences} />
-          )}
-        </AttentionSection>
+        {isAttentionFirst ? <AttentionSection /> : null}
+        {isEmpty ? (
+          emptyState
+        ) : (
+          <DayJobsSection
+            date={today}
+            jobs={jobs}
+            blockedOccurrences={blockedOccurrences}
+            flags={turnoverFlags}
+          />
+        )}
+        {isAttentionFirst ? null : (
+          <DeferredChildren>
+            <AttentionSection />
+          </DeferredChildren>
+        )}
         {nextEntry && !hasWork ? (
           <Section title="Next job">
             {isNextBlocked ? (
@@ -105,7 +122,9 @@ const TodayScreen = () => {
         },
       ]}
     >
-      <QueryBoundary query={query}>{renderOverview}</QueryBoundary>
+      <QueryBoundary query={query} isPending={isPending}>
+        {renderOverview}
+      </QueryBoundary>
     </Screen>
   );
 };

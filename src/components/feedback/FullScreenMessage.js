@@ -2,6 +2,7 @@ import { ScrollView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { createThemedStyles } from "../../assets/theme/index.js";
 import EmptyState from "./EmptyState.js";
+import ToastSlot from "./ToastSlot.js";
 
 /** An EmptyState that fills the window, for use outside the navigator. */
 const FullScreenMessage = (props) => {
@@ -11,6 +12,7 @@ const FullScreenMessage = (props) => {
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState {...props} />
       </ScrollView>
+      <ToastSlot />
     </SafeAreaView>
   );
 };

@@ -1,8 +1,9 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SCREEN_MARGIN } from "../../assets/theme/index.js";
 import Screen from "../layout/Screen.js";
 import EmptyState from "./EmptyState.js";
 import SkeletonRows from "./SkeletonRows.js";
+import { INDICATOR_DELAY_MS, useHasElapsed } from "./useHasElapsed.js";
 
 const QueryFallback = ({ query, isInline }) => {
   if (query.isError) {
@@ -21,17 +22,26 @@ const QueryFallback = ({ query, isInline }) => {
   return <SkeletonRows style={isInline ? null : styles.screenMargin} />;
 };
 
+const DelayedFallback = ({ query, screenTitle, isInline }) => {
+  const isLoading = !query.isError && query.data !== null;
+  if (!useHasElapsed(INDICATOR_DELAY_MS) && isLoading)
+    return <View role="progressbar" aria-label="Loading" />;
+  const fallback = <QueryFallback query={query} isInline={isInline} />;
+  return screenTitle ? <Screen title={screenTitle}>{fallback}</Screen> : fallback;
+};
+
 /**
  * Renders `children(data)` once `query` has data, and otherwise its loading, error or deleted
  * (null) state. Pass `screenTitle` when `children` renders the Screen itself, so that those states
  * have a header too. `isInline` is for a parent that already has the screen margin.
  * `isPending` extends the loading state, for other queries that `children` reads.
  */
-const QueryBoundary = ({ query, screenTitle, isInline, isPending, children }) => {
-  if (query.data !== undefined && query.data !== null && !isPending) return children(query.data);
-  const fallback = <QueryFallback query={query} isInline={isInline} />;
-  return screenTitle ? <Screen title={screenTitle}>{fallback}</Screen> : fallback;
-};
+const QueryBoundary = ({ query, isPending, children, ...props }) =>
+  query.data !== undefined && query.data !== null && !isPending ? (
+    children(query.data)
+  ) : (
+    <DelayedFallback query={query} {...props} />
+  );
 
 export default QueryBoundary;
 

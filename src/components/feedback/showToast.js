@@ -1,14 +1,19 @@
 import { AccessibilityInfo } from "react-native";
-import Toast from "react-native-toast-message";
+import createStore from "../../helpers/createStore.js";
 
 const VISIBILITY_MS = { success: 2500, error: 6000 };
 
+/** Holds the toast, which outlives the screen or sheet that showed it first. */
+export const toastStore = createStore({ toast: null });
+
 /** `type` is "success" or "error". */
 const showToast = (message, type = "success") => {
-  Toast.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] });
+  toastStore.updateState({
+    toast: { message, type, expiresAt: performance.now() + VISIBILITY_MS[type] },
+  });
   AccessibilityInfo.announceForAccessibility(message);
 };
 
-export const hideToast = () => Toast.hide();
+export const hideToast = () => toastStore.updateState({ toast: null });
 
 export default showToast;

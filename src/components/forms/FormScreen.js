@@ -1,6 +1,3 @@
-import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Footer from "../layout/Footer.js";
 import Screen from "../layout/Screen.js";
 import ScreenScrollView from "../layout/ScreenScrollView.js";
 import FormButtons from "./FormButtons.js";
@@ -19,18 +16,22 @@ const FormScreen = ({
   children,
   ...screenProps
 }) => {
-  const insets = useSafeAreaInsets();
   useDiscardGuard(form.isDirty, form.getIsSubmitting);
 
   return (
-    <Screen hasBottomInset={false} {...screenProps}>
-      <ScreenScrollView {...scrollViewProps}>{children}</ScreenScrollView>
-      <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <Footer>
+    <Screen
+      hasStickyFooter
+      footer={
+        <>
           {summary}
           <FormButtons form={form} submitLabel={submitLabel} secondaryAction={secondaryAction} />
-        </Footer>
-      </KeyboardStickyView>
+        </>
+      }
+      {...screenProps}
+    >
+      <ScreenScrollView hasInputs {...scrollViewProps}>
+        {children}
+      </ScreenScrollView>
     </Screen>
   );
 };

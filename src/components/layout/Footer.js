@@ -1,10 +1,17 @@
 import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, SCREEN_MARGIN } from "../../assets/theme/index.js";
 
-const Footer = ({ children }) => {
-  const paddingBottom = useSafeAreaInsets().bottom + 12;
-  return <View style={[useStyles().footer, { paddingBottom }]}>{children}</View>;
+/** `isSticky` keeps it above the keyboard. */
+const Footer = ({ isSticky, children }) => {
+  const { bottom } = useSafeAreaInsets();
+  const bar = <View style={[useStyles().footer, { paddingBottom: bottom + 12 }]}>{children}</View>;
+  return isSticky ? (
+    <KeyboardStickyView offset={{ opened: bottom }}>{bar}</KeyboardStickyView>
+  ) : (
+    bar
+  );
 };
 
 export default Footer;

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "../../assets/theme/index.js";
+import ToastSlot from "../feedback/ToastSlot.js";
 import Footer from "./Footer.js";
 import Header from "./Header.js";
 
@@ -20,8 +21,8 @@ const Screen = ({
   actions,
   isTab = false,
   backButton = isTab ? null : "back",
-  hasBottomInset = !isTab,
   footer,
+  hasStickyFooter,
   children,
 }) => {
   const styles = useStyles();
@@ -30,10 +31,11 @@ const Screen = ({
   const leftAction = backButton && { ...BACK_BUTTONS[backButton], onPress: navigation.goBack };
 
   return (
-    <View style={[styles.screen, hasBottomInset && !footer && { paddingBottom: insets.bottom }]}>
+    <View style={[styles.screen, !isTab && !footer && { paddingBottom: insets.bottom }]}>
       <Header title={title} leftAction={leftAction} actions={actions} />
       <View style={styles.body}>{children}</View>
-      {footer ? <Footer>{footer}</Footer> : null}
+      <ToastSlot isSticky />
+      {footer ? <Footer isSticky={hasStickyFooter}>{footer}</Footer> : null}
     </View>
   );
 };

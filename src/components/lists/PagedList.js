@@ -18,8 +18,7 @@ const HEADER_ITEM = "listHeader";
 
 const getItemId = (item) => item.id;
 
-/** A virtualized list over the result of usePagedQuery. `header` scrolls with the rows. */
-const PagedList = ({
+const LoadedList = ({
   query,
   header,
   emptyState,
@@ -44,13 +43,7 @@ const PagedList = ({
       renderItem={renderCell}
       keyExtractor={(item) => (item === HEADER_ITEM ? item : keyExtractor(item))}
       getItemType={(item) => (item === HEADER_ITEM ? item : getItemType?.(item))}
-      ListFooterComponent={
-        isEmpty ? (
-          <QueryBoundary query={query} isInline>
-            {() => emptyState}
-          </QueryBoundary>
-        ) : null
-      }
+      ListFooterComponent={isEmpty ? emptyState : null}
       ListFooterComponentStyle={styles.emptyState}
       drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
       overrideProps={LIST_OVERRIDES}
@@ -64,6 +57,11 @@ const PagedList = ({
     />
   );
 };
+
+/** A virtualized list over the result of usePagedQuery. `header` scrolls with the rows. */
+const PagedList = (props) => (
+  <QueryBoundary query={props.query}>{() => <LoadedList {...props} />}</QueryBoundary>
+);
 
 export default PagedList;
 

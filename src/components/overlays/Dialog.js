@@ -1,5 +1,7 @@
 import { ScrollView, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 import { createThemedStyles, RADII } from "../../assets/theme/index.js";
+import ToastSlot from "../feedback/ToastSlot.js";
 import AppText from "../primitives/AppText.js";
 import Overlay from "./Overlay.js";
 
@@ -7,15 +9,18 @@ const Dialog = ({ title, message, onDismiss, children }) => {
   const styles = useStyles();
   return (
     <Overlay label={title} onDismiss={onDismiss}>
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.container}>
-        <View style={styles.dialog}>
-          <AppText role="heading" variant="header">
-            {title}
-          </AppText>
-          {message ? <AppText color="textMuted">{message}</AppText> : null}
-          <View style={styles.content}>{children}</View>
-        </View>
-      </ScrollView>
+      <SafeAreaView edges={["bottom"]} style={styles.backdrop}>
+        <ScrollView contentContainerStyle={styles.container}>
+          <View style={styles.dialog}>
+            <AppText role="heading" variant="header">
+              {title}
+            </AppText>
+            {message ? <AppText color="textMuted">{message}</AppText> : null}
+            <View style={styles.content}>{children}</View>
+          </View>
+        </ScrollView>
+        <ToastSlot />
+      </SafeAreaView>
     </Overlay>
   );
 };
@@ -23,7 +28,7 @@ const Dialog = ({ title, message, onDismiss, children }) => {
 export default Dialog;
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  backdrop: { backgroundColor: colors.backdrop },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   container: {
     flexGrow: 1,
     alignItems: "center",

@@ -6,7 +6,7 @@ import { ThemeProvider, useTheme } from "../../assets/theme/index.js";
 import useIsScreenFocused from "../../services/hooks/useIsScreenFocused.js";
 import { useServices } from "../../services/hooks/useServices.js";
 import { blockSecondTap } from "../primitives/DoubleTapGuard.js";
-import { OverlayStackContext } from "./OverlayProvider.js";
+import { IsTopLayerContext, OverlayStackContext } from "./OverlayProvider.js";
 
 /** A full-window modal layer. Android's back button and VoiceOver's escape call `onDismiss`. */
 const Overlay = ({ label, onDismiss, children }) => {
@@ -14,6 +14,7 @@ const Overlay = ({ label, onDismiss, children }) => {
   const { isDark } = useTheme();
   const { backButton } = useServices();
   const { topOverlayId, setOverlayIds } = useContext(OverlayStackContext);
+  const isTopLayer = topOverlayId === overlayId;
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   // An overlay is hidden, with its state kept, while another screen covers its own.
@@ -40,11 +41,13 @@ const Overlay = ({ label, onDismiss, children }) => {
           <View
             role="dialog"
             aria-label={label}
-            aria-hidden={topOverlayId !== overlayId}
+            aria-hidden={!isTopLayer}
             onAccessibilityEscape={() => onDismiss()}
             style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
           >
-            <ThemeProvider colorScheme={isDark ? "dark" : "light"}>{children}</ThemeProvider>
+            <IsTopLayerContext value={isTopLayer}>
+              <ThemeProvider colorScheme={isDark ? "dark" : "light"}>{children}</ThemeProvider>
+            </IsTopLayerContext>
           </View>
         </NavigationRouteContext>
       </NavigationContext>

@@ -5,6 +5,8 @@ import createEmitter from "../../helpers/createEmitter.js";
 import { DoubleTapGuard } from "../primitives/DoubleTapGuard.js";
 
 export const OverlayStackContext = createContext(null);
+/** Whether no overlay covers the subtree. It is false outside the provider, as on the lock screen. */
+export const IsTopLayerContext = createContext(false);
 
 const requestEmitter = createEmitter();
 let nextRequestId = 0;
@@ -43,7 +45,7 @@ export const OverlayProvider = ({ children }) => {
       <PortalProvider>
         <RequestedOverlays />
         <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.content}>
-          {children}
+          <IsTopLayerContext value={overlayIds.length === 0}>{children}</IsTopLayerContext>
         </View>
       </PortalProvider>
       <DoubleTapGuard />

@@ -4,6 +4,7 @@ import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, RADII, SCREEN_MARGIN } from "../../assets/theme/index.js";
+import ToastSlot from "../feedback/ToastSlot.js";
 import { confirmDiscard } from "./dialogs.js";
 import Overlay from "./Overlay.js";
 import SheetHeader from "./SheetHeader.js";
@@ -93,15 +94,17 @@ const Sheet = ({
               {children}
             </View>
           </BottomSheetScrollView>
-          <View
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[
-              styles.footer,
-              Boolean(footer) && fittedHeight > maxHeight && styles.dividedFooter,
-              { paddingBottom: insets.bottom + (footer ? 12 : 0) },
-            ]}
-          >
-            {footer}
+          <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+            <ToastSlot />
+            <View
+              style={[
+                styles.footer,
+                Boolean(footer) && fittedHeight > maxHeight && styles.dividedFooter,
+                { paddingBottom: insets.bottom + (footer ? 12 : 0) },
+              ]}
+            >
+              {footer}
+            </View>
           </View>
         </SheetFocusContext>
       </BottomSheet>

@@ -1,5 +1,6 @@
 import { ActivityIndicator } from "react-native";
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII, useTheme } from "../../assets/theme/index.js";
+import { INDICATOR_DELAY_MS, useHasElapsed } from "../feedback/useHasElapsed.js";
 import AppText from "./AppText.js";
 import { blockSecondTap } from "./DoubleTapGuard.js";
 import Icon from "./Icon.js";
@@ -14,6 +15,15 @@ const LABEL_COLORS = {
   disabled: "textMuted",
 };
 
+const DelayedSpinner = ({ color, fallback }) => {
+  const { colors } = useTheme();
+  return useHasElapsed(INDICATOR_DELAY_MS) ? (
+    <ActivityIndicator aria-hidden color={colors[color]} />
+  ) : (
+    fallback
+  );
+};
+
 const Button = ({
   label,
   icon,
@@ -26,9 +36,9 @@ const Button = ({
   ...props
 }) => {
   const styles = useStyles();
-  const { colors } = useTheme();
   const appearance = isDisabled ? "disabled" : variant;
   const color = LABEL_COLORS[appearance];
+  const iconElement = icon ? <Icon name={icon} color={color} /> : null;
 
   return (
     <Touchable
@@ -42,8 +52,7 @@ const Button = ({
       }}
       {...props}
     >
-      {isPending ? <ActivityIndicator aria-hidden color={colors[color]} /> : null}
-      {icon && !isPending ? <Icon name={icon} color={color} /> : null}
+      {isPending ? <DelayedSpinner color={color} fallback={iconElement} /> : iconElement}
       <AppText
         variant="bodyStrong"
         color={color}

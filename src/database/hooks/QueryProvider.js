@@ -2,7 +2,6 @@ import { notifyManager, QueryCache, QueryClient, QueryClientProvider } from "@ta
 import { useEffect, useRef, useState } from "react";
 import { useToday } from "../../services/hooks/useClock.js";
 import { useServices } from "../../services/hooks/useServices.js";
-import waitForQueries from "./waitForQueries.js";
 
 // The longest time for which a slow query delays the results of the others.
 const BATCH_TIMEOUT_MS = 150;
@@ -25,13 +24,14 @@ const createQueryClient = () =>
 // screen again, and move the sections below it.
 const batchQueryResults = (queryClient) => {
   const callbacks = [];
-  const flushCallbacks = async () => {
-    await waitForQueries(queryClient, BATCH_TIMEOUT_MS);
+  let timeoutId;
+  const flushCallbacks = () => {
+    clearTimeout(timeoutId);
     callbacks.splice(0).forEach((callback) => callback());
   };
   notifyManager.setScheduler((callback) => {
-    if (callbacks.length === 0) setTimeout(flushCallbacks);
-    callbacks.push(callback);
+    if (callbacks.push(callback) === 1) timeoutId = setTimeout(flushCallbacks, BATCH_TIMEOUT_MS);
+    if (queryClient.isFetching() === 0) queueMicrotask(flushCallbacks);
   });
 };
 

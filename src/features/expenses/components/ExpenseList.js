@@ -8,7 +8,7 @@ import { MonthlyList } from "../../monthlyList/index.js";
 import expenseApi from "../api/expenseApi.js";
 import ExpenseCard from "./ExpenseCard.js";
 
-const ExpenseList = ({ header }) => {
+const ExpenseList = () => {
   const { openExpense } = useRecordNavigation();
   const renderExpense = useCallback(
     (expense) => <ExpenseCard expense={expense} onPress={openExpense} />,
@@ -44,7 +44,6 @@ const ExpenseList = ({ header }) => {
       name="expenses"
       listRows={expenseApi.listExpenses}
       getYearSummary={expenseApi.getYearSummary}
-      header={header}
       action={addAction}
       renderSummary={renderSummary}
       renderRow={renderExpense}

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { createThemedStyles } from "../../../assets/theme/index.js";
-import { DarkAppearance, Header, Overlay } from "../../../components/index.js";
+import { DarkAppearance, Header, Overlay, ToastSlot } from "../../../components/index.js";
 import { ImagePager, MediaImage } from "../../media/index.js";
 
 // Width ÷ height. A narrower image is unreadable when it is fitted to the screen, so it scrolls.
@@ -29,6 +29,7 @@ const ReceiptViewer = ({ receipt, onClose }) => {
           ) : (
             <ImagePager images={[{ ...image, onLoad: handleLoad }]} />
           )}
+          <ToastSlot />
         </View>
       </Overlay>
     </DarkAppearance>

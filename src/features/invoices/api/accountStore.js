@@ -36,20 +36,23 @@ export const readAccount = async (executor, { clientId, invoiceIds = [], payment
       serializeIds(parents),
     ]);
   const invoiceParams = [clientId, clientId, paymentId, JSON.stringify(invoiceIds)];
-  const invoices = (await executor.getAll(INVOICES_SQL, invoiceParams)).map(parseInvoiceRow);
-  const payments = await executor.getAll(PAYMENTS_SQL, [
-    paymentId,
-    clientId,
-    serializeIds(invoices),
+  const [invoiceRows, currency] = await Promise.all([
+    executor.getAll(INVOICES_SQL, invoiceParams),
+    executor.getValue("SELECT currency FROM businessProfile"),
+  ]);
+  const invoices = invoiceRows.map(parseInvoiceRow);
+  const [payments, writeOffs] = await Promise.all([
+    executor.getAll(PAYMENTS_SQL, [paymentId, clientId, serializeIds(invoices)]),
+    readChildren("invoiceWriteOffs", "invoiceId", invoices),
   ]);
   const allocationRows = await readChildren("paymentAllocations", "paymentId", payments);
   return {
     clientId,
-    currency: await executor.getValue("SELECT currency FROM businessProfile"),
+    currency,
     invoices,
     payments,
     allocations: allocationRows.filter(({ invoiceId, refundId }) => invoiceId ?? refundId),
-    writeOffs: await readChildren("invoiceWriteOffs", "invoiceId", invoices),
+    writeOffs,
   };
 };
 

@@ -73,15 +73,18 @@ export const SUGGESTED_METHOD_SQL = `coalesce(
   'cash')`;
 
 /** The records that the invoice screen links to, and the client's last payment method. */
-export const readInvoiceContext = async (executor, { id, clientId, jobId }) => ({
-  ...(await executor.getFirst(
-    `SELECT (SELECT title FROM jobs WHERE id = ?) AS jobTitle,
-       ${SUGGESTED_METHOD_SQL} AS suggestedMethod`,
-    [jobId, clientId],
-  )),
-  estimates: await executor.getAll(
-    `SELECT id, number, isChangeOrder FROM billedSources CROSS JOIN estimates ON id = sourceId
-     WHERE invoiceId = ?`,
-    [id],
-  ),
-});
+export const readInvoiceContext = async (executor, { id, clientId, jobId }) => {
+  const [columns, estimates] = await Promise.all([
+    executor.getFirst(
+      `SELECT (SELECT title FROM jobs WHERE id = ?) AS jobTitle,
+         ${SUGGESTED_METHOD_SQL} AS suggestedMethod`,
+      [jobId, clientId],
+    ),
+    executor.getAll(
+      `SELECT id, number, isChangeOrder FROM billedSources CROSS JOIN estimates ON id = sourceId
+       WHERE invoiceId = ?`,
+      [id],
+    ),
+  ]);
+  return { ...columns, estimates };
+};

@@ -7,7 +7,7 @@ import { assertAddedJobsBillable, writeInvoiceJobs } from "./invoiceJobRows.js";
 // The second term adds the payments and refunds that changed only the invoice's credit.
 const PAYMENT_EVENTS_SQL = `
   SELECT event.*, method, paidDate, note, payments.amountCents AS paymentCents,
-    iif(payments.invoiceId = ?, creditCents + (
+    iif(payments.invoiceId = (SELECT id FROM invoices WHERE id = ? AND status != 'void'), creditCents + (
       SELECT coalesce(sum(funding.amountCents), 0)
       FROM paymentAllocations AS funding CROSS JOIN payments AS refund ON refund.id = refundId
       WHERE funding.paymentId = payments.id AND funding.kind = 'credit'
@@ -32,10 +32,11 @@ export const parseInvoiceRow = ({ linesJson, partiesJson, ...columns }) => ({
  * it shows as credit or has refunded.
  */
 export const readInvoice = async (executor, id) => {
-  const row = await executor.getFirst("SELECT * FROM invoices WHERE id = ?", [id]);
+  const [row, events] = await Promise.all([
+    executor.getFirst("SELECT * FROM invoices WHERE id = ?", [id]),
+    executor.getAll(PAYMENT_EVENTS_SQL, [id, id, id, id]),
+  ]);
   if (!row) return null;
-  const params = [row.status === "void" ? null : id, id, id, id];
-  const events = await executor.getAll(PAYMENT_EVENTS_SQL, params);
   const payments = events.filter((event) => getEventCents(event) !== 0);
   return { ...parseInvoiceRow(row), payments: payments.sort(compareAllocations) };
 };

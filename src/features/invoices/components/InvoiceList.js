@@ -30,7 +30,7 @@ const FilterEmptyState = ({ filter }) =>
   );
 
 /** The Invoices segment of the Money tab. */
-const InvoiceList = ({ header, filter, onFilterChange }) => {
+const InvoiceList = ({ filter, onFilterChange }) => {
   const { openInvoice } = useRecordNavigation();
   const renderInvoice = useCallback(
     ({ item }) => <InvoiceCard invoice={item} onPress={openInvoice} />,
@@ -52,23 +52,20 @@ const InvoiceList = ({ header, filter, onFilterChange }) => {
         query={query}
         renderItem={renderInvoice}
         header={
-          <>
-            {header}
-            {hasInvoices ? (
-              <>
-                <ReceivablesHero
-                  summary={summary}
-                  onPressDetails={() => navigation.navigate(ROUTES.RECEIVABLES)}
-                />
-                <FilterChips
-                  label="Invoice status"
-                  options={listFilterOptions(summary)}
-                  value={filter}
-                  onChange={onFilterChange}
-                />
-              </>
-            ) : null}
-          </>
+          hasInvoices ? (
+            <>
+              <ReceivablesHero
+                summary={summary}
+                onPressDetails={() => navigation.navigate(ROUTES.RECEIVABLES)}
+              />
+              <FilterChips
+                label="Invoice status"
+                options={listFilterOptions(summary)}
+                value={filter}
+                onChange={onFilterChange}
+              />
+            </>
+          ) : null
         }
         emptyState={
           hasInvoices ? (

@@ -1,4 +1,4 @@
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet } from "react-native";
 import { createThemedStyles, useTheme } from "../../../../assets/theme/index.js";
 import { AppText, Icon, Row, Touchable } from "../../../../components/index.js";
 import { formatShortDate } from "../../../../helpers/dates.js";
@@ -48,15 +48,12 @@ const CompactContent = ({ entry, lineCount, isFullWidth }) => (
           entry={entry}
           variant="captionStrong"
           numberOfLines={isFullWidth ? 1 : 2}
+          style={styles.nameLine}
         >
           {text}
         </BlockText>
       ))}
-    {listIconNames(entry).length > 0 && (
-      <View style={styles.icons}>
-        <BlockIcons entry={entry} />
-      </View>
-    )}
+    <BlockIcons entry={entry} />
   </>
 );
 
@@ -97,7 +94,7 @@ const EntryBlock = ({ block, isCompact, onPress }) => {
   const frame = {
     top: (startMinute / 60) * HOUR_HEIGHT + BLOCK_GAP / 2,
     left: `${(100 * columnIndex) / columnCount}%`,
-    width: `${100 / columnCount}%`,
+    right: `${100 - (100 * (columnIndex + 1)) / columnCount}%`,
     height,
   };
   const fillStyle =
@@ -109,25 +106,23 @@ const EntryBlock = ({ block, isCompact, onPress }) => {
   const dateText = formatShortDate(entry.startAt, entry.startAt);
 
   return (
-    <View style={[styles.frame, frame]}>
-      <Touchable
-        aria-label={[
-          formatJobTitle(entry),
-          entry.clientName,
-          dateText,
-          formatJobTimeRange(entry),
-          label,
-        ].join(", ")}
-        onPress={() => onPress(entry)}
-        style={[styles.block, isCompact && styles.compactBlock, fillStyle]}
-      >
-        <Content
-          entry={entry}
-          lineCount={Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight)}
-          isFullWidth={columnCount === 1}
-        />
-      </Touchable>
-    </View>
+    <Touchable
+      aria-label={[
+        formatJobTitle(entry),
+        entry.clientName,
+        dateText,
+        formatJobTimeRange(entry),
+        label,
+      ].join(", ")}
+      onPress={() => onPress(entry)}
+      style={[styles.block, isCompact && styles.compactBlock, fillStyle, frame]}
+    >
+      <Content
+        entry={entry}
+        lineCount={Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight)}
+        isFullWidth={columnCount === 1}
+      />
+    </Touchable>
   );
 };
 
@@ -138,18 +133,25 @@ const useToneStyles = createThemedStyles(({ tones }) =>
 );
 
 const styles = StyleSheet.create({
-  frame: { position: "absolute", paddingRight: BLOCK_GAP },
   block: {
-    flex: 1,
+    position: "absolute",
+    marginRight: BLOCK_GAP,
     paddingHorizontal: 8,
     paddingVertical: VERTICAL_PADDING,
     borderRadius: 8,
     overflow: "hidden",
   },
-  compactBlock: { paddingLeft: 3, paddingRight: 0 },
+  compactBlock: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "flex-start",
+    columnGap: 2,
+    paddingLeft: 3,
+    paddingRight: 0,
+  },
+  nameLine: { width: "100%" },
   pending: { borderWidth: 1, borderStyle: "dashed" },
   cancelled: { textDecorationLine: "line-through" },
-  icons: { flexDirection: "row", flexWrap: "wrap", gap: 2, marginTop: 1 },
   title: { flex: 1 },
   status: { textDecorationLine: "none" },
 });

@@ -1,6 +1,6 @@
-import { useRef } from "react";
+import { useDeferredValue, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { FLOATING_BUTTON_CLEARANCE } from "../../../../assets/theme/index.js";
 import { getMinuteOfDay } from "../../../../helpers/dates.js";
@@ -23,6 +23,8 @@ const TimeGrid = ({ dates, today, timeOffDates, entries, onPage, onPressSlot, on
   const scrollViewRef = useRef(null);
   const hasScrolledRef = useRef(false);
   const { gesture, animatedStyle, getIsSwiping } = useSwipePaging(onPage);
+  // The first frame does not wait for the gesture's handlers.
+  const isDrawn = useDeferredValue(true, false);
 
   const scrollToWorkingHours = () => {
     if (hasScrolledRef.current) return;
@@ -42,7 +44,7 @@ const TimeGrid = ({ dates, today, timeOffDates, entries, onPage, onPressSlot, on
       onContentSizeChange={scrollToWorkingHours}
       contentContainerStyle={styles.content}
     >
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={isDrawn ? gesture : Gesture.Race()} touchAction="pan-y">
         <View collapsable={false}>
           <HourLines />
           <View style={styles.viewport}>

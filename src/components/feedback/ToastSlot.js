@@ -1,0 +1,27 @@
+import { useContext, useSyncExternalStore } from "react";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import useIsScreenFocused from "../../services/hooks/useIsScreenFocused.js";
+import { IsTopLayerContext } from "../overlays/OverlayProvider.js";
+import { toastStore } from "./showToast.js";
+import ToastBar from "./ToastBar.js";
+
+const getToast = () => toastStore.getState().toast;
+
+const FrontmostToast = ({ toast, isSticky }) => {
+  const isTopLayer = useContext(IsTopLayerContext);
+  if (!useIsScreenFocused() || !isTopLayer) return null;
+  const bar = <ToastBar toast={toast} />;
+  return isSticky ? <KeyboardStickyView>{bar}</KeyboardStickyView> : bar;
+};
+
+/**
+ * Every screen and overlay has one, between its content and its footer, and the frontmost shows the
+ * toast. The content gives up that height, so a toast covers nothing. `isSticky` keeps it above the
+ * keyboard, for a parent that does not move with it.
+ */
+const ToastSlot = ({ isSticky }) => {
+  const toast = useSyncExternalStore(toastStore.subscribe, getToast);
+  return toast && <FrontmostToast toast={toast} isSticky={isSticky} />;
+};
+
+export default ToastSlot;
