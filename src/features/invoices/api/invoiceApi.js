@@ -31,34 +31,33 @@ const readDraftPreview = async (executor, draft, today) => ({
   ),
 });
 
+const readInvoiceDocument = async ({ database, clock }, invoice) => {
+  const today = toLocalDate(clock.getNow());
+  const [creditCents, depositDueCents, client, draftPreview] = await Promise.all([
+    database.getValue("SELECT creditCents FROM invoiceListItems WHERE id = ?", [invoice.id]),
+    readDepositDueCents(database, invoice, today),
+    requireClient(database, invoice.clientId),
+    invoice.status === "draft" && readDraftPreview(database, invoice, today),
+  ]);
+  const displayStatus = getDisplayStatus(invoice, today);
+  return { ...invoice, ...draftPreview, creditCents, depositDueCents, client, displayStatus };
+};
+
 const invoiceApi = {
   /** `creditCents` is its overpayment, `parties` is what the document prints, and `client` is current. */
-  getInvoice: async ({ database, clock }, invoiceId) => {
-    const invoice = await readInvoice(database, invoiceId);
-    if (!invoice) return null;
-    const today = toLocalDate(clock.getNow());
-    const [creditCents, depositDueCents, client] = await Promise.all([
-      database.getValue("SELECT creditCents FROM invoiceListItems WHERE id = ?", [invoiceId]),
-      readDepositDueCents(database, invoice, today),
-      requireClient(database, invoice.clientId),
-    ]);
-    return {
-      ...invoice,
-      ...(invoice.status === "draft" && (await readDraftPreview(database, invoice, today))),
-      creditCents,
-      depositDueCents,
-      client,
-      displayStatus: getDisplayStatus(invoice, today),
-    };
+  getInvoice: async (services, invoiceId) => {
+    const invoice = await readInvoice(services.database, invoiceId);
+    return invoice && readInvoiceDocument(services, invoice);
   },
 
   /** getInvoice, plus what only the invoice screen shows. */
   getInvoiceDetail: async (services, invoiceId) => {
-    const invoice = await invoiceApi.getInvoice(services, invoiceId);
-    if (!invoice) return null;
-    const [context, { creditCents, debtCents }] = await Promise.all([
-      readInvoiceContext(services.database, invoice),
-      invoiceApi.getClientBalance(services, invoice.clientId),
+    const storedInvoice = await readInvoice(services.database, invoiceId);
+    if (!storedInvoice) return null;
+    const [invoice, context, { creditCents, debtCents }] = await Promise.all([
+      readInvoiceDocument(services, storedInvoice),
+      readInvoiceContext(services.database, storedInvoice),
+      invoiceApi.getClientBalance(services, storedInvoice.clientId),
     ]);
     return { ...invoice, ...context, clientCreditCents: creditCents, clientDebtCents: debtCents };
   },

@@ -14,11 +14,9 @@ export const BUSINESS_FIELDS = [
 
 /** The details of the business and the client that a document stores at issue or signing. */
 export const readCurrentParties = async (executor, clientId) => {
-  const { logoFile, ...business } = await executor.getFirst(
-    `SELECT ${BUSINESS_FIELDS}, logoFile FROM businessProfile`,
-  );
-  const client = await executor.getFirst(`SELECT ${CLIENT_FIELDS} FROM clients WHERE id = ?`, [
-    clientId,
+  const [{ logoFile, ...business }, client] = await Promise.all([
+    executor.getFirst(`SELECT ${BUSINESS_FIELDS}, logoFile FROM businessProfile`),
+    executor.getFirst(`SELECT ${CLIENT_FIELDS} FROM clients WHERE id = ?`, [clientId]),
   ]);
   return { parties: { business, client: requireRecord(client, "client", clientId) }, logoFile };
 };
