@@ -1,5 +1,5 @@
 import { toLocalDate } from "../../../helpers/dates.js";
-import { readClientAccount } from "../../invoices/api/balanceQueries.js";
+import readUsableCredit from "../../invoices/api/readUsableCredit.js";
 import { readJobBilling } from "../../jobBilling/api/billableWorkRows.js";
 import { getJob } from "../../jobs/api/jobQueries.js";
 import { readJobLegs } from "../../missingTrips/api/legQueries.js";
@@ -15,15 +15,14 @@ const readLegs = async ({ clock }, executor, jobId) =>
 const readCloseout = async (services, executor, jobId) => {
   const job = await getJob({ database: executor }, jobId);
   if (job?.status !== "completed") return null;
-  // The walk-in client stands for many people, who share neither credit nor bookings.
+  // The walk-in client stands for many people, who share no bookings.
   const { isWalkIn, closeoutChoicesJson } = job.client;
-  const [billing, account, legs, rebook] = await Promise.all([
+  const [billing, creditCents, legs, rebook] = await Promise.all([
     readJobBilling(executor, jobId),
-    readClientAccount(executor, job.clientId),
+    readUsableCredit(executor, job.clientId),
     readLegs(services, executor, jobId),
     isWalkIn ? null : readRebookOffer(services, executor, job),
   ]);
-  const creditCents = isWalkIn ? 0 : account.creditCents;
   return { job, billing, creditCents, legs, rebook, choices: JSON.parse(closeoutChoicesJson) };
 };
 

@@ -50,7 +50,7 @@ const LegRow = ({ form, row }) => {
 
 const ReportRow = ({ job, form, row, isAttached }) => {
   const navigation = useNavigation();
-  const isSigned = Boolean(useSignOffs(job.id).data?.after);
+  const isSigned = useSignOffs(job.id).data?.after?.changedParts.length === 0;
   const signAction = {
     label: "Sign-off",
     "aria-label": "Get client sign-off",

@@ -1,6 +1,7 @@
 import { Banner, FormSheet, openOverlay, useValidatedForm } from "../../../components/index.js";
 import { joinDetails } from "../../../helpers/text.js";
 import { OptionalAmountField } from "../../pricing/index.js";
+import { formatJobTitle } from "../../jobs/lib/jobText.js";
 import cancelledJobApi from "../api/cancelledJobApi.js";
 import { cancellationSchema } from "../lib/billingSchemas.js";
 
@@ -20,7 +21,7 @@ const CancellationFeeSheet = ({ job, onClose }) => {
     <FormSheet
       form={form}
       title="Cancellation fee"
-      subtitle={joinDetails(job.title, job.client.name)}
+      subtitle={joinDetails(formatJobTitle(job), job.client.name)}
       icon="cash"
       submitLabel={job.cancellationFeeCents ? "Save fee" : "Charge fee"}
       onClose={onClose}
