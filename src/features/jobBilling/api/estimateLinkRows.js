@@ -22,7 +22,7 @@ const IS_PRICE_AGREED_SQL = `(jobs.isInvoiced OR EXISTS (
  */
 export const readLinkableEstimates = async (executor, jobIds) => {
   const rows = await executor.getAll(
-    `SELECT estimates.id, number, totalCents,
+    `SELECT estimates.id, number, totalCents, signedAt, linesJson,
        json_group_array(json_object('id', jobs.id, 'title', title, 'startAt', startAt)) AS jobsJson
      FROM json_each(?) CROSS JOIN jobs ON jobs.id = value
        CROSS JOIN estimates INDEXED BY estimatesWithoutJob USING (clientId)
@@ -33,7 +33,11 @@ export const readLinkableEstimates = async (executor, jobIds) => {
      GROUP BY estimates.id ORDER BY estimates.createdAt DESC`,
     [JSON.stringify(jobIds)],
   );
-  return rows.map(({ jobsJson, ...estimate }) => ({ ...estimate, jobs: JSON.parse(jobsJson) }));
+  return rows.map(({ jobsJson, linesJson, ...estimate }) => ({
+    ...estimate,
+    lines: JSON.parse(linesJson),
+    jobs: JSON.parse(jobsJson),
+  }));
 };
 
 /** Rejects a job whose base charge is already signed or invoiced. */

@@ -8,12 +8,15 @@ import {
   useAction,
   useCurrency,
 } from "../../../components/index.js";
+import { useToday } from "../../../services/hooks/useClock.js";
+import describeSignedEstimate from "../../estimates/lib/describeSignedEstimate.js";
 import estimateBillingApi from "../api/estimateBillingApi.js";
 import useLinkableEstimates from "../hooks/useLinkableEstimates.js";
 
 /** Offers the client's signed estimates that have no job, one at a time. */
 const LinkEstimateBanners = ({ jobId }) => {
   const { formatAmount } = useCurrency();
+  const today = useToday();
   const estimate = useLinkableEstimates(jobId).data?.[0];
   const linkAction = useAction(async (services) => {
     await estimateBillingApi.linkJob(services, estimate.id, jobId);
@@ -30,7 +33,7 @@ const LinkEstimateBanners = ({ jobId }) => {
         icon="document-text"
         tone="info"
         title={`Is this the job for ${estimate.number}?`}
-        subtitle={`It's signed for ${formatAmount(estimate.totalCents)}. Link them to bill the work once.`}
+        subtitle={`${describeSignedEstimate(estimate, today, formatAmount)}\nLink them to bill the work once.`}
       />
       <FieldRow>
         <Button label="Not this job" variant="secondary" isCompact onPress={excludeAction.run} />

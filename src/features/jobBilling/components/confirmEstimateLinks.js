@@ -1,52 +1,92 @@
 import { showActionSheet } from "../../../components/index.js";
 import { formatRelativeDate, toLocalDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
+import describeSignedEstimate from "../../estimates/lib/describeSignedEstimate.js";
 import estimateBillingApi from "../api/estimateBillingApi.js";
 
-// Resolves to the function that stores the user's answer, or to null when the sheet is closed.
-const askAboutEstimate = (services, { id, number, totalCents, jobs }, formatAmount) => {
-  const today = toLocalDate(services.clock.getNow());
+// Each sheet resolves to true once an answer is stored, and otherwise to a falsy value.
+const createAnswer = (action, saveAnswer) => ({
+  ...action,
+  onPress: () => saveAnswer().then(() => true),
+});
+
+const createLinkAnswer = (services, estimate, job, action) =>
+  createAnswer({ ...action, icon: "link" }, () =>
+    estimateBillingApi.linkJob(services, estimate.id, job.id),
+  );
+
+const listExclusionAnswers = (services, estimates) => {
+  const [{ number, jobs }] = estimates;
+  const hasOneEstimate = estimates.length === 1;
+  const excludeJobs = async (getJobIds) => {
+    for (const estimate of estimates)
+      await estimateBillingApi.excludeJobs(services, estimate.id, getJobIds?.(estimate));
+  };
+  return [
+    createAnswer(
+      {
+        label: hasOneEstimate && jobs.length === 1 ? "Not this job" : "None of these",
+        icon: "close",
+      },
+      () => excludeJobs((estimate) => estimate.jobs.map(({ id }) => id)),
+    ),
+    createAnswer(
+      {
+        label: hasOneEstimate ? "It has no job" : "They have no job",
+        subtitle: `Don't ask about ${hasOneEstimate ? number : "these"} again`,
+        icon: "ban",
+      },
+      excludeJobs,
+    ),
+  ];
+};
+
+const askAboutEstimate = (services, estimate, { formatAmount, today }) => {
+  const { number, jobs } = estimate;
   const hasOneJob = jobs.length === 1;
-  const createAnswer = (action, saveAnswer) => ({ ...action, onPress: () => saveAnswer });
   return showActionSheet({
     title: hasOneJob ? `Is this the job for ${number}?` : `Which visit is ${number} for?`,
-    subtitle: `It's signed for ${formatAmount(totalCents)}. Linked, the work is billed once.`,
+    subtitle: describeSignedEstimate(estimate, today, formatAmount),
     actions: [
       ...jobs.map((job) =>
-        createAnswer(
-          {
-            key: job.id,
-            label: hasOneJob
-              ? "Yes, the same work"
-              : joinDetails(formatRelativeDate(job.startAt, today), job.title),
-            icon: "link",
-          },
-          () => estimateBillingApi.linkJob(services, id, job.id),
-        ),
+        createLinkAnswer(services, estimate, job, {
+          key: job.id,
+          ...(hasOneJob
+            ? { label: "Yes, the same work", subtitle: "It's billed once, as signed" }
+            : { label: joinDetails(formatRelativeDate(job.startAt, today), job.title) }),
+        }),
       ),
-      createAnswer({ label: hasOneJob ? "Not this job" : "None of these", icon: "close" }, () =>
-        estimateBillingApi.excludeJobs(
-          services,
-          id,
-          jobs.map((job) => job.id),
-        ),
-      ),
-      createAnswer(
-        { label: "It has no job", subtitle: `Don't ask about ${number} again`, icon: "ban" },
-        () => estimateBillingApi.excludeJobs(services, id),
-      ),
+      ...listExclusionAnswers(services, [estimate]),
     ],
   });
 };
 
-/** Asks about each signed estimate that could be for one of `jobIds`. False if the user backs out. */
+const askAboutEstimates = (services, estimates, options) => {
+  const createEstimateAction = (estimate) => {
+    const action = {
+      label: estimate.number,
+      subtitle: describeSignedEstimate(estimate, options.today, options.formatAmount),
+    };
+    return estimate.jobs.length === 1
+      ? createLinkAnswer(services, estimate, estimate.jobs[0], action)
+      : { ...action, icon: "link", onPress: () => askAboutEstimate(services, estimate, options) };
+  };
+  return showActionSheet({
+    title: "Is this work in an estimate?",
+    subtitle: "Linked, it's billed once, as signed",
+    actions: [...estimates.map(createEstimateAction), ...listExclusionAnswers(services, estimates)],
+  });
+};
+
+/** Asks about the signed estimates that could be for one of `jobIds`. False if the user backs out. */
 const confirmEstimateLinks = async (services, jobIds, formatAmount) => {
-  const [estimate] = await estimateBillingApi.listLinkableEstimates(services, jobIds);
-  if (!estimate) return true;
-  const saveAnswer = await askAboutEstimate(services, estimate, formatAmount);
-  if (!saveAnswer) return false;
-  await saveAnswer();
-  return confirmEstimateLinks(services, jobIds, formatAmount);
+  const estimates = await estimateBillingApi.listLinkableEstimates(services, jobIds);
+  if (estimates.length === 0) return true;
+  const options = { formatAmount, today: toLocalDate(services.clock.getNow()) };
+  const isAnswered = await (estimates.length === 1
+    ? askAboutEstimate(services, estimates[0], options)
+    : askAboutEstimates(services, estimates, options));
+  return Boolean(isAnswered) && confirmEstimateLinks(services, jobIds, formatAmount);
 };
 
 export default confirmEstimateLinks;
