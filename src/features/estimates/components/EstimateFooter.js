@@ -1,7 +1,11 @@
 import { ButtonPair } from "../../../components/index.js";
 
 // Each entry is `[label, action]`, and the last one is the main action.
-const listButtons = ({ status, depositCents, invoiceId, successorId }, actions) => {
+const listButtons = (
+  { status, depositCents, invoiceId, successorId, unbillableReason },
+  actions,
+) => {
+  if (unbillableReason) return [["View job", actions.viewJob]];
   if (status === "superseded") {
     return [
       successorId ? ["View the revision", actions.viewSuccessor] : ["Duplicate", actions.duplicate],

@@ -7,7 +7,9 @@ const getNotice = ({
   revisedNumber,
   replacedInvoiceNumber,
   voidInvoiceNumber,
+  unbillableReason,
 }) => {
+  if (unbillableReason) return { message: unbillableReason };
   if (status === "superseded")
     return { message: "A signed revision replaced this estimate, so it's never billed." };
   if (status === "converted" && !invoiceId) {

@@ -25,9 +25,10 @@ export const buildNewEstimateValues = ({ clientId, job, isChangeOrder = false, p
   terms: null,
 });
 
-/** A revision starts from the options that the client chose. */
+/** A revision starts from the options that the client chose. Work that is done takes no deposit. */
 export const buildRevisionValues = (estimate) => ({
   ...getEstimateValues(estimate),
+  ...(estimate.jobStatus === "completed" && { depositValue: 0 }),
   validUntilDate: null,
 });
 
@@ -37,7 +38,8 @@ export const buildDuplicateValues = (estimate) => {
   const isSeparateWork =
     isEstimateSigned(estimate) || jobStatus === "cancelled" || (isJobInvoiced && !isChangeOrder);
   return {
-    ...buildRevisionValues(estimate),
+    ...getEstimateValues(estimate),
+    validUntilDate: null,
     lines: estimate.lines.map(({ isSelected, ...line }) => line),
     ...(isSeparateWork && { jobId: null, isChangeOrder: false }),
   };

@@ -28,20 +28,21 @@ const addJobMaterials = async (executor, { jobId, jobStatus }, item) => {
   return planInvoices(items).length === 1 ? items : [item];
 };
 
+/** Why an unbilled estimate can't be invoiced, or null. `item` is the result of readEstimateWork. */
+const getUnbillableReason = ({ jobStatus }, item) => {
+  if (item) return item.isBilled ? "Its job is already on another invoice." : null;
+  return jobStatus === "cancelled"
+    ? "Its job is cancelled. Restore it, or schedule a new one, before you invoice this."
+    : "A later estimate was signed for its job. Invoice that one.";
+};
+
 const insertEstimateInvoice = async (services, transaction, estimate) => {
   if (!isEstimateUnbilled(estimate)) assertEstimateStatus(estimate, ["accepted"]);
   const item = await readEstimateWork(transaction, estimate);
-  if (!item) {
-    throw new AppError(
-      "NOT_BILLABLE",
-      `Estimate "${estimate.id}" is not in its job's billable work`,
-      {
-        userMessage:
-          estimate.jobStatus === "cancelled"
-            ? "Its job is cancelled. Restore it, or schedule a new one, first."
-            : "A later estimate was signed for its job. Invoice that one.",
-      },
-    );
+  const userMessage = getUnbillableReason(estimate, item);
+  if (userMessage) {
+    const message = `Estimate "${estimate.id}" is not in its job's unbilled work`;
+    throw new AppError("NOT_BILLABLE", message, { userMessage });
   }
   const items = await addJobMaterials(transaction, estimate, item);
   return (await insertWorkInvoices(services, transaction, estimate.clientId, items))[0];
@@ -51,7 +52,8 @@ const readEstimateContext = (executor, { id, jobId, isChangeOrder, revisedEstima
   executor.getFirst(
     `SELECT (SELECT number FROM estimates WHERE id = ?) AS revisedNumber,
        (SELECT id FROM estimates WHERE revisedEstimateId = ? AND signedAt IS NOT NULL) AS successorId,
-       replaced.number AS replacedInvoiceNumber, coalesce(replaced.paidCents, 0) AS replacedPaidCents,
+       replaced.number AS replacedInvoiceNumber,
+       coalesce(min(replaced.paidCents, replaced.totalCents - replaced.tipCents), 0) AS replacedPaidCents,
        (SELECT number FROM billedSources CROSS JOIN invoices ON id = invoiceId
         WHERE sourceId = ? AND NOT isLive ORDER BY billedSources.rowid DESC) AS voidInvoiceNumber,
        EXISTS (SELECT 1 FROM photos WHERE estimateId = ?) AS hasPhotos,
@@ -69,6 +71,9 @@ const estimateBillingApi = {
     return {
       ...estimate,
       ...(await readEstimateContext(services.database, estimate)),
+      unbillableReason: isEstimateUnbilled(estimate)
+        ? getUnbillableReason(estimate, await readEstimateWork(services.database, estimate))
+        : null,
       // Once it is signed, the job's invoice is its own.
       ...(isEstimateSigned(estimate)
         ? { replacedPaidCents: 0 }

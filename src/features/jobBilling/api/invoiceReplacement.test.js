@@ -8,6 +8,7 @@ import {
 import {
   buildLine,
   buildPaymentInput,
+  recordTestPayment,
   recordTestRefund,
 } from "../../../../dev/testing/invoiceFixtures.js";
 import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
@@ -30,8 +31,14 @@ const voidInvoice = async (invoiceId) => {
   await invoiceApi.issueInvoice(services, invoiceId);
   await invoiceApi.voidInvoice(services, invoiceId);
 };
+const getEstimateDetail = (id) => estimateBillingApi.getEstimateDetail(services, id);
 const duplicateInvoice = async (invoiceId) =>
   invoiceApi.getInvoice(services, await jobBillingApi.duplicateInvoice(services, invoiceId));
+const signRevision = async (estimateId, cents) => {
+  const id = await createTestRevision(services, estimateId, { lines: [buildLine(cents)] });
+  await signTestEstimate(services, id);
+  return estimateApi.getEstimate(services, id);
+};
 const listSources = ({ lines }) => lines.map(({ source }) => source).filter(Boolean);
 
 describe("a duplicate", () => {
@@ -77,11 +84,6 @@ describe("a duplicate", () => {
 });
 
 describe("the credit that a lower revision leaves", () => {
-  const signRevision = async (estimateId, cents) => {
-    const id = await createTestRevision(services, estimateId, { lines: [buildLine(cents)] });
-    await signTestEstimate(services, id);
-    return estimateApi.getEstimate(services, id);
-  };
   let revision;
   beforeEach(async () => {
     const estimateId = await createSignedTestEstimate(services, { clientId, depositValue: 50 });
@@ -99,6 +101,46 @@ describe("the credit that a lower revision leaves", () => {
   test("pays a later, higher revision", async () => {
     expect(await signRevision(revision.id, 30_000)).toMatchObject({ invoiceBalanceCents: 10_000 });
   });
+});
+
+describe("a revision", () => {
+  test("counts no tip as paid, and does not ask for a refunded tip again", async () => {
+    const estimateId = await createSignedTestEstimate(services, { clientId });
+    const invoiceId = await estimateBillingApi.convertEstimate(services, estimateId);
+    await recordTestPayment(services, invoiceId, 46_000, { overpayment: "tip" });
+    await recordTestRefund(services, invoiceId, 2_000, { isTipRefund: true });
+    expect(await getEstimateDetail(await createTestRevision(services, estimateId))).toMatchObject({
+      replacedPaidCents: 40_000,
+    });
+    expect(await signRevision(estimateId, 45_000)).toMatchObject({ invoiceBalanceCents: 5_000 });
+  });
+
+  test("of completed work takes no deposit", async () => {
+    const jobId = await createTestJob(services, { clientId });
+    const estimateId = await createSignedTestEstimate(services, {
+      clientId,
+      jobId,
+      depositValue: 30,
+    });
+    await jobApi.completeJob(services, jobId);
+    expect(await signRevision(estimateId, 45_000)).toMatchObject({ depositCents: 0 });
+  });
+
+  test("keeps the job exclusions of the original", async () => {
+    const estimateId = await createSignedTestEstimate(services, { clientId });
+    await estimateBillingApi.excludeJobs(services, estimateId);
+    await signRevision(estimateId, 45_000);
+    const jobId = await createTestJob(services, { clientId });
+    expect(await estimateBillingApi.listLinkableEstimates(services, [jobId])).toEqual([]);
+  });
+});
+
+test("an estimate has an unbillableReason while its job is cancelled", async () => {
+  const jobId = await createTestJob(services, { clientId });
+  const estimateId = await createSignedTestEstimate(services, { clientId, jobId });
+  expect((await getEstimateDetail(estimateId)).unbillableReason).toBeNull();
+  await jobApi.cancelJob(services, jobId);
+  expect((await getEstimateDetail(estimateId)).unbillableReason).toMatch("Its job is cancelled");
 });
 
 const JOB_TIMES = {

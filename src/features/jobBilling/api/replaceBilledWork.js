@@ -5,6 +5,7 @@ import { issueInvoiceRow, voidInvoiceRow } from "../../invoices/api/invoiceRows.
 import { requireInvoice, writeInvoice } from "../../invoices/api/invoiceStore.js";
 import moveInvoiceCredit from "../../invoices/api/moveInvoiceCredit.js";
 import { applyClientCredit } from "../../invoices/api/paymentRows.js";
+import { sumRefundedTipCents } from "../../invoices/lib/account/refundRules.js";
 import { listBilledSources, listLineSourceIds } from "../../invoices/lib/jobLines.js";
 import { listRemainingWork, planInvoices } from "../lib/planInvoices.js";
 import { insertPlannedInvoice } from "./billableWorkRows.js";
@@ -26,7 +27,7 @@ const reissueInvoice = async (services, transaction, invoice, plans) => {
   for (const plan of plans) {
     const invoiceId = await insertPlannedInvoice(services, transaction, invoice.clientId, {
       ...plan,
-      tipCents: plan === plans[0] ? invoice.tipCents : 0,
+      tipCents: plan === plans[0] ? invoice.tipCents - sumRefundedTipCents(invoice.payments) : 0,
       dueDate: invoice.hasCustomDueDate && isDueLater ? invoice.dueDate : null,
     });
     invoiceIds.push(invoiceId);

@@ -47,6 +47,11 @@ const supersedeEstimates = async (transaction, { id, jobId, isChangeOrder, revis
       "UPDATE estimates SET revisedEstimateId = ? WHERE revisedEstimateId = ? AND id != ?",
       [id, estimate.id, id],
     );
+    await transaction.run(
+      `INSERT OR IGNORE INTO estimateJobExclusions
+       SELECT ?, jobId FROM estimateJobExclusions WHERE estimateId = ?`,
+      [id, estimate.id],
+    );
   }
   return estimates;
 };

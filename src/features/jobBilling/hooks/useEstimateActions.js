@@ -113,6 +113,7 @@ const useEstimateActions = (estimate) => {
     sign: createNavigationAction(ROUTES.ESTIMATE_SIGNATURE, { estimateId }),
     share: createNavigationAction(ROUTES.DOCUMENT_PREVIEW, { type: "estimate", id: estimateId }),
     viewInvoice: createNavigationAction(ROUTES.INVOICE_DETAIL, { invoiceId: estimate.invoiceId }),
+    viewJob: createNavigationAction(ROUTES.JOB_DETAIL, { jobId: estimate.jobId }),
     duplicate: { run: duplicateEstimate },
     viewSuccessor: {
       run: () => navigation.push(ROUTES.ESTIMATE_DETAIL, { estimateId: estimate.successorId }),
