@@ -9,7 +9,7 @@ import {
   TextButton,
   useAction,
 } from "../../components/index.js";
-import { useJobInvoiceAction } from "../../features/jobBilling/index.js";
+import { cancelledJobApi, useJobInvoiceAction } from "../../features/jobBilling/index.js";
 import { describeMissingItems, jobApi, listMissingItems } from "../../features/jobs/index.js";
 import { useCameraButton } from "../../features/photos/index.js";
 import { useOutdatedSignOff } from "../../features/signOff/index.js";
@@ -87,7 +87,7 @@ const OpenJobFooter = ({ job, onStart, onComplete }) => {
 const ClosedJobFooter = ({ job, onOpenReport }) => {
   const { label, isPending, run } = useJobInvoiceAction(job);
   const restoreAction = useAction(async (services) => {
-    await jobApi.restoreJob(services, job.id);
+    await cancelledJobApi.restoreJob(services, job.id);
     showToast("Job restored");
   });
 
