@@ -28,7 +28,8 @@ export const MILE_COUNTRY_CODES = ["US", "GB"];
 
 export const NO_RATE_STATUS = { label: "No rate", tone: "warning" };
 
-const ERRAND_PURPOSES = ["Pick up supplies", "Give an estimate"];
+export const SUPPLIES_PURPOSE = "Pick up supplies";
+const ERRAND_PURPOSES = [SUPPLIES_PURPOSE, "Give an estimate"];
 export const COMMON_PURPOSES = ["Drive to a job", ...ERRAND_PURPOSES];
 export const RETURN_PURPOSE = "Drive back from a job";
 /** A trip with one of these can belong to a job without being the drive to it. */

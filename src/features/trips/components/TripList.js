@@ -14,7 +14,7 @@ import { formatDistance } from "../lib/miles.js";
 import MissingRateBanner from "./MissingRateBanner.js";
 import TripCard from "./TripCard.js";
 
-const TripList = ({ header, notice }) => {
+const TripList = ({ notice }) => {
   const { openTrip } = useRecordNavigation();
   const renderTrip = useCallback((trip) => <TripCard trip={trip} onPress={openTrip} />, [openTrip]);
   const navigation = useNavigation();
@@ -63,7 +63,6 @@ const TripList = ({ header, notice }) => {
       name="trips"
       listRows={tripApi.listTrips}
       getYearSummary={tripApi.getYearSummary}
-      header={header}
       notice={notice}
       action={recording ? null : startAction}
       renderSummary={renderSummary}

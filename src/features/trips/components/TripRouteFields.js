@@ -2,8 +2,25 @@ import { useWatch } from "react-hook-form";
 import { CARD_PADDING } from "../../../assets/theme/index.js";
 import { Card, FilterChips, TextField } from "../../../components/index.js";
 import { JobField, useJob } from "../../jobs/index.js";
+import { SUPPLIES_PURPOSE } from "../constants.js";
+import useRecentSuppliers from "../hooks/useRecentSuppliers.js";
 import useTripSuggestions from "../hooks/useTripSuggestions.js";
 import { applyJobChange, applySuggestion, buildJobTripValues } from "../lib/tripDefaults.js";
+
+const SupplierChips = ({ control, onSelect }) => {
+  const [origin, destination] = useWatch({ control, name: ["origin", "destination"] });
+  const suppliers = (useRecentSuppliers().data ?? []).filter((supplier) => supplier !== origin);
+  if (suppliers.length === 0) return null;
+  return (
+    <FilterChips
+      label="Recent suppliers"
+      inset={CARD_PADDING}
+      options={suppliers.map((supplier) => ({ value: supplier, label: supplier }))}
+      value={destination}
+      onChange={onSelect}
+    />
+  );
+};
 
 /** A trip's job, purpose and endpoints. `setFields(values)` changes fields of the form. */
 const TripRouteFields = ({ form: { control, getValues }, setFields }) => {
@@ -47,6 +64,9 @@ const TripRouteFields = ({ form: { control, getValues }, setFields }) => {
         type="name"
         placeholder="Where you went"
       />
+      {purpose === SUPPLIES_PURPOSE && (
+        <SupplierChips control={control} onSelect={(destination) => setFields({ destination })} />
+      )}
     </Card>
   );
 };
