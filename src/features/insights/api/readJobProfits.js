@@ -1,5 +1,6 @@
 import { sumBy } from "../../../helpers/numbers.js";
 import { JOB_COST_CENTS_SQL } from "../../expenses/api/expenseSql.js";
+import { JOB_PROPERTY_NAME_SQL } from "../../jobs/api/jobLocation.js";
 import { ENTRY_MINUTES_SQL } from "../../jobs/api/timerRows.js";
 import { VALUED_TRIPS_SQL } from "../../trips/api/tripValueSql.js";
 import computeJobShareCents from "../lib/computeJobShareCents.js";
@@ -29,7 +30,7 @@ const INVOICES_JSON_SQL = `
 export const readJobProfits = async (executor, { conditionSql, fromInstant, limit, offset }) => {
   const rows = await executor.getAll(
     `SELECT id, title, startAt, ${HAS_PAYMENT_SQL} AS hasPayment,
-       clientId, ${TRACKED_MINUTES_SQL} AS minutes,
+       clientId, ${TRACKED_MINUTES_SQL} AS minutes, ${JOB_PROPERTY_NAME_SQL} AS propertyName,
        (SELECT name FROM clients WHERE clients.id = jobs.clientId) AS clientName,
        (${INVOICES_JSON_SQL}) AS invoicesJson,
        ${JOB_COST_CENTS_SQL} AS costCents,

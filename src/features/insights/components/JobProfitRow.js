@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { AppText, Row, Touchable, useCurrency } from "../../../components/index.js";
 import { formatShortDate } from "../../../helpers/dates.js";
 import { joinDetails } from "../../../helpers/text.js";
+import { formatJobTitle } from "../../jobs/index.js";
 
 // A job that is not paid yet has only costs, which are not a loss.
 const getProfitColor = ({ hasPayment, profitCents }) => {
@@ -17,7 +18,7 @@ const JobProfitRow = ({ job, today, onPress }) => {
     <Touchable style={styles.row} onPress={() => onPress(job.id)}>
       <Row style={styles.header}>
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
-          {job.title}
+          {formatJobTitle(job)}
         </AppText>
         <AppText
           variant="bodyStrong"
