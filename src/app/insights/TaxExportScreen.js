@@ -1,10 +1,5 @@
-import {
-  Button,
-  FilterChips,
-  QueryBoundary,
-  Screen,
-  ScreenScrollView,
-} from "../../components/index.js";
+import { Button, QueryBoundary, Screen, ScreenScrollView } from "../../components/index.js";
+import { YearChips } from "../../features/monthlyList/index.js";
 import {
   ArchiveContents,
   ExportChangeNotice,
@@ -34,9 +29,9 @@ const TaxExportScreen = ({ navigation, route }) => {
       <QueryBoundary query={query}>
         {(summary) => (
           <ScreenScrollView>
-            <FilterChips
+            <YearChips
               label="Tax year"
-              options={summary.years.map((year) => ({ value: year, label: String(year) }))}
+              years={summary.years}
               value={summary.year}
               onChange={(year) => navigation.setParams({ year })}
             />

@@ -1,21 +1,16 @@
 import { memo, useState } from "react";
-import { FilterChips, FloatingButton, PagedList, Section } from "../../../components/index.js";
+import { FloatingButton, PagedList, Section } from "../../../components/index.js";
 import { formatMonth, getYear } from "../../../helpers/dates.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import useMonthlyRows from "../hooks/useMonthlyRows.js";
 import useYearSummary from "../hooks/useYearSummary.js";
+import YearChips from "./YearChips.js";
 
 // "recent" lists every year under this year's totals. Only "all" sums every row.
 const RANGE_OPTIONS = [
   { value: "recent", label: "Recent" },
   { value: "all", label: "All" },
 ];
-
-const YearChips = ({ years, ...props }) => {
-  const options = years.map((year) => ({ value: year, label: String(year) }));
-  return <FilterChips label="Year" options={[...RANGE_OPTIONS, ...options]} {...props} />;
-};
-const MemoizedYearChips = memo(YearChips);
 
 // Its props are the columns, because a changed month total gives every item a new identity.
 const MonthlyRow = ({ renderRow, ...columns }) => renderRow(columns);
@@ -68,7 +63,12 @@ const MonthlyList = ({
             {years.length > 0 ? renderSummary(summary) : null}
             {summary ? notice : null}
             {years.some((year) => year !== currentYear) || filter !== "recent" ? (
-              <MemoizedYearChips years={years} value={filter} onChange={setFilter} />
+              <YearChips
+                leadingOptions={RANGE_OPTIONS}
+                years={years}
+                value={filter}
+                onChange={setFilter}
+              />
             ) : null}
           </>
         }
