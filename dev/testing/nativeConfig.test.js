@@ -31,6 +31,7 @@ const listLibraryPermissions = () =>
     .map(([, permissionName]) => permissionName);
 
 let androidManifest;
+let gradleProperties;
 let iosConfig;
 
 beforeAll(() => {
@@ -41,6 +42,7 @@ beforeAll(() => {
   );
   const { android, ios } = JSON.parse(output)._internal.modResults;
   androidManifest = android.manifest.manifest;
+  gradleProperties = android.gradleProperties;
   iosConfig = ios;
 });
 
@@ -56,6 +58,12 @@ test("Android declares only the expected permissions", () => {
 
 test("Android's cloud backup is off", () => {
   expect(androidManifest.application[0].$["android:allowBackup"]).toBe("false");
+});
+
+test("the camera's barcode scanner is off on both platforms", () => {
+  const key = "expo.camera.barcode-scanner-enabled";
+  expect(iosConfig.podfileProperties[key]).toBe("false");
+  expect(gradleProperties).toContainEqual(expect.objectContaining({ key, value: "false" }));
 });
 
 test("iOS declares only the expected usage descriptions, none with a library's default text", () => {

@@ -1,5 +1,7 @@
 import nativeModule from "expo-document-picker/build/ExpoDocumentPicker";
+import getTemporaryDirectoryUri from "../helpers/getTemporaryDirectoryUri.js";
 import documentPicker from "./documentPicker.js";
+import fileStore from "./fileStore.js";
 
 jest.mock("expo-document-picker/build/ExpoDocumentPicker", () => ({ getDocumentAsync: jest.fn() }));
 
@@ -13,6 +15,19 @@ test("asks for one file of any type, without a copy", async () => {
   expect(getDocumentAsync.mock.calls).toMatchObject([
     [{ type: ["*/*"], copyToCacheDirectory: false, multiple: false }],
   ]);
+});
+
+test("moves the copy that iOS makes to the temporary directory", async () => {
+  const inboxUri = "file:///container/tmp/app.doneslip-Inbox/";
+  const file = { uri: `${inboxUri}My%20backup.zip`, name: "My backup.zip", size: 1 };
+  await fileStore.createDirectory(inboxUri);
+  await fileStore.writeBytes(file.uri, Uint8Array.of(1));
+  mockNativeResult({ canceled: false, assets: [file] });
+
+  const { uri } = await documentPicker.pickDocument();
+  expect(uri).toContain(getTemporaryDirectoryUri({ fileStore }));
+  expect(await fileStore.getFileSize(uri)).toBe(1);
+  expect(await fileStore.getFileSize(file.uri)).toBeNull();
 });
 
 test("resolves to null when the user cancels", async () => {

@@ -49,6 +49,12 @@ test("lists an SD card asynchronously, with the names in its document ids", asyn
   expect(await externalStorage.listFiles(CARD_URI)).toEqual([{ uri, name: "Doneslip photos.zip" }]);
 });
 
+test("rejects a cloud directory that is no longer accessible", async () => {
+  jest.spyOn(Directory.prototype, "info").mockReturnValue({ exists: false, files: null });
+  jest.spyOn(Directory.prototype, "list").mockReturnValue([]);
+  await expect(externalStorage.listFiles(CLOUD_URI)).rejects.toThrow("not accessible");
+});
+
 test("pairs a cloud provider's names and ids only while its order is stable", async () => {
   const files = ["8", "9"].map((id) => new File(`${CLOUD_URI}/document/${id}`));
   jest.spyOn(Directory.prototype, "info").mockReturnValue({ files: ["a.zip", "b.zip"] });

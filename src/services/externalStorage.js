@@ -14,7 +14,8 @@ const getName = (uri) => Paths.basename(uri).split(":").at(-1);
 const externalStorage = {
   /**
    * Resolves to `{ uri, name }`, or to null when the user cancels. `name` is null when the URI does
-   * not tell it. Android keeps the access across restarts, and iOS until the app closes.
+   * not tell it. Android keeps the access across restarts, and iOS until the app closes. Pass
+   * `initialUri` only on iOS: Android cannot serialize it when it destroys the app behind the picker.
    */
   pickDirectory: async (initialUri) => {
     try {
@@ -40,6 +41,9 @@ const externalStorage = {
 
     // A cloud provider's ids are opaque. Only info() has the names, from a listing of its own.
     const names = directory.info().files;
+    // list() is empty, and does not throw, for a deleted directory or revoked access.
+    if (!names)
+      throw new Error(`directoryUri (${directoryUri}) does not exist or is not accessible`);
     if (names.length !== uris.length || listUris().join() !== uris.join()) {
       throw new Error(`The listing of directoryUri (${directoryUri}) changed while it was read`);
     }

@@ -16,6 +16,7 @@ test.each([
   ["en", "US", false, 1, { is24Hour: false, isDayFirst: false, firstWeekday: 0 }],
   ["en", "GB", true, 2, { is24Hour: true, isDayFirst: true, firstWeekday: 1 }],
   ["ar", "EG", false, 7, { is24Hour: false, isDayFirst: true, firstWeekday: 6 }],
+  ["de", "EEA", true, 2, { is24Hour: true, isDayFirst: true, firstWeekday: 1 }],
   ["de", null, true, 2, { is24Hour: true, isDayFirst: true, firstWeekday: 1 }],
 ])(
   "reads the date conventions of language %s in region %s",
