@@ -65,7 +65,9 @@ describe("income", () => {
     const { invoices, payments, summaryText } = await exportTestYear(services, 2027);
 
     expect(payments[1]).toMatchObject({ Type: "Refund", Amount: "-108.00", "Sales tax": "-8.00" });
-    expect(invoices).toMatchObject([{ Status: "Refunded", "Written off": "108.00" }]);
+    expect(invoices).toMatchObject([
+      { Status: "Refunded", "Refunded and not owed": "108.00", "Written off": "0.00" },
+    ]);
     expect(summaryText).toContain("Jan – Mar $108.00 $100.00 $8.00");
     expect(summaryText).toContain("Apr – Jun −$108.00 −$100.00 −$8.00");
     expect(summaryText).toContain("Cash 1 $0.00 −$108.00 −$108.00 Zelle 1 $108.00 $0.00 $108.00");

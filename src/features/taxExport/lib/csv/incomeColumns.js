@@ -27,7 +27,9 @@ export const buildInvoiceColumns = ({ region }) => ({
   Tip: createAmountColumn("tipCents"),
   Total: createAmountColumn("totalCents"),
   "Paid to date": ({ paidCents, creditCents }) => formatPlainAmount(paidCents + creditCents),
-  "Written off": createAmountColumn("writeOffCents"),
+  "Refunded and not owed": (invoice) =>
+    formatPlainAmount(invoice.writeOffCents - invoice.balanceWriteOffCents),
+  "Written off": createAmountColumn("balanceWriteOffCents"),
   Balance: ({ balanceCents, creditCents }) => formatPlainAmount(balanceCents - creditCents),
 });
 
