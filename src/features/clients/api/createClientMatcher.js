@@ -1,7 +1,7 @@
 import { buildTextCondition } from "../../../helpers/searchText.js";
 
 // Past this count a term is common, and a scan that looks up each row's client fills its page soon.
-const MAX_LISTED_CLIENT_COUNT = 200;
+const MAX_LISTED_CLIENT_COUNT = 100;
 
 /**
  * Matches rows by their `clientId`. All conditions of one matcher share one scan of the clients for
@@ -17,8 +17,8 @@ const createClientMatcher = () => {
       if (!tables.has(key)) tables.set(key, { name: `clientMatches${tables.size}`, sql, params });
       const { name } = tables.get(key);
       return {
-        sql: `(+clientId IN ${name} OR (SELECT count(*) FROM ${name}) = ${MAX_LISTED_CLIENT_COUNT}
-          AND (SELECT ${sql} FROM clients WHERE clients.id = clientId))`,
+        sql: `iif((SELECT count(*) FROM ${name}) < ${MAX_LISTED_CLIENT_COUNT}, clientId IN ${name},
+          (SELECT ${sql} FROM clients WHERE clients.id = clientId))`,
         params,
         guard: { sql: `EXISTS (SELECT 1 FROM ${name})`, params: [] },
       };

@@ -8,7 +8,7 @@ import {
   PAGE_SQL,
   toWordStartTerms,
 } from "../../../helpers/searchText.js";
-import { buildClientCondition, buildRelevanceOrder } from "../../clients/api/clientSearch.js";
+import { buildClientCandidates, buildRelevanceOrder } from "../../clients/api/clientSearch.js";
 import buildExpenseSearch from "../../expenses/api/buildExpenseSearch.js";
 import { JOB_PROPERTY_NAME_SQL } from "../../jobs/api/jobLocation.js";
 import { buildNearestJobsClauses, SIGNED_PRICE_SQL } from "../../jobs/api/jobQueries.js";
@@ -28,14 +28,14 @@ const buildJsonArraySql = (columns, rowsSql) => {
 };
 
 const buildClientSearch = ({ query, limit, offset }) => {
-  const condition = buildClientCondition(query);
+  const candidates = buildClientCandidates(query, offset + limit);
   const order = buildRelevanceOrder(query);
   return {
     sql: buildJsonArraySql(
       ["id", "name", "phone", "email", "address", "isArchived"],
-      `SELECT * FROM clients WHERE ${condition.sql} ORDER BY ${order.sql} ${PAGE_SQL}`,
+      `SELECT * FROM clients WHERE rowid IN (${candidates.sql}) ORDER BY ${order.sql} ${PAGE_SQL}`,
     ),
-    params: [...condition.params, ...order.params, limit, offset],
+    params: [...candidates.params, ...order.params, limit, offset],
   };
 };
 
