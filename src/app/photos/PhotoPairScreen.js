@@ -24,7 +24,8 @@ const PhotoPairScreen = ({ navigation, route }) => {
   const pair = query.data?.pairs.find((candidate) => candidate.pairId === pairId);
 
   const sharePairAction = useAction(async (services) => {
-    if (await confirmUnevenBlur([pair])) await sharePair(services, pair);
+    const [before, after] = await photoApi.reloadPhotos(services, [pair.before, pair.after]);
+    if (await confirmUnevenBlur([{ before, after }])) await sharePair(services, { before, after });
   });
   const swapPairAction = useAction((services) => photoApi.swapPair(services, pairId));
   const deletePairAction = useAction(async (services) => {

@@ -46,6 +46,13 @@ test("saving shares and shows the flattened copy, keeps the original, and drops 
   expect(await listMediaFiles(services)).toEqual(fileNames.sort());
 });
 
+test("a row read before the markup reloads with the flattened copy as its shared file", async () => {
+  const { photo: stalePhoto } = await getMarkup();
+  await saveMarkup();
+  const [{ sharedFile }] = await photoApi.reloadPhotos(services, [stalePhoto]);
+  expect(await readIsFlattened(sharedFile)).toBe(true);
+});
+
 test.each([
   ["removing the markup", () => markupApi.removeMarkup(services, photoId)],
   [

@@ -9,6 +9,7 @@ import {
   insertPhotoRow,
   movePhotoRow,
   readOwnerPhotos,
+  readPhoto,
   requireEditableOwner,
   requireEditablePhoto,
   requirePhotoQuota,
@@ -24,6 +25,15 @@ const photoApi = {
   /** Resolves to the photos of `{ jobId }` or `{ estimateId }`, in viewing order. */
   listPhotos: async ({ database }, owner) =>
     flattenPhotos(groupPhotos(await readOwnerPhotos(database, owner))),
+
+  /**
+   * Resolves to the current rows of `photos`. Sharing needs them: a screen that regains focus holds
+   * its rows from before a blur until it has refetched.
+   */
+  reloadPhotos: ({ database }, photos) =>
+    Promise.all(
+      photos.map(async ({ id }) => requireRecord(await readPhoto(database, id), "photo", id)),
+    ),
 
   /**
    * `input` is `{ jobId, role, pairId?, problemId?, caption?, uri, exif?, signal? }`. An estimate takes

@@ -8,6 +8,7 @@ import {
   runWithTemporaryFiles,
 } from "../../media/index.js";
 import { profileApi } from "../../profile/index.js";
+import photoApi from "../api/photoApi.js";
 import { requirePhotoUri } from "../api/photoFiles.js";
 import computePairLayout from "../lib/computePairLayout.js";
 import { getPhotoName } from "../lib/photoLabels.js";
@@ -63,5 +64,7 @@ export const shareCollage = (services, layout, title) =>
 export const sharePair = (services, pair) =>
   shareCollage(services, computePairLayout(pair), "Before and after");
 
-export const sharePhoto = async (services, photo) =>
-  shareJpeg(services, await requirePhotoUri(services, photo.sharedFile), getPhotoName(photo));
+export const sharePhoto = async (services, shownPhoto) => {
+  const [photo] = await photoApi.reloadPhotos(services, [shownPhoto]);
+  await shareJpeg(services, await requirePhotoUri(services, photo.sharedFile), getPhotoName(photo));
+};

@@ -14,7 +14,7 @@ import {
 } from "../../../components/index.js";
 import { useToday } from "../../../services/hooks/useClock.js";
 import { MediaImage } from "../../media/index.js";
-import { shareCollage } from "../../photos/index.js";
+import { photoApi, shareCollage } from "../../photos/index.js";
 import { PROBLEM_KINDS } from "../constants.js";
 import useProblems from "../hooks/useProblems.js";
 import computeProblemLayout from "../lib/computeProblemLayout.js";
@@ -60,9 +60,11 @@ const JobProblemsSection = ({ job }) => {
   const problems = useProblems(job.id).data ?? [];
   const [editedProblem, setEditedProblem] = useState(null);
   const createAction = { label: "Report a problem", onPress: () => setEditedProblem({}) };
-  const shareAction = useAction((services, problem) =>
-    shareCollage(services, computeProblemLayout(problem, job), getProblemTitle(problem)),
-  );
+  const shareAction = useAction(async (services, problem) => {
+    const photos = await photoApi.reloadPhotos(services, problem.photos);
+    const layout = computeProblemLayout({ ...problem, photos }, job);
+    await shareCollage(services, layout, getProblemTitle(problem));
+  });
 
   return (
     <>
