@@ -13,6 +13,7 @@ test("acceptance 9: a 12-mile trip at this year's rate of 0.70 has the value 8.4
   await app.launch();
   await app.openTab("More");
   await app.tap("Mileage rates");
+  await app.tap("See all years");
   await expect(app.getText("$0.585")).toBeVisible();
   await app.tap(/^2027.*No rate/);
   await app.fill("Rate per mile", "70");
