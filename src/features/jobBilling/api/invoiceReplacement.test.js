@@ -8,6 +8,7 @@ import {
 import {
   buildLine,
   buildPaymentInput,
+  createIssuedTestInvoice,
   recordTestPayment,
   recordTestRefund,
 } from "../../../../dev/testing/invoiceFixtures.js";
@@ -141,6 +142,17 @@ test("an estimate has an unbillableReason while its job is cancelled", async () 
   expect((await getEstimateDetail(estimateId)).unbillableReason).toBeNull();
   await jobApi.cancelJob(services, jobId);
   expect((await getEstimateDetail(estimateId)).unbillableReason).toMatch("Its job is cancelled");
+});
+
+test("a signed job that is invoiced at its own price has one agreed base charge", async () => {
+  const jobId = await createTestJob(services, { clientId });
+  const estimateId = await createSignedTestEstimate(services, { clientId, jobId });
+  await createIssuedTestInvoice(services, { clientId, jobId });
+  expect(await jobBillingApi.getJobBilling(services, jobId)).toMatchObject({
+    agreedCents: 20_000,
+    billedCents: 20_000,
+  });
+  expect((await getEstimateDetail(estimateId)).unbillableReason).toMatch("another invoice");
 });
 
 const JOB_TIMES = {

@@ -86,7 +86,7 @@ const useInvoiceActions = (invoice) => {
         },
         {
           label: "Duplicate invoice",
-          subtitle: status === "void" ? "A new draft that takes its place" : null,
+          subtitle: status === "void" ? "To replace it, if no other invoice has" : null,
           icon: "copy",
           onPress: () => duplicateInvoice(services),
         },

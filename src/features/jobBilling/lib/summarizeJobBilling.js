@@ -1,7 +1,7 @@
 import Big from "big.js";
 import { roundCents } from "../../../helpers/money.js";
 import { sumBy } from "../../../helpers/numbers.js";
-import { getLineJobId } from "../../invoices/lib/jobLines.js";
+import { getLineJobId, listBilledSources } from "../../invoices/lib/jobLines.js";
 import { computeLineCents } from "../../pricing/lib/computeTotals.js";
 import { isSignedWork } from "./billableWork.js";
 
@@ -25,10 +25,13 @@ const summarizeJobBilling = (jobId, items, invoices) => {
         roundCents(new Big(getCents(invoice)).times(lineCents).div(invoice.subtotalCents))
       );
     });
-  // Signed work counts as it was signed. Other work counts as it was invoiced, once it is.
+  // Signed work counts as it was signed. Other work counts as it was invoiced, once it is. So does
+  // a signed job that version 1 invoiced at its own price.
+  const isBilledAsSigned = ({ source }) =>
+    invoices.some((invoice) => listBilledSources(invoice).has(source.estimateId));
   const sumAgreed = (isCounted) =>
     sumBy(
-      items.filter((item) => isCounted(item) && (isSignedWork(item) || !item.isBilled)),
+      items.filter((item) => isCounted(item) && (!item.isBilled || isBilledAsSigned(item))),
       (item) => item.totalCents,
     ) + sumShares(getBillCents, (line) => isCounted(line) && !isSignedWork(line));
 
