@@ -19,8 +19,8 @@ const listFilterOptions = (counts) => [
   })),
 ];
 
-/** Every estimate, or those of `clientId`. `header` is rendered above the filters. */
-const EstimateList = ({ header, clientId }) => {
+/** Every estimate, or those of `clientId`. */
+const EstimateList = ({ clientId }) => {
   const { openEstimate } = useRecordNavigation();
   const navigation = useNavigation();
   const [filter, setFilter] = useState(ALL_FILTER);
@@ -51,17 +51,14 @@ const EstimateList = ({ header, clientId }) => {
       <PagedList
         query={estimatesQuery}
         header={
-          <>
-            {header}
-            {hasEstimates ? (
-              <FilterChips
-                label="Estimate status"
-                options={listFilterOptions(counts)}
-                value={filter}
-                onChange={setFilter}
-              />
-            ) : null}
-          </>
+          hasEstimates ? (
+            <FilterChips
+              label="Estimate status"
+              options={listFilterOptions(counts)}
+              value={filter}
+              onChange={setFilter}
+            />
+          ) : null
         }
         emptyState={emptyState}
         renderItem={({ item }) => (
