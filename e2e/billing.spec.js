@@ -86,6 +86,10 @@ test("a revision takes over the deposit, and a change order is billed on top", a
   await expect(app.getText("Difference").locator("..")).toContainText("$200.00");
   await continueAndSign(app);
   await expect(app.getButton(/INV-0002.*\$900\.00 left to pay/)).toBeVisible();
+  await app.tap("View invoice");
+  await app.tap("Record payment");
+  await expect(app.getField("Amount")).toHaveValue("60.00");
+  await app.tap("Cancel");
 
   await app.callApi("jobApi.completeJob", jobId);
   await app.navigate("JobDetail", { jobId });
@@ -117,7 +121,7 @@ test("Invoice visits asks about a signed estimate with no job, and bills the wor
   await createDepositEstimate(app, { clientId });
   await app.navigate("JobBilling", { clientId });
   await app.tap("Create invoice");
-  await app.tap("Yes, the same work");
+  await app.tap(/^Yes, the same work/);
   await expect(app.getByRole("heading", "INV-0001")).toBeVisible();
   expect(await readInvoices(app)).toMatchObject([{ balanceCents: 70_000 }]);
 });
