@@ -2,7 +2,7 @@ import { backupDatabaseAsync, deleteDatabaseAsync, openDatabaseAsync } from "exp
 
 const MAX_CACHED_STATEMENT_COUNT = 200;
 // A statement keeps its bound values in memory, and a bulk insert has megabytes of them.
-const MAX_CACHED_PARAMETER_COUNT = 100;
+const MAX_CACHED_PARAMETER_COUNT = 500;
 // expo-sqlite deletes only the file that it is given. After a crash, the others hold rows too.
 const FILE_SUFFIXES = ["", "-wal", "-shm", "-journal"];
 

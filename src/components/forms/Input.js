@@ -1,4 +1,4 @@
-import { useContext, useRef, useState } from "react";
+import { memo, useContext, useRef, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { TEXT_STYLES, useTheme } from "../../assets/theme/index.js";
 import { useServices } from "../../services/hooks/useServices.js";
@@ -71,7 +71,7 @@ const Input = ({
   );
 };
 
-export default Input;
+export default memo(Input);
 
 const styles = StyleSheet.create({
   // The box's border shows focus.

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCurrency } from "../CurrencyProvider.js";
 import AppText from "../primitives/AppText.js";
@@ -17,7 +18,7 @@ const AmountRow = ({ label, amountCents, isEmphasized, color }) => {
   );
 };
 
-export default AmountRow;
+export default memo(AmountRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", columnGap: 10 },

@@ -2,9 +2,12 @@ import { Children, useLayoutEffect, useRef, useState } from "react";
 import { Dimensions, View } from "react-native";
 import { SCREEN_OPENING_MS, useHasElapsed } from "../feedback/useHasElapsed.js";
 
+// The height of a tab bar, and less than that of a footer.
+const BOTTOM_BAR_HEIGHT = 66;
+
 /**
- * Mounts the first `initialCount` children, and each further one that starts inside the window,
- * before the first frame. Those below the window are mounted once the screen has opened.
+ * For a screen that has a bottom bar. Mounts the first `initialCount` children, and each further one
+ * that starts above the bar, before the first frame. The rest are mounted once the screen has opened.
  */
 const DeferredChildren = ({ initialCount = 0, children }) => {
   const endRef = useRef(null);
@@ -14,7 +17,10 @@ const DeferredChildren = ({ initialCount = 0, children }) => {
   const mountedCount = hasOpened ? elements.length : visibleCount;
 
   useLayoutEffect(() => {
-    if (endRef.current?.getBoundingClientRect().top < Dimensions.get("window").height)
+    if (
+      endRef.current?.getBoundingClientRect().top <
+      Dimensions.get("window").height - BOTTOM_BAR_HEIGHT
+    )
       setVisibleCount(visibleCount + 1);
   }, [visibleCount]);
 

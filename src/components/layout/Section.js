@@ -18,7 +18,7 @@ const Section = ({ title, action, detail, children }) => (
       ) : null}
       {action ? <TextButton style={styles.action} {...action} /> : null}
     </Row>
-    <View style={styles.content}>{children}</View>
+    {children}
   </View>
 );
 
@@ -26,9 +26,8 @@ export default Section;
 
 const styles = StyleSheet.create({
   // The header is as tall as its touch target; the negative margins restore the visual spacing.
-  section: { marginTop: -10 },
-  header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -2 },
+  section: { gap: 10, marginTop: -10 },
+  header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -12 },
   title: { flex: 1, paddingVertical: 10 },
   action: { justifyContent: "flex-end" },
-  content: { gap: 10 },
 });

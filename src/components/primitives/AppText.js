@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, Text } from "react-native";
 import { createThemedStyles, TEXT_STYLES } from "../../assets/theme/index.js";
 
@@ -20,7 +21,7 @@ const AppText = ({ variant = "body", color = "text", isTabular, isCentered, styl
   );
 };
 
-export default AppText;
+export default memo(AppText);
 
 const useColorStyles = createThemedStyles(({ colors }) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),

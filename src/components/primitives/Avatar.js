@@ -1,22 +1,27 @@
-import { View } from "react-native";
-import { createThemedStyles } from "../../assets/theme/index.js";
+import { memo } from "react";
+import { createThemedStyles, RADII } from "../../assets/theme/index.js";
 import { getInitials } from "../../helpers/text.js";
 import AppText from "./AppText.js";
 
 const Avatar = ({ name, size = 40 }) => (
-  <View aria-hidden style={[useStyles().circle, { width: size, height: size, borderRadius: size }]}>
-    <AppText
-      variant={size > 48 ? "subtitle" : "bodyStrong"}
-      color="primaryText"
-      allowFontScaling={false}
-    >
-      {getInitials(name)}
-    </AppText>
-  </View>
+  <AppText
+    aria-hidden
+    variant={size > 48 ? "subtitle" : "bodyStrong"}
+    color="primaryText"
+    allowFontScaling={false}
+    style={[useStyles().circle, { width: size, height: size, lineHeight: size }]}
+  >
+    {getInitials(name)}
+  </AppText>
 );
 
-export default Avatar;
+export default memo(Avatar);
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  circle: { alignItems: "center", justifyContent: "center", backgroundColor: colors.primaryTint },
+  circle: {
+    flexShrink: 0,
+    textAlign: "center",
+    borderRadius: RADII.pill,
+    backgroundColor: colors.primaryTint,
+  },
 }));

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { StyleSheet, Text } from "react-native";
 import { useTheme } from "../../assets/theme/index.js";
@@ -16,7 +17,7 @@ const Icon = ({ name, size = 20, color = "text", tone, style }) => {
   );
 };
 
-export default Icon;
+export default memo(Icon);
 
 const styles = StyleSheet.create({
   icon: {

@@ -1,18 +1,20 @@
-import { StyleSheet, View } from "react-native";
-import { RADII, useTheme } from "../../assets/theme/index.js";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { RADII } from "../../assets/theme/index.js";
 import Icon from "./Icon.js";
+import useToneStyles from "./useToneStyles.js";
 
-const IconBox = ({ icon, tone = "primary", size = 40 }) => {
-  const backgroundColor = useTheme().tones[tone].background;
-  return (
-    <View style={[styles.box, { width: size, height: size, backgroundColor }]}>
-      <Icon name={icon} size={size / 2} tone={tone} />
-    </View>
-  );
-};
+const IconBox = ({ icon, tone = "primary", size = 40 }) => (
+  <Icon
+    name={icon}
+    size={size / 2}
+    tone={tone}
+    style={[styles.box, useToneStyles()[tone], { width: size, height: size, lineHeight: size }]}
+  />
+);
 
-export default IconBox;
+export default memo(IconBox);
 
 const styles = StyleSheet.create({
-  box: { alignItems: "center", justifyContent: "center", borderRadius: RADII.field },
+  box: { flexShrink: 0, textAlign: "center", borderRadius: RADII.field },
 });

@@ -1,19 +1,20 @@
-import { StyleSheet, View } from "react-native";
-import { RADII, useTheme } from "../../assets/theme/index.js";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { RADII } from "../../assets/theme/index.js";
 import AppText from "./AppText.js";
+import useToneStyles from "./useToneStyles.js";
 
-const StatusPill = ({ label, tone = "neutral" }) => {
-  const { background, text } = useTheme().tones[tone];
-  return (
-    <View style={[styles.pill, { backgroundColor: background }]}>
-      <AppText variant="captionStrong" maxFontSizeMultiplier={1.4} style={{ color: text }}>
-        {label}
-      </AppText>
-    </View>
-  );
-};
+const StatusPill = ({ label, tone = "neutral" }) => (
+  <AppText
+    variant="captionStrong"
+    maxFontSizeMultiplier={1.4}
+    style={[styles.pill, useToneStyles()[tone]]}
+  >
+    {label}
+  </AppText>
+);
 
-export default StatusPill;
+export default memo(StatusPill);
 
 const styles = StyleSheet.create({
   pill: { paddingHorizontal: 9, paddingVertical: 4, borderRadius: RADII.pill },

@@ -25,13 +25,14 @@ const TARGET_DATA_URI_LENGTH = 1.2 * MAX_PART_JPEG_BYTES;
 const readDataUri = async ({ fileStore }, uri) =>
   `data:${MIME_TYPES[uri.split(".").pop()]};base64,${await fileStore.readBase64(uri)}`;
 
-/** Maps each of `weights` to the base64 of that Inter font. */
-export const readFonts = async ({ bundledAssets }, weights, options) =>
+const mapToObject = async (keys, readValue) =>
   Object.fromEntries(
-    await Promise.all(
-      weights.map(async (weight) => [weight, await bundledAssets.readFontBase64(weight, options)]),
-    ),
+    await Promise.all(keys.map(async (key, index) => [key, await readValue(key, index)])),
   );
+
+/** Maps each of `weights` to the base64 of that Inter font. */
+export const readFonts = ({ bundledAssets }, weights, options) =>
+  mapToObject(weights, (weight) => bundledAssets.readFontBase64(weight, options));
 
 /** The fonts of every theme. They are most of a preview's HTML, unless subsets cover `content`. */
 export const readPreviewFonts = (services, content) =>
@@ -43,10 +44,16 @@ const hasMediaFile = async ({ fileStore, mediaStore }, fileName) =>
   (await fileStore.getFileSize(mediaStore.getUri(fileName))) > 0;
 
 /** Resolves to the data URI of a stored file, or to null when the file is missing. */
-const readMediaDataUri = async (services, fileName) =>
-  (await hasMediaFile(services, fileName))
-    ? readDataUri(services, services.mediaStore.getUri(fileName))
-    : null;
+const readMediaDataUri = async (services, fileName) => {
+  const dataUri = await readDataUri(services, services.mediaStore.getUri(fileName)).catch(
+    async (error) => {
+      if (await hasMediaFile(services, fileName)) throw error;
+      return null;
+    },
+  );
+  // An empty file has nothing after the header.
+  return dataUri?.endsWith(",") ? null : dataUri;
+};
 
 const listGraphicFiles = ({ logoFile, sections, attachments = [] }) => [
   logoFile,
@@ -55,28 +62,25 @@ const listGraphicFiles = ({ logoFile, sections, attachments = [] }) => [
 ];
 
 /** Maps the file names of the logo and the signature in `content` to data URIs. */
-export const readGraphicUris = async (services, content) => {
-  const imageUris = {};
-  for (const fileName of new Set(listGraphicFiles(content).filter(Boolean))) {
-    imageUris[fileName] = await readMediaDataUri(services, fileName);
-  }
-  return imageUris;
-};
+export const readGraphicUris = (services, content) =>
+  mapToObject([...new Set(listGraphicFiles(content).filter(Boolean))], (fileName) =>
+    readMediaDataUri(services, fileName),
+  );
 
 const readThumbnailUri = async (services, { sharedFile, thumbnailFile }) => {
+  const [hasSharedFile, thumbnailUri] = await Promise.all([
+    hasMediaFile(services, sharedFile),
+    readMediaDataUri(services, thumbnailFile),
+  ]);
   // The preview must show the placeholder that the PDF will have.
-  if (!(await hasMediaFile(services, sharedFile))) return null;
-  return (
-    (await readMediaDataUri(services, thumbnailFile)) ?? readMediaDataUri(services, sharedFile)
-  );
+  return hasSharedFile ? (thumbnailUri ?? readMediaDataUri(services, sharedFile)) : null;
 };
 
 /** Like downscalePhotos, but from the stored thumbnails, so that a preview decodes no photo. */
-export const readThumbnailUris = async (services, photos) =>
-  Object.fromEntries(
-    await Promise.all(
-      photos.map(async (photo) => [photo.sharedFile, await readThumbnailUri(services, photo)]),
-    ),
+export const readThumbnailUris = (services, photos) =>
+  mapToObject(
+    photos.map(({ sharedFile }) => sharedFile),
+    (sharedFile, index) => readThumbnailUri(services, photos[index]),
   );
 
 // A failure can also be a full disk, so it stops the report: a placeholder would drop evidence.

@@ -14,14 +14,14 @@ import buildReportContent from "../lib/content/buildReportContent.js";
 import buildStatementContent from "../lib/content/buildStatementContent.js";
 
 const readReport = async (services, jobId) => {
-  const job = await jobApi.getJob(services, jobId);
-  if (!job) return null;
-  const [photos, problems, signOffs, { parties, logoFile }] = await Promise.all([
+  const [job, photos, problems, signOffs] = await Promise.all([
+    jobApi.getJob(services, jobId),
     photoApi.listJobPhotos(services, jobId),
     problemApi.listProblems(services, jobId),
     signOffApi.getSignOffs(services, jobId),
-    readCurrentParties(services.database, job.clientId),
   ]);
+  if (!job) return null;
+  const { parties, logoFile } = await readCurrentParties(services.database, job.clientId);
   return {
     content: buildReportContent({ job, photos, problems, signOffs, parties, logoFile }),
     photos: flattenPhotos(photos),

@@ -6,7 +6,7 @@ import {
   notesSchema,
   optionalIdSchema,
 } from "../../../helpers/validation.js";
-import { hourlyRateSchema } from "../../properties/lib/jobPrice.js";
+import { hourlyRateSchema } from "../../properties/lib/propertySchema.js";
 import { MAX_JOB_DURATION_DAYS, MAX_JOB_DURATION_MS } from "../constants.js";
 
 export const JOB_FIELDS = {

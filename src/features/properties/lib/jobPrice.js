@@ -1,14 +1,8 @@
 import { sumBy } from "../../../helpers/numbers.js";
-import { createAmountSchema } from "../../../helpers/validation.js";
 
 /** The price fields of a job, which change together. At most one is not null. */
 export const EMPTY_PRICE = { priceCents: null, hourlyRateCents: null };
 export const PRICE_FIELDS = Object.keys(EMPTY_PRICE);
-
-/** Null is a flat price. Empty text is an hourly price that lacks its rate. */
-export const hourlyRateSchema = createAmountSchema({ isZeroAllowed: false })
-  .nullable()
-  .default(null);
 
 /** The price fields to show. A signed estimate replaces the job's own price. */
 export const getEffectivePrice = ({ signedPriceCents = null, priceCents, hourlyRateCents }) =>

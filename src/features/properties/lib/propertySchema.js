@@ -9,7 +9,11 @@ import {
   optionalIdSchema,
 } from "../../../helpers/validation.js";
 import { PROPERTY_KINDS } from "../constants.js";
-import { hourlyRateSchema } from "./jobPrice.js";
+
+/** Null is a flat price. Empty text is an hourly price that lacks its rate. */
+export const hourlyRateSchema = createAmountSchema({ isZeroAllowed: false })
+  .nullable()
+  .default(null);
 
 export const minuteOfDaySchema = z
   .int("Pick a time.")

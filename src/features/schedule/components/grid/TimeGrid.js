@@ -18,13 +18,21 @@ const getFirstWorkingHour = (entries) => {
   return Math.min(DEFAULT_FIRST_HOUR, ...startHours.filter((hour) => hour >= MIN_FIRST_HOUR));
 };
 
+// The first frame does not wait for the gesture's handlers.
+const SwipeDetector = ({ gesture, children }) => (
+  <GestureDetector
+    gesture={useDeferredValue(true, false) ? gesture : Gesture.Race()}
+    touchAction="pan-y"
+  >
+    {children}
+  </GestureDetector>
+);
+
 /** One column for each of `dates`. Paging keeps the scroll position. */
 const TimeGrid = ({ dates, today, timeOffDates, entries, onPage, onPressSlot, onPressEntry }) => {
   const scrollViewRef = useRef(null);
   const hasScrolledRef = useRef(false);
   const { gesture, animatedStyle, getIsSwiping } = useSwipePaging(onPage);
-  // The first frame does not wait for the gesture's handlers.
-  const isDrawn = useDeferredValue(true, false);
 
   const scrollToWorkingHours = () => {
     if (hasScrolledRef.current) return;
@@ -44,7 +52,7 @@ const TimeGrid = ({ dates, today, timeOffDates, entries, onPage, onPressSlot, on
       onContentSizeChange={scrollToWorkingHours}
       contentContainerStyle={styles.content}
     >
-      <GestureDetector gesture={isDrawn ? gesture : Gesture.Race()} touchAction="pan-y">
+      <SwipeDetector gesture={gesture}>
         <View collapsable={false}>
           <HourLines />
           <View style={styles.viewport}>
@@ -64,7 +72,7 @@ const TimeGrid = ({ dates, today, timeOffDates, entries, onPage, onPressSlot, on
             </Animated.View>
           </View>
         </View>
-      </GestureDetector>
+      </SwipeDetector>
     </ScrollView>
   );
 };

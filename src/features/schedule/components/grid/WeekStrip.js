@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 import { memo } from "react";
 import { View } from "react-native";
-import { createThemedStyles } from "../../../../assets/theme/index.js";
+import { createThemedStyles, RADII } from "../../../../assets/theme/index.js";
 import { AppText, Touchable } from "../../../../components/index.js";
 import { formatLongWeekdayDate } from "../../../../helpers/dates.js";
 import { HOUR_LABEL_WIDTH } from "../../constants.js";
@@ -20,16 +20,16 @@ const DayButton = memo(function DayButton({ date, isToday, isHighlighted, hasDot
       <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
         {day.format("ddd")}
       </AppText>
-      <View style={[styles.circle, isHighlighted && styles.highlightedCircle]}>
-        <AppText
-          variant="bodyStrong"
-          color={isHighlighted ? "onPrimary" : numberColor}
-          maxFontSizeMultiplier={1.3}
-        >
-          {day.date()}
-        </AppText>
-      </View>
-      <View style={[styles.dot, !hasDot && styles.hidden]} />
+      <AppText
+        variant="bodyStrong"
+        color={isHighlighted ? "onPrimary" : numberColor}
+        isCentered
+        maxFontSizeMultiplier={1.3}
+        style={[styles.circle, isHighlighted && styles.highlightedCircle]}
+      >
+        {day.date()}
+      </AppText>
+      {hasDot ? <View style={styles.dot} /> : null}
     </Touchable>
   );
 });
@@ -63,16 +63,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   columnHeadings: { paddingLeft: HOUR_LABEL_WIDTH },
-  day: { flex: 1, alignItems: "center", gap: 2, paddingTop: 2, paddingBottom: 3 },
-  circle: {
-    width: 32,
-    height: 32,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: 16,
-    overflow: "hidden",
-  },
+  day: { flex: 1, alignItems: "center", gap: 2, paddingTop: 2, paddingBottom: 9 },
+  circle: { minWidth: 32, paddingVertical: 5.5, borderRadius: RADII.pill },
   highlightedCircle: { backgroundColor: colors.primary },
-  dot: { width: 4, height: 4, borderRadius: 2, backgroundColor: colors.brand },
-  hidden: { opacity: 0 },
+  dot: {
+    position: "absolute",
+    bottom: 3,
+    width: 4,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.brand,
+  },
 }));
