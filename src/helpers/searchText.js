@@ -121,7 +121,7 @@ export const buildAllTermsCondition = (terms, listConditions) =>
     [...terms].sort(compareSelectivity).map((term) => joinConditions("OR", listConditions(term))),
   );
 
-/** With a bare parameter as its LIMIT, SQLite would prepare a search again at each keystroke. */
+/** With a bare parameter as its LIMIT, SQLite would prepare a cached statement again at each run. */
 export const PAGE_SQL = "LIMIT +? OFFSET ?";
 
 /**

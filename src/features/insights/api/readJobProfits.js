@@ -1,4 +1,5 @@
 import { sumBy } from "../../../helpers/numbers.js";
+import { PAGE_SQL } from "../../../helpers/searchText.js";
 import { JOB_COST_CENTS_SQL } from "../../expenses/api/expenseSql.js";
 import { JOB_PROPERTY_NAME_SQL } from "../../jobs/api/jobLocation.js";
 import { ENTRY_MINUTES_SQL } from "../../jobs/api/timerRows.js";
@@ -37,7 +38,7 @@ export const readJobProfits = async (executor, { conditionSql, fromInstant, limi
        EXISTS (SELECT 1 FROM ${VALUED_TRIPS_SQL} WHERE jobId = jobs.id AND valueCents IS NULL)
          AS hasUnratedTrip
      FROM jobs WHERE startAt >= ? AND (${conditionSql})
-     ORDER BY startAt DESC, endAt DESC, rowid DESC LIMIT ? OFFSET ?`,
+     ORDER BY startAt DESC, endAt DESC, rowid DESC ${PAGE_SQL}`,
     [fromInstant ?? Number.MIN_SAFE_INTEGER, limit, offset ?? 0],
   );
   return rows.map(({ invoicesJson, ...job }) => {

@@ -1,4 +1,5 @@
 import { getMonthKey, getYearRange } from "../../../helpers/dates.js";
+import { PAGE_SQL } from "../../../helpers/searchText.js";
 
 const ALL_DATES = ["0000-01-01", "9999-12-31"];
 const DATE_RANGE_SQL = "dateRange (fromDate, toDate) AS (VALUES (?, ?))";
@@ -25,7 +26,7 @@ const createMonthlyQueries = ({
   listRows: async ({ database }, { year, limit, offset = 0 }) => {
     const rows = await database.getAll(
       `SELECT ${columnsSql} FROM ${sourceSql} WHERE date BETWEEN ? AND ?
-       ORDER BY date DESC, createdAt DESC LIMIT ? OFFSET ?`,
+       ORDER BY date DESC, createdAt DESC ${PAGE_SQL}`,
       [...getDateRange(year), limit, offset],
     );
     if (rows.length === 0) return rows;

@@ -25,7 +25,6 @@ const MonthlyList = ({
   name,
   listRows,
   getYearSummary,
-  header,
   notice,
   emptyState,
   action,
@@ -59,7 +58,6 @@ const MonthlyList = ({
         query={query}
         header={
           <>
-            {header}
             {years.length > 0 ? renderSummary(summary) : null}
             {summary ? notice : null}
             {years.some((year) => year !== currentYear) || filter !== "recent" ? (
