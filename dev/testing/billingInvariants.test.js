@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
-import { parseInvoiceRow } from "../../src/features/invoices/api/invoiceStore.js";
+import parseDocumentRow from "../../src/features/pricing/api/parseDocumentRow.js";
 import estimateBillingApi from "../../src/features/jobBilling/api/estimateBillingApi.js";
 import jobBillingApi from "../../src/features/jobBilling/api/jobBillingApi.js";
 import jobApi from "../../src/features/jobs/api/jobApi.js";
@@ -45,7 +45,7 @@ const readLiveInvoices = async ({ services, clientId }) => {
     "SELECT * FROM invoices WHERE clientId = ? AND status != 'void' ORDER BY rowid",
     [clientId],
   );
-  return rows.map(parseInvoiceRow);
+  return rows.map(parseDocumentRow);
 };
 
 const listLabelledLines = (invoice, { label }) =>

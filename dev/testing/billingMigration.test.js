@@ -1,5 +1,5 @@
 import invoiceApi from "../../src/features/invoices/api/invoiceApi.js";
-import { parseInvoiceRow } from "../../src/features/invoices/api/invoiceStore.js";
+import parseDocumentRow from "../../src/features/pricing/api/parseDocumentRow.js";
 import { listBilledSources } from "../../src/features/invoices/lib/jobLines.js";
 import jobBillingApi from "../../src/features/jobBilling/api/jobBillingApi.js";
 import createNodeServices from "../node/createNodeServices.js";
@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 test("after an upgrade, the lines, billedSources and isInvoiced agree", () => {
-  const invoices = tables.invoices.filter(({ status }) => status !== "void").map(parseInvoiceRow);
+  const invoices = tables.invoices.filter(({ status }) => status !== "void").map(parseDocumentRow);
   for (const { id, isInvoiced } of [...tables.jobs, ...tables.estimates]) {
     const rows = tables.billedSources.filter(({ sourceId, isLive }) => isLive && sourceId === id);
     expect(rows).toHaveLength(Number(isInvoiced));
@@ -42,7 +42,7 @@ test("a version 1 job with several signed estimates and extras bills the latest 
 
 test("revising a version 1 estimate replaces its paid invoice", async () => {
   const invoice = tables.invoices
-    .map(parseInvoiceRow)
+    .map(parseDocumentRow)
     .find(
       ({ paidCents, writeOffCents, lines }) =>
         paidCents > 0 && writeOffCents === 0 && lines[0].source?.estimateId,

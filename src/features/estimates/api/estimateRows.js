@@ -5,6 +5,7 @@ import { requireClient } from "../../clients/api/clientRows.js";
 import { buildLiveInvoiceIdSql } from "../../invoices/api/invoiceJobRows.js";
 import { requireJob } from "../../jobs/api/jobRows.js";
 import { copyEstimatePhotos } from "../../photos/api/photoRows.js";
+import parseDocumentRow from "../../pricing/api/parseDocumentRow.js";
 import readClientDefaults from "../../pricing/api/readClientDefaults.js";
 import { readProfile, updateProfileRow } from "../../profile/api/profileRows.js";
 import {
@@ -14,12 +15,6 @@ import {
   formatEstimateNumber,
 } from "../lib/estimateRules.js";
 import { estimateSchema } from "../lib/estimateSchema.js";
-
-export const parseEstimateRow = ({ linesJson, partiesJson, ...columns }) => ({
-  ...columns,
-  lines: JSON.parse(linesJson),
-  parties: JSON.parse(partiesJson),
-});
 
 /** The row with `lines`, `parties` (null until signed) and a summary of its live invoice and job. */
 export const readEstimate = async (executor, id) => {
@@ -36,7 +31,7 @@ export const readEstimate = async (executor, id) => {
      WHERE estimates.id = ?`,
     [id],
   );
-  return row && parseEstimateRow(row);
+  return row && parseDocumentRow(row);
 };
 
 export const requireEstimate = async (executor, id) =>

@@ -1,7 +1,8 @@
+import parseDocumentRow from "../../pricing/api/parseDocumentRow.js";
 import { buildAllocationRows, findById } from "../lib/account/ledger.js";
 import settleAccount from "../lib/account/settleAccount.js";
 import { HAS_BALANCE_SQL } from "./balanceQueries.js";
-import { parseInvoiceRow, writeInvoice, writeRow } from "./invoiceStore.js";
+import { writeInvoice, writeRow } from "./invoiceStore.js";
 
 const INVOICES_SQL = `
   SELECT * FROM invoices
@@ -40,7 +41,7 @@ export const readAccount = async (executor, { clientId, invoiceIds = [], payment
     executor.getAll(INVOICES_SQL, invoiceParams),
     executor.getValue("SELECT currency FROM businessProfile"),
   ]);
-  const invoices = invoiceRows.map(parseInvoiceRow);
+  const invoices = invoiceRows.map(parseDocumentRow);
   const [payments, writeOffs] = await Promise.all([
     executor.getAll(PAYMENTS_SQL, [paymentId, clientId, serializeIds(invoices)]),
     readChildren("invoiceWriteOffs", "invoiceId", invoices),

@@ -1,4 +1,5 @@
 import { requireRecord } from "../../../helpers/errors.js";
+import parseDocumentRow from "../../pricing/api/parseDocumentRow.js";
 import { compareAllocations } from "../lib/account/ledger.js";
 import { getEventCents } from "../lib/describePaymentEvent.js";
 import { settleInvoice } from "../lib/settleInvoice.js";
@@ -19,13 +20,6 @@ const PAYMENT_EVENTS_SQL = `
           AND id NOT IN (SELECT paymentId FROM paymentAllocations WHERE invoiceId = ?)) AS event
   CROSS JOIN payments ON id = paymentId`;
 
-/** The row with `lines` and `parties`, which is null for a draft. */
-export const parseInvoiceRow = ({ linesJson, partiesJson, ...columns }) => ({
-  ...columns,
-  lines: JSON.parse(linesJson),
-  parties: JSON.parse(partiesJson),
-});
-
 /**
  * The parsed row, or null. `payments` holds its dated events, oldest first: `amountCents` is this
  * invoice's part of the `paymentCents` that were received, and `overpaidCents` the further part that
@@ -38,7 +32,7 @@ export const readInvoice = async (executor, id) => {
   ]);
   if (!row) return null;
   const payments = events.filter((event) => getEventCents(event) !== 0);
-  return { ...parseInvoiceRow(row), payments: payments.sort(compareAllocations) };
+  return { ...parseDocumentRow(row), payments: payments.sort(compareAllocations) };
 };
 
 export const requireInvoice = async (executor, invoiceId) =>

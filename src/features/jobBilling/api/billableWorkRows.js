@@ -1,10 +1,9 @@
 import { AppError, requireRecord } from "../../../helpers/errors.js";
-import { parseEstimateRow } from "../../estimates/api/estimateRows.js";
 import { buildLiveInvoiceIdSql } from "../../invoices/api/invoiceJobRows.js";
 import { insertInvoice } from "../../invoices/api/invoiceRows.js";
-import { parseInvoiceRow } from "../../invoices/api/invoiceStore.js";
 import { JOB_LOCATION_SQL } from "../../jobs/api/jobLocation.js";
 import { ENTRY_MINUTES_SQL } from "../../jobs/api/timerRows.js";
+import parseDocumentRow from "../../pricing/api/parseDocumentRow.js";
 import { getDefaultPricing } from "../../pricing/lib/clientDefaults.js";
 import { readProfile } from "../../profile/api/profileRows.js";
 import {
@@ -59,7 +58,7 @@ export const readBillableJobs = async (executor, jobIds) => {
   const selectJobRows = (rows, { id }) => rows.filter(({ jobId }) => jobId === id);
   return jobs.map(({ isTaxExempt, ...job }) => ({
     ...job,
-    estimates: selectJobRows(estimateRows, job).map(parseEstimateRow),
+    estimates: selectJobRows(estimateRows, job).map(parseDocumentRow),
     timeEntries: selectJobRows(timeEntries, job),
     expenses: selectJobRows(expenses, job),
     defaultPricing: getDefaultPricing(profile, { isTaxExempt }),
@@ -95,7 +94,7 @@ export const readJobBilling = async (executor, jobId) => {
     ),
   ]);
   if (!job) return null;
-  const invoices = invoiceRows.map(parseInvoiceRow);
+  const invoices = invoiceRows.map(parseDocumentRow);
   const items = listBillableWork(job);
   const signedBaseCharge = items.find(({ type }) => type === "estimate");
   const baseInvoice = invoices.find(({ id }) => id === job.invoiceId);
