@@ -1,6 +1,7 @@
 import clientMergeApi from "../../src/features/clientLifecycle/api/clientMergeApi.js";
 import clientApi from "../../src/features/clients/api/clientApi.js";
 import bookingApi from "../../src/features/recurrence/api/bookingApi.js";
+import { describeRecurrence } from "../../src/features/recurrence/lib/editMessages.js";
 import { getEntryTarget, isUpcomingEntry } from "../../src/features/recurrence/lib/entries.js";
 import scheduleApi from "../../src/features/schedule/api/scheduleApi.js";
 import timeOffApi from "../../src/features/timeOff/api/timeOffApi.js";
@@ -104,4 +105,14 @@ test("merging every client keeps the documents and addresses, and the result res
   await setIsPro(restoredServices, true);
   await restoreBytes(restoredServices, await createBackupBytes(services));
   expect(await readVisibleFigures(restoredServices)).toEqual(figures);
+});
+
+test("a migrated chain of rows with one pattern is described without a change date", async () => {
+  const date = "2027-01-18";
+  const entry = (await listEntries()).find(
+    ({ clientName, startAt }) =>
+      clientName.startsWith("Harbor Lofts") && toLocalDate(startAt) === date,
+  );
+  const { summary } = await bookingApi.getBooking(services, getEntryTarget(entry));
+  expect(describeRecurrence(summary, date, TEST_DATE)).toBe("Every Monday");
 });

@@ -12,6 +12,7 @@ import {
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
 import checklistApi from "../../jobs/api/checklistApi.js";
 import jobApi from "../../jobs/api/jobApi.js";
+import { describeRecurrence } from "../lib/editMessages.js";
 import bookingApi from "./bookingApi.js";
 
 let services;
@@ -93,4 +94,15 @@ test("reports whether a signed estimate sets the price", async () => {
   expect(await bookingApi.getBooking(services, { jobId })).toMatchObject({ isPriceSigned: false });
   await createSignedTestEstimate(services, { clientId, jobId });
   expect(await bookingApi.getBooking(services, { jobId })).toMatchObject({ isPriceSigned: true });
+});
+
+test.each([
+  ["2027-01-27", "Every Wednesday from Jan 27"],
+  ["2027-02-23", "Every Tuesday from Feb 23"],
+])("an occurrence before a move to %s names that date", async (date, expectedText) => {
+  const jobId = await createTestRecurrence(services);
+  const [, , thirdJob] = await listTestJobs(services);
+  await editTestBooking(services, { jobId: thirdJob.id }, { date }, "future");
+  const { summary, booking } = await bookingApi.getBooking(services, { jobId });
+  expect(describeRecurrence(summary, booking.date, booking.date)).toBe(expectedText);
 });

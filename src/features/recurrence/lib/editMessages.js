@@ -36,12 +36,12 @@ const describeDates = (dates, today) => {
 // `summary` is a result of summarizeState.
 
 /** For an occurrence on `date`. One from before a change of pattern names the date of that change. */
-export const describeRecurrence = ({ pattern, hasEarlierPattern, endDate }, date, today) =>
+export const describeRecurrence = ({ pattern, patternChangeDate, endDate }, date, today) =>
   [
     describePattern(pattern),
-    hasEarlierPattern &&
-      date < pattern.startDate &&
-      `from ${formatShortDate(pattern.startDate, today)}`,
+    patternChangeDate &&
+      date < patternChangeDate &&
+      `from ${formatShortDate(patternChangeDate, today)}`,
     endDate && `until ${formatShortDate(endDate, today)}`,
   ]
     .filter(Boolean)

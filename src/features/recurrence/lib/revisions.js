@@ -1,6 +1,7 @@
 import { addDays, getMaxDate, getMinDate } from "../../../helpers/dates.js";
 import { PREVIEW_DATE_COUNT } from "../constants.js";
-import { getPeriodDayCount, listOccurrenceDates } from "./occurrenceDates.js";
+import { describePattern } from "./describePattern.js";
+import { getPeriodDayCount, listNextDates, listOccurrenceDates } from "./occurrenceDates.js";
 
 // A recurrence is `{ id, clientId, endDate, revisions, exceptionDates }`. `revisions` is
 // `[{ effectiveDate, changes }]` in date order, and the first has the `pattern` and every job field.
@@ -44,13 +45,26 @@ const listPatternRevisions = ({ revisions, endDate }) =>
       changes.pattern && (index === 0 || effectiveDate <= (endDate ?? effectiveDate)),
   );
 
-/** The last pattern that starts before the recurrence ends. */
-export const getLatestPattern = (recurrence) =>
+/** The first pattern and those that start before the recurrence ends, each with its `effectiveDate`. */
+const listPatterns = (recurrence) =>
   listPatternRevisions(recurrence)
-    .map(({ changes }) => changes.pattern)
-    .findLast(
-      ({ startDate }, index) => index === 0 || startDate <= (recurrence.endDate ?? startDate),
+    .map(({ effectiveDate, changes: { pattern } }) => ({ effectiveDate, pattern }))
+    .filter(
+      ({ pattern: { startDate } }, index) =>
+        index === 0 || startDate <= (recurrence.endDate ?? startDate),
     );
+
+export const getLatestPattern = (recurrence) => listPatterns(recurrence).at(-1).pattern;
+
+const isContinuation = ({ effectiveDate, pattern }, previousPattern) =>
+  describePattern(pattern) === describePattern(previousPattern) &&
+  listNextDates(previousPattern, effectiveDate, 1)[0] === pattern.startDate;
+
+/** The `startDate` of the last pattern whose dates differ from its predecessor's, or null. */
+export const getPatternChangeDate = (recurrence) =>
+  listPatterns(recurrence).findLast(
+    (entry, index, entries) => index > 0 && !isContinuation(entry, entries[index - 1].pattern),
+  )?.pattern.startDate ?? null;
 
 /** The end of a range from `fromDate` that spans PREVIEW_DATE_COUNT periods of the latest pattern. */
 export const getPreviewEndDate = (recurrence, fromDate) => {

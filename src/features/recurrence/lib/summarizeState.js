@@ -1,7 +1,12 @@
 import { addDays, getMaxDate } from "../../../helpers/dates.js";
 import { PREVIEW_DATE_COUNT } from "../constants.js";
 import findTimeOffPeriodId from "./findTimeOffPeriodId.js";
-import { getLatestPattern, getPreviewEndDate, listPendingDates } from "./revisions.js";
+import {
+  getLatestPattern,
+  getPatternChangeDate,
+  getPreviewEndDate,
+  listPendingDates,
+} from "./revisions.js";
 
 /**
  * What the user is told of a `state` of recurrenceEdits.js: the `nextDates` after the anchor,
@@ -12,7 +17,6 @@ const summarizeState = (
   { recurrence, jobs, anchor, timeOffPeriods, today },
   date = anchor.date,
 ) => {
-  const pattern = getLatestPattern(recurrence);
   const keptJobs = jobs.filter((job) => !job.isRemoved);
   const fromDate = getMaxDate(today, addDays(anchor.isLocked ? anchor.date : date, 1));
   const toDate = getPreviewEndDate(recurrence, fromDate);
@@ -28,8 +32,8 @@ const summarizeState = (
   const jobDates = listDates((job) => !job.isRemoved && job.date >= fromDate && job.date <= toDate);
 
   return {
-    pattern,
-    hasEarlierPattern: pattern !== recurrence.revisions[0].changes.pattern,
+    pattern: getLatestPattern(recurrence),
+    patternChangeDate: getPatternChangeDate(recurrence),
     endDate: recurrence.endDate,
     nextDates: [...jobDates, ...pendingDates].sort().slice(0, PREVIEW_DATE_COUNT),
     deletedDates: listDates((job) => job.isRemoved && !job.hasContent),
