@@ -6,7 +6,7 @@ import { applyJobTransition, writeCancellationFee } from "../../jobs/api/jobStat
 import { listBillableWork } from "../lib/billableWork.js";
 import { cancellationSchema } from "../lib/billingSchemas.js";
 import { requireBillableJobs } from "./billableWorkRows.js";
-import { reinstateJobInvoice } from "./depositDueDates.js";
+import { restoreJobAndInvoice } from "./depositDueDates.js";
 import replaceBilledWork from "./replaceBilledWork.js";
 
 const cancelledJobApi = {
@@ -29,10 +29,9 @@ const cancelledJobApi = {
 
   /** jobApi.restoreJob, plus its effect on the job's invoice. */
   restoreJob: (services, jobId) =>
-    services.database.runTransaction(async (transaction) => {
-      await applyJobTransition(services, transaction, jobId, "restore");
-      await reinstateJobInvoice(services, transaction, jobId);
-    }),
+    services.database.runTransaction((transaction) =>
+      restoreJobAndInvoice(services, transaction, jobId),
+    ),
 
   /**
    * The invoices of jobs cancelled without a fee that hold a payment or bill a signed estimate. A settled one is

@@ -2,7 +2,8 @@ import { addDays, toLocalDate } from "../../../helpers/dates.js";
 import { buildLiveInvoiceIdSql } from "../../invoices/api/invoiceJobRows.js";
 import { undoInvoiceWriteOff } from "../../invoices/api/invoiceRows.js";
 import { requireInvoice, writeInvoice } from "../../invoices/api/invoiceStore.js";
-import { updateJobRow } from "../../jobs/api/jobRows.js";
+import { requireJob, updateJobRow } from "../../jobs/api/jobRows.js";
+import { applyJobTransition } from "../../jobs/api/jobStatusRows.js";
 import readClientDefaults from "../../pricing/api/readClientDefaults.js";
 
 /** The rest after a deposit is due `dueDays`, and at least one day, after the job ends. */
@@ -32,12 +33,22 @@ export const postponeDepositDueDates = async (transaction, { jobId, invoiceId })
 
 /**
  * For a job that is booked again. Keeping its deposit wrote off the rest of its invoice, which is
- * now owed again, after the job.
+ * now owed again, after the job. The write-off of an invoice of several jobs stays.
  */
 export const reinstateJobInvoice = async (services, transaction, jobId) => {
-  const invoiceId = await transaction.getValue(`SELECT ${buildLiveInvoiceIdSql("?")}`, [jobId]);
+  const invoiceId = await transaction.getValue(
+    `SELECT id FROM invoices WHERE id = ${buildLiveInvoiceIdSql("?")} AND jobId = ?`,
+    [jobId, jobId],
+  );
   if (invoiceId) await undoInvoiceWriteOff(services, transaction, invoiceId);
   await postponeDepositDueDates(transaction, { jobId });
+};
+
+/** The transition "restore", plus its effect on the invoice of a job that was cancelled. */
+export const restoreJobAndInvoice = async (services, transaction, jobId) => {
+  const { status } = await requireJob(transaction, jobId);
+  await applyJobTransition(services, transaction, jobId, "restore");
+  if (status === "cancelled") await reinstateJobInvoice(services, transaction, jobId);
 };
 
 /** updateJobRow, plus its effect on the job's invoices. Use it whenever `values` can move the job. */

@@ -8,7 +8,7 @@ import {
 import { requireInvoice, writeInvoice } from "../../invoices/api/invoiceStore.js";
 import { requireJob } from "../../jobs/api/jobRows.js";
 import { copyEstimatePhotos } from "../../photos/api/photoRows.js";
-import { reinstateJobInvoice } from "./depositDueDates.js";
+import { postponeDepositDueDates, reinstateJobInvoice } from "./depositDueDates.js";
 
 // The unary plus keeps SQLite off the index of estimates by status.
 const IS_AGREED_SQL = "+estimates.status IN ('accepted', 'converted')";
@@ -97,5 +97,10 @@ export const linkEstimateJob = async (services, transaction, estimateId, jobId) 
     if (movedEstimate.invoiceId) await moveInvoiceLines(transaction, movedEstimate, jobId);
     await copyEstimatePhotos(services, transaction, id, { jobId });
   }
-  await reinstateJobInvoice(services, transaction, jobId);
+  // A link to past work books nothing, so its write-off is a bad debt and stays.
+  const isRebooked =
+    estimate.jobStatus === "cancelled" ||
+    (job.status !== "completed" && job.endAt > services.clock.getNow());
+  if (isRebooked) await reinstateJobInvoice(services, transaction, jobId);
+  else await postponeDepositDueDates(transaction, { jobId });
 };

@@ -12,11 +12,16 @@ import {
   recordTestPayment,
   recordTestRefund,
 } from "../../../../dev/testing/invoiceFixtures.js";
-import { createTestJob, toTestInstant } from "../../../../dev/testing/jobFixtures.js";
+import {
+  createCompletedTestJob,
+  createTestJob,
+  toTestInstant,
+} from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices } from "../../../../dev/testing/testServices.js";
 import estimateApi from "../../estimates/api/estimateApi.js";
 import invoiceApi from "../../invoices/api/invoiceApi.js";
 import jobApi from "../../jobs/api/jobApi.js";
+import timeOffApi from "../../timeOff/api/timeOffApi.js";
 import cancelledJobApi from "./cancelledJobApi.js";
 import estimateBillingApi from "./estimateBillingApi.js";
 import jobBillingApi from "./jobBillingApi.js";
@@ -191,5 +196,46 @@ test.each([
   expect(await readTestPlan(services, invoice.jobId)).toMatchObject({
     dueCents: 30_000,
     isLocked: true,
+  });
+});
+
+describe("a written-off balance", () => {
+  const createDepositInvoice = async (jobId) => {
+    const estimateId = await createSignedTestEstimate(services, {
+      clientId,
+      jobId,
+      depositValue: 25,
+    });
+    const payment = buildPaymentInput(10_000);
+    return {
+      estimateId,
+      invoiceId: await estimateBillingApi.recordDeposit(services, estimateId, payment),
+    };
+  };
+
+  test("is owed again when deleting time off restores its job", async () => {
+    const { invoiceId } = await createDepositInvoice(
+      await createTestJob(services, { clientId, ...JOB_TIMES }),
+    );
+    const periodId = await timeOffApi.createPeriod(services, {
+      startDate: "2027-03-01",
+      endDate: "2027-03-01",
+    });
+    await invoiceApi.writeOffBalance(services, invoiceId);
+    await timeOffApi.deletePeriod(services, periodId);
+    expect(await invoiceApi.getInvoice(services, invoiceId)).toMatchObject({
+      balanceCents: 30_000,
+    });
+  });
+
+  test("stays when its estimate is linked to a completed job", async () => {
+    const { estimateId, invoiceId } = await createDepositInvoice();
+    await invoiceApi.writeOffBalance(services, invoiceId);
+    await estimateBillingApi.linkJob(
+      services,
+      estimateId,
+      await createCompletedTestJob(services, { clientId }),
+    );
+    expect(await invoiceApi.getInvoice(services, invoiceId)).toMatchObject({ balanceCents: 0 });
   });
 });

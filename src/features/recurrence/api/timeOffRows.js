@@ -1,3 +1,4 @@
+import { restoreJobAndInvoice } from "../../jobBilling/api/depositDueDates.js";
 import { applyJobTransition } from "../../jobs/api/jobStatusRows.js";
 
 /** The periods that end on or after `fromDate`, earliest first. */
@@ -6,6 +7,7 @@ export const readTimeOffPeriods = (executor, fromDate) =>
 
 /** Cancels the job for the time off `timeOffPeriodId`, or with null restores it. */
 export const setJobTimeOff = async (services, transaction, jobId, timeOffPeriodId) => {
-  await applyJobTransition(services, transaction, jobId, timeOffPeriodId ? "cancel" : "restore");
+  if (timeOffPeriodId) await applyJobTransition(services, transaction, jobId, "cancel");
+  else await restoreJobAndInvoice(services, transaction, jobId);
   await transaction.updateRow("jobs", jobId, { timeOffPeriodId });
 };
