@@ -1,6 +1,6 @@
 import { AppError } from "../../../helpers/errors.js";
 import estimateApi from "../../estimates/api/estimateApi.js";
-import { runEstimateTransaction } from "../../estimates/api/estimateRows.js";
+import { requireEstimate, runEstimateTransaction } from "../../estimates/api/estimateRows.js";
 import {
   assertEstimateStatus,
   isEstimateSigned,
@@ -108,13 +108,20 @@ const estimateBillingApi = {
     ),
 
   /** Remembers that the estimate is for none of `jobIds`, or without them, for no job at all. */
-  excludeJobs: (services, id, jobIds = [null]) =>
-    runEstimateTransaction(services, id, (transaction) =>
-      transaction.run(
-        "INSERT OR IGNORE INTO estimateJobExclusions SELECT ?, value FROM json_each(?)",
-        [id, JSON.stringify(jobIds)],
-      ),
-    ),
+  excludeJobs: (services, id, jobIds) =>
+    estimateBillingApi.addJobExclusions(services, [{ id, jobIds }]),
+
+  /** excludeJobs for each `{ id, jobIds }` of `exclusions`, in one transaction. */
+  addJobExclusions: ({ database }, exclusions) =>
+    database.runTransaction(async (transaction) => {
+      for (const { id, jobIds = [null] } of exclusions) {
+        await requireEstimate(transaction, id);
+        await transaction.run(
+          "INSERT OR IGNORE INTO estimateJobExclusions SELECT ?, value FROM json_each(?)",
+          [id, JSON.stringify(jobIds)],
+        );
+      }
+    }),
 
   /** Undoes excludeJobs. */
   clearJobExclusions: ({ database }, id) =>

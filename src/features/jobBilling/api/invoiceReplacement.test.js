@@ -239,3 +239,12 @@ describe("a written-off balance", () => {
     expect(await invoiceApi.getInvoice(services, invoiceId)).toMatchObject({ balanceCents: 0 });
   });
 });
+
+test("excluding the jobs of several estimates is atomic", async () => {
+  const id = await createSignedTestEstimate(services, { clientId });
+  const jobId = await createTestJob(services, { clientId });
+  await expect(
+    estimateBillingApi.addJobExclusions(services, [{ id }, { id: "deleted" }]),
+  ).rejects.toMatchObject({ code: "NOT_FOUND" });
+  expect(await estimateBillingApi.listLinkableEstimates(services, [jobId])).toMatchObject([{ id }]);
+});

@@ -18,10 +18,11 @@ const createLinkAnswer = (services, estimate, job, action) =>
 const listExclusionAnswers = (services, estimates) => {
   const [{ number, jobs }] = estimates;
   const hasOneEstimate = estimates.length === 1;
-  const excludeJobs = async (getJobIds) => {
-    for (const estimate of estimates)
-      await estimateBillingApi.excludeJobs(services, estimate.id, getJobIds?.(estimate));
-  };
+  const excludeJobs = (getJobIds) =>
+    estimateBillingApi.addJobExclusions(
+      services,
+      estimates.map((estimate) => ({ id: estimate.id, jobIds: getJobIds?.(estimate) })),
+    );
   return [
     createAnswer(
       {
