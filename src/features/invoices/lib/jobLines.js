@@ -10,6 +10,7 @@ export const SOURCE_FIELDS = {
       timeEntryIds: z.array(z.string()).optional(),
       expenseIds: z.array(z.string()).optional(),
       isBaseCharge: z.boolean(),
+      isFee: z.boolean().optional(),
     })
     .optional(),
 };

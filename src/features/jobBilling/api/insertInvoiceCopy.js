@@ -15,8 +15,10 @@ const readUnbilledSource = async (executor, line, jobs) => {
     return item && !item.isBilled ? item.source : undefined;
   }
   const job = jobs.find(({ id }) => id === line.source?.jobId);
-  // The line of a job that was restored is its former fee, which must not replace its price.
-  if (!job || job.status === "scheduled") return undefined;
+  if (!job) return undefined;
+  // A fee and a price have the same sourceId, and neither bills the other.
+  const { isBaseCharge, isFee = false } = line.source;
+  if (isBaseCharge && isFee !== Boolean(job.cancellationFeeCents)) return undefined;
   const unbilledIds = listUnbilledWork(job)
     .filter((item) => !isSignedWork(item))
     .flatMap(listLineSourceIds);

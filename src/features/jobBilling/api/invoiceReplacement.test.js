@@ -85,7 +85,20 @@ describe("a duplicate", () => {
     const [invoiceId] = await jobBillingApi.invoiceJob(services, jobId);
     await voidInvoice(invoiceId);
     await cancelledJobApi.restoreJob(services, jobId);
+    await jobApi.completeJob(services, jobId);
     expect(listSources(await duplicateInvoice(invoiceId))).toEqual([]);
+  });
+
+  test.each([
+    ["price of a scheduled job", 0],
+    ["fee of a cancelled job", 2_500],
+  ])("of a void invoice bills the %s once", async (_, feeCents) => {
+    const jobId = await createTestJob(services, { clientId });
+    if (feeCents) await cancelledJobApi.chargeFee(services, jobId, { feeCents });
+    const [invoiceId] = await jobBillingApi.invoiceJob(services, jobId);
+    await voidInvoice(invoiceId);
+    await duplicateInvoice(invoiceId);
+    expect(await jobBillingApi.invoiceJob(services, jobId)).toEqual([]);
   });
 });
 

@@ -59,7 +59,7 @@ export const buildEstimateWork = (estimate, jobDescription) => {
 const buildFixedWork = (job, type, description, unitPriceCents) =>
   createWorkItem({
     type,
-    source: { jobId: job.id, isBaseCharge: true },
+    source: { jobId: job.id, isBaseCharge: true, ...(type === "fee" && { isFee: true }) },
     lines: [{ description, qty: 1, unitPriceCents, taxable: true }],
     pricing: job.defaultPricing,
   });
