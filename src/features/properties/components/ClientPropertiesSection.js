@@ -9,7 +9,7 @@ import { useToday } from "../../../services/hooks/useClock.js";
 import { PROPERTY_KINDS } from "../constants.js";
 import { useProperties } from "../hooks/useProperties.js";
 import { formatJobPrice, getDefaultPrice } from "../lib/jobPrice.js";
-import { getCommonKind } from "../lib/propertySchema.js";
+import { buildNewPropertyValues, getCommonKind } from "../lib/propertySchema.js";
 
 const PREVIEW_COUNT = 6;
 
@@ -35,15 +35,18 @@ const ClientPropertiesSection = ({ clientId, schedules }) => {
   const { data: properties = [] } = useProperties(clientId);
   if (properties.length === 0) return null;
 
-  const kind = getCommonKind(properties);
-  const { pluralLabel, noun } = PROPERTY_KINDS[kind];
+  const { pluralLabel, noun } = PROPERTY_KINDS[getCommonKind(properties)];
   return (
     <Section
       title={joinDetails(pluralLabel, properties.length)}
       action={{
         label: "Add",
         "aria-label": `Add ${noun}`,
-        onPress: () => navigation.navigate(ROUTES.PROPERTY_FORM, { clientId, kind }),
+        onPress: () =>
+          navigation.navigate(ROUTES.PROPERTY_FORM, {
+            clientId,
+            ...buildNewPropertyValues(properties),
+          }),
       }}
     >
       <RowGroup>

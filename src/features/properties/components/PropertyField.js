@@ -10,19 +10,24 @@ import {
 import propertyApi from "../api/propertyApi.js";
 import { PROPERTY_KINDS } from "../constants.js";
 import { useProperties } from "../hooks/useProperties.js";
-import { buildPropertyFormValues, getCommonKind, propertySchema } from "../lib/propertySchema.js";
+import {
+  buildNewPropertyValues,
+  buildPropertyFormValues,
+  getCommonKind,
+  propertySchema,
+} from "../lib/propertySchema.js";
 import PropertyFields from "./PropertyFields.js";
 
-const NewPropertySheet = ({ clientId, kind, onCreate, onClose }) => {
+const NewPropertySheet = ({ clientId, initialValues, onCreate, onClose }) => {
   const form = useValidatedForm({
     schema: propertySchema,
-    defaultValues: buildPropertyFormValues({ kind }),
+    defaultValues: buildPropertyFormValues(initialValues),
     onSubmit: async (services, values) => {
       const id = await propertyApi.createProperty(services, { ...values, clientId });
       onCreate({ ...values, id });
     },
   });
-  const { noun, icon } = PROPERTY_KINDS[kind];
+  const { noun, icon } = PROPERTY_KINDS[initialValues.kind];
   return (
     <FormSheet form={form} title={`New ${noun}`} icon={icon} onClose={onClose}>
       <PropertyFields control={form.control} />
@@ -87,7 +92,7 @@ const PropertyField = ({ control, name, clientId, onSelect }) => {
       {sheetName === "form" && (
         <NewPropertySheet
           clientId={clientId}
-          kind={kind}
+          initialValues={buildNewPropertyValues(properties)}
           onCreate={selectProperty}
           onClose={closeSheet}
         />

@@ -55,3 +55,15 @@ export const buildPropertyFormValues = (property) =>
 /** The kind whose name suits all of `properties`. */
 export const getCommonKind = (properties) =>
   properties.every(({ kind }) => kind === "vehicle") ? "vehicle" : "site";
+
+/**
+ * The initial values of a property that joins `properties`, which is not empty. A vehicle takes the
+ * usual title, price and template of the newest one.
+ */
+export const buildNewPropertyValues = (properties) => {
+  const kind = getCommonKind(properties);
+  if (kind !== "vehicle") return { kind };
+  const { defaultTitle, defaultPriceCents, defaultHourlyRateCents, defaultTemplateId } =
+    properties.reduce((newest, other) => (other.createdAt >= newest.createdAt ? other : newest));
+  return { kind, defaultTitle, defaultPriceCents, defaultHourlyRateCents, defaultTemplateId };
+};
