@@ -10,10 +10,13 @@ import {
   listTestJobs,
 } from "../../../../dev/testing/recurrenceFixtures.js";
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
+import cancelledJobApi from "../../jobBilling/api/cancelledJobApi.js";
+import jobBillingApi from "../../jobBilling/api/jobBillingApi.js";
 import checklistApi from "../../jobs/api/checklistApi.js";
 import jobApi from "../../jobs/api/jobApi.js";
 import { describeRecurrence } from "../lib/editMessages.js";
 import bookingApi from "./bookingApi.js";
+import recurrenceApi from "./recurrenceApi.js";
 
 let services;
 beforeEach(async () => {
@@ -106,3 +109,25 @@ test.each([
   const { summary, booking } = await bookingApi.getBooking(services, { jobId });
   expect(describeRecurrence(summary, booking.date, booking.date)).toBe(expectedText);
 });
+
+test.each(["planned", "blocked"])(
+  "a %s occurrence is skipped with a fee, and consumes no quota",
+  async (status) => {
+    await createTestRecurrence(services, { extraWeekdays: [3, 4, 5] });
+    const listOccurrences = () =>
+      recurrenceApi.listPendingOccurrences(services, "2027-01-07", "2027-03-01");
+    const { recurrenceId, occurrenceDate } = (await listOccurrences()).find(
+      (occurrence) => occurrence.status === status,
+    );
+    const { usageCounters } = await readAllTables(services);
+
+    const jobId = await bookingApi.skipBooking(services, { recurrenceId, occurrenceDate });
+    await cancelledJobApi.chargeFee(services, jobId, { feeCents: 4_000 });
+    expect(await jobBillingApi.getUninvoicedSummary(services)).toEqual({
+      jobCount: 1,
+      totalCents: 4_000,
+    });
+    expect(await listOccurrences()).not.toContainEqual(expect.objectContaining({ occurrenceDate }));
+    expect((await readAllTables(services)).usageCounters).toEqual(usageCounters);
+  },
+);

@@ -16,7 +16,7 @@ const OWNER_SQL = "clientId = ? AND propertyId IS ?";
 const RULE_JOBS_SQL = `history.clientId = rules.clientId
   AND (rules.propertyId IS NULL OR history.propertyId = rules.propertyId)`;
 
-// `canHavePending` is a necessary condition, so that most reads need no pending occurrences.
+// `canHaveOccurrences` is a necessary condition, so that most reads need no pending occurrences.
 const buildBookingColumnsSql = (now) => `
   (${createJobHistorySql(now).selectNextJob("startAt", RULE_JOBS_SQL)}) AS nextJobAt,
   EXISTS (
@@ -24,11 +24,11 @@ const buildBookingColumnsSql = (now) => `
     WHERE recurrences.clientId = rules.clientId AND coalesce(endDate >= '${toLocalDate(now)}', 1)
     UNION ALL SELECT 1 FROM properties JOIN calendarFeeds ON calendarFeeds.propertyId = properties.id
     WHERE properties.clientId = rules.clientId
-  ) AS canHavePending`;
+  ) AS canHaveOccurrences`;
 
 /** `owners` have the columns of buildBookingColumnsSql. Their `nextJobAt` then counts pending occurrences too. */
 const includePendingOccurrences = async (services, executor, owners) => {
-  if (!owners.some(({ canHavePending }) => canHavePending)) return owners;
+  if (!owners.some(({ canHaveOccurrences }) => canHaveOccurrences)) return owners;
   const findNextStartAt = await createNextStartFinder(services, executor);
   return owners.map((owner) => ({ ...owner, nextJobAt: findNextStartAt(owner) }));
 };
