@@ -26,6 +26,7 @@ const tablesSql = `
     defaultTerms TEXT,
     waiverText TEXT,
     isTaxIncludedByDefault INTEGER NOT NULL DEFAULT 0,
+    isLaborTaxable INTEGER NOT NULL DEFAULT 1,
     hourlyRateCents INTEGER CHECK (hourlyRateCents >= 0),
     -- Only the templates that the user edited, by name.
     messageTemplatesJson TEXT NOT NULL DEFAULT '{}' CHECK (json_valid(messageTemplatesJson)),

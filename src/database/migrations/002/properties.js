@@ -35,7 +35,8 @@ const tablesSql = `
   CREATE TABLE stays (
     id TEXT PRIMARY KEY,
     propertyId TEXT NOT NULL REFERENCES properties (id) ON DELETE CASCADE,
-    feedId TEXT NOT NULL REFERENCES calendarFeeds (id) ON DELETE CASCADE,
+    -- NULL once its calendar is unfollowed.
+    feedId TEXT REFERENCES calendarFeeds (id) ON DELETE CASCADE,
     eventId TEXT,
     checkInDate TEXT NOT NULL CHECK (checkInDate IS date(checkInDate)),
     checkoutDate TEXT NOT NULL CHECK (checkoutDate IS date(checkoutDate)),

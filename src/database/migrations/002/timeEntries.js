@@ -21,6 +21,7 @@ const buildTriggerSql = (name, event, row) => `
 
 const indexesSql = `
   CREATE INDEX timeEntriesByJob ON timeEntries (jobId, startedAt, endedAt);
+  CREATE INDEX timeEntriesByStart ON timeEntries (startedAt, endedAt, jobId);
   CREATE UNIQUE INDEX runningTimeEntry ON timeEntries (endedAt IS NULL) WHERE endedAt IS NULL;
   CREATE INDEX overrunTimeEntries ON timeEntries (overrunAt) WHERE overrunAt IS NOT NULL;
 
