@@ -72,12 +72,15 @@ export const insertOccurrenceJob = async (services, transaction, occurrence, opt
 
 /**
  * Unlinks the stays of `propertyId` whose jobs have left that property. Each is pending again,
- * unless its event is missing.
+ * unless its event is missing or its calendar is unfollowed.
  */
 export const unlinkReassignedStays = async (transaction, propertyId) => {
   const conditionSql = `propertyId = ? AND EXISTS (
     SELECT 1 FROM jobs WHERE id = jobId AND jobs.propertyId IS NOT stays.propertyId)`;
-  await transaction.run(`DELETE FROM stays WHERE isMissing AND ${conditionSql}`, [propertyId]);
+  await transaction.run(
+    `DELETE FROM stays WHERE (isMissing OR feedId IS NULL) AND ${conditionSql}`,
+    [propertyId],
+  );
   await transaction.run(`UPDATE stays SET jobId = NULL, isPending = 1 WHERE ${conditionSql}`, [
     propertyId,
   ]);

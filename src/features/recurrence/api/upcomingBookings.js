@@ -59,5 +59,7 @@ export const stopUpcomingBookings = async (services, transaction, owner) => {
   }
   for (const { id } of (await readUpcomingBookings(services, transaction, owner)).jobs) {
     await applyJobTransition(services, transaction, id, "cancel");
+    // The stay of a calendar that was unfollowed earlier would block a new turnover.
+    await transaction.run("DELETE FROM stays WHERE jobId = ?", [id]);
   }
 };

@@ -86,9 +86,16 @@ const calendarFeedApi = {
     return id;
   },
 
-  /** The jobs that it created stay. */
+  /** Its jobs remain. So do its stays that had one, so that following again doubles none. */
   unfollowCalendar: ({ database }, feedId) =>
-    database.runTransaction((transaction) => transaction.deleteRow("calendarFeeds", feedId)),
+    database.runTransaction(async (transaction) => {
+      await transaction.run(
+        `UPDATE stays SET feedId = NULL, eventId = NULL
+         WHERE feedId = ? AND NOT isPending AND NOT isMissing`,
+        [feedId],
+      );
+      await transaction.deleteRow("calendarFeeds", feedId);
+    }),
 
   /** Reads every feed and applies its changes. With none, it writes nothing. */
   syncFeeds: async (services) => {

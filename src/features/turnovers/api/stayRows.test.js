@@ -1,11 +1,18 @@
-import { listJobDays, listTestJobs } from "../../../../dev/testing/recurrenceFixtures.js";
+import {
+  editTestBooking,
+  listJobDays,
+  listTestJobs,
+} from "../../../../dev/testing/recurrenceFixtures.js";
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
 import { createTestRental } from "../../../../dev/testing/turnoverFixtures.js";
 import { toInstant } from "../../../helpers/dates.js";
+import clientArchiveApi from "../../clientLifecycle/api/clientArchiveApi.js";
+import clientApi from "../../clients/api/clientApi.js";
 import cancelledJobApi from "../../jobBilling/api/cancelledJobApi.js";
 import jobApi from "../../jobs/api/jobApi.js";
 import propertyApi from "../../properties/api/propertyApi.js";
 import bookingApi from "../../recurrence/api/bookingApi.js";
+import recurrenceApi from "../../recurrence/api/recurrenceApi.js";
 import rebookApi from "../../retention/api/rebookApi.js";
 import calendarFeedApi from "./calendarFeedApi.js";
 import turnoverApi from "./turnoverApi.js";
@@ -142,3 +149,54 @@ test.each([
     expect(await listTestJobs(services)).toMatchObject([{ status: "scheduled" }, { status }]);
   },
 );
+
+describe("after a calendar is unfollowed", () => {
+  let feedId;
+  let eventIds;
+  let jobIds;
+  beforeEach(async () => {
+    eventIds = [
+      addStay("01-08", "01-10"),
+      addStay("01-12", "01-14"),
+      addStay("01-16", "01-18"),
+      addStay("01-20", "01-22"),
+      addStay("03-01", "03-03"),
+    ];
+    feedId = await followCalendar();
+    jobIds = (await listTestJobs(services)).map(({ id }) => id);
+  });
+  const listPendingOccurrences = () =>
+    recurrenceApi.listPendingOccurrences(services, "2027-01-07", "2027-12-31");
+
+  test("following it again repeats no moved, skipped or deleted turnover", async () => {
+    await editTestBooking(services, { jobId: jobIds[0] }, { date: "2027-01-11" });
+    await jobApi.cancelJob(services, jobIds[1]);
+    await bookingApi.deleteBooking(services, { jobId: jobIds[2] });
+    await calendarFeedApi.unfollowCalendar(services, feedId);
+    expect(await listPendingOccurrences()).toEqual([]);
+
+    calendar.updateStayAsHost(eventIds[3], { endDate: "2027-01-24" });
+    await followCalendar();
+    expect(await listTestJobs(services)).toMatchObject([
+      { id: jobIds[0], start: "01-11 10:00" },
+      { id: jobIds[1], status: "cancelled" },
+      { id: jobIds[3], start: "01-24 10:00" },
+    ]);
+    expect(await listPendingOccurrences()).toMatchObject([{ occurrenceDate: "2027-03-03" }]);
+  });
+
+  test("a turnover that leaves its property is not replaced", async () => {
+    await calendarFeedApi.unfollowCalendar(services, feedId);
+    await editTestBooking(services, { jobId: jobIds[0] }, { propertyId: null });
+    expect(await listTestJobs(services)).toHaveLength(4);
+  });
+
+  test("following it again replaces the turnovers that archiving cancelled", async () => {
+    await calendarFeedApi.unfollowCalendar(services, feedId);
+    await clientArchiveApi.archiveClientAndEndBookings(services, clientId);
+    await clientApi.setClientArchived(services, clientId, false);
+    await followCalendar();
+    const jobs = await listTestJobs(services);
+    expect(jobs.filter(({ status }) => status === "scheduled")).toHaveLength(4);
+  });
+});

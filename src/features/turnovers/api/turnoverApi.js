@@ -15,7 +15,7 @@ const readStays = ({ database, clock }, conditionSql, params) => {
        EXISTS (
          SELECT 1 FROM stays AS next WHERE next.propertyId = stays.propertyId
            AND next.checkoutDate > stays.checkoutDate AND next.checkInDate = stays.checkoutDate
-           AND NOT next.isMissing
+           AND NOT next.isMissing AND next.feedId IS NOT NULL
        ) AS isSameDay,
        movedAt > ? AS isMoved, stays.createdAt > max(?, calendarFeeds.createdAt) AS isNew
      FROM stays CROSS JOIN calendarFeeds ON calendarFeeds.id = feedId

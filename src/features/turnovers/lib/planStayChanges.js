@@ -1,4 +1,5 @@
-const isSameFeed = (stay, event) => stay.feedId === event.feedId;
+// A stay of an unfollowed calendar has no feedId, and matches every feed.
+const isSameFeed = (stay, event) => (stay.feedId ?? event.feedId) === event.feedId;
 const hasSameCheckout = (stay, event) => stay.checkoutDate === event.checkoutDate;
 
 // In order of certainty. A subscribed calendar can give its events new ids when it refreshes.
