@@ -17,7 +17,7 @@ import { useDefaultPricing } from "../../features/pricing/index.js";
 import ROUTES from "../../routes/routeNames.js";
 
 const NewInvoiceForm = ({ navigation, clientId, job, pricing }) => {
-  const { defaultValues, firstLineDescription } = buildNewInvoiceForm({
+  const { defaultValues, firstLine } = buildNewInvoiceForm({
     clientId,
     job,
     pricing,
@@ -32,7 +32,7 @@ const NewInvoiceForm = ({ navigation, clientId, job, pricing }) => {
           ? `“${job.title}” ${job.isInvoiced ? "already has an invoice. This second" : "itself is invoiced separately. This"} one is for extra work.`
           : null
       }
-      firstLineDescription={firstLineDescription}
+      firstLine={firstLine}
       defaultValues={defaultValues}
       onSubmit={async (services, values) => {
         const invoiceId = await invoiceApi.createInvoice(services, values);

@@ -41,6 +41,7 @@ const InvoiceSettingsScreen = () => {
             />
           </FieldRow>
           <SwitchField control={control} name="isTaxIncludedByDefault" label="Prices include tax" />
+          <SwitchField control={control} name="isLaborTaxable" label="Tax on labor" />
         </Card>
       </Section>
       <Card>

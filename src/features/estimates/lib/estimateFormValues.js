@@ -3,11 +3,11 @@ import { isEstimateSigned } from "./estimateRules.js";
 import { getEstimateValues } from "./estimateSchema.js";
 import suggestJobTitle from "./suggestJobTitle.js";
 
-const listJobLines = ({ title, priceCents, hourlyRateCents }) => {
+const listJobLines = ({ title, priceCents, hourlyRateCents, isLaborTaxable }) => {
   const unitPriceCents = hourlyRateCents ?? priceCents;
   const unit = hourlyRateCents ? "hour" : undefined;
   return unitPriceCents
-    ? [{ description: title, qty: 1, unit, unitPriceCents, taxable: true }]
+    ? [{ description: title, qty: 1, unit, unitPriceCents, taxable: isLaborTaxable }]
     : [];
 };
 

@@ -62,6 +62,7 @@ export const readBillableJobs = async (executor, jobIds) => {
     timeEntries: selectJobRows(timeEntries, job),
     expenses: selectJobRows(expenses, job),
     defaultPricing: getDefaultPricing(profile, { isTaxExempt }),
+    isLaborTaxable: profile.isLaborTaxable,
   }));
 };
 

@@ -17,12 +17,15 @@ import {
   toTestInstant,
 } from "../../../../dev/testing/jobFixtures.js";
 import { createTestServices, readAllTables } from "../../../../dev/testing/testServices.js";
+import { buildNewEstimateValues } from "../../estimates/lib/estimateFormValues.js";
 import expenseApi from "../../expenses/api/expenseApi.js";
 import insightApi from "../../insights/api/insightApi.js";
 import invoiceApi from "../../invoices/api/invoiceApi.js";
 import jobApi from "../../jobs/api/jobApi.js";
+import profileApi from "../../profile/api/profileApi.js";
 import timeEntryApi from "../../timeEntries/api/timeEntryApi.js";
 import { toEntryValues } from "../../timeEntries/lib/timeEntryRules.js";
+import buildNewInvoiceForm from "../lib/buildNewInvoiceForm.js";
 import cancelledJobApi from "./cancelledJobApi.js";
 import estimateBillingApi from "./estimateBillingApi.js";
 import jobBillingApi from "./jobBillingApi.js";
@@ -149,4 +152,29 @@ test("a fee replaces the invoice of a deposit, which pays it and leaves credit",
   ]);
   expect((await invoiceApi.getClientBalance(services, clientId)).creditCents).toBe(4_000);
   expect(await cancelledJobApi.listInvoices(services)).toEqual([]);
+});
+
+describe("without tax on labor", () => {
+  beforeEach(() =>
+    profileApi.updateProfile(services, { defaultTaxPct: 10, isLaborTaxable: false }),
+  );
+
+  test("time, a price and a fee are untaxed, and materials are taxed", async () => {
+    expect(await invoiceJob(await createHourlyTestJob(services))).toMatchObject({
+      taxCents: 2_549,
+    });
+    expect(await invoiceJob(await createCompletedTestJob(services))).toMatchObject({ taxCents: 0 });
+    const jobId = await createTestJob(services);
+    await cancelledJobApi.chargeFee(services, jobId, { feeCents: 2_500 });
+    expect(await invoiceJob(jobId)).toMatchObject({ totalCents: 2_500 });
+  });
+
+  test("the editors start a job's own line untaxed", async () => {
+    const job = await jobBillingApi.getJobBilling(
+      services,
+      await createTestJob(services, HOURLY_JOB),
+    );
+    expect(buildNewEstimateValues({ job }).lines).toMatchObject([{ taxable: false }]);
+    expect(buildNewInvoiceForm({ job }).firstLine).toMatchObject({ taxable: false });
+  });
 });

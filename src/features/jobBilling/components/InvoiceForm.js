@@ -26,7 +26,7 @@ import UpdatePartiesField from "./UpdatePartiesField.js";
 const LockedLineItems = ({ control }) => <LineItemsCard document={useFormTotals(control)} />;
 
 /** The editor of `invoice`, or of a new draft without it. `notice` is shown above the fields. */
-const InvoiceForm = ({ invoice, title, notice, defaultValues, firstLineDescription, onSubmit }) => {
+const InvoiceForm = ({ invoice, title, notice, defaultValues, firstLine, onSubmit }) => {
   const form = useValidatedForm({ schema: invoiceSchema, defaultValues, onSubmit });
   const { control } = form;
   const navigation = useNavigation();
@@ -59,9 +59,7 @@ const InvoiceForm = ({ invoice, title, notice, defaultValues, firstLineDescripti
           />
         ) : null}
       </Card>
-      {isLocked ? null : (
-        <PricingFields form={form} hasTip firstLineDescription={firstLineDescription} />
-      )}
+      {isLocked ? null : <PricingFields form={form} hasTip firstLine={firstLine} />}
       <Card gap={12}>
         {isLocked ? <OptionalAmountField control={control} name="tipCents" label="Tip" /> : null}
         <InvoiceDateFields form={form} isDraft={isDraft} />

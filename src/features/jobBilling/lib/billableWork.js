@@ -60,7 +60,7 @@ const buildFixedWork = (job, type, description, unitPriceCents) =>
   createWorkItem({
     type,
     source: { jobId: job.id, isBaseCharge: true, ...(type === "fee" && { isFee: true }) },
-    lines: [{ description, qty: 1, unitPriceCents, taxable: true }],
+    lines: [{ description, qty: 1, unitPriceCents, taxable: job.isLaborTaxable }],
     pricing: job.defaultPricing,
   });
 
@@ -73,7 +73,7 @@ const buildTimeWork = (job, description, entries, isBaseCharge) =>
         description: `Labor\n${description}`,
         durationMinutes: sumBy(entries, getEntryMinutes),
         unitPriceCents: job.hourlyRateCents,
-        taxable: true,
+        taxable: job.isLaborTaxable,
       },
     ],
     pricing: job.defaultPricing,

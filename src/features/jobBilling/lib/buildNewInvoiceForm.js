@@ -3,13 +3,16 @@ import { planInvoices } from "./planInvoices.js";
 
 /**
  * The form of a new invoice, for `job` (a result of getJobBilling) if there is one. A job that has
- * no price, and no invoice, gives `firstLineDescription`. Any other job gets an invoice for extras,
+ * no price, and no invoice, gives `firstLine`. Any other job gets an invoice for extras,
  * because its own work is drafted from its billable work.
  */
 const buildNewInvoiceForm = ({ clientId, job, pricing = job.extrasPricing }) => {
   const unpricedItem = job?.items.find((item) => isUnpricedWork(item) && !item.isBilled);
   return {
-    firstLineDescription: unpricedItem?.lines[0].description,
+    firstLine: unpricedItem && {
+      description: unpricedItem.lines[0].description,
+      taxable: job.isLaborTaxable,
+    },
     defaultValues: {
       clientId: job?.clientId ?? clientId ?? null,
       jobId: job?.id ?? null,

@@ -41,11 +41,10 @@ const buildFormValues = (line, decimalSeparator) => ({
   optionType: line.optionType ?? null,
 });
 
-/** Edits `line`, or a new one without it. `onSave(line, { isAddingAnother })` gets a valid line. */
+/** Edits `line`, or a new one with `defaultValues`. `onSave(line, { isAddingAnother })` gets a valid line. */
 const LineSheet = ({
   line,
-  defaultDescription = "",
-  defaultOptionType,
+  defaultValues,
   canHaveOptions,
   onSave,
   onRemove,
@@ -59,11 +58,11 @@ const LineSheet = ({
     [decimalSeparator],
   );
   const initialLine = line ?? {
-    description: defaultDescription,
+    description: "",
     qty: 1,
     unitPriceCents: "",
     taxable: true,
-    optionType: defaultOptionType,
+    ...defaultValues,
   };
   // The line keeps what the sheet does not edit, such as its source.
   const saveLine = (values, options) =>
@@ -109,7 +108,7 @@ const LineSheet = ({
         label="Description"
         type="multiline"
         placeholder="What you did or supplied"
-        autoFocus={!line && !defaultDescription}
+        autoFocus={!initialLine.description}
       />
       <FieldRow>
         <UnitPriceField control={control} />

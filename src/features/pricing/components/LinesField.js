@@ -12,13 +12,13 @@ import LineSheet from "./LineSheet.js";
 
 /**
  * The `lines` field. Only the line in the sheet has inputs, which keeps 200 lines fast.
- * With `firstLineDescription` it opens on a new line that lacks only its price.
+ * With `firstLine` it opens on a new line that lacks only its price.
  */
-const LinesField = ({ control, canHaveOptions, firstLineDescription }) => {
+const LinesField = ({ control, canHaveOptions, firstLine }) => {
   const { field, fieldState } = useController({ control, name: "lines" });
   const lines = field.value;
   // The index past the last line is a new line.
-  const [editedIndex, setEditedIndex] = useState(firstLineDescription ? 0 : null);
+  const [editedIndex, setEditedIndex] = useState(firstLine ? 0 : null);
   // A new key clears the sheet for the next line. Moving a line keeps what is typed in it.
   const [sheetKey, setSheetKey] = useState(0);
   const [isPickingSavedItem, setIsPickingSavedItem] = useState(false);
@@ -83,8 +83,7 @@ const LinesField = ({ control, canHaveOptions, firstLineDescription }) => {
         <LineSheet
           key={sheetKey}
           line={lines[editedIndex]}
-          defaultDescription={lines.length === 0 ? firstLineDescription : undefined}
-          defaultOptionType={nextOptionType}
+          defaultValues={{ ...(lines.length === 0 && firstLine), optionType: nextOptionType }}
           canHaveOptions={canHaveOptions}
           onSave={saveLine}
           onRemove={() => replaceEditedLine([], null)}

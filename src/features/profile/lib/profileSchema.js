@@ -84,6 +84,7 @@ export const numberingSchema = z.object({
 export const invoiceSettingsSchema = numberingSchema.extend({
   defaultTaxPct: percentageSchema,
   isTaxIncludedByDefault: z.boolean(),
+  isLaborTaxable: z.boolean(),
   defaultDueDays: createDueDaysSchema(),
   hourlyRateCents: createAmountSchema({ emptyValue: null, isZeroAllowed: false }),
   defaultTerms: notesSchema,
