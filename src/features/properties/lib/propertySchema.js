@@ -56,14 +56,13 @@ export const buildPropertyFormValues = (property) =>
 export const getCommonKind = (properties) =>
   properties.every(({ kind }) => kind === "vehicle") ? "vehicle" : "site";
 
-/**
- * The initial values of a property that joins `properties`, which is not empty. A vehicle takes the
- * usual title, price and template of the newest one.
- */
+/** The initial values of a property that joins `properties`: their kind, and the newest one's usual job. */
 export const buildNewPropertyValues = (properties) => {
-  const kind = getCommonKind(properties);
-  if (kind !== "vehicle") return { kind };
-  const { defaultTitle, defaultPriceCents, defaultHourlyRateCents, defaultTemplateId } =
-    properties.reduce((newest, other) => (other.createdAt >= newest.createdAt ? other : newest));
-  return { kind, defaultTitle, defaultPriceCents, defaultHourlyRateCents, defaultTemplateId };
+  const newestProperty = properties.reduce((newest, other) =>
+    other.createdAt >= newest.createdAt ? other : newest,
+  );
+  const usualEntries = Object.entries(newestProperty).filter(([field]) =>
+    field.startsWith("default"),
+  );
+  return { kind: getCommonKind(properties), ...Object.fromEntries(usualEntries) };
 };

@@ -1,20 +1,18 @@
 import { buildNewPropertyValues } from "./propertySchema.js";
 
-const DETAILS = {
+const USUAL_VALUES = {
   defaultTitle: "Fleet wash",
   defaultPriceCents: 9_000,
   defaultHourlyRateCents: null,
   defaultTemplateId: "detailing",
+  defaultStartMinute: 480,
+  defaultEndMinute: 540,
 };
-const VEHICLES = [
-  { kind: "vehicle", name: "Van 2", createdAt: 2, defaultStartMinute: 480, ...DETAILS },
-  { kind: "vehicle", name: "Van 9", createdAt: 1, defaultPriceCents: 7_000 },
-];
 
-test("a new vehicle takes the newest vehicle's usual details, without its times", () => {
-  expect(buildNewPropertyValues(VEHICLES)).toEqual({ kind: "vehicle", ...DETAILS });
-});
-
-test("a new site takes no usual details", () => {
-  expect(buildNewPropertyValues([{ kind: "site", ...DETAILS }])).toEqual({ kind: "site" });
+test.each(["vehicle", "site"])("a new %s takes only the usual job of the newest one", (kind) => {
+  const properties = [
+    { kind, name: "2", accessNotes: "Key in the box", createdAt: 2, ...USUAL_VALUES },
+    { kind, name: "9", createdAt: 1, defaultPriceCents: 7_000 },
+  ];
+  expect(buildNewPropertyValues(properties)).toEqual({ kind, ...USUAL_VALUES });
 });
