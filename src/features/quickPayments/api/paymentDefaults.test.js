@@ -1,4 +1,5 @@
 import { createTestClient } from "../../../../dev/testing/clientFixtures.js";
+import { createHourlyTestJob } from "../../../../dev/testing/closeoutFixtures.js";
 import {
   buildPaymentInput,
   createIssuedTestInvoice,
@@ -10,6 +11,7 @@ import expenseApi from "../../expenses/api/expenseApi.js";
 import invoiceApi from "../../invoices/api/invoiceApi.js";
 import readUsableCredit from "../../invoices/api/readUsableCredit.js";
 import jobApi from "../../jobs/api/jobApi.js";
+import profileApi from "../../profile/api/profileApi.js";
 import propertyApi from "../../properties/api/propertyApi.js";
 import quickPaymentApi from "./quickPaymentApi.js";
 
@@ -95,4 +97,15 @@ test("recent sales have the latest amount of each typed description", async () =
 test("a processing fee is not a recent vendor", async () => {
   await recordPayment(4_000, { method: "card", feeCents: 114 });
   expect(await expenseApi.listRecentVendors(services)).toEqual([]);
+});
+
+test("without tax on labor, a sale is untaxed, and a job's materials keep their tax", async () => {
+  await profileApi.updateProfile(services, { isLaborTaxable: false });
+  expect(await recordPayment(4_000)).toMatchObject({ taxCents: 0 });
+  expect(await recordPayment(8_000, { jobId, targetKey: "sale" })).toMatchObject({ taxCents: 0 });
+  const hourlyJobId = await createHourlyTestJob(services, { clientId });
+  expect(await recordPayment(40_000, { jobId: hourlyJobId })).toMatchObject({
+    status: "partly_paid",
+    taxCents: 2_103,
+  });
 });

@@ -58,9 +58,9 @@ const findOrCreateWalkInClient = async (services, transaction) => {
 };
 
 const insertSale = async (services, transaction, { clientId, job, ...values }, items) => {
-  const { pricing } = await readClientDefaults(transaction, clientId);
+  const defaults = await readClientDefaults(transaction, clientId);
   const description = job ? formatJobTitle(job) : (values.description ?? DEFAULT_DESCRIPTION);
-  const item = buildSaleWork({ ...values, description }, items, pricing);
+  const item = buildSaleWork({ ...values, description }, items, defaults);
   const [invoiceId] = await insertWorkInvoices(services, transaction, clientId, [item]);
   await transaction.updateRow("invoices", invoiceId, { isSale: true });
   return invoiceId;

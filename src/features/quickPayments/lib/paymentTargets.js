@@ -26,7 +26,14 @@ export const listClientTargets = (invoices, drafts, clientCreditCents) => [
   createTarget("sale"),
 ];
 
-/** `job` is a result of readJobBilling. No sale replaces a total that was signed or invoiced. */
+const listTaxableValues = (items) => [
+  ...new Set(items.flatMap(({ lines }) => lines.map(({ taxable }) => taxable))),
+];
+
+/**
+ * `job` is a result of readJobBilling. No sale replaces a total that was signed or invoiced, or one of
+ * which only a part is taxed, because a sale has one line.
+ */
 export const listJobTargets = (job, now, clientCreditCents) => {
   const items = listUnbilledWork(job);
   const bill = createTarget("bill", {
@@ -36,14 +43,18 @@ export const listJobTargets = (job, now, clientCreditCents) => {
   });
   const isTotalFixed = job.openInvoices.length > 0 || items.some(isSignedWork);
   if (isTotalFixed) return [bill];
+  const listSaleTargets = (saleItems) => {
+    const isPartlyTaxed = job.defaultPricing.taxPct > 0 && listTaxableValues(saleItems).length > 1;
+    return isPartlyTaxed ? [] : [createTarget("sale", { items: saleItems })];
+  };
   const isUnfinished =
     job.status === "in_progress" || (job.status === "scheduled" && job.startAt > now);
   if (isUnfinished && !job.isInvoiced) {
     // The sale is a flat price, so time that is tracked later is not billed on top of it.
     const flatItems = listUnbilledWork({ ...job, timeEntries: [] });
-    return [{ ...bill, key: "advance", items: [] }, createTarget("sale", { items: flatItems })];
+    return [{ ...bill, key: "advance", items: [] }, ...listSaleTargets(flatItems)];
   }
-  return [createTarget("sale", { items }), ...(bill.items.length > 0 ? [bill] : [])];
+  return [...listSaleTargets(items), ...(bill.items.length > 0 ? [bill] : [])];
 };
 
 /**
@@ -57,14 +68,26 @@ export const findDefaultTarget = (targets, amountCents) =>
   ) ?? targets[0];
 
 /** One work item of exactly `amountCents`, tax included, that bills the sources of all `items`. */
-export const buildSaleWork = ({ jobId, description, amountCents }, items, pricing) =>
+export const buildSaleWork = (
+  { jobId, description, amountCents },
+  items,
+  { pricing, isLaborTaxable },
+) =>
   createWorkItem({
     source: {
       jobId,
       isBaseCharge: items.some(({ source }) => source.isBaseCharge),
+      isFee: items.some(({ source }) => source.isFee),
       timeEntryIds: items.flatMap(({ source }) => source.timeEntryIds ?? []),
       expenseIds: items.flatMap(({ source }) => source.expenseIds ?? []),
     },
-    lines: [{ description, qty: 1, unitPriceCents: amountCents, taxable: true }],
+    lines: [
+      {
+        description,
+        qty: 1,
+        unitPriceCents: amountCents,
+        taxable: listTaxableValues(items)[0] ?? isLaborTaxable,
+      },
+    ],
     pricing: { ...pricing, isTaxIncluded: true },
   });
