@@ -36,6 +36,9 @@ export const replaceSignOffRow = async (transaction, row) => {
   await transaction.insertRow("jobSignOffs", { ...row, contentJson: JSON.stringify(content) });
 };
 
+const readWaiverText = async (executor, stage) =>
+  stage === "before" ? (await readProfile(executor)).waiverText : null;
+
 const signStage = (services, { jobId, stage }, input) =>
   storeSignature(services, input, async (transaction, signatureColumns) => {
     const { status } = await requireJob(transaction, jobId);
@@ -48,7 +51,7 @@ const signStage = (services, { jobId, stage }, input) =>
         },
       );
     }
-    const waiverText = stage === "before" ? (await readProfile(transaction)).waiverText : null;
+    const waiverText = await readWaiverText(transaction, stage);
     await replaceSignOffRow(transaction, { jobId, stage, waiverText, ...signatureColumns });
   });
 
@@ -72,8 +75,13 @@ const signOffApi = {
     );
   },
 
-  getShownProof: async ({ database }, jobId, stage) =>
-    selectShownProof(await readProof(database, jobId), stage),
+  getShownProof: async ({ database }, jobId, stage) => {
+    const [proof, waiverText] = await Promise.all([
+      readProof(database, jobId),
+      readWaiverText(database, stage),
+    ]);
+    return { ...selectShownProof(proof, stage), waiverText };
+  },
 
   /**
    * The likeliest signer: the latest of this job, else of the client's recent jobs, else the client.

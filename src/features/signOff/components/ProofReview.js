@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { RADII } from "../../../assets/theme/index.js";
 import {
   AppText,
   Card,
-  EmptyState,
   PagedList,
-  QueryBoundary,
   Section,
   Touchable,
   useArrayPages,
@@ -19,9 +18,7 @@ import { ChecklistItem } from "../../jobs/index.js";
 import { MediaImage } from "../../media/index.js";
 import { flattenPhotos, getPhotoName, groupPhotos } from "../../photos/index.js";
 import { describeProblem } from "../../problems/index.js";
-import { useProfile } from "../../profile/index.js";
 import { ChecklistGroups } from "../../templates/index.js";
-import { useShownProof } from "../hooks/useSignOffs.js";
 
 const PAGE_ROW_COUNT = 12;
 
@@ -61,7 +58,7 @@ const ChecklistCard = ({ items }) => (
   </Card>
 );
 
-const buildRows = ({ checklistItems, notes, problems, photos }, { waiverText, today }) => {
+const buildRows = ({ waiverText, checklistItems, notes, problems, photos }, today) => {
   const toPhotoRow = (photo) => ({ id: photo.id, Component: PhotoCard, photo });
   const toTextRows = (id, text) => (text ? [{ id, Component: TextCard, text }] : []);
   const rowsByHeading = {
@@ -99,30 +96,11 @@ const renderRow = ({ item: { id, heading, Component, ...props } }) =>
     <Component {...props} />
   );
 
-const ProofList = ({ rows }) => (
-  <PagedList
-    query={useArrayPages(rows, PAGE_ROW_COUNT)}
-    renderItem={renderRow}
-    emptyState={
-      <EmptyState
-        icon="images-outline"
-        title="Nothing to look through"
-        message="This job has no photos or problems yet."
-      />
-    }
-  />
-);
-
-/** Everything that a signature of `stage` covers, for the client to look through. */
-const ProofReview = ({ jobId, stage }) => {
-  const profile = useProfile();
+/** Everything that a signature covers. `proof` is a result of signOffApi.getShownProof. */
+const ProofReview = ({ proof }) => {
   const today = useToday();
-  const waiverText = stage === "before" && profile.waiverText;
-  return (
-    <QueryBoundary query={useShownProof(jobId, stage)}>
-      {(proof) => <ProofList rows={buildRows(proof, { waiverText, today })} />}
-    </QueryBoundary>
-  );
+  const rows = useMemo(() => buildRows(proof, today), [proof, today]);
+  return <PagedList query={useArrayPages(rows, PAGE_ROW_COUNT)} renderItem={renderRow} />;
 };
 
 export default ProofReview;

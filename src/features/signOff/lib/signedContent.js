@@ -13,6 +13,10 @@ export const selectShownProof = (proof, stage) =>
     ? proof
     : { ...proof, checklistItems: [], notes: null, photos: proof.photos.filter(isShownBeforeWork) };
 
+/** True when a result of signOffApi.getShownProof has anything to show before the pad. */
+export const hasShownContent = ({ waiverText, notes, checklistItems, problems, photos }) =>
+  [waiverText, notes, checklistItems, problems, photos].some((part) => part?.length > 0);
+
 // A media file is immutable, so its name identifies the image, also after the file is archived.
 const buildPhotoEntry = (photo, stage) => [
   photo.originalFile,
