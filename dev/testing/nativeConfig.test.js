@@ -64,6 +64,9 @@ test("the camera's barcode scanner is off on both platforms", () => {
   const key = "expo.camera.barcode-scanner-enabled";
   expect(iosConfig.podfileProperties[key]).toBe("false");
   expect(gradleProperties).toContainEqual(expect.objectContaining({ key, value: "false" }));
+  // Android's prebuilt library ignores that property, and links ML Kit.
+  const { autolinking } = JSON.parse(readProjectFile("package.json")).expo;
+  expect(autolinking.android.buildFromSource).toContain("expo-camera");
 });
 
 test("iOS declares only the expected usage descriptions, none with a library's default text", () => {

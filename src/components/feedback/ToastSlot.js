@@ -1,4 +1,4 @@
-import { useContext, useSyncExternalStore } from "react";
+import { useContext, useDeferredValue, useSyncExternalStore } from "react";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import useIsScreenFocused from "../../services/hooks/useIsScreenFocused.js";
 import { IsTopLayerContext } from "../overlays/OverlayProvider.js";
@@ -20,7 +20,8 @@ const FrontmostToast = ({ toast, isSticky }) => {
  * keyboard, for a parent that does not move with it.
  */
 const ToastSlot = ({ isSticky }) => {
-  const toast = useSyncExternalStore(toastStore.subscribe, getToast);
+  // Deferred, because the sheet or screen that raises a toast usually closes with it.
+  const toast = useDeferredValue(useSyncExternalStore(toastStore.subscribe, getToast));
   return toast && <FrontmostToast toast={toast} isSticky={isSticky} />;
 };
 

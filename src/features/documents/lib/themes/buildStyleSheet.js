@@ -49,6 +49,7 @@ footer {
 .footer-business { flex: 1; overflow: hidden; text-overflow: ellipsis; }
 @media screen {
   .page { margin: ${PREVIEW_MARGIN}px auto; box-shadow: 0 2px 14px rgba(16, 24, 40, 0.2); }
+  .page + .page { content-visibility: auto; }
   a { pointer-events: none; }
 }`;
 
