@@ -53,6 +53,7 @@ test("acceptance 10: the 2024 ZIP holds summary.pdf and four CSVs with a row per
 
   await app.openTab("More");
   await app.tap("Taxes");
+  await app.tap("Earlier…", "radio");
   await app.tap("2024", "radio");
   await expect(app.getText("2 invoices, 3 payments, 4 expenses, 3 trips")).toBeVisible();
   await expect(app.getText("$150.00")).toBeVisible();
