@@ -46,7 +46,7 @@ export const FULL_CLOSEOUT = {
   method: "card",
   feeCents: 300,
   checks: { drive: true, rebook: true },
-  driveMiles: 6.2,
+  distances: { drive: 6.2 },
   commutePolicy: "include",
 };
 

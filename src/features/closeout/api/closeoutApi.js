@@ -58,10 +58,14 @@ const insertTrips = async (services, transaction, { values, plan }) => {
   const { commutePolicy } = values;
   if (commutePolicy) await updateProfileRow(transaction, { commutePolicy });
   const { miles: milesSchema } = getTripSchema(await readDistanceUnit(transaction)).shape;
-  const parseMiles = (field) => parseInput(z.object({ [field]: milesSchema }), values)[field];
+  const parseMiles = (key) =>
+    parseInput(z.object({ distances: z.object({ [key]: milesSchema.prefault("") }) }), values)
+      .distances[key];
   const legs = plan.legRows
     .filter(({ isChecked }) => isChecked)
-    .map(({ milesKey, leg }) => ({ ...leg, miles: leg.miles ?? parseMiles(`${milesKey}Miles`) }));
+    .flatMap((row) =>
+      row.legs.map((leg) => ({ ...leg, miles: leg.miles ?? parseMiles(row.milesKey) })),
+    );
   await insertLegTrips(services, transaction, legs);
 };
 

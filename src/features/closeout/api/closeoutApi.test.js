@@ -52,7 +52,7 @@ test("Save bills, pays, logs the drive and sets the reminder, and a second call 
 });
 
 test.each([
-  [{ driveMiles: "" }, { field: "driveMiles" }],
+  [{ distances: {} }, { field: "distances.drive" }],
   [{ amountCents: "abc" }, { field: "amountCents" }],
   [{ amountCents: "500" }, { code: "OVERPAYMENT" }],
 ])("Save with %j is rejected with nothing changed", async (changes, error) => {
@@ -156,7 +156,7 @@ test("a distance typed for the drive also fills the same drive back", async () =
   const jobId = await createCompletedTestJob(services, { clientId });
   await saveTestCloseout(services, jobId, {
     checks: { drive: true, driveBack: true },
-    driveMiles: "6.2",
+    distances: { drive: "6.2" },
     commutePolicy: "include",
   });
   expect((await readAllTables(services)).trips).toMatchObject([{ miles: 6.2 }, { miles: 6.2 }]);

@@ -21,7 +21,7 @@ import CloseoutRow from "./CloseoutRow.js";
 const LegRow = ({ form, row }) => {
   const unit = useDistanceUnit();
   const today = useToday();
-  const { date, miles, origin, destination, isReturn } = row.leg;
+  const { date, miles, origin, destination, isReturn } = row.legs[0];
   const endpointText = isReturn
     ? `to ${formatShortAddress(destination)}`
     : `from ${formatShortAddress(origin)}`;
@@ -33,14 +33,16 @@ const LegRow = ({ form, row }) => {
         {...{ form, row }}
         title={isReturn ? "Log the drive back" : "Log the drive"}
         subtitle={joinDetails(
-          date !== today && formatShortDate(date, today),
+          row.legs.length > 1
+            ? formatCount(row.legs.length, "day")
+            : date !== today && formatShortDate(date, today),
           `${miles === null ? unknownText : formatDistance(miles, unit)} ${endpointText}`,
         )}
       />
       {row.milesKey === row.key && miles === null ? (
         <DistanceField
           control={form.control}
-          name={`${row.key}Miles`}
+          name={`distances.${row.key}`}
           label={`${unit.label} ${isReturn ? "back" : "there"}`}
         />
       ) : null}

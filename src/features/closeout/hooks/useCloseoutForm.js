@@ -17,8 +17,7 @@ const DEFAULT_VALUES = {
   method: null,
   amountCents: "",
   feeCents: 0,
-  driveMiles: "",
-  driveBackMiles: "",
+  distances: { drive: "", driveBack: "" },
   rebookInterval: null,
 };
 
@@ -35,7 +34,7 @@ const useCloseoutForm = (closeout, onClose) => {
 
   const saveAndShare = async (services, values) => {
     const savedPlan = planCloseout(closeout, values);
-    const legs = savedPlan.legRows.filter(({ isChecked }) => isChecked).map(({ leg }) => leg);
+    const legs = savedPlan.legRows.filter(({ isChecked }) => isChecked).flatMap((row) => row.legs);
     const input = { ...values, dueCents: savedPlan.dueCents };
     if (
       !(profile.commutePolicy ?? input.commutePolicy) &&

@@ -20,9 +20,8 @@ const closeoutSchema = z.object({
   feeCents: conditionalField,
   overpayment: conditionalField,
   isSpread: conditionalField,
-  /** The distances of legs that have no known one. */
-  driveMiles: conditionalField,
-  driveBackMiles: conditionalField,
+  /** The distances of legs that have no known one, by row key. */
+  distances: z.record(z.string(), conditionalField).default({}),
   commutePolicy: z.enum(["include", "exclude"]).optional(),
   rebookInterval: rebookIntervalSchema.nullable().default(null),
 });

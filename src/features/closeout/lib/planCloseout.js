@@ -1,3 +1,4 @@
+import { groupBy } from "../../../helpers/arrays.js";
 import { sumBy } from "../../../helpers/numbers.js";
 import {
   getWorkPriceCents,
@@ -53,15 +54,24 @@ const planBill = ({ job, billing, creditCents, choices }, priceCents, createRow)
   };
 };
 
-// `milesKey` is the key of the row whose typed distance applies: the first checked one of its route.
+// A row holds the `legs` of one route and direction, one for each day. `milesKey` is the key of the row
+// whose typed distance applies: the first checked one of its route.
 const planLegs = ({ legs, choices }, createRow) => {
-  const rows = legs.map((leg) => {
-    const key = leg.isReturn ? "driveBack" : "drive";
-    return createRow(key, leg.miles !== null && (choices[key] ?? !leg.isReturn), { leg });
-  });
+  const listRows = (key, isReturn) =>
+    groupBy(
+      legs.filter((leg) => leg.isReturn === isReturn),
+      ({ routeKey }) => routeKey,
+    ).map(([routeKey, routeLegs], index) =>
+      createRow(
+        `${key}${index || ""}`,
+        routeLegs[0].miles !== null && (choices[key] ?? !isReturn),
+        { routeKey, legs: routeLegs },
+      ),
+    );
+  const rows = [...listRows("drive", false), ...listRows("driveBack", true)];
   return rows.map((row) => ({
     ...row,
-    milesKey: rows.find((other) => other.isChecked && other.leg.routeKey === row.leg.routeKey)?.key,
+    milesKey: rows.find((other) => other.isChecked && other.routeKey === row.routeKey)?.key,
   }));
 };
 
