@@ -42,7 +42,7 @@ test("Save bills, pays, logs the drive and sets the reminder, and a second call 
     invoices: [{ number: "INV-0001", status: "paid", totalCents: 45_488 }],
     payments: [{ amountCents: 45_488, method: "card" }],
     expenses: [{ amountCents: 21_240 }, { amountCents: 300, category: "fees", jobId }],
-    trips: [{ jobId, miles: 6.2 }],
+    trips: [{ jobId, miles: 6.2, date: "2027-01-06" }],
     rebookRules: [{ clientId, interval: 3, unit: "month" }],
   });
   expect(await insightApi.getHourlyEarnings(services)).toMatchObject({

@@ -4,7 +4,7 @@ import { buildAddressKeySql, readKnownDistances } from "../../trips/api/knownDis
 import { readRates } from "../../trips/api/mileageRateApi.js";
 import { findRateForDate } from "../../trips/lib/mileageRates.js";
 import proposeDayLegs from "../lib/proposeDayLegs.js";
-import { readIncompleteDays, WORK_DATE_SQL } from "./incompleteDays.js";
+import { readIncompleteDays, readWorkDateRange } from "./incompleteDays.js";
 
 const SETTINGS_SQL = `
   SELECT *, ${buildAddressKeySql("address")} AS addressKey
@@ -36,7 +36,7 @@ export const readMissingLegs = async (executor, dateRange, today) => {
     const ratePerMile = findRateForDate(rates, date)?.ratePerMile ?? null;
     return proposeDayLegs({ jobs, trips, base, commutePolicy })
       .filter(({ isReturn }) => !(isReturn && hasOpenJobs && date === today))
-      .map((leg) => Object.assign(leg, { date, ratePerMile }));
+      .map((leg) => Object.assign(leg, { id: `${date}:${leg.id}`, date, ratePerMile }));
   });
   const keyPairs = legs.map(({ originKey, destinationKey }) => [originKey, destinationKey]);
   const distances = await readKnownDistances(executor, keyPairs);
@@ -45,10 +45,10 @@ export const readMissingLegs = async (executor, dateRange, today) => {
   );
 };
 
-/** The proposed leg to a completed job, if any, and the drive back after the day's last job. */
+/** For each day of a completed job: the proposed leg to it, and the drive back if it was the last job. */
 export const readJobLegs = async (executor, jobId, today) => {
-  const date = await executor.getValue(`SELECT ${WORK_DATE_SQL} FROM jobs WHERE id = ?`, [jobId]);
-  if (date === null) return [];
-  const legs = await readMissingLegs(executor, [date, date], today);
+  const { fromDate, toDate } = await readWorkDateRange(executor, jobId);
+  if (fromDate === null) return [];
+  const legs = await readMissingLegs(executor, [fromDate, toDate], today);
   return legs.filter(({ jobIds }) => jobIds.includes(jobId));
 };

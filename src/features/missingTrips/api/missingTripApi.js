@@ -1,14 +1,13 @@
 import { z } from "zod";
-import { addDays, getYearRange, toInstant, toLocalDate } from "../../../helpers/dates.js";
+import { addDays, getYearRange, toLocalDate } from "../../../helpers/dates.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { updateProfileRow } from "../../profile/api/profileRows.js";
+import { getWorkBounds } from "./incompleteDays.js";
 import insertLegTrips from "./insertLegTrips.js";
 import { readMissingLegs } from "./legQueries.js";
 
 const RECENT_DAY_COUNT = 365;
 const MAX_SKIPPED_JOB_COUNT = 30;
-// How far from its booked date a skipped job may have been worked.
-const MAX_WORK_SHIFT_DAYS = 31;
 
 const settingsSchema = z
   .object({ isMissingTripCheckEnabled: z.boolean(), commutePolicy: z.enum(["include", "exclude"]) })
@@ -18,11 +17,6 @@ const getDateRange = ({ clock }, year) => {
   const today = toLocalDate(clock.getNow());
   return year ? getYearRange(year) : [addDays(today, -RECENT_DAY_COUNT), today];
 };
-
-const getStartBounds = ([fromDate, toDate]) => [
-  toInstant(addDays(fromDate, -MAX_WORK_SHIFT_DAYS)),
-  toInstant(addDays(toDate, 1 + MAX_WORK_SHIFT_DAYS)),
-];
 
 const updateJobs = ({ database }, jobIds, values) =>
   database.runTransaction(async (transaction) => {
@@ -48,7 +42,7 @@ const missingTripApi = {
          (SELECT name FROM clients WHERE clients.id = clientId) AS clientName
        FROM jobs WHERE (isTripSkipped OR isReturnTripSkipped) AND startAt BETWEEN ? AND ?
        ORDER BY startAt DESC LIMIT ?`,
-      [...getStartBounds(getDateRange(services, year)), MAX_SKIPPED_JOB_COUNT],
+      [...getWorkBounds(getDateRange(services, year)), MAX_SKIPPED_JOB_COUNT],
     ),
 
   /** A skipped job is not in its day's route. False also undoes skipReturnTrip. */
