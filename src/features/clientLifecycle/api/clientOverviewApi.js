@@ -45,7 +45,7 @@ const clientOverviewApi = {
         return {
           sql: `SELECT * FROM (
           SELECT id FROM ${fromSql} WHERE isArchived = ? AND ${condition.sql} AND ${whereSql}
-          ORDER BY ${order.sql} LIMIT ?)`,
+          ORDER BY ${order.sql} LIMIT +?)`,
           params: [isArchived, ...condition.params, ...order.params, offset + limit],
         };
       },
@@ -54,7 +54,7 @@ const clientOverviewApi = {
       `SELECT id, name, phone, email, address, isArchived, ${CLIENT_BALANCE_SQL} AS balanceCents,
          (${history.selectLastJobs("startAt", CLIENT_JOBS_SQL)}) AS lastJobAt,
          (${history.selectNextJob("startAt", CLIENT_JOBS_SQL)}) AS nextJobAt
-       FROM (${groups.map(({ sql }) => sql).join(" UNION ALL ")} LIMIT ? OFFSET ?)
+       FROM (${groups.map(({ sql }) => sql).join(" UNION ALL ")} LIMIT +? OFFSET ?)
          CROSS JOIN clients USING (id)`,
       [...groups.flatMap(({ params }) => params), limit, offset],
     );

@@ -30,7 +30,7 @@ const clientApi = {
     const order = buildRelevanceOrder(query);
     return database.getAll(
       `SELECT * FROM clients WHERE isArchived BETWEEN ? AND ? AND NOT isWalkIn AND ${condition.sql}
-       ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
+       ORDER BY ${order.sql} LIMIT +? OFFSET ?`,
       [isArchived ?? 0, isArchived ?? 1, ...condition.params, ...order.params, limit, offset],
     );
   },

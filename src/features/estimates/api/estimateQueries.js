@@ -20,7 +20,7 @@ export const readEstimatePage = (executor, { limit = -1, offset = 0, ...filters 
   return executor.getAll(
     `SELECT id, number, status, isChangeOrder, revisedEstimateId, totalCents, createdAt,
        (SELECT name FROM clients WHERE clients.id = clientId) AS clientName
-     FROM estimates WHERE ${sql} ORDER BY createdAt DESC, rowid DESC LIMIT ? OFFSET ?`,
+     FROM estimates WHERE ${sql} ORDER BY createdAt DESC, rowid DESC LIMIT +? OFFSET ?`,
     [...params, limit, offset],
   );
 };

@@ -93,7 +93,7 @@ const expenseApi = {
   listRecentVendors: async ({ database }) => {
     const expenses = await database.getAll(
       `SELECT vendor, category, deductiblePct FROM expenses WHERE paymentId IS NULL
-       ORDER BY date DESC, createdAt DESC LIMIT ?`,
+       ORDER BY date DESC, createdAt DESC LIMIT +?`,
       [RECENT_EXPENSE_COUNT],
     );
     const vendorExpenses = expenses.filter(({ vendor }) => vendor);
@@ -104,7 +104,7 @@ const expenseApi = {
   /** The markup of the latest billed expense among the recent ones, or null. */
   getLastMarkup: ({ database }) =>
     database.getValue(
-      `SELECT markupPct FROM (SELECT markupPct FROM expenses ORDER BY date DESC, createdAt DESC LIMIT ?)
+      `SELECT markupPct FROM (SELECT markupPct FROM expenses ORDER BY date DESC, createdAt DESC LIMIT +?)
        WHERE markupPct IS NOT NULL`,
       [RECENT_EXPENSE_COUNT],
     ),

@@ -30,7 +30,7 @@ export const readInvoicePage = async (executor, today, options) => {
   const rows = await executor.getAll(
     `SELECT * FROM invoiceListItems WHERE ${conditions.map(([sql]) => sql).join(" AND ")}
      ORDER BY ${groupOrderSql} openDueDate, issuedAt DESC, createdAt DESC
-     LIMIT ? OFFSET ?`,
+     LIMIT +? OFFSET ?`,
     [...conditions.flatMap(([, ...params]) => params), limit, offset],
   );
   return rows.map((row) => ({ ...row, displayStatus: getDisplayStatus(row, today) }));

@@ -19,7 +19,7 @@ const receivableApi = {
     database.getAll(
       `SELECT *, clientId AS id, (SELECT name FROM clients WHERE id = clientId) AS clientName
        FROM (${buildAccountsSql("1")} GROUP BY clientId
-             ORDER BY firstDueDate NULLS LAST, balanceCents DESC, clientId LIMIT ? OFFSET ?)`,
+             ORDER BY firstDueDate NULLS LAST, balanceCents DESC, clientId LIMIT +? OFFSET ?)`,
       [toLocalDate(clock.getNow()), limit, offset],
     ),
 };

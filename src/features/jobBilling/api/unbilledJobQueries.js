@@ -69,7 +69,7 @@ export const readUnbilledJobPage = async (executor, { clientId, year, limit, off
     executor,
     await executor.getAll(
       `SELECT id, startAt FROM ${UNBILLED_JOBS_SQL} WHERE ${IN_YEAR_SQL}
-       ${clientId ? "AND clientId = ?" : ""} ORDER BY startAt DESC LIMIT ? OFFSET ?`,
+       ${clientId ? "AND clientId = ?" : ""} ORDER BY startAt DESC LIMIT +? OFFSET ?`,
       [...getYearBounds(year), ...(clientId ? [clientId] : []), limit, offset],
     ),
   );

@@ -80,14 +80,14 @@ const buildOwnerSql = (propertyId) => (propertyId ? "propertyId = ?" : "clientId
 /** Latest first. `propertyId` limits it to one of the client's properties. */
 export const listClientJobs = ({ database }, { clientId, propertyId, limit, offset = 0 }) =>
   database.getAll(
-    `${SELECT_JOBS_SQL} WHERE ${buildOwnerSql(propertyId)} ORDER BY startAt DESC LIMIT ? OFFSET ?`,
+    `${SELECT_JOBS_SQL} WHERE ${buildOwnerSql(propertyId)} ORDER BY startAt DESC LIMIT +? OFFSET ?`,
     [propertyId ?? clientId, limit, offset],
   );
 
 /** Open jobs that ended before `date`, and those of later days that are in progress. Latest first. */
 export const listUnfinishedJobs = ({ database }, { date, limit, offset = 0 }) =>
   database.getAll(
-    `${SELECT_JOBS_SQL} WHERE ${UNFINISHED_SQL} ORDER BY startAt DESC LIMIT ? OFFSET ?`,
+    `${SELECT_JOBS_SQL} WHERE ${UNFINISHED_SQL} ORDER BY startAt DESC LIMIT +? OFFSET ?`,
     [...getDayBounds(date), limit, offset],
   );
 

@@ -41,7 +41,7 @@ const missingTripApi = {
       `SELECT id, title, startAt, isTripSkipped,
          (SELECT name FROM clients WHERE clients.id = clientId) AS clientName
        FROM jobs WHERE (isTripSkipped OR isReturnTripSkipped) AND startAt BETWEEN ? AND ?
-       ORDER BY startAt DESC LIMIT ?`,
+       ORDER BY startAt DESC LIMIT +?`,
       [...getWorkBounds(getDateRange(services, year)), MAX_SKIPPED_JOB_COUNT],
     ),
 

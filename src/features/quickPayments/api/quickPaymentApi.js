@@ -77,7 +77,7 @@ const quickPaymentApi = {
   listRecentSales: async ({ database }) => {
     const sales = await database.getAll(
       `SELECT linesJson ->> '$[0].description' AS description, totalCents - tipCents AS amountCents
-       FROM (SELECT * FROM invoices ORDER BY createdAt DESC LIMIT ?)
+       FROM (SELECT * FROM invoices ORDER BY createdAt DESC LIMIT +?)
        WHERE isSale AND jobId IS NULL AND status != 'void' AND description != ?
        ORDER BY createdAt DESC`,
       [RECENT_INVOICE_COUNT, DEFAULT_DESCRIPTION],

@@ -35,7 +35,7 @@ const savedItemApi = {
   listSavedItems: async ({ database }, { limit = -1, offset = 0, query = "" } = {}) => {
     const condition = buildSearchCondition("searchText", query);
     const rows = await database.getAll(
-      `SELECT * FROM savedLineItems WHERE ${condition.sql} ORDER BY searchText LIMIT ? OFFSET ?`,
+      `SELECT * FROM savedLineItems WHERE ${condition.sql} ORDER BY searchText LIMIT +? OFFSET ?`,
       [...condition.params, limit, offset],
     );
     return rows.map(toSavedItem);

@@ -8,9 +8,9 @@ const MAX_SUPPLIER_COUNT = 6;
 const listRecentSuppliers = async ({ database }) => {
   const trips = await database.getAll(
     `SELECT destination, max(date) AS lastDate
-     FROM (SELECT destination, purpose, date FROM trips ORDER BY date DESC LIMIT ?)
+     FROM (SELECT destination, purpose, date FROM trips ORDER BY date DESC LIMIT +?)
      WHERE purpose = ? AND destination IS NOT NULL
-     GROUP BY ${DESTINATION_KEY_SQL} ORDER BY lastDate DESC LIMIT ?`,
+     GROUP BY ${DESTINATION_KEY_SQL} ORDER BY lastDate DESC LIMIT +?`,
     [RECENT_TRIP_COUNT, SUPPLIES_PURPOSE, MAX_SUPPLIER_COUNT],
   );
   return trips.map(({ destination }) => destination);
