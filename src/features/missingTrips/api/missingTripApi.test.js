@@ -59,11 +59,14 @@ test.each(["2026-03-08", "2026-11-01"])(
   },
 );
 
-test("each day's jobs are read as one range of the index drivenJobs", async () => {
+test("each day's jobs are read as one range of drivenJobs, and no table is scanned", async () => {
   const params = JOBS_SQL.match(/\?/g).map(() => null);
   const plan = await services.database.getAll(`EXPLAIN QUERY PLAN ${JOBS_SQL}`, params);
   const ranges = plan.filter(({ detail }) => detail.endsWith("drivenJobs (<expr>>? AND <expr><?)"));
   expect(ranges).toHaveLength(3);
+  expect(
+    plan.filter(({ detail }) => /^SCAN (jobs|trips|timeEntries|earlier)\b/.test(detail)),
+  ).toEqual([]);
 });
 
 test("today has no drive back while a job is open, and an earlier day has one", async () => {
