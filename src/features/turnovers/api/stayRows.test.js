@@ -151,17 +151,13 @@ test.each([
 );
 
 describe("after a calendar is unfollowed", () => {
-  let feedId;
-  let eventIds;
-  let jobIds;
+  let feedId, eventId, jobIds;
   beforeEach(async () => {
-    eventIds = [
-      addStay("01-08", "01-10"),
-      addStay("01-12", "01-14"),
-      addStay("01-16", "01-18"),
-      addStay("01-20", "01-22"),
-      addStay("03-01", "03-03"),
-    ];
+    addStay("01-08", "01-10");
+    addStay("01-12", "01-14");
+    addStay("01-16", "01-18");
+    eventId = addStay("01-20", "01-22");
+    addStay("03-01", "03-03");
     feedId = await followCalendar();
     jobIds = (await listTestJobs(services)).map(({ id }) => id);
   });
@@ -175,7 +171,7 @@ describe("after a calendar is unfollowed", () => {
     await calendarFeedApi.unfollowCalendar(services, feedId);
     expect(await listPendingOccurrences()).toEqual([]);
 
-    calendar.updateStayAsHost(eventIds[3], { endDate: "2027-01-24" });
+    calendar.updateStayAsHost(eventId, { endDate: "2027-01-24" });
     await followCalendar();
     expect(await listTestJobs(services)).toMatchObject([
       { id: jobIds[0], start: "01-11 10:00" },
