@@ -1,10 +1,8 @@
-import { notifyManager, QueryCache, QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { QueryCache, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 import { useToday } from "../../services/hooks/useClock.js";
 import { useServices } from "../../services/hooks/useServices.js";
-
-// The longest time for which a slow query delays the results of the others.
-const BATCH_TIMEOUT_MS = 150;
+import batchQueryResults from "./batchQueryResults.js";
 
 const createQueryClient = () =>
   new QueryClient({
@@ -19,21 +17,6 @@ const createQueryClient = () =>
       queries: { networkMode: "always", retry: false, staleTime: Infinity, gcTime: 0 },
     },
   });
-
-// Queries that load together render together. Otherwise each result would render and lay out the
-// screen again, and move the sections below it.
-const batchQueryResults = (queryClient) => {
-  const callbacks = [];
-  let timeoutId;
-  const flushCallbacks = () => {
-    clearTimeout(timeoutId);
-    callbacks.splice(0).forEach((callback) => callback());
-  };
-  notifyManager.setScheduler((callback) => {
-    if (callbacks.push(callback) === 1) timeoutId = setTimeout(flushCallbacks, BATCH_TIMEOUT_MS);
-    if (queryClient.isFetching() === 0) queueMicrotask(flushCallbacks);
-  });
-};
 
 // invalidateQueries alone would not restart a first fetch that began before the change.
 const refreshQueries = async (queryClient) => {
