@@ -1,4 +1,5 @@
 import { toLocalDate } from "../../../helpers/dates.js";
+import { readInvoice } from "../../invoices/api/invoiceStore.js";
 import readUsableCredit from "../../invoices/api/readUsableCredit.js";
 import { readJobBilling } from "../../jobBilling/api/billableWorkRows.js";
 import { getJob } from "../../jobs/api/jobQueries.js";
@@ -11,6 +12,12 @@ const readLegs = async ({ clock }, executor, jobId) =>
     ? []
     : readJobLegs(executor, jobId, toLocalDate(clock.getNow()));
 
+const readBillingWithPayments = async (executor, jobId) => {
+  const billing = await readJobBilling(executor, jobId);
+  const openInvoices = billing.openInvoices.map(({ id }) => readInvoice(executor, id));
+  return { ...billing, openInvoices: await Promise.all(openInvoices) };
+};
+
 /** What planCloseout needs to know about a job, or null unless the job is completed. */
 const readCloseout = async (services, executor, jobId) => {
   const job = await getJob({ database: executor }, jobId);
@@ -18,7 +25,7 @@ const readCloseout = async (services, executor, jobId) => {
   // The walk-in client stands for many people, who share no bookings.
   const { isWalkIn, closeoutChoicesJson } = job.client;
   const [billing, creditCents, legs, rebook] = await Promise.all([
-    readJobBilling(executor, jobId),
+    readBillingWithPayments(executor, jobId),
     readUsableCredit(executor, job.clientId),
     readLegs(services, executor, jobId),
     isWalkIn ? null : readRebookOffer(services, executor, job),

@@ -1,5 +1,6 @@
 import { groupBy } from "../../../helpers/arrays.js";
 import { sumBy } from "../../../helpers/numbers.js";
+import { isPricingLocked } from "../../invoices/lib/invoiceEditRules.js";
 import {
   getWorkPriceCents,
   isUnpricedWork,
@@ -46,8 +47,7 @@ const planBill = ({ job, billing, creditCents, choices }, priceCents, createRow)
     billRows: [...invoiceRows, ...workRows],
     invoices,
     items,
-    // A payment locks an invoice's lines.
-    isLocked: items.length === 0 && invoices.every(({ paidCents }) => paidCents > 0),
+    isLocked: items.length === 0 && invoices.every(isPricingLocked),
     addedTaxCents: sumDueCents([], items) - sumBy(items, getWorkPriceCents),
     credit,
     dueCents: billCents - (isChecked(credit) ? credit.cents : 0),
