@@ -1,9 +1,9 @@
 import { registerRootComponent } from "expo";
 import App from "./src/App.js";
+import defineBackgroundTasks from "./src/defineBackgroundTasks.js";
 import deviceServices from "./src/services/index.js";
-import startServices from "./src/startServices.js";
 
-startServices(deviceServices);
+defineBackgroundTasks(deviceServices);
 
 const Root = () => <App services={deviceServices} />;
 

@@ -1,8 +1,8 @@
 import { isRunningInExpoGo, registerRootComponent } from "expo";
 import App from "../src/App.js";
+import defineBackgroundTasks from "../src/defineBackgroundTasks.js";
 import createStore from "../src/helpers/createStore.js";
 import deviceServices from "../src/services/index.js";
-import startServices from "../src/startServices.js";
 import createExpoGoLocation from "./createExpoGoLocation.js";
 import createFakeServices from "./fakes/createFakeServices.js";
 
@@ -14,7 +14,7 @@ const startPhoneApp = () => {
     billing,
     ...(isRunningInExpoGo() && { location: createExpoGoLocation(), backgroundTasks }),
   };
-  startServices(services);
+  defineBackgroundTasks(services);
   registerRootComponent(() => <App services={services} />);
 };
 

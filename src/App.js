@@ -8,6 +8,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import ProfileProvider from "./app/shell/ProfileProvider.js";
 import SplashScreenDismissal from "./app/shell/SplashScreenDismissal.js";
 import StorageProvider from "./app/shell/StorageProvider.js";
+import useStorage from "./app/shell/useStorage.js";
 import FONT_ASSETS from "./assets/theme/fontAssets.js";
 import { ThemeProvider } from "./assets/theme/index.js";
 import { ErrorBoundary } from "./components/index.js";
@@ -20,6 +21,8 @@ SplashScreen.preventAutoHideAsync();
 
 /** `services` holds the device adapters: see src/services/index.js. */
 const App = ({ services, navigationRef }) => {
+  // Not in StorageProvider, which SafeAreaProvider mounts only once it has measured the window.
+  const storage = useStorage(services);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   useLayoutEffect(() => applyDateConventions(services.locale), [services]);
 
@@ -30,7 +33,7 @@ const App = ({ services, navigationRef }) => {
           <ThemeProvider>
             <StatusBar style="auto" />
             <ErrorBoundary onError={SplashScreen.hide}>
-              <StorageProvider deviceServices={services}>
+              <StorageProvider {...storage}>
                 <ProfileProvider>
                   {areFontsLoaded || fontError ? (
                     <>

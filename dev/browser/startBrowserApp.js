@@ -2,7 +2,7 @@ import { createNavigationContainerRef } from "@react-navigation/native";
 import { registerRootComponent } from "expo";
 import { enableScreens } from "react-native-screens";
 import App from "../../src/App.js";
-import startServices from "../../src/startServices.js";
+import defineBackgroundTasks from "../../src/defineBackgroundTasks.js";
 import DevelopmentLayout from "../panel/DevelopmentLayout.js";
 import { startFileServiceWorker } from "./browserFileStore.js";
 import createBrowserServices from "./createBrowserServices.js";
@@ -34,8 +34,8 @@ const startBrowserApp = async () => {
     { capture: true },
   );
 
+  defineBackgroundTasks(services);
   exposeAutomationApi(services, navigationRef);
-  startServices(services);
   await startFileServiceWorker();
   registerRootComponent(() => (
     <DevelopmentLayout deviceServices={services}>

@@ -1,6 +1,6 @@
 import { useContext, useDeferredValue, useSyncExternalStore } from "react";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
 import useIsScreenFocused from "../../services/hooks/useIsScreenFocused.js";
+import AboveKeyboard from "../layout/AboveKeyboard.js";
 import { IsTopLayerContext } from "../overlays/OverlayProvider.js";
 import { toastStore } from "./showToast.js";
 import ToastBar from "./ToastBar.js";
@@ -11,7 +11,7 @@ const FrontmostToast = ({ toast, isSticky }) => {
   const isTopLayer = useContext(IsTopLayerContext);
   if (!useIsScreenFocused() || !isTopLayer) return null;
   const bar = <ToastBar toast={toast} />;
-  return isSticky ? <KeyboardStickyView>{bar}</KeyboardStickyView> : bar;
+  return isSticky ? <AboveKeyboard>{bar}</AboveKeyboard> : bar;
 };
 
 /**

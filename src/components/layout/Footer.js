@@ -1,17 +1,13 @@
 import { View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, SCREEN_MARGIN } from "../../assets/theme/index.js";
+import AboveKeyboard from "./AboveKeyboard.js";
 
 /** `isSticky` keeps it above the keyboard. */
 const Footer = ({ isSticky, children }) => {
   const { bottom } = useSafeAreaInsets();
   const bar = <View style={[useStyles().footer, { paddingBottom: bottom + 12 }]}>{children}</View>;
-  return isSticky ? (
-    <KeyboardStickyView offset={{ opened: bottom }}>{bar}</KeyboardStickyView>
-  ) : (
-    bar
-  );
+  return isSticky ? <AboveKeyboard>{bar}</AboveKeyboard> : bar;
 };
 
 export default Footer;
