@@ -105,6 +105,8 @@ export const writeCacheFile = async (blob, extension) => {
 /** Resolves once the service worker answers this page's requests. */
 export const startFileServiceWorker = async () => {
   const { serviceWorker } = navigator;
+  // Registering again would wait for the update check that follows each navigation.
+  if (serviceWorker.controller) return;
   await serviceWorker.register("/fileServiceWorker.js");
   const { active } = await serviceWorker.ready;
   if (serviceWorker.controller) return;
