@@ -16,7 +16,7 @@ import { generateJobsOn } from "./recurrenceFixtures.js";
 import { TEST_DATE } from "./testData.js";
 import { openTestStorage, readBusinessData, setIsPro } from "./testServices.js";
 
-const RELEASED_VERSIONS = [1];
+const RELEASED_VERSIONS = [1, 2];
 
 const openRecordedDatabase = (directory) => openTestStorage(createNodeServices(directory));
 
@@ -53,25 +53,27 @@ test.each(RELEASED_VERSIONS)(
   },
 );
 
-describe.each([
-  ["an upgrade", openRecordedDatabase],
-  ["a restore", restoreRecordedBackup],
-])("the random business of version 1, after %s", (name, openServices) => {
+describe.each(
+  RELEASED_VERSIONS.flatMap((version) => [
+    [version, "an upgrade", openRecordedDatabase],
+    [version, "a restore", restoreRecordedBackup],
+  ]),
+)("the random business of version %i, after %s", (version, name, openServices) => {
   let services;
   let expectedFigures;
   beforeEach(async () => {
-    const directory = copyRecordedFormat("v1-random");
+    const directory = copyRecordedFormat(`v${version}-random`);
     expectedFigures = JSON.parse(readFileSync(path.join(directory, "expected.json"))).figures;
     services = await openServices(directory);
     services.clock.setNow(toTestInstant("16:00"));
     await setIsPro(services, true);
   });
 
-  test("shows every figure that version 1 showed", async () => {
+  test("shows every figure that it showed then", async () => {
     expect(await readVisibleFigures(services)).toEqual(expectedFigures);
   });
 
-  test("generates exactly the occurrences that version 1 planned", async () => {
+  test("generates exactly the occurrences that it planned then", async () => {
     for (let dayCount = 0; dayCount < UPCOMING_DAY_COUNT; dayCount += 20) {
       await generateJobsOn(services, addDays(TEST_DATE, dayCount));
     }
