@@ -23,6 +23,8 @@ const createDeviceProject = (platform) => ({
 });
 
 module.exports = {
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: "100%",
   testTimeout: 120_000,
   projects: [
     {

@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { getLaunchOptions } from "./dev/server/chromium.js";
 import { TEST_TIME_ZONE } from "./dev/testing/testData.js";
@@ -10,6 +11,8 @@ export default defineConfig({
   outputDir: "build/e2e",
   globalSetup: "./e2e/support/globalSetup.js",
   fullyParallel: true,
+  // The default is half of the cores, and one worker leaves two cores partly idle.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 180_000,

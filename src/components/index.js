@@ -9,7 +9,6 @@ export { default as ToastSlot } from "./feedback/ToastSlot.js";
 export { registerErrorHandler, showError } from "./feedback/errorReporting.js";
 export { default as showToast } from "./feedback/showToast.js";
 export { default as useAction } from "./feedback/useAction.js";
-export { SCREEN_OPENING_MS, useHasElapsed } from "./feedback/useHasElapsed.js";
 export { default as AmountField } from "./forms/AmountField.js";
 export { default as ChoiceField } from "./forms/ChoiceField.js";
 export { default as DateField } from "./forms/DateField.js";

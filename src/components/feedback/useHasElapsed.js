@@ -1,7 +1,5 @@
 import { startTransition, useEffect, useState } from "react";
 
-/** A screen's transition has ended after this long, and no finger has reached it sooner. */
-export const SCREEN_OPENING_MS = 300;
 /** Most work finishes sooner, and an indicator shown for one frame is only a flicker. */
 export const INDICATOR_DELAY_MS = 200;
 

@@ -1,7 +1,9 @@
 import { Children, useLayoutEffect, useRef, useState } from "react";
 import { Dimensions, View } from "react-native";
-import { SCREEN_OPENING_MS, useHasElapsed } from "../feedback/useHasElapsed.js";
+import { useHasElapsed } from "../feedback/useHasElapsed.js";
 
+// About the length of a screen's transition.
+const SCREEN_OPENING_MS = 300;
 // The height of a tab bar, and less than that of a footer.
 const BOTTOM_BAR_HEIGHT = 66;
 
@@ -17,11 +19,8 @@ const DeferredChildren = ({ initialCount = 0, children }) => {
   const mountedCount = hasOpened ? elements.length : visibleCount;
 
   useLayoutEffect(() => {
-    if (
-      endRef.current?.getBoundingClientRect().top <
-      Dimensions.get("window").height - BOTTOM_BAR_HEIGHT
-    )
-      setVisibleCount(visibleCount + 1);
+    const barTop = Dimensions.get("window").height - BOTTOM_BAR_HEIGHT;
+    if (endRef.current?.getBoundingClientRect().top < barTop) setVisibleCount(visibleCount + 1);
   }, [visibleCount]);
 
   return (
