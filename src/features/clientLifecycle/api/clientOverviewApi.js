@@ -1,3 +1,4 @@
+import { PAGE_SQL } from "../../../helpers/searchText.js";
 import { buildClientCondition, buildRelevanceOrder } from "../../clients/api/clientSearch.js";
 import createNextStartFinder from "../../recurrence/api/createNextStartFinder.js";
 import createJobHistorySql from "../../retention/api/createJobHistorySql.js";
@@ -54,7 +55,7 @@ const clientOverviewApi = {
       `SELECT id, name, phone, email, address, isArchived, ${CLIENT_BALANCE_SQL} AS balanceCents,
          (${history.selectLastJobs("startAt", CLIENT_JOBS_SQL)}) AS lastJobAt,
          (${history.selectNextJob("startAt", CLIENT_JOBS_SQL)}) AS nextJobAt
-       FROM (${groups.map(({ sql }) => sql).join(" UNION ALL ")} LIMIT +? OFFSET ?)
+       FROM (${groups.map(({ sql }) => sql).join(" UNION ALL ")} ${PAGE_SQL})
          CROSS JOIN clients USING (id)`,
       [...groups.flatMap(({ params }) => params), limit, offset],
     );

@@ -1,4 +1,5 @@
 import { AppError, requireRecord } from "../../../helpers/errors.js";
+import { PAGE_SQL } from "../../../helpers/searchText.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { clientFormSchema } from "../lib/clientSchema.js";
 import { findDuplicateClient } from "./clientMatches.js";
@@ -30,7 +31,7 @@ const clientApi = {
     const order = buildRelevanceOrder(query);
     return database.getAll(
       `SELECT * FROM clients WHERE isArchived BETWEEN ? AND ? AND NOT isWalkIn AND ${condition.sql}
-       ORDER BY ${order.sql} LIMIT +? OFFSET ?`,
+       ORDER BY ${order.sql} ${PAGE_SQL}`,
       [isArchived ?? 0, isArchived ?? 1, ...condition.params, ...order.params, limit, offset],
     );
   },

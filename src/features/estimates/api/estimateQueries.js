@@ -1,4 +1,5 @@
 import { addDays, toInstant } from "../../../helpers/dates.js";
+import { PAGE_SQL } from "../../../helpers/searchText.js";
 
 const FOLLOW_UP_DELAY_DAYS = 7;
 const MAX_FOLLOW_UP_AGE_DAYS = 60;
@@ -20,7 +21,7 @@ export const readEstimatePage = (executor, { limit = -1, offset = 0, ...filters 
   return executor.getAll(
     `SELECT id, number, status, isChangeOrder, revisedEstimateId, totalCents, createdAt,
        (SELECT name FROM clients WHERE clients.id = clientId) AS clientName
-     FROM estimates WHERE ${sql} ORDER BY createdAt DESC, rowid DESC LIMIT +? OFFSET ?`,
+     FROM estimates WHERE ${sql} ORDER BY createdAt DESC, rowid DESC ${PAGE_SQL}`,
     [...params, limit, offset],
   );
 };

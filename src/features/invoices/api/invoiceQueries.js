@@ -1,5 +1,6 @@
 import { getMonthKey } from "../../../helpers/dates.js";
 import { sumBy } from "../../../helpers/numbers.js";
+import { PAGE_SQL } from "../../../helpers/searchText.js";
 import { getDisplayStatus } from "../lib/invoiceStatus.js";
 
 /** The condition of the partial index openInvoices. */
@@ -30,7 +31,7 @@ export const readInvoicePage = async (executor, today, options) => {
   const rows = await executor.getAll(
     `SELECT * FROM invoiceListItems WHERE ${conditions.map(([sql]) => sql).join(" AND ")}
      ORDER BY ${groupOrderSql} openDueDate, issuedAt DESC, createdAt DESC
-     LIMIT +? OFFSET ?`,
+     ${PAGE_SQL}`,
     [...conditions.flatMap(([, ...params]) => params), limit, offset],
   );
   return rows.map((row) => ({ ...row, displayStatus: getDisplayStatus(row, today) }));

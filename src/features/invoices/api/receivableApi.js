@@ -1,4 +1,5 @@
 import { toLocalDate } from "../../../helpers/dates.js";
+import { PAGE_SQL } from "../../../helpers/searchText.js";
 import { sumBalancesByAge } from "../lib/aging.js";
 import { buildAccountsSql } from "./balanceQueries.js";
 import { OPEN_INVOICE_SQL } from "./invoiceQueries.js";
@@ -19,7 +20,7 @@ const receivableApi = {
     database.getAll(
       `SELECT *, clientId AS id, (SELECT name FROM clients WHERE id = clientId) AS clientName
        FROM (${buildAccountsSql("1")} GROUP BY clientId
-             ORDER BY firstDueDate NULLS LAST, balanceCents DESC, clientId LIMIT +? OFFSET ?)`,
+             ORDER BY firstDueDate NULLS LAST, balanceCents DESC, clientId ${PAGE_SQL})`,
       [toLocalDate(clock.getNow()), limit, offset],
     ),
 };

@@ -1,5 +1,6 @@
 import { getDayBounds, getYearRange, toInstant } from "../../../helpers/dates.js";
 import { sumBy } from "../../../helpers/numbers.js";
+import { PAGE_SQL } from "../../../helpers/searchText.js";
 import { ENTRY_MINUTES_SQL } from "../../jobs/api/timerRows.js";
 import { getWorkPriceCents, isSignedWork, listUnbilledWork } from "../lib/billableWork.js";
 import { IS_TIME_INVOICED_SQL, readBillableJobs } from "./billableWorkRows.js";
@@ -69,7 +70,7 @@ export const readUnbilledJobPage = async (executor, { clientId, year, limit, off
     executor,
     await executor.getAll(
       `SELECT id, startAt FROM ${UNBILLED_JOBS_SQL} WHERE ${IN_YEAR_SQL}
-       ${clientId ? "AND clientId = ?" : ""} ORDER BY startAt DESC LIMIT +? OFFSET ?`,
+       ${clientId ? "AND clientId = ?" : ""} ORDER BY startAt DESC ${PAGE_SQL}`,
       [...getYearBounds(year), ...(clientId ? [clientId] : []), limit, offset],
     ),
   );

@@ -80,16 +80,17 @@ const buildOwnerSql = (propertyId) => (propertyId ? "propertyId = ?" : "clientId
 /** Latest first. `propertyId` limits it to one of the client's properties. */
 export const listClientJobs = ({ database }, { clientId, propertyId, limit, offset = 0 }) =>
   database.getAll(
-    `${SELECT_JOBS_SQL} WHERE ${buildOwnerSql(propertyId)} ORDER BY startAt DESC LIMIT +? OFFSET ?`,
+    `${SELECT_JOBS_SQL} WHERE ${buildOwnerSql(propertyId)} ORDER BY startAt DESC ${PAGE_SQL}`,
     [propertyId ?? clientId, limit, offset],
   );
 
 /** Open jobs that ended before `date`, and those of later days that are in progress. Latest first. */
 export const listUnfinishedJobs = ({ database }, { date, limit, offset = 0 }) =>
-  database.getAll(
-    `${SELECT_JOBS_SQL} WHERE ${UNFINISHED_SQL} ORDER BY startAt DESC LIMIT +? OFFSET ?`,
-    [...getDayBounds(date), limit, offset],
-  );
+  database.getAll(`${SELECT_JOBS_SQL} WHERE ${UNFINISHED_SQL} ORDER BY startAt DESC ${PAGE_SQL}`, [
+    ...getDayBounds(date),
+    limit,
+    offset,
+  ]);
 
 /**
  * `{ sql, params }` from WHERE to OFFSET: a page of the jobs that match `query`, nearest to `instant`

@@ -1,5 +1,5 @@
 import { requireRecord } from "../../../helpers/errors.js";
-import { buildSearchCondition, buildSearchText } from "../../../helpers/searchText.js";
+import { buildSearchCondition, buildSearchText, PAGE_SQL } from "../../../helpers/searchText.js";
 import { parseInput } from "../../../helpers/validation.js";
 import { requirePro } from "../../plan/api/quotas.js";
 import { createSavedItemSchema } from "../lib/savedItemSchema.js";
@@ -35,7 +35,7 @@ const savedItemApi = {
   listSavedItems: async ({ database }, { limit = -1, offset = 0, query = "" } = {}) => {
     const condition = buildSearchCondition("searchText", query);
     const rows = await database.getAll(
-      `SELECT * FROM savedLineItems WHERE ${condition.sql} ORDER BY searchText LIMIT +? OFFSET ?`,
+      `SELECT * FROM savedLineItems WHERE ${condition.sql} ORDER BY searchText ${PAGE_SQL}`,
       [...condition.params, limit, offset],
     );
     return rows.map(toSavedItem);
